@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { defineErrors } from './errors';
+import { TrustCard } from './members';
+import { Id, IdParams, pageOf, paging, retryId, route } from './route';
+import { text } from './text';
+import { Instant } from './time';
+
+export const ATTENDANCE_STATES = ['pending', 'approved', 'declined', 'removed', 'left'] as const;
+export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
+
+export const JOIN_NOTE_LIMIT = { max: 300, multiline: true } as const;
+
+export const Attendance = z.object({
+  id: z.string(),
+  meetupId: z.string(),
+  userId: z.string(),
+  state: z.enum(ATTENDANCE_STATES),
+  note: z.string().nullable(),
+  joinedAt: Instant,
+});
+export type Attendance = z.output<typeof Attendance>;
+
+export const Attendee = Attendance.extend({ member: TrustCard });
+export type Attendee = z.output<typeof Attendee>;
+
+export const JoinRequest = z.object({ ...retryId, meetupId: Id, note: text(JOIN_NOTE_LIMIT).optional() });
+
+export const attendanceErrors = defineErrors({
+  meetup_full: { status: 409, ko: '정원이 모두 찼어요.', en: 'This meetup is full.' },
+  not_welcome: {
+    status: 403,
+    ko: '호스트가 다시 허용해야 참가할 수 있어요.',
+    en: 'You can join only if the host lets you back.',
+  },
+  attendance_changed: { status: 409, ko: '참가 상태가 이미 바뀌었어요.', en: 'That attendance has already changed.' },
+  host_cannot_leave: { status: 409, ko: '호스트는 모임에서 나갈 수 없어요.', en: 'The host cannot leave the meetup.' },
+});
+
+const step = { method: 'POST', params: IdParams, response: Attendance } as const;
+
+export const attendanceRoutes = {
+  join: route({
+    method: 'POST',
+    path: '/attendances',
+    access: 'write',
+    summary: 'Join a meetup, or ask to',
+    body: JoinRequest,
+    response: Attendance,
+    status: 201,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/attendances',
+    access: 'read',
+    summary: 'Requests and attendees, oldest first. Anyone but the host gets only their own',
+    query: z.object({ ...paging, meetupId: Id, state: z.enum(ATTENDANCE_STATES).optional() }),
+    response: pageOf(Attendee),
+  }),
+  approve: route({ ...step, path: '/attendances/:id/approve', access: 'write', summary: 'Approve a request' }),
+  decline: route({ ...step, path: '/attendances/:id/decline', access: 'write', summary: 'Decline a request' }),
+  remove: route({ ...step, path: '/attendances/:id/remove', access: 'write', summary: 'Remove an attendee' }),
+  readmit: route({
+    ...step,
+    path: '/attendances/:id/readmit',
+    access: 'write',
+    summary: 'Let someone declined or removed join again',
+  }),
+  leave: route({ ...step, path: '/attendances/:id/leave', access: 'read', summary: 'Leave, or withdraw a request' }),
+};

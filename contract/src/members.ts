@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import { defineErrors } from './errors';
+import { Nickname } from './identity';
+import { LANGUAGES } from './language';
+import { RegionId } from './regions';
+import { IdParams, route } from './route';
+import { text } from './text';
+import { Instant } from './time';
+
+/** A member's own status, and also their standing in one region. */
+export const STANDINGS = ['resident', 'traveller', 'planning'] as const;
+export const Standing = z.enum(STANDINGS);
+export type Standing = z.output<typeof Standing>;
+
+export const ROLES = ['member', 'editor', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ACCOUNT_STATES = ['active', 'suspended', 'banned', 'deleted'] as const;
+export type AccountState = (typeof ACCOUNT_STATES)[number];
+
+export const BIO_LIMIT = { max: 300, multiline: true } as const;
+
+/** A member as shown beside their content. `standing` is for the content's region. */
+export const MemberCard = z.object({
+  id: z.string(),
+  /** Null once the account is deleted. */
+  nickname: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  standing: Standing,
+});
+export type MemberCard = z.output<typeof MemberCard>;
+
+export const TrustCard = MemberCard.extend({
+  participationScore: z.number(),
+  hostingScore: z.number(),
+  ratingAvg: z.number(),
+  ratingCount: z.number(),
+});
+export type TrustCard = z.output<typeof TrustCard>;
+
+export const Profile = TrustCard.extend({
+  bio: z.string().nullable(),
+  homeRegionId: z.string(),
+  currentRegionId: z.string(),
+  status: Standing,
+  role: z.enum(ROLES),
+  badges: z.array(z.string()),
+  createdAt: Instant,
+});
+export type Profile = z.output<typeof Profile>;
+
+/** The profile with the fields that only its owner gets. */
+export const Me = Profile.extend({
+  email: z.string().nullable(),
+  birthDate: z.string(),
+  language: z.enum(LANGUAGES),
+  hasPassword: z.boolean(),
+  accountState: z.enum(ACCOUNT_STATES),
+  suspendedUntil: Instant.nullable(),
+});
+export type Me = z.output<typeof Me>;
+
+/** Where a member lives and where they are or are heading. */
+export const Whereabouts = z.object({ status: Standing, homeRegionId: RegionId, currentRegionId: RegionId });
+
+export const ProfileChanges = Whereabouts.extend({
+  nickname: Nickname,
+  bio: text(BIO_LIMIT).nullable(),
+  photoUrl: z.string().max(200).nullable(),
+  language: z.enum(LANGUAGES),
+}).partial();
+
+export const memberErrors = defineErrors({
+  nickname_taken: { status: 409, ko: '이미 쓰고 있는 닉네임이에요.', en: 'That nickname is taken.' },
+});
+
+export const memberRoutes = {
+  me: route({ method: 'GET', path: '/me', access: 'account', summary: 'Your own profile', response: Me }),
+  update: route({
+    method: 'PATCH',
+    path: '/me',
+    access: 'read',
+    summary: 'Change your profile. While suspended, only the current region and language',
+    body: ProfileChanges,
+    publicText: ['nickname', 'bio'],
+    response: Me,
+  }),
+  profile: route({
+    method: 'GET',
+    path: '/users/:id',
+    access: 'read',
+    summary: "A member's profile",
+    params: IdParams,
+    response: Profile,
+  }),
+};
