@@ -1,0 +1,147 @@
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"client_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid,
+	"text" text,
+	"system" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_members" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_seq" integer NOT NULL,
+	"read_seq" integer NOT NULL,
+	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"meetup_id" uuid,
+	"region_id" text NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rooms_kind" CHECK ("rooms"."kind" in ('group', 'direct'))
+);
+--> statement-breakpoint
+CREATE TABLE "attendances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"meetup_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"note" text,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attendances_state" CHECK ("attendances"."state" in ('pending', 'approved', 'declined', 'removed', 'left'))
+);
+--> statement-breakpoint
+CREATE TABLE "meetups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"host_id" uuid NOT NULL,
+	"chat_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"region_id" text NOT NULL,
+	"place_name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"seats_taken" integer DEFAULT 1 NOT NULL,
+	"auto_accept" boolean NOT NULL,
+	"phase" text DEFAULT 'active' NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "meetups_seats" CHECK ("meetups"."seats_taken" between 1 and "meetups"."capacity"),
+	CONSTRAINT "meetups_type" CHECK ("meetups"."type" in ('oneOff', 'recurring')),
+	CONSTRAINT "meetups_category" CHECK ("meetups"."category" in ('culture', 'sports', 'food', 'selfDev', 'social', 'study', 'travel')),
+	CONSTRAINT "meetups_phase" CHECK ("meetups"."phase" in ('active', 'cancelled', 'ended'))
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"meetup_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"state" text DEFAULT 'scheduled' NOT NULL,
+	CONSTRAINT "sessions_state" CHECK ("sessions"."state" in ('scheduled', 'cancelled', 'done'))
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"birth_date" date,
+	"nickname" text,
+	"nickname_key" text,
+	"photo_url" text,
+	"bio" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"language" text NOT NULL,
+	"status" text NOT NULL,
+	"home_region_id" text NOT NULL,
+	"current_region_id" text NOT NULL,
+	"role" text DEFAULT 'member' NOT NULL,
+	"account_state" text DEFAULT 'active' NOT NULL,
+	"suspended_until" timestamp (3) with time zone,
+	"participation_score" integer DEFAULT 0 NOT NULL,
+	"hosting_score" integer DEFAULT 0 NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"badges" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_status" CHECK ("users"."status" in ('resident', 'traveller', 'planning')),
+	CONSTRAINT "users_role" CHECK ("users"."role" in ('member', 'editor', 'moderator')),
+	CONSTRAINT "users_account_state" CHECK ("users"."account_state" in ('active', 'suspended', 'banned', 'deleted'))
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetups" ADD CONSTRAINT "meetups_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetups" ADD CONSTRAINT "meetups_chat_id_rooms_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "room_members_by_user" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendances_once" ON "attendances" USING btree ("meetup_id","user_id");--> statement-breakpoint
+CREATE INDEX "attendances_by_user" ON "attendances" USING btree ("user_id","state");--> statement-breakpoint
+CREATE INDEX "meetups_upcoming" ON "meetups" USING btree ("region_id","start_at","id") WHERE "meetups"."phase" = 'active';--> statement-breakpoint
+CREATE INDEX "meetups_by_host" ON "meetups" USING btree ("host_id","start_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_once" ON "sessions" USING btree ("meetup_id","start_at");--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_nickname" ON "users" USING btree ("nickname_key");--> statement-breakpoint
+CREATE INDEX "users_by_current_region" ON "users" USING btree ("current_region_id");

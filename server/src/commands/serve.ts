@@ -1,0 +1,21 @@
+import { createApp, type App } from '../app';
+import { OperatorError } from '../platform/settings';
+
+/** Listens until the process is asked to stop. Returns the local address. */
+export async function serveUntilStopped(app: App): Promise<string> {
+  const url = await app.listen().catch(async (error: NodeJS.ErrnoException) => {
+    await app.close();
+    throw error.code === 'EADDRINUSE'
+      ? new OperatorError(`Port ${app.ctx.settings.PORT} is in use. Set PORT to another one.`)
+      : error;
+  });
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (closing ??= app.close().then(() => process.exit())));
+  return url;
+}
+
+export async function serve(): Promise<void> {
+  const url = await serveUntilStopped(await createApp({ environment: process.env }));
+  console.log(`Korean Expat Community is at ${url}`);
+}

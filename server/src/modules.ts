@@ -1,0 +1,16 @@
+import { authModule } from './modules/auth/module';
+import { chatModule } from './modules/chat/module';
+import { healthModule } from './modules/health/module';
+import { meetupsModule } from './modules/meetups/module';
+import { membersModule } from './modules/members/module';
+import { regionsModule } from './modules/regions/module';
+import type { Module } from './platform/module';
+
+export const MODULES: readonly Module[] = [
+  authModule,
+  chatModule,
+  healthModule,
+  meetupsModule,
+  membersModule,
+  regionsModule,
+];

@@ -1,0 +1,39 @@
+import { TOKEN_LIFETIME, type SignedIn } from '@hanin/contract/auth';
+import { commonErrors } from '@hanin/contract/errors';
+import { eq, lte, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { found } from '../../platform/refusal';
+import { announceMemberChange } from '../members/account-state';
+import { readMe } from '../members/queries';
+import { signIns } from './tables';
+import { signToken } from './tokens';
+
+type Answer = z.input<typeof SignedIn>;
+
+async function answer(ctx: Context, [row]: (typeof signIns.$inferSelect)[]): Promise<Answer> {
+  const signIn = found(row, commonErrors.unauthenticated);
+  return { token: await signToken(ctx, signIn), user: await readMe(ctx, signIn.userId) };
+}
+
+export async function startSignIn(ctx: Context, userId: string): Promise<Answer> {
+  const expiresAt = later(ctx.clock.now(), TOKEN_LIFETIME);
+  return answer(ctx, await ctx.db.insert(signIns).values({ userId, expiresAt }).returning());
+}
+
+export async function renewSignIn(ctx: Context, signInId: string): Promise<Answer> {
+  const expiresAt = later(ctx.clock.now(), TOKEN_LIFETIME);
+  return answer(ctx, await ctx.db.update(signIns).set({ expiresAt }).where(eq(signIns.id, signInId)).returning());
+}
+
+/** Ends the matching sign-ins, their tokens and their sockets. */
+export async function endSignIns(ctx: Context, which: SQL): Promise<void> {
+  const ended = await ctx.db.delete(signIns).where(which).returning();
+  ctx.live.disconnect(ended.map(({ id }) => id));
+  for (const userId of new Set(ended.map((signIn) => signIn.userId))) announceMemberChange(ctx, userId);
+}
+
+export function endExpiredSignIns(ctx: Context): Promise<void> {
+  return endSignIns(ctx, lte(signIns.expiresAt, ctx.clock.now()));
+}

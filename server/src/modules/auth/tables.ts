@@ -1,0 +1,16 @@
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instant } from '../../platform/database/columns';
+import { users } from '../members/tables';
+
+/** One device's sign-in. A token works only while its row exists. */
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('sign_ins_by_user').on(table.userId), index('sign_ins_by_expiry').on(table.expiresAt)],
+);

@@ -1,0 +1,39 @@
+import type { MeetupCard } from '@hanin/contract/meetups';
+import type * as z from 'zod';
+import { trustCard } from '../members/cards';
+import { regionOf } from '../regions/catalogue';
+import { areaAround } from './area';
+import { stateAt } from './state';
+import { meetups, type Meetup } from './tables';
+
+export type Card = z.input<typeof MeetupCard>;
+
+/** For a query that joins `users` as the host. */
+export const cardColumns = {
+  id: meetups.id,
+  type: meetups.type,
+  category: meetups.category,
+  title: meetups.title,
+  regionId: meetups.regionId,
+  lat: meetups.lat,
+  lng: meetups.lng,
+  startAt: meetups.startAt,
+  durationMin: meetups.durationMin,
+  capacity: meetups.capacity,
+  seatsTaken: meetups.seatsTaken,
+  autoAccept: meetups.autoAccept,
+  phase: meetups.phase,
+  host: trustCard(meetups.regionId),
+};
+
+type CardRow = Pick<Meetup, Exclude<keyof typeof cardColumns, 'host'>> & Pick<Card, 'host'>;
+
+export function toCard(now: Date, row: CardRow): Card {
+  return {
+    ...row,
+    timeZone: regionOf(row.regionId).timeZone,
+    spotsLeft: row.capacity - row.seatsTaken,
+    state: stateAt(now, row),
+    area: areaAround(row),
+  };
+}

@@ -1,0 +1,90 @@
+import { ATTENDANCE_STATES } from '@hanin/contract/attendances';
+import { CATEGORIES, MEETUP_TYPES, SESSION_STATES } from '@hanin/contract/meetups';
+import { sql } from 'drizzle-orm';
+import { boolean, check, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { rooms } from '../chat/tables';
+import { users } from '../members/tables';
+
+/** "Full" is not stored: it follows from the seats. */
+const PHASES = ['active', 'cancelled', 'ended'] as const;
+
+export const meetups = pgTable(
+  'meetups',
+  {
+    id: idColumn(),
+    hostId: uuid()
+      .notNull()
+      .references(() => users.id),
+    chatId: uuid()
+      .notNull()
+      .references(() => rooms.id),
+    type: text({ enum: MEETUP_TYPES }).notNull(),
+    category: text({ enum: CATEGORIES }).notNull(),
+    title: text().notNull(),
+    description: text().notNull(),
+    regionId: text().notNull(),
+    placeName: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    startAt: instant().notNull(),
+    durationMin: integer().notNull(),
+    capacity: integer().notNull(),
+    /** The host and the approved attendees. Only `seats.ts` changes it. */
+    seatsTaken: integer().notNull().default(1),
+    autoAccept: boolean().notNull(),
+    phase: text({ enum: PHASES }).notNull().default('active'),
+    hidden: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('meetups_upcoming')
+      .on(table.regionId, table.startAt, table.id)
+      .where(sql`${table.phase} = 'active'`),
+    index('meetups_by_host').on(table.hostId, table.startAt),
+    check('meetups_seats', sql`${table.seatsTaken} between 1 and ${table.capacity}`),
+    check('meetups_type', oneOf(table.type, MEETUP_TYPES)),
+    check('meetups_category', oneOf(table.category, CATEGORIES)),
+    check('meetups_phase', oneOf(table.phase, PHASES)),
+  ],
+);
+export type Meetup = typeof meetups.$inferSelect;
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: idColumn(),
+    meetupId: uuid()
+      .notNull()
+      .references(() => meetups.id),
+    startAt: instant().notNull(),
+    state: text({ enum: SESSION_STATES }).notNull().default('scheduled'),
+  },
+  (table) => [
+    uniqueIndex('sessions_once').on(table.meetupId, table.startAt),
+    check('sessions_state', oneOf(table.state, SESSION_STATES)),
+  ],
+);
+
+/** One row per member and meetup. The host has none. */
+export const attendances = pgTable(
+  'attendances',
+  {
+    id: idColumn(),
+    meetupId: uuid()
+      .notNull()
+      .references(() => meetups.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    state: text({ enum: ATTENDANCE_STATES }).notNull(),
+    note: text(),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('attendances_once').on(table.meetupId, table.userId),
+    index('attendances_by_user').on(table.userId, table.state),
+    check('attendances_state', oneOf(table.state, ATTENDANCE_STATES)),
+  ],
+);
+export type Attendance = typeof attendances.$inferSelect;

@@ -1,0 +1,35 @@
+import type { Standing } from '@hanin/contract/members';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { users } from './tables';
+
+type RegionRef = SQLWrapper | string;
+
+/** A member's standing in a region. Nothing else derives it. */
+export function standingIn(regionId: RegionRef): SQL<Standing> {
+  return sql<Standing>`case
+    when ${users.homeRegionId} = ${regionId} then 'resident'
+    when ${users.status} = 'planning' and ${users.currentRegionId} = ${regionId} then 'planning'
+    else 'traveller' end`;
+}
+
+export const shownPhotoUrl = sql<string | null>`case when not ${users.hidden} then ${users.photoUrl} end`;
+
+const identity = { id: users.id, nickname: users.nickname, photoUrl: shownPhotoUrl };
+const scores = {
+  participationScore: users.participationScore,
+  hostingScore: users.hostingScore,
+  ratingAvg: users.ratingAvg,
+  ratingCount: users.ratingCount,
+};
+
+type MemberColumns = typeof identity & { standing: SQL<Standing> };
+
+/** The columns of a `MemberCard`, for a query that joins `users`. */
+export function memberCard(regionId: RegionRef): MemberColumns {
+  return { ...identity, standing: standingIn(regionId) };
+}
+
+/** The columns of a `TrustCard`. */
+export function trustCard(regionId: RegionRef): MemberColumns & typeof scores {
+  return { ...memberCard(regionId), ...scores };
+}

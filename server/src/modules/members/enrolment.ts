@@ -1,0 +1,51 @@
+import { authErrors, type Enrolment } from '@hanin/contract/auth';
+import { isAdult } from '@hanin/contract/identity';
+import type { Language } from '@hanin/contract/language';
+import { foldText } from '@hanin/contract/text';
+import { localDay } from '@hanin/contract/time';
+import type { Context } from '../../platform/context';
+import { violates } from '../../platform/database/failures';
+import { only } from '../../platform/database/rows';
+import { Refusal } from '../../platform/refusal';
+import { regionOf } from '../regions/catalogue';
+import { refuseTakenNickname } from './profile';
+import { users } from './tables';
+
+interface Credentials {
+  email: string | null;
+  passwordHash: string | null;
+}
+
+/** The only way that an account comes to exist. Returns its id. */
+export async function enrol(
+  ctx: Context,
+  enrolment: Enrolment,
+  credentials: Credentials,
+  language: Language,
+): Promise<string> {
+  const { birthDate, nickname, status, homeRegionId, currentRegionId } = enrolment;
+  const now = ctx.clock.now();
+  const home = regionOf(homeRegionId, 'homeRegionId');
+  regionOf(currentRegionId, 'currentRegionId');
+  if (!isAdult(birthDate, localDay(now, home.timeZone))) throw new Refusal(authErrors.underage, { field: 'birthDate' });
+
+  const rows = await ctx.db
+    .insert(users)
+    .values({
+      ...credentials,
+      birthDate,
+      nickname,
+      nicknameKey: foldText(nickname),
+      status,
+      homeRegionId,
+      currentRegionId,
+      language,
+      createdAt: now,
+    })
+    .returning({ id: users.id })
+    .catch((error: unknown) => {
+      if (violates(error, 'users_email')) throw new Refusal(authErrors.email_taken, { field: 'email' });
+      return refuseTakenNickname(error);
+    });
+  return only(rows).id;
+}

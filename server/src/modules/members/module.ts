@@ -1,0 +1,16 @@
+import { memberRoutes } from '@hanin/contract/members';
+import { handle, type Module } from '../../platform/module';
+import { updateProfile } from './profile';
+import { readMe, readProfile } from './queries';
+
+export const membersModule: Module = {
+  name: 'members',
+  routes: [
+    handle(memberRoutes.me, ({ ctx, viewer }) => readMe(ctx, viewer.id)),
+    handle(memberRoutes.update, async ({ ctx, viewer, body }) => {
+      await updateProfile(ctx, viewer, body);
+      return readMe(ctx, viewer.id);
+    }),
+    handle(memberRoutes.profile, ({ ctx, viewer, params }) => readProfile(ctx, viewer.id, params.id)),
+  ],
+};

@@ -1,0 +1,74 @@
+import { LANGUAGES } from '@hanin/contract/language';
+import { ACCOUNT_STATES, ROLES, STANDINGS } from '@hanin/contract/members';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instant, oneOf } from '../../platform/database/columns';
+
+/** A deleted member keeps a row with nothing personal in it, so that their messages keep a sender. */
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text(),
+    passwordHash: text(),
+    birthDate: date(),
+    nickname: text(),
+    /** The nickname without case, width, spaces or invisible characters. */
+    nicknameKey: text(),
+    photoUrl: text(),
+    bio: text(),
+    /** Reports hid the photo and bio. */
+    hidden: boolean().notNull().default(false),
+    language: text({ enum: LANGUAGES }).notNull(),
+    status: text({ enum: STANDINGS }).notNull(),
+    homeRegionId: text().notNull(),
+    currentRegionId: text().notNull(),
+    role: text({ enum: ROLES }).notNull().default('member'),
+    accountState: text({ enum: ACCOUNT_STATES }).notNull().default('active'),
+    suspendedUntil: instant(),
+    participationScore: integer().notNull().default(0),
+    hostingScore: integer().notNull().default(0),
+    ratingAvg: doublePrecision().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    badges: text().array().notNull().default([]),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('users_email').on(table.email),
+    uniqueIndex('users_nickname').on(table.nicknameKey),
+    index('users_by_current_region').on(table.currentRegionId),
+    check('users_status', oneOf(table.status, STANDINGS)),
+    check('users_role', oneOf(table.role, ROLES)),
+    check('users_account_state', oneOf(table.accountState, ACCOUNT_STATES)),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index('blocks_by_blocked').on(table.blockedId, table.blockerId),
+    check('blocks_not_self', sql`${table.blockerId} <> ${table.blockedId}`),
+  ],
+);

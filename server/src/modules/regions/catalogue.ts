@@ -1,0 +1,21 @@
+import { regionErrors, type Region } from '@hanin/contract/regions';
+import { Refusal } from '../../platform/refusal';
+import rows from './regions.json' with { type: 'json' };
+
+const countriesInEnglish = new Intl.DisplayNames('en', { type: 'region' });
+const countriesInKorean = new Intl.DisplayNames('ko', { type: 'region' });
+
+export const REGIONS: readonly Region[] = rows.map((row) => ({
+  ...row,
+  countryName: countriesInEnglish.of(row.country) ?? row.country,
+  countryNameKo: countriesInKorean.of(row.country) ?? row.country,
+}));
+
+const byId = new Map(REGIONS.map((region) => [region.id, region]));
+
+/** Refuses an id that is not on the list, blaming `field`. */
+export function regionOf(id: string, field = 'regionId'): Region {
+  const region = byId.get(id);
+  if (!region) throw new Refusal(regionErrors.unknown_region, { field });
+  return region;
+}

@@ -1,0 +1,31 @@
+import { commonErrors } from '@hanin/contract/errors';
+import type { AccountState, Role } from '@hanin/contract/members';
+import type { Access } from '@hanin/contract/route';
+import { Refusal } from './refusal';
+
+/** The signed-in member behind a request or a socket event. */
+export interface Viewer {
+  id: string;
+  signInId: string;
+  role: Role;
+  accountState: AccountState;
+  currentRegionId: string;
+}
+
+export interface Authenticator {
+  /** The sign-in that a token stands for, if its signature and expiry hold. */
+  signInOf(token: string): Promise<string | null>;
+  /** Null once the sign-in has ended. `fresh` reads the database even if the answer is cached. */
+  viewerOf(signInId: string, fresh: boolean): Promise<Viewer | null>;
+}
+
+/** The one check behind every route and socket event. */
+export function requireAccess(access: Exclude<Access, 'public'>, viewer: Viewer | null): Viewer {
+  if (!viewer) throw new Refusal(commonErrors.unauthenticated);
+  if (access === 'account') return viewer;
+  if (viewer.accountState === 'banned') throw new Refusal(commonErrors.banned);
+  if (access === 'read') return viewer;
+  if (viewer.accountState === 'suspended') throw new Refusal(commonErrors.suspended);
+  if (access !== 'write' && viewer.role !== access) throw new Refusal(commonErrors.forbidden);
+  return viewer;
+}

@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { Module } from './module';
+import type { RateLimiter } from './rate-limit';
+import type { Live } from './realtime/live';
+import type { Environment, Settings } from './settings';
+
+/** One running server. Every rule and query takes it as its first argument. */
+export interface Context extends Pick<Database, 'db' | 'transaction' | 'afterCommit'> {
+  settings: Settings;
+  /** For modules that have settings of their own; see `readEnvironment`. */
+  environment: Environment;
+  /** Where members reach this server, without a trailing slash. */
+  publicUrl: string;
+  clock: Clock;
+  log: Logger;
+  live: Live;
+  limiter: RateLimiter;
+  modules: readonly Module[];
+}
+
+/** State that a module keeps once per server, such as a cache. */
+export function perServer<Value>(create: (ctx: Context) => Value): (ctx: Context) => Value {
+  const values = new WeakMap<Context, Value>();
+  return (ctx) => {
+    if (!values.has(ctx)) values.set(ctx, create(ctx));
+    return values.get(ctx) as Value;
+  };
+}

@@ -1,0 +1,16 @@
+import { sql, type HasDefault, type IsPrimaryKey, type NotNull, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { timestamp, uuid, type PgTimestampBuilderInitial, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
+
+export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
+  return uuid().primaryKey().defaultRandom();
+}
+
+/** Milliseconds, as the clock gives them, so that a cursor round-trips exactly. */
+export function instant(): PgTimestampBuilderInitial<''> {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
+
+/** A check that keeps a text column to the values of its enum. */
+export function oneOf(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(', '))})`;
+}

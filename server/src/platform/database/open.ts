@@ -1,0 +1,10 @@
+import type { Logger } from 'pino';
+import type { Settings } from '../settings';
+import type { Database } from './database';
+import { openEmbedded } from './embedded';
+import { openPostgres } from './postgres';
+
+/** Opens and migrates the database that the settings name. */
+export function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+  return settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : openEmbedded(settings.DATA_DIR, log);
+}

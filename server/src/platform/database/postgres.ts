@@ -1,0 +1,45 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { MIGRATIONS_DIR } from '../paths';
+import { createDatabase, type Database } from './database';
+
+const MIGRATION_LOCK = 0x68616e69;
+
+export async function openPostgres(url: string, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max: 10, connectionTimeoutMillis: 10_000 });
+  // A connection that drops with no listener would crash the process.
+  pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'database connection lost')));
+  pool.on('error', () => undefined);
+
+  const migrator = await pool.connect();
+  try {
+    await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(migrator), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    // Closing the connection also releases the lock.
+    migrator.release(true);
+  }
+
+  return createDatabase({
+    connection: pool,
+    drizzle: (connection) => drizzle({ client: connection as pg.Pool, casing: 'snake_case' }),
+    async transaction(work) {
+      const client = await pool.connect();
+      let broken = false;
+      try {
+        await client.query('begin');
+        const result = await work(client);
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+    close: () => pool.end(),
+  });
+}

@@ -1,0 +1,65 @@
+import { ErrorBody } from '@hanin/contract/errors';
+import { topicOf, type Route } from '@hanin/contract/route';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { requireAccess, type Authenticator, type Viewer } from '../access';
+import type { Context } from '../context';
+import type { RouteHandler } from '../module';
+import { WRITE_RATE } from '../rate-limit';
+import { parseInput } from '../refusal';
+import { languageOf } from './language';
+
+async function identify(route: Route, request: FastifyRequest, authenticator: Authenticator): Promise<Viewer | null> {
+  if (route.access === 'public') return null;
+  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const signInId = token && (await authenticator.signInOf(token));
+  const fresh = route.method !== 'GET' || route.access !== 'read';
+  return requireAccess(route.access, signInId ? await authenticator.viewerOf(signInId, fresh) : null);
+}
+
+async function checkPublicText(ctx: Context, names: readonly string[], body: unknown): Promise<void> {
+  const texts = Object.entries(body as object).filter(
+    ([name, value]) => names.includes(name) && typeof value === 'string',
+  );
+  for (const module of ctx.modules) await module.checkPublicText?.(ctx, Object.fromEntries(texts));
+}
+
+export function registerRoute(
+  http: FastifyInstance,
+  ctx: Context,
+  authenticator: Authenticator,
+  handler: RouteHandler,
+): void {
+  const { route } = handler;
+  if (!route.access) throw new Error(`${route.method} ${route.path} declares no access level`);
+  const rate = handler.rate ?? (route.method === 'GET' ? undefined : WRITE_RATE);
+  const status = route.status ?? 200;
+
+  http.route({
+    method: route.method,
+    url: `/api${route.path}`,
+    // Only the OpenAPI document reads this. The handler parses, so that access is checked first.
+    schema: {
+      summary: route.summary,
+      description: `Access: ${route.access}`,
+      tags: [topicOf(route)],
+      security: route.access === 'public' ? [] : [{ token: [] }],
+      ...(route.params && { params: route.params }),
+      ...(route.query && { querystring: route.query }),
+      ...(route.body && { body: route.body }),
+      response: { [status]: route.response, default: ErrorBody },
+    },
+    async handler(request, reply) {
+      const viewer = await identify(route, request, authenticator);
+      if (rate) await ctx.limiter.consume(rate, viewer?.id ?? request.ip);
+      const language = languageOf(request.headers['accept-language']);
+      const params = route.params && parseInput(route.params, request.params, language);
+      const query = route.query && parseInput(route.query, request.query, language);
+      const body = route.body && parseInput(route.body, request.body ?? {}, language);
+      if (route.publicText) await checkPublicText(ctx, route.publicText, body);
+      const result = await handler.run({ ctx, viewer, language, request, params, query, body } as never);
+      void reply.code(status).header('cache-control', 'no-store');
+      // Parsing drops every field that the contract does not name, so a row can never leak whole.
+      return route.response.parse(result);
+    },
+  });
+}

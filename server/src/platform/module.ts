@@ -1,0 +1,82 @@
+import type { ClientEvent } from '@hanin/contract/events';
+import type { Language } from '@hanin/contract/language';
+import type { ProfileChanges } from '@hanin/contract/members';
+import type { ParsedInput, Route } from '@hanin/contract/route';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Socket } from 'socket.io';
+import type * as z from 'zod';
+import type { Viewer } from './access';
+import type { ContentKind } from './content';
+import type { Context } from './context';
+import type { RateRule } from './rate-limit';
+
+export type Call<R extends Route> = ParsedInput<R> & {
+  ctx: Context;
+  viewer: R['access'] extends 'public' ? null : Viewer;
+  language: Language;
+  request: FastifyRequest;
+};
+
+export interface RouteHandler {
+  route: Route;
+  run(call: never): unknown;
+  /** Per member, or per address on a public route. Writes have a default. */
+  rate?: RateRule;
+}
+
+/** Binds a contract route to its work. Access, parsing and the response shape come from the route. */
+export function handle<R extends Route>(
+  route: R,
+  run: (call: Call<R>) => Promise<z.input<R['response']>> | z.input<R['response']>,
+  options: Pick<RouteHandler, 'rate'> = {},
+): RouteHandler {
+  return { route, run, ...options };
+}
+
+export interface EventCall<E extends ClientEvent> {
+  ctx: Context;
+  viewer: Viewer;
+  payload: z.output<E['payload']>;
+  socket: Socket;
+}
+
+export interface EventHandler {
+  event: ClientEvent;
+  run(call: never): unknown;
+  rate?: RateRule;
+}
+
+export function onEvent<E extends ClientEvent>(
+  event: E,
+  run: (call: EventCall<E>) => Promise<z.input<E['ack']>> | z.input<E['ack']>,
+  options: Pick<EventHandler, 'rate'> = {},
+): EventHandler {
+  return { event, run, ...options };
+}
+
+/** Timed work over due rows. It must be safe to run again, late, and in several processes at once. */
+export type Sweep = (ctx: Context) => Promise<void>;
+
+/** All that a feature tells the rest of the server. */
+export interface Module {
+  name: string;
+  routes?: RouteHandler[];
+  events?: EventHandler[];
+  sweeps?: Sweep[];
+  /** Runs once before the server listens. A throw stops the start. */
+  start?(ctx: Context): Promise<void> | void;
+  /** Registers what is not a JSON route: pages, files, redirects. */
+  pages?(http: FastifyInstance, ctx: Context): Promise<void> | void;
+  /** What members can report, and how moderation snapshots and hides it. */
+  content?: ContentKind[];
+  /** Checks a route's `publicText` fields before its handler runs, and throws to refuse them. */
+  checkPublicText?(ctx: Context, fields: Record<string, string>): Promise<void>;
+  /** Runs in the transaction that stores a member's changes to their profile, and throws to refuse them. */
+  profileChanged?(ctx: Context, userId: string, changes: z.output<typeof ProfileChanges>): Promise<void>;
+  /** A member was banned or is closing the account: end what others count on them for. Runs in a transaction. */
+  withdraw?(ctx: Context, userId: string): Promise<void>;
+  /** After `withdraw`, on account closure, in the same transaction. `eraseText` also blanks messages and answers. */
+  erase?(ctx: Context, userId: string, choices: { eraseText: boolean }): Promise<void>;
+  /** This module's part of "download my data". */
+  exportData?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
+}

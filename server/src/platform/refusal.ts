@@ -1,0 +1,54 @@
+import { commonErrors, type ErrorDetail, type ErrorKind } from '@hanin/contract/errors';
+import { say, type Language, type Slots } from '@hanin/contract/language';
+import { issueWording } from '@hanin/contract/validation';
+import type { Logger } from 'pino';
+import type * as z from 'zod';
+import { isDatabaseDown } from './database/failures';
+
+interface RefusalDetails {
+  slots?: Slots;
+  /** The form field beside which the app shows the message. */
+  field?: string;
+  fields?: Record<string, string>;
+}
+
+/** An expected "no", thrown by rules and sent to the caller in their language. */
+export class Refusal extends Error {
+  constructor(
+    readonly kind: ErrorKind,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(kind.code);
+  }
+
+  describe(language: Language): ErrorDetail {
+    const { slots, field, fields } = this.details;
+    const message = say(this.kind, language, slots);
+    return { code: this.kind.code, message, fields: field ? { [field]: message } : fields };
+  }
+}
+
+/** Unwraps a lookup, or answers 404. */
+export function found<Value>(value: Value | null | undefined, kind: ErrorKind = commonErrors.not_found): Value {
+  if (value == null) throw new Refusal(kind);
+  return value;
+}
+
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  language: Language,
+): z.output<Schema> {
+  const result = schema.safeParse(input, { error: issueWording(language) });
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const issue of result.error.issues.slice(0, 20)) fields[issue.path.join('.')] ??= issue.message;
+  throw new Refusal(commonErrors.invalid, { fields });
+}
+
+/** What the caller is told about any failure. Unexpected ones are logged. */
+export function toRefusal(error: unknown, log: Logger): Refusal {
+  if (error instanceof Refusal) return error;
+  log.error({ error }, 'request failed');
+  return new Refusal(isDatabaseDown(error) ? commonErrors.unavailable : commonErrors.internal);
+}
