@@ -1,0 +1,37 @@
+import { users } from '../server/src/modules/members/tables';
+import { button, expect, snap, tab, test, text } from './support/fixtures';
+import { fillAccountStep, signUpAsResident } from './support/onboarding';
+
+test('check 1: a 17-year-old is refused and no account is made', async ({ server, open }) => {
+  const page = await open(null);
+  await snap(page, 'welcome');
+  await fillAccountStep(page, 'young@example.com', '2009년 12월 31일');
+  await expect(text(page, '만 18세 이상만 가입할 수 있어요.')).toBeVisible();
+  await snap(page, 'sign-up');
+  expect(await server.ctx.db.select().from(users)).toEqual([]);
+});
+
+test('an adult signs up and stays signed in after a restart', async ({ open }) => {
+  const page = await open(null);
+  await signUpAsResident(page, ' Seoa@Example.com ', '서아');
+  await expect(tab(page, '모임')).toBeVisible();
+  await page.reload();
+  await tab(page, '프로필').click();
+  await expect(text(page, '서아')).toBeVisible();
+});
+
+test('"use my location" picks the nearest region, and a denial falls back to the list', async ({ open }) => {
+  const allowed = await open(null, '/', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 33.87, longitude: -117.92 },
+  });
+  const denied = await open(null, '/', { permissions: [] });
+  for (const page of [allowed, denied]) {
+    await fillAccountStep(page, 'near@example.com');
+    await button(page, /^사는 도시/).click();
+    await button(page, '내 위치로 찾기').click();
+  }
+  await expect(button(allowed, /^사는 도시.*로스앤젤레스/)).toBeVisible();
+  await expect(text(denied, '목록에서 직접 골라 주세요')).toBeVisible();
+  await snap(denied, 'regions');
+});

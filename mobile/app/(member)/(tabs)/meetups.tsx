@@ -1,0 +1,1 @@
+export { Meetups as default } from '@/screens/meetups/Meetups';

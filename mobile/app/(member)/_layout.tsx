@@ -1,0 +1,3 @@
+export { MemberLayout as default } from '@/navigation/MemberLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

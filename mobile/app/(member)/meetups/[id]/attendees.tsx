@@ -1,0 +1,1 @@
+export { AttendeeManager as default } from '@/screens/meetups/AttendeeManager';

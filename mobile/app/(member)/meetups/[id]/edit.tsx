@@ -1,0 +1,1 @@
+export { EditMeetup as default } from '@/screens/meetups/EditMeetup';

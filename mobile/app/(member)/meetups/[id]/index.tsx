@@ -1,0 +1,1 @@
+export { MeetupPage as default } from '@/screens/meetups/MeetupPage';

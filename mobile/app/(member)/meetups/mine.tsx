@@ -1,0 +1,1 @@
+export { MyMeetups as default } from '@/screens/meetups/MyMeetups';

@@ -1,0 +1,1 @@
+export { CreateMeetup as default } from '@/screens/meetups/CreateMeetup';

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #fcfaf5;
+        word-break: keep-all;
+        overflow-wrap: anywhere;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #28533a;
+        outline-offset: -2px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121714;
+        }
+        :focus-visible {
+          outline-color: #a9d6b6;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>이 앱을 쓰려면 JavaScript를 켜 주세요. Please turn on JavaScript to use this app.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { Touchable } from './Touchable';
+
+export function Card({ onPress, children }: { onPress?: () => void; children: ReactNode }): ReactElement {
+  const { card } = useStyles();
+  return onPress ? (
+    <Touchable role="link" onPress={onPress} style={card}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={card}>{children}</View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    padding: space.lg,
+    gap: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { feelSelection } from '@/services/haptics';
+import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** Left out, the chip is a plain button. */
+  selected?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
+  const styles = useStyles();
+  const tone = selected ? 'accentStrong' : 'muted';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={label}
+      style={styles.target}
+      onPress={() => {
+        feelSelection();
+        onPress();
+      }}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={15} tone={tone} />}
+        <Text tone={tone} style={[styles.label, selected && styles.selectedLabel]}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips that scroll sideways from edge to edge. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  selected: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
+  label: { fontSize: 14, lineHeight: 21 },
+  selectedLabel: { fontWeight: '700' },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  stripContent: { paddingHorizontal: space.gutter, gap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+}));

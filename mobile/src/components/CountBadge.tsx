@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { Text } from './Text';
+
+export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactElement | null {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View style={[styles.badge, style]}>
+      <Text as="kicker" tone="page" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {count > 999 ? '999+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  badge: {
+    minWidth: 18,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.danger,
+  },
+}));

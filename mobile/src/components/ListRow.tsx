@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { space } from '@/theme/metrics';
+import type { Tone } from '@/theme/palette';
+import { themedStyles } from '@/theme/styles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Makes the row one option of a single choice. */
+  chosen?: boolean;
+  /** In place of the chevron. */
+  end?: ReactNode;
+  disabled?: boolean;
+}
+
+/** A tappable line with a hairline under it, for menus, settings and choices. */
+export function ListRow({ label, onPress, detail, icon, tone, chosen, end, disabled }: Props): ReactElement {
+  const styles = useStyles();
+  const mark =
+    chosen === undefined ? (
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    ) : (
+      <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size={22} tone={chosen ? 'accent' : 'muted'} />
+    );
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.row}
+    >
+      {icon && <Icon name={icon} tone={tone} />}
+      <View style={styles.words}>
+        <Text tone={tone}>{label}</Text>
+        {!!detail && (
+          <Text as="detail" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {end === undefined ? mark : end}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    minHeight: 52,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius, space } from '@/theme/metrics';
+import { themedStyles, usePalette } from '@/theme/styles';
+
+export function Input({
+  invalid,
+  style,
+  ...rest
+}: TextInputProps & { invalid?: boolean; ref?: Ref<TextInput> }): ReactElement {
+  const styles = useControlStyles();
+  return (
+    <TextInput
+      placeholderTextColor={usePalette().muted}
+      style={[styles.box, styles.text, rest.multiline && styles.tall, invalid && styles.invalid, style]}
+      {...rest}
+    />
+  );
+}
+
+export const useControlStyles = themedStyles((palette) => ({
+  box: {
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  // Below 16 px, Safari on iPhone zooms the page on focus.
+  text: { fontSize: 16, color: palette.text },
+  tall: { minHeight: 112, textAlignVertical: 'top' },
+  invalid: { borderColor: palette.danger },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type { Bound } from '@/lib/forms';
+import { feelSelection } from '@/services/haptics';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { Icon } from '../Icon';
+import { Column } from '../layout/Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface Words {
+  label: string;
+  hint?: string;
+}
+
+interface Props extends Words {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  error?: string;
+  disabled?: boolean;
+}
+
+export function Toggle({ label, hint, value, onChange, error, disabled }: Props): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      aria-label={label}
+      accessibilityHint={error ?? hint}
+      disabled={disabled}
+      style={styles.row}
+      onPress={() => {
+        feelSelection();
+        onChange(!value);
+      }}
+    >
+      <Column fill>
+        <Text>{label}</Text>
+        {!!(error ?? hint) && (
+          <Text as="detail" tone={error ? 'danger' : 'muted'}>
+            {error ?? hint}
+          </Text>
+        )}
+      </Column>
+      <Icon name={value ? 'checkbox' : 'square-outline'} size={24} tone={value ? 'accent' : 'muted'} />
+    </Touchable>
+  );
+}
+
+export function ToggleField<Values extends FieldValues>({
+  control,
+  name,
+  ...words
+}: Words & Bound<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return <Toggle {...words} value={!!field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

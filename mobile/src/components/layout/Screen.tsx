@@ -1,0 +1,68 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READING_WIDTH, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { Overlays } from '../overlays/Overlays';
+import { OfflineBanner } from '../state/OfflineBanner';
+import { AboveKeyboard } from './Keyboard';
+
+interface Props {
+  header?: ReactNode;
+  /** Stays under the content and above the keyboard, such as a `BottomBar`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, reading width, offline banner, toasts and dialogs. */
+export function Screen({ header, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+      <AboveKeyboard>
+        <View style={styles.column}>
+          {header}
+          <OfflineBanner />
+          <View style={styles.content}>
+            {children}
+            {/* Each screen hosts its own, because iOS draws a modal screen over anything at the root. */}
+            {isFocused && <Overlays />}
+          </View>
+          {footer}
+        </View>
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+/** Scrolling content within the gutter. */
+export function Body({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function BottomBar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().bottomBar}>{children}</View>;
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  content: { flex: 1 },
+  body: { flexGrow: 1, padding: space.gutter, paddingBottom: space.section, gap: space.lg },
+  bottomBar: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '@/theme/metrics';
+import { usePalette } from '@/theme/styles';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+  /** Take the rest of the parent. */
+  fill?: boolean;
+  /** Keep the page gutter on both sides. */
+  inset?: boolean;
+}
+
+export function Column({ gap, fill, inset, style, ...rest }: Props): ReactElement {
+  return <View style={[gap && { gap: space[gap] }, fill && styles.fill, inset && styles.inset, style]} {...rest} />;
+}
+
+export function Row({ gap = 'sm', wrap, style, ...rest }: Props & { wrap?: boolean }): ReactElement {
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+}
+
+export function Divider(): ReactElement {
+  return <View style={{ height: 1, backgroundColor: usePalette().hairline }} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap', rowGap: space.xs },
+  fill: { flex: 1, minWidth: 0 },
+  inset: { paddingHorizontal: space.gutter },
+});

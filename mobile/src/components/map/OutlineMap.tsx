@@ -1,0 +1,83 @@
+import 'leaflet/dist/leaflet.css';
+import * as Leaflet from 'leaflet';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { feature } from 'topojson-client';
+import world from 'world-atlas/countries-50m.json';
+import { usePalette } from '@/theme/styles';
+import type { PlaceMapProps } from './types';
+
+const topology = world as unknown as Parameters<typeof feature>[0];
+const LAND = feature(topology, topology.objects.land ?? 'land');
+const RING_KM = [2, 5, 10, 20];
+
+/** The web's map: coastlines, the city centre, distance rings and a scale. It contacts no tile service. */
+export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapProps): ReactElement {
+  const palette = usePalette();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Leaflet.Map>();
+  const movable = onPick !== undefined;
+  const pick = useEffectEvent((at: Leaflet.LatLng) => onPick?.({ lat: at.lat, lng: at.wrap().lng }));
+  const focus = useEffectEvent(() => pin ?? area ?? city);
+  const { lat, lng, name } = city;
+
+  useEffect(() => {
+    if (!container.current) return;
+    const handlers = { dragging: movable, zoomControl: movable, touchZoom: movable, keyboard: movable };
+    const created = Leaflet.map(container.current, {
+      ...handlers,
+      scrollWheelZoom: false,
+      doubleClickZoom: false,
+      attributionControl: false,
+      zoomAnimation: false,
+      minZoom: 7,
+      maxZoom: 16,
+    });
+    created.setView(focus(), movable ? 11 : 12);
+    const line = { interactive: false, color: palette.outline, weight: 1 };
+    Leaflet.geoJSON(LAND, { style: { ...line, fillColor: palette.warm, fillOpacity: 1 } }).addTo(created);
+    for (const km of RING_KM)
+      Leaflet.circle([lat, lng], { ...line, radius: km * 1000, fill: false, dashArray: '4 4' }).addTo(created);
+    const caption = Object.assign(document.createElement('span'), { textContent: name });
+    Leaflet.circleMarker([lat, lng], { ...line, radius: 3, color: palette.muted, fillOpacity: 1 })
+      .bindTooltip(caption, { permanent: true, direction: 'bottom' })
+      .addTo(created);
+    Leaflet.control.scale({ imperial: false }).addTo(created);
+    created.on('click', ({ latlng }) => pick(latlng));
+    created.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && pick(created.getCenter()));
+    setMap(created);
+    return () => void created.remove();
+  }, [lat, lng, name, movable, palette]);
+
+  useEffect(() => {
+    const spot = pin ?? area;
+    if (!map?.getPane('mapPane') || !spot) return;
+    const mark = pin
+      ? Leaflet.circleMarker(pin, {
+          interactive: false,
+          radius: 9,
+          color: palette.card,
+          weight: 3,
+          fillColor: palette.accentStrong,
+          fillOpacity: 1,
+        })
+      : Leaflet.circle(spot, {
+          interactive: false,
+          radius: area?.radiusM ?? 0,
+          color: palette.accent,
+          weight: 1,
+          fillOpacity: 0.25,
+        });
+    mark.addTo(map);
+    if (!movable) map.panTo(spot, { animate: false });
+    return () => void mark.remove();
+  }, [map, pin, area, movable, palette]);
+
+  return (
+    <div
+      ref={container}
+      role={movable ? 'application' : 'img'}
+      aria-label={label}
+      style={{ height: '100%', background: palette.skySoft, cursor: movable ? 'crosshair' : 'default' }}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius } from '@/theme/metrics';
+import { usePalette } from '@/theme/styles';
+import { MAP_HEIGHT, type PlaceMapProps } from './types';
+
+// Without a connection the map's code may not load. The frame then stays empty.
+const OutlineMap = lazy<(props: PlaceMapProps) => ReactElement | null>(() =>
+  import('./OutlineMap').catch(() => ({ default: () => null })),
+);
+
+export function PlaceMap(props: PlaceMapProps): ReactElement {
+  const height = props.onPick ? MAP_HEIGHT.picking : MAP_HEIGHT.shown;
+  return (
+    <View style={{ height, borderRadius: radius.card, overflow: 'hidden', backgroundColor: usePalette().warm }}>
+      <Suspense>
+        <OutlineMap {...props} />
+      </Suspense>
+    </View>
+  );
+}

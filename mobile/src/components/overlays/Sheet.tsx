@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+import { radius, READING_WIDTH, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { IconButton } from '../IconButton';
+import { AboveKeyboard } from '../layout/Keyboard';
+import { Text } from '../Text';
+import { DragToClose } from './DragToClose';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Keep a fixed height, for content that changes as the member types. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** A panel that rises from the bottom. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const t = useStrings(commonStrings);
+  const handle = (
+    <View collapsable={false} style={styles.handle}>
+      <Text as="heading" role="heading" fill>
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('close')} onPress={onClose} />
+    </View>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard>
+        <View style={[styles.scrim, { paddingTop: insets.top + space.section }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <DragToClose
+            handle={handle}
+            onClose={onClose}
+            style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + space.lg }]}
+          >
+            {children}
+          </DragToClose>
+        </View>
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    paddingHorizontal: space.gutter,
+    gap: space.sm,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: palette.page,
+  },
+  tall: { flex: 1 },
+  handle: { flexDirection: 'row', alignItems: 'center', paddingTop: space.md, marginRight: -10 },
+}));

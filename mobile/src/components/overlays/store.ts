@@ -1,0 +1,50 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+import type { IconName } from '../Icon';
+
+const TOAST_MS = 3500;
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  danger?: boolean;
+}
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+type Popup =
+  | { kind: 'menu'; title?: string; items: MenuItem[] }
+  | ({ kind: 'question'; answer: (yes: boolean) => void } & Question);
+
+export const useOverlays = create<{ toast: string | null; popup: Popup | null }>(() => ({ toast: null, popup: null }));
+
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function toast(message: string): void {
+  clearTimeout(toastTimer);
+  useOverlays.setState({ toast: message });
+  AccessibilityInfo.announceForAccessibility(message);
+  toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
+}
+
+/** The one action sheet. Falsy items are left out, so that a condition can stand in the list. */
+export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string): void {
+  useOverlays.setState({ popup: { kind: 'menu', title, items: items.filter((item) => !!item) } });
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((answer) => useOverlays.setState({ popup: { kind: 'question', ...question, answer } }));
+}
+
+export function closePopup(confirmed = false): void {
+  const { popup } = useOverlays.getState();
+  useOverlays.setState({ popup: null });
+  if (popup?.kind === 'question') popup.answer(confirmed);
+}

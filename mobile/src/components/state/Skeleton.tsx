@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+import { radius, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+
+export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
+  const styles = useStyles();
+  const t = useStrings(commonStrings);
+  return (
+    <View role="progressbar" aria-label={t('loading')} style={styles.list}>
+      {Array.from({ length: cards }, (_, index) => (
+        <View key={index} style={styles.card}>
+          {(['30%', '80%', '55%'] as const).map((width) => (
+            <View key={width} style={[styles.line, { width }]} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  list: { padding: space.gutter, gap: space.md },
+  card: { padding: space.lg, gap: space.md, borderRadius: radius.card, borderWidth: 1, borderColor: palette.hairline },
+  line: { height: 14, borderRadius: radius.pill, backgroundColor: palette.sunken },
+}));

@@ -1,0 +1,5 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+/** On a phone, Enter makes a new line and the button sends. */
+export function useSendOnEnter(_input: RefObject<TextInput | null>, _send: (text: string) => void): void {}

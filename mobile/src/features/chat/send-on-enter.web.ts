@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+/** Enter sends and Shift+Enter makes a new line. One Enter in the middle of a Hangul syllable sends it whole. */
+export function useSendOnEnter(input: RefObject<TextInput | null>, send: (text: string) => void): void {
+  const onSend = useEffectEvent(send);
+
+  useEffect(() => {
+    const field = input.current as unknown as HTMLTextAreaElement;
+    const listening = new AbortController();
+    const options = { signal: listening.signal };
+    let sendAfterComposing = false;
+
+    field.addEventListener(
+      'keydown',
+      (event) => {
+        const isEnter = !event.shiftKey && (event.key === 'Enter' || event.code === 'Enter');
+        // Clearing the field now would leave the syllable being composed behind in it.
+        sendAfterComposing = isEnter && event.isComposing;
+        if (!isEnter || event.isComposing) return;
+        event.preventDefault();
+        onSend(field.value);
+      },
+      options,
+    );
+    // Some browsers follow with a second, plain Enter. That one then sends, and this finds the flag down.
+    field.addEventListener(
+      'compositionend',
+      () => setTimeout(() => sendAfterComposing && onSend(field.value)),
+      options,
+    );
+    return () => listening.abort();
+  }, [input]);
+}

@@ -1,0 +1,82 @@
+import { attendanceRoutes, type Attendee } from '@hanin/contract/attendances';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/layout/Stack';
+import { confirm, toast } from '@/components/overlays/store';
+import { Text } from '@/components/Text';
+import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
+import { useNameOf } from '@/features/members/strings';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useAction } from '@/lib/queries';
+
+const strings = defineStrings({
+  approve: ['승인', 'Approve'],
+  decline: ['거절', 'Decline'],
+  remove: ['내보내기', 'Remove'],
+  readmit: ['다시 신청 허용', 'Let them back'],
+  approveDone: ['{name} 님을 승인했어요.', 'You approved {name}.'],
+  declineDone: ['{name} 님의 신청을 거절했어요.', 'You declined {name}.'],
+  removeDone: ['{name} 님을 내보냈어요.', 'You removed {name}.'],
+  readmitDone: ['{name} 님이 다시 신청할 수 있어요.', '{name} can ask to join again.'],
+  removeTitle: ['{name} 님을 내보낼까요?', 'Remove {name}?'],
+  removeMessage: [
+    '채팅방에서 바로 나가게 되고, 다시 허용하기 전에는 참가할 수 없어요.',
+    'They leave the chat at once, and cannot rejoin unless you let them back.',
+  ],
+});
+
+type Step = 'approve' | 'decline' | 'remove' | 'readmit';
+
+const STEPS: Record<Attendee['state'], Step[]> = {
+  pending: ['decline', 'approve'],
+  approved: ['remove'],
+  declined: ['readmit'],
+  removed: ['readmit'],
+  left: [],
+};
+
+function StepButton({ step, attendee }: { step: Step; attendee: Attendee }): ReactElement {
+  const t = useStrings(strings);
+  const name = useNameOf()(attendee.member);
+  const action = useAction(attendanceRoutes[step], {
+    refresh: ['meetups'],
+    onDone: () => toast(t(`${step}Done`, { name })),
+  });
+
+  async function take(): Promise<void> {
+    const question = {
+      title: t('removeTitle', { name }),
+      message: t('removeMessage'),
+      confirmLabel: t('remove'),
+      danger: true,
+    };
+    if (step !== 'remove' || (await confirm(question))) action.mutate({ params: { id: attendee.id } });
+  }
+
+  return (
+    <Button
+      fill
+      needsServer
+      kind={step === 'approve' ? 'primary' : 'outline'}
+      label={t(step)}
+      busy={action.isPending}
+      onPress={() => void take()}
+    />
+  );
+}
+
+export function AttendeeTile({ attendee }: { attendee: Attendee }): ReactElement {
+  const summaryOf = useTrustSummary();
+  return (
+    <Card>
+      <MemberLine member={attendee.member} detail={summaryOf(attendee.member)} />
+      {!!attendee.note && <Text>{attendee.note}</Text>}
+      <Row>
+        {STEPS[attendee.state].map((step) => (
+          <StepButton key={`${attendee.id} ${step}`} step={step} attendee={attendee} />
+        ))}
+      </Row>
+    </Card>
+  );
+}

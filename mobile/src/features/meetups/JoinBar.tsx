@@ -1,0 +1,106 @@
+import { attendanceRoutes } from '@hanin/contract/attendances';
+import type { MeetupDetail } from '@hanin/contract/meetups';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Column, Row } from '@/components/layout/Stack';
+import { confirm, toast } from '@/components/overlays/store';
+import { Text } from '@/components/Text';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useAction } from '@/lib/queries';
+import { meetupStrings } from './strings';
+
+const strings = defineStrings({
+  join: ['참가하기', 'Join'],
+  ask: ['참가 신청', 'Ask to join'],
+  joined: ['참가가 확정됐어요. 인사를 나눠 보세요.', 'You are in. Say hello!'],
+  openChat: ['채팅 열기', 'Open chat'],
+  leave: ['나가기', 'Leave'],
+  leaveTitle: ['모임에서 나갈까요?', 'Leave this meetup?'],
+  leaveMessage: [
+    '채팅방에서도 나가게 되고, 장소를 더 볼 수 없어요.',
+    'You will also leave its chat and no longer see the place.',
+  ],
+  pending: ['승인을 기다리고 있어요', 'Waiting for approval'],
+  pendingHint: ['승인되면 바로 알려 드릴게요', 'We will tell you as soon as you are in'],
+  withdraw: ['신청 취소', 'Withdraw'],
+  turnedAway: ['이 모임에는 참가할 수 없어요', 'You cannot join this meetup'],
+  turnedAwayHint: ['호스트가 다시 허용하면 신청할 수 있어요', 'You can ask again if the host allows it'],
+  requests: ['신청 {count}건 보기', '{count} requests', '1 request'],
+});
+
+const refresh = ['meetups', 'rooms'];
+
+function Status({ title, hint }: { title: string; hint: string }): ReactElement {
+  return (
+    <Column fill>
+      <Text as="label">{title}</Text>
+      <Text as="detail" tone="muted">
+        {hint}
+      </Text>
+    </Column>
+  );
+}
+
+/** The one next step for the viewer's state in a meetup. */
+export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
+  const t = useStrings(strings);
+  const tMeetup = useStrings(meetupStrings);
+  const { id, chatId, state, viewer } = meetup;
+  const leaving = useAction(attendanceRoutes.leave, { refresh });
+  const joining = useAction(attendanceRoutes.join, {
+    refresh,
+    onDone: (seat) => seat.state === 'approved' && toast(t('joined')),
+  });
+  const leave = (): void => leaving.mutate({ params: { id: viewer.attendanceId ?? '' } });
+
+  async function askToLeave(): Promise<void> {
+    if (await confirm({ title: t('leaveTitle'), message: t('leaveMessage'), confirmLabel: t('leave'), danger: true }))
+      leave();
+  }
+
+  if (chatId) {
+    const manageLabel = viewer.pendingCount > 0 ? t('requests', { count: viewer.pendingCount }) : tMeetup('manage');
+    return (
+      <Row>
+        {viewer.isHost ? (
+          <Button fill kind="outline" label={manageLabel} onPress={() => router.push(`/meetups/${id}/attendees`)} />
+        ) : (
+          <Button
+            kind="outline"
+            needsServer
+            label={t('leave')}
+            busy={leaving.isPending}
+            onPress={() => void askToLeave()}
+          />
+        )}
+        <Button fill label={t('openChat')} onPress={() => router.push(`/rooms/${chatId}`)} />
+      </Row>
+    );
+  }
+  if (viewer.attendance === 'pending') {
+    return (
+      <Row>
+        <Status title={t('pending')} hint={t('pendingHint')} />
+        <Button kind="outline" needsServer label={t('withdraw')} busy={leaving.isPending} onPress={leave} />
+      </Row>
+    );
+  }
+  if (viewer.attendance === 'declined' || viewer.attendance === 'removed') {
+    return (
+      <Row>
+        <Status title={t('turnedAway')} hint={t('turnedAwayHint')} />
+      </Row>
+    );
+  }
+  const label = state === 'open' ? t(meetup.autoAccept ? 'join' : 'ask') : tMeetup(state);
+  return (
+    <Button
+      needsServer
+      label={label}
+      disabled={state !== 'open'}
+      busy={joining.isPending}
+      onPress={() => joining.mutate({ body: { meetupId: id } })}
+    />
+  );
+}

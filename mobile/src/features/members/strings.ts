@@ -1,0 +1,17 @@
+import type { MemberCard } from '@hanin/contract/members';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+
+export const memberStrings = defineStrings({
+  resident: ['거주민', 'Resident'],
+  traveller: ['여행자', 'Traveller'],
+  planning: ['이주 준비', 'Planning a move'],
+  hosting: ['호스트 {score}', 'Hosting {score}'],
+  participation: ['참여 {score}', 'Participation {score}'],
+});
+
+/** Gives a member's nickname, or "deleted user". */
+export function useNameOf(): (member: Pick<MemberCard, 'nickname'> | null) => string {
+  const t = useStrings(commonStrings);
+  return (member) => member?.nickname ?? t('deletedUser');
+}

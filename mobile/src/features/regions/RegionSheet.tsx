@@ -1,0 +1,102 @@
+import { byDistance, searchRegions, type Region } from '@hanin/contract/regions';
+import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '@/components/Button';
+import { Input } from '@/components/form/Input';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { EmptyState } from '@/components/state/EmptyState';
+import { Loaded } from '@/components/state/Loaded';
+import { Notice } from '@/components/Tag';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { roughPosition } from '@/services/location';
+import { useNamer, useRegions } from './regions';
+
+const strings = defineStrings({
+  search: ['도시 검색', 'Search cities'],
+  placeholder: ['도시나 나라 이름 (뉴욕, LA, ㅂㄹㄹ)', 'City or country'],
+  locate: ['내 위치로 찾기', 'Use my location'],
+  noPosition: [
+    '위치를 확인할 수 없어요. 목록에서 직접 골라 주세요.',
+    'Your location is unavailable. Please pick from the list.',
+  ],
+  none: ['찾는 도시가 없어요', 'No such city on the list'],
+  noneHint: ['가까운 큰 도시나 나라 이름으로 찾아보세요.', 'Try the nearest large city, or the country.'],
+});
+
+interface Props {
+  title: string;
+  value?: string;
+  /** Region ids to list before the rest. */
+  first?: string[];
+  onPick: (regionId: string) => void;
+  onClose: () => void;
+}
+
+export function RegionSheet({ title, value, first = [], onPick, onClose }: Props): ReactElement {
+  const t = useStrings(strings);
+  const regions = useRegions();
+  const named = useNamer();
+  const [query, setQuery] = useState('');
+  const [locating, setLocating] = useState<'idle' | 'busy' | 'failed'>('idle');
+
+  function pick({ id }: Region): void {
+    onClose();
+    onPick(id);
+  }
+
+  async function pickNearest(all: Region[]): Promise<void> {
+    setLocating('busy');
+    const position = await roughPosition();
+    const nearest = position && byDistance(all, position)[0];
+    if (nearest) pick(nearest);
+    else setLocating('failed');
+  }
+
+  const listed = (all: Region[]): Region[] =>
+    searchRegions([...new Set([...first.flatMap((id) => all.filter((region) => region.id === id)), ...all])], query);
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Input
+        aria-label={t('search')}
+        placeholder={t('placeholder')}
+        autoCorrect={false}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <Loaded query={regions}>
+        {({ items }) => (
+          <>
+            {locating === 'failed' ? (
+              <Notice text={t('noPosition')} />
+            ) : (
+              <Button
+                kind="quiet"
+                icon="locate-outline"
+                label={t('locate')}
+                busy={locating === 'busy'}
+                onPress={() => void pickNearest(items)}
+              />
+            )}
+            <FlatList
+              data={listed(items)}
+              initialNumToRender={14}
+              windowSize={5}
+              keyboardShouldPersistTaps="handled"
+              ListEmptyComponent={<EmptyState icon="search-outline" title={t('none')} hint={t('noneHint')} />}
+              renderItem={({ item }) => (
+                <ListRow
+                  label={named(item).name}
+                  detail={named(item).countryName}
+                  chosen={item.id === value}
+                  onPress={() => pick(item)}
+                />
+              )}
+            />
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

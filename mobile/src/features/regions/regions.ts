@@ -1,0 +1,31 @@
+import { regionRoutes, type Region } from '@hanin/contract/regions';
+import { DAY } from '@hanin/contract/time';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLanguage } from '@/i18n/language';
+import { useApi } from '@/lib/queries';
+
+/** The whole list is kept on the device, so that search and "use my location" never leave it. */
+export function useRegions(): UseQueryResult<{ items: Region[] }> {
+  return useApi(regionRoutes.list, { query: {} }, { staleTime: DAY, meta: { constant: true } });
+}
+
+export interface NamedRegion extends Region {
+  /** The city in the reader's language. */
+  name: string;
+}
+
+export function useNamer(): (region: Region) => NamedRegion {
+  const isKorean = useLanguage() === 'ko';
+  return (region) => ({
+    ...region,
+    name: isKorean ? region.cityKo : region.city,
+    countryName: isKorean ? region.countryNameKo : region.countryName,
+  });
+}
+
+/** Undefined until the list has loaded. */
+export function useRegion(id: string | undefined): NamedRegion | undefined {
+  const named = useNamer();
+  const region = useRegions().data?.items.find((each) => each.id === id);
+  return region && named(region);
+}

@@ -1,0 +1,43 @@
+import '@/lib/polyfills';
+import type { Language } from '@hanin/contract/language';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { create } from 'zustand';
+
+const STORAGE_KEY = 'language';
+
+export type LanguageChoice = Language | 'device';
+
+export const i18n = createInstance();
+void i18n.init({
+  initAsync: false,
+  resources: {},
+  fallbackLng: 'ko',
+  interpolation: { escapeValue: false, prefix: '{', suffix: '}' },
+});
+
+function resolve(choice: LanguageChoice): { choice: LanguageChoice; language: Language } {
+  const device = getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en';
+  return { choice, language: choice === 'device' ? device : choice };
+}
+
+export const useLanguageState = create(() => resolve('device'));
+
+export function useLanguage(): Language {
+  return useLanguageState((state) => state.language);
+}
+
+export function currentLanguage(): Language {
+  return useLanguageState.getState().language;
+}
+
+export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
+  useLanguageState.setState(resolve(choice));
+  await AsyncStorage.setItem(STORAGE_KEY, choice);
+}
+
+export async function restoreLanguage(): Promise<void> {
+  const saved = await AsyncStorage.getItem(STORAGE_KEY);
+  if (saved === 'ko' || saved === 'en') useLanguageState.setState(resolve(saved));
+}

@@ -1,0 +1,73 @@
+import { topicOf, type Page, type Route, type RouteInput, type RouteOutput } from '@hanin/contract/route';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { toast } from '@/components/overlays/store';
+import { api, messageOf } from '@/services/api';
+import { feelSuccess } from '@/services/haptics';
+import { refreshTopics } from '@/services/query-client';
+
+const call = api as (route: Route, input: object) => Promise<never>;
+
+/** A key starts with the route's topic, which is what the server names when something changes. */
+export function keyOf<R extends Route>(route: R, input: RouteInput<R>): readonly unknown[] {
+  return [topicOf(route), route.path, input];
+}
+
+/** `meta.persist: false` keeps a result off the disk; `meta.constant` spares it the refetch on reconnect. */
+type Options<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime' | 'meta' | 'placeholderData' | 'gcTime'>;
+
+export function useApi<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options?: Options<RouteOutput<R>>,
+): UseQueryResult<RouteOutput<R>> {
+  return useQuery<RouteOutput<R>>({ queryKey: keyOf(route, input), queryFn: () => call(route, input), ...options });
+}
+
+export type PagesQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;
+
+/** A keyset-paged list, for `PagedList`. */
+export function usePagedApi<R extends Route & { query: object }>(
+  route: R,
+  input: RouteInput<R>,
+  options?: Pick<Options<unknown>, 'meta' | 'gcTime'> & { enabled?: boolean },
+): PagesQuery<RouteOutput<R>> {
+  return useInfiniteQuery({
+    queryKey: [...keyOf(route, input), 'pages'],
+    queryFn: ({ pageParam }): Promise<RouteOutput<R>> =>
+      call(route, { ...input, query: { ...(input as { query: object }).query, cursor: pageParam } }),
+    initialPageParam: '',
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    ...options,
+  });
+}
+
+interface ActionOptions<R extends Route> {
+  /** Topics to refetch afterwards, besides the route's own. */
+  refresh?: string[];
+  onDone?: (result: RouteOutput<R>) => void;
+}
+
+/** A write behind a button. A failure shows as a toast, and either way the screen is brought up to date. */
+export function useAction<R extends Route>(
+  route: R,
+  { refresh = [], onDone }: ActionOptions<R> = {},
+): UseMutationResult<RouteOutput<R>, Error, RouteInput<R>> {
+  return useMutation<RouteOutput<R>, Error, RouteInput<R>>({
+    mutationFn: (input) => call(route, input),
+    onSuccess(result) {
+      feelSuccess();
+      onDone?.(result);
+    },
+    onError: (error) => toast(messageOf(error)),
+    onSettled: () => refreshTopics([topicOf(route), ...refresh]),
+  });
+}

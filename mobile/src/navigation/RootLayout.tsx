@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { restoreLanguage } from '@/i18n/language';
+import { watchConnectivity } from '@/services/connectivity';
+import { persistOptions, queryClient } from '@/services/query-client';
+import { restoreSession } from '@/services/session';
+import { useFontsReady } from '@/theme/fonts';
+import { DARK } from '@/theme/palette';
+import { usePalette } from '@/theme/styles';
+import { PlatformProviders } from './Providers';
+
+void SplashScreen.preventAutoHideAsync();
+watchConnectivity();
+
+/** Holds the splash screen until the sign-in, language and font are ready. */
+export function RootLayout(): ReactElement | null {
+  const palette = usePalette();
+  const [isRestored, setRestored] = useState(false);
+  const isReady = useFontsReady() && isRestored;
+
+  useEffect(() => {
+    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setRestored(true));
+  }, []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  const base = palette === DARK ? DarkTheme : DefaultTheme;
+  return (
+    <PlatformProviders>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
+          <StatusBar style="auto" />
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+        </ThemeProvider>
+      </PersistQueryClientProvider>
+    </PlatformProviders>
+  );
+}

@@ -1,0 +1,61 @@
+import { STANDINGS } from '@hanin/contract/members';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import { Column, Divider, Row } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
+import { authStrings } from '@/features/auth/strings';
+import { StandingTag } from '@/features/members/StandingTag';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+
+const strings = defineStrings({
+  tagline: ['어느 도시에 있든,\n오늘 만날 사람이 있어요', 'Whichever city you are in,\nthere is someone to meet today'],
+  resident: ['퇴근 후 번개부터 매주 만나는 모임까지', 'From a dinner tonight to a weekly club'],
+  traveller: ['머무는 동안 함께할 동행과 현지 소식', 'Company and local news during your stay'],
+  planning: ['먼저 살아 본 사람에게 바로 묻기', 'Ask the people who already live there'],
+  start: ['이메일로 시작하기', 'Start with email'],
+  adults: ['만 18세 이상만 이용할 수 있어요.', 'For adults aged 18 and over.'],
+});
+
+export function Welcome(): ReactElement {
+  const t = useStrings(strings);
+  const footer = (
+    <BottomBar>
+      <Button label={t('start')} onPress={() => router.push('/sign-up')} />
+      <Button kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => router.push('/sign-in')} />
+      <Text as="caption" tone="muted" center>
+        {t('adults')}
+      </Text>
+    </BottomBar>
+  );
+  return (
+    <Screen footer={footer}>
+      <Body>
+        <Column fill gap="lg" style={styles.middle}>
+          <Text as="label" tone="accent">
+            {useStrings(commonStrings)('appName')}
+          </Text>
+          <Text as="page" tone="accentStrong" role="heading">
+            {t('tagline')}
+          </Text>
+          {STANDINGS.map((standing) => (
+            <Column key={standing} gap="lg">
+              <Divider />
+              <Column gap="xs">
+                <Row>
+                  <StandingTag standing={standing} />
+                </Row>
+                <Text>{t(standing)}</Text>
+              </Column>
+            </Column>
+          ))}
+        </Column>
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ middle: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0 } });

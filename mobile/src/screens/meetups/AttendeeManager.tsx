@@ -1,0 +1,40 @@
+import { attendanceRoutes } from '@hanin/contract/attendances';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Segments } from '@/components/Segments';
+import { EmptyState } from '@/components/state/EmptyState';
+import { PagedList } from '@/components/state/PagedList';
+import { AttendeeTile } from '@/features/meetups/AttendeeTile';
+import { meetupStrings } from '@/features/meetups/strings';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { usePagedApi } from '@/lib/queries';
+
+const strings = defineStrings({
+  pending: ['신청', 'Requests'],
+  approved: ['참가', 'Attending'],
+  declined: ['거절함', 'Declined'],
+  removed: ['내보냄', 'Removed'],
+  empty: ['여기에는 아무도 없어요', 'No one here'],
+  emptyHint: ['새 신청이 오면 이 화면에 바로 나타나요.', 'New requests appear here as they arrive.'],
+});
+
+const STATES = ['pending', 'approved', 'declined', 'removed'] as const;
+
+export function AttendeeManager(): ReactElement {
+  const t = useStrings(strings);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [state, setState] = useState<(typeof STATES)[number]>('pending');
+  const attendees = usePagedApi(attendanceRoutes.list, { query: { meetupId: id, state } });
+  return (
+    <Screen header={<TopBar title={useStrings(meetupStrings)('manage')} />}>
+      <Segments values={STATES} value={state} onChange={setState} labelOf={t} />
+      <PagedList
+        query={attendees}
+        renderItem={(attendee) => <AttendeeTile attendee={attendee} />}
+        empty={<EmptyState icon="people-outline" title={t('empty')} hint={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}

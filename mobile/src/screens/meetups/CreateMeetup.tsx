@@ -1,0 +1,76 @@
+import { meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
+import { HOUR, wallClock } from '@hanin/contract/time';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { v4 as uuid } from 'uuid';
+import { FormScreen } from '@/components/form/FormScreen';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Loaded } from '@/components/state/Loaded';
+import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
+import { meetupStrings } from '@/features/meetups/strings';
+import { useMe } from '@/features/members/me';
+import { useRegion, useRegions, type NamedRegion } from '@/features/regions/regions';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { keyOf } from '@/lib/queries';
+import { api } from '@/services/api';
+import { queryClient, refreshTopics } from '@/services/query-client';
+
+const strings = defineStrings({ submit: ['모임 열기', 'Create meetup'] });
+
+/** This evening at seven, or the next full hour that leaves people time to come. */
+function suggestedStart(timeZone: string): string {
+  const soon = `${wallClock(Date.now() + 2 * HOUR, timeZone).slice(0, 13)}:00`;
+  const evening = `${soon.slice(0, 10)}T19:00`;
+  return soon > evening ? soon : evening;
+}
+
+function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
+  return {
+    id: uuid(),
+    type: 'oneOff',
+    category: 'food',
+    title: '',
+    description: '',
+    placeName: '',
+    regionId: region.id,
+    startLocal: suggestedStart(region.timeZone),
+    durationMin: 120,
+    capacity: 6,
+    autoAccept: false,
+  };
+}
+
+function open(meetup: MeetupDetail): void {
+  queryClient.setQueryData(keyOf(meetupRoutes.detail, { params: { id: meetup.id } }), meetup);
+  void refreshTopics(['meetups', 'home']);
+  router.replace(`/meetups/${meetup.id}`);
+}
+
+function CreateForm({ region }: { region: NamedRegion }): ReactElement {
+  const [defaults] = useState(() => defaultsFor(region));
+  const form = useSchemaForm(NewMeetup, defaults, 'meetup');
+  return (
+    <FormScreen
+      title={useStrings(meetupStrings)('create')}
+      form={form}
+      submitLabel={useStrings(strings)('submit')}
+      submit={(body) => api(meetupRoutes.create, { body })}
+      onDone={open}
+    >
+      <MeetupFields control={form.control} isNew />
+    </FormScreen>
+  );
+}
+
+export function CreateMeetup(): ReactElement {
+  const regions = useRegions();
+  const region = useRegion(useMe().currentRegionId);
+  if (region) return <CreateForm region={region} />;
+  return (
+    <Screen header={<TopBar modal />}>
+      <Loaded query={regions}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
+import { wallClock } from '@hanin/contract/time';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/components/form/FormScreen';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Loaded } from '@/components/state/Loaded';
+import { MeetupFields } from '@/features/meetups/MeetupFields';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { useApi } from '@/lib/queries';
+import { goBack } from '@/navigation/go-back';
+import { api } from '@/services/api';
+
+const strings = defineStrings({ title: ['모임 수정', 'Edit meetup'] });
+
+function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
+  const { id, category, title, description, regionId, durationMin, capacity, autoAccept, place } = meetup;
+  const startLocal = wallClock(meetup.startAt, meetup.timeZone);
+  const where = { placeName: place?.name, lat: place?.lat, lng: place?.lng };
+  const form = useSchemaForm(
+    NewMeetup,
+    { type: 'oneOff', category, title, description, regionId, startLocal, durationMin, capacity, autoAccept, ...where },
+    `meetup/${id}`,
+  );
+  return (
+    <FormScreen
+      title={useStrings(strings)('title')}
+      form={form}
+      submitLabel={useStrings(commonStrings)('save')}
+      submit={(body) => api(meetupRoutes.update, { params: { id }, body })}
+      onDone={goBack}
+    >
+      <MeetupFields control={form.control} isNew={false} />
+    </FormScreen>
+  );
+}
+
+export function EditMeetup(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(meetupRoutes.detail, { params: { id } });
+  if (query.data) return <EditForm meetup={query.data} />;
+  return (
+    <Screen header={<TopBar modal />}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}

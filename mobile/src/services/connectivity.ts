@@ -1,0 +1,35 @@
+import { requestFor } from '@hanin/contract/client';
+import { healthRoutes } from '@hanin/contract/health';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { onNetworkChange } from './network';
+import { SERVER_URL } from './server-url';
+
+const PROBE_INTERVAL_MS = 3000;
+
+let nextProbe: ReturnType<typeof setTimeout> | undefined;
+
+async function probe(): Promise<void> {
+  const response = await fetch(SERVER_URL + requestFor(healthRoutes.alive).path).catch(() => null);
+  reportReachable(response?.ok ?? false);
+}
+
+/** "Online" means that our server answers. While it does not, it is asked every few seconds. */
+export function reportReachable(reachable: boolean): void {
+  clearTimeout(nextProbe);
+  onlineManager.setOnline(reachable);
+  if (!reachable) nextProbe = setTimeout(probe, PROBE_INTERVAL_MS);
+}
+
+export function watchConnectivity(): void {
+  onlineManager.setEventListener(() => undefined);
+  onNetworkChange((connected) => (connected ? void probe() : reportReachable(false)));
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+}
+
+const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+}

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const NAMESPACE = 'member/';
+
+/** What the device keeps for the signed-in member: drafts, the outbox, recent chat. Reads are immediate. */
+export interface MemberStorage {
+  get<Value>(key: string): Value | undefined;
+  /** Every value whose key starts with the prefix. */
+  list<Value>(prefix: string): Value[];
+  set(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+let owner: string | null = null;
+const values = new Map<string, string>();
+
+export const memberStorage: MemberStorage = {
+  get(key) {
+    const json = values.get(key);
+    return json === undefined ? undefined : JSON.parse(json);
+  },
+  list: (prefix) => [...values].filter(([key]) => key.startsWith(prefix)).map(([, json]) => JSON.parse(json)),
+  async set(key, value) {
+    if (!owner) return;
+    const json = JSON.stringify(value);
+    values.set(key, json);
+    await AsyncStorage.setItem(owner + key, json);
+  },
+  async remove(key) {
+    values.delete(key);
+    if (owner) await AsyncStorage.removeItem(owner + key);
+  },
+};
+
+/** Loads one member's data and wipes everyone else's. With null, it wipes all. */
+export async function openMemberStorage(userId: string | null): Promise<void> {
+  const prefix = userId && `${NAMESPACE}${userId}/`;
+  owner = prefix;
+  values.clear();
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(NAMESPACE));
+  const isOwn = (key: string): boolean => !!prefix && key.startsWith(prefix);
+  const foreign = keys.filter((key) => !isOwn(key));
+  if (foreign.length > 0) await AsyncStorage.multiRemove(foreign);
+  for (const [key, json] of await AsyncStorage.multiGet(keys.filter(isOwn)))
+    if (json) values.set(key.slice(prefix?.length), json);
+}

@@ -1,0 +1,56 @@
+import { ApiError } from '@hanin/contract/client';
+import { DAY } from '@hanin/contract/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+const KEEP_FOR = 7 * DAY;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: KEEP_FOR,
+      // A refusal will not change, and a timeout has used up the reader's patience.
+      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+    },
+    // A write fails at once when offline. Only chat queues.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'queries',
+    throttleTime: 500,
+    retry: removeOldestQuery,
+  }),
+  maxAge: KEEP_FOR,
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: {
+    // A failed refetch keeps its last copy, unless the server said that the member may not have it.
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && meta?.persist !== false && !isWithheld(state.error),
+  },
+};
+
+export function isWithheld(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
+
+/** Refetches what is on screen under these topics, and marks the rest out of date. */
+export async function refreshTopics(topics: readonly string[]): Promise<void> {
+  const filters = {
+    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => topics.includes(queryKey[0] as string),
+  };
+  // A first fetch that is under way may predate the change, and invalidating alone would not restart it.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+export async function clearQueries(): Promise<void> {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}

@@ -1,0 +1,73 @@
+import { commonErrors, type ErrorDetail } from '@hanin/contract/errors';
+import { staleEvent, type Ack, type ClientEvent, type ServerEvent } from '@hanin/contract/events';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { io } from 'socket.io-client';
+import type * as z from 'zod';
+import { currentLanguage } from '@/i18n/language';
+import { REQUEST_TIMEOUT_MS } from './api';
+import { reportReachable } from './connectivity';
+import { queryClient, refreshTopics } from './query-client';
+import { SERVER_URL } from './server-url';
+import { currentSession, endSession } from './session';
+
+const RETRY_MS = 2000;
+
+/** The one connection, which feeds every room and every live screen. */
+export const socket = io(SERVER_URL, {
+  autoConnect: false,
+  // WebSocket alone needs no sticky routing between servers.
+  transports: ['websocket'],
+  auth: (send) => send({ token: currentSession()?.token, language: currentLanguage() }),
+});
+
+/** Returns the function that stops listening. */
+export function onServerEvent<E extends ServerEvent>(
+  event: E,
+  listener: (payload: z.output<E['payload']>) => void,
+): () => void {
+  const name: string = event.name;
+  socket.on(name, listener);
+  return () => void socket.off(name, listener);
+}
+
+/** Rejects if no acknowledgement comes. A refusal resolves, as `{ error }`. */
+export function emit<E extends ClientEvent>(event: E, payload: z.input<E['payload']>): Promise<Ack<E>> {
+  if (!socket.connected) return Promise.reject(new Error('Not connected'));
+  return socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(event.name, payload);
+}
+
+/** Keeps the socket connected until the returned function is called. */
+export function stayConnected(): () => void {
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  const reconnect = (): void => void (socket.connected || socket.disconnect().connect());
+  // socket.io retries a broken transport by itself, but not a connection that the server ended.
+  const retryIfGivenUp = (): void => void (socket.active || (retry = setTimeout(reconnect, RETRY_MS)));
+
+  function onConnect(): void {
+    reportReachable(true);
+    // Whatever was announced while there was no connection is lost.
+    void queryClient.invalidateQueries(
+      { predicate: (query) => query.meta?.constant !== true },
+      { cancelRefetch: false },
+    );
+  }
+  function onConnectError(error: Error & { data?: ErrorDetail }): void {
+    if (error.data?.code === commonErrors.unauthenticated.code) void endSession();
+    else retryIfGivenUp();
+  }
+  function onDisconnect(reason: string): void {
+    if (reason === 'io server disconnect') socket.connect();
+  }
+
+  socket.on('connect', onConnect).on('connect_error', onConnectError).on('disconnect', onDisconnect).connect();
+  const subscriptions = [
+    onServerEvent(staleEvent, ({ topics }) => void refreshTopics(topics)),
+    onlineManager.subscribe((online) => (online ? reconnect() : socket.io.engine?.close())),
+    focusManager.subscribe((focused) => focused && reconnect()),
+  ];
+  return () => {
+    clearTimeout(retry);
+    for (const unsubscribe of subscriptions) unsubscribe();
+    socket.off('connect', onConnect).off('connect_error', onConnectError).off('disconnect', onDisconnect).disconnect();
+  };
+}

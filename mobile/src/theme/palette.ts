@@ -1,0 +1,46 @@
+export const LIGHT = {
+  page: '#FCFAF5',
+  sunken: '#F5F1E8',
+  card: '#FFFDF8',
+  warm: '#F3EADB',
+  text: '#17211B',
+  muted: '#5F6B64',
+  accent: '#3A6D4B',
+  accentStrong: '#28533A',
+  accentSoft: '#E7F0E8',
+  onAccent: '#FFFFFF',
+  hairline: '#DDD8CD',
+  outline: '#C9C3B7',
+  danger: '#A93645',
+  dangerSoft: '#F9ECEE',
+  sky: '#1F5573',
+  skySoft: '#E3EFF5',
+  amber: '#7A4E12',
+  amberSoft: '#F8ECD6',
+  scrim: 'rgba(10, 14, 11, 0.45)',
+};
+
+export type Palette = typeof LIGHT;
+export type Tone = keyof Palette;
+
+export const DARK: Palette = {
+  page: '#121714',
+  sunken: '#1D241F',
+  card: '#181F1A',
+  warm: '#2C2B23',
+  text: '#ECEAE2',
+  muted: '#A5B0A8',
+  accent: '#8CC49E',
+  accentStrong: '#A9D6B6',
+  accentSoft: '#1F3227',
+  onAccent: '#0E1A12',
+  hairline: '#2D352F',
+  outline: '#4A554D',
+  danger: '#F2A0AA',
+  dangerSoft: '#3A1F23',
+  sky: '#9DCBE6',
+  skySoft: '#182D39',
+  amber: '#E9C487',
+  amberSoft: '#352A15',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
