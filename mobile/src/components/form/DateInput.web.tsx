@@ -1,29 +1,37 @@
-import type { ReactElement } from 'react';
-import { radius, space } from '@/theme/metrics';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { usePalette } from '@/theme/styles';
-import type { DateInputProps } from './DateInput';
+import { DateFace, type DateInputProps } from './DateFace';
 
+const COVER = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  border: 0,
+  padding: 12,
+  font: '16px system-ui',
+  cursor: 'pointer',
+} as const;
+
+/** The browser's own control words dates in the browser's language, so it shows only while it is typed in. */
 export function DateInput({ mode, label, value, onChange }: DateInputProps): ReactElement {
   const palette = usePalette();
-  const style = {
-    boxSizing: 'border-box',
-    width: '100%',
-    minWidth: 0,
-    minHeight: 48,
-    padding: `0 ${space.md}px`,
-    border: `1px solid ${palette.outline}`,
-    borderRadius: radius.control,
-    background: palette.card,
-    color: palette.text,
-    font: '16px system-ui, sans-serif',
-  } as const;
+  const [isTyping, setTyping] = useState(false);
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      value={value}
-      onChange={(event) => onChange(event.target.value)}
-      style={style}
-    />
+    <View>
+      <DateFace mode={mode} label={label} value={value} />
+      <input
+        type={mode}
+        aria-label={label}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onKeyUp={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
+        style={{ ...COVER, opacity: isTyping ? 1 : 0, background: palette.card, color: palette.text }}
+      />
+    </View>
   );
 }

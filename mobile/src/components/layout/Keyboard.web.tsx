@@ -4,3 +4,5 @@ import type { ReactNode } from 'react';
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
+
+export { ScrollView as FieldScroller } from 'react-native';

@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Overlays } from '../overlays/Overlays';
 import { OfflineBanner } from '../state/OfflineBanner';
-import { AboveKeyboard } from './Keyboard';
+import { AboveKeyboard, FieldScroller } from './Keyboard';
 
 interface Props {
   header?: ReactNode;
@@ -43,9 +43,9 @@ export function Screen({ header, footer, children }: Props): ReactElement {
 /** Scrolling content within the gutter. */
 export function Body({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
+    <FieldScroller keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
       {children}
-    </ScrollView>
+    </FieldScroller>
   );
 }
 

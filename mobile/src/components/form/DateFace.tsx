@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useDates } from '@/i18n/dates';
+import { Icon } from '../Icon';
+import { Row } from '../layout/Stack';
+import { Text } from '../Text';
+import { useControlStyles } from './Input';
+
+export interface DateInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `2027-01-09` or `19:00`, with no zone. Empty when nothing is chosen. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function wallClockOf({ mode, value }: Pick<DateInputProps, 'mode' | 'value'>): string {
+  return mode === 'date' ? `${value}T12:00` : `2000-01-01T${value}`;
+}
+
+/** What both twins of `DateInput` show at rest. */
+export function DateFace({ mode, label, value }: Omit<DateInputProps, 'onChange'>): ReactElement {
+  const dates = useDates();
+  const local = wallClockOf({ mode, value });
+  // While a year is being typed, a browser can report one that is no date.
+  const isChosen = !Number.isNaN(Date.parse(`${local}Z`)) && local.length === 16;
+  return (
+    <Row style={useControlStyles().box}>
+      <Text fill tone={isChosen ? 'text' : 'muted'}>
+        {isChosen ? dates[mode === 'date' ? 'day' : 'time'](local) : label}
+      </Text>
+      <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} size={18} tone="muted" />
+    </Row>
+  );
+}
