@@ -1,5 +1,6 @@
 import { perServer, type Context } from '../context';
 import type { Db } from './database';
+import { readRowsQuickly, type ResultShape } from './row-reader';
 
 let statements = 0;
 
@@ -18,6 +19,7 @@ export function prepared<Statement, Shape = void>(
     let statement = byShape.get(key);
     if (!statement) {
       statement = build(ctx.db, shape).prepare(`s${(statements += 1)}`);
+      readRowsQuickly(statement as ResultShape);
       byShape.set(key, statement);
     }
     return statement;
