@@ -17,3 +17,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+jest.mock('react-native-get-random-values', () => ({}));
+// FlashList draws only the rows that fit, and nothing has a size here.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

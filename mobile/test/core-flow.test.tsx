@@ -1,0 +1,42 @@
+import { attendanceRoutes } from '@hanin/contract/attendances';
+import { chatRoutes } from '@hanin/contract/chat';
+import { meetupRoutes } from '@hanin/contract/meetups';
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { launchApp, sampleMember } from './app';
+
+const press = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
+const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a host creates a meetup, approves a request and chats, through the native twins', async () => {
+  const [host, guest] = [await sampleMember('resident'), await sampleMember('planner')];
+  const app = await launchApp(host.token, '/meetups');
+
+  await press('모임 만들기');
+  await type('제목', `${Platform.OS}에서 여는 저녁 번개`);
+  await type('장소 이름', '역 앞 국밥집');
+  // Android has no map without the operator's key.
+  if (Platform.OS === 'android') await press('베를린 중심으로 표시하기');
+  else
+    fireEvent(screen.UNSAFE_getByType('MapView'), 'press', {
+      nativeEvent: { coordinate: { latitude: 52.5, longitude: 13.4 } },
+    });
+  await press('모임 열기');
+  await screen.findByText('역 앞 국밥집');
+  const id = app.getPathname().split('/').at(-1);
+
+  await press('참가자 관리');
+  await guest.call(attendanceRoutes.join, { body: { meetupId: id } });
+  await press('승인');
+  await screen.findByText(/님을 승인했어요/);
+  await press('뒤로');
+  await press('채팅 열기');
+  await type('메시지 보내기', '어서 오세요');
+  await press('전송');
+
+  const { chatId } = await guest.call(meetupRoutes.detail, { params: { id } });
+  await waitFor(async () =>
+    expect((await guest.call(chatRoutes.messages, { params: { id: chatId } })).items.at(-1).text).toBe('어서 오세요'),
+  );
+});
