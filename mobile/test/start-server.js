@@ -1,10 +1,9 @@
 // Jest's global setup: the native tests talk to the real server, started with its sample content.
 const { spawn } = require('node:child_process');
-const { join } = require('node:path');
 
 module.exports = async () => {
   const server = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'demo'], {
-    cwd: join(__dirname, '../..'),
+    cwd: '..',
     env: {
       ...process.env,
       NODE_ENV: undefined,
