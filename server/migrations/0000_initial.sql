@@ -34,6 +34,20 @@ CREATE TABLE "rooms" (
 	CONSTRAINT "rooms_kind" CHECK ("rooms"."kind" in ('group', 'direct'))
 );
 --> statement-breakpoint
+CREATE TABLE "photo_uses" (
+	"kind" text NOT NULL,
+	"item_id" text NOT NULL,
+	"photo_id" uuid NOT NULL,
+	CONSTRAINT "photo_uses_kind_item_id_photo_id_pk" PRIMARY KEY("kind","item_id","photo_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"is_draft" boolean DEFAULT true NOT NULL,
+	"discard_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "attendances" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"meetup_id" uuid NOT NULL,
@@ -124,6 +138,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_uses" ADD CONSTRAINT "photo_uses_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meetups" ADD CONSTRAINT "meetups_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -136,6 +152,9 @@ CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> s
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "room_members_by_user" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photo_uses_by_photo" ON "photo_uses" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_to_discard" ON "photos" USING btree ("discard_at") WHERE "photos"."discard_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_once" ON "attendances" USING btree ("meetup_id","user_id");--> statement-breakpoint
 CREATE INDEX "attendances_by_user" ON "attendances" USING btree ("user_id","state");--> statement-breakpoint
 CREATE INDEX "meetups_upcoming" ON "meetups" USING btree ("region_id","start_at","id") WHERE "meetups"."phase" = 'active';--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { authModule } from './modules/auth/module';
 import { chatModule } from './modules/chat/module';
 import { healthModule } from './modules/health/module';
+import { mediaModule } from './modules/media/module';
 import { meetupsModule } from './modules/meetups/module';
 import { membersModule } from './modules/members/module';
 import { regionsModule } from './modules/regions/module';
@@ -10,6 +11,7 @@ export const MODULES: readonly Module[] = [
   authModule,
   chatModule,
   healthModule,
+  mediaModule,
   meetupsModule,
   membersModule,
   regionsModule,

@@ -1,9 +1,10 @@
 import type { MemberCard } from '@hanin/contract/members';
 import { excerpt } from '@hanin/contract/text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Photo } from '@/features/media/Photo';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
@@ -17,7 +18,9 @@ export function Avatar({
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      {member?.nickname ? (
+      {member?.photoUrl ? (
+        <Photo url={member.photoUrl} thumbnail style={StyleSheet.absoluteFill} />
+      ) : member?.nickname ? (
         <Text
           as="kicker"
           tone="accentStrong"

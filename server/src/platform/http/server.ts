@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { commonErrors } from '@hanin/contract/errors';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -46,6 +47,7 @@ export function createHttpServer(log: Logger): FastifyInstance {
 export async function registerHttp(http: FastifyInstance, ctx: Context, authenticator: Authenticator): Promise<void> {
   // Sign-in travels in a header and never in a cookie, so another origin gains nothing by calling.
   await http.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await http.register(multipart);
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

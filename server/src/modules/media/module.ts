@@ -1,0 +1,55 @@
+import { mediaErrors, mediaRoutes, PHOTO_LIMITS } from '@hanin/contract/media';
+import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { handle, type Module } from '../../platform/module';
+import type { RateRule } from '../../platform/rate-limit';
+import { found, Refusal } from '../../platform/refusal';
+import { discardDuePhotos, readPhoto, storePhoto, urlOf } from './files';
+import { attachPhotos, erasePhotosOf } from './photos';
+import { loadSigningKey, signPhotoUrl } from './signing';
+import { photos } from './tables';
+
+const UPLOAD_RATE: RateRule = { name: 'upload', points: 200, seconds: 3600 };
+
+async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const file = await request.file({ limits: { fileSize: PHOTO_LIMITS.uploadBytes, files: 1, parts: 10 } });
+    return await found(file).toBuffer();
+  } catch (error) {
+    throw new Refusal(
+      (error as { statusCode?: number }).statusCode === 413 ? mediaErrors.photo_too_large : mediaErrors.not_a_photo,
+    );
+  }
+}
+
+export const mediaModule: Module = {
+  name: 'media',
+  start: loadSigningKey,
+  routes: [
+    handle(
+      mediaRoutes.upload,
+      async ({ ctx, viewer, request }) => ({ url: await storePhoto(ctx, viewer.id, await uploadedBytes(request)) }),
+      { rate: UPLOAD_RATE },
+    ),
+  ],
+  pages(http, ctx) {
+    http.get<{ Params: { name: string }; Querystring: Record<string, unknown> }>(
+      '/media/:name',
+      { schema: { hide: true } },
+      async ({ params, query }, reply) => {
+        const bytes = found(await readPhoto(ctx, params.name, query));
+        return reply.type('image/jpeg').header('cache-control', 'private, max-age=86400').send(bytes);
+      },
+    );
+  },
+  sweeps: [discardDuePhotos],
+  async profileChanged(ctx, userId, { photoUrl }) {
+    if (photoUrl !== undefined)
+      await attachPhotos(ctx, userId, { kind: 'profile', id: userId }, photoUrl === null ? [] : [photoUrl]);
+  },
+  erase: erasePhotosOf,
+  async exportData(ctx, userId) {
+    const rows = await ctx.db.select({ id: photos.id }).from(photos).where(eq(photos.ownerId, userId));
+    return { photos: rows.map(({ id }) => ctx.publicUrl + signPhotoUrl(ctx, urlOf(id))) };
+  },
+};

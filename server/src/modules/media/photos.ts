@@ -1,0 +1,92 @@
+import { mediaErrors } from '@hanin/contract/media';
+import { and, eq, inArray, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { photoIdOf } from './signing';
+import { photos, photoUses } from './tables';
+
+export { signPhotoUrl } from './signing';
+
+/** The item that photos belong to. Those used only by a `message` or as `evidence` need a signed URL. */
+export interface PhotoUse {
+  kind: string;
+  id: string;
+}
+
+const ofUse = (use: PhotoUse): SQL | undefined => and(eq(photoUses.kind, use.kind), eq(photoUses.itemId, use.id));
+
+/** Takes the photos' row locks, which orders this against the sweep and against a release. */
+async function addUses(ctx: Context, use: PhotoUse, ids: string[], ownerId?: string): Promise<number> {
+  if (ids.length === 0) return 0;
+  const kept = await ctx.db
+    .update(photos)
+    .set({ isDraft: false, discardAt: null })
+    .where(and(inArray(photos.id, ids), ownerId ? eq(photos.ownerId, ownerId) : undefined))
+    .returning({ photoId: photos.id });
+  if (kept.length > 0)
+    await ctx.db
+      .insert(photoUses)
+      .values(kept.map(({ photoId }) => ({ photoId, kind: use.kind, itemId: use.id })))
+      .onConflictDoNothing();
+  return kept.length;
+}
+
+async function discardUnused(ctx: Context, which: SQL): Promise<void> {
+  // The lock comes first, so that the second statement sees a use that was being added meanwhile.
+  await ctx.db.select({ id: photos.id }).from(photos).where(which).for('no key update');
+  const isUnused = notExists(ctx.db.select().from(photoUses).where(eq(photoUses.photoId, photos.id)));
+  await ctx.db.update(photos).set({ isDraft: false, discardAt: ctx.clock.now() }).where(and(which, isUnused));
+}
+
+async function dropUses(ctx: Context, which: SQL | undefined): Promise<void> {
+  const dropped = await ctx.db.delete(photoUses).where(which).returning();
+  if (dropped.length > 0)
+    await discardUnused(
+      ctx,
+      inArray(
+        photos.id,
+        dropped.map(({ photoId }) => photoId),
+      ),
+    );
+}
+
+/** Sets an item's photos. Each new one must be the member's own upload. */
+export function attachPhotos(ctx: Context, userId: string, use: PhotoUse, urls: readonly string[]): Promise<void> {
+  return ctx.transaction(async () => {
+    const ids = [...new Set(urls.map((url) => (url.includes('?') ? undefined : photoIdOf(url))))];
+    if (!ids.every((id) => id !== undefined)) throw new Refusal(mediaErrors.unknown_photo);
+    const present = await ctx.db.select({ id: photoUses.photoId }).from(photoUses).where(ofUse(use));
+    const added = ids.filter((id) => !present.some((row) => row.id === id));
+    if ((await addUses(ctx, use, added, userId)) < added.length) throw new Refusal(mediaErrors.unknown_photo);
+    if (present.length > 0) await dropUses(ctx, and(ofUse(use), notInArray(photoUses.photoId, ids)));
+  });
+}
+
+/** Keeps photos for as long as the use lasts, whoever owns them. */
+export async function holdPhotos(ctx: Context, use: PhotoUse, urls: readonly string[]): Promise<void> {
+  await ctx.transaction(() =>
+    addUses(
+      ctx,
+      use,
+      urls.flatMap((url) => photoIdOf(url) ?? []),
+    ),
+  );
+}
+
+export function releasePhotos(ctx: Context, use: PhotoUse): Promise<void> {
+  return ctx.transaction(() => dropUses(ctx, ofUse(use)));
+}
+
+/** Evidence outlives the account. */
+export async function erasePhotosOf(ctx: Context, userId: string): Promise<void> {
+  const owned = eq(photos.ownerId, userId);
+  await ctx.db
+    .delete(photoUses)
+    .where(
+      and(
+        ne(photoUses.kind, 'evidence'),
+        inArray(photoUses.photoId, ctx.db.select({ id: photos.id }).from(photos).where(owned)),
+      ),
+    );
+  await discardUnused(ctx, owned);
+}
