@@ -1,41 +1,62 @@
-import { and, eq } from 'drizzle-orm';
+import { chatErrors, chatEvents, LOUNGE_CAPACITY } from '@hanin/contract/chat';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database/rows';
-import { lockRoom } from './posting';
-import { roomMembers, rooms } from './tables';
+import { Refusal } from '../../platform/refusal';
+import { lockRoom, seatOf } from './membership';
+import { pastStays, roomMembers, rooms } from './tables';
 
 interface Group {
+  kind?: 'group' | 'lounge';
   title: string;
   regionId: string;
   meetupId?: string;
 }
 
 /** Returns the room's id. */
-export async function createGroup(ctx: Context, group: Group): Promise<string> {
-  return only(
-    await ctx.db
-      .insert(rooms)
-      .values({ ...group, kind: 'group', lastMessageAt: ctx.clock.now() })
-      .returning({ id: rooms.id }),
-  ).id;
+export async function createGroup(ctx: Context, { kind = 'group', ...group }: Group): Promise<string> {
+  const now = ctx.clock.now();
+  const values = { ...group, kind, lastMessageAt: now, createdAt: now };
+  return only(await ctx.db.insert(rooms).values(values).returning({ id: rooms.id })).id;
 }
 
-export async function renameGroup(ctx: Context, roomId: string, title: string): Promise<void> {
-  await ctx.db.update(rooms).set({ title }).where(eq(rooms.id, roomId));
+async function changeGroup(ctx: Context, roomId: string, change: { title: string } | { notice: string | null }): Promise<void> {
+  await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
+  const members = await ctx.db.select({ id: roomMembers.userId }).from(roomMembers).where(eq(roomMembers.roomId, roomId));
+  ctx.live.refresh(members.map(({ id }) => id), ['rooms']);
 }
 
-export function addToGroup(ctx: Context, roomId: string, userId: string): Promise<void> {
+export function renameGroup(ctx: Context, roomId: string, title: string): Promise<void> {
+  return changeGroup(ctx, roomId, { title });
+}
+
+/** Every member sees the notice, whenever they joined. */
+export function setNotice(ctx: Context, roomId: string, text: string | null): Promise<void> {
+  return changeGroup(ctx, roomId, { notice: text || null });
+}
+
+/** Does nothing for someone who is in the room already. A full lounge refuses with `room_full`. */
+export function addToGroup(ctx: Context, roomId: string, userId: string, { muted = false } = {}): Promise<void> {
   return ctx.transaction(async () => {
-    const seq = await lockRoom(ctx, roomId);
-    await ctx.db.insert(roomMembers).values({ roomId, userId, joinedSeq: seq, readSeq: seq }).onConflictDoNothing();
+    const { kind, lastSeq } = await lockRoom(ctx, roomId);
+    const others = and(eq(roomMembers.roomId, roomId), ne(roomMembers.userId, userId));
+    if (kind === 'lounge' && (await ctx.db.$count(roomMembers, others)) >= LOUNGE_CAPACITY)
+      throw new Refusal(chatErrors.room_full);
+    await ctx.db
+      .insert(roomMembers)
+      .values({ roomId, userId, muted, joinedSeq: lastSeq, readSeq: lastSeq, joinedAt: ctx.clock.now() })
+      .onConflictDoNothing();
     ctx.live.refresh([userId], ['rooms']);
   });
 }
 
 export function removeFromGroup(ctx: Context, roomId: string, userId: string): Promise<void> {
   return ctx.transaction(async () => {
-    await lockRoom(ctx, roomId);
-    await ctx.db.delete(roomMembers).where(and(eq(roomMembers.roomId, roomId), eq(roomMembers.userId, userId)));
+    const { lastSeq } = await lockRoom(ctx, roomId);
+    const [seat] = await ctx.db.delete(roomMembers).where(seatOf(roomId, userId)).returning();
+    if (!seat) return;
+    await ctx.db.insert(pastStays).values({ roomId, userId, joinedSeq: seat.joinedSeq, leftSeq: lastSeq });
+    ctx.live.send([userId], chatEvents.closed, { roomId });
     ctx.live.refresh([userId], ['rooms']);
   });
 }

@@ -1,27 +1,47 @@
 import { chatEvents, chatRoutes } from '@hanin/contract/chat';
+import { say } from '@hanin/contract/language';
 import { DONE } from '@hanin/contract/route';
 import { handle, onEvent, type Module } from '../../platform/module';
+import { eraseChats, exportChats } from './account';
+import { findDirectRoom, readSettings, saveSettings } from './direct';
+import { messageContent } from './evidence';
 import { readMessages } from './history';
 import { sendMessage } from './posting';
-import { listRooms, markRead, readRoom } from './room-list';
+import { deleteMessage } from './retraction';
+import { hideRoom, leaveLounge, setMuted } from './room-actions';
+import { listMembers, readRoom } from './room-detail';
+import { listRooms } from './room-list';
+import { markRead, signalTyping } from './signals';
+
+const done = (): typeof DONE => DONE;
 
 export const chatModule: Module = {
   name: 'chat',
   routes: [
     handle(chatRoutes.rooms, ({ ctx, viewer, query }) => listRooms(ctx, viewer.id, query)),
     handle(chatRoutes.room, ({ ctx, viewer, params }) => readRoom(ctx, viewer.id, params.id)),
+    handle(chatRoutes.roomWith, async ({ ctx, viewer, params, language }) => {
+      const { peer, roomId, obstacle } = await findDirectRoom(ctx, viewer.id, params.userId);
+      return { peer, roomId, obstacle: obstacle && say(obstacle, language) };
+    }),
     handle(chatRoutes.messages, ({ ctx, viewer, params, query }) => readMessages(ctx, viewer.id, params.id, query)),
+    handle(chatRoutes.members, ({ ctx, viewer, params, query }) => listMembers(ctx, viewer.id, params.id, query)),
+    handle(chatRoutes.mute, ({ ctx, viewer, params, body }) => setMuted(ctx, viewer.id, params.id, body.muted).then(done)),
+    handle(chatRoutes.hide, ({ ctx, viewer, params }) => hideRoom(ctx, viewer.id, params.id).then(done)),
+    handle(chatRoutes.leave, ({ ctx, viewer, params }) => leaveLounge(ctx, viewer.id, params.id).then(done)),
+    handle(chatRoutes.deleteMessage, ({ ctx, viewer, params }) => deleteMessage(ctx, viewer.id, params.id)),
+    handle(chatRoutes.settings, ({ ctx, viewer }) => readSettings(ctx, viewer.id)),
+    handle(chatRoutes.saveSettings, ({ ctx, viewer, body }) => saveSettings(ctx, viewer.id, body)),
   ],
   events: [
-    onEvent(chatEvents.send, async ({ ctx, viewer, payload }) => ({
-      message: await sendMessage(ctx, viewer.id, payload),
-    })),
-    onEvent(chatEvents.markRead, async ({ ctx, viewer, payload }) => {
-      await markRead(ctx, viewer.id, payload);
-      return DONE;
-    }),
+    onEvent(chatEvents.send, async ({ ctx, viewer, payload }) => ({ message: await sendMessage(ctx, viewer, payload) })),
+    onEvent(chatEvents.markRead, ({ ctx, viewer, payload }) => markRead(ctx, viewer.id, payload).then(done)),
+    onEvent(chatEvents.type, ({ ctx, viewer, payload }) => signalTyping(ctx, viewer.id, payload.roomId).then(done)),
     // These two say which room is on screen and grant nothing: recipients come from membership.
-    onEvent(chatEvents.enter, () => DONE),
-    onEvent(chatEvents.exit, () => DONE),
+    onEvent(chatEvents.enter, done),
+    onEvent(chatEvents.exit, done),
   ],
+  content: [messageContent],
+  erase: eraseChats,
+  exportData: exportChats,
 };

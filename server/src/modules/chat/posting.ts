@@ -1,87 +1,114 @@
-import { chatEvents, type Outgoing } from '@hanin/contract/chat';
+import { randomUUID } from 'node:crypto';
+import { chatErrors, type Outgoing, type Subject, type SubjectCard } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Context } from '../../platform/context';
-import { only } from '../../platform/database/rows';
-import { users } from '../members/tables';
-import { notBlocked } from '../members/visibility';
-import { messageColumns, requireMembership, type MessageRow } from './history';
-import { messages, roomMembers, rooms } from './tables';
+import { eq } from 'drizzle-orm';
+import type { Viewer } from '../../platform/access';
+import { perServer, type Context } from '../../platform/context';
+import { violates } from '../../platform/database/failures';
+import { found, Refusal } from '../../platform/refusal';
+import { attachPhotos } from '../media/photos';
+import { append, type Draft } from './append';
+import { hasBlocked, openDirectRoom } from './direct';
+import { lockRoom, seatOf } from './membership';
+import { findMessage, type MessageRow } from './message-rows';
+import { messages, roomMembers } from './tables';
 
-type Draft = Pick<typeof messages.$inferInsert, 'roomId' | 'senderId' | 'clientId' | 'text' | 'system'>;
+const BATCH_LIMIT = 100;
 
-/** Holds the room until the transaction ends. Returns its last seq. */
-export async function lockRoom(ctx: Context, roomId: string): Promise<number> {
-  const [room] = await ctx.db
-    .select({ lastSeq: rooms.lastSeq })
-    .from(rooms)
-    .where(eq(rooms.id, roomId))
-    .for('no key update');
-  return room?.lastSeq ?? 0;
+interface Waiting {
+  id: string;
+  sender: Viewer;
+  outgoing: Outgoing;
+  resolve(message: MessageRow): void;
+  reject(error: unknown): void;
 }
 
-function findMessages(ctx: Context, which: SQL | undefined): Promise<MessageRow[]> {
-  return ctx.db
-    .select(messageColumns)
-    .from(messages)
-    .innerJoin(rooms, eq(rooms.id, messages.roomId))
-    .leftJoin(users, eq(users.id, messages.senderId))
-    .where(which);
+function draftOf({ id, sender, outgoing: { clientId, text, photoUrl, replyToSeq } }: Waiting): Draft {
+  return { id, senderId: sender.id, clientId, text: text || null, photoUrl, replyToSeq };
 }
 
-async function append(ctx: Context, draft: Draft): Promise<MessageRow> {
-  const createdAt = ctx.clock.now();
-  const { seq } = only(
-    await ctx.db
-      .update(rooms)
-      .set({ lastSeq: sql`${rooms.lastSeq} + 1`, lastMessageAt: createdAt })
-      .where(eq(rooms.id, draft.roomId))
-      .returning({ seq: rooms.lastSeq }),
-  );
-  const { id } = only(
-    await ctx.db
-      .insert(messages)
-      .values({ ...draft, seq, createdAt })
-      .returning({ id: messages.id }),
-  );
-  const message = only(await findMessages(ctx, eq(messages.id, id)));
-  const recipients = await ctx.db
-    .select({ userId: roomMembers.userId })
-    .from(roomMembers)
-    .where(
-      and(
-        eq(roomMembers.roomId, draft.roomId),
-        draft.senderId && !draft.system ? notBlocked(draft.senderId, roomMembers.userId) : undefined,
-      ),
-    );
-  ctx.live.send(
-    recipients.map(({ userId }) => userId),
-    chatEvents.arrived,
-    message,
-  );
-  return message;
+/** A subject that has gone since the message was written costs it only the card. */
+async function cardOf(ctx: Context, sender: Viewer, { type, id }: Subject): Promise<SubjectCard | null> {
+  const kind = ctx.modules.flatMap((module) => module.content ?? []).find((each) => each.type === type);
+  const card = await kind?.card?.(ctx, sender, id);
+  return card ? { type, title: card.title, link: card.link } : null;
 }
 
-export function sendMessage(ctx: Context, senderId: string, outgoing: Outgoing): Promise<MessageRow> {
-  return ctx.transaction(async () => {
-    // A removal takes the same lock: whichever commits first decides whether this message counts.
-    await lockRoom(ctx, outgoing.roomId);
-    const [repeat] = await findMessages(
-      ctx,
-      and(eq(messages.senderId, senderId), eq(messages.clientId, outgoing.clientId)),
-    );
-    if (repeat) return repeat;
-    await requireMembership(ctx, senderId, outgoing.roomId);
-    return append(ctx, { ...outgoing, senderId });
+async function whyRefused(ctx: Context, roomId: string, senderId: string): Promise<Refusal> {
+  const [seat] = await ctx.db.select({ peerId: roomMembers.peerId }).from(roomMembers).where(seatOf(roomId, senderId));
+  if (!seat?.peerId) return new Refusal(chatErrors.not_in_room);
+  return new Refusal((await hasBlocked(ctx, senderId, seat.peerId)) ? chatErrors.blocked_by_you : chatErrors.recipient_gone);
+}
+
+/** Stores one message under the room's lock, or says why not. */
+async function storeAlone(ctx: Context, waiting: Waiting): Promise<MessageRow> {
+  const { id, sender, outgoing } = waiting;
+  const findRepeat = (): Promise<MessageRow | undefined> =>
+    findMessage(ctx, eq(messages.senderId, sender.id), eq(messages.clientId, outgoing.clientId));
+  try {
+    return await ctx.transaction(async () => {
+      const roomId = outgoing.roomId ?? (await openDirectRoom(ctx, sender.id, found(outgoing.toUserId)));
+      const about = outgoing.about && (await cardOf(ctx, sender, outgoing.about));
+      if (outgoing.photoUrl) await attachPhotos(ctx, sender.id, { kind: 'message', id }, [outgoing.photoUrl]);
+      await lockRoom(ctx, roomId);
+      const [message] = await append(ctx, roomId, [{ ...draftOf(waiting), about }]);
+      if (!message) throw await whyRefused(ctx, roomId, sender.id);
+      return message;
+    });
+  } catch (error) {
+    // A repeat gets the first result, even if its sender has since been removed.
+    const repeat = await findRepeat();
+    if (!repeat) throw error;
+    return repeat;
+  }
+}
+
+const isPlain = ({ outgoing }: Waiting): boolean => !!outgoing.roomId && !outgoing.photoUrl && !outgoing.about;
+
+/** Stores the plain messages at the head of the queue together. Returns those that have to go one by one. */
+async function storeTogether(ctx: Context, roomId: string, batch: Waiting[]): Promise<Waiting[]> {
+  try {
+    const stored = new Map((await append(ctx, roomId, batch.map(draftOf))).map((message) => [message.id, message]));
+    return batch.filter(({ id, resolve }) => {
+      const message = stored.get(id);
+      if (message) resolve(message);
+      return !message;
+    });
+  } catch (error) {
+    if (violates(error, 'messages_once')) return batch;
+    for (const { reject } of batch) reject(error);
+    return [];
+  }
+}
+
+const queuesOf = perServer(() => new Map<string, Waiting[]>());
+
+async function drain(ctx: Context, key: string, queue: Waiting[]): Promise<void> {
+  while (queue.length > 0) {
+    const end = queue.findIndex((waiting, index) => index === BATCH_LIMIT || !isPlain(waiting));
+    const rest = end === 0 ? queue.splice(0, 1) : await storeTogether(ctx, key, queue.splice(0, end < 0 ? queue.length : end));
+    for (const waiting of rest) await storeAlone(ctx, waiting).then(waiting.resolve, waiting.reject);
+  }
+  queuesOf(ctx).delete(key);
+}
+
+/** A room has one write in flight. The messages that arrive meanwhile wait in order, and share the next commit. */
+export function sendMessage(ctx: Context, sender: Viewer, outgoing: Outgoing): Promise<MessageRow> {
+  return new Promise((resolve, reject) => {
+    const key = outgoing.roomId ?? `${sender.id} to ${outgoing.toUserId}`;
+    const running = queuesOf(ctx).get(key);
+    const queue = running ?? [];
+    queue.push({ id: randomUUID(), sender, outgoing, resolve, reject });
+    if (running) return;
+    queuesOf(ctx).set(key, queue);
+    void drain(ctx, key, queue);
   });
 }
 
 /** `{name}` in the line stands for `aboutUserId`. It is filled when read, so no nickname is stored. */
-export async function postSystemLine(
-  ctx: Context,
-  roomId: string,
-  line: Localized,
-  aboutUserId?: string,
-): Promise<void> {
-  await ctx.transaction(() => append(ctx, { roomId, system: line, senderId: aboutUserId }));
+export function postSystemLine(ctx: Context, roomId: string, line: Localized, aboutUserId?: string): Promise<void> {
+  return ctx.transaction(async () => {
+    await lockRoom(ctx, roomId);
+    await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: aboutUserId, system: line }]);
+  });
 }

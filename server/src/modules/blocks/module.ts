@@ -1,0 +1,25 @@
+import { blockRoutes } from '@hanin/contract/blocks';
+import { DONE } from '@hanin/contract/route';
+import { eq } from 'drizzle-orm';
+import { handle, type Module } from '../../platform/module';
+import { blocks } from '../members/tables';
+import { block, listBlocked, unblock } from './blocking';
+
+export const blocksModule: Module = {
+  name: 'blocks',
+  routes: [
+    handle(blockRoutes.list, ({ ctx, viewer, query }) => listBlocked(ctx, viewer.id, query)),
+    handle(blockRoutes.block, ({ ctx, viewer, body }) => block(ctx, viewer.id, body.userId).then(() => DONE)),
+    handle(blockRoutes.unblock, ({ ctx, viewer, params }) => unblock(ctx, viewer.id, params.userId).then(() => DONE)),
+  ],
+  // Blocks against the member stay, so that their old messages do not return to those who blocked them.
+  async erase(ctx, userId) {
+    await ctx.db.delete(blocks).where(eq(blocks.blockerId, userId));
+  },
+  exportData: async (ctx, userId) => ({
+    blocks: await ctx.db
+      .select({ userId: blocks.blockedId, createdAt: blocks.createdAt })
+      .from(blocks)
+      .where(eq(blocks.blockerId, userId)),
+  }),
+};

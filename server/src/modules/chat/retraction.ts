@@ -1,0 +1,53 @@
+import { chatErrors, chatEvents, DELETE_WITHIN_MS } from '@hanin/contract/chat';
+import { and, eq, isNull, lt, ne } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { found, Refusal } from '../../platform/refusal';
+import { releasePhotos } from '../media/photos';
+import { users } from '../members/tables';
+import { notBlocked } from '../members/visibility';
+import { lockRoom } from './membership';
+import { findMessage, notWithheldFrom, type MessageRow } from './message-rows';
+import { messages, roomMembers } from './tables';
+
+export const WIPED = { state: 'deleted', text: null, photoUrl: null, about: null } as const;
+
+/** Changes a message that is not deleted, and tells those who may see it. Runs in a transaction. */
+async function change(
+  ctx: Context,
+  { id, roomId }: MessageRow,
+  values: Partial<typeof messages.$inferInsert>,
+): Promise<MessageRow> {
+  const { lastSeq } = await lockRoom(ctx, roomId);
+  await ctx.db
+    .update(messages)
+    .set({ ...values, changedAtSeq: lastSeq })
+    .where(and(eq(messages.id, id), ne(messages.state, 'deleted')));
+  const readers = await ctx.db
+    .select({ id: users.id })
+    .from(messages)
+    .innerJoin(roomMembers, and(eq(roomMembers.roomId, messages.roomId), lt(roomMembers.joinedSeq, messages.seq)))
+    .innerJoin(users, and(eq(users.id, roomMembers.userId), ne(users.accountState, 'banned')))
+    .where(and(eq(messages.id, id), notWithheldFrom(users.id), notBlocked(messages.senderId, users.id)));
+  const message = found(await findMessage(ctx, eq(messages.id, id)));
+  ctx.live.send(readers.map((reader) => reader.id), chatEvents.changed, message);
+  return message;
+}
+
+/** Nothing of the message stays, except in the snapshot of a report made before. */
+export function deleteMessage(ctx: Context, senderId: string, id: string): Promise<MessageRow> {
+  return ctx.transaction(async () => {
+    const message = found(await findMessage(ctx, eq(messages.id, id), eq(messages.senderId, senderId), isNull(messages.system)));
+    if (message.state === 'deleted') return message;
+    if (ctx.clock.now().getTime() - message.createdAt.getTime() > DELETE_WITHIN_MS)
+      throw new Refusal(chatErrors.too_late_to_delete);
+    await releasePhotos(ctx, { kind: 'message', id });
+    return change(ctx, message, WIPED);
+  });
+}
+
+export function setMessageHidden(ctx: Context, id: string, hidden: boolean): Promise<void> {
+  return ctx.transaction(async () => {
+    const message = await findMessage(ctx, eq(messages.id, id));
+    if (message) await change(ctx, message, { state: hidden ? 'hidden' : 'shown' });
+  });
+}

@@ -1,0 +1,26 @@
+import { chatErrors } from '@hanin/contract/chat';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { removeFromGroup } from './groups';
+import { lockRoom, requireMembership, seatOf } from './membership';
+import { roomMembers } from './tables';
+
+export async function setMuted(ctx: Context, userId: string, roomId: string, muted: boolean): Promise<void> {
+  await requireMembership(ctx, userId, roomId);
+  await ctx.db.update(roomMembers).set({ muted }).where(seatOf(roomId, userId));
+  ctx.live.refresh([userId], ['rooms']);
+}
+
+export function hideRoom(ctx: Context, userId: string, roomId: string): Promise<void> {
+  return ctx.transaction(async () => {
+    if ((await requireMembership(ctx, userId, roomId)).kind !== 'direct') throw new Refusal(chatErrors.not_direct);
+    const { lastSeq } = await lockRoom(ctx, roomId);
+    await ctx.db.update(roomMembers).set({ tucked: true, readSeq: lastSeq }).where(seatOf(roomId, userId));
+    ctx.live.refresh([userId], ['rooms']);
+  });
+}
+
+export async function leaveLounge(ctx: Context, userId: string, roomId: string): Promise<void> {
+  if ((await requireMembership(ctx, userId, roomId)).kind !== 'lounge') throw new Refusal(chatErrors.not_a_lounge);
+  await removeFromGroup(ctx, roomId, userId);
+}

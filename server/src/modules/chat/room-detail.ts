@@ -1,0 +1,68 @@
+import type { RoomDetail } from '@hanin/contract/chat';
+import type { MemberCard } from '@hanin/contract/members';
+import type { Page } from '@hanin/contract/route';
+import { and, eq, or, sql } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import { keyset, toPage } from '../../platform/paging';
+import { users } from '../members/tables';
+import { VIEWER, visibleTo } from '../members/visibility';
+import { sharedMeetups } from './direct';
+import { facesStranger, requireMembership, ROOM } from './membership';
+import { cardInRoom } from './message-rows';
+import { findRoom } from './room-list';
+import { roomMembers, rooms } from './tables';
+
+/** A blocked member still sees the other in their direct room, or the block would show. */
+const isFellow = and(eq(roomMembers.roomId, ROOM), or(eq(rooms.kind, 'direct'), visibleTo(VIEWER)));
+
+const readersQuery = prepared((db) =>
+  db
+    .select({
+      userId: roomMembers.userId,
+      readSeq: sql<number>`case when ${facesStranger} then 0 else ${roomMembers.readSeq} end`,
+      facesStranger,
+      memberSince: users.createdAt,
+    })
+    .from(roomMembers)
+    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+    .innerJoin(users, eq(users.id, roomMembers.userId))
+    .where(isFellow),
+);
+
+export async function readRoom(ctx: Context, viewerId: string, roomId: string): Promise<z.input<typeof RoomDetail>> {
+  const room = await findRoom(ctx, viewerId, roomId);
+  const readers = room.kind === 'lounge' ? [] : await readersQuery(ctx).execute({ viewerId, roomId });
+  const starter =
+    readers.some((reader) => reader.userId === viewerId && reader.facesStranger) &&
+    readers.find((reader) => reader.userId !== viewerId);
+  const stranger = starter
+    ? { memberSince: starter.memberSince, sharedMeetups: await sharedMeetups(ctx, viewerId, starter.userId) }
+    : null;
+  return Object.assign(room, { readers, stranger });
+}
+
+const order = keyset('asc', roomMembers.joinedAt, roomMembers.userId);
+
+const membersQuery = prepared((db) =>
+  db
+    .select({ ...cardInRoom, joinedAt: roomMembers.joinedAt })
+    .from(roomMembers)
+    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+    .innerJoin(users, eq(users.id, roomMembers.userId))
+    .where(and(isFellow, order.after))
+    .orderBy(...order.orderBy)
+    .limit(sql.placeholder('limit')),
+);
+
+export async function listMembers(
+  ctx: Context,
+  viewerId: string,
+  roomId: string,
+  query: { cursor?: string; limit: number },
+): Promise<Page<MemberCard>> {
+  await requireMembership(ctx, viewerId, roomId);
+  const rows = await membersQuery(ctx).execute({ viewerId, roomId, ...order.values(query) });
+  return toPage(rows, query.limit, (row) => row.joinedAt);
+}

@@ -1,0 +1,45 @@
+import { chatEvents } from '@hanin/contract/chat';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import { notBlocked, VIEWER } from '../members/visibility';
+import { audience, requireMembership, ROOM, type Membership } from './membership';
+import { roomMembers, rooms } from './tables';
+
+const SEQ = sql.placeholder('seq');
+
+const advanceQuery = prepared((db) =>
+  db
+    .update(roomMembers)
+    .set({ readSeq: sql`${SEQ}` })
+    .where(and(eq(roomMembers.roomId, ROOM), eq(roomMembers.userId, VIEWER), lt(roomMembers.readSeq, SEQ)))
+    .returning({ seq: roomMembers.readSeq }),
+);
+
+const onlookersQuery = prepared((db) =>
+  db
+    .select({ ids: sql<string | null>`${audience(notBlocked(VIEWER, roomMembers.userId))}` })
+    .from(rooms)
+    .where(eq(rooms.id, ROOM)),
+);
+
+/** The others who are told that a member reads or types. A stranger is not, and nor is a whole lounge. */
+async function onlookers(ctx: Context, viewerId: string, roomId: string, seat: Membership): Promise<string[]> {
+  if (seat.facesStranger || seat.kind === 'lounge') return [];
+  const [room] = await onlookersQuery(ctx).execute({ viewerId, roomId });
+  return room?.ids?.split(',').filter((id) => id !== viewerId) ?? [];
+}
+
+export async function markRead(ctx: Context, viewerId: string, mark: { roomId: string; seq: number }): Promise<void> {
+  const { roomId } = mark;
+  const seat = await requireMembership(ctx, viewerId, roomId);
+  const [moved] = await advanceQuery(ctx).execute({ viewerId, roomId, seq: Math.min(mark.seq, seat.lastSeq) });
+  if (!moved) return;
+  const told = [viewerId, ...(await onlookers(ctx, viewerId, roomId, seat))];
+  ctx.live.send(told, chatEvents.wasRead, { roomId, seq: moved.seq, userId: viewerId });
+}
+
+export async function signalTyping(ctx: Context, viewerId: string, roomId: string): Promise<void> {
+  const seat = await requireMembership(ctx, viewerId, roomId);
+  if (seat.kind === 'direct') ctx.live.send(await onlookers(ctx, viewerId, roomId, seat), chatEvents.typing, { roomId });
+}
