@@ -178,7 +178,12 @@ export const chatRoutes = {
     summary: "Turn a room's notifications off or on",
     body: z.object({ muted: z.boolean() }),
   }),
-  hide: route({ ...onRoom, method: 'POST', path: '/rooms/:id/hide', summary: 'Hide a direct room until its next message' }),
+  hide: route({
+    ...onRoom,
+    method: 'POST',
+    path: '/rooms/:id/hide',
+    summary: 'Hide a direct room until its next message',
+  }),
   leave: route({ ...onRoom, method: 'POST', path: '/rooms/:id/leave', summary: 'Leave a lounge' }),
   deleteMessage: route({
     method: 'DELETE',

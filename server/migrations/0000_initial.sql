@@ -4,22 +4,47 @@ CREATE TABLE "sign_ins" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chat_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"accept_from" text NOT NULL,
+	CONSTRAINT "chat_settings_accept_from" CHECK ("chat_settings"."accept_from" in ('everyone', 'meetups', 'nobody'))
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
 	"client_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"sender_id" uuid,
+	"state" text DEFAULT 'shown' NOT NULL,
 	"text" text,
+	"photo_url" text,
+	"reply_to_seq" integer,
+	"about" jsonb,
 	"system" jsonb,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"withheld_from" uuid[] DEFAULT '{}' NOT NULL,
+	"changed_at_seq" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_state" CHECK ("messages"."state" in ('shown', 'deleted', 'hidden'))
+);
+--> statement-breakpoint
+CREATE TABLE "past_stays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_seq" integer NOT NULL,
+	"left_seq" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "room_members" (
 	"room_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"peer_id" uuid,
 	"joined_seq" integer NOT NULL,
 	"read_seq" integer NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"tucked" boolean DEFAULT false NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
 );
 --> statement-breakpoint
@@ -28,10 +53,16 @@ CREATE TABLE "rooms" (
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"meetup_id" uuid,
-	"region_id" text NOT NULL,
+	"region_id" text,
+	"notice" text,
+	"pair" text,
+	"starter_id" uuid,
+	"answered" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
 	"last_seq" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "rooms_kind" CHECK ("rooms"."kind" in ('group', 'direct'))
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rooms_kind" CHECK ("rooms"."kind" in ('group', 'direct', 'lounge'))
 );
 --> statement-breakpoint
 CREATE TABLE "photo_uses" (
@@ -134,10 +165,15 @@ CREATE TABLE "secrets" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_settings" ADD CONSTRAINT "chat_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_stays" ADD CONSTRAINT "past_stays_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_stays" ADD CONSTRAINT "past_stays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_starter_id_users_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_uses" ADD CONSTRAINT "photo_uses_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -151,7 +187,11 @@ CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statem
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_changed" ON "messages" USING btree ("room_id","changed_at_seq") WHERE "messages"."changed_at_seq" is not null;--> statement-breakpoint
+CREATE INDEX "past_stays_by_user" ON "past_stays" USING btree ("user_id","room_id");--> statement-breakpoint
 CREATE INDEX "room_members_by_user" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "rooms_one_per_pair" ON "rooms" USING btree ("pair");--> statement-breakpoint
+CREATE INDEX "rooms_by_starter" ON "rooms" USING btree ("starter_id","created_at");--> statement-breakpoint
 CREATE INDEX "photo_uses_by_photo" ON "photo_uses" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_to_discard" ON "photos" USING btree ("discard_at") WHERE "photos"."discard_at" is not null;--> statement-breakpoint

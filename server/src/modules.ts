@@ -1,4 +1,5 @@
 import { authModule } from './modules/auth/module';
+import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
 import { healthModule } from './modules/health/module';
 import { mediaModule } from './modules/media/module';
@@ -9,6 +10,7 @@ import type { Module } from './platform/module';
 
 export const MODULES: readonly Module[] = [
   authModule,
+  blocksModule,
   chatModule,
   healthModule,
   mediaModule,

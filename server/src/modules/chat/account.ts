@@ -6,18 +6,27 @@ import { removeFromGroup } from './groups';
 import { WIPED } from './retraction';
 import { chatSettings, messages, pastStays, roomMembers, rooms } from './tables';
 
-const writtenBy = (userId: string): ReturnType<typeof and> => and(eq(messages.senderId, userId), isNull(messages.system));
+const writtenBy = (userId: string): ReturnType<typeof and> =>
+  and(eq(messages.senderId, userId), isNull(messages.system));
 
 /** Messages stay for those who got them, from a "deleted user", unless the member asked to erase them. */
 export async function eraseChats(ctx: Context, userId: string, { eraseText }: { eraseText: boolean }): Promise<void> {
-  const seats = await ctx.db.select().from(roomMembers).where(eq(roomMembers.userId, userId)).orderBy(roomMembers.roomId);
+  const seats = await ctx.db
+    .select()
+    .from(roomMembers)
+    .where(eq(roomMembers.userId, userId))
+    .orderBy(roomMembers.roomId);
   for (const { roomId } of seats) await removeFromGroup(ctx, roomId, userId);
   await ctx.db.delete(pastStays).where(eq(pastStays.userId, userId));
   await ctx.db.delete(chatSettings).where(eq(chatSettings.userId, userId));
 
   // Photos go in either case, as they can show who the member was.
   const withPhoto = and(writtenBy(userId), isNotNull(messages.photoUrl));
-  for (const { id } of await ctx.db.update(messages).set({ photoUrl: null }).where(withPhoto).returning({ id: messages.id }))
+  for (const { id } of await ctx.db
+    .update(messages)
+    .set({ photoUrl: null })
+    .where(withPhoto)
+    .returning({ id: messages.id }))
     await releasePhotos(ctx, { kind: 'message', id });
   await ctx.db
     .update(messages)
@@ -28,7 +37,10 @@ export async function eraseChats(ctx: Context, userId: string, { eraseText }: { 
     .update(messages)
     .set({ changedAtSeq: sql`(select ${rooms.lastSeq} from ${rooms} where ${rooms.id} = ${messages.roomId})` })
     .where(eq(messages.senderId, userId));
-  ctx.live.refresh(seats.flatMap(({ peerId }) => peerId ?? []), ['rooms']);
+  ctx.live.refresh(
+    seats.flatMap(({ peerId }) => peerId ?? []),
+    ['rooms'],
+  );
 }
 
 /** What the member wrote. What others wrote to them is those members' data. */
@@ -36,12 +48,23 @@ export async function exportChats(ctx: Context, userId: string): Promise<Record<
   return {
     chatSettings: await readSettings(ctx, userId),
     rooms: await ctx.db
-      .select({ id: rooms.id, kind: rooms.kind, title: rooms.title, muted: roomMembers.muted, joinedAt: roomMembers.joinedAt })
+      .select({
+        id: rooms.id,
+        kind: rooms.kind,
+        title: rooms.title,
+        muted: roomMembers.muted,
+        joinedAt: roomMembers.joinedAt,
+      })
       .from(roomMembers)
       .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
       .where(and(eq(roomMembers.userId, userId), sql`not ${roomMembers.tucked}`)),
     messages: await ctx.db
-      .select({ roomId: messages.roomId, text: messages.text, photoUrl: messages.photoUrl, createdAt: messages.createdAt })
+      .select({
+        roomId: messages.roomId,
+        text: messages.text,
+        photoUrl: messages.photoUrl,
+        createdAt: messages.createdAt,
+      })
       .from(messages)
       .where(writtenBy(userId))
       .orderBy(messages.createdAt, messages.seq),

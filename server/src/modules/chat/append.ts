@@ -57,11 +57,17 @@ const stored = sql`
 // The last step takes the name of the table, so the select reads just the new rows.
 const appendQuery = prepared((db) =>
   db
-    .with(...Object.entries({ admitted, advanced, untucked, messages: stored }).map(([name, step]) => db.$with(name, {}).as(step)))
+    .with(
+      ...Object.entries({ admitted, advanced, untucked, messages: stored }).map(([name, step]) =>
+        db.$with(name, {}).as(step),
+      ),
+    )
     .select({
       ...messageColumns,
       withheldFrom: messages.withheldFrom,
-      audience: sql<string | null>`case when ${messages.seq} = (select previous_seq + 1 from advanced) then ${audience()} end`,
+      audience: sql<
+        string | null
+      >`case when ${messages.seq} = (select previous_seq + 1 from advanced) then ${audience()} end`,
       isFirstAnswer: sql<boolean>`not ${rooms.answered} and (select answered from advanced)`,
     })
     .from(messages)

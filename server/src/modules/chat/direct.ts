@@ -32,7 +32,10 @@ export async function saveSettings(ctx: Context, userId: string, settings: ChatS
 /** The titles of the meetups that both members are in, past ones included, latest first. */
 export async function sharedMeetups(ctx: Context, oneId: string, otherId: string): Promise<string[]> {
   const [one, other] = [oneId, otherId].map((userId) =>
-    inArray(rooms.id, ctx.db.select({ id: roomMembers.roomId }).from(roomMembers).where(eq(roomMembers.userId, userId))),
+    inArray(
+      rooms.id,
+      ctx.db.select({ id: roomMembers.roomId }).from(roomMembers).where(eq(roomMembers.userId, userId)),
+    ),
   );
   const shared = await ctx.db
     .select({ title: rooms.title })
@@ -44,9 +47,13 @@ export async function sharedMeetups(ctx: Context, oneId: string, otherId: string
 
 /** Why a first message would be refused. A block by the recipient is never a reason, as that would announce it. */
 async function obstacleTo(ctx: Context, senderId: string, peerId: string): Promise<ErrorKind | null> {
-  if ((await ctx.db.$count(users, and(eq(users.id, senderId), eq(users.hidden, true)))) > 0) return chatErrors.chat_under_review;
+  if ((await ctx.db.$count(users, and(eq(users.id, senderId), eq(users.hidden, true)))) > 0)
+    return chatErrors.chat_under_review;
   const { acceptFrom } = await readSettings(ctx, peerId);
-  if (acceptFrom === 'nobody' || (acceptFrom === 'meetups' && (await sharedMeetups(ctx, senderId, peerId)).length === 0))
+  if (
+    acceptFrom === 'nobody' ||
+    (acceptFrom === 'meetups' && (await sharedMeetups(ctx, senderId, peerId)).length === 0)
+  )
     return chatErrors.chat_not_accepted;
   const since = new Date(ctx.clock.now().getTime() - NEW_CHATS.withinMs);
   const started = await ctx.db.$count(rooms, and(eq(rooms.starterId, senderId), gt(rooms.createdAt, since)));

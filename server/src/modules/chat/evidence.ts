@@ -28,7 +28,13 @@ function reached(userId: string): SQL | undefined {
 
 type Line = SnapshotLine & { roomId: string; seq: number };
 
-async function linesSeenBy(ctx: Context, userId: string, which: (SQL | undefined)[], limit: number, first = desc): Promise<Line[]> {
+async function linesSeenBy(
+  ctx: Context,
+  userId: string,
+  which: (SQL | undefined)[],
+  limit: number,
+  first = desc,
+): Promise<Line[]> {
   const rows = await ctx.db
     .select({
       roomId: messages.roomId,
@@ -44,7 +50,9 @@ async function linesSeenBy(ctx: Context, userId: string, which: (SQL | undefined
     .where(and(reached(userId), ...which))
     .orderBy(first(messages.seq))
     .limit(limit);
-  return rows.sort((a, b) => a.seq - b.seq).map((row) => ({ ...row, sentAt: row.sentAt.toISOString(), reported: false }));
+  return rows
+    .sort((a, b) => a.seq - b.seq)
+    .map((row) => ({ ...row, sentAt: row.sentAt.toISOString(), reported: false }));
 }
 
 const withoutPlace = ({ roomId, seq, ...line }: Line): SnapshotLine => line;

@@ -20,10 +20,20 @@ export async function createGroup(ctx: Context, { kind = 'group', ...group }: Gr
   return only(await ctx.db.insert(rooms).values(values).returning({ id: rooms.id })).id;
 }
 
-async function changeGroup(ctx: Context, roomId: string, change: { title: string } | { notice: string | null }): Promise<void> {
+async function changeGroup(
+  ctx: Context,
+  roomId: string,
+  change: { title: string } | { notice: string | null },
+): Promise<void> {
   await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
-  const members = await ctx.db.select({ id: roomMembers.userId }).from(roomMembers).where(eq(roomMembers.roomId, roomId));
-  ctx.live.refresh(members.map(({ id }) => id), ['rooms']);
+  const members = await ctx.db
+    .select({ id: roomMembers.userId })
+    .from(roomMembers)
+    .where(eq(roomMembers.roomId, roomId));
+  ctx.live.refresh(
+    members.map(({ id }) => id),
+    ['rooms'],
+  );
 }
 
 export function renameGroup(ctx: Context, roomId: string, title: string): Promise<void> {

@@ -26,7 +26,9 @@ export const chatModule: Module = {
     }),
     handle(chatRoutes.messages, ({ ctx, viewer, params, query }) => readMessages(ctx, viewer.id, params.id, query)),
     handle(chatRoutes.members, ({ ctx, viewer, params, query }) => listMembers(ctx, viewer.id, params.id, query)),
-    handle(chatRoutes.mute, ({ ctx, viewer, params, body }) => setMuted(ctx, viewer.id, params.id, body.muted).then(done)),
+    handle(chatRoutes.mute, ({ ctx, viewer, params, body }) =>
+      setMuted(ctx, viewer.id, params.id, body.muted).then(done),
+    ),
     handle(chatRoutes.hide, ({ ctx, viewer, params }) => hideRoom(ctx, viewer.id, params.id).then(done)),
     handle(chatRoutes.leave, ({ ctx, viewer, params }) => leaveLounge(ctx, viewer.id, params.id).then(done)),
     handle(chatRoutes.deleteMessage, ({ ctx, viewer, params }) => deleteMessage(ctx, viewer.id, params.id)),
@@ -34,7 +36,9 @@ export const chatModule: Module = {
     handle(chatRoutes.saveSettings, ({ ctx, viewer, body }) => saveSettings(ctx, viewer.id, body)),
   ],
   events: [
-    onEvent(chatEvents.send, async ({ ctx, viewer, payload }) => ({ message: await sendMessage(ctx, viewer, payload) })),
+    onEvent(chatEvents.send, async ({ ctx, viewer, payload }) => ({
+      message: await sendMessage(ctx, viewer, payload),
+    })),
     onEvent(chatEvents.markRead, ({ ctx, viewer, payload }) => markRead(ctx, viewer.id, payload).then(done)),
     onEvent(chatEvents.type, ({ ctx, viewer, payload }) => signalTyping(ctx, viewer.id, payload.roomId).then(done)),
     // These two say which room is on screen and grant nothing: recipients come from membership.

@@ -37,7 +37,9 @@ async function cardOf(ctx: Context, sender: Viewer, { type, id }: Subject): Prom
 async function whyRefused(ctx: Context, roomId: string, senderId: string): Promise<Refusal> {
   const [seat] = await ctx.db.select({ peerId: roomMembers.peerId }).from(roomMembers).where(seatOf(roomId, senderId));
   if (!seat?.peerId) return new Refusal(chatErrors.not_in_room);
-  return new Refusal((await hasBlocked(ctx, senderId, seat.peerId)) ? chatErrors.blocked_by_you : chatErrors.recipient_gone);
+  return new Refusal(
+    (await hasBlocked(ctx, senderId, seat.peerId)) ? chatErrors.blocked_by_you : chatErrors.recipient_gone,
+  );
 }
 
 /** Stores one message under the room's lock, or says why not. */
@@ -86,7 +88,8 @@ const queuesOf = perServer(() => new Map<string, Waiting[]>());
 async function drain(ctx: Context, key: string, queue: Waiting[]): Promise<void> {
   while (queue.length > 0) {
     const end = queue.findIndex((waiting, index) => index === BATCH_LIMIT || !isPlain(waiting));
-    const rest = end === 0 ? queue.splice(0, 1) : await storeTogether(ctx, key, queue.splice(0, end < 0 ? queue.length : end));
+    const rest =
+      end === 0 ? queue.splice(0, 1) : await storeTogether(ctx, key, queue.splice(0, end < 0 ? queue.length : end));
     for (const waiting of rest) await storeAlone(ctx, waiting).then(waiting.resolve, waiting.reject);
   }
   queuesOf(ctx).delete(key);

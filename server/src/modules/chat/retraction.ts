@@ -29,14 +29,20 @@ async function change(
     .innerJoin(users, and(eq(users.id, roomMembers.userId), ne(users.accountState, 'banned')))
     .where(and(eq(messages.id, id), notWithheldFrom(users.id), notBlocked(messages.senderId, users.id)));
   const message = found(await findMessage(ctx, eq(messages.id, id)));
-  ctx.live.send(readers.map((reader) => reader.id), chatEvents.changed, message);
+  ctx.live.send(
+    readers.map((reader) => reader.id),
+    chatEvents.changed,
+    message,
+  );
   return message;
 }
 
 /** Nothing of the message stays, except in the snapshot of a report made before. */
 export function deleteMessage(ctx: Context, senderId: string, id: string): Promise<MessageRow> {
   return ctx.transaction(async () => {
-    const message = found(await findMessage(ctx, eq(messages.id, id), eq(messages.senderId, senderId), isNull(messages.system)));
+    const message = found(
+      await findMessage(ctx, eq(messages.id, id), eq(messages.senderId, senderId), isNull(messages.system)),
+    );
     if (message.state === 'deleted') return message;
     if (ctx.clock.now().getTime() - message.createdAt.getTime() > DELETE_WITHIN_MS)
       throw new Refusal(chatErrors.too_late_to_delete);

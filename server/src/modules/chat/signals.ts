@@ -41,5 +41,6 @@ export async function markRead(ctx: Context, viewerId: string, mark: { roomId: s
 
 export async function signalTyping(ctx: Context, viewerId: string, roomId: string): Promise<void> {
   const seat = await requireMembership(ctx, viewerId, roomId);
-  if (seat.kind === 'direct') ctx.live.send(await onlookers(ctx, viewerId, roomId, seat), chatEvents.typing, { roomId });
+  if (seat.kind === 'direct')
+    ctx.live.send(await onlookers(ctx, viewerId, roomId, seat), chatEvents.typing, { roomId });
 }
