@@ -1,0 +1,111 @@
+import { isRunningInExpoGo } from 'expo';
+import type * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { commonStrings } from '@/i18n/common';
+import { stringsNow } from '@/i18n/strings';
+import type { Push, PushPermission, PushService, ScheduledPush } from './push-types';
+
+type Library = typeof ExpoNotifications;
+
+const CHANNEL = 'alerts';
+/** iOS keeps the 64 soonest and drops the rest. */
+const MOST_SCHEDULED = 64;
+
+let library: Library | undefined;
+
+/** Loaded on first use, and never in Expo Go on Android, where importing it throws. */
+function load(): Library | undefined {
+  if (library || (Platform.OS === 'android' && isRunningInExpoGo())) return library;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  library = require('expo-notifications') as Library;
+  library.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  return library;
+}
+
+function permissionOf({ granted, status }: ExpoNotifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'unasked' : 'denied';
+}
+
+async function permission(): Promise<PushPermission> {
+  const notifications = load();
+  if (!notifications) return 'unsupported';
+  // Android 13 shows no permission prompt until a channel exists.
+  if (Platform.OS === 'android') {
+    await notifications.setNotificationChannelAsync(CHANNEL, {
+      name: stringsNow(commonStrings)('appName'),
+      importance: notifications.AndroidImportance.HIGH,
+    });
+  }
+  return permissionOf(await notifications.getPermissionsAsync());
+}
+
+function contentOf({ title, body, link, inboxId }: Push): ExpoNotifications.NotificationContentInput {
+  return { title, body, sound: true, data: inboxId ? { link, inboxId } : { link } };
+}
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Changes run one after another, so a slow schedule cannot outlive the sign-out that followed it. */
+function inTurn(change: (notifications: Library) => Promise<void>): Promise<void> {
+  const notifications = load();
+  const done = lastChange.then(() => notifications && change(notifications));
+  lastChange = done.catch(() => undefined);
+  return done;
+}
+
+async function replaceScheduled(notifications: Library, pushes: ScheduledPush[]): Promise<void> {
+  await notifications.cancelAllScheduledNotificationsAsync();
+  if (pushes.length === 0 || (await permission()) !== 'granted') return;
+  for (const push of [...pushes].sort((a, b) => a.at - b.at).slice(0, MOST_SCHEDULED)) {
+    await notifications.scheduleNotificationAsync({
+      content: contentOf(push),
+      trigger: { type: notifications.SchedulableTriggerInputTypes.DATE, date: push.at, channelId: CHANNEL },
+    });
+  }
+}
+
+export const pushService: PushService = {
+  canSchedule: true,
+  permission,
+
+  async register() {
+    const [notifications, current] = [load(), await permission()];
+    return notifications && current === 'unasked' ? permissionOf(await notifications.requestPermissionsAsync()) : current;
+  },
+
+  onReceive(listener) {
+    const notifications = load();
+    const open = (response: ExpoNotifications.NotificationResponse | null | undefined): void => {
+      const { link, inboxId } = response?.notification.request.content.data ?? {};
+      if (typeof link !== 'string') return;
+      notifications?.clearLastNotificationResponse();
+      listener({ link, inboxId: typeof inboxId === 'string' ? inboxId : undefined });
+    };
+    open(notifications?.getLastNotificationResponse());
+    const subscription = notifications?.addNotificationResponseReceivedListener(open);
+    return () => subscription?.remove();
+  },
+
+  present: (push) =>
+    inTurn(async (notifications) => {
+      if ((await permission()) !== 'granted') return;
+      const trigger = Platform.OS === 'android' ? { channelId: CHANNEL } : null;
+      await notifications.scheduleNotificationAsync({ content: contentOf(push), trigger });
+    }),
+
+  schedule: (pushes) => inTurn((notifications) => replaceScheduled(notifications, pushes)),
+
+  clear: () =>
+    inTurn(async (notifications) => {
+      await notifications.cancelAllScheduledNotificationsAsync();
+      await notifications.dismissAllNotificationsAsync();
+    }),
+};

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import type { Localized, Slots } from '@hanin/contract/language';
+import type { NotificationKind } from '@hanin/contract/notifications';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { deliver } from './delivery';
+import { queueBatches } from './fan-out';
+import { notificationBatches, notifications, type StoredNotice } from './tables';
+
+/** Up to this many recipients are served in the caller's own transaction. */
+const DELIVERED_AT_ONCE = 100;
+
+export interface Notice {
+  /** Member ids, or a select of them for a crowd of any size. */
+  to: readonly string[] | SQL;
+  kind: NotificationKind;
+  /** `{name}` is the actor's nickname at the time of reading. Never put a nickname or a place in it. */
+  text: Localized;
+  /** Values for the text's other slots. What members wrote goes here, so that braces in it stay text. */
+  slots?: Slots;
+  /** The app path that a tap opens. */
+  link: string;
+  /** Who caused it. The actor and anyone in a block with them get nothing, and nobody does if they are banned. */
+  actorId?: string;
+  /** A member gets at most one notice with this key. */
+  once?: string;
+  /** The key under which `retractNotifications` finds it. */
+  about?: string;
+}
+
+/** Joins the caller's transaction: nothing is stored or sent unless that commits. */
+export async function notify(ctx: Context, input: Notice): Promise<void> {
+  const { to, kind, text, slots, link, actorId = null, once = null, about = null } = input;
+  const createdAt = ctx.clock.now();
+  const notice: StoredNotice = { id: randomUUID(), kind, wording: { text, slots }, link, actorId, once, about, createdAt };
+  if (!('getSQL' in to)) return deliver(ctx, notice, to);
+
+  const { rows } = await ctx.db.execute<{ id: string }>(
+    sql`select id from (${to}) as recipients (id) limit ${DELIVERED_AT_ONCE + 1}`,
+  );
+  if (rows.length > DELIVERED_AT_ONCE) return queueBatches(ctx, notice, to);
+  return deliver(
+    ctx,
+    notice,
+    rows.map(({ id }) => id),
+  );
+}
+
+/** Removes every notice about an item that was hidden or deleted, delivered or not. */
+export async function retractNotifications(ctx: Context, about: string): Promise<void> {
+  // Batches first: this waits for one that is being delivered, whose rows the next statement then sees.
+  await ctx.db.delete(notificationBatches).where(eq(notificationBatches.about, about));
+  const removed = await ctx.db
+    .delete(notifications)
+    .where(eq(notifications.about, about))
+    .returning({ userId: notifications.userId });
+  ctx.live.refresh([...new Set(removed.map(({ userId }) => userId))], ['notifications']);
+}

@@ -1,0 +1,71 @@
+import type { Localized, Slots } from '@hanin/contract/language';
+import { NOTIFICATION_KINDS, OPTIONAL_KINDS } from '@hanin/contract/notifications';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { users } from '../members/tables';
+
+export interface Wording {
+  text: Localized;
+  slots?: Slots;
+}
+
+const noticeColumns = {
+  /** Shared by all who got the same notice, so that one live event serves them all. */
+  id: uuid().notNull(),
+  kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
+  wording: jsonb().$type<Wording>().notNull(),
+  link: text().notNull(),
+  actorId: uuid(),
+  once: text(),
+  about: text(),
+  createdAt: instant().notNull(),
+};
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    ...noticeColumns,
+    read: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.createdAt, table.id] }),
+    uniqueIndex('notifications_once')
+      .on(table.userId, table.once)
+      .where(sql`${table.once} is not null`),
+    index('notifications_unread')
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
+    index('notifications_about')
+      .on(table.about)
+      .where(sql`${table.about} is not null`),
+    index('notifications_by_age').on(table.createdAt),
+    check('notifications_kind', oneOf(table.kind, NOTIFICATION_KINDS)),
+  ],
+);
+export type StoredNotice = Omit<typeof notifications.$inferSelect, 'userId' | 'read'>;
+
+/** A notice to many members, waiting to be delivered a batch at a time. */
+export const notificationBatches = pgTable('notification_batches', {
+  batchId: idColumn(),
+  userIds: uuid().array().notNull(),
+  ...noticeColumns,
+});
+
+/** A row switches one kind off. */
+export const mutedKinds = pgTable(
+  'muted_notification_kinds',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text({ enum: OPTIONAL_KINDS }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.kind] }),
+    check('muted_notification_kinds_kind', oneOf(table.kind, OPTIONAL_KINDS)),
+  ],
+);

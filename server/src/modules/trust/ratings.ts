@@ -1,0 +1,110 @@
+import { commonErrors } from '@hanin/contract/errors';
+import type { Localized } from '@hanin/contract/language';
+import type { Page } from '@hanin/contract/route';
+import { trustErrors, type NewRating, type Review } from '@hanin/contract/trust';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { ContentKind } from '../../platform/content';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import { keyset, toPage } from '../../platform/paging';
+import { Refusal } from '../../platform/refusal';
+import { memberCard } from '../members/cards';
+import { readProfile } from '../members/queries';
+import { users } from '../members/tables';
+import { VIEWER, visibleTo } from '../members/visibility';
+import { notify } from '../notifications/notify';
+import { recomputeScores } from './scores';
+import { findOwnSession, isOpen } from './sessions';
+import { pastSessions, ratings } from './tables';
+
+const RATED: Localized = { ko: '‘{title}’ 모임에 새 평가가 달렸어요.', en: '“{title}” got a new rating.' };
+
+type Rating = typeof ratings.$inferSelect;
+
+/** The first result, if this is a retry. Throws if the member has rated the session otherwise. */
+async function earlierRating(ctx: Context, raterId: string, { id, sessionId }: NewRating): Promise<Rating> {
+  const [earlier] = await ctx.db
+    .select()
+    .from(ratings)
+    .where(and(eq(ratings.raterId, raterId), eq(ratings.sessionId, sessionId)));
+  if (!earlier) throw new Refusal(commonErrors.id_taken);
+  if (earlier.id !== id) throw new Refusal(trustErrors.already_rated);
+  return earlier;
+}
+
+/** A no-show mark, a removal or a block since the session does not take the right to rate away. */
+export function rateHost(ctx: Context, raterId: string, input: NewRating): Promise<Rating> {
+  return ctx.transaction(async () => {
+    const own = await findOwnSession(ctx, raterId, input.sessionId);
+    if (!own || own.session.hostId === raterId) throw new Refusal(trustErrors.not_ratable);
+    if (own.stars !== null) return earlierRating(ctx, raterId, input);
+    if (!isOpen(ctx, 'rating', own.session)) throw new Refusal(trustErrors.rating_closed);
+
+    const { hostId, title } = own.session;
+    const [rating] = await ctx.db
+      .insert(ratings)
+      .values({ ...input, comment: input.comment || null, raterId, hostId, createdAt: ctx.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!rating) return earlierRating(ctx, raterId, input);
+    await recomputeScores(ctx, [hostId]);
+    await notify(ctx, { to: [hostId], kind: 'meetup', text: RATED, slots: { title }, link: `/users/${hostId}` });
+    ctx.live.refresh([raterId], ['past-sessions']);
+    return rating;
+  });
+}
+
+const newestFirst = keyset('desc', ratings.createdAt, ratings.id);
+
+const reviewsQuery = prepared((db) =>
+  db
+    .select({
+      id: ratings.id,
+      stars: ratings.stars,
+      comment: ratings.comment,
+      createdAt: ratings.createdAt,
+      author: memberCard(pastSessions.regionId),
+    })
+    .from(ratings)
+    .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))
+    .innerJoin(users, eq(users.id, ratings.raterId))
+    .where(
+      and(
+        eq(ratings.hostId, sql.placeholder('hostId')),
+        isNotNull(ratings.comment),
+        visibleTo(VIEWER, ratings.hidden),
+        newestFirst.after,
+      ),
+    )
+    .orderBy(...newestFirst.orderBy)
+    .limit(sql.placeholder('limit')),
+);
+
+export async function listReviews(
+  ctx: Context,
+  viewerId: string,
+  { hostId = viewerId, ...query }: { hostId?: string; cursor?: string; limit: number },
+): Promise<Page<z.input<typeof Review>>> {
+  // Reviews are part of the profile: whoever may not see that gets the same answer.
+  await readProfile(ctx, viewerId, hostId);
+  const rows = await reviewsQuery(ctx).execute({ viewerId, hostId, ...newestFirst.values(query) });
+  return toPage(rows, query.limit, (row) => row.createdAt);
+}
+
+export const ratingContent: ContentKind = {
+  type: 'rating',
+  async snapshot(ctx, _reporter, id) {
+    const [rating] = await ctx.db.select().from(ratings).where(eq(ratings.id, id));
+    // Stars without a comment are never shown.
+    if (!rating?.comment) return null;
+    return { authorId: rating.raterId, text: `${'★'.repeat(rating.stars)}\n${rating.comment}`, photoUrls: [] };
+  },
+  async setHidden(ctx, id, hidden) {
+    const changed = await ctx.db.update(ratings).set({ hidden }).where(eq(ratings.id, id)).returning();
+    ctx.live.refresh(
+      changed.flatMap(({ hostId, raterId }) => [hostId, raterId]),
+      ['ratings'],
+    );
+  },
+};

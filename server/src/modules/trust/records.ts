@@ -1,0 +1,62 @@
+import { TRUST_WINDOWS } from '@hanin/contract/trust';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { only } from '../../platform/database/rows';
+import { recomputeScores, tally } from './scores';
+import { helpfulAnswers, participations, pastSessions } from './tables';
+
+export interface SessionEnd {
+  sessionId: string;
+  meetupId: string;
+  hostId: string;
+  title: string;
+  regionId: string;
+  endedAt: Date;
+  /** Those approved at the end who had not skipped it. */
+  attendeeIds: readonly string[];
+}
+
+/** Records a session that ended without being cancelled. A repeat changes nothing. */
+export function recordSessionEnd(ctx: Context, { sessionId, attendeeIds, ...session }: SessionEnd): Promise<void> {
+  return ctx.transaction(async () => {
+    const [created] = await ctx.db
+      .insert(pastSessions)
+      .values({ ...session, id: sessionId })
+      .onConflictDoNothing()
+      .returning({ id: pastSessions.id });
+    if (!created) return;
+    const guests = [...new Set(attendeeIds)].filter((userId) => userId !== session.hostId);
+    if (guests.length > 0)
+      await ctx.db.insert(participations).values(guests.map((userId) => ({ sessionId, userId, endedAt: session.endedAt })));
+    await recomputeScores(ctx, [session.hostId, ...guests]);
+  });
+}
+
+/** Moves a question's one helpful mark to a member, or takes it back with null. */
+export function setHelpfulAnswer(ctx: Context, questionId: string, userId: string | null): Promise<void> {
+  return ctx.transaction(async () => {
+    // The empty update locks the row and tells who had the mark.
+    const before = only(
+      await ctx.db
+        .insert(helpfulAnswers)
+        .values({ questionId })
+        .onConflictDoUpdate({ target: helpfulAnswers.questionId, set: { questionId } })
+        .returning(),
+    );
+    if (before.userId === userId) return;
+    await ctx.db.update(helpfulAnswers).set({ userId }).where(eq(helpfulAnswers.questionId, questionId));
+    await recomputeScores(
+      ctx,
+      [before.userId, userId].filter((id) => id !== null),
+    );
+  });
+}
+
+/** A member's no-shows of the last 90 days, as a column. `now` is a time or a placeholder for one. */
+export function recentNoShows(userId: SQLWrapper, now: Date | SQLWrapper): SQL<number> {
+  const since = sql`${now}::timestamptz - ${sql.raw(`interval '${TRUST_WINDOWS.recentNoShows} milliseconds'`)}`;
+  return tally(
+    participations,
+    sql`${participations.userId} = ${userId} and ${participations.noShow} and ${participations.endedAt} > ${since}`,
+  );
+}

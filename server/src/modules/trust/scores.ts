@@ -1,0 +1,83 @@
+import { BADGE_RULES, BADGES, POINTS, type Badge, type TrustRecord } from '@hanin/contract/trust';
+import { and, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import { users } from '../members/tables';
+import { helpfulAnswers, participations, pastSessions, ratings } from './tables';
+
+interface Scores {
+  participationScore: number;
+  hostingScore: number;
+  ratingAvg: number;
+  ratingCount: number;
+  badges: Badge[];
+}
+
+export const NO_RECORD: TrustRecord = {
+  attended: 0,
+  noShows: 0,
+  helpfulAnswers: 0,
+  hosted: 0,
+  ratingCount: 0,
+  starsTotal: 0,
+};
+
+export function scoresOf(record: TrustRecord): Scores {
+  const { attended, noShows, hosted, ratingCount, starsTotal } = record;
+  const ratingAvg = ratingCount > 0 ? starsTotal / ratingCount : 0;
+  // (average − 3) × count, in whole numbers.
+  const starsAboveNeutral = starsTotal - POINTS.neutralStars * ratingCount;
+  return {
+    participationScore: POINTS.attended * attended + POINTS.helpful * record.helpfulAnswers - POINTS.noShow * noShows,
+    hostingScore: Math.max(0, POINTS.hosted * hosted + POINTS.perStar * starsAboveNeutral),
+    ratingAvg,
+    ratingCount,
+    badges: BADGES.filter((badge) => {
+      const rule = BADGE_RULES[badge];
+      return record[rule.counts] >= rule.needs && ratingAvg >= (rule.ratingAvg ?? 0);
+    }),
+  };
+}
+
+/** A correlated aggregate. The nesting keeps table names, which Drizzle drops from a select's outer level. */
+export function tally(table: SQLWrapper, where: SQL | undefined, aggregate: SQL = sql`count(*)`): SQL<number> {
+  return sql<number>`(${sql`select coalesce(${aggregate}, 0)::int from ${table} where ${where}`})`;
+}
+
+const recordsQuery = prepared((db) => {
+  const took = eq(participations.userId, users.id);
+  const received = eq(ratings.hostId, users.id);
+  return db
+    .select({
+      id: users.id,
+      attended: tally(participations, sql`${took} and not ${participations.noShow}`),
+      noShows: tally(participations, sql`${took} and ${participations.noShow}`),
+      helpfulAnswers: tally(helpfulAnswers, eq(helpfulAnswers.userId, users.id)),
+      hosted: tally(pastSessions, eq(pastSessions.hostId, users.id)),
+      ratingCount: tally(ratings, received),
+      starsTotal: tally(ratings, received, sql`sum(${ratings.stars})`),
+    })
+    .from(users)
+    .where(sql`${users.id} = any(${sql.placeholder('userIds')}::uuid[])`);
+});
+
+export function readRecords(ctx: Context, userIds: string[]): Promise<(TrustRecord & { id: string })[]> {
+  return recordsQuery(ctx).execute({ userIds });
+}
+
+/**
+ * The only writer of scores and badges. Call it in the transaction that changed the history.
+ * It locks first and counts in a later statement, so of two changes at once the second counts both.
+ */
+export async function recomputeScores(ctx: Context, userIds: string[]): Promise<void> {
+  const locked = await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, userIds), ne(users.accountState, 'deleted')))
+    .orderBy(users.id)
+    .for('no key update');
+  const ids = locked.map(({ id }) => id);
+  for (const record of await readRecords(ctx, ids))
+    await ctx.db.update(users).set(scoresOf(record)).where(eq(users.id, record.id));
+  ctx.live.refresh(ids, ['me', 'users', 'ratings', 'past-sessions']);
+}
