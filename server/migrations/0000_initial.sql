@@ -159,6 +159,76 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_account_state" CHECK ("users"."account_state" in ('active', 'suspended', 'banned', 'deleted'))
 );
 --> statement-breakpoint
+CREATE TABLE "muted_notification_kinds" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "muted_notification_kinds_user_id_kind_pk" PRIMARY KEY("user_id","kind"),
+	CONSTRAINT "muted_notification_kinds_kind" CHECK ("muted_notification_kinds"."kind" in ('meetup', 'reminder', 'message', 'question', 'urgent'))
+);
+--> statement-breakpoint
+CREATE TABLE "notification_batches" (
+	"batch_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_ids" uuid[] NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"link" text NOT NULL,
+	"actor_id" uuid,
+	"once" text,
+	"about" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"link" text NOT NULL,
+	"actor_id" uuid,
+	"once" text,
+	"about" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notifications_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id"),
+	CONSTRAINT "notifications_kind" CHECK ("notifications"."kind" in ('meetup', 'reminder', 'question', 'urgent', 'safety'))
+);
+--> statement-breakpoint
+CREATE TABLE "helpful_answers" (
+	"question_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "participations" (
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"no_show" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "participations_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "past_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"meetup_id" uuid NOT NULL,
+	"host_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"region_id" text NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"prompted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"rater_id" uuid NOT NULL,
+	"host_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_stars" CHECK ("ratings"."stars" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -183,6 +253,14 @@ ALTER TABLE "meetups" ADD CONSTRAINT "meetups_chat_id_rooms_id_fk" FOREIGN KEY (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "helpful_answers" ADD CONSTRAINT "helpful_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participations" ADD CONSTRAINT "participations_session_id_past_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."past_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participations" ADD CONSTRAINT "participations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_sessions" ADD CONSTRAINT "past_sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_by_attendees_only" FOREIGN KEY ("session_id","rater_id") REFERENCES "public"."participations"("session_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
@@ -203,4 +281,14 @@ CREATE UNIQUE INDEX "sessions_once" ON "sessions" USING btree ("meetup_id","star
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_nickname" ON "users" USING btree ("nickname_key");--> statement-breakpoint
-CREATE INDEX "users_by_current_region" ON "users" USING btree ("current_region_id");
+CREATE INDEX "users_by_current_region" ON "users" USING btree ("current_region_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once") WHERE "notifications"."once" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "notifications_about" ON "notifications" USING btree ("about") WHERE "notifications"."about" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "helpful_answers_by_user" ON "helpful_answers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "participations_by_user" ON "participations" USING btree ("user_id","ended_at","session_id");--> statement-breakpoint
+CREATE INDEX "past_sessions_by_host" ON "past_sessions" USING btree ("host_id","ended_at","id");--> statement-breakpoint
+CREATE INDEX "past_sessions_to_prompt" ON "past_sessions" USING btree ("ended_at") WHERE not "past_sessions"."prompted";--> statement-breakpoint
+CREATE UNIQUE INDEX "ratings_once" ON "ratings" USING btree ("rater_id","session_id");--> statement-breakpoint
+CREATE INDEX "ratings_by_host" ON "ratings" USING btree ("host_id","created_at","id");

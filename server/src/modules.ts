@@ -5,7 +5,9 @@ import { healthModule } from './modules/health/module';
 import { mediaModule } from './modules/media/module';
 import { meetupsModule } from './modules/meetups/module';
 import { membersModule } from './modules/members/module';
+import { notificationsModule } from './modules/notifications/module';
 import { regionsModule } from './modules/regions/module';
+import { trustModule } from './modules/trust/module';
 import type { Module } from './platform/module';
 
 export const MODULES: readonly Module[] = [
@@ -16,5 +18,7 @@ export const MODULES: readonly Module[] = [
   mediaModule,
   meetupsModule,
   membersModule,
+  notificationsModule,
   regionsModule,
+  trustModule,
 ];

@@ -78,7 +78,9 @@ export const pushService: PushService = {
 
   async register() {
     const [notifications, current] = [load(), await permission()];
-    return notifications && current === 'unasked' ? permissionOf(await notifications.requestPermissionsAsync()) : current;
+    return notifications && current === 'unasked'
+      ? permissionOf(await notifications.requestPermissionsAsync())
+      : current;
   },
 
   onReceive(listener) {

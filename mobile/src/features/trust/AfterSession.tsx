@@ -56,7 +56,9 @@ function PromptCard({ prompt, onDismiss }: { prompt: SessionPrompt; onDismiss?: 
 export function AfterSession({ meetupId }: { meetupId?: string }): ReactElement | null {
   const now = useNow();
   const prompts = useApi(trustRoutes.prompts, { query: { meetupId } }).data?.items ?? [];
-  const [dismissed, setDismissed] = useState(() => (meetupId ? [] : (memberStorage.get<string[]>(DISMISSED_KEY) ?? [])));
+  const [dismissed, setDismissed] = useState(() =>
+    meetupId ? [] : (memberStorage.get<string[]>(DISMISSED_KEY) ?? []),
+  );
   const open = prompts.filter(({ id, closesAt }) => Date.parse(closesAt) > now && !dismissed.includes(id));
   if (open.length === 0) return null;
 

@@ -32,7 +32,16 @@ export interface Notice {
 export async function notify(ctx: Context, input: Notice): Promise<void> {
   const { to, kind, text, slots, link, actorId = null, once = null, about = null } = input;
   const createdAt = ctx.clock.now();
-  const notice: StoredNotice = { id: randomUUID(), kind, wording: { text, slots }, link, actorId, once, about, createdAt };
+  const notice: StoredNotice = {
+    id: randomUUID(),
+    kind,
+    wording: { text, slots },
+    link,
+    actorId,
+    once,
+    about,
+    createdAt,
+  };
   if (!('getSQL' in to)) return deliver(ctx, notice, to);
 
   const { rows } = await ctx.db.execute<{ id: string }>(

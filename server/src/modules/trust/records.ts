@@ -27,7 +27,9 @@ export function recordSessionEnd(ctx: Context, { sessionId, attendeeIds, ...sess
     if (!created) return;
     const guests = [...new Set(attendeeIds)].filter((userId) => userId !== session.hostId);
     if (guests.length > 0)
-      await ctx.db.insert(participations).values(guests.map((userId) => ({ sessionId, userId, endedAt: session.endedAt })));
+      await ctx.db
+        .insert(participations)
+        .values(guests.map((userId) => ({ sessionId, userId, endedAt: session.endedAt })));
     await recomputeScores(ctx, [session.hostId, ...guests]);
   });
 }

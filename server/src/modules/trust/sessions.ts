@@ -60,7 +60,9 @@ const attendeesQuery = prepared((db) =>
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .innerJoin(users, eq(users.id, participations.userId))
-    .where(and(eq(participations.sessionId, sql.placeholder('id')), sql`${users.accountState} not in ('banned', 'deleted')`))
+    .where(
+      and(eq(participations.sessionId, sql.placeholder('id')), sql`${users.accountState} not in ('banned', 'deleted')`),
+    )
     .orderBy(users.nicknameKey),
 );
 
