@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { restoreLanguage } from '@/i18n/language';
 import { watchConnectivity } from '@/services/connectivity';
+import { prepareOfflineStart } from '@/services/offline-start';
 import { persistOptions, queryClient } from '@/services/query-client';
 import { restoreSession } from '@/services/session';
 import { useFontsReady } from '@/theme/fonts';
@@ -26,7 +27,9 @@ export function RootLayout(): ReactElement | null {
     void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setRestored(true));
   }, []);
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (!isReady) return;
+    SplashScreen.hide();
+    prepareOfflineStart();
   }, [isReady]);
   if (!isReady) return null;
 

@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { commonErrors } from '@hanin/contract/errors';
 import type { FastifyInstance } from 'fastify';
@@ -7,6 +8,19 @@ import { WEB_APP_DIR } from '../paths';
 import { Refusal } from '../refusal';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+/** Compressed twins, and the crash reporter, which is fetched only where the operator uses it. */
+const NOT_KEPT_OFFLINE = /\.(br|gz|map)$|\/sentry-/;
+
+/** The script that tells the service worker which files make up this build. */
+function buildFilesScript(): string {
+  const hashed = readdirSync(WEB_APP_DIR, { recursive: true, encoding: 'utf8' })
+    .map((name) => encodeURI(`/${name.replaceAll(sep, '/')}`))
+    .filter((path) => HASHED_NAME.test(path) && !NOT_KEPT_OFFLINE.test(path));
+  const files = ['/index.html', ...hashed.sort()];
+  const shell = readFileSync(join(WEB_APP_DIR, 'index.html'));
+  const version = createHash('sha256').update(shell).update(files.join()).digest('hex').slice(0, 16);
+  return `self.BUILD = ${JSON.stringify({ version, files })};`;
+}
 
 /** Serves the web build, compressed ahead of time. Any other page address opens the app. */
 export async function serveWebApp(http: FastifyInstance): Promise<void> {
@@ -21,6 +35,10 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
       setHeaders: (reply, path) =>
         void reply.header('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
     });
+    const script = buildFilesScript();
+    http.get('/build-files.js', { schema: { hide: true } }, (_request, reply) =>
+      reply.type('text/javascript').header('cache-control', 'no-cache').send(script),
+    );
   }
   http.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && !/^\/(api|_expo|assets|media)\//.test(request.url);

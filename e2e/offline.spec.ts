@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+import { hostMeetup } from '../server/src/testing/meetups';
+import { uploadPhoto } from '../server/src/testing/photos';
+import { button, expect, snap, test, text } from './support/fixtures';
+import { restartOffline, untilSaved } from './support/offline';
+
+const banner = (page: Page) => text(page, '오프라인이에요');
+
+test('with no network the app starts, shows the saved feed and recovers', async ({ server, open }) => {
+  const meetup = await hostMeetup(await server.member());
+  const page = await open(await server.member(), '/meetups');
+  await restartOffline(page, meetup.title);
+
+  await expect(text(page, meetup.title)).toBeVisible();
+  await expect(banner(page)).toBeVisible();
+  await expect(button(page, '모임 만들기').first()).toBeDisabled();
+  await snap(page, 'offline-start');
+
+  await page.context().setOffline(false);
+  await expect(banner(page)).toHaveCount(0);
+  await expect(button(page, '모임 만들기').first()).toBeEnabled();
+});
+
+test('with the network up and the server down, a saved meetup shows and cannot be joined', async ({ server, open }) => {
+  const meetup = await hostMeetup(await server.member());
+  const page = await open(await server.member(), `/meetups/${meetup.id}`);
+  await expect(button(page, '참가하기')).toBeEnabled();
+  await untilSaved(page, meetup.title);
+
+  const port = Number(new URL(server.url).port);
+  server.http.server.close();
+  server.http.server.closeAllConnections();
+  await page.reload();
+  await expect(text(page, meetup.title).first()).toBeVisible();
+  await expect(banner(page)).toBeVisible();
+  await expect(button(page, '참가하기')).toBeDisabled();
+
+  server.http.server.listen(port, '127.0.0.1');
+  await expect(button(page, '참가하기')).toBeEnabled();
+});
+
+test('a slow feed shows skeletons, then offers a retry at 15 seconds', async ({ server, open }) => {
+  const meetup = await hostMeetup(await server.member());
+  const page = await open(await server.member(), '/profile');
+  await page.route('**/api/meetups?*', () => undefined);
+  await page.goto('/meetups');
+  const skeleton = page.getByRole('progressbar', { name: '불러오는 중' });
+  await expect(skeleton).toBeVisible();
+  await page.waitForTimeout(10_000);
+  await expect(skeleton).toBeVisible();
+  await expect(text(page, '응답이 너무 늦어요')).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, '다시 시도').click();
+  await expect(text(page, meetup.title)).toBeVisible();
+});
+
+test("the browser's copy of the app holds no answer from the API and no photo", async ({ server, open }) => {
+  const member = await server.member();
+  const photo = await uploadPhoto(server, member);
+  const page = await open(member);
+  await untilSaved(page);
+  const kept = await page.evaluate(async (path) => {
+    await Promise.all([fetch(path), fetch('/api/regions')]);
+    const [name] = await caches.keys();
+    return (await (await caches.open(name)).keys()).map(({ url }) => new URL(url).pathname);
+  }, photo);
+  expect(kept).toEqual(expect.arrayContaining(['/index.html', expect.stringMatching(/Hahmlet/)]));
+  expect(kept.filter((path) => /^\/(api|media)\//.test(path))).toEqual([]);
+});
