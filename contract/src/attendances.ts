@@ -5,7 +5,8 @@ import { Id, IdParams, pageOf, paging, retryId, route } from './route';
 import { text } from './text';
 import { Instant } from './time';
 
-export const ATTENDANCE_STATES = ['pending', 'approved', 'declined', 'removed', 'left'] as const;
+/** `closed` is a request that was still open when the meetup ended or was cancelled. */
+export const ATTENDANCE_STATES = ['pending', 'approved', 'waitlisted', 'declined', 'removed', 'left', 'closed'] as const;
 export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
 
 export const JOIN_NOTE_LIMIT = { max: 300, multiline: true } as const;
@@ -20,10 +21,10 @@ export const Attendance = z.object({
 });
 export type Attendance = z.output<typeof Attendance>;
 
-export const Attendee = Attendance.extend({ member: TrustCard });
+export const Attendee = Attendance.extend({ member: TrustCard, recentNoShows: z.number() });
 export type Attendee = z.output<typeof Attendee>;
 
-export const JoinRequest = z.object({ ...retryId, meetupId: Id, note: text(JOIN_NOTE_LIMIT).optional() });
+export const JoinRequest = z.object({ ...retryId, meetupId: Id, note: text(JOIN_NOTE_LIMIT).optional(), waitlist: z.boolean().optional() });
 
 export const attendanceErrors = defineErrors({
   meetup_full: { status: 409, ko: '정원이 모두 찼어요.', en: 'This meetup is full.' },
@@ -33,7 +34,6 @@ export const attendanceErrors = defineErrors({
     en: 'You can join only if the host lets you back.',
   },
   attendance_changed: { status: 409, ko: '참가 상태가 이미 바뀌었어요.', en: 'That attendance has already changed.' },
-  host_cannot_leave: { status: 409, ko: '호스트는 모임에서 나갈 수 없어요.', en: 'The host cannot leave the meetup.' },
 });
 
 const step = { method: 'POST', params: IdParams, response: Attendance } as const;
@@ -43,7 +43,7 @@ export const attendanceRoutes = {
     method: 'POST',
     path: '/attendances',
     access: 'write',
-    summary: 'Join a meetup, or ask to',
+    summary: 'Join a meetup or ask to. With `waitlist`, a full meetup puts you in line',
     body: JoinRequest,
     response: Attendance,
     status: 201,
@@ -54,7 +54,15 @@ export const attendanceRoutes = {
     access: 'read',
     summary: 'Requests and attendees, oldest first. Anyone but the host gets only their own',
     query: z.object({ ...paging, meetupId: Id, state: z.enum(ATTENDANCE_STATES).optional() }),
-    response: pageOf(Attendee),
+    response: pageOf(Attendee).extend({ counts: z.partialRecord(z.enum(ATTENDANCE_STATES), z.number()) }),
+  }),
+  hosted: route({
+    method: 'GET',
+    path: '/attendances/hosted',
+    access: 'read',
+    summary: "A member's seats in the running meetups that you host",
+    query: z.object({ userId: Id }),
+    response: pageOf(z.object({ id: z.string(), title: z.string() })),
   }),
   approve: route({ ...step, path: '/attendances/:id/approve', access: 'write', summary: 'Approve a request' }),
   decline: route({ ...step, path: '/attendances/:id/decline', access: 'write', summary: 'Decline a request' }),

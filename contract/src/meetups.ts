@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { ATTENDANCE_STATES } from './attendances';
 import { defineErrors } from './errors';
-import { MemberCard, TrustCard } from './members';
+import { PhotoUrl } from './media';
+import { MemberCard, Standing, STANDINGS, TrustCard } from './members';
 import { Coordinates, RegionId } from './regions';
-import { IdParams, pageOf, paging, retryId, route } from './route';
+import { Done, Id, IdParams, pageOf, paging, QueryFlag, retryId, route } from './route';
 import { text } from './text';
 import { Instant, LocalDate, LocalDateTime } from './time';
 
@@ -21,6 +22,9 @@ export const MEETUP_LIMITS = {
   placeName: { min: 1, max: 100 },
   capacity: { min: 2, max: 50 },
   durationMin: { min: 15, max: 24 * 60 },
+  joinQuestion: { max: 100 },
+  notice: { max: 500, multiline: true },
+  photos: 5,
   daysAhead: 366,
 } as const;
 
@@ -35,11 +39,18 @@ const MeetupFields = Coordinates.extend({
   durationMin: within(MEETUP_LIMITS.durationMin),
   capacity: within(MEETUP_LIMITS.capacity),
   autoAccept: z.boolean(),
+  /** For a weekly group. 0 is Sunday; left out, it is the weekday of `startLocal`. */
+  weekday: within({ min: 0, max: 6 }).nullish(),
+  audiences: z.array(Standing).min(1).max(STANDINGS.length),
+  joinQuestion: text(MEETUP_LIMITS.joinQuestion).nullish(),
+  photoUrls: z.array(PhotoUrl).max(MEETUP_LIMITS.photos),
 });
 
 export const NewMeetup = MeetupFields.extend({
   ...retryId,
-  type: z.literal('oneOff'),
+  type: z.enum(MEETUP_TYPES),
+  audiences: MeetupFields.shape.audiences.default([...STANDINGS]),
+  photoUrls: MeetupFields.shape.photoUrls.default([]),
   regionId: RegionId,
   description: MeetupFields.shape.description.default(''),
 });
@@ -65,6 +76,9 @@ export const MeetupCard = z.object({
   spotsLeft: z.number(),
   autoAccept: z.boolean(),
   state: z.enum(MEETUP_STATES),
+  weekday: z.number().nullable(),
+  audiences: z.array(Standing),
+  photoUrls: z.array(z.string()),
   area: Area,
   host: TrustCard,
 });
@@ -72,10 +86,15 @@ export type MeetupCard = z.output<typeof MeetupCard>;
 
 export const MeetupDetail = MeetupCard.extend({
   description: z.string(),
+  joinQuestion: z.string().nullable(),
+  /** Reports have taken it off the lists until a moderator decides. */
+  underReview: z.boolean(),
   /** Null unless you are the host or approved. */
   place: z.object({ name: z.string(), lat: z.number(), lng: z.number() }).nullable(),
   chatId: z.string().nullable(),
-  attendees: z.array(MemberCard),
+  /** Only the group learns who skips the coming session. */
+  attendees: z.array(MemberCard.extend({ skipping: z.boolean() })),
+  /** The latest twelve, oldest first. */
   sessions: z.array(z.object({ id: z.string(), startAt: Instant, state: z.enum(SESSION_STATES) })),
   viewer: z.object({
     isHost: z.boolean(),
@@ -83,6 +102,13 @@ export const MeetupDetail = MeetupCard.extend({
     attendanceId: z.string().nullable(),
     /** Requests that wait for you, as the host. */
     pendingCount: z.number(),
+    /** Your place in line, from 1. */
+    waitlistPosition: z.number().nullable(),
+    skipping: z.boolean(),
+    /** Auto-accept applies only to the audiences that the meetup is for. */
+    needsApproval: z.boolean(),
+    /** Someone whom you blocked attends. */
+    blockedAttendee: z.boolean(),
   }),
 });
 export type MeetupDetail = z.output<typeof MeetupDetail>;
@@ -99,10 +125,13 @@ export const meetupErrors = defineErrors({
     en: '{count} people are already in, so capacity cannot be lower.',
   },
   meetup_closed: { status: 409, ko: '끝났거나 취소된 모임이에요.', en: 'This meetup has ended or was cancelled.' },
+  session_started: { status: 409, ko: '이미 시작했거나 끝난 회차예요.', en: 'That session has already started or is over.' },
+  not_an_attendee: { status: 409, ko: '참가 중인 회원만 할 수 있어요.', en: 'That is only for members who are attending.' },
   host_only: { status: 403, ko: '호스트만 할 수 있어요.', en: 'Only the host can do that.' },
 });
 
-const publicText = ['title', 'description', 'placeName'];
+const publicText = ['title', 'description', 'placeName', 'joinQuestion'];
+const change = { method: 'POST', access: 'write', params: IdParams, response: Done } as const;
 
 export const meetupRoutes = {
   list: route({
@@ -116,6 +145,11 @@ export const meetupRoutes = {
       type: z.enum(MEETUP_TYPES).optional(),
       category: z.enum(CATEGORIES).optional(),
       date: LocalDate.optional(),
+      from: LocalDate.optional(),
+      to: LocalDate.optional(),
+      q: text({ max: 60 }).optional(),
+      hasSpots: QueryFlag.optional(),
+      forMe: QueryFlag.optional(),
     }),
     response: pageOf(MeetupCard),
   }),
@@ -126,6 +160,31 @@ export const meetupRoutes = {
     summary: 'Meetups that you host, joined or asked to join, latest first',
     query: z.object({ ...paging, role: z.enum(MY_MEETUP_ROLES) }),
     response: pageOf(MeetupCard),
+  }),
+  schedule: route({
+    method: 'GET',
+    path: '/meetups/schedule',
+    access: 'read',
+    summary: 'The coming sessions that you host or are going to, soonest first',
+    response: pageOf(z.object({ id: z.string(), meetupId: z.string(), title: z.string(), startAt: Instant, timeZone: z.string() })),
+  }),
+  cancel: route({ ...change, path: '/meetups/:id/cancel', summary: 'Cancel a meetup or a whole weekly group' }),
+  handOver: route({ ...change, path: '/meetups/:id/handover', summary: 'Make an attendee the host', body: z.object({ userId: Id }) }),
+  pinNotice: route({
+    ...change,
+    method: 'PUT',
+    path: '/meetups/:id/notice',
+    summary: "Pin a notice in the meetup's chat. An empty text removes it",
+    body: z.object({ text: text(MEETUP_LIMITS.notice).nullable() }),
+  }),
+  cancelSession: route({ ...change, path: '/sessions/:id/cancel', summary: 'Cancel one session' }),
+  skipSession: route({
+    ...change,
+    method: 'PUT',
+    access: 'read',
+    path: '/sessions/:id/skip',
+    summary: 'Skip a session without penalty, or go after all',
+    body: z.object({ skipping: z.boolean() }),
   }),
   detail: route({
     method: 'GET',

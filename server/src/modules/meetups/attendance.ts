@@ -1,58 +1,72 @@
+import { randomUUID } from 'node:crypto';
 import { attendanceErrors, type AttendanceState, type JoinRequest } from '@hanin/contract/attendances';
 import { commonErrors } from '@hanin/contract/errors';
-import { and, eq } from 'drizzle-orm';
+import type { Localized } from '@hanin/contract/language';
+import { meetupErrors } from '@hanin/contract/meetups';
+import { and, eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
+import { prepared } from '../../platform/database/prepared';
 import { found, Refusal } from '../../platform/refusal';
 import { users } from '../members/tables';
-import { visibleTo } from '../members/visibility';
-import { moveAttendance, requireFreeSeat } from './seats';
-import { requireHost, requireRunning, withMeetupLock } from './state';
-import { attendances, meetups, type Attendance } from './tables';
+import { VIEWER, visibleTo } from '../members/visibility';
+import { viewerStanding } from './cards';
+import { withMeetupLock } from './lock';
+import { announceMeetupChange, NEWS, tell } from './notices';
+import { fillSeats, hasFreeSeat, moveAttendance, needsApproval } from './seats';
+import { requireHost, requireNotStarted, requireRunning } from './state';
+import { attendances, meetups, sessions, type Attendance } from './tables';
+
+const joinerQuery = prepared((db) =>
+  db
+    .select({ own: attendances, standing: viewerStanding(meetups.regionId) })
+    .from(meetups)
+    .innerJoin(users, eq(users.id, meetups.hostId))
+    .leftJoin(attendances, and(eq(attendances.meetupId, meetups.id), eq(attendances.userId, VIEWER)))
+    .where(and(eq(meetups.id, sql.placeholder('id')), visibleTo(VIEWER, meetups.hidden))),
+);
 
 export function join(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {
   return withMeetupLock(ctx, request.meetupId, async (meetup) => {
-    const [listed] = await ctx.db
-      .select({ own: attendances })
-      .from(meetups)
-      .innerJoin(users, eq(users.id, meetups.hostId))
-      .leftJoin(attendances, and(eq(attendances.meetupId, meetups.id), eq(attendances.userId, userId)))
-      .where(and(eq(meetups.id, meetup.id), visibleTo(userId, meetups.hidden)));
-    const { own } = found(listed);
-    if (own?.state === 'pending' || own?.state === 'approved') return own;
+    const { own, standing } = found((await joinerQuery(ctx).execute({ id: meetup.id, viewerId: userId }))[0]);
+    if (own?.state === 'pending' || own?.state === 'approved' || own?.state === 'waitlisted') return own;
     if (own?.state === 'declined' || own?.state === 'removed') throw new Refusal(attendanceErrors.not_welcome);
     if (meetup.hostId === userId) throw new Refusal(attendanceErrors.attendance_changed);
-    requireRunning(ctx, meetup);
-    requireFreeSeat(meetup);
+    requireRunning(meetup);
+    if (!hasFreeSeat(meetup) && !request.waitlist) throw new Refusal(attendanceErrors.meetup_full);
 
-    const state = meetup.autoAccept ? 'approved' : 'pending';
-    return moveAttendance(ctx, meetup, own?.state, {
-      id: own?.id ?? request.id,
-      userId,
-      state,
-      note: request.note || null,
-      joinedAt: ctx.clock.now(),
-    });
+    const state = !hasFreeSeat(meetup) ? 'waitlisted' : needsApproval(meetup, standing) ? 'pending' : 'approved';
+    const id = own?.id ?? request.id ?? randomUUID();
+    const attendance = await moveAttendance(ctx, meetup, own?.state, { id, userId, state, note: request.note || null, joinedAt: ctx.clock.now() });
+    if (state !== 'waitlisted') await tell(ctx, meetup, [meetup.hostId], state === 'pending' ? NEWS.requested : NEWS.joined, { actorId: userId, path: '/attendees' });
+    await announceMeetupChange(ctx, meetup);
+    return attendance;
   }).catch((error: unknown) => {
     throw violates(error, 'attendances_pkey') ? new Refusal(commonErrors.id_taken) : error;
   });
 }
 
-const STEPS = {
-  approve: { by: 'host', from: ['pending'], to: 'approved' },
-  decline: { by: 'host', from: ['pending'], to: 'declined' },
-  remove: { by: 'host', from: ['approved'], to: 'removed' },
-  readmit: { by: 'host', from: ['declined', 'removed'], to: 'left' },
-  leave: { by: 'member', from: ['pending', 'approved'], to: 'left' },
-} satisfies Record<string, { by: 'host' | 'member'; from: AttendanceState[]; to: AttendanceState }>;
+interface Transition {
+  by: 'host' | 'member';
+  from: AttendanceState[];
+  to: AttendanceState;
+  news?: Localized;
+}
 
-export type Step = keyof typeof STEPS;
+export type Step = 'approve' | 'decline' | 'remove' | 'readmit' | 'leave';
+
+export const STEPS: Record<Step, Transition> = {
+  approve: { by: 'host', from: ['pending'], to: 'approved', news: NEWS.approved },
+  decline: { by: 'host', from: ['pending', 'waitlisted'], to: 'declined', news: NEWS.declined },
+  remove: { by: 'host', from: ['approved'], to: 'removed', news: NEWS.removed },
+  readmit: { by: 'host', from: ['declined', 'removed'], to: 'left' },
+  leave: { by: 'member', from: ['pending', 'approved', 'waitlisted'], to: 'left' },
+};
 
 export async function takeStep(ctx: Context, viewerId: string, id: string, step: Step): Promise<Attendance> {
-  const read = async (): Promise<Attendance> =>
-    found((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
-  const { by, from, to } = STEPS[step];
+  const read = async (): Promise<Attendance> => found((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
+  const { by, from, to, news } = STEPS[step];
 
   return withMeetupLock(ctx, (await read()).meetupId, async (meetup) => {
     // Read again under the lock: of two taps, the second finds the first one's result.
@@ -60,8 +74,33 @@ export async function takeStep(ctx: Context, viewerId: string, id: string, step:
     if (by === 'host') requireHost(viewerId, meetup);
     else if (attendance.userId !== viewerId) throw new Refusal(commonErrors.forbidden);
     if (attendance.state === to) return attendance;
-    if (!from.some((state) => state === attendance.state)) throw new Refusal(attendanceErrors.attendance_changed);
-    if (to === 'approved') requireRunning(ctx, meetup);
-    return moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to });
+    if (!from.includes(attendance.state)) throw new Refusal(attendanceErrors.attendance_changed);
+    if (to === 'approved') found((await joinerQuery(ctx).execute({ id: meetup.id, viewerId: attendance.userId }))[0]);
+
+    const moved = await moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to });
+    if (news) await tell(ctx, meetup, [attendance.userId], news);
+    await fillSeats(ctx, meetup);
+    await announceMeetupChange(ctx, meetup, [attendance.userId]);
+    return moved;
+  });
+}
+
+export async function meetupOfSession(ctx: Context, sessionId: string): Promise<string> {
+  return found((await ctx.db.select().from(sessions).where(eq(sessions.id, sessionId)))[0]).meetupId;
+}
+
+/** Under the meetup's lock, so that a tap on last week's screen cannot reach this week's session. */
+export async function requireComing(ctx: Context, sessionId: string): Promise<void> {
+  const [session] = await ctx.db.select().from(sessions).where(eq(sessions.id, sessionId));
+  if (session?.state !== 'scheduled') throw new Refusal(meetupErrors.session_started);
+}
+
+export async function skipSession(ctx: Context, userId: string, sessionId: string, skipping: boolean): Promise<void> {
+  await withMeetupLock(ctx, await meetupOfSession(ctx, sessionId), async (meetup) => {
+    const own = and(eq(attendances.meetupId, meetup.id), eq(attendances.userId, userId), eq(attendances.state, 'approved'));
+    found((await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0], meetupErrors.not_an_attendee);
+    await requireComing(ctx, sessionId);
+    if (skipping) requireNotStarted(ctx, meetup);
+    await announceMeetupChange(ctx, meetup);
   });
 }

@@ -1,75 +1,81 @@
 import type { MeetupDetail } from '@hanin/contract/meetups';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { found } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
-import { users } from '../members/tables';
+import { blocks, users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { cardColumns, toCard } from './cards';
+import { cardColumns, toCard, viewerStanding } from './cards';
+import { needsApproval } from './seats';
+import { rollWeeklyGroups } from './sweeps';
 import { attendances, meetups, sessions } from './tables';
 
 const MEETUP = sql.placeholder('id');
+const SESSIONS_SHOWN = 12;
 
-const meetupQuery = prepared((db) =>
+export const meetupQuery = prepared((db) =>
   db
     .select({
       ...cardColumns,
       description: meetups.description,
+      joinQuestion: meetups.joinQuestion,
+      underReview: meetups.hidden,
       placeName: meetups.placeName,
       chatId: meetups.chatId,
-      own: { id: attendances.id, state: attendances.state },
+      standing: viewerStanding(meetups.regionId),
+      own: { id: attendances.id, state: attendances.state, skipping: attendances.skipping },
     })
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
     .leftJoin(attendances, and(eq(attendances.meetupId, meetups.id), eq(attendances.userId, VIEWER)))
     // Its members keep the page of a meetup that others no longer see.
-    .where(
-      and(
-        eq(meetups.id, MEETUP),
-        or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hidden)),
-      ),
-    ),
+    .where(and(eq(meetups.id, MEETUP), or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hidden)))),
 );
 
 const peopleQuery = prepared((db) =>
   db
-    .select({ ...memberCard(meetups.regionId), state: attendances.state })
+    .select({
+      ...memberCard(meetups.regionId),
+      state: attendances.state,
+      skipping: attendances.skipping,
+      isVisible: sql<boolean>`${visibleTo(VIEWER)}`,
+      isBlocked: sql<boolean>`exists (select 1 from ${blocks} where ${blocks.blockerId} = ${VIEWER} and ${blocks.blockedId} = ${users.id})`,
+    })
     .from(attendances)
     .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
     .innerJoin(users, eq(users.id, attendances.userId))
-    .where(
-      and(eq(attendances.meetupId, MEETUP), inArray(attendances.state, ['pending', 'approved']), visibleTo(VIEWER)),
-    )
-    .orderBy(attendances.joinedAt),
+    .where(and(eq(attendances.meetupId, MEETUP), inArray(attendances.state, ['pending', 'approved', 'waitlisted'])))
+    .orderBy(attendances.joinedAt, attendances.id),
 );
 
-const sessionsQuery = prepared((db) =>
-  db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(sessions.startAt),
-);
+const sessionsQuery = prepared((db) => db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(desc(sessions.startAt)).limit(SESSIONS_SHOWN));
 
 export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof MeetupDetail>> {
-  const [[row], people, schedule] = await Promise.all([
-    meetupQuery(ctx).execute({ viewerId, id }),
-    peopleQuery(ctx).execute({ viewerId, id }),
-    sessionsQuery(ctx).execute({ id }),
-  ]);
-  const meetup = found(row);
+  await rollWeeklyGroups(ctx);
+  const [[row], people, schedule] = await Promise.all([meetupQuery(ctx).execute({ viewerId, id }), peopleQuery(ctx).execute({ viewerId, id }), sessionsQuery(ctx).execute({ id })]);
+  const meetup = toCard(ctx.clock.now(), found(row));
   const isHost = meetup.host.id === viewerId;
-  const isIn = isHost || meetup.own?.state === 'approved';
-  return {
-    ...toCard(ctx.clock.now(), meetup),
-    description: meetup.description,
+  const own = isHost ? null : meetup.own;
+  const isIn = isHost || own?.state === 'approved';
+  const inState = (state: string): typeof people => people.filter((person) => person.state === state);
+  const shown = (state: string): typeof people => inState(state).filter(({ isVisible }) => isVisible);
+
+  return Object.assign(meetup, {
     place: isIn ? { name: meetup.placeName, lat: meetup.lat, lng: meetup.lng } : null,
     chatId: isIn ? meetup.chatId : null,
-    attendees: people.filter(({ state }) => state === 'approved'),
-    sessions: schedule,
+    attendees: shown('approved').map((person) => Object.assign(person, { skipping: isIn && person.skipping })),
+    sessions: schedule.reverse(),
     viewer: {
       isHost,
-      attendance: meetup.own?.state ?? null,
-      attendanceId: meetup.own?.id ?? null,
-      pendingCount: isHost ? people.filter(({ state }) => state === 'pending').length : 0,
+      attendance: own?.state ?? null,
+      attendanceId: own?.id ?? null,
+      pendingCount: isHost ? shown('pending').length : 0,
+      waitlistPosition: inState('waitlisted').findIndex((person) => person.id === viewerId) + 1 || null,
+      skipping: own?.skipping ?? false,
+      needsApproval: needsApproval(meetup, meetup.standing),
+      blockedAttendee: inState('approved').some(({ isBlocked }) => isBlocked),
     },
-  };
+  });
 }

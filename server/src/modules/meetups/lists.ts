@@ -1,131 +1,147 @@
-import type { attendanceRoutes, Attendee } from '@hanin/contract/attendances';
 import type { meetupRoutes, MyMeetupRole } from '@hanin/contract/meetups';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { and, eq, getTableColumns, gte, inArray, lt, or, sql } from 'drizzle-orm';
-import type * as z from 'zod';
+import { addDays, weekdayOf } from '@hanin/contract/time';
+import { and, eq, gt, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
+import { matchesSearch, searchValues } from '../../platform/database/search';
 import { keyset, toPage } from '../../platform/paging';
-import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
-import { daySpan } from '../regions/wall-clock';
-import { cardColumns, toCard, type Card } from './cards';
-import { attendances, meetups } from './tables';
+import { momentOf } from '../regions/wall-clock';
+import { cardColumns, toCard, viewerStanding, type Card, type CardRow } from './cards';
+import { occurrenceFrom } from './schedule';
+import { rollWeeklyGroups } from './sweeps';
+import { attendances, meetups, sessions } from './tables';
 
 const soonestFirst = keyset('asc', meetups.startAt, meetups.id);
 const latestFirst = keyset('desc', meetups.startAt, meetups.id);
-const oldestFirst = keyset('asc', attendances.joinedAt, attendances.id);
 const { placeholder } = sql;
 
-const upcomingQuery = prepared((db, filters: { type: boolean; category: boolean; date: boolean }) =>
+const isRunning = and(sql`${meetups.phase} = 'active'`, gt(meetups.endAt, placeholder('now')));
+
+const FILTERS = {
+  type: eq(meetups.type, placeholder('type')),
+  category: eq(meetups.category, placeholder('category')),
+  q: matchesSearch(meetups),
+  hasSpots: lt(meetups.seatsTaken, meetups.capacity),
+  forMe: sql`${viewerStanding(placeholder('regionId'))} = any(${meetups.audiences})`,
+  from: gte(meetups.startAt, placeholder('from')),
+  to: lt(meetups.startAt, placeholder('until')),
+  /** Weekly groups whose coming session is before the days asked for, and that also meet on one of them. */
+  laterWeek: sql`${meetups.weekday} = any(${placeholder('weekdays')}::int[]) and ${meetups.startAt} < ${placeholder('from')}`,
+} satisfies Record<string, SQL>;
+
+type Filter = keyof typeof FILTERS;
+
+const upcomingQuery = prepared((db, filters: Filter[]) =>
   db
     .select(cardColumns)
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
+    .where(and(eq(meetups.regionId, placeholder('regionId')), isRunning, ...filters.map((name) => FILTERS[name]), soonestFirst.after, visibleTo(VIEWER, meetups.hidden)))
+    .orderBy(...soonestFirst.orderBy)
+    .limit(placeholder('limit')),
+);
+
+function toCardPage(now: Date, rows: CardRow[], limit: number): Page<CardRow & Card> {
+  return toPage(rows.map((row) => toCard(now, row)), limit, (card) => card.startAt);
+}
+
+/** `from` and `to` are days in the region, both included. `date` stands for both. */
+export async function listUpcoming(ctx: Context, viewer: Viewer, query: ParsedInput<typeof meetupRoutes.list>['query']): Promise<Page<Card>> {
+  const { date, from = date, to = date, q, type, category } = query;
+  const { id: regionId, timeZone } = regionOf(query.regionId ?? viewer.currentRegionId);
+  await rollWeeklyGroups(ctx);
+  const now = ctx.clock.now();
+  const chosen = (['type', 'category', 'q', 'hasSpots', 'forMe'] as const).filter((name) => query[name]);
+  const values: Record<string, unknown> = Object.assign(
+    { viewerId: viewer.id, regionId, now, type, category, from: from && momentOf(from, timeZone), until: to && momentOf(addDays(to, 1), timeZone) },
+    soonestFirst.values(query),
+    q ? searchValues(q) : undefined,
+  );
+  const within = upcomingQuery(ctx, [...chosen, ...(from ? (['from'] as const) : []), ...(to ? (['to'] as const) : [])]);
+  if (!from) return toCardPage(now, await within.execute(values), query.limit);
+
+  const days = Array.from({ length: 7 }, (_, offset) => addDays(from, offset)).filter((day) => !to || day <= to);
+  values.weekdays = days.map(weekdayOf);
+  const [weekly, dated] = await Promise.all([upcomingQuery(ctx, [...chosen, 'laterWeek']).execute(values), within.execute(values)]);
+  const page = toCardPage(now, [...weekly, ...dated], query.limit);
+  // The cursor is made, so a weekly group can now show the session that falls on the days asked for.
+  for (const card of page.items) if (weekly.includes(card)) card.startAt = occurrenceFrom(from, card);
+  page.items.sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
+  return page;
+}
+
+function attendedIds(condition: SQL | undefined): SQL {
+  return sql`select ${attendances.meetupId} from ${attendances} where ${and(eq(attendances.userId, VIEWER), condition)}`;
+}
+
+const MINE: Record<MyMeetupRole, SQL | undefined> = {
+  hosting: eq(meetups.hostId, VIEWER),
+  joined: sql`${meetups.id} in (${attendedIds(eq(attendances.state, 'approved'))})`,
+  pending: and(sql`${meetups.id} in (${attendedIds(inArray(attendances.state, ['pending', 'waitlisted']))})`, visibleTo(VIEWER, meetups.hidden)),
+};
+
+const mineQuery = prepared((db, role: MyMeetupRole) =>
+  db
+    .select(cardColumns)
+    .from(meetups)
+    .innerJoin(users, eq(users.id, meetups.hostId))
+    .where(and(MINE[role], latestFirst.after))
+    .orderBy(...latestFirst.orderBy)
+    .limit(placeholder('limit')),
+);
+
+export async function listMine(ctx: Context, viewerId: string, query: ParsedInput<typeof meetupRoutes.mine>['query']): Promise<Page<Card>> {
+  await rollWeeklyGroups(ctx);
+  return toCardPage(ctx.clock.now(), await mineQuery(ctx, query.role).execute({ viewerId, ...latestFirst.values(query) }), query.limit);
+}
+
+const myUpcomingQuery = prepared((db) =>
+  db
+    .select({ ...cardColumns, sessionId: sessions.id })
+    .from(meetups)
+    .innerJoin(users, eq(users.id, meetups.hostId))
+    .innerJoin(sessions, and(eq(sessions.meetupId, meetups.id), sql`${sessions.state} = 'scheduled'`))
     .where(
       and(
-        eq(meetups.regionId, placeholder('regionId')),
-        sql`${meetups.phase} = 'active'`,
-        sql`${meetups.startAt} + ${meetups.durationMin} * interval '1 minute' > ${placeholder('now')}`,
-        filters.type ? eq(meetups.type, placeholder('type')) : undefined,
-        filters.category ? eq(meetups.category, placeholder('category')) : undefined,
-        filters.date
-          ? and(gte(meetups.startAt, placeholder('from')), lt(meetups.startAt, placeholder('until')))
-          : undefined,
-        soonestFirst.after,
-        visibleTo(VIEWER, meetups.hidden),
+        isRunning,
+        sql`${meetups.id} = any(array(select own.id from ${meetups} own where own.host_id = ${VIEWER}
+          union all ${attendedIds(and(eq(attendances.state, 'approved'), eq(attendances.skipping, false)))}))`,
       ),
     )
     .orderBy(...soonestFirst.orderBy)
     .limit(placeholder('limit')),
 );
 
-export async function listUpcoming(
-  ctx: Context,
-  viewer: Viewer,
-  query: ParsedInput<typeof meetupRoutes.list>['query'],
-): Promise<Page<Card>> {
-  const { type, category, date } = query;
-  const region = regionOf(query.regionId ?? viewer.currentRegionId);
+/** What the member hosts or is going to, soonest first. */
+export async function listMyUpcoming(ctx: Context, viewerId: string, limit: number): Promise<(Card & { sessionId: string })[]> {
+  await rollWeeklyGroups(ctx);
   const now = ctx.clock.now();
-  const rows = await upcomingQuery(ctx, { type: !!type, category: !!category, date: !!date }).execute({
-    viewerId: viewer.id,
-    regionId: region.id,
-    now,
-    type,
-    category,
-    ...(date && daySpan(date, region.timeZone)),
-    ...soonestFirst.values(query),
-  });
-  return toPage(
-    rows.map((row) => toCard(now, row)),
-    query.limit,
-    (card) => card.startAt,
-  );
+  return (await myUpcomingQuery(ctx).execute({ viewerId, now, limit })).map((row) => toCard(now, row));
 }
 
-const mineQuery = prepared((db, role: MyMeetupRole) => {
-  const attended = db
-    .select({ id: attendances.meetupId })
-    .from(attendances)
-    .where(and(eq(attendances.userId, VIEWER), eq(attendances.state, role === 'joined' ? 'approved' : 'pending')));
-  return db
-    .select(cardColumns)
-    .from(meetups)
-    .innerJoin(users, eq(users.id, meetups.hostId))
-    .where(
-      and(
-        role === 'hosting' ? eq(meetups.hostId, VIEWER) : inArray(meetups.id, attended),
-        role === 'pending' ? visibleTo(VIEWER, meetups.hidden) : undefined,
-        latestFirst.after,
-      ),
-    )
-    .orderBy(...latestFirst.orderBy)
-    .limit(placeholder('limit'));
-});
+/** Past this, "lively" needs no finer count. */
+const COUNT_CAP = 99;
 
-export async function listMine(
-  ctx: Context,
-  viewerId: string,
-  query: ParsedInput<typeof meetupRoutes.mine>['query'],
-): Promise<Page<Card>> {
-  const now = ctx.clock.now();
-  const rows = await mineQuery(ctx, query.role).execute({ viewerId, ...latestFirst.values(query) });
-  return toPage(
-    rows.map((row) => toCard(now, row)),
-    query.limit,
-    (card) => card.startAt,
-  );
-}
-
-const attendeesQuery = prepared((db, byState: boolean) =>
+const regionCountsQuery = prepared((db) =>
   db
-    .select({ ...getTableColumns(attendances), member: trustCard(meetups.regionId) })
-    .from(attendances)
-    .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
-    .innerJoin(users, eq(users.id, attendances.userId))
-    .where(
-      and(
-        eq(attendances.meetupId, placeholder('meetupId')),
-        or(eq(meetups.hostId, VIEWER), eq(attendances.userId, VIEWER)),
-        // The host must see everyone who holds a seat, in order to remove them.
-        or(eq(attendances.state, 'approved'), visibleTo(VIEWER)),
-        byState ? eq(attendances.state, placeholder('state')) : undefined,
-        oldestFirst.after,
-      ),
-    )
-    .orderBy(...oldestFirst.orderBy)
-    .limit(placeholder('limit')),
+    .select({
+      regionId: sql<string>`wanted.id`,
+      count: sql<number>`listed.count`,
+    })
+    .from(
+      sql`unnest(${placeholder('regionIds')}::text[]) as wanted(id), lateral (select count(*)::int from (
+        select 1 from ${meetups} join ${users} on ${users.id} = ${meetups.hostId}
+        where ${and(sql`${meetups.regionId} = wanted.id`, isRunning, visibleTo(VIEWER, meetups.hidden))}
+        limit ${sql.raw(String(COUNT_CAP))}) capped) listed`,
+    ),
 );
 
-export async function listAttendees(
-  ctx: Context,
-  viewerId: string,
-  query: ParsedInput<typeof attendanceRoutes.list>['query'],
-): Promise<Page<z.input<typeof Attendee>>> {
-  const rows = await attendeesQuery(ctx, !!query.state).execute({ ...query, viewerId, ...oldestFirst.values(query) });
-  return toPage(rows, query.limit, (row) => row.joinedAt);
+/** The regions among these that have upcoming meetups, in the order given. */
+export async function activeRegionCounts(ctx: Context, viewerId: string, regionIds: string[]): Promise<{ regionId: string; count: number }[]> {
+  return (await regionCountsQuery(ctx).execute({ viewerId, regionIds, now: ctx.clock.now() })).filter(({ count }) => count > 0);
 }

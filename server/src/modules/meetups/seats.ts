@@ -1,64 +1,103 @@
 import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendances';
-import type { Localized } from '@hanin/contract/language';
-import { and, eq, inArray } from 'drizzle-orm';
+import type { Standing } from '@hanin/contract/members';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { addToGroup, removeFromGroup } from '../chat/groups';
 import { postSystemLine } from '../chat/posting';
+import { standingIn } from '../members/cards';
+import { users } from '../members/tables';
+import { visibleTo } from '../members/visibility';
+import { NEWS, tell } from './notices';
 import { attendances, meetups, type Attendance, type Meetup } from './tables';
 
-const JOINED: Localized = { ko: '{name} 님이 들어왔어요', en: '{name} joined' };
-// The same line for a removal, so that the group does not learn who was removed.
-const LEFT: Localized = { ko: '{name} 님이 나갔어요', en: '{name} left' };
+// Everything here runs under the meetup's lock, and keeps the caller's copy of the row up to date.
 
-export function requireFreeSeat(meetup: Meetup): void {
-  if (meetup.seatsTaken >= meetup.capacity) throw new Refusal(attendanceErrors.meetup_full);
+const { placeholder } = sql;
+
+export function hasFreeSeat(meetup: Meetup): boolean {
+  return meetup.seatsTaken < meetup.capacity;
 }
 
-/** Refreshes the screens of everyone who has a stake in the meetup. */
-export async function announceMeetupChange(ctx: Context, meetup: Meetup, alsoTo: string[] = []): Promise<void> {
-  const involved = await ctx.db
-    .select({ userId: attendances.userId })
-    .from(attendances)
-    .where(and(eq(attendances.meetupId, meetup.id), inArray(attendances.state, ['pending', 'approved'])));
-  ctx.live.refresh(
-    [meetup.hostId, ...alsoTo, ...involved.map(({ userId }) => userId)],
-    ['meetups', 'attendances', 'rooms'],
-  );
+export function needsApproval(meetup: Pick<Meetup, 'autoAccept' | 'audiences'>, standing: Standing): boolean {
+  return !meetup.autoAccept || !meetup.audiences.includes(standing);
 }
+
+const seatsQuery = prepared((db) => db.update(meetups).set({ seatsTaken: sql`${placeholder('seatsTaken')}` }).where(eq(meetups.id, placeholder('id'))));
 
 async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<void> {
   meetup.seatsTaken += change;
-  await ctx.db.update(meetups).set({ seatsTaken: meetup.seatsTaken }).where(eq(meetups.id, meetup.id));
+  await seatsQuery(ctx).execute({ id: meetup.id, seatsTaken: meetup.seatsTaken });
 }
 
-/**
- * The only writer of an attendance's state, so that seats and chat membership always follow it.
- * The caller holds the meetup's lock.
- */
-export async function moveAttendance(
-  ctx: Context,
-  meetup: Meetup,
-  from: AttendanceState | undefined,
-  next: Omit<typeof attendances.$inferInsert, 'meetupId'>,
-): Promise<Attendance> {
-  const { userId, state, note, joinedAt } = next;
+type Next = Pick<Attendance, 'id' | 'userId' | 'state' | 'note' | 'joinedAt'>;
+
+const saveQuery = prepared((db) => {
+  const changing = { state: sql`${placeholder('state')}`, note: sql`${placeholder('note')}`, joinedAt: sql`${placeholder('joinedAt')}`, promoted: sql`${placeholder('promoted')}` };
+  return db
+    .insert(attendances)
+    .values({ id: placeholder('id'), meetupId: placeholder('meetupId'), userId: placeholder('userId'), ...changing })
+    .onConflictDoUpdate({ target: [attendances.meetupId, attendances.userId], set: { ...changing, skipping: false } })
+    .returning();
+});
+
+async function save(ctx: Context, meetup: Meetup, { id, userId, state, note, joinedAt }: Next, promoted = false): Promise<Attendance> {
+  return only(await saveQuery(ctx).execute({ id, meetupId: meetup.id, userId, state, note, joinedAt, promoted }));
+}
+
+/** Changes an attendance, so that seats and chat membership always follow it. */
+export async function moveAttendance(ctx: Context, meetup: Meetup, from: AttendanceState | undefined, next: Next): Promise<Attendance> {
+  const { userId, state } = next;
   if (state === 'approved' && from !== 'approved') {
-    requireFreeSeat(meetup);
+    if (!hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
     await countSeat(ctx, meetup, 1);
     await addToGroup(ctx, meetup.chatId, userId);
-    await postSystemLine(ctx, meetup.chatId, JOINED, userId);
+    await postSystemLine(ctx, meetup.chatId, NEWS.joined, userId);
   } else if (from === 'approved' && state !== 'approved') {
     await countSeat(ctx, meetup, -1);
     await removeFromGroup(ctx, meetup.chatId, userId);
-    await postSystemLine(ctx, meetup.chatId, LEFT, userId);
+    await postSystemLine(ctx, meetup.chatId, NEWS.left, userId);
   }
-  const rows = await ctx.db
-    .insert(attendances)
-    .values({ ...next, meetupId: meetup.id })
-    .onConflictDoUpdate({ target: [attendances.meetupId, attendances.userId], set: { state, note, joinedAt } })
-    .returning();
-  await announceMeetupChange(ctx, meetup, [userId]);
-  return only(rows);
+  return save(ctx, meetup, next, from === 'waitlisted' && state === 'pending');
+}
+
+/** The host and an attendee trade places. Both keep their seat and the chat. */
+export async function swapHost(ctx: Context, meetup: Meetup, successor: Attendance, freshId: string): Promise<void> {
+  await save(ctx, meetup, { ...successor, state: 'left' });
+  await save(ctx, meetup, { id: freshId, userId: meetup.hostId, state: 'approved', note: null, joinedAt: ctx.clock.now() });
+  meetup.hostId = successor.userId;
+  await ctx.db.update(meetups).set({ hostId: meetup.hostId }).where(eq(meetups.id, meetup.id));
+}
+
+/** Moves the waitlist up into free seats. Call it after anything that may have freed one. */
+export async function fillSeats(ctx: Context, meetup: Meetup): Promise<void> {
+  if (meetup.phase !== 'active' || meetup.hidden || !hasFreeSeat(meetup)) return;
+  const line = await ctx.db
+    .select({ attendance: attendances, standing: standingIn(meetup.regionId) })
+    .from(attendances)
+    .innerJoin(users, eq(users.id, attendances.userId))
+    .where(and(eq(attendances.meetupId, meetup.id), or(eq(attendances.state, 'waitlisted'), eq(attendances.promoted, true)), visibleTo(meetup.hostId)))
+    .orderBy(sql`${attendances.promoted} desc`, attendances.joinedAt, attendances.id)
+    .limit(meetup.capacity - meetup.seatsTaken);
+
+  // Someone already moved up and awaiting approval keeps their claim, so one seat moves one person.
+  for (const { attendance, standing } of line.filter((entry) => !entry.attendance.promoted)) {
+    const mustAsk = needsApproval(meetup, standing);
+    await moveAttendance(ctx, meetup, 'waitlisted', { ...attendance, state: mustAsk ? 'pending' : 'approved' });
+    await tell(ctx, meetup, [attendance.userId], mustAsk ? NEWS.movedUp : NEWS.seated);
+    if (mustAsk) await tell(ctx, meetup, [meetup.hostId], NEWS.requested, { actorId: attendance.userId, path: '/attendees' });
+  }
+}
+
+export async function closeRequests(ctx: Context, meetup: Meetup): Promise<string[]> {
+  const closed = await ctx.db
+    .update(attendances)
+    .set({ state: 'closed', promoted: false })
+    .where(and(eq(attendances.meetupId, meetup.id), inArray(attendances.state, ['pending', 'waitlisted'])))
+    .returning({ userId: attendances.userId });
+  const userIds = closed.map(({ userId }) => userId);
+  await tell(ctx, meetup, userIds, NEWS.closed);
+  return userIds;
 }

@@ -1,5 +1,6 @@
 import { ATTENDANCE_STATES } from '@hanin/contract/attendances';
 import { CATEGORIES, MEETUP_TYPES, SESSION_STATES } from '@hanin/contract/meetups';
+import { STANDINGS } from '@hanin/contract/members';
 import { sql } from 'drizzle-orm';
 import { boolean, check, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
@@ -27,8 +28,18 @@ export const meetups = pgTable(
     placeName: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+    /** Of the coming session, or of the last one once the meetup is over. */
     startAt: instant().notNull(),
+    endAt: instant().notNull(),
     durationMin: integer().notNull(),
+    /** With `localTime`, the weekly rule on the region's wall clock. */
+    weekday: integer(),
+    localTime: text().notNull(),
+    audiences: text({ enum: STANDINGS }).array().notNull(),
+    joinQuestion: text(),
+    photoUrls: text().array().notNull(),
+    searchText: text().notNull(),
+    searchPairs: text().array().notNull(),
     capacity: integer().notNull(),
     /** The host and the approved attendees. Only `seats.ts` changes it. */
     seatsTaken: integer().notNull().default(1),
@@ -41,6 +52,10 @@ export const meetups = pgTable(
     index('meetups_upcoming')
       .on(table.regionId, table.startAt, table.id)
       .where(sql`${table.phase} = 'active'`),
+    index('meetups_weekly').on(table.regionId, table.weekday, table.startAt, table.id).where(sql`${table.phase} = 'active' and ${table.weekday} is not null`),
+    index('meetups_due').on(table.endAt).where(sql`${table.phase} = 'active'`),
+    index('meetups_search').using('gin', table.searchPairs).with({ fastupdate: false }).where(sql`${table.phase} = 'active'`),
+    check('meetups_weekday', sql`(${table.type} = 'recurring') = (${table.weekday} is not null)`),
     index('meetups_by_host').on(table.hostId, table.startAt),
     check('meetups_seats', sql`${table.seatsTaken} between 1 and ${table.capacity}`),
     check('meetups_type', oneOf(table.type, MEETUP_TYPES)),
@@ -59,9 +74,13 @@ export const sessions = pgTable(
       .references(() => meetups.id),
     startAt: instant().notNull(),
     state: text({ enum: SESSION_STATES }).notNull().default('scheduled'),
+    /** When the next reminder is due. */
+    remindAt: instant(),
   },
   (table) => [
     uniqueIndex('sessions_once').on(table.meetupId, table.startAt),
+    uniqueIndex('sessions_one_coming').on(table.meetupId).where(sql`${table.state} = 'scheduled'`),
+    index('sessions_to_remind').on(table.remindAt).where(sql`${table.remindAt} is not null`),
     check('sessions_state', oneOf(table.state, SESSION_STATES)),
   ],
 );
@@ -79,6 +98,10 @@ export const attendances = pgTable(
       .references(() => users.id),
     state: text({ enum: ATTENDANCE_STATES }).notNull(),
     note: text(),
+    /** Moved up from the waitlist, and waiting for approval with a seat in view. */
+    promoted: boolean().notNull().default(false),
+    /** Not going to the coming session. */
+    skipping: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },
   (table) => [
