@@ -42,6 +42,8 @@ export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapP
       .bindTooltip(caption, { permanent: true, direction: 'bottom' })
       .addTo(created);
     Leaflet.control.scale({ imperial: false }).addTo(created);
+    // Leaflet focuses the map on a press, which would scroll it from under the finger.
+    container.current.addEventListener('pointerdown', () => container.current?.focus({ preventScroll: true }));
     created.on('click', ({ latlng }) => pick(latlng));
     created.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && pick(created.getCenter()));
     setMap(created);

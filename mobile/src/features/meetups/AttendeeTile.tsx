@@ -1,4 +1,5 @@
 import { attendanceRoutes, type Attendee } from '@hanin/contract/attendances';
+import { meetupRoutes } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,6 +10,7 @@ import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
 import { useNameOf } from '@/features/members/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { goBack } from '@/navigation/go-back';
 
 const strings = defineStrings({
   approve: ['승인', 'Approve'],
@@ -19,6 +21,10 @@ const strings = defineStrings({
   declineDone: ['{name} 님의 신청을 거절했어요.', 'You declined {name}.'],
   removeDone: ['{name} 님을 내보냈어요.', 'You removed {name}.'],
   readmitDone: ['{name} 님이 다시 신청할 수 있어요.', '{name} can ask to join again.'],
+  noShows: ['최근 불참 {count}회', '{count} recent no-shows', '1 recent no-show'],
+  handOver: ['호스트 넘기기', 'Make host'],
+  handOverTitle: ['{name} 님에게 모임을 넘길까요?', 'Hand the meetup to {name}?'],
+  handOverMessage: ['나는 참가자로 남고, 모임 관리는 더 할 수 없어요.', 'You stay as an attendee and can no longer manage it.'],
   removeTitle: ['{name} 님을 내보낼까요?', 'Remove {name}?'],
   removeMessage: [
     '채팅방에서 바로 나가게 되고, 다시 허용하기 전에는 참가할 수 없어요.',
@@ -33,7 +39,9 @@ const STEPS: Record<Attendee['state'], Step[]> = {
   approved: ['remove'],
   declined: ['readmit'],
   removed: ['readmit'],
+  waitlisted: ['decline'],
   left: [],
+  closed: [],
 };
 
 function StepButton({ step, attendee }: { step: Step; attendee: Attendee }): ReactElement {
@@ -66,14 +74,28 @@ function StepButton({ step, attendee }: { step: Step; attendee: Attendee }): Rea
   );
 }
 
+function HandOverButton({ attendee: { meetupId, userId, member } }: { attendee: Attendee }): ReactElement {
+  const t = useStrings(strings);
+  const name = useNameOf()(member);
+  const action = useAction(meetupRoutes.handOver, { onDone: goBack });
+
+  async function handOver(): Promise<void> {
+    if (await confirm({ title: t('handOverTitle', { name }), message: t('handOverMessage'), confirmLabel: t('handOver') })) action.mutate({ params: { id: meetupId }, body: { userId } });
+  }
+
+  return <Button fill needsServer kind="outline" label={t('handOver')} busy={action.isPending} onPress={() => void handOver()} />;
+}
+
 export function AttendeeTile({ attendee }: { attendee: Attendee }): ReactElement {
   const summaryOf = useTrustSummary();
+  const noShows = useStrings(strings)('noShows', { count: attendee.recentNoShows });
   return (
     <Card>
-      <MemberLine member={attendee.member} detail={summaryOf(attendee.member)} />
+      <MemberLine member={attendee.member} detail={`${summaryOf(attendee.member)} · ${noShows}`} />
       {!!attendee.note && <Text>{attendee.note}</Text>}
       <Row>
-        {STEPS[attendee.state].map((step) => (
+        {attendee.state === 'approved' && <HandOverButton attendee={attendee} />}
+{STEPS[attendee.state].map((step) => (
           <StepButton key={`${attendee.id} ${step}`} step={step} attendee={attendee} />
         ))}
       </Row>

@@ -4,16 +4,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout/Stack';
-import { confirm, toast } from '@/components/overlays/store';
+import { confirm } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { JoinButtons } from './JoinButtons';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
-  join: ['참가하기', 'Join'],
-  ask: ['참가 신청', 'Ask to join'],
-  joined: ['참가가 확정됐어요. 인사를 나눠 보세요.', 'You are in. Say hello!'],
   openChat: ['채팅 열기', 'Open chat'],
   leave: ['나가기', 'Leave'],
   leaveTitle: ['모임에서 나갈까요?', 'Leave this meetup?'],
@@ -23,13 +21,15 @@ const strings = defineStrings({
   ],
   pending: ['승인을 기다리고 있어요', 'Waiting for approval'],
   pendingHint: ['승인되면 바로 알려 드릴게요', 'We will tell you as soon as you are in'],
+  waitlisted: ['대기 {position}번째예요', 'You are number {position} in line'],
+  waitlistedHint: ['자리가 나면 바로 알려 드릴게요', 'We will tell you when a seat opens'],
   withdraw: ['신청 취소', 'Withdraw'],
   turnedAway: ['이 모임에는 참가할 수 없어요', 'You cannot join this meetup'],
   turnedAwayHint: ['호스트가 다시 허용하면 신청할 수 있어요', 'You can ask again if the host allows it'],
   requests: ['신청 {count}건 보기', '{count} requests', '1 request'],
 });
 
-const refresh = ['meetups', 'rooms'];
+const refresh = ['meetups', 'rooms', 'home'];
 
 function Status({ title, hint }: { title: string; hint: string }): ReactElement {
   return (
@@ -46,12 +46,8 @@ function Status({ title, hint }: { title: string; hint: string }): ReactElement 
 export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
-  const { id, chatId, state, viewer } = meetup;
+  const { id, chatId, viewer } = meetup;
   const leaving = useAction(attendanceRoutes.leave, { refresh });
-  const joining = useAction(attendanceRoutes.join, {
-    refresh,
-    onDone: (seat) => seat.state === 'approved' && toast(t('joined')),
-  });
   const leave = (): void => leaving.mutate({ params: { id: viewer.attendanceId ?? '' } });
 
   async function askToLeave(): Promise<void> {
@@ -78,10 +74,10 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
       </Row>
     );
   }
-  if (viewer.attendance === 'pending') {
+  if (viewer.attendance === 'pending' || viewer.attendance === 'waitlisted') {
     return (
       <Row>
-        <Status title={t('pending')} hint={t('pendingHint')} />
+        <Status title={t(viewer.attendance, { position: viewer.waitlistPosition ?? 0 })} hint={t(`${viewer.attendance}Hint`)} />
         <Button kind="outline" needsServer label={t('withdraw')} busy={leaving.isPending} onPress={leave} />
       </Row>
     );
@@ -93,14 +89,5 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
       </Row>
     );
   }
-  const label = state === 'open' ? t(meetup.autoAccept ? 'join' : 'ask') : tMeetup(state);
-  return (
-    <Button
-      needsServer
-      label={label}
-      disabled={state !== 'open'}
-      busy={joining.isPending}
-      onPress={() => joining.mutate({ body: { meetupId: id } })}
-    />
-  );
+  return <JoinButtons meetup={meetup} />;
 }

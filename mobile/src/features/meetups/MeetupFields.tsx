@@ -1,4 +1,6 @@
-import { CATEGORIES, MEETUP_LIMITS, type NewMeetup } from '@hanin/contract/meetups';
+import { CATEGORIES, MEETUP_LIMITS, MEETUP_TYPES, type NewMeetup } from '@hanin/contract/meetups';
+import { STANDINGS } from '@hanin/contract/members';
+import { isCalendarDate } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import type * as z from 'zod';
@@ -10,6 +12,8 @@ import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/Toggle';
 import { Column, Row } from '@/components/layout/Stack';
 import { PlaceMap } from '@/components/map/PlaceMap';
+import { PhotosField } from '@/features/media/PhotoFields';
+import { memberStrings } from '@/features/members/strings';
 import { RegionField } from '@/features/regions/RegionField';
 import { useRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
@@ -19,6 +23,12 @@ import { meetupStrings } from './strings';
 const strings = defineStrings({
   title: ['제목', 'Title'],
   titleExample: ['퇴근하고 순두부 한 그릇', 'Sundubu after work'],
+  type: ['모임 종류', 'Type'],
+  weekly: ['매주 {weekday} 같은 시간에 열려요. 요일을 바꾸려면 날짜를 바꿔 주세요.', 'It repeats every {weekday} at this time. Change the date to change the day.'],
+  audiences: ['누구를 위한 모임인가요?', 'Who is it for?'],
+  audiencesHint: ['고르지 않은 사람도 볼 수 있지만, 참가하려면 승인이 필요해요.', 'Others can still see it, but always need your approval.'],
+  joinQuestion: ['신청할 때 물어볼 질문 (선택)', 'A question for applicants (optional)'],
+  photos: ['사진 (선택)', 'Photos (optional)'],
   category: ['카테고리', 'Category'],
   start: ['시작', 'Starts'],
   date: ['날짜', 'Date'],
@@ -55,6 +65,7 @@ export function MeetupFields({
   const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
   const region = useRegion(useWatch({ control, name: 'regionId' }));
+  const isWeekly = useWatch({ control, name: 'type' }) === 'recurring';
   const start = useController({ control, name: 'startLocal' });
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
@@ -68,7 +79,8 @@ export function MeetupFields({
 
   return (
     <>
-      <TextField
+      {isNew && <ChoiceField control={control} name="type" label={t('type')} values={MEETUP_TYPES} labelOf={tMeetup} />}
+<TextField
         control={control}
         name="title"
         label={t('title')}
@@ -78,7 +90,7 @@ export function MeetupFields({
       <ChoiceField control={control} name="category" label={t('category')} values={CATEGORIES} labelOf={tMeetup} />
       <Labelled
         label={t('start')}
-        hint={region && tMeetup('zone', { city: region.name })}
+        hint={[region && tMeetup('zone', { city: region.name }), isWeekly && isCalendarDate(day) && t('weekly', { weekday: dates.weekday(day) })].filter(Boolean).join(' · ')}
         error={start.fieldState.error?.message}
       >
         <Row>
@@ -140,6 +152,9 @@ export function MeetupFields({
         hint={t('descriptionHint')}
         limit={MEETUP_LIMITS.description}
       />
-    </>
+    <ChoiceField multiple control={control} name="audiences" label={t('audiences')} hint={t('audiencesHint')} values={STANDINGS} labelOf={useStrings(memberStrings)} />
+<TextField control={control} name="joinQuestion" label={t('joinQuestion')} limit={MEETUP_LIMITS.joinQuestion} />
+<PhotosField control={control} name="photoUrls" label={t('photos')} max={MEETUP_LIMITS.photos} />
+</>
   );
 }

@@ -6,9 +6,11 @@ import { Column, Row } from '@/components/layout/Stack';
 import { PlaceMap } from '@/components/map/PlaceMap';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/features/members/Avatar';
+import { StandingTag } from '@/features/members/StandingTag';
 import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useKindOf } from './kind';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
@@ -35,12 +37,13 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
     <Column gap="md">
       <Column>
         <Text as="kicker" tone="accent">
-          {tMeetup(meetup.category)} · {tMeetup(meetup.type)}
+          {useKindOf(meetup)}
         </Text>
         <Text as="headline" role="heading">
           {meetup.title}
         </Text>
       </Column>
+<Row wrap gap="xs">{meetup.audiences.map((standing) => <StandingTag key={standing} standing={standing} />)}</Row>
       <Row gap="md">
         <Icon name="time-outline" tone="muted" />
         <Column fill>

@@ -2,14 +2,18 @@ import type { MeetupCard } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { Photo } from '@/features/media/Photo';
 import { Avatar } from '@/features/members/Avatar';
 import { StandingTag } from '@/features/members/StandingTag';
 import { memberStrings, useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
+import { radius } from '@/theme/metrics';
+import { useKindOf } from './kind';
 import { meetupStrings } from './strings';
 
 /** `underDay` leaves the date out, for a list that is grouped by day. */
@@ -18,7 +22,8 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
   const tMember = useStrings(memberStrings);
   const dates = useDates();
   const nameOf = useNameOf();
-  const { host, state } = meetup;
+  const kind = useKindOf(meetup);
+  const { host, state, photoUrls: [cover] } = meetup;
   const start = wallClock(meetup.startAt, meetup.timeZone);
   const facts = [
     underDay ? dates.time(start) : `${dates.day(start)} ${dates.time(start)}`,
@@ -31,16 +36,16 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
       <Column>
         <Row>
           <Text as="kicker" tone="accent" fill>
-            {t(meetup.category)} · {t(meetup.type)}
+            {kind}
           </Text>
           <Text as="detail" tone={state === 'open' ? 'accent' : 'muted'}>
             {state === 'open' ? t('spotsLeft', { count: meetup.spotsLeft }) : t(state)}
           </Text>
         </Row>
-        <Text as="title">{meetup.title}</Text>
+        <Row gap="md"><Column fill><Text as="title">{meetup.title}</Text>
         <Text as="detail" tone="muted">
           {facts.filter(Boolean).join(' · ')}
-        </Text>
+        </Text></Column>{!!cover && <Photo url={cover} thumbnail style={styles.cover} />}</Row>
       </Column>
       <Row>
         <Avatar member={host} size={24} />
@@ -52,3 +57,5 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ cover: { width: 56, height: 56, borderRadius: radius.control } });

@@ -18,5 +18,7 @@ export const meetupStrings = defineStrings({
   create: ['모임 만들기', 'Create a meetup'],
   mine: ['내 모임', 'My meetups'],
   manage: ['참가자 관리', 'Manage attendees'],
+  every: ['매주 {weekday}', 'Every {weekday}'],
+  skipping: ['이번 주 쉬어요', 'Skipping this week'],
   zone: ['{city} 시간', '{city} time'],
 });

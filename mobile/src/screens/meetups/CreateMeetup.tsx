@@ -1,4 +1,5 @@
 import { meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
+import { STANDINGS } from '@hanin/contract/members';
 import { HOUR, wallClock } from '@hanin/contract/time';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Loaded } from '@/components/state/Loaded';
+import { useIsUploading } from '@/features/media/PhotoFields';
 import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
@@ -39,6 +41,9 @@ function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
     durationMin: 120,
     capacity: 6,
     autoAccept: false,
+ audiences: [...STANDINGS],
+ joinQuestion: '',
+ photoUrls: [],
   };
 }
 
@@ -54,7 +59,7 @@ function CreateForm({ region }: { region: NamedRegion }): ReactElement {
   return (
     <FormScreen
       title={useStrings(meetupStrings)('create')}
-      form={form}
+      form={form} disabled={useIsUploading()}
       submitLabel={useStrings(strings)('submit')}
       submit={(body) => api(meetupRoutes.create, { body })}
       onDone={open}

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Loaded } from '@/components/state/Loaded';
+import { useIsUploading } from '@/features/media/PhotoFields';
 import { MeetupFields } from '@/features/meetups/MeetupFields';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -17,18 +18,18 @@ import { api } from '@/services/api';
 const strings = defineStrings({ title: ['모임 수정', 'Edit meetup'] });
 
 function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
-  const { id, category, title, description, regionId, durationMin, capacity, autoAccept, place } = meetup;
+  const { id, type, audiences, photoUrls, category, title, description, regionId, durationMin, capacity, autoAccept, place } = meetup;
   const startLocal = wallClock(meetup.startAt, meetup.timeZone);
   const where = { placeName: place?.name, lat: place?.lat, lng: place?.lng };
   const form = useSchemaForm(
     NewMeetup,
-    { type: 'oneOff', category, title, description, regionId, startLocal, durationMin, capacity, autoAccept, ...where },
+    { type, audiences, photoUrls, joinQuestion: meetup.joinQuestion ?? '', category, title, description, regionId, startLocal, durationMin, capacity, autoAccept, ...where },
     `meetup/${id}`,
   );
   return (
     <FormScreen
       title={useStrings(strings)('title')}
-      form={form}
+      form={form} disabled={useIsUploading()}
       submitLabel={useStrings(commonStrings)('save')}
       submit={(body) => api(meetupRoutes.update, { params: { id }, body })}
       onDone={goBack}

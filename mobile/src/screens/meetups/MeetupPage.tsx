@@ -1,33 +1,40 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/IconButton';
+
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Divider } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
 import { Loaded, shownData } from '@/components/state/Loaded';
+import { Notice, Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { PhotoStrip } from '@/features/media/Photo';
 import { JoinBar } from '@/features/meetups/JoinBar';
+import { MeetupMenu } from '@/features/meetups/MeetupMenu';
 import { MeetupSummary } from '@/features/meetups/MeetupSummary';
+import { Sessions } from '@/features/meetups/Sessions';
+import { meetupStrings } from '@/features/meetups/strings';
 import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
-import { commonStrings } from '@/i18n/common';
+import { AfterSession } from '@/features/trust/AfterSession';
+
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 
-const strings = defineStrings({ attendees: ['함께하는 사람', 'Who is coming'] });
+const strings = defineStrings({ attendees: ['함께하는 사람', 'Who is coming'],
+ underReview: ['신고가 접수되어 검토 중이에요. 그동안 목록에서 빠지고 새 참가를 받지 않아요.', 'This meetup is under review. Meanwhile it is off the lists and takes no one new.'],
+ cancelled: ['취소된 모임이에요.', 'This meetup was cancelled.'],
+ ended: ['끝난 모임이에요.', 'This meetup has ended.'] });
 
 export function MeetupPage(): ReactElement {
   const t = useStrings(strings);
-  const tCommon = useStrings(commonStrings);
+  const tMeetup = useStrings(meetupStrings);
   const summaryOf = useTrustSummary();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(meetupRoutes.detail, { params: { id } });
   const shown = shownData(query);
 
-  const actions = shown?.viewer.isHost && (
-    <IconButton icon="create-outline" label={tCommon('edit')} onPress={() => router.push(`/meetups/${id}/edit`)} />
-  );
+  const actions = shown && <MeetupMenu meetup={shown} />;
   const footer = shown && (
     <BottomBar>
       <JoinBar meetup={shown} />
@@ -38,15 +45,20 @@ export function MeetupPage(): ReactElement {
       <Loaded query={query}>
         {(meetup) => (
           <Body>
-            <MeetupSummary meetup={meetup} />
+            {meetup.underReview && <Notice tint="amber" text={t('underReview')} />}
+{(meetup.state === 'cancelled' || meetup.state === 'ended') && <Notice tint={meetup.state === 'ended' ? 'grey' : 'red'} text={t(meetup.state)} />}
+<AfterSession meetupId={id} />
+<MeetupSummary meetup={meetup} />
             <Divider />
             <MemberLine member={meetup.host} detail={summaryOf(meetup.host)} />
             <Divider />
             {!!meetup.description && <Text selectable>{meetup.description}</Text>}
-            {meetup.attendees.length > 0 && (
+            <PhotoStrip urls={meetup.photoUrls} />
+{meetup.type === 'recurring' && <Sessions meetup={meetup} />}
+{meetup.attendees.length > 0 && (
               <Section title={t('attendees')}>
                 {meetup.attendees.map((member) => (
-                  <MemberLine key={member.id} member={member} />
+                  <MemberLine key={member.id} member={member} end={member.skipping && <Tag label={tMeetup('skipping')} />} />
                 ))}
               </Section>
             )}

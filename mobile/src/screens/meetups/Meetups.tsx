@@ -5,6 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { FloatingButton } from '@/components/FloatingButton';
+import { SearchBox } from '@/components/form/SearchBox';
+import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
@@ -25,7 +27,10 @@ import { useNow } from '@/lib/useNow';
 
 const strings = defineStrings({
   title: ['모임', 'Meetups'],
-  empty: ['아직 모임이 없어요', 'No meetups yet'],
+  searchHint: ['등산, 맛집, 보드게임', 'Hiking, food, board games'],
+ hasSpots: ['자리 있음', 'Has spots'],
+ forMe: ['나를 위한', 'For me'],
+ empty: ['아직 모임이 없어요', 'No meetups yet'],
   noMatch: ['조건에 맞는 모임이 없어요', 'No meetups match'],
   emptyHint: ['먼저 번개를 열어 보세요. 30초면 돼요.', 'Start one yourself. It takes half a minute.'],
 });
@@ -45,8 +50,13 @@ export function Meetups(): ReactElement {
   const [type, setType] = useState<(typeof TYPES)[number]>('all');
   const [category, setCategory] = useState<Category>();
   const [date, setDate] = useState<string>();
-  const meetups = usePagedApi(meetupRoutes.list, {
-    query: { regionId, type: type === 'all' ? undefined : type, category, date },
+  const [isSearching, setSearching] = useState(false);
+ const [q, setQ] = useState('');
+ const [hasSpots, setHasSpots] = useState(false);
+ const [forMe, setForMe] = useState(false);
+ const filters = { type: type === 'all' ? undefined : type, category, date, q, hasSpots, forMe };
+ const meetups = usePagedApi(meetupRoutes.list, {
+    query: { regionId, ...filters },
   });
 
   const header = (
@@ -57,13 +67,14 @@ export function Meetups(): ReactElement {
           {region?.name ?? ' '}
         </Text>
       }
-      actions={<Button kind="quiet" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} />}
+      actions={<><Button kind="quiet" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} /><IconButton icon={isSearching ? 'close' : 'search-outline'} label={tCommon(isSearching ? 'close' : 'search')} onPress={() => setSearching(!isSearching)} /></>}
     />
   );
   return (
     <Screen header={header}>
       <Column gap="sm">
-        <Segments
+        {isSearching && <SearchBox placeholder={t('searchHint')} onSearch={setQ} />}
+<Segments
           values={TYPES}
           value={type}
           onChange={setType}
@@ -79,14 +90,16 @@ export function Meetups(): ReactElement {
               onPress={() => setCategory(each === category ? undefined : each)}
             />
           ))}
-        </ChipStrip>
+        <Chip label={t('hasSpots')} selected={hasSpots} onPress={() => setHasSpots(!hasSpots)} />
+<Chip label={t('forMe')} selected={forMe} onPress={() => setForMe(!forMe)} />
+</ChipStrip>
       </Column>
       <PagedList
         query={meetups}
         empty={
           <EmptyState
             icon="people-outline"
-            title={t(type !== 'all' || category || date ? 'noMatch' : 'empty')}
+            title={t(Object.values(filters).some(Boolean) ? 'noMatch' : 'empty')}
             hint={t('emptyHint')}
           />
         }

@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+import { space } from '@/theme/metrics';
+import { Input } from './Input';
+
+const PAUSE_MS = 300;
+
+/** Reports what is typed once the typing pauses, and an empty search when it goes away. */
+export function SearchBox({ placeholder, onSearch }: { placeholder: string; onSearch: (query: string) => void }): ReactElement {
+  const t = useStrings(commonStrings);
+  const [text, setText] = useState('');
+  const search = useEffectEvent(onSearch);
+  useEffect(() => {
+    const timer = setTimeout(() => search(text.trim()), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  useEffect(() => () => search(''), []);
+  return <Input autoFocus aria-label={t('search')} placeholder={placeholder} returnKeyType="search" value={text} onChangeText={setText} style={styles.box} />;
+}
+
+const styles = StyleSheet.create({ box: { marginHorizontal: space.gutter, marginTop: space.md } });

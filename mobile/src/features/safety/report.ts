@@ -1,0 +1,28 @@
+import type { TargetType } from '@hanin/contract/targets';
+import { router } from 'expo-router';
+import type { MenuItem } from '@/components/overlays/store';
+import { confirmBlock } from '@/features/blocks/block';
+import { defineStrings, stringsNow } from '@/i18n/strings';
+import { currentSession } from '@/services/session';
+
+const strings = defineStrings({ report: ['신고', 'Report'], block: ['{name} 님 차단', 'Block {name}'] });
+
+export interface ReportTarget {
+  targetType: TargetType;
+  targetId: string;
+  /** When a member is reported from a chat, whose recent messages then go along. */
+  roomId?: string;
+}
+
+export function openReport({ targetType, targetId, roomId }: ReportTarget): void {
+  router.push({ pathname: '/report', params: { targetType, targetId, ...(roomId && { roomId }) } });
+}
+
+/** Report and Block, for the menu of anything that another member wrote. */
+export function safetyItems({ author, ...target }: ReportTarget & { author: { id: string; nickname: string | null } }): MenuItem[] {
+  if (author.id === currentSession()?.userId) return [];
+  const t = stringsNow(strings);
+  const report: MenuItem = { label: t('report'), icon: 'flag-outline', danger: true, onPress: () => openReport(target) };
+  if (author.nickname === null) return [report];
+  return [report, { label: t('block', { name: author.nickname }), icon: 'ban-outline', danger: true, onPress: () => void confirmBlock(author) }];
+}

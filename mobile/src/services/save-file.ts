@@ -1,0 +1,9 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Hands a text file to the member, through the share sheet. */
+export async function saveFile(name: string, mimeType: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}

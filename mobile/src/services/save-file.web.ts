@@ -1,0 +1,6 @@
+/** Hands a text file to the member, as a download. */
+export async function saveFile(name: string, type: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
