@@ -35,6 +35,8 @@ export interface Dates {
   nearDay(local: string, timeZone: string, now: number): string | undefined;
   /** 1시간 30분 */
   duration(minutes: number): string;
+  /** 1월 9일 (토) 오전 10:00, for an instant, in the device's zone. */
+  moment(instant: string): string;
   /** 12분 전, and a date once it is a week old. */
   ago(instant: string, now: number): string;
 }
@@ -50,8 +52,12 @@ function createDates(language: Language): Dates {
   };
   const day = dateAs({ month: 'short', day: 'numeric', weekday: 'short' });
 
-  return {
-    day,
+  const dates: Dates = {
+ day,
+ moment(instant) {
+ const local = wallClock(instant, DEVICE_ZONE);
+ return `${day(local)} ${dates.time(local)}`;
+ },
     longDay: dateAs({ month: 'long', day: 'numeric', weekday: 'long' }),
     month: dateAs({ year: 'numeric', month: 'long' }),
     weekday: dateAs({ weekday: 'long' }),
@@ -81,7 +87,8 @@ function createDates(language: Language): Dates {
         age < HOUR ? (['minutes', MINUTE] as const) : age < DAY ? (['hours', HOUR] as const) : (['days', DAY] as const);
       return t('ago', { span: t(unit, { count: Math.floor(age / size) }) });
     },
-  };
+};
+return dates;
 }
 
 export const DATES: Record<Language, Dates> = { ko: createDates('ko'), en: createDates('en') };

@@ -1,9 +1,10 @@
 import { memberRoutes } from '@hanin/contract/members';
 import { Redirect, Stack, usePathname, type Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
+import { AccountBannerContext, Screen } from '@/components/layout/Screen';
 import { Loaded } from '@/components/state/Loaded';
 import { MeContext } from '@/features/members/me';
+import { SuspensionBanner } from '@/features/safety/SuspensionBanner';
 import { useApi } from '@/lib/queries';
 import { useIsSignedIn } from '@/services/session';
 import { useDestination } from './destination';
@@ -17,6 +18,9 @@ const FORM_OPTIONS = {
   gestureEnabled: false,
 } as const;
 
+/** All that a banned member can open. */
+const BANNED_SCREENS = ['settings/decisions', 'settings/delete-account'];
+
 function MemberStack(): ReactElement {
   const me = useApi(memberRoutes.me, {});
   useEffect(() => useDestination.setState({ href: null }), []);
@@ -27,13 +31,20 @@ function MemberStack(): ReactElement {
       </Screen>
     );
   }
-  return (
+  if (me.data.accountState === 'banned') {
+    return (
+      <MeContext value={me.data}>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={({ route, children }) => (BANNED_SCREENS.includes(route.name) ? children : <Redirect href="/settings/decisions" />)} />
+      </MeContext>
+    );
+  }
+return (
     <MeContext value={me.data}>
-      <MemberServices>
+      <MemberServices><AccountBannerContext value={<SuspensionBanner />}>
         <Stack
           screenOptions={({ route }) => ({ headerShown: false, ...(FORM_ROUTE.test(route.name) && FORM_OPTIONS) })}
         />
-      </MemberServices>
+      </AccountBannerContext></MemberServices>
     </MeContext>
   );
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, space } from '@/theme/metrics';
@@ -8,6 +8,9 @@ import { themedStyles } from '@/theme/styles';
 import { Overlays } from '../overlays/Overlays';
 import { OfflineBanner } from '../state/OfflineBanner';
 import { AboveKeyboard, FieldScroller } from './Keyboard';
+
+/** A notice about the member's account, which every screen shows under its header. */
+export const AccountBannerContext = createContext<ReactNode>(null);
 
 interface Props {
   header?: ReactNode;
@@ -28,6 +31,7 @@ export function Screen({ header, footer, children }: Props): ReactElement {
         <View style={styles.column}>
           {header}
           <OfflineBanner />
+{use(AccountBannerContext)}
           <View style={styles.content}>
             {children}
             {/* Each screen hosts its own, because iOS draws a modal screen over anything at the root. */}

@@ -29,7 +29,7 @@ export function registerSockets(io: Server, ctx: Context, authenticator: Authent
   async function admit(socket: Socket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
     const signInId = typeof token === 'string' && (await authenticator.signInOf(token));
-    socket.data = requireAccess('account', signInId ? await authenticator.viewerOf(signInId, true) : null);
+    socket.data = requireAccess('read', signInId ? await authenticator.viewerOf(signInId, true) : null);
   }
 
   async function answer(socket: Socket, name: unknown, input: unknown): Promise<unknown> {

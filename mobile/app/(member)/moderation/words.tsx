@@ -1,0 +1,1 @@
+export { WordFilter as default } from '@/screens/moderation/WordFilter';

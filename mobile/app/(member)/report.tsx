@@ -1,0 +1,1 @@
+export { ReportForm as default } from '@/screens/safety/ReportForm';

@@ -1,0 +1,1 @@
+export { Decisions as default } from '@/screens/safety/Decisions';

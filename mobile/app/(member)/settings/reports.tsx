@@ -1,0 +1,1 @@
+export { MyReports as default } from '@/screens/safety/MyReports';

@@ -1,0 +1,17 @@
+import { REASON_NAMES, TARGET_NAMES, type ReportReason } from '@hanin/contract/safety';
+import type { TargetType } from '@hanin/contract/targets';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings } from '@/i18n/strings';
+
+export const safetyStrings = defineStrings({
+  hide: ['내용 숨김', 'Content hidden'],
+  suspend: ['7일 정지', 'Suspended for 7 days'],
+  ban: ['영구 정지', 'Banned'],
+  until: ['{when}까지', 'Until {when}'],
+  decisions: ['내게 내려진 조치', 'Decisions about me'],
+});
+
+export function useSafetyNames(): { reasonName(reason: ReportReason): string; targetName(type: TargetType): string } {
+  const language = useLanguage();
+  return { reasonName: (reason) => REASON_NAMES[reason][language], targetName: (type) => TARGET_NAMES[type][language] };
+}

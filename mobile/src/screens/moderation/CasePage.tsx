@@ -1,0 +1,93 @@
+import { moderationRoutes, TRANSITIONS, type CaseAction, type CaseFile } from '@hanin/contract/moderation';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Row } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { ListRow } from '@/components/ListRow';
+import { Loaded } from '@/components/state/Loaded';
+import { Notice } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useNameOf } from '@/features/members/strings';
+import { CaseHeading } from '@/features/moderation/CaseHeading';
+import { DecisionSheet } from '@/features/moderation/DecisionSheet';
+import { Evidence } from '@/features/moderation/Evidence';
+import { moderationStrings } from '@/features/moderation/strings';
+import { useSafetyNames } from '@/features/safety/strings';
+import { useDates } from '@/i18n/dates';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useApi } from '@/lib/queries';
+
+const strings = defineStrings({
+  author: ['작성자', 'Author'],
+  background: ['{name} · {count}명이 차단함 · 지난 건 {past}개', '{name} · blocked by {count} · {past} earlier cases'],
+  log: ['처리 기록', 'Log'],
+  own: ['내가 신고한 건이라 다른 운영진이 처리해야 해요.', 'You reported this, so another moderator must decide it.'],
+});
+
+function Actions({ item }: { item: CaseFile }): ReactElement | null {
+  const t = useStrings(moderationStrings);
+  const [chosen, setChosen] = useState<CaseAction>();
+  const actions = Object.keys(TRANSITIONS[item.state]) as CaseAction[];
+  if (item.isOwn || actions.length === 0) return null;
+  return (
+    <BottomBar>
+      {[actions.slice(0, 2), actions.slice(2)].filter((row) => row.length > 0).map((row) => (
+        <Row key={row[0]}>
+          {row.map((action) => (
+            <Button key={action} fill needsServer kind={action === 'suspend' || action === 'ban' ? 'danger' : 'outline'} label={t(action)} onPress={() => setChosen(action)} />
+          ))}
+        </Row>
+      ))}
+      {chosen && <DecisionSheet item={item} action={chosen} onClose={() => setChosen(undefined)} />}
+    </BottomBar>
+  );
+}
+
+export function CasePage(): ReactElement {
+  const t = useStrings(strings);
+  const tModeration = useStrings(moderationStrings);
+  const { reasonName, targetName } = useSafetyNames();
+  const nameOf = useNameOf();
+  const dates = useDates();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(moderationRoutes.file, { params: { id } }, { meta: { persist: false } });
+  return (
+    <Screen header={<TopBar title={tModeration('title')} />} footer={query.data && <Actions item={query.data} />}>
+      <Loaded query={query}>
+        {(item) => (
+          <Body>
+            <CaseHeading item={item} />
+            {item.isOwn && <Notice text={t('own')} />}
+            {!!item.appeal && <Notice tint="amber" icon="chatbox-ellipses-outline" text={item.appeal} />}
+            {item.reports.map((report) => (
+              <Evidence key={report.id} report={report} />
+            ))}
+            <Section title={t('author')}>
+              <Text>{t('background', { name: item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null), count: item.author.blockedBy, past: item.pastCases.length })}</Text>
+              {item.pastCases.map((past) => (
+                <ListRow
+                  key={past.id}
+                  label={`${reasonName(past.reason)} · ${targetName(past.targetType)}`}
+                  detail={[tModeration(past.state), past.action && tModeration(past.action), dates.moment(past.queuedAt)].filter(Boolean).join(' · ')}
+                  onPress={() => router.push(`/moderation/${past.id}`)}
+                />
+              ))}
+            </Section>
+            {item.log.length > 0 && (
+              <Section title={t('log')}>
+                {item.log.map((entry) => (
+                  <Text key={entry.id} as="detail">
+                    {[dates.moment(entry.createdAt), nameOf({ nickname: entry.moderator }), tModeration(entry.action), reasonName(entry.reason), entry.note].filter(Boolean).join(' · ')}
+                  </Text>
+                ))}
+              </Section>
+            )}
+          </Body>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { moderationRoutes, QUEUES } from '@hanin/contract/moderation';
+import { REPORT_REASONS, type ReportReason } from '@hanin/contract/safety';
+import { TARGET_TYPES, type TargetType } from '@hanin/contract/targets';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { Chip, ChipStrip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Segments } from '@/components/Segments';
+import { EmptyState } from '@/components/state/EmptyState';
+import { PagedList } from '@/components/state/PagedList';
+import { Text } from '@/components/Text';
+import { CaseHeading } from '@/features/moderation/CaseHeading';
+import { moderationStrings } from '@/features/moderation/strings';
+import { useSafetyNames } from '@/features/safety/strings';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { usePagedApi } from '@/lib/queries';
+
+const strings = defineStrings({
+  waiting: ['대기 중', 'Waiting'],
+  appeals: ['이의 신청', 'Appeals'],
+  closed: ['처리됨', 'Closed'],
+  empty: ['여기에는 남은 건이 없어요', 'No cases here'],
+  emptyHint: ['새 신고가 오면 바로 나타나요.', 'New reports appear as they arrive.'],
+});
+
+export function ModerationQueue(): ReactElement {
+  const t = useStrings(strings);
+  const tModeration = useStrings(moderationStrings);
+  const { reasonName, targetName } = useSafetyNames();
+  const [queue, setQueue] = useState<(typeof QUEUES)[number]>('waiting');
+  const [reason, setReason] = useState<ReportReason>();
+  const [targetType, setTargetType] = useState<TargetType>();
+  // Evidence stays off the device's disk.
+  const cases = usePagedApi(moderationRoutes.queue, { query: { queue, reason, targetType } }, { meta: { persist: false } });
+
+  const words = <IconButton icon="funnel-outline" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />;
+  return (
+    <Screen header={<TopBar title={tModeration('title')} actions={words} />}>
+      <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
+      <ChipStrip>
+        {REPORT_REASONS.map((each) => (
+          <Chip key={each} label={reasonName(each)} selected={each === reason} onPress={() => setReason(each === reason ? undefined : each)} />
+        ))}
+      </ChipStrip>
+      <ChipStrip>
+        {TARGET_TYPES.map((each) => (
+          <Chip key={each} label={targetName(each)} selected={each === targetType} onPress={() => setTargetType(each === targetType ? undefined : each)} />
+        ))}
+      </ChipStrip>
+      <PagedList
+        query={cases}
+        empty={<EmptyState icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
+        renderItem={(item) => (
+          <Card onPress={() => router.push(`/moderation/${item.id}`)}>
+            <CaseHeading item={item} />
+            <Text numberOfLines={3}>{item.reports[0]?.snapshot ?? tModeration('purged')}</Text>
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

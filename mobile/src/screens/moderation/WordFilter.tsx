@@ -1,0 +1,57 @@
+import { moderationRoutes, WORD_KINDS, WORD_LIMIT } from '@hanin/contract/moderation';
+import { useState, type ReactElement } from 'react';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { TextSheet } from '@/components/form/TextSheet';
+import { Body, Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { TopBar } from '@/components/layout/TopBar';
+import { confirm } from '@/components/overlays/store';
+import { Loaded } from '@/components/state/Loaded';
+import { Text } from '@/components/Text';
+import { moderationStrings } from '@/features/moderation/strings';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useAction, useApi } from '@/lib/queries';
+
+const strings = defineStrings({
+  refused: ['막는 표현', 'Refused'],
+  refusedHint: ['공개되는 글에 들어 있으면 저장되지 않아요. 채팅에는 적용되지 않아요.', 'Public text that contains one is refused. Chat is not filtered.'],
+  spared: ['예외 표현', 'Spared'],
+  sparedHint: ['막는 표현을 품고 있지만 문제없는 말이에요.', 'Innocent words that contain a refused one.'],
+  add: ['추가', 'Add'],
+  word: ['표현', 'Word'],
+  remove: ['빼기', 'Remove'],
+  removeTitle: ['"{word}" 표현을 목록에서 뺄까요?', 'Take "{word}" off the list?'],
+});
+
+export function WordFilter(): ReactElement {
+  const t = useStrings(strings);
+  const [adding, setAdding] = useState<(typeof WORD_KINDS)[number]>();
+  const words = useApi(moderationRoutes.words, {});
+  const add = useAction(moderationRoutes.addWord);
+  const remove = useAction(moderationRoutes.removeWord);
+  const askToRemove = (id: string, word: string): void => void confirm({ title: t('removeTitle', { word }), confirmLabel: t('remove') }).then((yes) => yes && remove.mutate({ params: { id } }));
+
+  return (
+    <Screen header={<TopBar title={useStrings(moderationStrings)('words')} />}>
+      <Loaded query={words}>
+        {({ items }) => (
+          <Body>
+            {WORD_KINDS.map((kind) => (
+              <Section key={kind} title={t(kind)} action={{ label: t('add'), onPress: () => setAdding(kind) }}>
+                <Text as="detail" tone="muted">
+                  {t(`${kind}Hint`)}
+                </Text>
+                <ChipGroup>
+                  {items.filter((item) => item.kind === kind).map(({ id, word }) => (
+                    <Chip key={id} icon="close" label={word} onPress={() => askToRemove(id, word)} />
+                  ))}
+                </ChipGroup>
+              </Section>
+            ))}
+          </Body>
+        )}
+      </Loaded>
+      {adding && <TextSheet title={t(adding)} label={t('word')} limit={WORD_LIMIT} draftKey="word" submitLabel={t('add')} submit={(word) => add.mutateAsync({ body: { word, kind: adding } })} onClose={() => setAdding(undefined)} />}
+    </Screen>
+  );
+}

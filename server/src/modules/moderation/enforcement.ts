@@ -1,0 +1,68 @@
+import type { CaseState } from '@hanin/contract/moderation';
+import type { TargetType } from '@hanin/contract/targets';
+import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import type { ContentKind } from '../../platform/content';
+import type { Context } from '../../platform/context';
+import { found } from '../../platform/refusal';
+import { signIns } from '../auth/tables';
+import { announceMemberChange } from '../members/account-state';
+import { users } from '../members/tables';
+import { cases, type CaseRow } from './tables';
+
+export type Target = Pick<CaseRow, 'targetType' | 'targetId'>;
+
+/** The states in which a sanction is in force. */
+export const STANDING: CaseState[] = ['actioned', 'appealed', 'upheld'];
+
+export function kindOf(ctx: Context, type: TargetType): ContentKind {
+  return found(ctx.modules.flatMap((module) => module.content ?? []).find((kind) => kind.type === type));
+}
+
+/** Orders the reports and decisions on one item, or on one author, until the transaction ends. */
+export async function lockOn(ctx: Context, key: string): Promise<void> {
+  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+}
+
+export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof and> => and(eq(cases.targetId, targetId), eq(cases.targetType, targetType));
+
+function hides({ state, action, autoHidden, targetType }: CaseRow): boolean {
+  if (state === 'open') return autoHidden;
+  // A suspension ends by itself, so it must not leave a profile hidden.
+  return STANDING.includes(state) && (action === 'hide' || targetType !== 'user');
+}
+
+export async function isHidden(ctx: Context, target: Target): Promise<boolean> {
+  return (await ctx.db.select().from(cases).where(ofTarget(target))).some(hides);
+}
+
+/** Makes the item follow its cases, so that undoing one case never undoes another. */
+export async function enforceOnItem(ctx: Context, target: Target): Promise<void> {
+  await kindOf(ctx, target.targetType).setHidden(ctx, target.targetId, await isHidden(ctx, target));
+}
+
+/** Makes the account follow the sanctions that stand against it. */
+export async function enforceOnAccount(ctx: Context, userId: string): Promise<void> {
+  await lockOn(ctx, `account ${userId}`);
+  const standing = await ctx.db.select().from(cases).where(and(eq(cases.authorId, userId), inArray(cases.state, STANDING)));
+  const until = new Date(Math.max(0, ...standing.map(({ suspendedUntil }) => suspendedUntil?.getTime() ?? 0)));
+  const accountState = standing.some(({ action }) => action === 'ban') ? 'banned' : until > ctx.clock.now() ? 'suspended' : 'active';
+
+  // Meetups are locked before members everywhere, so the withdrawal comes before the update.
+  if (accountState === 'banned') for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
+  await ctx.db
+    .update(users)
+    .set({ accountState, suspendedUntil: accountState === 'suspended' ? until : null })
+    .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')));
+  announceMemberChange(ctx, userId);
+  ctx.live.refresh([userId], ['sanctions']);
+  if (accountState === 'banned') ctx.live.disconnect((await ctx.db.select().from(signIns).where(eq(signIns.userId, userId))).map(({ id }) => id));
+}
+
+export async function liftSuspensions(ctx: Context): Promise<void> {
+  const lifted = await ctx.db
+    .update(users)
+    .set({ accountState: 'active', suspendedUntil: null })
+    .where(and(eq(users.accountState, 'suspended'), lte(users.suspendedUntil, ctx.clock.now())))
+    .returning({ id: users.id });
+  for (const { id } of lifted) announceMemberChange(ctx, id);
+}
