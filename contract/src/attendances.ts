@@ -6,7 +6,15 @@ import { text } from './text';
 import { Instant } from './time';
 
 /** `closed` is a request that was still open when the meetup ended or was cancelled. */
-export const ATTENDANCE_STATES = ['pending', 'approved', 'waitlisted', 'declined', 'removed', 'left', 'closed'] as const;
+export const ATTENDANCE_STATES = [
+  'pending',
+  'approved',
+  'waitlisted',
+  'declined',
+  'removed',
+  'left',
+  'closed',
+] as const;
 export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
 
 export const JOIN_NOTE_LIMIT = { max: 300, multiline: true } as const;
@@ -24,7 +32,12 @@ export type Attendance = z.output<typeof Attendance>;
 export const Attendee = Attendance.extend({ member: TrustCard, recentNoShows: z.number() });
 export type Attendee = z.output<typeof Attendee>;
 
-export const JoinRequest = z.object({ ...retryId, meetupId: Id, note: text(JOIN_NOTE_LIMIT).optional(), waitlist: z.boolean().optional() });
+export const JoinRequest = z.object({
+  ...retryId,
+  meetupId: Id,
+  note: text(JOIN_NOTE_LIMIT).optional(),
+  waitlist: z.boolean().optional(),
+});
 
 export const attendanceErrors = defineErrors({
   meetup_full: { status: 409, ko: '정원이 모두 찼어요.', en: 'This meetup is full.' },

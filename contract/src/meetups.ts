@@ -125,8 +125,16 @@ export const meetupErrors = defineErrors({
     en: '{count} people are already in, so capacity cannot be lower.',
   },
   meetup_closed: { status: 409, ko: '끝났거나 취소된 모임이에요.', en: 'This meetup has ended or was cancelled.' },
-  session_started: { status: 409, ko: '이미 시작했거나 끝난 회차예요.', en: 'That session has already started or is over.' },
-  not_an_attendee: { status: 409, ko: '참가 중인 회원만 할 수 있어요.', en: 'That is only for members who are attending.' },
+  session_started: {
+    status: 409,
+    ko: '이미 시작했거나 끝난 회차예요.',
+    en: 'That session has already started or is over.',
+  },
+  not_an_attendee: {
+    status: 409,
+    ko: '참가 중인 회원만 할 수 있어요.',
+    en: 'That is only for members who are attending.',
+  },
   host_only: { status: 403, ko: '호스트만 할 수 있어요.', en: 'Only the host can do that.' },
 });
 
@@ -166,10 +174,17 @@ export const meetupRoutes = {
     path: '/meetups/schedule',
     access: 'read',
     summary: 'The coming sessions that you host or are going to, soonest first',
-    response: pageOf(z.object({ id: z.string(), meetupId: z.string(), title: z.string(), startAt: Instant, timeZone: z.string() })),
+    response: pageOf(
+      z.object({ id: z.string(), meetupId: z.string(), title: z.string(), startAt: Instant, timeZone: z.string() }),
+    ),
   }),
   cancel: route({ ...change, path: '/meetups/:id/cancel', summary: 'Cancel a meetup or a whole weekly group' }),
-  handOver: route({ ...change, path: '/meetups/:id/handover', summary: 'Make an attendee the host', body: z.object({ userId: Id }) }),
+  handOver: route({
+    ...change,
+    path: '/meetups/:id/handover',
+    summary: 'Make an attendee the host',
+    body: z.object({ userId: Id }),
+  }),
   pinNotice: route({
     ...change,
     method: 'PUT',

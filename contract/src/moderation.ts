@@ -62,10 +62,30 @@ export const Case = z.object({
 export type Case = z.output<typeof Case>;
 
 export const CaseFile = Case.extend({
-  author: z.object({ id: z.string(), nickname: z.string().nullable(), accountState: z.enum(ACCOUNT_STATES), blockedBy: z.number() }),
-  pastCases: z.array(Case.pick({ id: true, targetType: true, state: true, reason: true, action: true, queuedAt: true })),
-  reports: z.array(CaseReport.extend({ reporter: z.object({ nickname: z.string().nullable(), upheld: z.number(), dismissed: z.number() }) })),
-  log: z.array(z.object({ id: z.string(), moderator: z.string().nullable(), action: z.enum(CASE_ACTIONS), reason: Reason, note: z.string().nullable(), createdAt: Instant })),
+  author: z.object({
+    id: z.string(),
+    nickname: z.string().nullable(),
+    accountState: z.enum(ACCOUNT_STATES),
+    blockedBy: z.number(),
+  }),
+  pastCases: z.array(
+    Case.pick({ id: true, targetType: true, state: true, reason: true, action: true, queuedAt: true }),
+  ),
+  reports: z.array(
+    CaseReport.extend({
+      reporter: z.object({ nickname: z.string().nullable(), upheld: z.number(), dismissed: z.number() }),
+    }),
+  ),
+  log: z.array(
+    z.object({
+      id: z.string(),
+      moderator: z.string().nullable(),
+      action: z.enum(CASE_ACTIONS),
+      reason: Reason,
+      note: z.string().nullable(),
+      createdAt: Instant,
+    }),
+  ),
   /** You reported it, so another moderator must decide. */
   isOwn: z.boolean(),
 });
@@ -78,8 +98,16 @@ export const WORD_KINDS = ['refused', 'spared'] as const;
 export const FilterWord = z.object({ word: text(WORD_LIMIT), kind: z.enum(WORD_KINDS) });
 
 export const moderationErrors = defineErrors({
-  case_decided: { status: 409, ko: '그 사이에 이 건의 상태가 바뀌었어요.', en: 'This case has changed in the meantime.' },
-  own_case: { status: 403, ko: '내가 관련된 건은 다른 운영진이 처리해야 해요.', en: 'Another moderator must decide a case that involves you.' },
+  case_decided: {
+    status: 409,
+    ko: '그 사이에 이 건의 상태가 바뀌었어요.',
+    en: 'This case has changed in the meantime.',
+  },
+  own_case: {
+    status: 403,
+    ko: '내가 관련된 건은 다른 운영진이 처리해야 해요.',
+    en: 'Another moderator must decide a case that involves you.',
+  },
 });
 
 const access = 'moderator';
@@ -90,12 +118,52 @@ export const moderationRoutes = {
     path: '/moderation/cases',
     access,
     summary: 'Waiting cases: underage, then harassment and scams, then the oldest. Closed ones: newest first',
-    query: z.object({ ...paging, queue: z.enum(QUEUES).default('waiting'), reason: Reason.optional(), targetType: z.enum(TARGET_TYPES).optional() }),
+    query: z.object({
+      ...paging,
+      queue: z.enum(QUEUES).default('waiting'),
+      reason: Reason.optional(),
+      targetType: z.enum(TARGET_TYPES).optional(),
+    }),
     response: pageOf(Case),
   }),
-  file: route({ method: 'GET', path: '/moderation/cases/:id', access, summary: 'One case with its background', params: IdParams, response: CaseFile }),
-  decide: route({ method: 'POST', path: '/moderation/cases/:id/actions', access, summary: 'Decide a case, or reverse a decision', params: IdParams, body: Decision, response: CaseFile }),
-  words: route({ method: 'GET', path: '/moderation/words', access, summary: 'The word filter', response: pageOf(z.object({ id: z.string(), word: z.string(), kind: z.enum(WORD_KINDS) })) }),
-  addWord: route({ method: 'POST', path: '/moderation/words', access, summary: 'Add a word to the filter', body: FilterWord, response: Done }),
-  removeWord: route({ method: 'DELETE', path: '/moderation/words/:id', access, summary: 'Take a word off the filter', params: IdParams, response: Done }),
+  file: route({
+    method: 'GET',
+    path: '/moderation/cases/:id',
+    access,
+    summary: 'One case with its background',
+    params: IdParams,
+    response: CaseFile,
+  }),
+  decide: route({
+    method: 'POST',
+    path: '/moderation/cases/:id/actions',
+    access,
+    summary: 'Decide a case, or reverse a decision',
+    params: IdParams,
+    body: Decision,
+    response: CaseFile,
+  }),
+  words: route({
+    method: 'GET',
+    path: '/moderation/words',
+    access,
+    summary: 'The word filter',
+    response: pageOf(z.object({ id: z.string(), word: z.string(), kind: z.enum(WORD_KINDS) })),
+  }),
+  addWord: route({
+    method: 'POST',
+    path: '/moderation/words',
+    access,
+    summary: 'Add a word to the filter',
+    body: FilterWord,
+    response: Done,
+  }),
+  removeWord: route({
+    method: 'DELETE',
+    path: '/moderation/words/:id',
+    access,
+    summary: 'Take a word off the filter',
+    params: IdParams,
+    response: Done,
+  }),
 };

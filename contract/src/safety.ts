@@ -73,14 +73,34 @@ export const Sanction = z.object({
 export type Sanction = z.output<typeof Sanction>;
 
 export const safetyErrors = defineErrors({
-  own_content: { status: 422, ko: '나 자신이나 내가 쓴 내용은 신고할 수 없어요.', en: 'You cannot report yourself or what you wrote.' },
-  report_limit: { status: 429, ko: '신고는 24시간에 {count}건까지 할 수 있어요.', en: 'You can send {count} reports in 24 hours.' },
-  already_appealed: { status: 409, ko: '이의 신청은 한 번만 할 수 있어요.', en: 'A decision can be appealed only once.' },
+  own_content: {
+    status: 422,
+    ko: '나 자신이나 내가 쓴 내용은 신고할 수 없어요.',
+    en: 'You cannot report yourself or what you wrote.',
+  },
+  report_limit: {
+    status: 429,
+    ko: '신고는 24시간에 {count}건까지 할 수 있어요.',
+    en: 'You can send {count} reports in 24 hours.',
+  },
+  already_appealed: {
+    status: 409,
+    ko: '이의 신청은 한 번만 할 수 있어요.',
+    en: 'A decision can be appealed only once.',
+  },
   filtered_word: { status: 422, ko: '쓸 수 없는 표현이 있어요: {word}', en: 'This word is not allowed: {word}' },
 });
 
 export const safetyRoutes = {
-  report: route({ method: 'POST', path: '/reports', access: 'read', summary: 'Report an item. A repeat gives the first report', body: NewReport, response: Report, status: 201 }),
+  report: route({
+    method: 'POST',
+    path: '/reports',
+    access: 'read',
+    summary: 'Report an item. A repeat gives the first report',
+    body: NewReport,
+    response: Report,
+    status: 201,
+  }),
   subject: route({
     method: 'GET',
     path: '/reports/subject',
@@ -89,8 +109,22 @@ export const safetyRoutes = {
     query: Target,
     response: z.object({ authorId: z.string(), nickname: z.string().nullable(), excerpt: z.string().nullable() }),
   }),
-  myReports: route({ method: 'GET', path: '/reports', access: 'read', summary: 'Your reports and their outcomes, newest first', query: z.object(paging), response: pageOf(Report) }),
-  mySanctions: route({ method: 'GET', path: '/sanctions', access: 'account', summary: 'Decisions about you, newest first', query: z.object(paging), response: pageOf(Sanction) }),
+  myReports: route({
+    method: 'GET',
+    path: '/reports',
+    access: 'read',
+    summary: 'Your reports and their outcomes, newest first',
+    query: z.object(paging),
+    response: pageOf(Report),
+  }),
+  mySanctions: route({
+    method: 'GET',
+    path: '/sanctions',
+    access: 'account',
+    summary: 'Decisions about you, newest first',
+    query: z.object(paging),
+    response: pageOf(Sanction),
+  }),
   appeal: route({
     method: 'POST',
     path: '/sanctions/:id/appeal',

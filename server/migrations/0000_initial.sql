@@ -85,8 +85,10 @@ CREATE TABLE "attendances" (
 	"user_id" uuid NOT NULL,
 	"state" text NOT NULL,
 	"note" text,
+	"promoted" boolean DEFAULT false NOT NULL,
+	"skipping" boolean DEFAULT false NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "attendances_state" CHECK ("attendances"."state" in ('pending', 'approved', 'declined', 'removed', 'left'))
+	CONSTRAINT "attendances_state" CHECK ("attendances"."state" in ('pending', 'approved', 'waitlisted', 'declined', 'removed', 'left', 'closed'))
 );
 --> statement-breakpoint
 CREATE TABLE "meetups" (
@@ -102,13 +104,22 @@ CREATE TABLE "meetups" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
 	"duration_min" integer NOT NULL,
+	"weekday" integer,
+	"local_time" text NOT NULL,
+	"audiences" text[] NOT NULL,
+	"join_question" text,
+	"photo_urls" text[] NOT NULL,
+	"search_text" text NOT NULL,
+	"search_pairs" text[] NOT NULL,
 	"capacity" integer NOT NULL,
 	"seats_taken" integer DEFAULT 1 NOT NULL,
 	"auto_accept" boolean NOT NULL,
 	"phase" text DEFAULT 'active' NOT NULL,
 	"hidden" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "meetups_weekday" CHECK (("meetups"."type" = 'recurring') = ("meetups"."weekday" is not null)),
 	CONSTRAINT "meetups_seats" CHECK ("meetups"."seats_taken" between 1 and "meetups"."capacity"),
 	CONSTRAINT "meetups_type" CHECK ("meetups"."type" in ('oneOff', 'recurring')),
 	CONSTRAINT "meetups_category" CHECK ("meetups"."category" in ('culture', 'sports', 'food', 'selfDev', 'social', 'study', 'travel')),
@@ -120,6 +131,7 @@ CREATE TABLE "sessions" (
 	"meetup_id" uuid NOT NULL,
 	"start_at" timestamp (3) with time zone NOT NULL,
 	"state" text DEFAULT 'scheduled' NOT NULL,
+	"remind_at" timestamp (3) with time zone,
 	CONSTRAINT "sessions_state" CHECK ("sessions"."state" in ('scheduled', 'cancelled', 'done'))
 );
 --> statement-breakpoint
@@ -157,6 +169,54 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_status" CHECK ("users"."status" in ('resident', 'traveller', 'planning')),
 	CONSTRAINT "users_role" CHECK ("users"."role" in ('member', 'editor', 'moderator')),
 	CONSTRAINT "users_account_state" CHECK ("users"."account_state" in ('active', 'suspended', 'banned', 'deleted'))
+);
+--> statement-breakpoint
+CREATE TABLE "cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"reason" text NOT NULL,
+	"action" text,
+	"auto_hidden" boolean DEFAULT false NOT NULL,
+	"suspended_until" timestamp (3) with time zone,
+	"appeal" text,
+	"queued_at" timestamp (3) with time zone NOT NULL,
+	"rank" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"purge_at" timestamp (3) with time zone,
+	CONSTRAINT "cases_state" CHECK ("cases"."state" in ('open', 'dismissed', 'actioned', 'appealed', 'upheld', 'reversed'))
+);
+--> statement-breakpoint
+CREATE TABLE "filter_words" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"word" text NOT NULL,
+	"kind" text NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "filter_words_word_unique" UNIQUE("word")
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"moderator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"detail" text,
+	"snapshot" jsonb,
+	"fingerprint" text NOT NULL,
+	"counts" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "muted_notification_kinds" (
@@ -253,6 +313,11 @@ ALTER TABLE "meetups" ADD CONSTRAINT "meetups_chat_id_rooms_id_fk" FOREIGN KEY (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "helpful_answers" ADD CONSTRAINT "helpful_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -276,12 +341,28 @@ CREATE INDEX "photos_to_discard" ON "photos" USING btree ("discard_at") WHERE "p
 CREATE UNIQUE INDEX "attendances_once" ON "attendances" USING btree ("meetup_id","user_id");--> statement-breakpoint
 CREATE INDEX "attendances_by_user" ON "attendances" USING btree ("user_id","state");--> statement-breakpoint
 CREATE INDEX "meetups_upcoming" ON "meetups" USING btree ("region_id","start_at","id") WHERE "meetups"."phase" = 'active';--> statement-breakpoint
+CREATE INDEX "meetups_weekly" ON "meetups" USING btree ("region_id","weekday","start_at","id") WHERE "meetups"."phase" = 'active' and "meetups"."weekday" is not null;--> statement-breakpoint
+CREATE INDEX "meetups_due" ON "meetups" USING btree ("end_at") WHERE "meetups"."phase" = 'active';--> statement-breakpoint
+CREATE INDEX "meetups_search" ON "meetups" USING gin ("search_pairs") WITH (fastupdate=false) WHERE "meetups"."phase" = 'active';--> statement-breakpoint
 CREATE INDEX "meetups_by_host" ON "meetups" USING btree ("host_id","start_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_once" ON "sessions" USING btree ("meetup_id","start_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_one_coming" ON "sessions" USING btree ("meetup_id") WHERE "sessions"."state" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "sessions_to_remind" ON "sessions" USING btree ("remind_at") WHERE "sessions"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_nickname" ON "users" USING btree ("nickname_key");--> statement-breakpoint
 CREATE INDEX "users_by_current_region" ON "users" USING btree ("current_region_id");--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("suspended_until") WHERE "users"."account_state" = 'suspended';--> statement-breakpoint
+CREATE INDEX "users_staff" ON "users" USING btree ("role") WHERE "users"."role" <> 'member';--> statement-breakpoint
+CREATE UNIQUE INDEX "cases_one_open" ON "cases" USING btree ("target_type","target_id") WHERE "cases"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "cases_by_target" ON "cases" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "cases_by_author" ON "cases" USING btree ("author_id","queued_at");--> statement-breakpoint
+CREATE INDEX "cases_waiting" ON "cases" USING btree ("rank","id") WHERE "cases"."state" in ('open', 'appealed');--> statement-breakpoint
+CREATE INDEX "cases_by_time" ON "cases" USING btree ("queued_at","id");--> statement-breakpoint
+CREATE INDEX "cases_to_purge" ON "cases" USING btree ("purge_at") WHERE "cases"."purge_at" is not null;--> statement-breakpoint
+CREATE INDEX "moderation_log_by_case" ON "moderation_log" USING btree ("case_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_once" ON "reports" USING btree ("case_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once") WHERE "notifications"."once" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about") WHERE "notifications"."about" is not null;--> statement-breakpoint

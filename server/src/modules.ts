@@ -5,7 +5,9 @@ import { healthModule } from './modules/health/module';
 import { mediaModule } from './modules/media/module';
 import { meetupsModule } from './modules/meetups/module';
 import { membersModule } from './modules/members/module';
+import { moderationModule } from './modules/moderation/module';
 import { notificationsModule } from './modules/notifications/module';
+import { policiesModule } from './modules/policies/module';
 import { regionsModule } from './modules/regions/module';
 import { trustModule } from './modules/trust/module';
 import type { Module } from './platform/module';
@@ -18,7 +20,9 @@ export const MODULES: readonly Module[] = [
   mediaModule,
   meetupsModule,
   membersModule,
+  moderationModule,
   notificationsModule,
+  policiesModule,
   regionsModule,
   trustModule,
 ];

@@ -53,11 +53,11 @@ function createDates(language: Language): Dates {
   const day = dateAs({ month: 'short', day: 'numeric', weekday: 'short' });
 
   const dates: Dates = {
- day,
- moment(instant) {
- const local = wallClock(instant, DEVICE_ZONE);
- return `${day(local)} ${dates.time(local)}`;
- },
+    day,
+    moment(instant) {
+      const local = wallClock(instant, DEVICE_ZONE);
+      return `${day(local)} ${dates.time(local)}`;
+    },
     longDay: dateAs({ month: 'long', day: 'numeric', weekday: 'long' }),
     month: dateAs({ year: 'numeric', month: 'long' }),
     weekday: dateAs({ weekday: 'long' }),
@@ -87,8 +87,8 @@ function createDates(language: Language): Dates {
         age < HOUR ? (['minutes', MINUTE] as const) : age < DAY ? (['hours', HOUR] as const) : (['days', DAY] as const);
       return t('ago', { span: t(unit, { count: Math.floor(age / size) }) });
     },
-};
-return dates;
+  };
+  return dates;
 }
 
 export const DATES: Record<Language, Dates> = { ko: createDates('ko'), en: createDates('en') };

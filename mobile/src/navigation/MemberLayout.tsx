@@ -34,17 +34,24 @@ function MemberStack(): ReactElement {
   if (me.data.accountState === 'banned') {
     return (
       <MeContext value={me.data}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={({ route, children }) => (BANNED_SCREENS.includes(route.name) ? children : <Redirect href="/settings/decisions" />)} />
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) =>
+            BANNED_SCREENS.includes(route.name) ? children : <Redirect href="/settings/decisions" />
+          }
+        />
       </MeContext>
     );
   }
-return (
+  return (
     <MeContext value={me.data}>
-      <MemberServices><AccountBannerContext value={<SuspensionBanner />}>
-        <Stack
-          screenOptions={({ route }) => ({ headerShown: false, ...(FORM_ROUTE.test(route.name) && FORM_OPTIONS) })}
-        />
-      </AccountBannerContext></MemberServices>
+      <MemberServices>
+        <AccountBannerContext value={<SuspensionBanner />}>
+          <Stack
+            screenOptions={({ route }) => ({ headerShown: false, ...(FORM_ROUTE.test(route.name) && FORM_OPTIONS) })}
+          />
+        </AccountBannerContext>
+      </MemberServices>
     </MeContext>
   );
 }

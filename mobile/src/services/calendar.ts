@@ -12,8 +12,22 @@ export interface CalendarEntry {
 }
 
 /** Opens the system's own event sheet. Only iOS before 17 asks for calendar access to do that. */
-export async function addToCalendar({ title, startAt, durationMin, timeZone, location, url }: CalendarEntry): Promise<void> {
+export async function addToCalendar({
+  title,
+  startAt,
+  durationMin,
+  timeZone,
+  location,
+  url,
+}: CalendarEntry): Promise<void> {
   if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) await Calendar.requestCalendarPermissionsAsync();
   const startDate = new Date(startAt);
-  await Calendar.createEventInCalendarAsync({ title, startDate, endDate: new Date(startDate.getTime() + durationMin * 60_000), timeZone, location, notes: url });
+  await Calendar.createEventInCalendarAsync({
+    title,
+    startDate,
+    endDate: new Date(startDate.getTime() + durationMin * 60_000),
+    timeZone,
+    location,
+    notes: url,
+  });
 }

@@ -8,7 +8,13 @@ import { Input } from './Input';
 const PAUSE_MS = 300;
 
 /** Reports what is typed once the typing pauses, and an empty search when it goes away. */
-export function SearchBox({ placeholder, onSearch }: { placeholder: string; onSearch: (query: string) => void }): ReactElement {
+export function SearchBox({
+  placeholder,
+  onSearch,
+}: {
+  placeholder: string;
+  onSearch: (query: string) => void;
+}): ReactElement {
   const t = useStrings(commonStrings);
   const [text, setText] = useState('');
   const search = useEffectEvent(onSearch);
@@ -17,7 +23,17 @@ export function SearchBox({ placeholder, onSearch }: { placeholder: string; onSe
     return () => clearTimeout(timer);
   }, [text]);
   useEffect(() => () => search(''), []);
-  return <Input autoFocus aria-label={t('search')} placeholder={placeholder} returnKeyType="search" value={text} onChangeText={setText} style={styles.box} />;
+  return (
+    <Input
+      autoFocus
+      aria-label={t('search')}
+      placeholder={placeholder}
+      returnKeyType="search"
+      value={text}
+      onChangeText={setText}
+      style={styles.box}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ box: { marginHorizontal: space.gutter, marginTop: space.md } });

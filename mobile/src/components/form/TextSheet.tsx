@@ -22,7 +22,17 @@ interface Props {
 }
 
 /** Asks for one text in a sheet, and closes once it is saved. */
-export function TextSheet({ title, label, hint, limit, initial = '', draftKey, submitLabel, submit, onClose }: Props): ReactElement {
+export function TextSheet({
+  title,
+  label,
+  hint,
+  limit,
+  initial = '',
+  draftKey,
+  submitLabel,
+  submit,
+  onClose,
+}: Props): ReactElement {
   const form = useSchemaForm(z.object({ value: text(limit) }), { value: initial }, draftKey);
   const { isSubmitting } = useFormState({ control: form.control });
   const send = form.handleSubmit(({ value }) =>

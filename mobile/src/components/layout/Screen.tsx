@@ -31,7 +31,7 @@ export function Screen({ header, footer, children }: Props): ReactElement {
         <View style={styles.column}>
           {header}
           <OfflineBanner />
-{use(AccountBannerContext)}
+          {use(AccountBannerContext)}
           <View style={styles.content}>
             {children}
             {/* Each screen hosts its own, because iOS draws a modal screen over anything at the root. */}

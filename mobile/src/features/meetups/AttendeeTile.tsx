@@ -24,7 +24,10 @@ const strings = defineStrings({
   noShows: ['최근 불참 {count}회', '{count} recent no-shows', '1 recent no-show'],
   handOver: ['호스트 넘기기', 'Make host'],
   handOverTitle: ['{name} 님에게 모임을 넘길까요?', 'Hand the meetup to {name}?'],
-  handOverMessage: ['나는 참가자로 남고, 모임 관리는 더 할 수 없어요.', 'You stay as an attendee and can no longer manage it.'],
+  handOverMessage: [
+    '나는 참가자로 남고, 모임 관리는 더 할 수 없어요.',
+    'You stay as an attendee and can no longer manage it.',
+  ],
   removeTitle: ['{name} 님을 내보낼까요?', 'Remove {name}?'],
   removeMessage: [
     '채팅방에서 바로 나가게 되고, 다시 허용하기 전에는 참가할 수 없어요.',
@@ -80,10 +83,22 @@ function HandOverButton({ attendee: { meetupId, userId, member } }: { attendee: 
   const action = useAction(meetupRoutes.handOver, { onDone: goBack });
 
   async function handOver(): Promise<void> {
-    if (await confirm({ title: t('handOverTitle', { name }), message: t('handOverMessage'), confirmLabel: t('handOver') })) action.mutate({ params: { id: meetupId }, body: { userId } });
+    if (
+      await confirm({ title: t('handOverTitle', { name }), message: t('handOverMessage'), confirmLabel: t('handOver') })
+    )
+      action.mutate({ params: { id: meetupId }, body: { userId } });
   }
 
-  return <Button fill needsServer kind="outline" label={t('handOver')} busy={action.isPending} onPress={() => void handOver()} />;
+  return (
+    <Button
+      fill
+      needsServer
+      kind="outline"
+      label={t('handOver')}
+      busy={action.isPending}
+      onPress={() => void handOver()}
+    />
+  );
 }
 
 export function AttendeeTile({ attendee }: { attendee: Attendee }): ReactElement {
@@ -95,7 +110,7 @@ export function AttendeeTile({ attendee }: { attendee: Attendee }): ReactElement
       {!!attendee.note && <Text>{attendee.note}</Text>}
       <Row>
         {attendee.state === 'approved' && <HandOverButton attendee={attendee} />}
-{STEPS[attendee.state].map((step) => (
+        {STEPS[attendee.state].map((step) => (
           <StepButton key={`${attendee.id} ${step}`} step={step} attendee={attendee} />
         ))}
       </Row>

@@ -77,7 +77,10 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
   if (viewer.attendance === 'pending' || viewer.attendance === 'waitlisted') {
     return (
       <Row>
-        <Status title={t(viewer.attendance, { position: viewer.waitlistPosition ?? 0 })} hint={t(`${viewer.attendance}Hint`)} />
+        <Status
+          title={t(viewer.attendance, { position: viewer.waitlistPosition ?? 0 })}
+          hint={t(`${viewer.attendance}Hint`)}
+        />
         <Button kind="outline" needsServer label={t('withdraw')} busy={leaving.isPending} onPress={leave} />
       </Row>
     );

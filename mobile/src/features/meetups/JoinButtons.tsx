@@ -17,7 +17,10 @@ const strings = defineStrings({
   question: ['호스트의 질문', 'The host asks'],
   send: ['답하고 신청하기', 'Answer and apply'],
   blockedTitle: ['차단한 회원이 참가하는 모임이에요', 'Someone you blocked attends this meetup'],
-  blockedMessage: ['채팅에서 서로의 메시지는 보이지 않지만, 모임에서는 마주칠 수 있어요.', "You will not see each other's messages, but you may meet in person."],
+  blockedMessage: [
+    '채팅에서 서로의 메시지는 보이지 않지만, 모임에서는 마주칠 수 있어요.',
+    "You will not see each other's messages, but you may meet in person.",
+  ],
   anyway: ['그래도 신청', 'Join anyway'],
 });
 
@@ -27,11 +30,18 @@ export function JoinButtons({ meetup }: { meetup: MeetupDetail }): ReactElement 
   const tMeetup = useStrings(meetupStrings);
   const [isAnswering, setAnswering] = useState(false);
   const { id: meetupId, state, viewer, joinQuestion } = meetup;
-  const joining = useAction(attendanceRoutes.join, { refresh: ['meetups', 'rooms', 'home'], onDone: (seat) => seat.state === 'approved' && toast(t('joined')) });
+  const joining = useAction(attendanceRoutes.join, {
+    refresh: ['meetups', 'rooms', 'home'],
+    onDone: (seat) => seat.state === 'approved' && toast(t('joined')),
+  });
   const body = { meetupId, waitlist: state === 'full' };
 
   async function begin(): Promise<void> {
-    if (viewer.blockedAttendee && !(await confirm({ title: t('blockedTitle'), message: t('blockedMessage'), confirmLabel: t('anyway') }))) return;
+    if (
+      viewer.blockedAttendee &&
+      !(await confirm({ title: t('blockedTitle'), message: t('blockedMessage'), confirmLabel: t('anyway') }))
+    )
+      return;
     if (joinQuestion) setAnswering(true);
     else joining.mutate({ body });
   }
@@ -39,10 +49,34 @@ export function JoinButtons({ meetup }: { meetup: MeetupDetail }): ReactElement 
   const label = state === 'open' ? t(viewer.needsApproval ? 'ask' : 'join') : tMeetup(state);
   return (
     <Row>
-      <Button fill needsServer label={label} disabled={state !== 'open'} busy={joining.isPending && state === 'open'} onPress={() => void begin()} />
-      {state === 'full' && <Button fill needsServer kind="outline" label={t('wait')} busy={joining.isPending} onPress={() => void begin()} />}
+      <Button
+        fill
+        needsServer
+        label={label}
+        disabled={state !== 'open'}
+        busy={joining.isPending && state === 'open'}
+        onPress={() => void begin()}
+      />
+      {state === 'full' && (
+        <Button
+          fill
+          needsServer
+          kind="outline"
+          label={t('wait')}
+          busy={joining.isPending}
+          onPress={() => void begin()}
+        />
+      )}
       {isAnswering && joinQuestion && (
-        <TextSheet title={t('question')} label={joinQuestion} limit={JOIN_NOTE_LIMIT} draftKey={`join/${meetupId}`} submitLabel={t('send')} submit={(note) => joining.mutateAsync({ body: { ...body, note } })} onClose={() => setAnswering(false)} />
+        <TextSheet
+          title={t('question')}
+          label={joinQuestion}
+          limit={JOIN_NOTE_LIMIT}
+          draftKey={`join/${meetupId}`}
+          submitLabel={t('send')}
+          submit={(note) => joining.mutateAsync({ body: { ...body, note } })}
+          onClose={() => setAnswering(false)}
+        />
       )}
     </Row>
   );

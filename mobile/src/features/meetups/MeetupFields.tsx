@@ -24,9 +24,15 @@ const strings = defineStrings({
   title: ['제목', 'Title'],
   titleExample: ['퇴근하고 순두부 한 그릇', 'Sundubu after work'],
   type: ['모임 종류', 'Type'],
-  weekly: ['매주 {weekday} 같은 시간에 열려요. 요일을 바꾸려면 날짜를 바꿔 주세요.', 'It repeats every {weekday} at this time. Change the date to change the day.'],
+  weekly: [
+    '매주 {weekday} 같은 시간에 열려요. 요일을 바꾸려면 날짜를 바꿔 주세요.',
+    'It repeats every {weekday} at this time. Change the date to change the day.',
+  ],
   audiences: ['누구를 위한 모임인가요?', 'Who is it for?'],
-  audiencesHint: ['고르지 않은 사람도 볼 수 있지만, 참가하려면 승인이 필요해요.', 'Others can still see it, but always need your approval.'],
+  audiencesHint: [
+    '고르지 않은 사람도 볼 수 있지만, 참가하려면 승인이 필요해요.',
+    'Others can still see it, but always need your approval.',
+  ],
   joinQuestion: ['신청할 때 물어볼 질문 (선택)', 'A question for applicants (optional)'],
   photos: ['사진 (선택)', 'Photos (optional)'],
   category: ['카테고리', 'Category'],
@@ -80,7 +86,7 @@ export function MeetupFields({
   return (
     <>
       {isNew && <ChoiceField control={control} name="type" label={t('type')} values={MEETUP_TYPES} labelOf={tMeetup} />}
-<TextField
+      <TextField
         control={control}
         name="title"
         label={t('title')}
@@ -90,7 +96,12 @@ export function MeetupFields({
       <ChoiceField control={control} name="category" label={t('category')} values={CATEGORIES} labelOf={tMeetup} />
       <Labelled
         label={t('start')}
-        hint={[region && tMeetup('zone', { city: region.name }), isWeekly && isCalendarDate(day) && t('weekly', { weekday: dates.weekday(day) })].filter(Boolean).join(' · ')}
+        hint={[
+          region && tMeetup('zone', { city: region.name }),
+          isWeekly && isCalendarDate(day) && t('weekly', { weekday: dates.weekday(day) }),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
         error={start.fieldState.error?.message}
       >
         <Row>
@@ -152,9 +163,17 @@ export function MeetupFields({
         hint={t('descriptionHint')}
         limit={MEETUP_LIMITS.description}
       />
-    <ChoiceField multiple control={control} name="audiences" label={t('audiences')} hint={t('audiencesHint')} values={STANDINGS} labelOf={useStrings(memberStrings)} />
-<TextField control={control} name="joinQuestion" label={t('joinQuestion')} limit={MEETUP_LIMITS.joinQuestion} />
-<PhotosField control={control} name="photoUrls" label={t('photos')} max={MEETUP_LIMITS.photos} />
-</>
+      <ChoiceField
+        multiple
+        control={control}
+        name="audiences"
+        label={t('audiences')}
+        hint={t('audiencesHint')}
+        values={STANDINGS}
+        labelOf={useStrings(memberStrings)}
+      />
+      <TextField control={control} name="joinQuestion" label={t('joinQuestion')} limit={MEETUP_LIMITS.joinQuestion} />
+      <PhotosField control={control} name="photoUrls" label={t('photos')} max={MEETUP_LIMITS.photos} />
+    </>
   );
 }

@@ -20,16 +20,25 @@ import { shareLink } from '@/services/share';
 const strings = defineStrings({
   share: ['공유', 'Share'],
   calendar: ['캘린더에 추가', 'Add to calendar'],
-  noCalendar: ['캘린더를 열 수 없어요. 설정에서 캘린더 접근을 확인해 주세요.', 'The calendar could not be opened. Check its access in Settings.'],
+  noCalendar: [
+    '캘린더를 열 수 없어요. 설정에서 캘린더 접근을 확인해 주세요.',
+    'The calendar could not be opened. Check its access in Settings.',
+  ],
   askHost: ['호스트에게 메시지', 'Message the host'],
   notice: ['채팅방 공지', 'Chat notice'],
   noticeLabel: ['공지 내용', 'Notice'],
-  noticeHint: ['나중에 들어온 사람에게도 보여요. 비우고 저장하면 공지가 내려가요.', 'Those who join later see it too. Save it empty to take it down.'],
+  noticeHint: [
+    '나중에 들어온 사람에게도 보여요. 비우고 저장하면 공지가 내려가요.',
+    'Those who join later see it too. Save it empty to take it down.',
+  ],
   cancelSession: ['이번 회차 취소', 'Cancel this session'],
   cancelSessionTitle: ['{day} 회차를 취소할까요?', 'Cancel the session on {day}?'],
   cancelAll: ['모임 취소', 'Cancel the meetup'],
   cancelAllTitle: ['모임을 아예 취소할까요?', 'Cancel this meetup for good?'],
-  cancelMessage: ['참가자 모두에게 알림이 가고, 되돌릴 수 없어요.', 'Every attendee is told, and this cannot be undone.'],
+  cancelMessage: [
+    '참가자 모두에게 알림이 가고, 되돌릴 수 없어요.',
+    'Every attendee is told, and this cannot be undone.',
+  ],
   keep: ['그대로 두기', 'Keep it'],
   cancelled: ['취소하고 참가자에게 알렸어요.', 'Cancelled. The attendees have been told.'],
 });
@@ -39,8 +48,21 @@ function NoticeSheet({ meetup, onClose }: { meetup: MeetupDetail; onClose: () =>
   const save = useStrings(commonStrings)('save');
   const room = useApi(chatRoutes.room, { params: { id: meetup.chatId ?? '' } }).data;
   if (!room) return null;
-  const submit = (text: string): Promise<unknown> => api(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text } });
-  return <TextSheet title={t('notice')} label={t('noticeLabel')} hint={t('noticeHint')} limit={MEETUP_LIMITS.notice} initial={room.notice ?? ''} draftKey={`notice/${meetup.id}`} submitLabel={save} submit={submit} onClose={onClose} />;
+  const submit = (text: string): Promise<unknown> =>
+    api(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text } });
+  return (
+    <TextSheet
+      title={t('notice')}
+      label={t('noticeLabel')}
+      hint={t('noticeHint')}
+      limit={MEETUP_LIMITS.notice}
+      initial={room.notice ?? ''}
+      draftKey={`notice/${meetup.id}`}
+      submitLabel={save}
+      submit={submit}
+      onClose={onClose}
+    />
+  );
 }
 
 /** The header buttons of a meetup's screens. */
@@ -56,18 +78,46 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const url = `${SERVER_URL}/meetups/${id}`;
   const coming = meetup.state === 'ended' ? undefined : meetup.sessions.find(({ state }) => state === 'scheduled');
   const ifSure = (title: string, confirmLabel: string, act: () => void): void =>
-    void confirm({ title, message: t('cancelMessage'), confirmLabel, cancelLabel: t('keep'), danger: true }).then((yes) => yes && act());
+    void confirm({ title, message: t('cancelMessage'), confirmLabel, cancelLabel: t('keep'), danger: true }).then(
+      (yes) => yes && act(),
+    );
 
   function open(): void {
     const hosting = viewer.isHost && coming;
     const day = dates.day(wallClock(meetup.startAt, meetup.timeZone));
     openMenu([
-      coming && { label: t('calendar'), icon: 'calendar-outline', onPress: () => void addToCalendar({ ...meetup, id: coming.id, location: meetup.place?.name, url }).catch(() => toast(t('noCalendar'))) },
+      coming && {
+        label: t('calendar'),
+        icon: 'calendar-outline',
+        onPress: () =>
+          void addToCalendar({ ...meetup, id: coming.id, location: meetup.place?.name, url }).catch(() =>
+            toast(t('noCalendar')),
+          ),
+      },
       hosting && { label: tCommon('edit'), icon: 'create-outline', onPress: () => router.push(`/meetups/${id}/edit`) },
       hosting && { label: t('notice'), icon: 'megaphone-outline', onPress: () => setPinning(true) },
-      hosting && meetup.type === 'recurring' && { label: t('cancelSession'), icon: 'calendar-clear-outline', danger: true, onPress: () => ifSure(t('cancelSessionTitle', { day }), t('cancelSession'), () => cancelSession.mutate({ params: { id: hosting.id } })) },
-      hosting && { label: t('cancelAll'), icon: 'close-circle-outline', danger: true, onPress: () => ifSure(t('cancelAllTitle'), t('cancelAll'), () => cancelAll.mutate({ params: { id } })) },
-      !viewer.isHost && host.nickname !== null && { label: t('askHost'), icon: 'chatbubble-outline', onPress: () => openDirectChat(host.id, { type: 'meetup', id }) },
+      hosting &&
+        meetup.type === 'recurring' && {
+          label: t('cancelSession'),
+          icon: 'calendar-clear-outline',
+          danger: true,
+          onPress: () =>
+            ifSure(t('cancelSessionTitle', { day }), t('cancelSession'), () =>
+              cancelSession.mutate({ params: { id: hosting.id } }),
+            ),
+        },
+      hosting && {
+        label: t('cancelAll'),
+        icon: 'close-circle-outline',
+        danger: true,
+        onPress: () => ifSure(t('cancelAllTitle'), t('cancelAll'), () => cancelAll.mutate({ params: { id } })),
+      },
+      !viewer.isHost &&
+        host.nickname !== null && {
+          label: t('askHost'),
+          icon: 'chatbubble-outline',
+          onPress: () => openDirectChat(host.id, { type: 'meetup', id }),
+        },
       ...safetyItems({ targetType: 'meetup', targetId: id, author: host }),
     ]);
   }

@@ -43,7 +43,11 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
           {meetup.title}
         </Text>
       </Column>
-<Row wrap gap="xs">{meetup.audiences.map((standing) => <StandingTag key={standing} standing={standing} />)}</Row>
+      <Row wrap gap="xs">
+        {meetup.audiences.map((standing) => (
+          <StandingTag key={standing} standing={standing} />
+        ))}
+      </Row>
       <Row gap="md">
         <Icon name="time-outline" tone="muted" />
         <Column fill>

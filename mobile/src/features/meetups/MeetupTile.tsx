@@ -23,7 +23,11 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
   const dates = useDates();
   const nameOf = useNameOf();
   const kind = useKindOf(meetup);
-  const { host, state, photoUrls: [cover] } = meetup;
+  const {
+    host,
+    state,
+    photoUrls: [cover],
+  } = meetup;
   const start = wallClock(meetup.startAt, meetup.timeZone);
   const facts = [
     underDay ? dates.time(start) : `${dates.day(start)} ${dates.time(start)}`,
@@ -42,10 +46,15 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
             {state === 'open' ? t('spotsLeft', { count: meetup.spotsLeft }) : t(state)}
           </Text>
         </Row>
-        <Row gap="md"><Column fill><Text as="title">{meetup.title}</Text>
-        <Text as="detail" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text></Column>{!!cover && <Photo url={cover} thumbnail style={styles.cover} />}</Row>
+        <Row gap="md">
+          <Column fill>
+            <Text as="title">{meetup.title}</Text>
+            <Text as="detail" tone="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          {!!cover && <Photo url={cover} thumbnail style={styles.cover} />}
+        </Row>
       </Column>
       <Row>
         <Avatar member={host} size={24} />

@@ -34,20 +34,33 @@ export function Sessions({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const { skipping, attendance } = meetup.viewer;
   return (
     <Section title={t('title')}>
-      {meetup.sessions.slice(-SHOWN).reverse().map(({ id, startAt, state }) => {
-        const local = wallClock(startAt, meetup.timeZone);
-        return (
-          <Row key={id}>
-            <Text fill tone={state === 'scheduled' ? 'text' : 'muted'}>
-              {dates.day(local)} {dates.time(local)}
-            </Text>
-            {state === 'scheduled' && skipping ? <Tag label={tMeetup('skipping')} /> : <Tag label={t(state)} tint={TINTS[state]} />}
-          </Row>
-        );
-      })}
+      {meetup.sessions
+        .slice(-SHOWN)
+        .reverse()
+        .map(({ id, startAt, state }) => {
+          const local = wallClock(startAt, meetup.timeZone);
+          return (
+            <Row key={id}>
+              <Text fill tone={state === 'scheduled' ? 'text' : 'muted'}>
+                {dates.day(local)} {dates.time(local)}
+              </Text>
+              {state === 'scheduled' && skipping ? (
+                <Tag label={tMeetup('skipping')} />
+              ) : (
+                <Tag label={t(state)} tint={TINTS[state]} />
+              )}
+            </Row>
+          );
+        })}
       {coming && attendance === 'approved' && (
         <>
-          <Button kind="outline" needsServer label={t(skipping ? 'unskip' : 'skip')} busy={skip.isPending} onPress={() => skip.mutate({ params: { id: coming.id }, body: { skipping: !skipping } })} />
+          <Button
+            kind="outline"
+            needsServer
+            label={t(skipping ? 'unskip' : 'skip')}
+            busy={skip.isPending}
+            onPress={() => skip.mutate({ params: { id: coming.id }, body: { skipping: !skipping } })}
+          />
           <Text as="detail" tone="muted">
             {t('skipHint')}
           </Text>

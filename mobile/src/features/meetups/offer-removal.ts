@@ -16,7 +16,11 @@ export async function offerRemoval(member: { id: string; nickname: string | null
   try {
     const { items } = await api(attendanceRoutes.hosted, { query: { userId: member.id } });
     const message = t('message', { name: member.nickname ?? '', titles: items.map(({ title }) => title).join(', ') });
-    if (items.length === 0 || !(await confirm({ title: t('title'), message, confirmLabel: t('remove'), cancelLabel: t('keep'), danger: true }))) return;
+    if (
+      items.length === 0 ||
+      !(await confirm({ title: t('title'), message, confirmLabel: t('remove'), cancelLabel: t('keep'), danger: true }))
+    )
+      return;
     for (const { id } of items) await api(attendanceRoutes.remove, { params: { id } });
   } catch (error) {
     toast(messageOf(error));

@@ -22,7 +22,9 @@ export function CaseHeading({ item }: { item: Case }): ReactElement {
         </Text>
         {item.state !== 'open' && <Tag label={t(item.state)} tint={isWaiting ? 'amber' : 'grey'} />}
         {item.action && <Tag label={t(item.action)} tint="red" />}
-        {item.state === 'open' && item.autoHidden && <Tag label={t('autoHidden')} tint="amber" icon="eye-off-outline" />}
+        {item.state === 'open' && item.autoHidden && (
+          <Tag label={t('autoHidden')} tint="amber" icon="eye-off-outline" />
+        )}
       </Row>
       <Text as="detail" tone={isWaiting && waited > DECISION_AIM ? 'danger' : 'muted'}>
         {t('reportCount', { count: item.reports.length })}

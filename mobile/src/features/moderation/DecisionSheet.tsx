@@ -23,7 +23,15 @@ const strings = defineStrings({
   done: ['처리했어요.', 'Done.'],
 });
 
-export function DecisionSheet({ item, action, onClose }: { item: Case; action: CaseAction; onClose: () => void }): ReactElement {
+export function DecisionSheet({
+  item,
+  action,
+  onClose,
+}: {
+  item: Case;
+  action: CaseAction;
+  onClose: () => void;
+}): ReactElement {
   const t = useStrings(strings);
   const { reasonName } = useSafetyNames();
   const { control, handleSubmit } = useSchemaForm(Decision, { action, reason: item.reason, note: '' });
@@ -41,7 +49,14 @@ export function DecisionSheet({ item, action, onClose }: { item: Case; action: C
     <Sheet title={useStrings(moderationStrings)(action)} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Column gap="md">
-          <ChoiceField control={control} name="reason" label={t('reason')} hint={t('reasonHint')} values={REPORT_REASONS} labelOf={reasonName} />
+          <ChoiceField
+            control={control}
+            name="reason"
+            label={t('reason')}
+            hint={t('reasonHint')}
+            values={REPORT_REASONS}
+            labelOf={reasonName}
+          />
           <TextField control={control} name="note" label={t('note')} limit={NOTE_LIMIT} />
         </Column>
       </ScrollView>

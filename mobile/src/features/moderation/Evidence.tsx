@@ -14,7 +14,10 @@ import { themedStyles } from '@/theme/styles';
 import { moderationStrings } from './strings';
 
 const strings = defineStrings({
-  reporter: ['신고자 {name} · 인정 {upheld}건 · 기각 {dismissed}건', 'By {name} · {upheld} upheld · {dismissed} dismissed'],
+  reporter: [
+    '신고자 {name} · 인정 {upheld}건 · 기각 {dismissed}건',
+    'By {name} · {upheld} upheld · {dismissed} dismissed',
+  ],
   reported: ['신고된 메시지', 'Reported message'],
 });
 

@@ -25,7 +25,10 @@ const strings = defineStrings({
   once: ['한 번만 보낼 수 있어요.', 'You can send this only once.'],
   send: ['이의 신청 보내기', 'Send appeal'],
   empty: ['내려진 조치가 없어요', 'No decisions about you'],
-  emptyHint: ['검토 중인 내용은 결과가 나오면 알려 드려요.', 'If something is under review, we will tell you the result.'],
+  emptyHint: [
+    '검토 중인 내용은 결과가 나오면 알려 드려요.',
+    'If something is under review, we will tell you the result.',
+  ],
 });
 
 function SanctionTile({ sanction }: { sanction: Sanction }): ReactElement {
@@ -47,9 +50,20 @@ function SanctionTile({ sanction }: { sanction: Sanction }): ReactElement {
         {dates.moment(sanction.decidedAt)}
         {suspendedUntil && state !== 'reversed' && ` · ${tSafety('until', { when: dates.moment(suspendedUntil) })}`}
       </Text>
-      {state === 'standing' && <Button kind="outline" needsServer label={t('appeal')} onPress={() => setAppealing(true)} />}
+      {state === 'standing' && (
+        <Button kind="outline" needsServer label={t('appeal')} onPress={() => setAppealing(true)} />
+      )}
       {isAppealing && (
-        <TextSheet title={t('appeal')} label={t('why')} hint={t('once')} limit={SAFETY_LIMITS.appeal} draftKey={`appeal/${id}`} submitLabel={t('send')} submit={(text) => appeal.mutateAsync({ params: { id }, body: { text } })} onClose={() => setAppealing(false)} />
+        <TextSheet
+          title={t('appeal')}
+          label={t('why')}
+          hint={t('once')}
+          limit={SAFETY_LIMITS.appeal}
+          draftKey={`appeal/${id}`}
+          submitLabel={t('send')}
+          submit={(text) => appeal.mutateAsync({ params: { id }, body: { text } })}
+          onClose={() => setAppealing(false)}
+        />
       )}
     </Card>
   );
@@ -60,7 +74,14 @@ export function SanctionList(): ReactElement {
   return (
     <PagedList
       query={usePagedApi(safetyRoutes.mySanctions, { query: {} })}
-      header={<Button kind="quiet" icon="document-text-outline" label={useStrings(policyStrings)('guidelines')} onPress={() => openPolicy('guidelines')} />}
+      header={
+        <Button
+          kind="quiet"
+          icon="document-text-outline"
+          label={useStrings(policyStrings)('guidelines')}
+          onPress={() => openPolicy('guidelines')}
+        />
+      }
       renderItem={(sanction) => <SanctionTile sanction={sanction} />}
       empty={<EmptyState icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
     />

@@ -8,7 +8,12 @@ import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { space } from '@/theme/metrics';
 
-const strings = defineStrings({ suspended: ['{when}까지 읽기만 할 수 있어요. 눌러서 이유를 확인하세요.', 'You can only read until {when}. Tap to see why.'] });
+const strings = defineStrings({
+  suspended: [
+    '{when}까지 읽기만 할 수 있어요. 눌러서 이유를 확인하세요.',
+    'You can only read until {when}. Tap to see why.',
+  ],
+});
 
 export function SuspensionBanner(): ReactElement | null {
   const t = useStrings(strings);

@@ -19,10 +19,26 @@ export function openReport({ targetType, targetId, roomId }: ReportTarget): void
 }
 
 /** Report and Block, for the menu of anything that another member wrote. */
-export function safetyItems({ author, ...target }: ReportTarget & { author: { id: string; nickname: string | null } }): MenuItem[] {
+export function safetyItems({
+  author,
+  ...target
+}: ReportTarget & { author: { id: string; nickname: string | null } }): MenuItem[] {
   if (author.id === currentSession()?.userId) return [];
   const t = stringsNow(strings);
-  const report: MenuItem = { label: t('report'), icon: 'flag-outline', danger: true, onPress: () => openReport(target) };
+  const report: MenuItem = {
+    label: t('report'),
+    icon: 'flag-outline',
+    danger: true,
+    onPress: () => openReport(target),
+  };
   if (author.nickname === null) return [report];
-  return [report, { label: t('block', { name: author.nickname }), icon: 'ban-outline', danger: true, onPress: () => void confirmBlock(author) }];
+  return [
+    report,
+    {
+      label: t('block', { name: author.nickname }),
+      icon: 'ban-outline',
+      danger: true,
+      onPress: () => void confirmBlock(author),
+    },
+  ];
 }

@@ -35,8 +35,15 @@ export function AttendeeManager(): ReactElement {
   // The last two matter only once someone is in them.
   const tabs = STATES.filter((each, index) => index < 3 || each === state || counts?.[each]);
   return (
-    <Screen header={<TopBar title={useStrings(meetupStrings)('manage')} actions={meetup && <MeetupMenu meetup={meetup} />} />}>
-      <Segments values={tabs} value={state} onChange={setState} labelOf={(each) => `${t(each)} ${counts?.[each] ?? 0}`} />
+    <Screen
+      header={<TopBar title={useStrings(meetupStrings)('manage')} actions={meetup && <MeetupMenu meetup={meetup} />} />}
+    >
+      <Segments
+        values={tabs}
+        value={state}
+        onChange={setState}
+        labelOf={(each) => `${t(each)} ${counts?.[each] ?? 0}`}
+      />
       <PagedList
         query={attendees}
         renderItem={(attendee) => <AttendeeTile attendee={attendee} />}

@@ -41,9 +41,9 @@ function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
     durationMin: 120,
     capacity: 6,
     autoAccept: false,
- audiences: [...STANDINGS],
- joinQuestion: '',
- photoUrls: [],
+    audiences: [...STANDINGS],
+    joinQuestion: '',
+    photoUrls: [],
   };
 }
 
@@ -59,7 +59,8 @@ function CreateForm({ region }: { region: NamedRegion }): ReactElement {
   return (
     <FormScreen
       title={useStrings(meetupStrings)('create')}
-      form={form} disabled={useIsUploading()}
+      form={form}
+      disabled={useIsUploading()}
       submitLabel={useStrings(strings)('submit')}
       submit={(body) => api(meetupRoutes.create, { body })}
       onDone={open}

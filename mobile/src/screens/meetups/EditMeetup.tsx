@@ -18,18 +18,46 @@ import { api } from '@/services/api';
 const strings = defineStrings({ title: ['모임 수정', 'Edit meetup'] });
 
 function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
-  const { id, type, audiences, photoUrls, category, title, description, regionId, durationMin, capacity, autoAccept, place } = meetup;
+  const {
+    id,
+    type,
+    audiences,
+    photoUrls,
+    category,
+    title,
+    description,
+    regionId,
+    durationMin,
+    capacity,
+    autoAccept,
+    place,
+  } = meetup;
   const startLocal = wallClock(meetup.startAt, meetup.timeZone);
   const where = { placeName: place?.name, lat: place?.lat, lng: place?.lng };
   const form = useSchemaForm(
     NewMeetup,
-    { type, audiences, photoUrls, joinQuestion: meetup.joinQuestion ?? '', category, title, description, regionId, startLocal, durationMin, capacity, autoAccept, ...where },
+    {
+      type,
+      audiences,
+      photoUrls,
+      joinQuestion: meetup.joinQuestion ?? '',
+      category,
+      title,
+      description,
+      regionId,
+      startLocal,
+      durationMin,
+      capacity,
+      autoAccept,
+      ...where,
+    },
     `meetup/${id}`,
   );
   return (
     <FormScreen
       title={useStrings(strings)('title')}
-      form={form} disabled={useIsUploading()}
+      form={form}
+      disabled={useIsUploading()}
       submitLabel={useStrings(commonStrings)('save')}
       submit={(body) => api(meetupRoutes.update, { params: { id }, body })}
       onDone={goBack}

@@ -21,10 +21,15 @@ import { AfterSession } from '@/features/trust/AfterSession';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 
-const strings = defineStrings({ attendees: ['함께하는 사람', 'Who is coming'],
- underReview: ['신고가 접수되어 검토 중이에요. 그동안 목록에서 빠지고 새 참가를 받지 않아요.', 'This meetup is under review. Meanwhile it is off the lists and takes no one new.'],
- cancelled: ['취소된 모임이에요.', 'This meetup was cancelled.'],
- ended: ['끝난 모임이에요.', 'This meetup has ended.'] });
+const strings = defineStrings({
+  attendees: ['함께하는 사람', 'Who is coming'],
+  underReview: [
+    '신고가 접수되어 검토 중이에요. 그동안 목록에서 빠지고 새 참가를 받지 않아요.',
+    'This meetup is under review. Meanwhile it is off the lists and takes no one new.',
+  ],
+  cancelled: ['취소된 모임이에요.', 'This meetup was cancelled.'],
+  ended: ['끝난 모임이에요.', 'This meetup has ended.'],
+});
 
 export function MeetupPage(): ReactElement {
   const t = useStrings(strings);
@@ -46,19 +51,25 @@ export function MeetupPage(): ReactElement {
         {(meetup) => (
           <Body>
             {meetup.underReview && <Notice tint="amber" text={t('underReview')} />}
-{(meetup.state === 'cancelled' || meetup.state === 'ended') && <Notice tint={meetup.state === 'ended' ? 'grey' : 'red'} text={t(meetup.state)} />}
-<AfterSession meetupId={id} />
-<MeetupSummary meetup={meetup} />
+            {(meetup.state === 'cancelled' || meetup.state === 'ended') && (
+              <Notice tint={meetup.state === 'ended' ? 'grey' : 'red'} text={t(meetup.state)} />
+            )}
+            <AfterSession meetupId={id} />
+            <MeetupSummary meetup={meetup} />
             <Divider />
             <MemberLine member={meetup.host} detail={summaryOf(meetup.host)} />
             <Divider />
             {!!meetup.description && <Text selectable>{meetup.description}</Text>}
             <PhotoStrip urls={meetup.photoUrls} />
-{meetup.type === 'recurring' && <Sessions meetup={meetup} />}
-{meetup.attendees.length > 0 && (
+            {meetup.type === 'recurring' && <Sessions meetup={meetup} />}
+            {meetup.attendees.length > 0 && (
               <Section title={t('attendees')}>
                 {meetup.attendees.map((member) => (
-                  <MemberLine key={member.id} member={member} end={member.skipping && <Tag label={tMeetup('skipping')} />} />
+                  <MemberLine
+                    key={member.id}
+                    member={member}
+                    end={member.skipping && <Tag label={tMeetup('skipping')} />}
+                  />
                 ))}
               </Section>
             )}

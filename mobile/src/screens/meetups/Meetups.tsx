@@ -28,9 +28,9 @@ import { useNow } from '@/lib/useNow';
 const strings = defineStrings({
   title: ['모임', 'Meetups'],
   searchHint: ['등산, 맛집, 보드게임', 'Hiking, food, board games'],
- hasSpots: ['자리 있음', 'Has spots'],
- forMe: ['나를 위한', 'For me'],
- empty: ['아직 모임이 없어요', 'No meetups yet'],
+  hasSpots: ['자리 있음', 'Has spots'],
+  forMe: ['나를 위한', 'For me'],
+  empty: ['아직 모임이 없어요', 'No meetups yet'],
   noMatch: ['조건에 맞는 모임이 없어요', 'No meetups match'],
   emptyHint: ['먼저 번개를 열어 보세요. 30초면 돼요.', 'Start one yourself. It takes half a minute.'],
 });
@@ -51,11 +51,11 @@ export function Meetups(): ReactElement {
   const [category, setCategory] = useState<Category>();
   const [date, setDate] = useState<string>();
   const [isSearching, setSearching] = useState(false);
- const [q, setQ] = useState('');
- const [hasSpots, setHasSpots] = useState(false);
- const [forMe, setForMe] = useState(false);
- const filters = { type: type === 'all' ? undefined : type, category, date, q, hasSpots, forMe };
- const meetups = usePagedApi(meetupRoutes.list, {
+  const [q, setQ] = useState('');
+  const [hasSpots, setHasSpots] = useState(false);
+  const [forMe, setForMe] = useState(false);
+  const filters = { type: type === 'all' ? undefined : type, category, date, q, hasSpots, forMe };
+  const meetups = usePagedApi(meetupRoutes.list, {
     query: { regionId, ...filters },
   });
 
@@ -67,14 +67,23 @@ export function Meetups(): ReactElement {
           {region?.name ?? ' '}
         </Text>
       }
-      actions={<><Button kind="quiet" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} /><IconButton icon={isSearching ? 'close' : 'search-outline'} label={tCommon(isSearching ? 'close' : 'search')} onPress={() => setSearching(!isSearching)} /></>}
+      actions={
+        <>
+          <Button kind="quiet" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} />
+          <IconButton
+            icon={isSearching ? 'close' : 'search-outline'}
+            label={tCommon(isSearching ? 'close' : 'search')}
+            onPress={() => setSearching(!isSearching)}
+          />
+        </>
+      }
     />
   );
   return (
     <Screen header={header}>
       <Column gap="sm">
         {isSearching && <SearchBox placeholder={t('searchHint')} onSearch={setQ} />}
-<Segments
+        <Segments
           values={TYPES}
           value={type}
           onChange={setType}
@@ -90,9 +99,9 @@ export function Meetups(): ReactElement {
               onPress={() => setCategory(each === category ? undefined : each)}
             />
           ))}
-        <Chip label={t('hasSpots')} selected={hasSpots} onPress={() => setHasSpots(!hasSpots)} />
-<Chip label={t('forMe')} selected={forMe} onPress={() => setForMe(!forMe)} />
-</ChipStrip>
+          <Chip label={t('hasSpots')} selected={hasSpots} onPress={() => setHasSpots(!hasSpots)} />
+          <Chip label={t('forMe')} selected={forMe} onPress={() => setForMe(!forMe)} />
+        </ChipStrip>
       </Column>
       <PagedList
         query={meetups}

@@ -34,13 +34,22 @@ function Actions({ item }: { item: CaseFile }): ReactElement | null {
   if (item.isOwn || actions.length === 0) return null;
   return (
     <BottomBar>
-      {[actions.slice(0, 2), actions.slice(2)].filter((row) => row.length > 0).map((row) => (
-        <Row key={row[0]}>
-          {row.map((action) => (
-            <Button key={action} fill needsServer kind={action === 'suspend' || action === 'ban' ? 'danger' : 'outline'} label={t(action)} onPress={() => setChosen(action)} />
-          ))}
-        </Row>
-      ))}
+      {[actions.slice(0, 2), actions.slice(2)]
+        .filter((row) => row.length > 0)
+        .map((row) => (
+          <Row key={row[0]}>
+            {row.map((action) => (
+              <Button
+                key={action}
+                fill
+                needsServer
+                kind={action === 'suspend' || action === 'ban' ? 'danger' : 'outline'}
+                label={t(action)}
+                onPress={() => setChosen(action)}
+              />
+            ))}
+          </Row>
+        ))}
       {chosen && <DecisionSheet item={item} action={chosen} onClose={() => setChosen(undefined)} />}
     </BottomBar>
   );
@@ -66,12 +75,24 @@ export function CasePage(): ReactElement {
               <Evidence key={report.id} report={report} />
             ))}
             <Section title={t('author')}>
-              <Text>{t('background', { name: item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null), count: item.author.blockedBy, past: item.pastCases.length })}</Text>
+              <Text>
+                {t('background', {
+                  name: item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null),
+                  count: item.author.blockedBy,
+                  past: item.pastCases.length,
+                })}
+              </Text>
               {item.pastCases.map((past) => (
                 <ListRow
                   key={past.id}
                   label={`${reasonName(past.reason)} · ${targetName(past.targetType)}`}
-                  detail={[tModeration(past.state), past.action && tModeration(past.action), dates.moment(past.queuedAt)].filter(Boolean).join(' · ')}
+                  detail={[
+                    tModeration(past.state),
+                    past.action && tModeration(past.action),
+                    dates.moment(past.queuedAt),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   onPress={() => router.push(`/moderation/${past.id}`)}
                 />
               ))}
@@ -80,7 +101,15 @@ export function CasePage(): ReactElement {
               <Section title={t('log')}>
                 {item.log.map((entry) => (
                   <Text key={entry.id} as="detail">
-                    {[dates.moment(entry.createdAt), nameOf({ nickname: entry.moderator }), tModeration(entry.action), reasonName(entry.reason), entry.note].filter(Boolean).join(' · ')}
+                    {[
+                      dates.moment(entry.createdAt),
+                      nameOf({ nickname: entry.moderator }),
+                      tModeration(entry.action),
+                      reasonName(entry.reason),
+                      entry.note,
+                    ]
+                      .filter(Boolean)
+                      .join(' · ')}
                   </Text>
                 ))}
               </Section>

@@ -34,20 +34,36 @@ export function ModerationQueue(): ReactElement {
   const [reason, setReason] = useState<ReportReason>();
   const [targetType, setTargetType] = useState<TargetType>();
   // Evidence stays off the device's disk.
-  const cases = usePagedApi(moderationRoutes.queue, { query: { queue, reason, targetType } }, { meta: { persist: false } });
+  const cases = usePagedApi(
+    moderationRoutes.queue,
+    { query: { queue, reason, targetType } },
+    { meta: { persist: false } },
+  );
 
-  const words = <IconButton icon="funnel-outline" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />;
+  const words = (
+    <IconButton icon="funnel-outline" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />
+  );
   return (
     <Screen header={<TopBar title={tModeration('title')} actions={words} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
       <ChipStrip>
         {REPORT_REASONS.map((each) => (
-          <Chip key={each} label={reasonName(each)} selected={each === reason} onPress={() => setReason(each === reason ? undefined : each)} />
+          <Chip
+            key={each}
+            label={reasonName(each)}
+            selected={each === reason}
+            onPress={() => setReason(each === reason ? undefined : each)}
+          />
         ))}
       </ChipStrip>
       <ChipStrip>
         {TARGET_TYPES.map((each) => (
-          <Chip key={each} label={targetName(each)} selected={each === targetType} onPress={() => setTargetType(each === targetType ? undefined : each)} />
+          <Chip
+            key={each}
+            label={targetName(each)}
+            selected={each === targetType}
+            onPress={() => setTargetType(each === targetType ? undefined : each)}
+          />
         ))}
       </ChipStrip>
       <PagedList

@@ -14,7 +14,10 @@ import { useAction, useApi } from '@/lib/queries';
 
 const strings = defineStrings({
   refused: ['막는 표현', 'Refused'],
-  refusedHint: ['공개되는 글에 들어 있으면 저장되지 않아요. 채팅에는 적용되지 않아요.', 'Public text that contains one is refused. Chat is not filtered.'],
+  refusedHint: [
+    '공개되는 글에 들어 있으면 저장되지 않아요. 채팅에는 적용되지 않아요.',
+    'Public text that contains one is refused. Chat is not filtered.',
+  ],
   spared: ['예외 표현', 'Spared'],
   sparedHint: ['막는 표현을 품고 있지만 문제없는 말이에요.', 'Innocent words that contain a refused one.'],
   add: ['추가', 'Add'],
@@ -29,7 +32,10 @@ export function WordFilter(): ReactElement {
   const words = useApi(moderationRoutes.words, {});
   const add = useAction(moderationRoutes.addWord);
   const remove = useAction(moderationRoutes.removeWord);
-  const askToRemove = (id: string, word: string): void => void confirm({ title: t('removeTitle', { word }), confirmLabel: t('remove') }).then((yes) => yes && remove.mutate({ params: { id } }));
+  const askToRemove = (id: string, word: string): void =>
+    void confirm({ title: t('removeTitle', { word }), confirmLabel: t('remove') }).then(
+      (yes) => yes && remove.mutate({ params: { id } }),
+    );
 
   return (
     <Screen header={<TopBar title={useStrings(moderationStrings)('words')} />}>
@@ -42,16 +48,28 @@ export function WordFilter(): ReactElement {
                   {t(`${kind}Hint`)}
                 </Text>
                 <ChipGroup>
-                  {items.filter((item) => item.kind === kind).map(({ id, word }) => (
-                    <Chip key={id} icon="close" label={word} onPress={() => askToRemove(id, word)} />
-                  ))}
+                  {items
+                    .filter((item) => item.kind === kind)
+                    .map(({ id, word }) => (
+                      <Chip key={id} icon="close" label={word} onPress={() => askToRemove(id, word)} />
+                    ))}
                 </ChipGroup>
               </Section>
             ))}
           </Body>
         )}
       </Loaded>
-      {adding && <TextSheet title={t(adding)} label={t('word')} limit={WORD_LIMIT} draftKey="word" submitLabel={t('add')} submit={(word) => add.mutateAsync({ body: { word, kind: adding } })} onClose={() => setAdding(undefined)} />}
+      {adding && (
+        <TextSheet
+          title={t(adding)}
+          label={t('word')}
+          limit={WORD_LIMIT}
+          draftKey="word"
+          submitLabel={t('add')}
+          submit={(word) => add.mutateAsync({ body: { word, kind: adding } })}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -28,7 +28,10 @@ export function Decisions(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={isBanned ? <PageHeader title={t('banned')} /> : <TopBar title={title} />} footer={isBanned && exits}>
+    <Screen
+      header={isBanned ? <PageHeader title={t('banned')} /> : <TopBar title={title} />}
+      footer={isBanned && exits}
+    >
       <SanctionList />
     </Screen>
   );

@@ -19,7 +19,10 @@ const strings = defineStrings({
   dismissed: ['위반 아님', 'No breach found'],
   actioned: ['조치 완료', 'Action taken'],
   empty: ['보낸 신고가 없어요', 'You have sent no reports'],
-  emptyHint: ['불편한 일이 있으면 어느 화면에서든 메뉴에서 신고해 주세요.', "If something is wrong, choose Report in that screen's menu."],
+  emptyHint: [
+    '불편한 일이 있으면 어느 화면에서든 메뉴에서 신고해 주세요.',
+    "If something is wrong, choose Report in that screen's menu.",
+  ],
 });
 
 const TINTS = { open: 'amber', dismissed: 'grey', actioned: 'green' } as const;

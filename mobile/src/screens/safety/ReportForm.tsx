@@ -28,8 +28,14 @@ const strings = defineStrings({
   whose: ['{name} 님의 {item}', '{item} · {name}'],
   reason: ['어떤 문제가 있나요?', 'What is wrong?'],
   detail: ['자세한 내용 (선택)', 'Details (optional)'],
-  around: ['이 메시지와 앞뒤 5개가 운영진에게 함께 전달돼요.', 'This message and five on each side go to the moderators.'],
-  recent: ['이 회원과 나눈 최근 대화가 운영진에게 함께 전달돼요.', 'Your recent messages with this member go to the moderators.'],
+  around: [
+    '이 메시지와 앞뒤 5개가 운영진에게 함께 전달돼요.',
+    'This message and five on each side go to the moderators.',
+  ],
+  recent: [
+    '이 회원과 나눈 최근 대화가 운영진에게 함께 전달돼요.',
+    'Your recent messages with this member go to the moderators.',
+  ],
   block: ['이 회원도 차단하기', 'Also block this member'],
   anonymous: ['상대방은 누가 신고했는지 알 수 없어요', 'They will not learn who reported them'],
   send: ['신고 보내기', 'Send report'],
@@ -41,7 +47,11 @@ export function ReportForm(): ReactElement {
   const t = useStrings(strings);
   const nameOf = useNameOf();
   const { reasonName, targetName } = useSafetyNames();
-  const { targetType, targetId, roomId } = useLocalSearchParams<{ targetType: TargetType; targetId: string; roomId?: string }>();
+  const { targetType, targetId, roomId } = useLocalSearchParams<{
+    targetType: TargetType;
+    targetId: string;
+    roomId?: string;
+  }>();
   const subject = useApi(safetyRoutes.subject, { query: { targetType, targetId } }, { meta: { persist: false } }).data;
   const form = useSchemaForm(NewReport, { targetType, targetId, roomId, detail: '' });
   const reason = useController({ control: form.control, name: 'reason' });
@@ -69,15 +79,24 @@ export function ReportForm(): ReactElement {
       <Labelled label={t('reason')} error={reason.fieldState.error?.message}>
         <View role="radiogroup" aria-label={t('reason')}>
           {REPORT_REASONS.map((each) => (
-            <ListRow key={each} label={reasonName(each)} chosen={each === reason.field.value} onPress={() => reason.field.onChange(each)} />
+            <ListRow
+              key={each}
+              label={reasonName(each)}
+              chosen={each === reason.field.value}
+              onPress={() => reason.field.onChange(each)}
+            />
           ))}
         </View>
       </Labelled>
-      {!!subject?.nickname && <Toggle label={t('block')} hint={t('anonymous')} value={alsoBlock} onChange={setAlsoBlock} />}
+      {!!subject?.nickname && (
+        <Toggle label={t('block')} hint={t('anonymous')} value={alsoBlock} onChange={setAlsoBlock} />
+      )}
       {(targetType === 'message' || !!roomId) && <Notice text={t(targetType === 'message' ? 'around' : 'recent')} />}
       <TextField control={form.control} name="detail" label={t('detail')} limit={SAFETY_LIMITS.detail} />
     </FormScreen>
   );
 }
 
-const useStyles = themedStyles((palette) => ({ subject: { padding: space.md, borderRadius: radius.control, backgroundColor: palette.sunken } }));
+const useStyles = themedStyles((palette) => ({
+  subject: { padding: space.md, borderRadius: radius.control, backgroundColor: palette.sunken },
+}));

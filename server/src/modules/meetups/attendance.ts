@@ -38,8 +38,18 @@ export function join(ctx: Context, userId: string, request: z.output<typeof Join
 
     const state = !hasFreeSeat(meetup) ? 'waitlisted' : needsApproval(meetup, standing) ? 'pending' : 'approved';
     const id = own?.id ?? request.id ?? randomUUID();
-    const attendance = await moveAttendance(ctx, meetup, own?.state, { id, userId, state, note: request.note || null, joinedAt: ctx.clock.now() });
-    if (state !== 'waitlisted') await tell(ctx, meetup, [meetup.hostId], state === 'pending' ? NEWS.requested : NEWS.joined, { actorId: userId, path: '/attendees' });
+    const attendance = await moveAttendance(ctx, meetup, own?.state, {
+      id,
+      userId,
+      state,
+      note: request.note || null,
+      joinedAt: ctx.clock.now(),
+    });
+    if (state !== 'waitlisted')
+      await tell(ctx, meetup, [meetup.hostId], state === 'pending' ? NEWS.requested : NEWS.joined, {
+        actorId: userId,
+        path: '/attendees',
+      });
     await announceMeetupChange(ctx, meetup);
     return attendance;
   }).catch((error: unknown) => {
@@ -65,7 +75,8 @@ export const STEPS: Record<Step, Transition> = {
 };
 
 export async function takeStep(ctx: Context, viewerId: string, id: string, step: Step): Promise<Attendance> {
-  const read = async (): Promise<Attendance> => found((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
+  const read = async (): Promise<Attendance> =>
+    found((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
   const { by, from, to, news } = STEPS[step];
 
   return withMeetupLock(ctx, (await read()).meetupId, async (meetup) => {
@@ -97,7 +108,11 @@ export async function requireComing(ctx: Context, sessionId: string): Promise<vo
 
 export async function skipSession(ctx: Context, userId: string, sessionId: string, skipping: boolean): Promise<void> {
   await withMeetupLock(ctx, await meetupOfSession(ctx, sessionId), async (meetup) => {
-    const own = and(eq(attendances.meetupId, meetup.id), eq(attendances.userId, userId), eq(attendances.state, 'approved'));
+    const own = and(
+      eq(attendances.meetupId, meetup.id),
+      eq(attendances.userId, userId),
+      eq(attendances.state, 'approved'),
+    );
     found((await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0], meetupErrors.not_an_attendee);
     await requireComing(ctx, sessionId);
     if (skipping) requireNotStarted(ctx, meetup);

@@ -12,7 +12,11 @@ import { attendances, meetups } from './tables';
 
 const oldestFirst = keyset('asc', attendances.joinedAt, attendances.id);
 
-export async function listAttendees(ctx: Context, viewerId: string, query: ParsedInput<typeof attendanceRoutes.list>['query']): Promise<z.input<typeof attendanceRoutes.list.response>> {
+export async function listAttendees(
+  ctx: Context,
+  viewerId: string,
+  query: ParsedInput<typeof attendanceRoutes.list>['query'],
+): Promise<z.input<typeof attendanceRoutes.list.response>> {
   const shown = and(
     eq(attendances.meetupId, query.meetupId),
     or(eq(meetups.hostId, viewerId), eq(attendances.userId, viewerId)),
@@ -21,7 +25,11 @@ export async function listAttendees(ctx: Context, viewerId: string, query: Parse
   );
   const [rows, counts] = await Promise.all([
     ctx.db
-      .select({ ...getTableColumns(attendances), member: trustCard(meetups.regionId), recentNoShows: recentNoShows(attendances.userId, ctx.clock.now()) })
+      .select({
+        ...getTableColumns(attendances),
+        member: trustCard(meetups.regionId),
+        recentNoShows: recentNoShows(attendances.userId, ctx.clock.now()),
+      })
       .from(attendances)
       .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
       .innerJoin(users, eq(users.id, attendances.userId))
@@ -37,13 +45,27 @@ export async function listAttendees(ctx: Context, viewerId: string, query: Parse
       .where(shown)
       .groupBy(attendances.state),
   ]);
-  return { ...toPage(rows, query.limit, (row) => row.joinedAt), counts: Object.fromEntries(counts.map(({ state, count }) => [state, count])) };
+  return {
+    ...toPage(rows, query.limit, (row) => row.joinedAt),
+    counts: Object.fromEntries(counts.map(({ state, count }) => [state, count])),
+  };
 }
 
-export function listHostedSeats(ctx: Context, hostId: string, userId: string): Promise<{ id: string; title: string }[]> {
+export function listHostedSeats(
+  ctx: Context,
+  hostId: string,
+  userId: string,
+): Promise<{ id: string; title: string }[]> {
   return ctx.db
     .select({ id: attendances.id, title: meetups.title })
     .from(attendances)
     .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
-    .where(and(eq(attendances.userId, userId), eq(attendances.state, 'approved'), eq(meetups.hostId, hostId), eq(meetups.phase, 'active')));
+    .where(
+      and(
+        eq(attendances.userId, userId),
+        eq(attendances.state, 'approved'),
+        eq(meetups.hostId, hostId),
+        eq(meetups.phase, 'active'),
+      ),
+    );
 }

@@ -12,7 +12,11 @@ export const meetupContent: ContentKind = {
   async snapshot(ctx, _reporter, id) {
     const [meetup] = await ctx.db.select().from(meetups).where(eq(meetups.id, id));
     if (!meetup) return null;
-    return { authorId: meetup.hostId, text: [meetup.title, meetup.description, meetup.joinQuestion].filter(Boolean).join('\n\n'), photoUrls: meetup.photoUrls };
+    return {
+      authorId: meetup.hostId,
+      text: [meetup.title, meetup.description, meetup.joinQuestion].filter(Boolean).join('\n\n'),
+      photoUrls: meetup.photoUrls,
+    };
   },
   async card(ctx, viewer, id) {
     const [meetup] = await meetupQuery(ctx).execute({ viewerId: viewer.id, id });

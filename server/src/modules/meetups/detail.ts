@@ -31,7 +31,12 @@ export const meetupQuery = prepared((db) =>
     .innerJoin(users, eq(users.id, meetups.hostId))
     .leftJoin(attendances, and(eq(attendances.meetupId, meetups.id), eq(attendances.userId, VIEWER)))
     // Its members keep the page of a meetup that others no longer see.
-    .where(and(eq(meetups.id, MEETUP), or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hidden)))),
+    .where(
+      and(
+        eq(meetups.id, MEETUP),
+        or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hidden)),
+      ),
+    ),
 );
 
 const peopleQuery = prepared((db) =>
@@ -50,11 +55,17 @@ const peopleQuery = prepared((db) =>
     .orderBy(attendances.joinedAt, attendances.id),
 );
 
-const sessionsQuery = prepared((db) => db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(desc(sessions.startAt)).limit(SESSIONS_SHOWN));
+const sessionsQuery = prepared((db) =>
+  db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(desc(sessions.startAt)).limit(SESSIONS_SHOWN),
+);
 
 export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof MeetupDetail>> {
   await rollWeeklyGroups(ctx);
-  const [[row], people, schedule] = await Promise.all([meetupQuery(ctx).execute({ viewerId, id }), peopleQuery(ctx).execute({ viewerId, id }), sessionsQuery(ctx).execute({ id })]);
+  const [[row], people, schedule] = await Promise.all([
+    meetupQuery(ctx).execute({ viewerId, id }),
+    peopleQuery(ctx).execute({ viewerId, id }),
+    sessionsQuery(ctx).execute({ id }),
+  ]);
   const meetup = toCard(ctx.clock.now(), found(row));
   const isHost = meetup.host.id === viewerId;
   const own = isHost ? null : meetup.own;

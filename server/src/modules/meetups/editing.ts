@@ -22,13 +22,19 @@ import { meetups, sessions, type Meetup } from './tables';
 
 type Timing = Pick<Meetup, 'startAt' | 'weekday' | 'localTime'>;
 
-function timingOf(ctx: Context, meetup: Pick<Meetup, 'type' | 'regionId'>, startLocal: string, chosenWeekday?: number | null): Timing {
+function timingOf(
+  ctx: Context,
+  meetup: Pick<Meetup, 'type' | 'regionId'>,
+  startLocal: string,
+  chosenWeekday?: number | null,
+): Timing {
   const weekday = meetup.type === 'recurring' ? (chosenWeekday ?? weekdayOf(startLocal)) : null;
   const localTime = startLocal.slice(11);
   const startAt = occurrenceFrom(startLocal.slice(0, 10), { weekday, localTime, regionId: meetup.regionId });
   const now = ctx.clock.now();
   if (startAt <= now) throw new Refusal(meetupErrors.start_in_past, { field: 'startLocal' });
-  if (startAt > later(now, MEETUP_LIMITS.daysAhead * DAY)) throw new Refusal(meetupErrors.start_too_far, { field: 'startLocal' });
+  if (startAt > later(now, MEETUP_LIMITS.daysAhead * DAY))
+    throw new Refusal(meetupErrors.start_too_far, { field: 'startLocal' });
   return { startAt, weekday, localTime };
 }
 
@@ -39,9 +45,23 @@ async function alreadyCreated(ctx: Context, hostId: string, id: string): Promise
 }
 
 const insertQuery = prepared((db) => {
-  const everyColumn = Object.fromEntries(Object.keys(getTableColumns(meetups)).map((name) => [name, sql`${sql.placeholder(name)}`]));
-  const created = db.$with('created').as(db.insert(meetups).values(everyColumn as unknown as Meetup).returning({ id: meetups.id }));
-  return db.with(created).insert(sessions).values({ meetupId: sql`(select id from ${created})`, startAt: sql`${sql.placeholder('startAt')}`, remindAt: sql`${sql.placeholder('remindAt')}` });
+  const everyColumn = Object.fromEntries(
+    Object.keys(getTableColumns(meetups)).map((name) => [name, sql`${sql.placeholder(name)}`]),
+  );
+  const created = db.$with('created').as(
+    db
+      .insert(meetups)
+      .values(everyColumn as unknown as Meetup)
+      .returning({ id: meetups.id }),
+  );
+  return db
+    .with(created)
+    .insert(sessions)
+    .values({
+      meetupId: sql`(select id from ${created})`,
+      startAt: sql`${sql.placeholder('startAt')}`,
+      remindAt: sql`${sql.placeholder('remindAt')}`,
+    });
 });
 
 /** Returns the meetup's id. */
@@ -93,20 +113,36 @@ export function updateMeetup(ctx: Context, viewerId: string, id: string, changes
   return asHost(ctx, viewerId, id, async (meetup) => {
     const { startLocal, weekday, ...plain } = changes;
     if (plain.capacity !== undefined && plain.capacity < meetup.seatsTaken) {
-      throw new Refusal(meetupErrors.capacity_below_attendees, { field: 'capacity', slots: { count: meetup.seatsTaken } });
+      throw new Refusal(meetupErrors.capacity_below_attendees, {
+        field: 'capacity',
+        slots: { count: meetup.seatsTaken },
+      });
     }
     const timing = retiming(ctx, meetup, changes);
-    const differs = (...fields: (keyof typeof plain)[]): boolean => fields.some((field) => plain[field] !== undefined && plain[field] !== meetup[field]);
-    const [isMoved, isRelocated, isRenamed] = [timing || differs('durationMin'), differs('placeName', 'lat', 'lng'), differs('title')];
+    const differs = (...fields: (keyof typeof plain)[]): boolean =>
+      fields.some((field) => plain[field] !== undefined && plain[field] !== meetup[field]);
+    const [isMoved, isRelocated, isRenamed] = [
+      timing || differs('durationMin'),
+      differs('placeName', 'lat', 'lng'),
+      differs('title'),
+    ];
 
     Object.assign(meetup, plain, timing);
-    Object.assign(meetup, searchFields(meetup.title, meetup.description), { endAt: endOf(meetup), joinQuestion: meetup.joinQuestion || null });
+    Object.assign(meetup, searchFields(meetup.title, meetup.description), {
+      endAt: endOf(meetup),
+      joinQuestion: meetup.joinQuestion || null,
+    });
     await ctx.db.update(meetups).set(meetup).where(eq(meetups.id, id));
     if (timing) {
       const { startAt } = timing;
       // Moving back onto a cancelled date brings that date back.
-      await ctx.db.delete(sessions).where(and(eq(sessions.meetupId, id), eq(sessions.startAt, startAt), eq(sessions.state, 'cancelled')));
-      await ctx.db.update(sessions).set({ startAt, remindAt: nextReminder(ctx.clock.now(), startAt) }).where(comingSessionOf(meetup));
+      await ctx.db
+        .delete(sessions)
+        .where(and(eq(sessions.meetupId, id), eq(sessions.startAt, startAt), eq(sessions.state, 'cancelled')));
+      await ctx.db
+        .update(sessions)
+        .set({ startAt, remindAt: nextReminder(ctx.clock.now(), startAt) })
+        .where(comingSessionOf(meetup));
     }
     if (plain.photoUrls) await attachPhotos(ctx, viewerId, { kind: 'meetup', id }, plain.photoUrls);
     if (isRenamed) await renameGroup(ctx, meetup.chatId, meetup.title);

@@ -45,7 +45,14 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
       .select({ attendance: attendances })
       .from(attendances)
       .innerJoin(users, eq(users.id, attendances.userId))
-      .where(and(eq(attendances.meetupId, id), eq(attendances.userId, userId), eq(attendances.state, 'approved'), visibleTo(viewerId)));
+      .where(
+        and(
+          eq(attendances.meetupId, id),
+          eq(attendances.userId, userId),
+          eq(attendances.state, 'approved'),
+          visibleTo(viewerId),
+        ),
+      );
     await swapHost(ctx, meetup, found(successor, meetupErrors.not_an_attendee).attendance, randomUUID());
     await postSystemLine(ctx, meetup.chatId, NEWS.handedOver, userId);
     const others = (await attendeesOf(ctx, meetup)).filter((each) => each !== viewerId);

@@ -41,33 +41,64 @@ const upcomingQuery = prepared((db, filters: Filter[]) =>
     .select(cardColumns)
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
-    .where(and(eq(meetups.regionId, placeholder('regionId')), isRunning, ...filters.map((name) => FILTERS[name]), soonestFirst.after, visibleTo(VIEWER, meetups.hidden)))
+    .where(
+      and(
+        eq(meetups.regionId, placeholder('regionId')),
+        isRunning,
+        ...filters.map((name) => FILTERS[name]),
+        soonestFirst.after,
+        visibleTo(VIEWER, meetups.hidden),
+      ),
+    )
     .orderBy(...soonestFirst.orderBy)
     .limit(placeholder('limit')),
 );
 
 function toCardPage(now: Date, rows: CardRow[], limit: number): Page<CardRow & Card> {
-  return toPage(rows.map((row) => toCard(now, row)), limit, (card) => card.startAt);
+  return toPage(
+    rows.map((row) => toCard(now, row)),
+    limit,
+    (card) => card.startAt,
+  );
 }
 
 /** `from` and `to` are days in the region, both included. `date` stands for both. */
-export async function listUpcoming(ctx: Context, viewer: Viewer, query: ParsedInput<typeof meetupRoutes.list>['query']): Promise<Page<Card>> {
+export async function listUpcoming(
+  ctx: Context,
+  viewer: Viewer,
+  query: ParsedInput<typeof meetupRoutes.list>['query'],
+): Promise<Page<Card>> {
   const { date, from = date, to = date, q, type, category } = query;
   const { id: regionId, timeZone } = regionOf(query.regionId ?? viewer.currentRegionId);
   await rollWeeklyGroups(ctx);
   const now = ctx.clock.now();
   const chosen = (['type', 'category', 'q', 'hasSpots', 'forMe'] as const).filter((name) => query[name]);
   const values: Record<string, unknown> = Object.assign(
-    { viewerId: viewer.id, regionId, now, type, category, from: from && momentOf(from, timeZone), until: to && momentOf(addDays(to, 1), timeZone) },
+    {
+      viewerId: viewer.id,
+      regionId,
+      now,
+      type,
+      category,
+      from: from && momentOf(from, timeZone),
+      until: to && momentOf(addDays(to, 1), timeZone),
+    },
     soonestFirst.values(query),
     q ? searchValues(q) : undefined,
   );
-  const within = upcomingQuery(ctx, [...chosen, ...(from ? (['from'] as const) : []), ...(to ? (['to'] as const) : [])]);
+  const within = upcomingQuery(ctx, [
+    ...chosen,
+    ...(from ? (['from'] as const) : []),
+    ...(to ? (['to'] as const) : []),
+  ]);
   if (!from) return toCardPage(now, await within.execute(values), query.limit);
 
   const days = Array.from({ length: 7 }, (_, offset) => addDays(from, offset)).filter((day) => !to || day <= to);
   values.weekdays = days.map(weekdayOf);
-  const [weekly, dated] = await Promise.all([upcomingQuery(ctx, [...chosen, 'laterWeek']).execute(values), within.execute(values)]);
+  const [weekly, dated] = await Promise.all([
+    upcomingQuery(ctx, [...chosen, 'laterWeek']).execute(values),
+    within.execute(values),
+  ]);
   const page = toCardPage(now, [...weekly, ...dated], query.limit);
   // The cursor is made, so a weekly group can now show the session that falls on the days asked for.
   for (const card of page.items) if (weekly.includes(card)) card.startAt = occurrenceFrom(from, card);
@@ -82,7 +113,10 @@ function attendedIds(condition: SQL | undefined): SQL {
 const MINE: Record<MyMeetupRole, SQL | undefined> = {
   hosting: eq(meetups.hostId, VIEWER),
   joined: sql`${meetups.id} in (${attendedIds(eq(attendances.state, 'approved'))})`,
-  pending: and(sql`${meetups.id} in (${attendedIds(inArray(attendances.state, ['pending', 'waitlisted']))})`, visibleTo(VIEWER, meetups.hidden)),
+  pending: and(
+    sql`${meetups.id} in (${attendedIds(inArray(attendances.state, ['pending', 'waitlisted']))})`,
+    visibleTo(VIEWER, meetups.hidden),
+  ),
 };
 
 const mineQuery = prepared((db, role: MyMeetupRole) =>
@@ -95,9 +129,17 @@ const mineQuery = prepared((db, role: MyMeetupRole) =>
     .limit(placeholder('limit')),
 );
 
-export async function listMine(ctx: Context, viewerId: string, query: ParsedInput<typeof meetupRoutes.mine>['query']): Promise<Page<Card>> {
+export async function listMine(
+  ctx: Context,
+  viewerId: string,
+  query: ParsedInput<typeof meetupRoutes.mine>['query'],
+): Promise<Page<Card>> {
   await rollWeeklyGroups(ctx);
-  return toCardPage(ctx.clock.now(), await mineQuery(ctx, query.role).execute({ viewerId, ...latestFirst.values(query) }), query.limit);
+  return toCardPage(
+    ctx.clock.now(),
+    await mineQuery(ctx, query.role).execute({ viewerId, ...latestFirst.values(query) }),
+    query.limit,
+  );
 }
 
 const myUpcomingQuery = prepared((db) =>
@@ -118,7 +160,11 @@ const myUpcomingQuery = prepared((db) =>
 );
 
 /** What the member hosts or is going to, soonest first. */
-export async function listMyUpcoming(ctx: Context, viewerId: string, limit: number): Promise<(Card & { sessionId: string })[]> {
+export async function listMyUpcoming(
+  ctx: Context,
+  viewerId: string,
+  limit: number,
+): Promise<(Card & { sessionId: string })[]> {
   await rollWeeklyGroups(ctx);
   const now = ctx.clock.now();
   return (await myUpcomingQuery(ctx).execute({ viewerId, now, limit })).map((row) => toCard(now, row));
@@ -142,6 +188,12 @@ const regionCountsQuery = prepared((db) =>
 );
 
 /** The regions among these that have upcoming meetups, in the order given. */
-export async function activeRegionCounts(ctx: Context, viewerId: string, regionIds: string[]): Promise<{ regionId: string; count: number }[]> {
-  return (await regionCountsQuery(ctx).execute({ viewerId, regionIds, now: ctx.clock.now() })).filter(({ count }) => count > 0);
+export async function activeRegionCounts(
+  ctx: Context,
+  viewerId: string,
+  regionIds: string[],
+): Promise<{ regionId: string; count: number }[]> {
+  return (await regionCountsQuery(ctx).execute({ viewerId, regionIds, now: ctx.clock.now() })).filter(
+    ({ count }) => count > 0,
+  );
 }

@@ -7,13 +7,23 @@ import { catchUp } from './schedule';
 import { requireHost, requireRunning } from './state';
 import { meetups, type Meetup } from './tables';
 
-const lockQuery = prepared((db) => db.select().from(meetups).where(eq(meetups.id, sql.placeholder('id'))).for('no key update'));
+const lockQuery = prepared((db) =>
+  db
+    .select()
+    .from(meetups)
+    .where(eq(meetups.id, sql.placeholder('id')))
+    .for('no key update'),
+);
 
 /**
  * Every change to a meetup or its attendances runs under this lock, taken before the room's.
  * Sessions that are over end first, so that a late sweep cannot change who attended them.
  */
-export function withMeetupLock<Result>(ctx: Context, id: string, work: (meetup: Meetup) => Promise<Result>): Promise<Result> {
+export function withMeetupLock<Result>(
+  ctx: Context,
+  id: string,
+  work: (meetup: Meetup) => Promise<Result>,
+): Promise<Result> {
   return ctx.transaction(async () => {
     const meetup = found((await lockQuery(ctx).execute({ id }))[0]);
     await catchUp(ctx, meetup);
@@ -22,7 +32,12 @@ export function withMeetupLock<Result>(ctx: Context, id: string, work: (meetup: 
 }
 
 /** A change by the host to a meetup that is still running. */
-export function asHost(ctx: Context, viewerId: string, id: string, work: (meetup: Meetup) => Promise<void>): Promise<void> {
+export function asHost(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  work: (meetup: Meetup) => Promise<void>,
+): Promise<void> {
   return withMeetupLock(ctx, id, async (meetup) => {
     requireHost(viewerId, meetup);
     requireRunning(meetup);

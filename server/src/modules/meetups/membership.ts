@@ -18,7 +18,11 @@ export async function withdrawMember(ctx: Context, userId: string): Promise<void
     .for('no key update', { of: meetups });
   for (const { id } of seats) await takeStep(ctx, userId, id, 'leave');
 
-  const hosted = await ctx.db.select({ id: meetups.id }).from(meetups).where(eq(meetups.hostId, userId)).orderBy(meetups.id);
+  const hosted = await ctx.db
+    .select({ id: meetups.id })
+    .from(meetups)
+    .where(eq(meetups.hostId, userId))
+    .orderBy(meetups.id);
   for (const { id } of hosted) {
     await withMeetupLock(ctx, id, async (meetup) => {
       if (meetup.phase === 'active') await callOff(ctx, meetup);
@@ -30,8 +34,20 @@ export async function withdrawMember(ctx: Context, userId: string): Promise<void
 /** A hosted meetup keeps only its title, for its attendees' history. */
 export async function eraseMember(ctx: Context, userId: string): Promise<void> {
   await ctx.db.delete(attendances).where(eq(attendances.userId, userId));
-  const blank = { description: '', placeName: '', lat: 0, lng: 0, joinQuestion: null, photoUrls: [], ...searchFields() };
-  const hosted = await ctx.db.update(meetups).set(blank).where(eq(meetups.hostId, userId)).returning({ chatId: meetups.chatId });
+  const blank = {
+    description: '',
+    placeName: '',
+    lat: 0,
+    lng: 0,
+    joinQuestion: null,
+    photoUrls: [],
+    ...searchFields(),
+  };
+  const hosted = await ctx.db
+    .update(meetups)
+    .set(blank)
+    .where(eq(meetups.hostId, userId))
+    .returning({ chatId: meetups.chatId });
   for (const { chatId } of hosted) await setNotice(ctx, chatId, null);
 }
 
@@ -42,4 +58,3 @@ export async function exportMember(ctx: Context, userId: string): Promise<Record
     attendances: await ctx.db.select().from(attendances).where(eq(attendances.userId, userId)),
   };
 }
-

@@ -22,23 +22,47 @@ export const meetupsModule: Module = {
     handle(meetupRoutes.mine, ({ ctx, viewer, query }) => listMine(ctx, viewer.id, query)),
     handle(meetupRoutes.schedule, async ({ ctx, viewer }) => {
       const cards = await listMyUpcoming(ctx, viewer.id, PAGE_SIZE.max);
-      return { items: cards.map(({ sessionId, id, title, startAt, timeZone }) => ({ id: sessionId, meetupId: id, title, startAt, timeZone })), nextCursor: null };
+      return {
+        items: cards.map(({ sessionId, id, title, startAt, timeZone }) => ({
+          id: sessionId,
+          meetupId: id,
+          title,
+          startAt,
+          timeZone,
+        })),
+        nextCursor: null,
+      };
     }),
     handle(meetupRoutes.detail, ({ ctx, viewer, params }) => readMeetup(ctx, viewer.id, params.id)),
-    handle(meetupRoutes.create, async ({ ctx, viewer, body }) => readMeetup(ctx, viewer.id, await createMeetup(ctx, viewer.id, body))),
+    handle(meetupRoutes.create, async ({ ctx, viewer, body }) =>
+      readMeetup(ctx, viewer.id, await createMeetup(ctx, viewer.id, body)),
+    ),
     handle(meetupRoutes.update, async ({ ctx, viewer, params, body }) => {
       await updateMeetup(ctx, viewer.id, params.id, body);
       return readMeetup(ctx, viewer.id, params.id);
     }),
     handle(meetupRoutes.cancel, ({ ctx, viewer, params }) => cancelMeetup(ctx, viewer.id, params.id).then(done)),
-    handle(meetupRoutes.handOver, ({ ctx, viewer, params, body }) => handOver(ctx, viewer.id, params.id, body.userId).then(done)),
-    handle(meetupRoutes.pinNotice, ({ ctx, viewer, params, body }) => pinNotice(ctx, viewer.id, params.id, body.text).then(done)),
-    handle(meetupRoutes.cancelSession, ({ ctx, viewer, params }) => cancelSession(ctx, viewer.id, params.id).then(done)),
-    handle(meetupRoutes.skipSession, ({ ctx, viewer, params, body }) => skipSession(ctx, viewer.id, params.id, body.skipping).then(done)),
+    handle(meetupRoutes.handOver, ({ ctx, viewer, params, body }) =>
+      handOver(ctx, viewer.id, params.id, body.userId).then(done),
+    ),
+    handle(meetupRoutes.pinNotice, ({ ctx, viewer, params, body }) =>
+      pinNotice(ctx, viewer.id, params.id, body.text).then(done),
+    ),
+    handle(meetupRoutes.cancelSession, ({ ctx, viewer, params }) =>
+      cancelSession(ctx, viewer.id, params.id).then(done),
+    ),
+    handle(meetupRoutes.skipSession, ({ ctx, viewer, params, body }) =>
+      skipSession(ctx, viewer.id, params.id, body.skipping).then(done),
+    ),
     handle(attendanceRoutes.join, ({ ctx, viewer, body }) => join(ctx, viewer.id, body)),
     handle(attendanceRoutes.list, ({ ctx, viewer, query }) => listAttendees(ctx, viewer.id, query)),
-    handle(attendanceRoutes.hosted, async ({ ctx, viewer, query }) => ({ items: await listHostedSeats(ctx, viewer.id, query.userId), nextCursor: null })),
-    ...(Object.keys(STEPS) as Step[]).map((step) => handle(attendanceRoutes[step], ({ ctx, viewer, params }) => takeStep(ctx, viewer.id, params.id, step))),
+    handle(attendanceRoutes.hosted, async ({ ctx, viewer, query }) => ({
+      items: await listHostedSeats(ctx, viewer.id, query.userId),
+      nextCursor: null,
+    })),
+    ...(Object.keys(STEPS) as Step[]).map((step) =>
+      handle(attendanceRoutes[step], ({ ctx, viewer, params }) => takeStep(ctx, viewer.id, params.id, step)),
+    ),
   ],
   pages: serveSharePages,
   sweeps: [endDueSessions, sendReminders],

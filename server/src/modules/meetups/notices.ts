@@ -19,7 +19,10 @@ export const NEWS = {
   approved: { ko: '참가가 확정됐어요', en: 'You are in' },
   declined: { ko: '이번 신청은 받아들여지지 않았어요', en: 'Your request was not accepted' },
   removed: { ko: '호스트가 참가를 취소했어요', en: 'The host removed you' },
-  closed: { ko: '모임이 끝나거나 취소되어 신청이 닫혔어요', en: 'Your request closed, as the meetup ended or was cancelled' },
+  closed: {
+    ko: '모임이 끝나거나 취소되어 신청이 닫혔어요',
+    en: 'Your request closed, as the meetup ended or was cancelled',
+  },
   seated: { ko: '자리가 나서 참가가 확정됐어요', en: 'A seat opened up and you are in' },
   movedUp: { ko: '자리가 나서 호스트의 승인을 기다려요', en: 'A seat opened up. Your request now waits for the host' },
   moved: { ko: '시간이 바뀌었어요: {when}', en: 'The time changed: {when}' },
@@ -45,12 +48,24 @@ interface Telling {
   path?: string;
 }
 
-export async function tell(ctx: Context, meetup: Meetup, to: string[], news: Localized, { actorId, kind = 'meetup', path = '' }: Telling = {}): Promise<void> {
+export async function tell(
+  ctx: Context,
+  meetup: Meetup,
+  to: string[],
+  news: Localized,
+  { actorId, kind = 'meetup', path = '' }: Telling = {},
+): Promise<void> {
   if (to.length === 0) return;
   // A brace in the title must not open a slot when the text is filled for its reader.
   const title = meetup.title.replaceAll('{', '{\u2060');
   const { ko, en } = fill(news, whenOf(meetup));
-  await notify(ctx, { to, kind, actorId, link: `/meetups/${meetup.id}${path}`, text: { ko: `「${title}」 ${ko}`, en: `“${title}”: ${en}` } });
+  await notify(ctx, {
+    to,
+    kind,
+    actorId,
+    link: `/meetups/${meetup.id}${path}`,
+    text: { ko: `「${title}」 ${ko}`, en: `“${title}”: ${en}` },
+  });
 }
 
 const inStatesQuery = prepared((db, states: AttendanceState[]) =>
@@ -74,5 +89,8 @@ export async function tellGroup(ctx: Context, meetup: Meetup, news: Localized): 
 /** Refreshes the screens of everyone who has a stake in the meetup. */
 export async function announceMeetupChange(ctx: Context, meetup: Meetup, alsoTo: string[] = []): Promise<void> {
   const involved = await inStatesQuery(ctx, ['pending', 'approved', 'waitlisted']).execute({ id: meetup.id });
-  ctx.live.refresh([meetup.hostId, ...alsoTo, ...involved.map(({ userId }) => userId)], ['meetups', 'attendances', 'rooms', 'home']);
+  ctx.live.refresh(
+    [meetup.hostId, ...alsoTo, ...involved.map(({ userId }) => userId)],
+    ['meetups', 'attendances', 'rooms', 'home'],
+  );
 }

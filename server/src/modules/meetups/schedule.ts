@@ -22,18 +22,34 @@ export function firstDayOn(weekday: number, from: string): string {
 
 /** A weekly group's first session on or after a day. It follows the wall clock through daylight saving. */
 export function occurrenceFrom(day: string, rule: Pick<Meetup, 'weekday' | 'localTime' | 'regionId'>): Date {
-  return momentOf(`${firstDayOn(rule.weekday ?? weekdayOf(day), day)}T${rule.localTime}`, regionOf(rule.regionId).timeZone);
+  return momentOf(
+    `${firstDayOn(rule.weekday ?? weekdayOf(day), day)}T${rule.localTime}`,
+    regionOf(rule.regionId).timeZone,
+  );
 }
 
-export const comingSessionOf = (meetup: Meetup): ReturnType<typeof and> => and(eq(sessions.meetupId, meetup.id), eq(sessions.state, 'scheduled'));
+export const comingSessionOf = (meetup: Meetup): ReturnType<typeof and> =>
+  and(eq(sessions.meetupId, meetup.id), eq(sessions.state, 'scheduled'));
 
 /** Ends the coming session as held or cancelled. */
 export async function closeSession(ctx: Context, meetup: Meetup, state: 'done' | 'cancelled'): Promise<void> {
-  const [session] = await ctx.db.update(sessions).set({ state, remindAt: null }).where(comingSessionOf(meetup)).returning();
+  const [session] = await ctx.db
+    .update(sessions)
+    .set({ state, remindAt: null })
+    .where(comingSessionOf(meetup))
+    .returning();
   if (!session || state === 'cancelled') return;
   const { id: meetupId, hostId, title, regionId } = meetup;
   const endedAt = new Date(Math.min(meetup.endAt.getTime(), ctx.clock.now().getTime()));
-  await recordSessionEnd(ctx, { sessionId: session.id, meetupId, hostId, title, regionId, endedAt, attendeeIds: await attendeesOf(ctx, meetup, { goingOnly: true }) });
+  await recordSessionEnd(ctx, {
+    sessionId: session.id,
+    meetupId,
+    hostId,
+    title,
+    regionId,
+    endedAt,
+    attendeeIds: await attendeesOf(ctx, meetup, { goingOnly: true }),
+  });
 }
 
 /** Everyone is going by default again. */
@@ -42,10 +58,17 @@ export async function scheduleNextWeek(ctx: Context, meetup: Meetup): Promise<vo
   meetup.endAt = endOf(meetup);
   const { id, startAt, endAt } = meetup;
   // The host may have cancelled this date earlier, before moving the schedule back.
-  const created = await ctx.db.insert(sessions).values({ meetupId: id, startAt, remindAt: nextReminder(ctx.clock.now(), startAt) }).onConflictDoNothing().returning();
+  const created = await ctx.db
+    .insert(sessions)
+    .values({ meetupId: id, startAt, remindAt: nextReminder(ctx.clock.now(), startAt) })
+    .onConflictDoNothing()
+    .returning();
   if (created.length === 0) return scheduleNextWeek(ctx, meetup);
   await ctx.db.update(meetups).set({ startAt, endAt }).where(eq(meetups.id, id));
-  await ctx.db.update(attendances).set({ skipping: false }).where(and(eq(attendances.meetupId, id), eq(attendances.skipping, true)));
+  await ctx.db
+    .update(attendances)
+    .set({ skipping: false })
+    .where(and(eq(attendances.meetupId, id), eq(attendances.skipping, true)));
 }
 
 export async function closeMeetup(ctx: Context, meetup: Meetup, phase: 'ended' | 'cancelled'): Promise<void> {

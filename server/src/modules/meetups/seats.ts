@@ -25,7 +25,12 @@ export function needsApproval(meetup: Pick<Meetup, 'autoAccept' | 'audiences'>, 
   return !meetup.autoAccept || !meetup.audiences.includes(standing);
 }
 
-const seatsQuery = prepared((db) => db.update(meetups).set({ seatsTaken: sql`${placeholder('seatsTaken')}` }).where(eq(meetups.id, placeholder('id'))));
+const seatsQuery = prepared((db) =>
+  db
+    .update(meetups)
+    .set({ seatsTaken: sql`${placeholder('seatsTaken')}` })
+    .where(eq(meetups.id, placeholder('id'))),
+);
 
 async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<void> {
   meetup.seatsTaken += change;
@@ -35,7 +40,12 @@ async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<
 type Next = Pick<Attendance, 'id' | 'userId' | 'state' | 'note' | 'joinedAt'>;
 
 const saveQuery = prepared((db) => {
-  const changing = { state: sql`${placeholder('state')}`, note: sql`${placeholder('note')}`, joinedAt: sql`${placeholder('joinedAt')}`, promoted: sql`${placeholder('promoted')}` };
+  const changing = {
+    state: sql`${placeholder('state')}`,
+    note: sql`${placeholder('note')}`,
+    joinedAt: sql`${placeholder('joinedAt')}`,
+    promoted: sql`${placeholder('promoted')}`,
+  };
   return db
     .insert(attendances)
     .values({ id: placeholder('id'), meetupId: placeholder('meetupId'), userId: placeholder('userId'), ...changing })
@@ -43,12 +53,22 @@ const saveQuery = prepared((db) => {
     .returning();
 });
 
-async function save(ctx: Context, meetup: Meetup, { id, userId, state, note, joinedAt }: Next, promoted = false): Promise<Attendance> {
+async function save(
+  ctx: Context,
+  meetup: Meetup,
+  { id, userId, state, note, joinedAt }: Next,
+  promoted = false,
+): Promise<Attendance> {
   return only(await saveQuery(ctx).execute({ id, meetupId: meetup.id, userId, state, note, joinedAt, promoted }));
 }
 
 /** Changes an attendance, so that seats and chat membership always follow it. */
-export async function moveAttendance(ctx: Context, meetup: Meetup, from: AttendanceState | undefined, next: Next): Promise<Attendance> {
+export async function moveAttendance(
+  ctx: Context,
+  meetup: Meetup,
+  from: AttendanceState | undefined,
+  next: Next,
+): Promise<Attendance> {
   const { userId, state } = next;
   if (state === 'approved' && from !== 'approved') {
     if (!hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
@@ -66,7 +86,13 @@ export async function moveAttendance(ctx: Context, meetup: Meetup, from: Attenda
 /** The host and an attendee trade places. Both keep their seat and the chat. */
 export async function swapHost(ctx: Context, meetup: Meetup, successor: Attendance, freshId: string): Promise<void> {
   await save(ctx, meetup, { ...successor, state: 'left' });
-  await save(ctx, meetup, { id: freshId, userId: meetup.hostId, state: 'approved', note: null, joinedAt: ctx.clock.now() });
+  await save(ctx, meetup, {
+    id: freshId,
+    userId: meetup.hostId,
+    state: 'approved',
+    note: null,
+    joinedAt: ctx.clock.now(),
+  });
   meetup.hostId = successor.userId;
   await ctx.db.update(meetups).set({ hostId: meetup.hostId }).where(eq(meetups.id, meetup.id));
 }
@@ -78,7 +104,13 @@ export async function fillSeats(ctx: Context, meetup: Meetup): Promise<void> {
     .select({ attendance: attendances, standing: standingIn(meetup.regionId) })
     .from(attendances)
     .innerJoin(users, eq(users.id, attendances.userId))
-    .where(and(eq(attendances.meetupId, meetup.id), or(eq(attendances.state, 'waitlisted'), eq(attendances.promoted, true)), visibleTo(meetup.hostId)))
+    .where(
+      and(
+        eq(attendances.meetupId, meetup.id),
+        or(eq(attendances.state, 'waitlisted'), eq(attendances.promoted, true)),
+        visibleTo(meetup.hostId),
+      ),
+    )
     .orderBy(sql`${attendances.promoted} desc`, attendances.joinedAt, attendances.id)
     .limit(meetup.capacity - meetup.seatsTaken);
 
@@ -87,7 +119,8 @@ export async function fillSeats(ctx: Context, meetup: Meetup): Promise<void> {
     const mustAsk = needsApproval(meetup, standing);
     await moveAttendance(ctx, meetup, 'waitlisted', { ...attendance, state: mustAsk ? 'pending' : 'approved' });
     await tell(ctx, meetup, [attendance.userId], mustAsk ? NEWS.movedUp : NEWS.seated);
-    if (mustAsk) await tell(ctx, meetup, [meetup.hostId], NEWS.requested, { actorId: attendance.userId, path: '/attendees' });
+    if (mustAsk)
+      await tell(ctx, meetup, [meetup.hostId], NEWS.requested, { actorId: attendance.userId, path: '/attendees' });
   }
 }
 

@@ -31,7 +31,11 @@ export async function previewTags(ctx: Context, id: string): Promise<string | un
     url: `${ctx.publicUrl}/meetups/${id}`,
     image: `${ctx.publicUrl}/share.png`,
   };
-  return Object.entries(tags).map(([name, value]) => `<meta property="og:${name}" content="${escapeHtml(value)}">`).join('') + '<meta name="robots" content="noindex">';
+  return (
+    Object.entries(tags)
+      .map(([name, value]) => `<meta property="og:${name}" content="${escapeHtml(value)}">`)
+      .join('') + '<meta name="robots" content="noindex">'
+  );
 }
 
 /** A meetup's address opens the web app like any other, with Open Graph tags added. */
@@ -40,6 +44,9 @@ export function serveSharePages(http: FastifyInstance, ctx: Context): void {
     const tags = await previewTags(ctx, params.id);
     if (!tags) return reply.callNotFound();
     const page = await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8');
-    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page.replace('</head>', () => `${tags}</head>`));
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(page.replace('</head>', () => `${tags}</head>`));
   });
 }

@@ -7,7 +7,10 @@ import { nextReminder } from './schedule';
 import { meetups, sessions } from './tables';
 
 async function endDue(ctx: Context, which?: SQL): Promise<void> {
-  const due = await ctx.db.select({ id: meetups.id }).from(meetups).where(and(sql`${meetups.phase} = 'active'`, lte(meetups.endAt, ctx.clock.now()), which));
+  const due = await ctx.db
+    .select({ id: meetups.id })
+    .from(meetups)
+    .where(and(sql`${meetups.phase} = 'active'`, lte(meetups.endAt, ctx.clock.now()), which));
   // Taking the lock is what ends them.
   for (const { id } of due) await withMeetupLock(ctx, id, async () => undefined);
 }
@@ -41,9 +44,19 @@ export async function sendReminders(ctx: Context): Promise<void> {
   for (const { id, meetupId } of await ctx.db.select().from(sessions).where(isDue)) {
     await withMeetupLock(ctx, meetupId, async (meetup) => {
       // Of several processes, only the one whose update finds it still due sends it.
-      const claimed = await ctx.db.update(sessions).set({ remindAt: nextReminder(now, meetup.startAt) }).where(and(eq(sessions.id, id), isDue)).returning();
+      const claimed = await ctx.db
+        .update(sessions)
+        .set({ remindAt: nextReminder(now, meetup.startAt) })
+        .where(and(eq(sessions.id, id), isDue))
+        .returning();
       if (claimed.length === 0 || meetup.startAt <= now) return;
-      await tell(ctx, meetup, [meetup.hostId, ...(await attendeesOf(ctx, meetup, { goingOnly: true }))], NEWS.reminder, { kind: 'reminder' });
+      await tell(
+        ctx,
+        meetup,
+        [meetup.hostId, ...(await attendeesOf(ctx, meetup, { goingOnly: true }))],
+        NEWS.reminder,
+        { kind: 'reminder' },
+      );
     });
   }
 }

@@ -52,9 +52,16 @@ export const meetups = pgTable(
     index('meetups_upcoming')
       .on(table.regionId, table.startAt, table.id)
       .where(sql`${table.phase} = 'active'`),
-    index('meetups_weekly').on(table.regionId, table.weekday, table.startAt, table.id).where(sql`${table.phase} = 'active' and ${table.weekday} is not null`),
-    index('meetups_due').on(table.endAt).where(sql`${table.phase} = 'active'`),
-    index('meetups_search').using('gin', table.searchPairs).with({ fastupdate: false }).where(sql`${table.phase} = 'active'`),
+    index('meetups_weekly')
+      .on(table.regionId, table.weekday, table.startAt, table.id)
+      .where(sql`${table.phase} = 'active' and ${table.weekday} is not null`),
+    index('meetups_due')
+      .on(table.endAt)
+      .where(sql`${table.phase} = 'active'`),
+    index('meetups_search')
+      .using('gin', table.searchPairs)
+      .with({ fastupdate: false })
+      .where(sql`${table.phase} = 'active'`),
     check('meetups_weekday', sql`(${table.type} = 'recurring') = (${table.weekday} is not null)`),
     index('meetups_by_host').on(table.hostId, table.startAt),
     check('meetups_seats', sql`${table.seatsTaken} between 1 and ${table.capacity}`),
@@ -79,8 +86,12 @@ export const sessions = pgTable(
   },
   (table) => [
     uniqueIndex('sessions_once').on(table.meetupId, table.startAt),
-    uniqueIndex('sessions_one_coming').on(table.meetupId).where(sql`${table.state} = 'scheduled'`),
-    index('sessions_to_remind').on(table.remindAt).where(sql`${table.remindAt} is not null`),
+    uniqueIndex('sessions_one_coming')
+      .on(table.meetupId)
+      .where(sql`${table.state} = 'scheduled'`),
+    index('sessions_to_remind')
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
     check('sessions_state', oneOf(table.state, SESSION_STATES)),
   ],
 );

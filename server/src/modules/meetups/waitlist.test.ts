@@ -16,14 +16,26 @@ async function fullMeetup(fields = {}) {
   const meetup = await hostMeetup(host, { capacity: 2, ...fields });
   const seat = { params: { id: (await joinMeetup(seated, meetup)).id } };
   await host.call(attendanceRoutes.approve, seat);
-  for (const member of [first, second]) await member.call(attendanceRoutes.join, { body: { meetupId: meetup.id, waitlist: true } });
-  return { host, seated, first, second, meetup, seat, view: (member) => member.call(meetupRoutes.detail, { params: { id: meetup.id } }) };
+  for (const member of [first, second])
+    await member.call(attendanceRoutes.join, { body: { meetupId: meetup.id, waitlist: true } });
+  return {
+    host,
+    seated,
+    first,
+    second,
+    meetup,
+    seat,
+    view: (member) => member.call(meetupRoutes.detail, { params: { id: meetup.id } }),
+  };
 }
 
 test.each([
   ['a leave', ({ seated, seat }) => seated.call(attendanceRoutes.leave, seat)],
   ['a removal', ({ host, seat }) => host.call(attendanceRoutes.remove, seat)],
-  ['more capacity', ({ host, meetup }) => host.call(meetupRoutes.update, { params: { id: meetup.id }, body: { capacity: 3 } })],
+  [
+    'more capacity',
+    ({ host, meetup }) => host.call(meetupRoutes.update, { params: { id: meetup.id }, body: { capacity: 3 } }),
+  ],
   ['a ban or a deleted account', ({ seated }) => ctx.transaction(() => withdrawMember(ctx, seated.id))],
 ])('a seat freed by %s moves the first in line up once', async (_name, free) => {
   const scene = await fullMeetup();
@@ -57,8 +69,12 @@ test('someone outside the audience must ask, and "for me" leaves the meetup out'
   const regionId = 'fr-paris';
   const [resident, visitor] = [await server.member({ homeRegionId: regionId }), await server.member()];
   const meetup = await hostMeetup(await server.member(), { regionId, audiences: ['resident'] });
-  expect([(await joinMeetup(resident, meetup)).state, (await joinMeetup(visitor, meetup)).state]).toEqual(['approved', 'pending']);
-  const count = async (member, forMe) => (await member.call(meetupRoutes.list, { query: { regionId, forMe } })).items.length;
+  expect([(await joinMeetup(resident, meetup)).state, (await joinMeetup(visitor, meetup)).state]).toEqual([
+    'approved',
+    'pending',
+  ]);
+  const count = async (member, forMe) =>
+    (await member.call(meetupRoutes.list, { query: { regionId, forMe } })).items.length;
   expect([await count(resident, true), await count(visitor, true), await count(visitor, false)]).toEqual([1, 0, 1]);
 });
 
@@ -66,7 +82,10 @@ test('a blocked pair cannot join each other, and a blocker is warned of an atten
   const { host, seated, meetup, view } = await fullMeetup();
   const [shut, wary] = [await server.member(), await server.member()];
   const createdAt = ctx.clock.now();
-  await ctx.db.insert(blocks).values([{ blockerId: host.id, blockedId: shut.id, createdAt }, { blockerId: wary.id, blockedId: seated.id, createdAt }]);
+  await ctx.db.insert(blocks).values([
+    { blockerId: host.id, blockedId: shut.id, createdAt },
+    { blockerId: wary.id, blockedId: seated.id, createdAt },
+  ]);
   await expect(joinMeetup(shut, meetup)).rejects.toMatchObject({ status: 404 });
   expect(await view(wary)).toMatchObject({ attendees: [], viewer: { blockedAttendee: true } });
 });
@@ -75,8 +94,10 @@ test('search finds two-syllable words in any form, and never the place', async (
   const [host, regionId] = [await server.member(), 'gb-london'];
   const { id } = await hostMeetup(host, { regionId, title: '주말 등산 후 맛집 탐방 100%' });
   await hostMeetup(host, { regionId });
-  const find = async (q) => (await host.call(meetupRoutes.list, { query: { regionId, q } })).items.map((item) => item.id);
-  for (const q of ['등산', '등산'.normalize('NFD'), '맛집탐방', '탐방 주말', '산', '%']) expect(await find(q)).toEqual([id]);
+  const find = async (q) =>
+    (await host.call(meetupRoutes.list, { query: { regionId, q } })).items.map((item) => item.id);
+  for (const q of ['등산', '등산'.normalize('NFD'), '맛집탐방', '탐방 주말', '산', '%'])
+    expect(await find(q)).toEqual([id]);
   for (const q of ['마우어파크', '산등', '_']) expect(await find(q)).toEqual([]);
 });
 

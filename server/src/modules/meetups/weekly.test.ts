@@ -16,7 +16,8 @@ beforeEach(() => startAt('2027-01-06T09:00Z'));
 
 const weekly = (fields) => hostMeetup(host, { type: 'recurring', ...fields });
 const detail = (meetup, member = host) => member.call(meetupRoutes.detail, { params: { id: meetup.id } });
-const schedule = async (meetup) => (await detail(meetup)).sessions.map(({ startAt, state }) => `${startAt.slice(5, 16)} ${state}`);
+const schedule = async (meetup) =>
+  (await detail(meetup)).sessions.map(({ startAt, state }) => `${startAt.slice(5, 16)} ${state}`);
 
 test('a weekly group keeps its wall-clock time through daylight saving', async () => {
   await startAt('2027-03-08T12:00Z');
@@ -35,7 +36,8 @@ test('a missing hour gives one session an hour later, and the rule stays', async
 test("the weekday is the region's, also in the date filter for later weeks", async () => {
   const regionId = 'us-los-angeles';
   expect((await weekly({ regionId, startLocal: '2027-02-05T19:00' })).weekday).toBe(5);
-  const on = async (date) => (await host.call(meetupRoutes.list, { query: { regionId, date } })).items.map(({ startAt }) => startAt);
+  const on = async (date) =>
+    (await host.call(meetupRoutes.list, { query: { regionId, date } })).items.map(({ startAt }) => startAt);
   expect(await on('2027-02-19')).toEqual(['2027-02-20T03:00:00.000Z']);
   expect([await on('2027-02-20'), await on('2027-01-29')]).toEqual([[], []]);
 });
@@ -43,16 +45,26 @@ test("the weekday is the region's, also in the date filter for later weeks", asy
 test('after downtime each week has one session, and a read needs no sweep', async () => {
   const meetup = await weekly({ regionId: 'de-leipzig' });
   server.setTime('2027-01-25T09:00Z');
-  expect((await host.call(meetupRoutes.list, { query: { regionId: 'de-leipzig' } })).items[0].startAt).toBe('2027-01-30T18:00:00.000Z');
+  expect((await host.call(meetupRoutes.list, { query: { regionId: 'de-leipzig' } })).items[0].startAt).toBe(
+    '2027-01-30T18:00:00.000Z',
+  );
   await Promise.all([server.advance(0), server.advance(0)]);
-  expect(await schedule(meetup)).toEqual(['01-09T18:00 done', '01-16T18:00 done', '01-23T18:00 done', '01-30T18:00 scheduled']);
+  expect(await schedule(meetup)).toEqual([
+    '01-09T18:00 done',
+    '01-16T18:00 done',
+    '01-23T18:00 done',
+    '01-30T18:00 scheduled',
+  ]);
 });
 
 test('a skip costs nothing, lasts one week and shows only to the group', async () => {
   const [meetup, guest, stranger] = [await weekly(), await server.member(), await server.member()];
   await joinMeetup(guest, meetup);
   await guest.call(meetupRoutes.skipSession, { params: { id: meetup.sessions[0].id }, body: { skipping: true } });
-  expect([(await detail(meetup)).attendees[0].skipping, (await detail(meetup, stranger)).attendees[0].skipping]).toEqual([true, false]);
+  expect([
+    (await detail(meetup)).attendees[0].skipping,
+    (await detail(meetup, stranger)).attendees[0].skipping,
+  ]).toEqual([true, false]);
   await server.advance(7 * DAY);
   expect((await guest.call(memberRoutes.me)).participationScore).toBe(0);
   await server.advance(7 * DAY);
@@ -96,6 +108,11 @@ test('handing over keeps both in their seats', async () => {
   const [meetup, guest] = [await weekly(), await server.member()];
   await joinMeetup(guest, meetup);
   await host.call(meetupRoutes.handOver, { params: { id: meetup.id }, body: { userId: guest.id } });
-  expect(await detail(meetup)).toMatchObject({ host: { id: guest.id }, spotsLeft: 2, chatId: meetup.chatId, viewer: { isHost: false, attendance: 'approved' } });
+  expect(await detail(meetup)).toMatchObject({
+    host: { id: guest.id },
+    spotsLeft: 2,
+    chatId: meetup.chatId,
+    viewer: { isHost: false, attendance: 'approved' },
+  });
   await expect(host.call(meetupRoutes.cancel, { params: { id: meetup.id } })).rejects.toMatchObject({ status: 403 });
 });

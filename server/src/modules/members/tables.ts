@@ -49,9 +49,13 @@ export const users = pgTable(
     uniqueIndex('users_email').on(table.email),
     uniqueIndex('users_nickname').on(table.nicknameKey),
     index('users_by_current_region').on(table.currentRegionId),
-    index('users_suspended').on(table.suspendedUntil).where(sql`${table.accountState} = 'suspended'`),
-index('users_staff').on(table.role).where(sql`${table.role} <> 'member'`),
-check('users_status', oneOf(table.status, STANDINGS)),
+    index('users_suspended')
+      .on(table.suspendedUntil)
+      .where(sql`${table.accountState} = 'suspended'`),
+    index('users_staff')
+      .on(table.role)
+      .where(sql`${table.role} <> 'member'`),
+    check('users_status', oneOf(table.status, STANDINGS)),
     check('users_role', oneOf(table.role, ROLES)),
     check('users_account_state', oneOf(table.accountState, ACCOUNT_STATES)),
   ],

@@ -31,10 +31,16 @@ async function announce(ctx: Context, before: CaseRow, after: CaseRow): Promise<
   if (after.state === 'upheld' || after.state === 'reversed') await tellAuthor(ctx, after, after.state);
   else if (after.action) await tellAuthor(ctx, after, after.action);
   else if (after.autoHidden) await tellAuthor(ctx, after, after.state === 'open' ? 'review' : 'restored');
-  if (after.state === 'actioned' && after.action === 'ban' && after.reason === 'scam') await warnOfScammer(ctx, after.authorId);
+  if (after.state === 'actioned' && after.action === 'ban' && after.reason === 'scam')
+    await warnOfScammer(ctx, after.authorId);
 }
 
-export function decide(ctx: Context, moderatorId: string, id: string, { action, reason, note }: Decision): Promise<void> {
+export function decide(
+  ctx: Context,
+  moderatorId: string,
+  id: string,
+  { action, reason, note }: Decision,
+): Promise<void> {
   return withCase(ctx, id, async (item) => {
     const reportedIt = await ctx.db.$count(reports, and(eq(reports.caseId, id), eq(reports.reporterId, moderatorId)));
     if (item.authorId === moderatorId || reportedIt > 0) throw new Refusal(moderationErrors.own_case);
@@ -45,10 +51,17 @@ export function decide(ctx: Context, moderatorId: string, id: string, { action, 
     const changes = {
       state,
       purgeAt: state === 'open' ? null : later(now, SAFETY_LIMITS.evidenceDays * DAY),
-      ...(sanction && { action: sanction, reason, decidedAt: now, suspendedUntil: sanction === 'suspend' ? later(now, SAFETY_LIMITS.suspensionDays * DAY) : null }),
+      ...(sanction && {
+        action: sanction,
+        reason,
+        decidedAt: now,
+        suspendedUntil: sanction === 'suspend' ? later(now, SAFETY_LIMITS.suspensionDays * DAY) : null,
+      }),
     };
     const after = only(await ctx.db.update(cases).set(changes).where(eq(cases.id, id)).returning());
-    await ctx.db.insert(moderationLog).values({ caseId: id, moderatorId, action, reason, note: note || null, createdAt: now });
+    await ctx.db
+      .insert(moderationLog)
+      .values({ caseId: id, moderatorId, action, reason, note: note || null, createdAt: now });
     // A ban silences notifications, so those go first.
     await announce(ctx, item, after);
     await enforceOnItem(ctx, after);
@@ -64,7 +77,10 @@ export function appeal(ctx: Context, userId: string, id: string, text: string): 
     found(item.authorId === userId ? item.action : null);
     if (item.state !== 'actioned') throw new Refusal(safetyErrors.already_appealed);
     const queuedAt = ctx.clock.now();
-    await ctx.db.update(cases).set({ state: 'appealed', appeal: text, queuedAt, rank: rankOf(item.reason, queuedAt), purgeAt: null }).where(eq(cases.id, id));
+    await ctx.db
+      .update(cases)
+      .set({ state: 'appealed', appeal: text, queuedAt, rank: rankOf(item.reason, queuedAt), purgeAt: null })
+      .where(eq(cases.id, id));
     ctx.live.refresh([userId], ['sanctions']);
   });
 }
@@ -72,7 +88,11 @@ export function appeal(ctx: Context, userId: string, id: string, text: string): 
 type SanctionRow = z.input<typeof Sanction>;
 const newestFirst = keyset('desc', cases.decidedAt, cases.id);
 
-export async function listSanctions(ctx: Context, userId: string, query: { cursor?: string; limit: number }): Promise<Page<SanctionRow>> {
+export async function listSanctions(
+  ctx: Context,
+  userId: string,
+  query: { cursor?: string; limit: number },
+): Promise<Page<SanctionRow>> {
   const rows = await ctx.db
     .select()
     .from(cases)
@@ -80,15 +100,29 @@ export async function listSanctions(ctx: Context, userId: string, query: { curso
     .orderBy(...newestFirst.orderBy)
     .limit(sql.placeholder('limit'))
     .execute(newestFirst.values(query));
-  const sanctions = rows.map((row) => ({ ...row, state: row.state === 'actioned' ? 'standing' : row.state }) as SanctionRow);
+  const sanctions = rows.map(
+    (row) => ({ ...row, state: row.state === 'actioned' ? 'standing' : row.state }) as SanctionRow,
+  );
   return toPage(sanctions, query.limit, (row) => row.decidedAt);
 }
 
 export function purgeEvidence(ctx: Context): Promise<void> {
   return ctx.transaction(async () => {
-    const due = await ctx.db.update(cases).set({ purgeAt: null, appeal: null }).where(lte(cases.purgeAt, ctx.clock.now())).returning({ id: cases.id });
+    const due = await ctx.db
+      .update(cases)
+      .set({ purgeAt: null, appeal: null })
+      .where(lte(cases.purgeAt, ctx.clock.now()))
+      .returning({ id: cases.id });
     if (due.length === 0) return;
-    await ctx.db.update(reports).set({ snapshot: null, detail: null }).where(inArray(reports.caseId, due.map(({ id }) => id)));
+    await ctx.db
+      .update(reports)
+      .set({ snapshot: null, detail: null })
+      .where(
+        inArray(
+          reports.caseId,
+          due.map(({ id }) => id),
+        ),
+      );
     for (const { id } of due) await releasePhotos(ctx, { kind: 'evidence', id });
   });
 }

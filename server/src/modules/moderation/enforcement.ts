@@ -23,7 +23,8 @@ export async function lockOn(ctx: Context, key: string): Promise<void> {
   await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
-export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof and> => and(eq(cases.targetId, targetId), eq(cases.targetType, targetType));
+export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof and> =>
+  and(eq(cases.targetId, targetId), eq(cases.targetType, targetType));
 
 function hides({ state, action, autoHidden, targetType }: CaseRow): boolean {
   if (state === 'open') return autoHidden;
@@ -43,9 +44,16 @@ export async function enforceOnItem(ctx: Context, target: Target): Promise<void>
 /** Makes the account follow the sanctions that stand against it. */
 export async function enforceOnAccount(ctx: Context, userId: string): Promise<void> {
   await lockOn(ctx, `account ${userId}`);
-  const standing = await ctx.db.select().from(cases).where(and(eq(cases.authorId, userId), inArray(cases.state, STANDING)));
+  const standing = await ctx.db
+    .select()
+    .from(cases)
+    .where(and(eq(cases.authorId, userId), inArray(cases.state, STANDING)));
   const until = new Date(Math.max(0, ...standing.map(({ suspendedUntil }) => suspendedUntil?.getTime() ?? 0)));
-  const accountState = standing.some(({ action }) => action === 'ban') ? 'banned' : until > ctx.clock.now() ? 'suspended' : 'active';
+  const accountState = standing.some(({ action }) => action === 'ban')
+    ? 'banned'
+    : until > ctx.clock.now()
+      ? 'suspended'
+      : 'active';
 
   // Meetups are locked before members everywhere, so the withdrawal comes before the update.
   if (accountState === 'banned') for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
@@ -55,7 +63,8 @@ export async function enforceOnAccount(ctx: Context, userId: string): Promise<vo
     .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')));
   announceMemberChange(ctx, userId);
   ctx.live.refresh([userId], ['sanctions']);
-  if (accountState === 'banned') ctx.live.disconnect((await ctx.db.select().from(signIns).where(eq(signIns.userId, userId))).map(({ id }) => id));
+  if (accountState === 'banned')
+    ctx.live.disconnect((await ctx.db.select().from(signIns).where(eq(signIns.userId, userId))).map(({ id }) => id));
 }
 
 export async function liftSuspensions(ctx: Context): Promise<void> {

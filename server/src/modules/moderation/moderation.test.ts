@@ -15,11 +15,18 @@ const several = (count, fields?) => Promise.all(Array.from({ length: count }, ()
 const [moderator, colleague] = await several(2, { role: 'moderator' });
 const trio = await several(3);
 
-const report = (member, targetType, targetId, fields = {}) => member.call(safetyRoutes.report, { body: { targetType, targetId, reason: 'spam', ...fields } });
-const queue = async (query = {}, by = moderator) => (await by.call(moderationRoutes.queue, { query: { limit: 100, ...query } })).items;
+const report = (member, targetType, targetId, fields = {}) =>
+  member.call(safetyRoutes.report, { body: { targetType, targetId, reason: 'spam', ...fields } });
+const queue = async (query = {}, by = moderator) =>
+  (await by.call(moderationRoutes.queue, { query: { limit: 100, ...query } })).items;
 const caseOn = async (id) => (await queue()).find(({ targetId }) => targetId === id);
-const decide = ({ id }, action, by = moderator, reason = 'spam') => by.call(moderationRoutes.decide, { params: { id }, body: { action, reason } });
-const canSee = (member, { id }) => member.call(meetupRoutes.detail, { params: { id } }).then(() => true, () => false);
+const decide = ({ id }, action, by = moderator, reason = 'spam') =>
+  by.call(moderationRoutes.decide, { params: { id }, body: { action, reason } });
+const canSee = (member, { id }) =>
+  member.call(meetupRoutes.detail, { params: { id } }).then(
+    () => true,
+    () => false,
+  );
 const far = { startLocal: '2027-12-01T19:00' };
 
 test('three reporters at once hide a meetup; a dismissal holds until it is edited', async () => {
@@ -50,14 +57,20 @@ test('a hidden profile loses its bio and cannot start chats, and is not suspende
   await member.call(memberRoutes.update, { body: { bio: '광고 문구' } });
   for (const reporter of trio) await report(reporter, 'user', member.id);
   expect((await other.call(memberRoutes.profile, { params: { id: member.id } })).bio).toBeNull();
-  expect((await other.call(safetyRoutes.subject, { query: { targetType: 'user', targetId: member.id } })).excerpt).toBeNull();
-  expect(await (await member.connect()).emit(chatEvents.send, { clientId: randomUUID(), toUserId: other.id, text: '안녕' })).toHaveProperty('error');
+  expect(
+    (await other.call(safetyRoutes.subject, { query: { targetType: 'user', targetId: member.id } })).excerpt,
+  ).toBeNull();
+  expect(
+    await (await member.connect()).emit(chatEvents.send, { clientId: randomUUID(), toUserId: other.id, text: '안녕' }),
+  ).toHaveProperty('error');
   expect((await member.call(memberRoutes.me)).accountState).toBe('active');
 });
 
 test('no one reports themselves or a message that they could not see', async () => {
   const [sender, recipient] = await several(2);
-  const { message } = await (await sender.connect()).emit(chatEvents.send, { clientId: randomUUID(), toUserId: recipient.id, text: '둘만의 말' });
+  const { message } = await (
+    await sender.connect()
+  ).emit(chatEvents.send, { clientId: randomUUID(), toUserId: recipient.id, text: '둘만의 말' });
   await expect(report(sender, 'message', message.id)).rejects.toMatchObject({ code: 'own_content' });
   await expect(report(trio[0], 'message', message.id)).rejects.toMatchObject({ status: 404 });
   await report(trio[0], 'user', sender.id, { roomId: message.roomId });
@@ -82,8 +95,11 @@ test('one of two moderators decides, and neither their own case', async () => {
 
 test('the queue puts underage first, then harassment and scams, then the oldest', async () => {
   const members = await several(4);
-  for (const [index, reason] of ['spam', 'other', 'scam', 'underage'].entries()) await report(trio[1], 'user', members[index].id, { reason });
-  const order = (await queue()).map(({ targetId }) => members.findIndex(({ id }) => id === targetId)).filter((index) => index >= 0);
+  for (const [index, reason] of ['spam', 'other', 'scam', 'underage'].entries())
+    await report(trio[1], 'user', members[index].id, { reason });
+  const order = (await queue())
+    .map(({ targetId }) => members.findIndex(({ id }) => id === targetId))
+    .filter((index) => index >= 0);
   expect(order).toEqual([3, 2, 0, 1]);
 });
 
@@ -114,7 +130,9 @@ test('a ban for a scam cancels meetups, warns contacts, cuts the socket and can 
 
 test('the word filter names the word, spares innocent ones, and can be edited', async () => {
   const titled = (title) => hostMeetup(trio[0], { ...far, title });
-  await expect(titled('아 시\u200b발 진짜')).rejects.toMatchObject({ fields: { title: expect.stringContaining('시발') } });
+  await expect(titled('아 시\u200b발 진짜')).rejects.toMatchObject({
+    fields: { title: expect.stringContaining('시발') },
+  });
   await titled('새 출발의 시발점, 3시 발표');
   await moderator.call(moderationRoutes.addWord, { body: { word: '다단계', kind: 'refused' } });
   await expect(titled('다단계 설명회')).rejects.toMatchObject({ code: 'filtered_word' });
@@ -123,13 +141,21 @@ test('the word filter names the word, spares innocent ones, and can be edited', 
   expect((await titled('다단계 설명회')).title).toBe('다단계 설명회');
 });
 
-test.each(['guidelines', 'terms', 'privacy', 'child-safety', 'support'])('the %s page needs no sign-in and shows the contact', async (name) => {
-  for (const lang of ['ko', 'en']) expect((await server.http.inject(`/policies/${name}?lang=${lang}`)).body).toMatch(new RegExp(`lang="${lang}"[^]*&lt;help@example`));
-});
+test.each(['guidelines', 'terms', 'privacy', 'child-safety', 'support'])(
+  'the %s page needs no sign-in and shows the contact',
+  async (name) => {
+    for (const lang of ['ko', 'en'])
+      expect((await server.http.inject(`/policies/${name}?lang=${lang}`)).body).toMatch(
+        new RegExp(`lang="${lang}"[^]*&lt;help@example`),
+      );
+  },
+);
 
 test('reports are limited by the day', async () => {
   const [host, zealot] = await several(2);
-  const targets = await Promise.all(Array.from({ length: SAFETY_LIMITS.reportsPerDay + 1 }, () => hostMeetup(host, far)));
+  const targets = await Promise.all(
+    Array.from({ length: SAFETY_LIMITS.reportsPerDay + 1 }, () => hostMeetup(host, far)),
+  );
   const results = await Promise.allSettled(targets.map(({ id }) => report(zealot, 'meetup', id)));
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'report_limit' } }]);
 });
@@ -155,5 +181,7 @@ test('a suspension holds on an open socket and lifts by itself; evidence outlive
 
   await server.advance(84 * DAY);
   const newcomer = await server.member({ role: 'moderator' });
-  expect((await newcomer.call(moderationRoutes.file, { params: { id: item.id } })).reports).toMatchObject([{ snapshot: null, photoUrls: [] }]);
+  expect((await newcomer.call(moderationRoutes.file, { params: { id: item.id } })).reports).toMatchObject([
+    { snapshot: null, photoUrls: [] },
+  ]);
 });

@@ -18,8 +18,17 @@ const done = (): typeof DONE => DONE;
 const userContent: ContentKind = {
   type: 'user',
   async snapshot(ctx, _reporter, id) {
-    const [user] = await ctx.db.select().from(users).where(and(eq(users.id, id), ne(users.accountState, 'deleted')));
-    return user ? { authorId: id, text: [user.nickname, user.bio].filter(Boolean).join('\n'), photoUrls: user.photoUrl ? [user.photoUrl] : [] } : null;
+    const [user] = await ctx.db
+      .select()
+      .from(users)
+      .where(and(eq(users.id, id), ne(users.accountState, 'deleted')));
+    return user
+      ? {
+          authorId: id,
+          text: [user.nickname, user.bio].filter(Boolean).join('\n'),
+          photoUrls: user.photoUrl ? [user.photoUrl] : [],
+        }
+      : null;
   },
   async setHidden(ctx, id, hidden) {
     await ctx.db.update(users).set({ hidden }).where(eq(users.id, id));
@@ -35,7 +44,9 @@ export const moderationModule: Module = {
     handle(safetyRoutes.subject, ({ ctx, viewer, query }) => describeSubject(ctx, viewer, query)),
     handle(safetyRoutes.myReports, ({ ctx, viewer, query }) => listMyReports(ctx, viewer.id, query)),
     handle(safetyRoutes.mySanctions, ({ ctx, viewer, query }) => listSanctions(ctx, viewer.id, query)),
-    handle(safetyRoutes.appeal, ({ ctx, viewer, params, body }) => appeal(ctx, viewer.id, params.id, body.text).then(done)),
+    handle(safetyRoutes.appeal, ({ ctx, viewer, params, body }) =>
+      appeal(ctx, viewer.id, params.id, body.text).then(done),
+    ),
     handle(moderationRoutes.queue, ({ ctx, viewer, query }) => listCases(ctx, viewer.id, query)),
     handle(moderationRoutes.file, ({ ctx, viewer, params }) => readCase(ctx, viewer.id, params.id)),
     handle(moderationRoutes.decide, async ({ ctx, viewer, params, body }) => {
@@ -50,7 +61,10 @@ export const moderationModule: Module = {
   content: [userContent],
   checkPublicText,
   async exportData(ctx, userId) {
-    const filed = await ctx.db.select({ reason: reports.reason, detail: reports.detail, createdAt: reports.createdAt }).from(reports).where(eq(reports.reporterId, userId));
+    const filed = await ctx.db
+      .select({ reason: reports.reason, detail: reports.detail, createdAt: reports.createdAt })
+      .from(reports)
+      .where(eq(reports.reporterId, userId));
     const { items } = await listSanctions(ctx, userId, { limit: PAGE_SIZE.max });
     return { reports: filed, decisions: safetyRoutes.mySanctions.response.shape.items.parse(items) };
   },

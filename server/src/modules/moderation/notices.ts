@@ -8,12 +8,30 @@ import { notify } from '../notifications/notify';
 import { reports, type CaseRow } from './tables';
 
 const TO_AUTHOR = {
-  review: { ko: '신고가 접수된 {item} 항목을 검토하는 동안 잠시 가렸어요.', en: '{item}: hidden while we review reports about it.' },
-  restored: { ko: '검토 결과 문제가 없어 {item} 항목을 다시 공개했어요.', en: '{item}: we found no problem, and it is visible again.' },
-  hide: { ko: '가이드라인 위반({reason})으로 {item} 항목을 숨겼어요.', en: '{item}: hidden under the guidelines ({reason}).' },
-  suspend: { ko: '가이드라인 위반({reason})으로 {days}일 동안 이용이 정지됐어요.', en: 'You are suspended for {days} days under the guidelines ({reason}).' },
-  ban: { ko: '가이드라인 위반({reason})으로 이용이 영구 정지됐어요.', en: 'You are banned under the guidelines ({reason}).' },
-  upheld: { ko: '이의 신청을 검토했고, 조치를 유지하기로 했어요.', en: 'We reviewed your appeal, and the decision stands.' },
+  review: {
+    ko: '신고가 접수된 {item} 항목을 검토하는 동안 잠시 가렸어요.',
+    en: '{item}: hidden while we review reports about it.',
+  },
+  restored: {
+    ko: '검토 결과 문제가 없어 {item} 항목을 다시 공개했어요.',
+    en: '{item}: we found no problem, and it is visible again.',
+  },
+  hide: {
+    ko: '가이드라인 위반({reason})으로 {item} 항목을 숨겼어요.',
+    en: '{item}: hidden under the guidelines ({reason}).',
+  },
+  suspend: {
+    ko: '가이드라인 위반({reason})으로 {days}일 동안 이용이 정지됐어요.',
+    en: 'You are suspended for {days} days under the guidelines ({reason}).',
+  },
+  ban: {
+    ko: '가이드라인 위반({reason})으로 이용이 영구 정지됐어요.',
+    en: 'You are banned under the guidelines ({reason}).',
+  },
+  upheld: {
+    ko: '이의 신청을 검토했고, 조치를 유지하기로 했어요.',
+    en: 'We reviewed your appeal, and the decision stands.',
+  },
   reversed: { ko: '다시 검토한 결과 조치를 취소했어요.', en: 'We looked again and reversed the decision.' },
 } satisfies Record<string, Localized>;
 
@@ -24,21 +42,41 @@ const SCAMMER: Localized = {
 };
 
 export async function tellAuthor(ctx: Context, item: CaseRow, news: keyof typeof TO_AUTHOR): Promise<void> {
-  const slots = { item: TARGET_NAMES[item.targetType], reason: REASON_NAMES[item.reason], days: SAFETY_LIMITS.suspensionDays };
-  await notify(ctx, { to: [item.authorId], kind: 'safety', text: fill(TO_AUTHOR[news], slots), link: '/settings/decisions' });
+  const slots = {
+    item: TARGET_NAMES[item.targetType],
+    reason: REASON_NAMES[item.reason],
+    days: SAFETY_LIMITS.suspensionDays,
+  };
+  await notify(ctx, {
+    to: [item.authorId],
+    kind: 'safety',
+    text: fill(TO_AUTHOR[news], slots),
+    link: '/settings/decisions',
+  });
 }
 
 export async function tellReporters(ctx: Context, item: CaseRow): Promise<void> {
-  const to = (await ctx.db.select({ id: reports.reporterId }).from(reports).where(eq(reports.caseId, item.id))).map(({ id }) => id);
+  const to = (await ctx.db.select({ id: reports.reporterId }).from(reports).where(eq(reports.caseId, item.id))).map(
+    ({ id }) => id,
+  );
   await notify(ctx, { to, kind: 'safety', text: DECIDED, link: '/settings/reports' });
   ctx.live.refresh(to, ['reports']);
 }
 
 export async function warnOfScammer(ctx: Context, userId: string): Promise<void> {
-  await notify(ctx, { to: await recentlyMessagedBy(ctx, userId), kind: 'safety', text: SCAMMER, link: '/chats', once: `scam ${userId}` });
+  await notify(ctx, {
+    to: await recentlyMessagedBy(ctx, userId),
+    kind: 'safety',
+    text: SCAMMER,
+    link: '/chats',
+    once: `scam ${userId}`,
+  });
 }
 
 export async function refreshQueue(ctx: Context): Promise<void> {
   const moderators = await ctx.db.select({ id: users.id }).from(users).where(eq(users.role, 'moderator'));
-  ctx.live.refresh(moderators.map(({ id }) => id), ['moderation']);
+  ctx.live.refresh(
+    moderators.map(({ id }) => id),
+    ['moderation'],
+  );
 }

@@ -18,25 +18,48 @@ type Queue = (typeof QUEUES)[number];
 const { placeholder } = sql;
 const PAST_CASES_SHOWN = 20;
 const isWaiting = sql`${cases.state} in ('open', 'appealed')`;
-const IN_QUEUE: Record<Queue, SQL> = { waiting: isWaiting, appeals: sql`${isWaiting} and ${cases.state} = 'appealed'`, closed: sql`not ${isWaiting}` };
+const IN_QUEUE: Record<Queue, SQL> = {
+  waiting: isWaiting,
+  appeals: sql`${isWaiting} and ${cases.state} = 'appealed'`,
+  closed: sql`not ${isWaiting}`,
+};
 const gravestFirst = keyset('asc', cases.rank, cases.id);
 const newestFirst = keyset('desc', cases.queuedAt, cases.id);
 /** A moderator who could read a case about themselves would learn who reported them. */
 const notAboutViewer = ne(cases.authorId, VIEWER);
 
-const queueQuery = prepared((db, { queue, reason, targetType }: { queue: Queue; reason: boolean; targetType: boolean }) => {
-  const order = queue === 'closed' ? newestFirst : gravestFirst;
-  return db
+const queueQuery = prepared(
+  (db, { queue, reason, targetType }: { queue: Queue; reason: boolean; targetType: boolean }) => {
+    const order = queue === 'closed' ? newestFirst : gravestFirst;
+    return db
+      .select()
+      .from(cases)
+      .where(
+        and(
+          IN_QUEUE[queue],
+          notAboutViewer,
+          reason ? eq(cases.reason, placeholder('reason')) : undefined,
+          targetType ? eq(cases.targetType, placeholder('targetType')) : undefined,
+          order.after,
+        ),
+      )
+      .orderBy(...order.orderBy)
+      .limit(placeholder('limit'));
+  },
+);
+
+const reportsQuery = prepared((db) =>
+  db
     .select()
-    .from(cases)
-    .where(and(IN_QUEUE[queue], notAboutViewer, reason ? eq(cases.reason, placeholder('reason')) : undefined, targetType ? eq(cases.targetType, placeholder('targetType')) : undefined, order.after))
-    .orderBy(...order.orderBy)
-    .limit(placeholder('limit'));
-});
+    .from(reports)
+    .where(sql`${reports.caseId} = any(${placeholder('ids')}::uuid[])`)
+    .orderBy(reports.createdAt),
+);
 
-const reportsQuery = prepared((db) => db.select().from(reports).where(sql`${reports.caseId} = any(${placeholder('ids')}::uuid[])`).orderBy(reports.createdAt));
-
-function toEvidence(ctx: Context, { id, reason, detail, snapshot, createdAt }: typeof reports.$inferSelect): z.input<typeof CaseReport> {
+function toEvidence(
+  ctx: Context,
+  { id, reason, detail, snapshot, createdAt }: typeof reports.$inferSelect,
+): z.input<typeof CaseReport> {
   return {
     id,
     reason,
@@ -45,17 +68,37 @@ function toEvidence(ctx: Context, { id, reason, detail, snapshot, createdAt }: t
     snapshot: snapshot?.text ?? null,
     authorNickname: snapshot?.nickname ?? null,
     photoUrls: snapshot?.photoUrls.map((url) => signPhotoUrl(ctx, url)) ?? [],
-    conversation: snapshot?.conversation?.map((line) => ({ ...line, photoUrl: line.photoUrl && signPhotoUrl(ctx, line.photoUrl) })) ?? [],
+    conversation:
+      snapshot?.conversation?.map((line) => ({
+        ...line,
+        photoUrl: line.photoUrl && signPhotoUrl(ctx, line.photoUrl),
+      })) ?? [],
   };
 }
 
-export async function listCases(ctx: Context, viewerId: string, query: ParsedInput<typeof moderationRoutes.queue>['query']): Promise<Page<z.input<typeof Case>>> {
+export async function listCases(
+  ctx: Context,
+  viewerId: string,
+  query: ParsedInput<typeof moderationRoutes.queue>['query'],
+): Promise<Page<z.input<typeof Case>>> {
   const { queue, reason, targetType } = query;
   const isClosed = queue === 'closed';
-  const rows = await queueQuery(ctx, { queue, reason: !!reason, targetType: !!targetType }).execute({ viewerId, reason, targetType, ...(isClosed ? newestFirst : gravestFirst).values(query) });
+  const rows = await queueQuery(ctx, { queue, reason: !!reason, targetType: !!targetType }).execute({
+    viewerId,
+    reason,
+    targetType,
+    ...(isClosed ? newestFirst : gravestFirst).values(query),
+  });
   const { items, nextCursor } = toPage(rows, query.limit, (row) => (isClosed ? row.queuedAt : row.rank));
   const filed = await reportsQuery(ctx).execute({ ids: items.map(({ id }) => id) });
-  return { items: items.map((item) => Object.assign(item, { reports: filed.filter(({ caseId }) => caseId === item.id).map((report) => toEvidence(ctx, report)) })), nextCursor };
+  return {
+    items: items.map((item) =>
+      Object.assign(item, {
+        reports: filed.filter(({ caseId }) => caseId === item.id).map((report) => toEvidence(ctx, report)),
+      }),
+    ),
+    nextCursor,
+  };
 }
 
 /** How many of this reporter's reports, on any item, ended in one of the states. */
@@ -65,13 +108,36 @@ function recordOf(states: readonly string[]): SQL<number> {
 }
 
 export async function readCase(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof CaseFile>> {
-  const item = found((await ctx.db.select().from(cases).where(and(eq(cases.id, id), notAboutViewer)).execute({ viewerId }))[0]);
+  const item = found(
+    (
+      await ctx.db
+        .select()
+        .from(cases)
+        .where(and(eq(cases.id, id), notAboutViewer))
+        .execute({ viewerId })
+    )[0],
+  );
   const [author, blockedBy, pastCases, filed, log] = await Promise.all([
-    ctx.db.select({ id: users.id, nickname: users.nickname, accountState: users.accountState }).from(users).where(eq(users.id, item.authorId)),
-    ctx.db.$count(blocks, eq(blocks.blockedId, item.authorId)),
-    ctx.db.select().from(cases).where(and(eq(cases.authorId, item.authorId), ne(cases.id, id))).orderBy(desc(cases.queuedAt)).limit(PAST_CASES_SHOWN),
     ctx.db
-      .select({ report: reports, reporter: { nickname: users.nickname, upheld: recordOf(STANDING), dismissed: recordOf(['dismissed', 'reversed']) } })
+      .select({ id: users.id, nickname: users.nickname, accountState: users.accountState })
+      .from(users)
+      .where(eq(users.id, item.authorId)),
+    ctx.db.$count(blocks, eq(blocks.blockedId, item.authorId)),
+    ctx.db
+      .select()
+      .from(cases)
+      .where(and(eq(cases.authorId, item.authorId), ne(cases.id, id)))
+      .orderBy(desc(cases.queuedAt))
+      .limit(PAST_CASES_SHOWN),
+    ctx.db
+      .select({
+        report: reports,
+        reporter: {
+          nickname: users.nickname,
+          upheld: recordOf(STANDING),
+          dismissed: recordOf(['dismissed', 'reversed']),
+        },
+      })
       .from(reports)
       .innerJoin(users, eq(users.id, reports.reporterId))
       .where(eq(reports.caseId, id))

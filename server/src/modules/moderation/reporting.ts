@@ -25,7 +25,14 @@ import { cases, reports, type CaseRow } from './tables';
 
 type ReportRow = z.input<typeof Report>;
 
-const TIERS: Record<ReportReason, number> = { underage: 0, harassment: 1, scam: 1, spam: 2, inappropriate: 2, other: 2 };
+const TIERS: Record<ReportReason, number> = {
+  underage: 0,
+  harassment: 1,
+  scam: 1,
+  spam: 2,
+  inappropriate: 2,
+  other: 2,
+};
 const TIER_SPAN = 100 * 365 * DAY;
 
 /** Gravity first and age second, as one time, so that the queue pages like every other list. */
@@ -38,33 +45,66 @@ const reportColumns = {
   targetType: cases.targetType,
   targetId: cases.targetId,
   reason: reports.reason,
-  state: sql<ReportRow['state']>`case when ${cases.state} = 'open' then 'open' when ${cases.state} in ('dismissed', 'reversed') then 'dismissed' else 'actioned' end`,
+  state: sql<
+    ReportRow['state']
+  >`case when ${cases.state} = 'open' then 'open' when ${cases.state} in ('dismissed', 'reversed') then 'dismissed' else 'actioned' end`,
   createdAt: reports.createdAt,
 };
 
-async function takeSnapshot(ctx: Context, viewer: Viewer, target: Target): Promise<Snapshot & { nickname: string | null; isVisible: boolean }> {
+async function takeSnapshot(
+  ctx: Context,
+  viewer: Viewer,
+  target: Target,
+): Promise<Snapshot & { nickname: string | null; isVisible: boolean }> {
   const snapshot = found(await kindOf(ctx, target.targetType).snapshot(ctx, viewer, target.targetId));
   if (snapshot.authorId === viewer.id) throw new Refusal(safetyErrors.own_content);
-  const author = await ctx.db.select({ nickname: users.nickname, isVisible: sql<boolean>`${visibleTo(viewer.id)}` }).from(users).where(eq(users.id, snapshot.authorId));
+  const author = await ctx.db
+    .select({ nickname: users.nickname, isVisible: sql<boolean>`${visibleTo(viewer.id)}` })
+    .from(users)
+    .where(eq(users.id, snapshot.authorId));
   return { ...snapshot, ...only(author) };
 }
 
 /** The right to report outlasts a block or a hiding, but the right to read does not. */
-export async function describeSubject(ctx: Context, viewer: Viewer, target: Target): Promise<{ authorId: string; nickname: string | null; excerpt: string | null }> {
+export async function describeSubject(
+  ctx: Context,
+  viewer: Viewer,
+  target: Target,
+): Promise<{ authorId: string; nickname: string | null; excerpt: string | null }> {
   const { authorId, nickname, text, isVisible } = await takeSnapshot(ctx, viewer, target);
   return { authorId, nickname, excerpt: isVisible && !(await isHidden(ctx, target)) ? excerpt(text, 80) : null };
 }
 
 async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport, authorId: string): Promise<CaseRow> {
-  const [open] = await ctx.db.select().from(cases).where(and(ofTarget({ targetType, targetId }), eq(cases.state, 'open')));
+  const [open] = await ctx.db
+    .select()
+    .from(cases)
+    .where(and(ofTarget({ targetType, targetId }), eq(cases.state, 'open')));
   if (open && TIERS[open.reason] <= TIERS[reason]) return open;
-  if (open) return only(await ctx.db.update(cases).set({ reason, rank: rankOf(reason, open.queuedAt) }).where(eq(cases.id, open.id)).returning());
+  if (open)
+    return only(
+      await ctx.db
+        .update(cases)
+        .set({ reason, rank: rankOf(reason, open.queuedAt) })
+        .where(eq(cases.id, open.id))
+        .returning(),
+    );
   const queuedAt = ctx.clock.now();
-  return only(await ctx.db.insert(cases).values({ targetType, targetId, authorId, reason, queuedAt, rank: rankOf(reason, queuedAt) }).returning());
+  return only(
+    await ctx.db
+      .insert(cases)
+      .values({ targetType, targetId, authorId, reason, queuedAt, rank: rankOf(reason, queuedAt) })
+      .returning(),
+  );
 }
 
 async function hideIfEnough(ctx: Context, item: CaseRow): Promise<void> {
-  if (item.autoHidden || (await ctx.db.$count(reports, and(eq(reports.caseId, item.id), eq(reports.counts, true)))) < SAFETY_LIMITS.reportsToHide) return;
+  if (
+    item.autoHidden ||
+    (await ctx.db.$count(reports, and(eq(reports.caseId, item.id), eq(reports.counts, true)))) <
+      SAFETY_LIMITS.reportsToHide
+  )
+    return;
   await ctx.db.update(cases).set({ autoHidden: true }).where(eq(cases.id, item.id));
   await enforceOnItem(ctx, item);
   await tellAuthor(ctx, item, 'review');
@@ -77,23 +117,46 @@ export function fileReport(ctx: Context, viewer: Viewer, report: NewReport): Pro
     .transaction(async (): Promise<ReportRow> => {
       await lockOn(ctx, `reporter ${viewer.id}`);
       await lockOn(ctx, targetId);
-      const earlier = await ctx.db.select({ ...reportColumns, fingerprint: reports.fingerprint }).from(reports).innerJoin(cases, eq(cases.id, reports.caseId)).where(and(own, ofTarget(report)));
+      const earlier = await ctx.db
+        .select({ ...reportColumns, fingerprint: reports.fingerprint })
+        .from(reports)
+        .innerJoin(cases, eq(cases.id, reports.caseId))
+        .where(and(own, ofTarget(report)));
       const repeat = earlier.find(({ id, state }) => state === 'open' || id === report.id);
       if (repeat) return repeat;
 
       const createdAt = ctx.clock.now();
-      if ((await ctx.db.$count(reports, and(own, gt(reports.createdAt, later(createdAt, -DAY))))) >= SAFETY_LIMITS.reportsPerDay) {
+      if (
+        (await ctx.db.$count(reports, and(own, gt(reports.createdAt, later(createdAt, -DAY))))) >=
+        SAFETY_LIMITS.reportsPerDay
+      ) {
         throw new Refusal(safetyErrors.report_limit, { slots: { count: SAFETY_LIMITS.reportsPerDay, seconds: 3600 } });
       }
       const { isVisible, ...snapshot } = await takeSnapshot(ctx, viewer, report);
-      if (targetType === 'user' && roomId) snapshot.conversation = await recentConversation(ctx, viewer.id, targetId, roomId);
-      const fingerprint = createHash('sha256').update(JSON.stringify([snapshot.text, snapshot.photoUrls])).digest('base64url');
+      if (targetType === 'user' && roomId)
+        snapshot.conversation = await recentConversation(ctx, viewer.id, targetId, roomId);
+      const fingerprint = createHash('sha256')
+        .update(JSON.stringify([snapshot.text, snapshot.photoUrls]))
+        .digest('base64url');
       const counts = !earlier.some((each) => each.state === 'dismissed' && each.fingerprint === fingerprint);
 
       const item = await caseFor(ctx, report, snapshot.authorId);
-      const values = { id: report.id, caseId: item.id, reporterId: viewer.id, reason, detail: report.detail || null, snapshot, fingerprint, counts, createdAt };
+      const values = {
+        id: report.id,
+        caseId: item.id,
+        reporterId: viewer.id,
+        reason,
+        detail: report.detail || null,
+        snapshot,
+        fingerprint,
+        counts,
+        createdAt,
+      };
       const { id } = only(await ctx.db.insert(reports).values(values).returning({ id: reports.id }));
-      await holdPhotos(ctx, { kind: 'evidence', id: item.id }, [...snapshot.photoUrls, ...(snapshot.conversation ?? []).flatMap((line) => line.photoUrl ?? [])]);
+      await holdPhotos(ctx, { kind: 'evidence', id: item.id }, [
+        ...snapshot.photoUrls,
+        ...(snapshot.conversation ?? []).flatMap((line) => line.photoUrl ?? []),
+      ]);
       await hideIfEnough(ctx, item);
       await refreshQueue(ctx);
       return { id, targetType, targetId, reason, state: 'open', createdAt };
@@ -115,6 +178,14 @@ const myReportsQuery = prepared((db) =>
     .limit(sql.placeholder('limit')),
 );
 
-export async function listMyReports(ctx: Context, viewerId: string, query: { cursor?: string; limit: number }): Promise<Page<ReportRow>> {
-  return toPage(await myReportsQuery(ctx).execute({ viewerId, ...newestFirst.values(query) }), query.limit, (row) => row.createdAt);
+export async function listMyReports(
+  ctx: Context,
+  viewerId: string,
+  query: { cursor?: string; limit: number },
+): Promise<Page<ReportRow>> {
+  return toPage(
+    await myReportsQuery(ctx).execute({ viewerId, ...newestFirst.values(query) }),
+    query.limit,
+    (row) => row.createdAt,
+  );
 }

@@ -13,7 +13,9 @@ export const cases = pgTable(
     id: idColumn(),
     targetType: text({ enum: TARGET_TYPES }).notNull(),
     targetId: uuid().notNull(),
-    authorId: uuid().notNull().references(() => users.id),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id),
     state: text({ enum: CASE_STATES }).notNull().default('open'),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     action: text({ enum: SANCTIONS }),
@@ -28,12 +30,18 @@ export const cases = pgTable(
     purgeAt: instant(),
   },
   (table) => [
-    uniqueIndex('cases_one_open').on(table.targetType, table.targetId).where(sql`${table.state} = 'open'`),
+    uniqueIndex('cases_one_open')
+      .on(table.targetType, table.targetId)
+      .where(sql`${table.state} = 'open'`),
     index('cases_by_target').on(table.targetId),
     index('cases_by_author').on(table.authorId, table.queuedAt),
-    index('cases_waiting').on(table.rank, table.id).where(sql`${table.state} in ('open', 'appealed')`),
+    index('cases_waiting')
+      .on(table.rank, table.id)
+      .where(sql`${table.state} in ('open', 'appealed')`),
     index('cases_by_time').on(table.queuedAt, table.id),
-    index('cases_to_purge').on(table.purgeAt).where(sql`${table.purgeAt} is not null`),
+    index('cases_to_purge')
+      .on(table.purgeAt)
+      .where(sql`${table.purgeAt} is not null`),
     check('cases_state', oneOf(table.state, CASE_STATES)),
   ],
 );
@@ -43,8 +51,12 @@ export const reports = pgTable(
   'reports',
   {
     id: idColumn(),
-    caseId: uuid().notNull().references(() => cases.id),
-    reporterId: uuid().notNull().references(() => users.id),
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     detail: text(),
     snapshot: jsonb().$type<Snapshot & { nickname: string | null }>(),
@@ -54,7 +66,10 @@ export const reports = pgTable(
     counts: boolean().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [uniqueIndex('reports_once').on(table.caseId, table.reporterId), index('reports_by_reporter').on(table.reporterId, table.createdAt)],
+  (table) => [
+    uniqueIndex('reports_once').on(table.caseId, table.reporterId),
+    index('reports_by_reporter').on(table.reporterId, table.createdAt),
+  ],
 );
 
 /** Append-only. */
@@ -62,8 +77,12 @@ export const moderationLog = pgTable(
   'moderation_log',
   {
     id: idColumn(),
-    caseId: uuid().notNull().references(() => cases.id),
-    moderatorId: uuid().notNull().references(() => users.id),
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id),
+    moderatorId: uuid()
+      .notNull()
+      .references(() => users.id),
     action: text({ enum: CASE_ACTIONS }).notNull(),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     note: text(),

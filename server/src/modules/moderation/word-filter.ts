@@ -12,7 +12,19 @@ const WORDS_CHANGED = 'words-changed';
 /** Model-labelled, and short on purpose. Moderators extend it in the app. */
 const STARTER_WORDS = {
   refused: ['시발', '씨발', '개새끼', '병신', '좆', '지랄', '조건만남', '성매매', 'fuck', 'nigger', 'faggot'],
-  spared: ['시발점', '시발역', '시발택시', '시발자동차', '병신년', '다시발', '즉시발', '임시발', '동시발', '수시발', '도시발'],
+  spared: [
+    '시발점',
+    '시발역',
+    '시발택시',
+    '시발자동차',
+    '병신년',
+    '다시발',
+    '즉시발',
+    '임시발',
+    '동시발',
+    '수시발',
+    '도시발',
+  ],
 };
 
 type Word = typeof filterWords.$inferSelect;
@@ -45,7 +57,10 @@ export async function addStarterWords(ctx: Context): Promise<void> {
 }
 
 export async function addWord(ctx: Context, { word, kind }: z.output<typeof FilterWord>): Promise<void> {
-  await ctx.db.insert(filterWords).values({ word: plain(word), kind }).onConflictDoUpdate({ target: filterWords.word, set: { kind, removed: false } });
+  await ctx.db
+    .insert(filterWords)
+    .values({ word: plain(word), kind })
+    .onConflictDoUpdate({ target: filterWords.word, set: { kind, removed: false } });
   ctx.live.signal(WORDS_CHANGED, '');
 }
 
@@ -57,7 +72,10 @@ export async function removeWord(ctx: Context, id: string): Promise<void> {
 export async function checkPublicText(ctx: Context, fields: Record<string, string>): Promise<void> {
   const words = await listWords(ctx);
   for (const [field, text] of Object.entries(fields)) {
-    const rest = words.reduce((left, { word, kind }) => (kind === 'spared' ? left.replaceAll(word, ' ') : left), plain(text));
+    const rest = words.reduce(
+      (left, { word, kind }) => (kind === 'spared' ? left.replaceAll(word, ' ') : left),
+      plain(text),
+    );
     const hit = words.find(({ word, kind }) => kind === 'refused' && rest.includes(word));
     if (hit) throw new Refusal(safetyErrors.filtered_word, { field, slots: { word: hit.word } });
   }

@@ -15,8 +15,11 @@ h1,a{color:light-dark(#28533a,#a9d6b6)}h2{margin:28px 0 0;font-size:17px}p{margi
 
 function render(name: string, policy: Policy, language: Language, contact: string | undefined): string {
   const sections = [...policy.sections, ...(contact ? [{ heading: CONTACT, body: { ko: contact, en: contact } }] : [])];
-  const links = [...POLICIES].filter(([other]) => other !== name).map(([other, { title }]) => `<a href="${other}?lang=${language}">${title[language]}</a>`);
-  const translation = language === 'ko' ? '<a href="?lang=en" lang="en">English</a>' : '<a href="?lang=ko" lang="ko">한국어</a>';
+  const links = [...POLICIES]
+    .filter(([other]) => other !== name)
+    .map(([other, { title }]) => `<a href="${other}?lang=${language}">${title[language]}</a>`);
+  const translation =
+    language === 'ko' ? '<a href="?lang=en" lang="en">English</a>' : '<a href="?lang=ko" lang="ko">한국어</a>';
   return `<!doctype html><html lang="${language}"><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${policy.title[language]}</title><style>${STYLE}</style><main><h1>${policy.title[language]}</h1>
 ${sections.map(({ heading, body }) => `<h2>${escapeHtml(heading[language])}</h2><p>${escapeHtml(body[language])}</p>`).join('\n')}
@@ -27,9 +30,15 @@ export const policiesModule: Module = {
   name: 'policies',
   pages(http, ctx) {
     const { SUPPORT_CONTACT } = readEnvironment(PolicySettings, ctx.environment);
-    http.get<{ Params: { name: string }; Querystring: { lang?: string } }>('/policies/:name', { schema: { hide: true } }, ({ params, query, headers }, reply) => {
-      const language = LANGUAGES.find((each) => each === query.lang) ?? languageOf(headers['accept-language']);
-      return reply.type('text/html; charset=utf-8').send(render(params.name, found(POLICIES.get(params.name)), language, SUPPORT_CONTACT));
-    });
+    http.get<{ Params: { name: string }; Querystring: { lang?: string } }>(
+      '/policies/:name',
+      { schema: { hide: true } },
+      ({ params, query, headers }, reply) => {
+        const language = LANGUAGES.find((each) => each === query.lang) ?? languageOf(headers['accept-language']);
+        return reply
+          .type('text/html; charset=utf-8')
+          .send(render(params.name, found(POLICIES.get(params.name)), language, SUPPORT_CONTACT));
+      },
+    );
   },
 };
