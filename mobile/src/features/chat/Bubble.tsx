@@ -1,56 +1,108 @@
-import type { MemberCard } from '@hanin/contract/members';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column } from '@/components/layout/Stack';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Avatar } from '@/features/members/Avatar';
-import { useNameOf } from '@/features/members/strings';
+import { Touchable } from '@/components/Touchable';
+import { Photo, PhotoViewer } from '@/features/media/Photo';
+import { defineStrings, useStrings } from '@/i18n/strings';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
+import { hasLink, LinkedText } from './LinkedText';
+import { Quote } from './Quote';
+import { chatStrings } from './wording';
+
+const strings = defineStrings({
+  covered: ['처음 대화하는 회원의 사진이에요', 'A photo from someone new'],
+  uncover: ['눌러서 보기', 'Tap to show it'],
+});
 
 interface Props {
-  text: string;
-  /** Left out for the viewer's own message. */
-  from?: MemberCard | null;
+  text?: string | null;
+  photoUrl?: string | null;
+  replyTo?: { roomId: string; seq: number };
+  isOwn: boolean;
+  /** From a stranger: links are plain text, and a photo is not loaded until it is asked for. */
+  isGuarded?: boolean;
+  /** The text stands for a message that is gone. */
+  isGone?: boolean;
   /** The time, or the state of sending. */
   aside: ReactNode;
+  onMenu?: () => void;
 }
 
-export function Bubble({ text, from, aside }: Props): ReactElement {
+function SentPhoto({ url, isGuarded, onMenu }: Pick<Props, 'isGuarded' | 'onMenu'> & { url: string }): ReactElement {
   const styles = useStyles();
-  const nameOf = useNameOf();
-  const isOwn = from === undefined;
+  const t = useStrings(strings);
+  const label = useStrings(chatStrings)('photo');
+  const [isUncovered, setUncovered] = useState(false);
+  const [isViewing, setViewing] = useState(false);
+  if (isGuarded && !isUncovered) {
+    return (
+      <Touchable onPress={() => setUncovered(true)} onLongPress={onMenu} style={[styles.photo, styles.cover]}>
+        <Icon name="eye-off-outline" size={24} tone="muted" />
+        <Text as="caption" tone="muted" center>
+          {t('covered')}
+        </Text>
+        <Text as="kicker" tone="accent">
+          {t('uncover')}
+        </Text>
+      </Touchable>
+    );
+  }
   return (
-    <View style={styles.row}>
-      {!isOwn && <Avatar member={from} size={32} />}
-      <Column fill>
-        {!isOwn && (
-          <Text as="caption" tone="muted">
-            {nameOf(from)}
-          </Text>
-        )}
-        <View style={[styles.line, isOwn && styles.ownLine]}>
-          <View style={[styles.bubble, isOwn && styles.ownBubble]}>
-            <Text tone={isOwn ? 'onAccent' : 'text'}>{text}</Text>
-          </View>
-          {aside}
-        </View>
-      </Column>
+    <>
+      <Touchable aria-label={label} onPress={() => setViewing(true)} onLongPress={onMenu}>
+        <Photo url={url} thumbnail style={styles.photo} />
+      </Touchable>
+      {isViewing && <PhotoViewer urls={[url]} index={0} onClose={() => setViewing(false)} />}
+    </>
+  );
+}
+
+export function Bubble({ text, photoUrl, replyTo, isOwn, isGuarded, isGone, aside, onMenu }: Props): ReactElement {
+  const styles = useStyles();
+  const tone = isGone ? 'muted' : isOwn ? 'onAccent' : 'text';
+  const isLinked = !!text && !isGuarded && hasLink(text);
+  const look = [styles.bubble, isOwn && styles.own, isGone && styles.gone];
+  const words = (
+    <>
+      {replyTo && <Quote {...replyTo} tone={isOwn ? 'onAccent' : 'muted'} />}
+      {isLinked ? <LinkedText text={text} tone={tone} /> : !!text && <Text tone={tone}>{text}</Text>}
+    </>
+  );
+  return (
+    <View style={[styles.line, isOwn && styles.ownLine]}>
+      <View style={[styles.parts, isOwn && styles.ownParts]}>
+        {(!!text || replyTo) &&
+          (onMenu ? (
+            // A button may not hold links, and a tap on one should not also open the menu.
+            <Touchable role={isLinked ? 'group' : 'button'} hitSlop={3} onPress={onMenu} onLongPress={onMenu} style={look}>
+              {words}
+            </Touchable>
+          ) : (
+            <View style={look}>{words}</View>
+          ))}
+        {!!photoUrl && <SentPhoto url={photoUrl} isGuarded={isGuarded} onMenu={onMenu} />}
+      </View>
+      <View style={isOwn && styles.ownParts}>{aside}</View>
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   ownLine: { flexDirection: 'row-reverse' },
+  parts: { flexShrink: 1, maxWidth: '78%', gap: space.xs, alignItems: 'flex-start' },
+  ownParts: { alignItems: 'flex-end' },
   bubble: {
-    flexShrink: 1,
-    maxWidth: '78%',
+    maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.card,
     backgroundColor: palette.warm,
   },
-  ownBubble: { backgroundColor: palette.accent },
+  own: { backgroundColor: palette.accent },
+  gone: { backgroundColor: palette.sunken },
+  photo: { width: 184, height: 184, borderRadius: radius.card },
+  cover: { alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.sm, backgroundColor: palette.sunken },
 }));

@@ -1,20 +1,52 @@
+import { blockEvents } from '@hanin/contract/blocks';
 import { chatEvents } from '@hanin/contract/chat';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { toast } from '@/components/overlays/store';
+import { announceBlock, onBlockChange } from '@/features/blocks/block-changes';
+import { useMe } from '@/features/members/me';
+import { defineStrings, stringsNow } from '@/i18n/strings';
 import { memberStorage } from '@/services/member-storage';
-import { refreshTopics } from '@/services/query-client';
 import { onServerEvent } from '@/services/socket';
-import { ChatClient, type ChatState } from './chat-client';
+import { alertAbout } from './alerts';
+import { ChatClient } from './chat-client';
+import type { OutboxEntry } from './outbox';
+import { messageArrived, messageChanged, roomRead } from './room-list-patches';
+import { keepRoomsPatched, patchRooms } from './rooms';
 import { socketTransport } from './socket-transport';
 
+const RETRY_MS = 3000;
+
+const strings = defineStrings({ refused: ['보내지 못한 메시지가 있어요', 'A message could not be sent'] });
+
 const ChatContext = createContext<ChatClient | null>(null);
-const refreshRooms = (): void => void refreshTopics(['rooms']);
+
+const countRefused = (entries: OutboxEntry[]): number => entries.filter(({ state }) => state === 'refused').length;
+
+/** Runs the client, and ties it to the Chats list, notifications and blocks. */
+function run(client: ChatClient, userId: string): () => void {
+  const stops = [
+    client.start(),
+    keepRoomsPatched(),
+    onServerEvent(chatEvents.arrived, (message) => {
+      patchRooms(messageArrived(message, userId));
+      if (!message.system && message.senderId !== userId && !client.isWatching(message.roomId)) void alertAbout(message);
+    }),
+    onServerEvent(chatEvents.changed, (message) => patchRooms(messageChanged(message))),
+    onServerEvent(chatEvents.wasRead, (mark) => mark.userId === userId && patchRooms(roomRead(mark))),
+    onServerEvent(blockEvents.changed, announceBlock),
+    onBlockChange((change) => client.timelines.applyBlock(change)),
+    // The member may have left the room by the time that the refusal comes.
+    client.outbox.store.subscribe(
+      (now, before) => countRefused(now) > countRefused(before) && toast(stringsNow(strings)('refused')),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
 
 export function ChatProvider({ children }: { children: ReactNode }): ReactElement {
-  const [client] = useState(() => new ChatClient(socketTransport, memberStorage));
-  useEffect(() => client.start(), [client]);
-  useEffect(() => onServerEvent(chatEvents.arrived, refreshRooms), []);
-  useEffect(() => onServerEvent(chatEvents.wasRead, refreshRooms), []);
+  const { id } = useMe();
+  const [client] = useState(() => new ChatClient(id, { transport: socketTransport, storage: memberStorage, retryMs: RETRY_MS }));
+  useEffect(() => run(client, id), [client, id]);
   return <ChatContext value={client}>{children}</ChatContext>;
 }
 
@@ -22,8 +54,4 @@ export function useChatClient(): ChatClient {
   const client = use(ChatContext);
   if (!client) throw new Error('useChatClient is for screens under the member layout');
   return client;
-}
-
-export function useChatState<Slice>(select: (state: ChatState) => Slice): Slice {
-  return useStore(useChatClient().store, select);
 }

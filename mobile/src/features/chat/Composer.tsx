@@ -1,78 +1,122 @@
-import { MESSAGE_LIMIT, Outgoing } from '@hanin/contract/chat';
-import { countCharacters } from '@hanin/contract/text';
-import { useRef, useState, type ReactElement } from 'react';
+import { MESSAGE_LIMIT } from '@hanin/contract/chat';
+import { cleanText, countCharacters, withoutInvisible } from '@hanin/contract/text';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { v4 as uuid } from 'uuid';
 import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { pickPhotos } from '@/features/media/photos';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { memberStorage } from '@/services/member-storage';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
-import { useChatClient } from './ChatProvider';
-import { useSendOnEnter } from './send-on-enter';
+import { useFitToText, useSendOnEnter } from './composer-field';
+import type { Written } from './outbox';
+import { Quote } from './Quote';
 
-const strings = defineStrings({ message: ['메시지 보내기', 'Write a message'], send: ['전송', 'Send'] });
+const PHOTOS_AT_ONCE = 10;
+const COUNTER_FROM = 0.9 * MESSAGE_LIMIT.max;
 
-export function Composer({ roomId }: { roomId: string }): ReactElement {
+const strings = defineStrings({
+  message: ['메시지 보내기', 'Write a message'],
+  send: ['전송', 'Send'],
+  photo: ['사진 보내기', 'Send a photo'],
+  cancelReply: ['답장 취소', 'Cancel the reply'],
+});
+
+interface Props {
+  /** Names the draft: the room's id, or the other member's in a direct room. */
+  draftId: string;
+  replyTo?: { roomId: string; seq: number };
+  onCancelReply: () => void;
+  onType: () => void;
+  onSend: (content: Pick<Written, 'text' | 'localPhoto'>) => void;
+}
+
+const isSendable = (text: string): boolean =>
+  withoutInvisible(text).trim() !== '' && countCharacters(text) <= MESSAGE_LIMIT.max;
+
+/** The typed text lives here alone, so that typing draws nothing else again. */
+export function Composer({ draftId, replyTo, onCancelReply, onType, onSend }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
-  const client = useChatClient();
   const input = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const draftKey = `chat-draft/${draftId}`;
+  const [text, setText] = useState(() => memberStorage.get<string>(draftKey) ?? '');
   const count = countCharacters(text);
 
+  function write(typed: string): void {
+    setText(typed);
+    void (typed ? memberStorage.set(draftKey, typed) : memberStorage.remove(draftKey));
+    if (typed) onType();
+  }
   function send(typed: string): void {
-    const outgoing = Outgoing.safeParse({ roomId, clientId: uuid(), text: typed }).data;
-    if (!outgoing) return;
-    client.send(outgoing);
-    setText('');
+    const cleaned = cleanText(typed);
+    if (!isSendable(cleaned)) return;
+    onSend({ text: cleaned });
+    write('');
+  }
+  async function sendPhotos(): Promise<void> {
+    for (const localPhoto of await pickPhotos(PHOTOS_AT_ONCE)) onSend({ localPhoto });
   }
   useSendOnEnter(input, send);
+  useFitToText(input, text);
+  useEffect(() => {
+    if (replyTo) input.current?.focus();
+  }, [replyTo]);
 
   return (
-    <View style={styles.bar}>
-      <Input
-        ref={input}
-        multiline
-        aria-label={t('message')}
-        placeholder={t('message')}
-        value={text}
-        onChangeText={setText}
-        style={styles.input}
-      />
-      {count > MESSAGE_LIMIT.max && (
-        <Text as="caption" tone="danger">
+    <View style={styles.frame}>
+      {replyTo && (
+        <Row style={styles.reply}>
+          <Column fill>
+            <Quote {...replyTo} tone="muted" />
+          </Column>
+          <IconButton icon="close" size={20} tone="muted" label={t('cancelReply')} onPress={onCancelReply} />
+        </Row>
+      )}
+      {count >= COUNTER_FROM && (
+        <Text as="caption" tone={count > MESSAGE_LIMIT.max ? 'danger' : 'muted'} style={styles.counter}>
           {count} / {MESSAGE_LIMIT.max}
         </Text>
       )}
-      <IconButton
-        icon="arrow-up-circle"
-        size={34}
-        tone="accent"
-        label={t('send')}
-        disabled={text.trim() === '' || count > MESSAGE_LIMIT.max}
-        onPress={() => send(text)}
-      />
+      <View style={styles.bar}>
+        <IconButton icon="image-outline" tone="muted" label={t('photo')} onPress={() => void sendPhotos()} />
+        <Input
+          ref={input}
+          multiline
+          aria-label={t('message')}
+          placeholder={t('message')}
+          value={text}
+          onChangeText={write}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up-circle"
+          size={34}
+          tone="accent"
+          label={t('send')}
+          disabled={!isSendable(text)}
+          onPress={() => send(text)}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    padding: space.sm,
-    paddingLeft: space.lg,
-    borderTopWidth: 1,
-    borderColor: palette.hairline,
-  },
+  frame: { padding: space.sm, borderTopWidth: 1, borderColor: palette.hairline },
+  reply: { paddingLeft: space.md, paddingBottom: space.xs },
+  counter: { alignSelf: 'flex-end', paddingRight: space.md },
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
   input: {
     flex: 1,
     minHeight: TOUCH_TARGET,
-    maxHeight: 120,
-    paddingVertical: 10,
+    maxHeight: 132,
+    paddingHorizontal: space.lg,
+    paddingVertical: 11,
+    lineHeight: 22,
     borderWidth: 0,
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: palette.sunken,

@@ -1,77 +1,130 @@
-import type { Message } from '@hanin/contract/chat';
-import { wallClock } from '@hanin/contract/time';
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import type { Message, Reader } from '@hanin/contract/chat';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useMe } from '@/features/members/me';
-import { commonStrings } from '@/i18n/common';
-import { DEVICE_ZONE, useDates } from '@/i18n/dates';
+import { DEVICE_ZONE } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
-import { Bubble } from './Bubble';
-import type { OutboxEntry } from './chat-client';
-import { useChatClient, useChatState } from './ChatProvider';
-import { useWordsOf } from './rooms';
+import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { useChatClient } from './ChatProvider';
+import { toRows, type MessageRowModel, type RowSetting } from './message-rows';
+import { MessageRow } from './MessageRow';
+import type { OutboxEntry } from './outbox';
+import { shownMessages } from './timeline';
+import { UnsentRow } from './UnsentRow';
+import { useReading } from './useReading';
 
-const strings = defineStrings({ sending: ['보내는 중', 'Sending'] });
+/** How far above the end the reader counts as having left it. */
+const AWAY_PX = 80;
 
-function Sent({ message }: { message: Message }): ReactElement {
-  const me = useMe();
-  const dates = useDates();
-  const words = useWordsOf()(message);
-  if (message.system) {
-    return (
-      <Text as="detail" tone="muted" center style={styles.system}>
-        {words}
-      </Text>
-    );
-  }
-  const time = (
-    <Text as="caption" tone="muted">
-      {dates.time(wallClock(message.createdAt, DEVICE_ZONE))}
-    </Text>
-  );
-  return <Bubble text={words} from={message.senderId === me.id ? undefined : message.sender} aside={time} />;
-}
-
-function Unsent({ entry }: { entry: OutboxEntry }): ReactElement {
-  const t = useStrings(strings);
-  const tCommon = useStrings(commonStrings);
-  const client = useChatClient();
-  const isRefused = entry.state === 'refused';
-  const state = (
-    <Text as="caption" tone={isRefused ? 'danger' : 'muted'}>
-      {isRefused ? entry.reason : t('sending')}
-    </Text>
-  );
-  return (
-    <>
-      {isRefused && <Button kind="quiet" label={tCommon('delete')} onPress={() => client.discard(entry.clientId)} />}
-      <Bubble text={entry.text} aside={state} />
-    </>
-  );
-}
-
-export function MessageList({ roomId }: { roomId: string }): ReactElement {
-  const client = useChatClient();
-  const messages = useChatState((state) => state.timelines[roomId]?.messages);
-  const outbox = useChatState((state) => state.outbox);
-  const rows = [...(messages ?? []), ...outbox.filter((entry) => entry.roomId === roomId)].reverse();
-  return (
-    <FlatList
-      inverted
-      data={rows}
-      keyExtractor={(row) => ('id' in row ? row.id : row.clientId)}
-      renderItem={({ item }) => ('id' in item ? <Sent message={item} /> : <Unsent entry={item} />)}
-      onEndReached={() => void client.loadOlder(roomId)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingVertical: space.md },
-  system: { paddingVertical: space.sm },
+const strings = defineStrings({
+  latest: ['최신 메시지로', 'Jump to latest'],
+  arrived: ['새 메시지 {count}개', '{count} new messages', '1 new message'],
 });
+
+type Item = MessageRowModel | OutboxEntry;
+
+const keyOf = (item: Item): string => ('message' in item ? item.message.id : item.clientId);
+
+interface Props {
+  /** Undefined before a direct room's first message. */
+  roomId: string | undefined;
+  peerId: string | undefined;
+  readers: Reader[];
+  unread: RowSetting['unread'];
+  isGuarded: boolean;
+  onMenu: (message: Message) => void;
+  empty?: ReactElement;
+}
+
+export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu, empty }: Props): ReactElement {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const me = useMe();
+  const client = useChatClient();
+  const list = useRef<FlatList<Item>>(null);
+  const timeline = useStore(client.timelines.store, (all) => all[roomId ?? '']);
+  const reads = useStore(client.presence, (presence) => presence.reads[roomId ?? '']);
+  const unsent = useStore(client.outbox.store).filter((entry) => (entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId));
+
+  // The list is inverted, so older messages never move it. Newer ones wait while the reader is away from the end.
+  const [heldAt, setHeldAt] = useState<number>();
+  const shown = shownMessages(timeline, me.id, heldAt);
+  const waiting = shownMessages(timeline, me.id).length - shown.length;
+  useReading(roomId, heldAt ?? timeline?.throughSeq);
+
+  const jump = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const newest = unsent.at(-1)?.clientId;
+  useEffect(() => {
+    if (newest) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newest]);
+
+  const rows = toRows(shown, {
+    readerId: me.id,
+    timeZone: DEVICE_ZONE,
+    readers: readers.map(({ userId, readSeq }) => ({ userId, readSeq: Math.max(readSeq, reads?.[userId] ?? 0) })),
+    unread,
+    warnsOfScams: !!peerId,
+  });
+  const items: Item[] = [...rows, ...unsent].reverse();
+  if (items.length === 0 && empty) return empty;
+
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        ref={list}
+        inverted
+        testID="messages"
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) =>
+          'message' in item ? (
+            <MessageRow {...item} isOwn={item.message.senderId === me.id} showsName={!peerId} isGuarded={isGuarded} onMenu={onMenu} />
+          ) : (
+            <UnsentRow entry={item} />
+          )
+        }
+        initialNumToRender={16}
+        windowSize={7}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setHeldAt(nativeEvent.contentOffset.y > AWAY_PX ? (heldAt ?? timeline?.throughSeq) : undefined)}
+        onEndReached={() => void (roomId && client.timelines.loadOlder(roomId))}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {heldAt !== undefined && (
+        <Touchable aria-label={t('latest')} onPress={jump} style={styles.jump}>
+          {waiting > 0 && (
+            <Text as="kicker" tone="accent">
+              {t('arrived', { count: waiting })}
+            </Text>
+          )}
+          <Icon name="arrow-down" size={18} tone="accent" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.md },
+  jump: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+}));

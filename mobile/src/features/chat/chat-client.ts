@@ -1,157 +1,139 @@
-import type { Message, Outgoing } from '@hanin/contract/chat';
-import { commonErrors } from '@hanin/contract/errors';
+import { chatEvents, type Message } from '@hanin/contract/chat';
 import { createStore } from 'zustand/vanilla';
-import type { MemberStorage } from '@/services/member-storage';
-import type { ChatTransport } from './transport';
+import { Outbox } from './outbox';
+import { Timelines } from './timelines';
+import type { ChatDevice } from './transport';
 
-const PAGE = 50;
-const RETRY_MS = 3000;
-const PASSING_ERRORS = [commonErrors.internal.code, commonErrors.unavailable.code, commonErrors.rate_limited.code];
+const TYPING = { sendEveryMs: 3000, showForMs: 5000 };
 
-export interface Timeline {
-  /** In seq order. */
-  messages: Message[];
-  /** The cursor: nothing is missing up to this seq. */
-  throughSeq: number;
-  hasOlder: boolean;
+interface ReadMark {
+  roomId: string;
+  seq: number;
 }
 
-export interface OutboxEntry extends Outgoing {
-  order: number;
-  /** Waiting entries go out in order. A refused one stays until it is retried or discarded. */
-  state: 'waiting' | 'refused';
-  reason?: string;
+/** What is known only while the app runs. */
+export interface Presence {
+  /** By room, then member: the read marks that have come since the app started. */
+  reads: Record<string, Record<string, number> | undefined>;
+  typing: Record<string, boolean | undefined>;
+  /** By member: the room that a first message made. */
+  directRooms: Record<string, string | undefined>;
 }
 
-export interface ChatState {
-  timelines: Record<string, Timeline | undefined>;
-  outbox: OutboxEntry[];
-}
-
-function merge(known: Message[], more: Message[]): Message[] {
-  return [...new Map([...known, ...more].map((message) => [message.seq, message])).values()].sort(
-    (a, b) => a.seq - b.seq,
-  );
-}
-
-/** Chat as a plain state machine. React subscribes to `store`. */
+/** Chat as a plain state machine, which knows nothing of React. Screens subscribe to its three stores. */
 export class ChatClient {
-  readonly store = createStore<ChatState>(() => ({ timelines: {}, outbox: [] }));
-  private readonly syncs = new Map<string, Promise<void>>();
-  private isFlushing = false;
-  private retry?: ReturnType<typeof setTimeout>;
+  readonly timelines: Timelines;
+  readonly outbox: Outbox;
+  readonly presence = createStore<Presence>(() => ({ reads: {}, typing: {}, directRooms: {} }));
+  private readonly unsentReads: Map<string, number>;
+  private readonly typingTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private typedAt = 0;
+  private watched: string | null = null;
 
   constructor(
-    private readonly transport: ChatTransport,
-    private readonly storage: MemberStorage,
+    private readonly userId: string,
+    private readonly device: ChatDevice,
   ) {
-    this.store.setState({ outbox: storage.list<OutboxEntry>('outbox/').sort((a, b) => a.order - b.order) });
+    this.timelines = new Timelines(device);
+    this.outbox = new Outbox(device, (message) => this.receive(message));
+    this.unsentReads = new Map(device.storage.list<ReadMark>('read/').map(({ roomId, seq }) => [roomId, seq]));
   }
 
   /** Returns the function that stops it. */
   start(): () => void {
+    const { transport } = this.device;
     const stops = [
-      this.transport.onMessage((message) => this.receive(message)),
-      this.transport.onConnect(() => this.resume()),
+      transport.onConnect(() => this.resume()),
+      transport.on(chatEvents.arrived, (message) => this.receive(message)),
+      transport.on(chatEvents.changed, (message) => this.timelines.change(message)),
+      transport.on(chatEvents.closed, ({ roomId }) => this.timelines.forget(roomId)),
+      transport.on(chatEvents.typing, ({ roomId }) => this.setTyping(roomId, true)),
+      transport.on(chatEvents.wasRead, ({ roomId, userId, seq }) =>
+        this.presence.setState(({ reads }) => ({
+          reads: { ...reads, [roomId]: { ...reads[roomId], [userId]: Math.max(seq, reads[roomId]?.[userId] ?? 0) } },
+        })),
+      ),
+      // A message whose acknowledgement was lost can turn up in a catch-up first.
+      this.timelines.store.subscribe((now, before) => {
+        for (const [roomId, timeline] of Object.entries(now))
+          if (timeline !== before[roomId]) timeline?.messages.forEach((message) => this.settle(message));
+      }),
     ];
     this.resume();
     return () => {
-      clearTimeout(this.retry);
+      this.outbox.pause();
+      this.timelines.pause();
+      for (const timer of this.typingTimers.values()) clearTimeout(timer);
       for (const stop of stops) stop();
     };
   }
 
-  /** Loads the latest messages, or all that follow the cursor. Calls for one room run in turn. */
-  sync(roomId: string): Promise<void> {
-    const next = (this.syncs.get(roomId) ?? Promise.resolve()).then(() => this.catchUp(roomId)).catch(() => undefined);
-    this.syncs.set(roomId, next);
-    return next;
+  /** The room is on screen until the returned function is called. */
+  watch(roomId: string): () => void {
+    this.watched = roomId;
+    this.signal(chatEvents.enter, roomId);
+    return () => {
+      if (this.watched === roomId) this.watched = null;
+      this.signal(chatEvents.exit, roomId);
+    };
   }
 
-  async loadOlder(roomId: string): Promise<void> {
-    const timeline = this.timelineOf(roomId);
-    if (!timeline?.hasOlder) return;
-    const page = await this.transport
-      .fetchMessages(roomId, { before: timeline.messages[0]?.seq, limit: PAGE })
-      .catch(() => null);
-    if (page) this.absorb(roomId, page.items, { hasOlder: page.nextCursor !== null });
+  isWatching(roomId: string): boolean {
+    return this.watched === roomId;
   }
 
-  send(outgoing: Outgoing): void {
-    this.put({ ...outgoing, order: (this.store.getState().outbox.at(-1)?.order ?? 0) + 1, state: 'waiting' });
-    void this.flush();
+  /** A mark made offline is sent after the next connect. */
+  markRead(roomId: string, seq: number): void {
+    if (seq < (this.unsentReads.get(roomId) ?? 0)) return;
+    this.unsentReads.set(roomId, seq);
+    void this.device.storage.set(`read/${roomId}`, { roomId, seq });
+    this.device.transport.emit(chatEvents.markRead, { roomId, seq }).then(
+      () => {
+        if (this.unsentReads.get(roomId) !== seq) return;
+        this.unsentReads.delete(roomId);
+        void this.device.storage.remove(`read/${roomId}`);
+      },
+      () => undefined,
+    );
   }
 
-  discard(clientId: string): void {
-    this.store.setState(({ outbox }) => ({ outbox: outbox.filter((entry) => entry.clientId !== clientId) }));
-    void this.storage.remove(`outbox/${clientId}`);
-  }
-
-  private timelineOf(roomId: string): Timeline | undefined {
-    return this.store.getState().timelines[roomId];
+  noteTyping(roomId: string): void {
+    if (Date.now() - this.typedAt < TYPING.sendEveryMs) return;
+    this.typedAt = Date.now();
+    this.signal(chatEvents.type, roomId);
   }
 
   private resume(): void {
-    for (const roomId of this.syncs.keys()) void this.sync(roomId);
-    void this.flush();
+    this.timelines.resume();
+    this.outbox.resume();
+    for (const [roomId, seq] of this.unsentReads) this.markRead(roomId, seq);
+    if (this.watched) this.signal(chatEvents.enter, this.watched);
   }
 
   private receive(message: Message): void {
-    const timeline = this.timelineOf(message.roomId);
-    // A message that jumps the cursor is not shown out of turn: the catch-up brings it with the rest.
-    if (timeline && message.seq <= timeline.throughSeq + 1)
-      this.absorb(message.roomId, [message], { throughSeq: message.seq });
-    else if (this.syncs.has(message.roomId)) void this.sync(message.roomId);
+    this.timelines.receive(message);
+    if (message.senderId === this.userId) this.typedAt = 0;
+    else this.setTyping(message.roomId, false);
   }
 
-  private async catchUp(roomId: string): Promise<void> {
-    for (let more = true; more;) {
-      const after = this.timelineOf(roomId)?.throughSeq;
-      const { items, throughSeq, nextCursor } = await this.transport.fetchMessages(roomId, { after, limit: PAGE });
-      this.absorb(roomId, items, { throughSeq, hasOlder: after === undefined ? nextCursor !== null : undefined });
-      more = after !== undefined && nextCursor !== null;
-    }
+  /** Takes a stored message out of the outbox. */
+  private settle({ senderId, clientId, roomId }: Message): void {
+    const entry = senderId === this.userId && this.outbox.find(clientId);
+    if (!entry) return;
+    const { toUserId } = entry;
+    if (toUserId) this.presence.setState(({ directRooms }) => ({ directRooms: { ...directRooms, [toUserId]: roomId } }));
+    this.outbox.discard(clientId);
   }
 
-  private absorb(roomId: string, more: Message[], { throughSeq = 0, hasOlder }: Partial<Timeline>): void {
-    const known = this.timelineOf(roomId) ?? { messages: [], throughSeq: 0, hasOlder: false };
-    const timeline = {
-      messages: merge(known.messages, more),
-      throughSeq: Math.max(known.throughSeq, throughSeq),
-      hasOlder: hasOlder ?? known.hasOlder,
-    };
-    this.store.setState(({ timelines }) => ({ timelines: { ...timelines, [roomId]: timeline } }));
-    for (const { clientId } of this.store.getState().outbox)
-      if (more.some((message) => message.clientId === clientId)) this.discard(clientId);
+  private setTyping(roomId: string, isTyping: boolean): void {
+    clearTimeout(this.typingTimers.get(roomId));
+    if (isTyping) this.typingTimers.set(roomId, setTimeout(() => this.setTyping(roomId, false), TYPING.showForMs));
+    if (isTyping !== !!this.presence.getState().typing[roomId])
+      this.presence.setState(({ typing }) => ({ typing: { ...typing, [roomId]: isTyping } }));
   }
 
-  private put(entry: OutboxEntry): void {
-    this.store.setState(({ outbox }) => ({
-      outbox: [...outbox.filter(({ clientId }) => clientId !== entry.clientId), entry].sort(
-        (a, b) => a.order - b.order,
-      ),
-    }));
-    void this.storage.set(`outbox/${entry.clientId}`, entry);
-  }
-
-  /** Sends one at a time, so that order holds. Without an answer it sends again; the server drops the repeat. */
-  private async flush(): Promise<void> {
-    const entry = this.store.getState().outbox.find(({ state }) => state === 'waiting');
-    if (this.isFlushing || !entry) return;
-    clearTimeout(this.retry);
-    this.isFlushing = true;
-    const ack = await this.transport.send(entry).catch(() => null);
-    this.isFlushing = false;
-
-    if (!ack || ('error' in ack && PASSING_ERRORS.includes(ack.error.code))) {
-      this.retry = setTimeout(() => void this.flush(), RETRY_MS);
-      return;
-    }
-    if ('error' in ack) this.put({ ...entry, state: 'refused', reason: ack.error.message });
-    else {
-      this.receive(ack.message);
-      this.discard(entry.clientId);
-    }
-    await this.flush();
+  /** For events whose loss does no harm. */
+  private signal(event: (typeof chatEvents)['enter' | 'exit' | 'type'], roomId: string): void {
+    this.device.transport.emit(event, { roomId }).catch(() => undefined);
   }
 }

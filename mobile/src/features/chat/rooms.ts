@@ -1,21 +1,52 @@
-import { chatRoutes, type Message } from '@hanin/contract/chat';
-import { say } from '@hanin/contract/language';
-import type { RouteOutput } from '@hanin/contract/route';
-import { useNameOf } from '@/features/members/strings';
-import { useLanguage } from '@/i18n/language';
-import { usePagedApi, type PagesQuery } from '@/lib/queries';
+import { chatRoutes, type Room, type RoomPage } from '@hanin/contract/chat';
+import { hashKey, type InfiniteData } from '@tanstack/react-query';
+import { keyOf, usePagedApi, type PagesQuery } from '@/lib/queries';
+import { queryClient } from '@/services/query-client';
+import { roomIn, type ListPatch } from './room-list-patches';
 
-export function useRooms(): PagesQuery<RouteOutput<typeof chatRoutes.rooms>> {
-  return usePagedApi(chatRoutes.rooms, { query: {} });
+const INPUT = { query: {} };
+const queryKey = [...keyOf(chatRoutes.rooms, INPUT), 'pages'];
+
+export function useRooms(): PagesQuery<RoomPage> {
+  return usePagedApi(chatRoutes.rooms, INPUT);
 }
 
 export function useTotalUnread(): number {
   return useRooms().data?.pages[0]?.totalUnread ?? 0;
 }
 
-/** Gives what a message says, with a system line in the reader's language. */
-export function useWordsOf(): (message: Message) => string {
-  const language = useLanguage();
-  const nameOf = useNameOf();
-  return ({ system, sender, text }) => (system ? say(system, language, { name: nameOf(sender) }) : (text ?? ''));
+const cachedList = (): InfiniteData<RoomPage> | undefined => queryClient.getQueryData(queryKey);
+
+/** A room as the Chats list has it now. */
+export function listedRoom(isWanted: (room: Room) => boolean): Room | undefined {
+  return roomIn(cachedList()?.pages, isWanted);
+}
+
+let backlog: ListPatch[] = [];
+
+/** A fetch under way may predate the events, so they wait for its result. */
+function applyBacklog(): void {
+  if (backlog.length === 0 || queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') return;
+  const list = cachedList();
+  const pages = backlog.reduce<RoomPage[] | null>((patched, patch) => patched && patch(patched), list?.pages ?? null);
+  backlog = [];
+  if (!list || !pages) void queryClient.invalidateQueries({ queryKey });
+  else if (pages !== list.pages) queryClient.setQueryData(queryKey, { ...list, pages });
+}
+
+export function patchRooms(patch: ListPatch): void {
+  backlog.push(patch);
+  applyBacklog();
+}
+
+/** Applies waiting patches after each fetch, until the returned function is called. */
+export function keepRoomsPatched(): () => void {
+  const hash = hashKey(queryKey);
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.queryHash === hash && backlog.length > 0) setTimeout(applyBacklog);
+  });
+  return () => {
+    backlog = [];
+    unsubscribe();
+  };
 }

@@ -1,14 +1,17 @@
-import { chatEvents, chatRoutes } from '@hanin/contract/chat';
+import { chatRoutes } from '@hanin/contract/chat';
+import { uploadPhoto } from '@/features/media/photos';
 import { api } from '@/services/api';
 import { emit, onServerEvent, socket } from '@/services/socket';
 import type { ChatTransport } from './transport';
 
 export const socketTransport: ChatTransport = {
+  isConnected: () => socket.connected,
   onConnect(listener) {
     socket.on('connect', listener);
     return () => void socket.off('connect', listener);
   },
-  onMessage: (listener) => onServerEvent(chatEvents.arrived, listener),
-  send: (outgoing) => emit(chatEvents.send, outgoing),
+  on: onServerEvent,
+  emit,
   fetchMessages: (id, query) => api(chatRoutes.messages, { params: { id }, query }),
+  upload: uploadPhoto,
 };

@@ -1,41 +1,26 @@
-import { chatEvents, chatRoutes } from '@hanin/contract/chat';
-import { useIsFocused } from '@react-navigation/native';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { Loaded, shownData } from '@/components/state/Loaded';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useChatClient, useChatState } from '@/features/chat/ChatProvider';
-import { Composer } from '@/features/chat/Composer';
-import { MessageList } from '@/features/chat/MessageList';
-import { useApi } from '@/lib/queries';
-import { emit } from '@/services/socket';
+import { Loaded } from '@/components/state/Loaded';
+import { useChatClient } from '@/features/chat/ChatProvider';
+import { Conversation } from '@/features/chat/Conversation';
+import { UnsentRow } from '@/features/chat/UnsentRow';
+import { useRoom } from '@/features/chat/useRoom';
 
 export function ChatRoom(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const client = useChatClient();
-  const query = useApi(chatRoutes.room, { params: { id } });
-  const room = shownData(query);
-  const seq = useChatState((state) => state.timelines[id]?.throughSeq);
-  const isFocused = useIsFocused();
-
-  useEffect(() => void client.sync(id), [client, id]);
-  useEffect(() => {
-    if (isFocused && seq) emit(chatEvents.markRead, { roomId: id, seq }).catch(() => undefined);
-  }, [id, isFocused, seq]);
-
-  const title = room && (
-    <Touchable role="link" onPress={() => router.navigate(`/meetups/${room.meetupId}`)}>
-      <Text as="heading" numberOfLines={1}>
-        {room.title}
-      </Text>
-    </Touchable>
-  );
+  const { room, query } = useRoom(id);
+  const outbox = useStore(useChatClient().outbox.store);
+  if (room) return <Conversation key={id} roomId={id} room={room} peer={room.peer} />;
+  // What a removed member had written is still theirs to see and discard.
   return (
-    <Screen header={<TopBar title={title} />} footer={room && <Composer roomId={id} />}>
-      <Loaded query={query}>{() => <MessageList roomId={id} />}</Loaded>
+    <Screen header={<TopBar />}>
+      <Body>
+        <Loaded query={query}>{() => null}</Loaded>
+        {outbox.map((entry) => entry.roomId === id && <UnsentRow key={entry.clientId} entry={entry} />)}
+      </Body>
     </Screen>
   );
 }

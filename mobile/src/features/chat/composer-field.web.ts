@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 /** Enter sends and Shift+Enter makes a new line. One Enter in the middle of a Hangul syllable sends it whole. */
@@ -31,4 +31,15 @@ export function useSendOnEnter(input: RefObject<TextInput | null>, send: (text: 
     );
     return () => listening.abort();
   }, [input]);
+}
+
+function fit(field: HTMLTextAreaElement): void {
+  field.rows = 1;
+  field.style.height = 'auto';
+  if (field.value !== '') field.style.height = `${field.scrollHeight}px`;
+}
+
+/** A textarea is two rows high unless told otherwise, and does not grow. */
+export function useFitToText(input: RefObject<TextInput | null>, text: string): void {
+  useLayoutEffect(() => fit(input.current as unknown as HTMLTextAreaElement), [input, text]);
 }

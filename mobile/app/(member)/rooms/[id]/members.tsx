@@ -1,0 +1,1 @@
+export { RoomMembers as default } from '@/screens/chat/RoomMembers';

@@ -1,0 +1,1 @@
+export { DirectRoom as default } from '@/screens/chat/DirectRoom';

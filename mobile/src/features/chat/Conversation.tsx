@@ -1,0 +1,124 @@
+import { chatErrors, type Reader, type Subject } from '@hanin/contract/chat';
+import type { MemberCard } from '@hanin/contract/members';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import { useStore } from 'zustand';
+import { BottomBar, Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/state/EmptyState';
+import { Text } from '@/components/Text';
+import { useMe } from '@/features/members/me';
+import { useNameOf } from '@/features/members/strings';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { space } from '@/theme/metrics';
+import { useChatClient } from './ChatProvider';
+import { Composer } from './Composer';
+import { blockFromRoom, openMessageMenu, reportFromRoom } from './menus';
+import { MessageList } from './MessageList';
+import type { Written } from './outbox';
+import { PinnedNotice } from './PinnedNotice';
+import { RoomHeader } from './RoomHeader';
+import { listedRoom } from './rooms';
+import { StrangerCard } from './StrangerCard';
+import type { ShownRoom } from './useRoom';
+
+const NO_READERS: Reader[] = [];
+
+const strings = defineStrings({
+  typing: ['{name} 님이 입력 중…', '{name} is typing…'],
+  empty: ['먼저 인사를 건네 보세요', 'Say hello'],
+  emptyDirect: ['친구 추가 없이 바로 대화할 수 있어요.', 'There is no need to be friends first.'],
+  emptyAbout: ['보고 있던 글이 첫 메시지에 함께 표시돼요.', 'Your first message will show what it is about.'],
+});
+
+function Typing({ roomId, peer }: { roomId: string; peer: MemberCard }): ReactElement | null {
+  const t = useStrings(strings);
+  const name = useNameOf()(peer);
+  if (!useStore(useChatClient().presence, ({ typing }) => typing[roomId])) return null;
+  return (
+    <Text as="caption" tone="muted" aria-live="polite" style={styles.typing}>
+      {t('typing', { name })}
+    </Text>
+  );
+}
+
+interface Props {
+  /** Both are undefined before a direct room's first message, and the id is known a moment before the room. */
+  roomId: string | undefined;
+  room: ShownRoom | undefined;
+  peer: MemberCard | null;
+  /** Goes with the next message. */
+  about?: Subject;
+  /** Why nothing can be sent. */
+  obstacle?: string | null;
+}
+
+/** The screen of a room of any kind. */
+export function Conversation({ roomId, room, peer, about, obstacle }: Props): ReactElement {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const myId = useMe().id;
+  const client = useChatClient();
+  const subject = useRef(about);
+  const [replyTo, setReplyTo] = useState<{ roomId: string; seq: number }>();
+  const [unread] = useState(() => {
+    const atOpening = listedRoom(({ id }) => id === roomId) ?? room;
+    return { after: atOpening?.readSeq ?? 0, through: atOpening?.lastSeq ?? 0 };
+  });
+
+  function send(content: Pick<Written, 'text' | 'localPhoto'>): void {
+    const to = roomId ? { roomId } : { toUserId: peer?.id };
+    client.outbox.add({ clientId: uuid(), ...to, ...content, replyToSeq: replyTo?.seq, about: subject.current });
+    subject.current = undefined;
+    setReplyTo(undefined);
+  }
+
+  const closedBecause = peer?.nickname === null ? chatErrors.recipient_gone[language] : obstacle;
+  const footer = closedBecause ? (
+    <BottomBar>
+      <Text as="detail" tone="muted" center>
+        {closedBecause}
+      </Text>
+    </BottomBar>
+  ) : (
+    <>
+      {peer && roomId && <Typing roomId={roomId} peer={peer} />}
+      <Composer
+        draftId={peer?.id ?? roomId ?? ''}
+        replyTo={replyTo}
+        onCancelReply={() => setReplyTo(undefined)}
+        onType={() => peer && roomId && client.noteTyping(roomId)}
+        onSend={send}
+      />
+    </>
+  );
+  const hint = about ? t('emptyAbout') : peer ? t('emptyDirect') : undefined;
+  const isNew = !closedBecause && !room?.lastMessage;
+
+  return (
+    <Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
+      {!!room?.notice && <PinnedNotice text={room.notice} />}
+      {room?.stranger && peer && (
+        <View style={styles.stranger}>
+          <StrangerCard stranger={room.stranger} onBlock={() => void blockFromRoom(peer)} onReport={() => reportFromRoom(peer, room.id)} />
+        </View>
+      )}
+      <MessageList
+        roomId={roomId}
+        peerId={peer?.id}
+        readers={room?.readers ?? NO_READERS}
+        unread={unread}
+        // Until the room's detail says otherwise, the other member counts as a stranger.
+        isGuarded={!!peer && room?.stranger !== null}
+        onMenu={(message) => openMessageMenu(message, myId, () => setReplyTo({ roomId: message.roomId, seq: message.seq }))}
+        empty={isNew ? <EmptyState icon="chatbubble-ellipses-outline" title={t('empty')} hint={hint} /> : undefined}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stranger: { paddingHorizontal: space.lg, paddingTop: space.md },
+  typing: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

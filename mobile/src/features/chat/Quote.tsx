@@ -1,0 +1,47 @@
+import { chatRoutes } from '@hanin/contract/chat';
+import { excerpt } from '@hanin/contract/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '@/components/Text';
+import { useNameOf } from '@/features/members/strings';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useApi } from '@/lib/queries';
+import { space } from '@/theme/metrics';
+import type { Tone } from '@/theme/palette';
+import { usePalette } from '@/theme/styles';
+import { useChatClient } from './ChatProvider';
+import { wordsOf } from './wording';
+
+const strings = defineStrings({
+  replyTo: ['{name} 님에게 답장', 'Reply to {name}'],
+  reply: ['답장', 'Reply'],
+  unseen: ['볼 수 없는 메시지예요', 'This message is not available'],
+});
+
+/** The message that a reply answers, from the loaded history or else from the server, which may withhold it. */
+export function Quote({ roomId, seq, tone }: { roomId: string; seq: number; tone: Tone }): ReactElement {
+  const t = useStrings(strings);
+  const nameOf = useNameOf();
+  const language = useLanguage();
+  const held = useStore(useChatClient().timelines.store, (all) => all[roomId]?.messages.find((each) => each.seq === seq));
+  const fetched = useApi(
+    chatRoutes.messages,
+    { params: { id: roomId }, query: { before: seq + 1, limit: 1 } },
+    { enabled: !held, gcTime: 0, meta: { persist: false } },
+  );
+  const original = held ?? fetched.data?.items.find((each) => each.seq === seq);
+  return (
+    <View style={[styles.quote, { borderColor: usePalette()[tone] }]}>
+      <Text as="kicker" tone={tone} numberOfLines={1}>
+        {original ? t('replyTo', { name: nameOf(original.sender) }) : t('reply')}
+      </Text>
+      <Text as="detail" tone={tone} numberOfLines={1}>
+        {original ? excerpt(wordsOf(original, language), 60) : fetched.isLoading ? '…' : t('unseen')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ quote: { borderLeftWidth: 2, paddingLeft: space.sm, marginVertical: 2 } });

@@ -1,0 +1,46 @@
+import type { Room } from '@hanin/contract/chat';
+import type { MemberCard } from '@hanin/contract/members';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { TopBar } from '@/components/layout/TopBar';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { StandingTag } from '@/features/members/StandingTag';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { openRoomMenu } from './menus';
+import { useRoomTitle } from './wording';
+
+/** `room` is undefined before a direct room's first message. */
+export function RoomHeader({ room, peer }: { room: Room | undefined; peer: MemberCard | null }): ReactElement {
+  const t = useStrings(commonStrings);
+  const title = useRoomTitle(room ?? { kind: 'direct', title: '', regionId: null, peer });
+  const link: Href = peer ? `/users/${peer.id}` : room?.meetupId ? `/meetups/${room.meetupId}` : `/rooms/${room?.id}/members`;
+  return (
+    <TopBar
+      title={
+        <Touchable role="link" disabled={peer?.nickname === null} onPress={() => router.navigate(link)} style={styles.title}>
+          <Text as="heading" numberOfLines={1} style={styles.name}>
+            {title}
+          </Text>
+          {peer ? (
+            peer.nickname !== null && <StandingTag standing={peer.standing} />
+          ) : (
+            <Text as="detail" tone="muted">
+              {room?.memberCount}
+            </Text>
+          )}
+        </Touchable>
+      }
+      actions={room && <IconButton icon="ellipsis-horizontal" label={t('menu')} onPress={() => openRoomMenu(room)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { minHeight: TOUCH_TARGET, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm - 2 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { space } from '@/theme/metrics';
+import { Bubble } from './Bubble';
+import { useChatClient } from './ChatProvider';
+import type { OutboxEntry } from './outbox';
+
+const strings = defineStrings({
+  waiting: ['보내는 중', 'Sending'],
+  refused: ['전송 실패', 'Not sent'],
+  resend: ['다시 보내기', 'Send again'],
+});
+
+/** A message in the outbox. */
+export const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry }): ReactElement {
+  const t = useStrings(strings);
+  const tCommon = useStrings(commonStrings);
+  const { outbox } = useChatClient();
+  const { clientId, roomId, replyToSeq, state } = entry;
+  const tone = state === 'refused' ? 'danger' : 'muted';
+  const aside = (
+    <Row gap="xs">
+      <Icon name={state === 'refused' ? 'alert-circle-outline' : 'time-outline'} size={12} tone={tone} />
+      <Text as="caption" tone={tone}>
+        {t(state)}
+      </Text>
+    </Row>
+  );
+  return (
+    <View style={styles.row}>
+      <Bubble
+        isOwn
+        text={entry.text}
+        photoUrl={entry.localPhoto}
+        replyTo={roomId && replyToSeq ? { roomId, seq: replyToSeq } : undefined}
+        aside={aside}
+      />
+      {state === 'refused' && (
+        <View style={styles.refusal}>
+          <Text as="detail" tone="danger">
+            {entry.reason}
+          </Text>
+          <Row gap="xs">
+            <Button kind="quiet" label={t('resend')} onPress={() => outbox.retry(clientId)} />
+            <Button kind="quiet" label={tCommon('delete')} onPress={() => outbox.discard(clientId)} />
+          </Row>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingTop: 6 }, refusal: { alignItems: 'flex-end', paddingTop: space.xs } });

@@ -1,0 +1,22 @@
+import { chatRoutes, type Message } from '@hanin/contract/chat';
+import { excerpt } from '@hanin/contract/text';
+import { currentLanguage } from '@/i18n/language';
+import { api } from '@/services/api';
+import { pushService } from '@/services/push';
+import { listedRoom } from './rooms';
+import { wordsOf } from './wording';
+
+const PREVIEW_LENGTH = 100;
+
+/** Raises a local notification for someone else's message, unless its room is muted. */
+export async function alertAbout(message: Message): Promise<void> {
+  const { roomId, sender } = message;
+  const room =
+    listedRoom(({ id }) => id === roomId) ?? (await api(chatRoutes.room, { params: { id: roomId } }).catch(() => null));
+  if (!room || room.muted) return;
+  await pushService.present({
+    title: [sender?.nickname, room.kind === 'group' && room.title].filter(Boolean).join(' · '),
+    body: excerpt(wordsOf(message, currentLanguage()), PREVIEW_LENGTH),
+    link: `/rooms/${roomId}`,
+  });
+}

@@ -1,0 +1,42 @@
+import { chatRoutes, Subject } from '@hanin/contract/chat';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Loaded } from '@/components/state/Loaded';
+import { useChatClient } from '@/features/chat/ChatProvider';
+import { Conversation } from '@/features/chat/Conversation';
+import { roomIn } from '@/features/chat/room-list-patches';
+import { useRooms } from '@/features/chat/rooms';
+import { useRoom } from '@/features/chat/useRoom';
+import { useApi } from '@/lib/queries';
+import { isWithheld } from '@/services/query-client';
+
+/** The room with a member. It becomes the real room in place, so that the first message keeps the keyboard up. */
+export function DirectRoom(): ReactElement {
+  const { userId, ...subject } = useLocalSearchParams<{ userId: string; type?: string; id?: string }>();
+  const lookup = useApi(chatRoutes.roomWith, { params: { userId } });
+  const listed = roomIn(useRooms().data?.pages, ({ peer }) => peer?.id === userId);
+  const made = useStore(useChatClient().presence, ({ directRooms }) => directRooms[userId]);
+  const roomId = lookup.data?.roomId ?? listed?.id ?? made;
+  const { room } = useRoom(roomId);
+  const peer = isWithheld(lookup.error) ? undefined : (room?.peer ?? lookup.data?.peer);
+  if (!peer) {
+    return (
+      <Screen header={<TopBar />}>
+        <Loaded query={lookup}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <Conversation
+      key={userId}
+      roomId={roomId}
+      room={room}
+      peer={peer}
+      about={Subject.safeParse(subject).data}
+      obstacle={roomId ? null : lookup.data?.obstacle}
+    />
+  );
+}

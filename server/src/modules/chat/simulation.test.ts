@@ -1,0 +1,153 @@
+// The app's own chat client against the real server, over a network that fails on a seeded schedule.
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { chatRoutes } from '@hanin/contract/chat';
+import { io } from 'socket.io-client';
+import { expect, test, vi } from 'vitest';
+import { ChatClient } from '../../../../mobile/src/features/chat/chat-client';
+import { shownMessages } from '../../../../mobile/src/features/chat/timeline';
+import { memoryStorage } from '../../../../mobile/test/chat-stand-ins';
+import { serverForFile } from '../../testing/suite';
+import { addToGroup, createGroup } from './groups';
+
+const MESSAGES = 10_000;
+const SEED = Number(process.env.SIMULATION_SEED ?? 20270106);
+const server = await serverForFile();
+const faults = { lostSends: 0, lostAcks: 0, lostEvents: 0, failedFetches: 0, disconnects: 0, restarts: 0 };
+
+let state = SEED;
+const random = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+const pick = (list) => list[Math.floor(random() * list.length)];
+let isStormy = true;
+const strikes = (fault, odds) => isStormy && random() < odds && ++faults[fault] > 0;
+
+/** One run of the app. A restart keeps only what it had stored, and its later writes go nowhere. */
+function launch(member, disk, roomIds, problems) {
+  const socket = io(server.url, { auth: { token: member.token }, transports: ['websocket'], reconnection: false, forceNew: true });
+  let isAlive = true;
+  const listen = (name, listener) => (socket.on(name, listener), () => socket.off(name, listener));
+  const transport = {
+    isConnected: () => socket.connected,
+    onConnect: (listener) => listen('connect', listener),
+    on: (event, listener) => listen(event.name, (payload) => strikes('lostEvents', 0.002) || listener(payload)),
+    async emit(event, payload) {
+      if (!socket.connected || strikes('lostSends', 0.01)) throw new Error('lost');
+      const ack = await socket.timeout(20_000).emitWithAck(event.name, payload);
+      if (strikes('lostAcks', 0.02)) throw new Error('lost');
+      return ack;
+    },
+    async fetchMessages(id, query) {
+      if (!socket.connected || strikes('failedFetches', 0.05)) throw new Error('lost');
+      return member.call(chatRoutes.messages, { params: { id }, query });
+    },
+  };
+  const storage = {
+    list: disk.list,
+    set: async (key, value) => isAlive && disk.set(key, value),
+    remove: async (key) => isAlive && disk.remove(key),
+  };
+  const client = new ChatClient(member.id, { transport, storage, retryMs: 5 });
+  const stop = client.start();
+  for (const roomId of roomIds) client.timelines.open(roomId);
+  const end = () => {
+    isAlive = false;
+    // No member of these rooms is blocked, so what is on screen up to the cursor may never skip a seq.
+    for (const { messages, throughSeq } of Object.values(client.timelines.store.getState())) {
+      const seqs = messages.map(({ seq }) => seq).filter((seq) => seq <= throughSeq);
+      if (seqs.some((seq, index) => seq !== throughSeq - seqs.length + index + 1)) problems.push(seqs);
+    }
+    stop();
+    socket.close();
+  };
+  return { client, socket, end };
+}
+
+async function readAll(member, id) {
+  const all = [];
+  for (let after = 0; after !== null; ) {
+    const page = await member.call(chatRoutes.messages, { params: { id }, query: { after, limit: 100 } });
+    all.push(...page.items);
+    after = page.nextCursor && Number(page.nextCursor);
+  }
+  return all;
+}
+
+test(`${MESSAGES} messages through faults: none lost, doubled or out of order (seed ${SEED})`, { timeout: 300_000 }, async () => {
+  const members = await Promise.all([1, 2, 3, 4].map(() => server.member()));
+  const group = await createGroup(server.ctx, { title: '방', regionId: 'de-berlin' });
+  for (const { id } of members) await addToGroup(server.ctx, group, id);
+  const problems = [];
+  // Each member has two devices, writes to the group and to one partner, and starts with no direct room.
+  const devices = [...members, ...members].map((member, index) => {
+    const disk = memoryStorage();
+    const device = { member, partner: members[(index % 4) ^ 1], written: [], roomIds: [group] };
+    const start = () => Object.assign(device, launch(member, disk, device.roomIds, problems));
+    return Object.assign(start(), { restart: () => (device.end(), start()) });
+  });
+  const marks = new Map();
+  const backlog = () => devices.reduce((sum, { client }) => sum + client.outbox.store.getState().length, 0);
+
+  for (let written = 0; written < MESSAGES; written += 1) {
+    const device = pick(devices);
+    const { client, socket, member, partner } = device;
+    const roomId = random() < 0.9 ? group : client.presence.getState().directRooms[partner.id] ?? device.roomIds[1];
+    if (roomId && !device.roomIds.includes(roomId)) {
+      device.roomIds.push(roomId);
+      client.timelines.open(roomId);
+    }
+    const clientId = randomUUID();
+    device.written.push(clientId);
+    client.outbox.add({ clientId, text: `메시지 ${written}`, ...(roomId ? { roomId } : { toUserId: partner.id }) });
+
+    const seen = roomId && client.timelines.store.getState()[roomId]?.throughSeq;
+    if (seen && random() < 0.02) {
+      client.markRead(roomId, seen);
+      marks.set(member.id + roomId, Math.max(seen, marks.get(member.id + roomId) ?? 0));
+    }
+    if (socket.connected && strikes('disconnects', 0.01)) {
+      socket.disconnect();
+      void sleep(random() * 150).then(() => device.socket === socket && socket.connect());
+    } else if (strikes('restarts', 0.01)) device.restart();
+    while (backlog() > 150) await sleep(2);
+  }
+
+  isStormy = false;
+  await vi.waitFor(() => expect(backlog()).toBe(0), 60_000);
+  await sleep(200);
+  for (const { socket } of devices) socket.disconnect().connect();
+
+  const stored = new Map();
+  for (const member of [members[0], members[2]])
+    for (const { id } of (await member.call(chatRoutes.rooms, { query: {} })).items) stored.set(id, await readAll(member, id));
+  const all = [...stored.values()].flat();
+  expect([stored.size, all.length]).toEqual([3, MESSAGES]);
+  expect(new Set(all.map(({ clientId }) => clientId))).toEqual(new Set(devices.flatMap(({ written }) => written)));
+
+  for (const { client, member, written, roomIds } of devices) {
+    const placeOf = new Map(written.map((clientId, place) => [clientId, place]));
+    for (const roomId of roomIds) {
+      const truth = stored.get(roomId);
+      const places = truth.flatMap(({ clientId }) => placeOf.get(clientId) ?? []);
+      expect(places).toEqual([...places].sort((a, b) => a - b));
+
+      const timeline = () => client.timelines.store.getState()[roomId];
+      await vi.waitFor(() => expect(timeline().throughSeq).toBe(truth.length), 20_000);
+      while (timeline().hasOlder && member === members[0]) await client.timelines.loadOlder(roomId);
+      const shown = shownMessages(timeline(), member.id).map(({ id }) => id);
+      expect(shown).toEqual(truth.slice(timeline().hasOlder ? -shown.length : 0).map(({ id }) => id));
+    }
+  }
+
+  for (const member of members) {
+    await vi.waitFor(async () => {
+      const { items, totalUnread } = await member.call(chatRoutes.rooms, { query: {} });
+      const expected = items.map(
+        ({ id }) => stored.get(id).filter(({ seq, senderId }) => senderId !== member.id && seq > (marks.get(member.id + id) ?? 0)).length,
+      );
+      expect([items.map(({ unread }) => unread), totalUnread]).toEqual([expected, expected[0] + expected[1]]);
+    }, 10_000);
+  }
+  for (const device of devices) device.end();
+  expect(problems).toEqual([]);
+  expect(Math.min(...Object.values(faults))).toBeGreaterThan(10);
+});
