@@ -37,17 +37,28 @@ export class EmitterTransport implements ChatTransport {
     if (name !== 'message:send') return { ok: true } as never;
     if (this.refusal) return { error: this.refusal } as never;
     const { clientId, text = null, photoUrl = null } = payload as Outgoing;
-    const message = this.stored.find((each) => each.clientId === clientId) ?? this.post({ senderId: 'me', clientId, text, photoUrl });
+    const message =
+      this.stored.find((each) => each.clientId === clientId) ?? this.post({ senderId: 'me', clientId, text, photoUrl });
     if (this.losesAnswers) throw new Error('No answer');
     return { message } as never;
   }
 
-  async fetchMessages(_roomId: string, { after, before = Infinity, limit }: { after?: number; before?: number; limit: number }) {
+  async fetchMessages(
+    _roomId: string,
+    { after, before = Infinity, limit }: { after?: number; before?: number; limit: number },
+  ) {
     if (!this.connected || this.losesAnswers) throw new Error('No answer');
     const range = this.stored.filter(({ seq }) => seq > (after ?? 0) && seq < before);
     const items = after === undefined ? range.slice(-limit) : range.slice(0, limit);
-    const changed = this.stored.filter(({ seq }) => after !== undefined && seq <= after && (this.changedAt.get(seq) ?? -1) >= after);
-    return { items, changed, nextCursor: range.length > limit ? 'more' : null, throughSeq: items.at(-1)?.seq ?? after ?? 0 };
+    const changed = this.stored.filter(
+      ({ seq }) => after !== undefined && seq <= after && (this.changedAt.get(seq) ?? -1) >= after,
+    );
+    return {
+      items,
+      changed,
+      nextCursor: range.length > limit ? 'more' : null,
+      throughSeq: items.at(-1)?.seq ?? after ?? 0,
+    };
   }
 
   reconnect() {
@@ -59,8 +70,23 @@ export class EmitterTransport implements ChatTransport {
   post(fields: Partial<Message>): Message {
     const seq = this.stored.length + 1;
     const message: Message = {
-      ...{ id: `id-${seq}`, roomId: ROOM_ID, seq, clientId: `client-${seq}`, senderId: 'other', sender: null, state: 'shown' },
-      ...{ text: null, photoUrl: null, replyToSeq: null, about: null, system: null, createdAt: '2027-01-06T09:00:00.000Z' },
+      ...{
+        id: `id-${seq}`,
+        roomId: ROOM_ID,
+        seq,
+        clientId: `client-${seq}`,
+        senderId: 'other',
+        sender: null,
+        state: 'shown',
+      },
+      ...{
+        text: null,
+        photoUrl: null,
+        replyToSeq: null,
+        about: null,
+        system: null,
+        createdAt: '2027-01-06T09:00:00.000Z',
+      },
       ...fields,
     };
     this.stored.push(message);

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { chatEvents, chatRoutes, type Message, type MessagePage, type Outgoing, type RoomPage } from '@hanin/contract/chat';
+import {
+  chatEvents,
+  chatRoutes,
+  type Message,
+  type MessagePage,
+  type Outgoing,
+  type RoomPage,
+} from '@hanin/contract/chat';
 import type { Ack } from '@hanin/contract/events';
 import type { TestMember, TestServer } from './test-server';
 import type { TestSocket } from './test-socket';

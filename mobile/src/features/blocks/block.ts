@@ -1,6 +1,7 @@
 import { blockRoutes } from '@hanin/contract/blocks';
 import type { MemberCard } from '@hanin/contract/members';
 import { confirm, toast } from '@/components/overlays/store';
+import { offerRemoval } from '@/features/meetups/offer-removal';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { api, messageOf } from '@/services/api';
@@ -30,10 +31,11 @@ export async function confirmBlock({ id, nickname }: Pick<MemberCard, 'id' | 'ni
   if (!(await confirm({ title, message: t('effect'), confirmLabel: t('confirm'), danger: true }))) return false;
   try {
     await blockMember(id);
-    toast(t('done'));
-    return true;
   } catch (error) {
     toast(messageOf(error));
     return false;
   }
+  toast(t('done'));
+  await offerRemoval({ id, nickname });
+  return true;
 }

@@ -76,7 +76,13 @@ export function Bubble({ text, photoUrl, replyTo, isOwn, isGuarded, isGone, asid
         {(!!text || replyTo) &&
           (onMenu ? (
             // A button may not hold links, and a tap on one should not also open the menu.
-            <Touchable role={isLinked ? 'group' : 'button'} hitSlop={3} onPress={onMenu} onLongPress={onMenu} style={look}>
+            <Touchable
+              role={isLinked ? 'group' : 'button'}
+              hitSlop={3}
+              onPress={onMenu}
+              onLongPress={onMenu}
+              style={look}
+            >
               {words}
             </Touchable>
           ) : (
@@ -104,5 +110,11 @@ const useStyles = themedStyles((palette) => ({
   own: { backgroundColor: palette.accent },
   gone: { backgroundColor: palette.sunken },
   photo: { width: 184, height: 184, borderRadius: radius.card },
-  cover: { alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.sm, backgroundColor: palette.sunken },
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    backgroundColor: palette.sunken,
+  },
 }));

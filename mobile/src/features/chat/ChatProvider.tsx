@@ -29,7 +29,8 @@ function run(client: ChatClient, userId: string): () => void {
     keepRoomsPatched(),
     onServerEvent(chatEvents.arrived, (message) => {
       patchRooms(messageArrived(message, userId));
-      if (!message.system && message.senderId !== userId && !client.isWatching(message.roomId)) void alertAbout(message);
+      if (!message.system && message.senderId !== userId && !client.isWatching(message.roomId))
+        void alertAbout(message);
     }),
     onServerEvent(chatEvents.changed, (message) => patchRooms(messageChanged(message))),
     onServerEvent(chatEvents.wasRead, (mark) => mark.userId === userId && patchRooms(roomRead(mark))),
@@ -45,7 +46,9 @@ function run(client: ChatClient, userId: string): () => void {
 
 export function ChatProvider({ children }: { children: ReactNode }): ReactElement {
   const { id } = useMe();
-  const [client] = useState(() => new ChatClient(id, { transport: socketTransport, storage: memberStorage, retryMs: RETRY_MS }));
+  const [client] = useState(
+    () => new ChatClient(id, { transport: socketTransport, storage: memberStorage, retryMs: RETRY_MS }),
+  );
   useEffect(() => run(client, id), [client, id]);
   return <ChatContext value={client}>{children}</ChatContext>;
 }

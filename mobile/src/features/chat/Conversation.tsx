@@ -101,7 +101,11 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
       {!!room?.notice && <PinnedNotice text={room.notice} />}
       {room?.stranger && peer && (
         <View style={styles.stranger}>
-          <StrangerCard stranger={room.stranger} onBlock={() => void blockFromRoom(peer)} onReport={() => reportFromRoom(peer, room.id)} />
+          <StrangerCard
+            stranger={room.stranger}
+            onBlock={() => void blockFromRoom(peer)}
+            onReport={() => reportFromRoom(peer, room.id)}
+          />
         </View>
       )}
       <MessageList
@@ -111,7 +115,9 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
         unread={unread}
         // Until the room's detail says otherwise, the other member counts as a stranger.
         isGuarded={!!peer && room?.stranger !== null}
-        onMenu={(message) => openMessageMenu(message, myId, () => setReplyTo({ roomId: message.roomId, seq: message.seq }))}
+        onMenu={(message) =>
+          openMessageMenu(message, myId, () => setReplyTo({ roomId: message.roomId, seq: message.seq }))
+        }
         empty={isNew ? <EmptyState icon="chatbubble-ellipses-outline" title={t('empty')} hint={hint} /> : undefined}
       />
     </Screen>

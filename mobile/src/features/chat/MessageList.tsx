@@ -49,7 +49,9 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
   const list = useRef<FlatList<Item>>(null);
   const timeline = useStore(client.timelines.store, (all) => all[roomId ?? '']);
   const reads = useStore(client.presence, (presence) => presence.reads[roomId ?? '']);
-  const unsent = useStore(client.outbox.store).filter((entry) => (entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId));
+  const unsent = useStore(client.outbox.store).filter((entry) =>
+    entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId,
+  );
 
   // The list is inverted, so older messages never move it. Newer ones wait while the reader is away from the end.
   const [heldAt, setHeldAt] = useState<number>();
@@ -83,7 +85,13 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
         keyExtractor={keyOf}
         renderItem={({ item }) =>
           'message' in item ? (
-            <MessageRow {...item} isOwn={item.message.senderId === me.id} showsName={!peerId} isGuarded={isGuarded} onMenu={onMenu} />
+            <MessageRow
+              {...item}
+              isOwn={item.message.senderId === me.id}
+              showsName={!peerId}
+              isGuarded={isGuarded}
+              onMenu={onMenu}
+            />
           ) : (
             <UnsentRow entry={item} />
           )
@@ -91,7 +99,9 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
         initialNumToRender={16}
         windowSize={7}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setHeldAt(nativeEvent.contentOffset.y > AWAY_PX ? (heldAt ?? timeline?.throughSeq) : undefined)}
+        onScroll={({ nativeEvent }) =>
+          setHeldAt(nativeEvent.contentOffset.y > AWAY_PX ? (heldAt ?? timeline?.throughSeq) : undefined)
+        }
         onEndReached={() => void (roomId && client.timelines.loadOlder(roomId))}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

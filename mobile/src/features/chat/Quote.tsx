@@ -25,7 +25,9 @@ export function Quote({ roomId, seq, tone }: { roomId: string; seq: number; tone
   const t = useStrings(strings);
   const nameOf = useNameOf();
   const language = useLanguage();
-  const held = useStore(useChatClient().timelines.store, (all) => all[roomId]?.messages.find((each) => each.seq === seq));
+  const held = useStore(useChatClient().timelines.store, (all) =>
+    all[roomId]?.messages.find((each) => each.seq === seq),
+  );
   const fetched = useApi(
     chatRoutes.messages,
     { params: { id: roomId }, query: { before: seq + 1, limit: 1 } },

@@ -18,11 +18,20 @@ import { useRoomTitle } from './wording';
 export function RoomHeader({ room, peer }: { room: Room | undefined; peer: MemberCard | null }): ReactElement {
   const t = useStrings(commonStrings);
   const title = useRoomTitle(room ?? { kind: 'direct', title: '', regionId: null, peer });
-  const link: Href = peer ? `/users/${peer.id}` : room?.meetupId ? `/meetups/${room.meetupId}` : `/rooms/${room?.id}/members`;
+  const link: Href = peer
+    ? `/users/${peer.id}`
+    : room?.meetupId
+      ? `/meetups/${room.meetupId}`
+      : `/rooms/${room?.id}/members`;
   return (
     <TopBar
       title={
-        <Touchable role="link" disabled={peer?.nickname === null} onPress={() => router.navigate(link)} style={styles.title}>
+        <Touchable
+          role="link"
+          disabled={peer?.nickname === null}
+          onPress={() => router.navigate(link)}
+          style={styles.title}
+        >
           <Text as="heading" numberOfLines={1} style={styles.name}>
             {title}
           </Text>

@@ -30,7 +30,8 @@ export function StrangerCard({ stranger: { memberSince, sharedMeetups }, onBlock
   const tBlock = useStrings(blockStrings);
   const tCommon = useStrings(commonStrings);
   const days = Math.floor((useNow() - Date.parse(memberSince)) / DAY);
-  const age = days < 1 ? t('today') : days < 365 ? t('days', { count: days }) : t('years', { count: Math.floor(days / 365) });
+  const age =
+    days < 1 ? t('today') : days < 365 ? t('days', { count: days }) : t('years', { count: Math.floor(days / 365) });
   const count = sharedMeetups.length;
   return (
     <Card>

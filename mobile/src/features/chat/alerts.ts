@@ -1,8 +1,8 @@
 import { chatRoutes, type Message } from '@hanin/contract/chat';
 import { excerpt } from '@hanin/contract/text';
+import { announce } from '@/features/notifications/announce';
 import { currentLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
-import { pushService } from '@/services/push';
 import { listedRoom } from './rooms';
 import { wordsOf } from './wording';
 
@@ -14,7 +14,7 @@ export async function alertAbout(message: Message): Promise<void> {
   const room =
     listedRoom(({ id }) => id === roomId) ?? (await api(chatRoutes.room, { params: { id: roomId } }).catch(() => null));
   if (!room || room.muted) return;
-  await pushService.present({
+  await announce('message', {
     title: [sender?.nickname, room.kind === 'group' && room.title].filter(Boolean).join(' · '),
     body: excerpt(wordsOf(message, currentLanguage()), PREVIEW_LENGTH),
     link: `/rooms/${roomId}`,

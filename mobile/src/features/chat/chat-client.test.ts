@@ -21,7 +21,9 @@ function phone() {
     },
     write: (text, fields = { text }) => app.client.outbox.add({ roomId: ROOM_ID, clientId: text, ...fields }),
     bubbles: () => [
-      ...shownMessages(app.client.timelines.store.getState()[ROOM_ID], 'me').map(({ text, photoUrl, state }) => text ?? photoUrl ?? state),
+      ...shownMessages(app.client.timelines.store.getState()[ROOM_ID], 'me').map(
+        ({ text, photoUrl, state }) => text ?? photoUrl ?? state,
+      ),
       ...app.client.outbox.store.getState().map(({ clientId, state }) => `${clientId} (${state})`),
     ],
   };

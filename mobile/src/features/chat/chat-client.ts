@@ -53,11 +53,7 @@ export class ChatClient {
           reads: { ...reads, [roomId]: { ...reads[roomId], [userId]: Math.max(seq, reads[roomId]?.[userId] ?? 0) } },
         })),
       ),
-      // A message whose acknowledgement was lost can turn up in a catch-up first.
-      this.timelines.store.subscribe((now, before) => {
-        for (const [roomId, timeline] of Object.entries(now))
-          if (timeline !== before[roomId]) timeline?.messages.forEach((message) => this.settle(message));
-      }),
+      this.timelines.store.subscribe(() => this.settle()),
     ];
     this.resume();
     return () => {
@@ -116,18 +112,32 @@ export class ChatClient {
     else this.setTyping(message.roomId, false);
   }
 
-  /** Takes a stored message out of the outbox. */
-  private settle({ senderId, clientId, roomId }: Message): void {
-    const entry = senderId === this.userId && this.outbox.find(clientId);
+  /**
+   * Takes the first waiting message out of the outbox once the history has it, so that it never shows twice.
+   * If its acknowledgement was lost, a live event or a catch-up brings it first.
+   */
+  private settle(): void {
+    const entry = this.outbox.next();
     if (!entry) return;
-    const { toUserId } = entry;
-    if (toUserId) this.presence.setState(({ directRooms }) => ({ directRooms: { ...directRooms, [toUserId]: roomId } }));
+    const { clientId, toUserId } = entry;
+    const all = this.timelines.store.getState();
+    const roomId = (entry.roomId ? [entry.roomId] : Object.keys(all)).find((id) =>
+      all[id]?.messages.some((message) => message.clientId === clientId && message.senderId === this.userId),
+    );
+    if (!roomId) return;
+    if (toUserId)
+      this.presence.setState(({ directRooms }) => ({ directRooms: { ...directRooms, [toUserId]: roomId } }));
+    this.timelines.save(roomId);
     this.outbox.discard(clientId);
   }
 
   private setTyping(roomId: string, isTyping: boolean): void {
     clearTimeout(this.typingTimers.get(roomId));
-    if (isTyping) this.typingTimers.set(roomId, setTimeout(() => this.setTyping(roomId, false), TYPING.showForMs));
+    if (isTyping)
+      this.typingTimers.set(
+        roomId,
+        setTimeout(() => this.setTyping(roomId, false), TYPING.showForMs),
+      );
     if (isTyping !== !!this.presence.getState().typing[roomId])
       this.presence.setState(({ typing }) => ({ typing: { ...typing, [roomId]: isTyping } }));
   }

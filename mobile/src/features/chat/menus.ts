@@ -20,10 +20,19 @@ const strings = defineStrings({
   hidden: ['새 메시지가 오면 다시 보여요.', 'It comes back with the next message.'],
   leave: ['나가기', 'Leave'],
   leaveLounge: ['라운지에서 나갈까요?', 'Leave the lounge?'],
-  leaveLoungeEffect: ['지난 대화는 다시 들어와도 볼 수 없어요.', 'You will not see its history again, even if you return.'],
+  leaveLoungeEffect: [
+    '지난 대화는 다시 들어와도 볼 수 없어요.',
+    'You will not see its history again, even if you return.',
+  ],
   leaveMeetup: ['모임에서 나갈까요?', 'Leave this meetup?'],
-  leaveMeetupEffect: ['채팅방을 나가면 모임 참가도 취소돼요.', 'Leaving the chat also gives up your place in the meetup.'],
-  hostStays: ['호스트는 나갈 수 없어요. 모임 관리에서 모임을 취소할 수 있어요.', 'The host cannot leave, but can cancel the meetup.'],
+  leaveMeetupEffect: [
+    '채팅방을 나가면 모임 참가도 취소돼요.',
+    'Leaving the chat also gives up your place in the meetup.',
+  ],
+  hostStays: [
+    '호스트는 나갈 수 없어요. 모임 관리에서 모임을 취소할 수 있어요.',
+    'The host cannot leave, but can cancel the meetup.',
+  ],
   message: ['메시지', 'Message'],
   reply: ['답장', 'Reply'],
   copy: ['복사', 'Copy'],
@@ -67,7 +76,11 @@ export function openRoomMenu(room: Room): void {
   const params = { id };
   const report = { label: stringsNow(commonStrings)('report'), icon: 'flag-outline' } as const;
   openMenu([
-    !peer && { label: stringsNow(chatStrings)('members'), icon: 'people-outline', onPress: () => router.push(`/rooms/${id}/members`) },
+    !peer && {
+      label: stringsNow(chatStrings)('members'),
+      icon: 'people-outline',
+      onPress: () => router.push(`/rooms/${id}/members`),
+    },
     {
       label: t(muted ? 'unmute' : 'mute'),
       icon: muted ? 'notifications-outline' : 'notifications-off-outline',
@@ -104,7 +117,10 @@ export function openMessageMenu(message: Message, readerId: string, onReply: () 
       !!text && {
         label: t('copy'),
         icon: 'copy-outline',
-        onPress: () => void setStringAsync(text).then((isCopied) => toast(isCopied ? t('copied') : stringsNow(commonStrings)('failed'))),
+        onPress: () =>
+          void setStringAsync(text).then((isCopied) =>
+            toast(isCopied ? t('copied') : stringsNow(commonStrings)('failed')),
+          ),
       },
       isOwn &&
         Date.now() - Date.parse(createdAt) < DELETE_WITHIN_MS && {
@@ -112,7 +128,9 @@ export function openMessageMenu(message: Message, readerId: string, onReply: () 
           icon: 'trash-outline',
           danger: true,
           onPress: attempt(async () => {
-            if (await confirm({ title: t('askDelete'), confirmLabel: stringsNow(commonStrings)('delete'), danger: true }))
+            if (
+              await confirm({ title: t('askDelete'), confirmLabel: stringsNow(commonStrings)('delete'), danger: true })
+            )
               await api(chatRoutes.deleteMessage, { params: { id } });
           }),
         },

@@ -28,7 +28,10 @@ export interface RowSetting {
 const facts = new WeakMap<Message, { local: string; scams: Scam[] }>();
 
 function factsOf(message: Message, timeZone: string): { local: string; scams: Scam[] } {
-  const known = facts.get(message) ?? { local: wallClock(message.createdAt, timeZone), scams: scamsIn(message.text ?? '') };
+  const known = facts.get(message) ?? {
+    local: wallClock(message.createdAt, timeZone),
+    scams: scamsIn(message.text ?? ''),
+  };
   facts.set(message, known);
   return known;
 }
@@ -37,9 +40,16 @@ export function toRows(messages: Message[], setting: RowSetting): MessageRowMode
   const { readerId, timeZone, readers, unread, warnsOfScams } = setting;
   const localOf = (message?: Message): string => (message ? factsOf(message, timeZone).local : '');
   const isFromOther = ({ senderId, system }: Message): boolean => !system && senderId !== readerId;
-  const firstUnread = messages.find((each) => each.seq > unread.after && each.seq <= unread.through && isFromOther(each));
+  const firstUnread = messages.find(
+    (each) => each.seq > unread.after && each.seq <= unread.through && isFromOther(each),
+  );
   const continues = (earlier?: Message, later?: Message): boolean =>
-    !!earlier && !!later && !earlier.system && !later.system && earlier.senderId === later.senderId && later !== firstUnread;
+    !!earlier &&
+    !!later &&
+    !earlier.system &&
+    !later.system &&
+    earlier.senderId === later.senderId &&
+    later !== firstUnread;
   const warned = new Set<Scam>();
 
   return messages.map((message, index) => {
@@ -57,7 +67,9 @@ export function toRows(messages: Message[], setting: RowSetting): MessageRowMode
       startsUnread: message === firstUnread,
       startsRun: startsDay || !continues(previous, message),
       showsTime: !continues(message, next) || localOf(next) !== local,
-      unreadBy: readers.filter(({ userId, readSeq }) => userId !== readerId && userId !== message.senderId && readSeq < message.seq).length,
+      unreadBy: readers.filter(
+        ({ userId, readSeq }) => userId !== readerId && userId !== message.senderId && readSeq < message.seq,
+      ).length,
       scam,
     };
   });

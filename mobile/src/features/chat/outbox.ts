@@ -4,9 +4,12 @@ import { commonErrors } from '@hanin/contract/errors';
 import { createStore } from 'zustand/vanilla';
 import type { ChatDevice } from './transport';
 
-const PASSING_ERRORS = [commonErrors.internal, commonErrors.unavailable, commonErrors.rate_limited, commonErrors.unauthenticated].map(
-  ({ code }) => code,
-);
+const PASSING_ERRORS = [
+  commonErrors.internal,
+  commonErrors.unavailable,
+  commonErrors.rate_limited,
+  commonErrors.unauthenticated,
+].map(({ code }) => code);
 
 export interface Written extends Outgoing {
   /** A photo on the device, which gets its `photoUrl` when its turn comes. */
@@ -66,8 +69,16 @@ export class Outbox {
     return this.store.getState().find((entry) => entry.clientId === clientId);
   }
 
+  /** The only entry that the server may have already. */
+  next(): OutboxEntry | undefined {
+    return this.store.getState().find(({ state }) => state === 'waiting');
+  }
+
   private put(entry: OutboxEntry): void {
-    this.store.setState((entries) => inOrder([...entries.filter(({ clientId }) => clientId !== entry.clientId), entry]), true);
+    this.store.setState(
+      (entries) => inOrder([...entries.filter(({ clientId }) => clientId !== entry.clientId), entry]),
+      true,
+    );
     void this.device.storage.set(`outbox/${entry.clientId}`, entry);
   }
 
@@ -80,7 +91,8 @@ export class Outbox {
   /** Takes an entry one step on. Rejects when the outcome is unknown. */
   private async advance({ localPhoto, order, state, reason, ...outgoing }: OutboxEntry): Promise<void> {
     const { transport } = this.device;
-    if (localPhoto && !outgoing.photoUrl) return this.update(outgoing.clientId, { photoUrl: await transport.upload(localPhoto) });
+    if (localPhoto && !outgoing.photoUrl)
+      return this.update(outgoing.clientId, { photoUrl: await transport.upload(localPhoto) });
     const ack = await transport.emit(chatEvents.send, outgoing);
     if ('error' in ack) throw new ApiError(0, ack.error);
     this.onStored(ack.message);
@@ -93,7 +105,7 @@ export class Outbox {
     clearTimeout(this.retryTimer);
     this.isSending = true;
     while (this.isRunning && this.device.transport.isConnected()) {
-      const entry = this.store.getState().find(({ state }) => state === 'waiting');
+      const entry = this.next();
       if (!entry) break;
       try {
         await this.advance(entry);

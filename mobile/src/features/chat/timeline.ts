@@ -12,6 +12,9 @@ export interface Timeline {
 
 /** A deletion is final, so it wins against a page that was read before it. */
 export function withMessages(timeline: Timeline, more: Message[]): Timeline {
+  const [first] = more;
+  if (first && more.length === 1 && first.seq > (timeline.messages.at(-1)?.seq ?? 0))
+    return { ...timeline, messages: [...timeline.messages, first] };
   const bySeq = new Map(timeline.messages.map((message) => [message.seq, message]));
   for (const message of more)
     if (message.state === 'deleted' || bySeq.get(message.seq)?.state !== 'deleted') bySeq.set(message.seq, message);
@@ -34,7 +37,10 @@ export function withNextPage(timeline: Timeline, page: MessagePage): Timeline {
 export function fromLatestPage(roomId: string, known: Timeline | undefined, page: MessagePage): Timeline {
   const onPage = new Set(page.items.map(({ seq }) => seq));
   const messages = (known?.messages ?? []).filter(({ seq }) => seq > page.throughSeq || onPage.has(seq));
-  return withMessages({ roomId, messages, throughSeq: page.throughSeq, hasOlder: page.nextCursor !== null }, page.items);
+  return withMessages(
+    { roomId, messages, throughSeq: page.throughSeq, hasOlder: page.nextCursor !== null },
+    page.items,
+  );
 }
 
 /** Moves the cursor over the messages that follow it without a gap. */

@@ -1,12 +1,22 @@
 import type { Message } from '@hanin/contract/chat';
 import { ApiError } from '@hanin/contract/client';
 import { createStore } from 'zustand/vanilla';
-import { advanced, fromLatestPage, hasGap, trimmed, withChanges, withMessages, withNextPage, type Timeline } from './timeline';
+import {
+  advanced,
+  fromLatestPage,
+  hasGap,
+  trimmed,
+  withChanges,
+  withMessages,
+  withNextPage,
+  type Timeline,
+} from './timeline';
 import type { ChatDevice } from './transport';
 
 const PAGE = 50;
 /** Beyond this many pages behind, the latest page comes first and the rest loads as older history. */
 const CATCH_UP_PAGES = 6;
+const SAVE_AFTER_MS = 500;
 const KEPT = { rooms: 30, messages: 60 };
 
 /** `next` is what follows the cursor. `latest` also renews photo signatures, and drops what may no longer be shown. */
@@ -23,6 +33,7 @@ export class Timelines {
   /** Rooms caught up on this connection. Only there may a live message move the cursor past a missed deletion. */
   private readonly inStep = new Set<string>();
   private readonly opened: string[] = [];
+  private readonly unsaved = new Map<string, ReturnType<typeof setTimeout>>();
   private retry?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly device: ChatDevice) {
@@ -40,11 +51,21 @@ export class Timelines {
   /** After a connect. A room that is not open catches up when it is opened or its next message comes. */
   resume(): void {
     this.inStep.clear();
-    for (const roomId of new Set([...this.opened, ...this.fetching, ...this.needs.keys()])) this.request(roomId, 'next');
+    for (const roomId of new Set([...this.opened, ...this.fetching, ...this.needs.keys()]))
+      this.request(roomId, 'next');
   }
 
   pause(): void {
     clearTimeout(this.retry);
+    for (const roomId of this.unsaved.keys()) this.save(roomId);
+  }
+
+  /** Writes a room's recent history to the device now. Otherwise that waits a moment, as more may follow. */
+  save(roomId: string): void {
+    clearTimeout(this.unsaved.get(roomId));
+    this.unsaved.delete(roomId);
+    const timeline = this.get(roomId);
+    if (timeline) void this.device.storage.set(`timeline/${roomId}`, trimmed(timeline, KEPT.messages));
   }
 
   receive(message: Message): void {
@@ -101,13 +122,16 @@ export class Timelines {
 
   private put(timeline: Timeline): void {
     const { roomId } = timeline;
-    const recent = trimmed(timeline, KEPT.messages);
     if (!this.get(roomId)) {
       const closed = this.all().filter((each) => !this.opened.includes(each.roomId));
       for (const old of closed.sort((a, b) => lastActive(b) - lastActive(a)).slice(KEPT.rooms)) this.forget(old.roomId);
     }
-    this.store.setState({ [roomId]: this.opened.includes(roomId) ? timeline : recent });
-    void this.device.storage.set(`timeline/${roomId}`, recent);
+    if (!this.unsaved.has(roomId))
+      this.unsaved.set(
+        roomId,
+        setTimeout(() => this.save(roomId), SAVE_AFTER_MS),
+      );
+    this.store.setState({ [roomId]: this.opened.includes(roomId) ? timeline : trimmed(timeline, KEPT.messages) });
   }
 
   private note(roomId: string, need: Need): void {

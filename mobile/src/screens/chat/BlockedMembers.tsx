@@ -19,7 +19,10 @@ import { useNow } from '@/lib/useNow';
 const strings = defineStrings({
   title: ['차단한 회원', 'Blocked members'],
   unblock: ['차단 풀기', 'Unblock'],
-  unblocked: ['차단을 풀었어요. 차단한 동안 온 메시지는 오지 않아요.', 'Unblocked. Messages sent meanwhile will not arrive.'],
+  unblocked: [
+    '차단을 풀었어요. 차단한 동안 온 메시지는 오지 않아요.',
+    'Unblocked. Messages sent meanwhile will not arrive.',
+  ],
   empty: ['차단한 회원이 없어요', 'You have not blocked anyone'],
   emptyHint: ['프로필이나 채팅방 메뉴에서 차단할 수 있어요.', 'You can block someone from their profile or a chat.'],
 });
@@ -44,7 +47,13 @@ function BlockedRow({ member }: { member: BlockedMember }): ReactElement {
           {ago}
         </Text>
       </Column>
-      <Button kind="outline" needsServer label={t('unblock')} busy={lifting.isPending} onPress={() => lifting.mutate({ params: { userId } })} />
+      <Button
+        kind="outline"
+        needsServer
+        label={t('unblock')}
+        busy={lifting.isPending}
+        onPress={() => lifting.mutate({ params: { userId } })}
+      />
     </Row>
   );
 }

@@ -20,7 +20,9 @@ test('a burst keeps each sender in order, arrives in seq order, and a refusal in
   const { roomId, members } = await room(3);
   const outsider = await chatter(server);
   const numbers = Array.from({ length: 80 }, (_, n) => String(n));
-  const acks = await Promise.all(numbers.flatMap((text) => [...members, outsider].map((each) => each.send({ roomId, text }))));
+  const acks = await Promise.all(
+    numbers.flatMap((text) => [...members, outsider].map((each) => each.send({ roomId, text }))),
+  );
   expect(acks.filter((ack) => ack.error?.code === 'not_in_room')).toHaveLength(80);
   const arrived = await members[0].socket.received(chatEvents.arrived);
   expect(arrived.map(({ seq }) => seq)).toEqual(Array.from({ length: 240 }, (_, n) => n + 1));
@@ -37,7 +39,11 @@ test('a removal that commits while messages wait for the room wins', async () =>
       await setTimeout(200);
     });
   });
-  const [, refused] = await Promise.all([host.say({ roomId }, '주소는 여기예요'), guest.send({ roomId, text: '저도요' }), removal]);
+  const [, refused] = await Promise.all([
+    host.say({ roomId }, '주소는 여기예요'),
+    guest.send({ roomId, text: '저도요' }),
+    removal,
+  ]);
   expect(refused).toMatchObject({ error: { code: 'not_in_room' } });
   expect([await guest.heard(), await host.heard()]).toEqual([[], ['주소는 여기예요']]);
 });
@@ -62,7 +68,9 @@ test('a lounge holds 1,000, and a member can leave it', async () => {
     insert into room_members (room_id, user_id, joined_seq, read_seq, joined_at) select ${roomId}, id, 0, 0, now() from crowd`);
   const late = await server.member();
   await expect(addToGroup(ctx, roomId, late.id)).rejects.toThrow('room_full');
-  expect((await members[0].rooms()).items).toMatchObject([{ kind: 'lounge', muted: true, memberCount: LOUNGE_CAPACITY }]);
+  expect((await members[0].rooms()).items).toMatchObject([
+    { kind: 'lounge', muted: true, memberCount: LOUNGE_CAPACITY },
+  ]);
   await members[0].call(chatRoutes.leave, { params: { id: roomId } });
   await addToGroup(ctx, roomId, late.id);
   expect((await members[0].rooms()).items).toEqual([]);

@@ -17,7 +17,10 @@ const refusal = (code) => ({ error: { code } });
 describe('starting', () => {
   test('the first message makes the room, and looking does not', async () => {
     const [a, b] = await pair();
-    expect(await a.call(chatRoutes.roomWith, { params: { userId: b.id } })).toMatchObject({ roomId: null, obstacle: null });
+    expect(await a.call(chatRoutes.roomWith, { params: { userId: b.id } })).toMatchObject({
+      roomId: null,
+      obstacle: null,
+    });
     expect((await b.rooms()).items).toEqual([]);
     const { roomId } = await a.say({ toUserId: b.id }, 'hi');
     expect(await b.heard()).toEqual(['hi']);
@@ -86,8 +89,12 @@ test('a stranger gets no read or typing signal until the reply', async () => {
   await joinMeetup(stranger, meetup);
   const { roomId, seq } = await stranger.say({ toUserId: me.id }, '안녕하세요');
   const params = { id: roomId };
-  const signals = async () => [...(await stranger.socket.received(chatEvents.wasRead)), ...(await stranger.socket.received(chatEvents.typing))];
-  const myMark = async () => (await stranger.call(chatRoutes.room, { params })).readers.find(({ userId }) => userId === me.id).readSeq;
+  const signals = async () => [
+    ...(await stranger.socket.received(chatEvents.wasRead)),
+    ...(await stranger.socket.received(chatEvents.typing)),
+  ];
+  const myMark = async () =>
+    (await stranger.call(chatRoutes.room, { params })).readers.find(({ userId }) => userId === me.id).readSeq;
 
   await me.socket.emit(chatEvents.markRead, { roomId, seq });
   await me.socket.emit(chatEvents.type, { roomId });
@@ -110,7 +117,9 @@ test('no one outside a room can read it, write to it, mark it or fetch its photo
 
   for (const route of [chatRoutes.room, chatRoutes.messages, chatRoutes.members, chatRoutes.hide, chatRoutes.leave])
     await expect(outsider.call(route, input)).rejects.toMatchObject({ code: 'not_in_room' });
-  await expect(outsider.call(chatRoutes.mute, { ...input, body: { muted: true } })).rejects.toMatchObject({ status: 404 });
+  await expect(outsider.call(chatRoutes.mute, { ...input, body: { muted: true } })).rejects.toMatchObject({
+    status: 404,
+  });
   await expect(b.call(chatRoutes.deleteMessage, { params: { id: message.id } })).rejects.toMatchObject({ status: 404 });
   expect(await outsider.send({ roomId, text: '끼어들기' })).toMatchObject(refusal('not_in_room'));
   expect(await outsider.socket.emit(chatEvents.markRead, { roomId, seq: 1 })).toMatchObject(refusal('not_in_room'));
@@ -140,7 +149,9 @@ test('a deletion reaches live and returning readers, within 24 hours only', asyn
   expect(await b.socket.received(chatEvents.changed)).toMatchObject(gone);
   expect(await b.history(first.roomId, { after: second.seq })).toMatchObject({ items: [], changed: gone });
   await server.advance(DAY);
-  await expect(a.call(chatRoutes.deleteMessage, { params: { id: second.id } })).rejects.toMatchObject({ code: 'too_late_to_delete' });
+  await expect(a.call(chatRoutes.deleteMessage, { params: { id: second.id } })).rejects.toMatchObject({
+    code: 'too_late_to_delete',
+  });
 });
 
 describe('a block', () => {
@@ -151,7 +162,11 @@ describe('a block', () => {
     const [a, b] = await pair();
     const { roomId } = await a.say({ toUserId: b.id }, '전');
     const ordinary = await b.say({ roomId }, '전에도');
-    const view = async () => [await b.call(chatRoutes.room, { params: { id: roomId } }), await b.history(roomId), await b.rooms()];
+    const view = async () => [
+      await b.call(chatRoutes.room, { params: { id: roomId } }),
+      await b.history(roomId),
+      await b.rooms(),
+    ];
     const [before, eventsBefore] = [await view(), (await b.heard(), b.socket.log.length)];
     await block(a, b);
     expect([await view(), (await b.heard(), b.socket.log.length)]).toEqual([before, eventsBefore]);

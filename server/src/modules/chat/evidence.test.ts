@@ -25,7 +25,13 @@ test('a snapshot has up to five each side, from the time that the reporter was t
     const snapshot = await messageContent.snapshot(ctx, reporter, sent[n].id);
     return snapshot && snapshot.conversation.map(({ text, reported }) => (reported ? `[${text}]` : text)).join(' ');
   };
-  expect(await Promise.all([1, 3, 8, 12, 14].map(around))).toEqual([null, '2 [3] 4 5 6 7 8', '3 4 5 6 7 [8] 9 10 11 12 13', '7 8 9 10 11 [12] 13', null]);
+  expect(await Promise.all([1, 3, 8, 12, 14].map(around))).toEqual([
+    null,
+    '2 [3] 4 5 6 7 8',
+    '3 4 5 6 7 [8] 9 10 11 12 13',
+    '7 8 9 10 11 [12] 13',
+    null,
+  ]);
 });
 
 test('what came before a block can be reported, and what never arrived or was deleted cannot', async () => {
@@ -35,7 +41,9 @@ test('what came before a block can be reported, and what never arrived or was de
   await author.call(chatRoutes.deleteMessage, { params: { id: deleted.id } });
   await reporter.call(blockRoutes.block, { body: { userId: author.id } });
   const withheld = await author.say(to, '차단 중');
-  const snapshots = await Promise.all([kept, deleted, withheld].map(({ id }) => messageContent.snapshot(ctx, reporter, id)));
+  const snapshots = await Promise.all(
+    [kept, deleted, withheld].map(({ id }) => messageContent.snapshot(ctx, reporter, id)),
+  );
   expect(snapshots).toMatchObject([{ authorId: author.id, text: '환전해요' }, null, null]);
   expect(texts(await recentConversation(ctx, reporter.id, author.id))).toEqual(['환전해요']);
   expect(await recentConversation(ctx, (await server.member()).id, author.id, kept.roomId)).toEqual([]);

@@ -13,8 +13,10 @@ const CHANGES_LIMIT = 500;
 
 const THROUGH = sql.placeholder('through');
 
-const rangeQuery = prepared((db, which: 'forwards' | 'backwards' | 'changed') =>
-  db
+const rangeQuery = prepared((db, which: 'forwards' | 'backwards' | 'changed') => {
+  // The sum keeps a search for changes on their own index, and off a walk through the whole room.
+  const seq = which === 'changed' ? sql`${messages.seq} + 0` : sql`${messages.seq}`;
+  return db
     .select(messageColumns)
     .from(messages)
     .innerJoin(rooms, eq(rooms.id, messages.roomId))
@@ -22,15 +24,15 @@ const rangeQuery = prepared((db, which: 'forwards' | 'backwards' | 'changed') =>
     .where(
       and(
         eq(messages.roomId, ROOM),
-        gt(messages.seq, sql.placeholder('after')),
-        lte(messages.seq, THROUGH),
+        gt(seq, sql.placeholder('after')),
+        lte(seq, THROUGH),
         which === 'changed' ? gte(messages.changedAtSeq, THROUGH) : undefined,
         messageIsVisible,
       ),
     )
-    .orderBy(which === 'forwards' ? asc(messages.seq) : desc(messages.seq))
-    .limit(sql.placeholder('limit')),
-);
+    .orderBy(which === 'forwards' ? asc(seq) : desc(seq))
+    .limit(sql.placeholder('limit'));
+});
 
 export async function readMessages(
   ctx: Context,

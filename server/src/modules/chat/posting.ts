@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { chatErrors, type Outgoing, type Subject, type SubjectCard } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
 import { eq } from 'drizzle-orm';
@@ -87,6 +88,8 @@ const queuesOf = perServer(() => new Map<string, Waiting[]>());
 
 async function drain(ctx: Context, key: string, queue: Waiting[]): Promise<void> {
   while (queue.length > 0) {
+    // Lets in the messages that are already on the sockets.
+    await setImmediate();
     const end = queue.findIndex((waiting, index) => index === BATCH_LIMIT || !isPlain(waiting));
     const rest =
       end === 0 ? queue.splice(0, 1) : await storeTogether(ctx, key, queue.splice(0, end < 0 ? queue.length : end));

@@ -23,7 +23,12 @@ const strikes = (fault, odds) => isStormy && random() < odds && ++faults[fault] 
 
 /** One run of the app. A restart keeps only what it had stored, and its later writes go nowhere. */
 function launch(member, disk, roomIds, problems) {
-  const socket = io(server.url, { auth: { token: member.token }, transports: ['websocket'], reconnection: false, forceNew: true });
+  const socket = io(server.url, {
+    auth: { token: member.token },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+  });
   let isAlive = true;
   const listen = (name, listener) => (socket.on(name, listener), () => socket.off(name, listener));
   const transport = {
@@ -64,7 +69,7 @@ function launch(member, disk, roomIds, problems) {
 
 async function readAll(member, id) {
   const all = [];
-  for (let after = 0; after !== null; ) {
+  for (let after = 0; after !== null;) {
     const page = await member.call(chatRoutes.messages, { params: { id }, query: { after, limit: 100 } });
     all.push(...page.items);
     after = page.nextCursor && Number(page.nextCursor);
@@ -72,82 +77,90 @@ async function readAll(member, id) {
   return all;
 }
 
-test(`${MESSAGES} messages through faults: none lost, doubled or out of order (seed ${SEED})`, { timeout: 300_000 }, async () => {
-  const members = await Promise.all([1, 2, 3, 4].map(() => server.member()));
-  const group = await createGroup(server.ctx, { title: '방', regionId: 'de-berlin' });
-  for (const { id } of members) await addToGroup(server.ctx, group, id);
-  const problems = [];
-  // Each member has two devices, writes to the group and to one partner, and starts with no direct room.
-  const devices = [...members, ...members].map((member, index) => {
-    const disk = memoryStorage();
-    const device = { member, partner: members[(index % 4) ^ 1], written: [], roomIds: [group] };
-    const start = () => Object.assign(device, launch(member, disk, device.roomIds, problems));
-    return Object.assign(start(), { restart: () => (device.end(), start()) });
-  });
-  const marks = new Map();
-  const backlog = () => devices.reduce((sum, { client }) => sum + client.outbox.store.getState().length, 0);
+test(
+  `${MESSAGES} messages through faults: none lost, doubled or out of order (seed ${SEED})`,
+  { timeout: 300_000 },
+  async () => {
+    const members = await Promise.all([1, 2, 3, 4].map(() => server.member()));
+    const group = await createGroup(server.ctx, { title: '방', regionId: 'de-berlin' });
+    for (const { id } of members) await addToGroup(server.ctx, group, id);
+    const problems = [];
+    // Each member has two devices, writes to the group and to one partner, and starts with no direct room.
+    const devices = [...members, ...members].map((member, index) => {
+      const disk = memoryStorage();
+      const device = { member, partner: members[(index % 4) ^ 1], written: [], roomIds: [group] };
+      const start = () => Object.assign(device, launch(member, disk, device.roomIds, problems));
+      return Object.assign(start(), { restart: () => (device.end(), start()) });
+    });
+    const marks = new Map();
+    const backlog = () => devices.reduce((sum, { client }) => sum + client.outbox.store.getState().length, 0);
 
-  for (let written = 0; written < MESSAGES; written += 1) {
-    const device = pick(devices);
-    const { client, socket, member, partner } = device;
-    const roomId = random() < 0.9 ? group : client.presence.getState().directRooms[partner.id] ?? device.roomIds[1];
-    if (roomId && !device.roomIds.includes(roomId)) {
-      device.roomIds.push(roomId);
-      client.timelines.open(roomId);
+    for (let written = 0; written < MESSAGES; written += 1) {
+      const device = pick(devices);
+      const { client, socket, member, partner } = device;
+      const roomId = random() < 0.9 ? group : (client.presence.getState().directRooms[partner.id] ?? device.roomIds[1]);
+      if (roomId && !device.roomIds.includes(roomId)) {
+        device.roomIds.push(roomId);
+        client.timelines.open(roomId);
+      }
+      const clientId = randomUUID();
+      device.written.push(clientId);
+      client.outbox.add({ clientId, text: `메시지 ${written}`, ...(roomId ? { roomId } : { toUserId: partner.id }) });
+
+      const seen = roomId && client.timelines.store.getState()[roomId]?.throughSeq;
+      if (seen && random() < 0.02) {
+        client.markRead(roomId, seen);
+        marks.set(member.id + roomId, Math.max(seen, marks.get(member.id + roomId) ?? 0));
+      }
+      if (socket.connected && strikes('disconnects', 0.01)) {
+        socket.disconnect();
+        void sleep(random() * 150).then(() => device.socket === socket && socket.connect());
+      } else if (strikes('restarts', 0.01)) device.restart();
+      while (backlog() > 150) await sleep(2);
     }
-    const clientId = randomUUID();
-    device.written.push(clientId);
-    client.outbox.add({ clientId, text: `메시지 ${written}`, ...(roomId ? { roomId } : { toUserId: partner.id }) });
 
-    const seen = roomId && client.timelines.store.getState()[roomId]?.throughSeq;
-    if (seen && random() < 0.02) {
-      client.markRead(roomId, seen);
-      marks.set(member.id + roomId, Math.max(seen, marks.get(member.id + roomId) ?? 0));
+    isStormy = false;
+    await vi.waitFor(() => expect(backlog()).toBe(0), 60_000);
+    await sleep(200);
+    for (const { socket } of devices) socket.disconnect().connect();
+
+    const stored = new Map();
+    for (const member of [members[0], members[2]])
+      for (const { id } of (await member.call(chatRoutes.rooms, { query: {} })).items)
+        stored.set(id, await readAll(member, id));
+    const all = [...stored.values()].flat();
+    expect([stored.size, all.length]).toEqual([3, MESSAGES]);
+    expect(new Set(all.map(({ clientId }) => clientId))).toEqual(new Set(devices.flatMap(({ written }) => written)));
+
+    for (const { client, member, written, roomIds } of devices) {
+      const placeOf = new Map(written.map((clientId, place) => [clientId, place]));
+      for (const roomId of roomIds) {
+        const truth = stored.get(roomId);
+        const places = truth.flatMap(({ clientId }) => placeOf.get(clientId) ?? []);
+        expect(places).toEqual([...places].sort((a, b) => a - b));
+
+        const timeline = () => client.timelines.store.getState()[roomId];
+        await vi.waitFor(() => expect(timeline().throughSeq).toBe(truth.length), 20_000);
+        while (timeline().hasOlder && member === members[0]) await client.timelines.loadOlder(roomId);
+        const shown = shownMessages(timeline(), member.id).map(({ id }) => id);
+        expect(shown).toEqual(truth.slice(timeline().hasOlder ? -shown.length : 0).map(({ id }) => id));
+      }
     }
-    if (socket.connected && strikes('disconnects', 0.01)) {
-      socket.disconnect();
-      void sleep(random() * 150).then(() => device.socket === socket && socket.connect());
-    } else if (strikes('restarts', 0.01)) device.restart();
-    while (backlog() > 150) await sleep(2);
-  }
 
-  isStormy = false;
-  await vi.waitFor(() => expect(backlog()).toBe(0), 60_000);
-  await sleep(200);
-  for (const { socket } of devices) socket.disconnect().connect();
-
-  const stored = new Map();
-  for (const member of [members[0], members[2]])
-    for (const { id } of (await member.call(chatRoutes.rooms, { query: {} })).items) stored.set(id, await readAll(member, id));
-  const all = [...stored.values()].flat();
-  expect([stored.size, all.length]).toEqual([3, MESSAGES]);
-  expect(new Set(all.map(({ clientId }) => clientId))).toEqual(new Set(devices.flatMap(({ written }) => written)));
-
-  for (const { client, member, written, roomIds } of devices) {
-    const placeOf = new Map(written.map((clientId, place) => [clientId, place]));
-    for (const roomId of roomIds) {
-      const truth = stored.get(roomId);
-      const places = truth.flatMap(({ clientId }) => placeOf.get(clientId) ?? []);
-      expect(places).toEqual([...places].sort((a, b) => a - b));
-
-      const timeline = () => client.timelines.store.getState()[roomId];
-      await vi.waitFor(() => expect(timeline().throughSeq).toBe(truth.length), 20_000);
-      while (timeline().hasOlder && member === members[0]) await client.timelines.loadOlder(roomId);
-      const shown = shownMessages(timeline(), member.id).map(({ id }) => id);
-      expect(shown).toEqual(truth.slice(timeline().hasOlder ? -shown.length : 0).map(({ id }) => id));
+    for (const member of members) {
+      await vi.waitFor(async () => {
+        const { items, totalUnread } = await member.call(chatRoutes.rooms, { query: {} });
+        const expected = items.map(
+          ({ id }) =>
+            stored
+              .get(id)
+              .filter(({ seq, senderId }) => senderId !== member.id && seq > (marks.get(member.id + id) ?? 0)).length,
+        );
+        expect([items.map(({ unread }) => unread), totalUnread]).toEqual([expected, expected[0] + expected[1]]);
+      }, 10_000);
     }
-  }
-
-  for (const member of members) {
-    await vi.waitFor(async () => {
-      const { items, totalUnread } = await member.call(chatRoutes.rooms, { query: {} });
-      const expected = items.map(
-        ({ id }) => stored.get(id).filter(({ seq, senderId }) => senderId !== member.id && seq > (marks.get(member.id + id) ?? 0)).length,
-      );
-      expect([items.map(({ unread }) => unread), totalUnread]).toEqual([expected, expected[0] + expected[1]]);
-    }, 10_000);
-  }
-  for (const device of devices) device.end();
-  expect(problems).toEqual([]);
-  expect(Math.min(...Object.values(faults))).toBeGreaterThan(10);
-});
+    for (const device of devices) device.end();
+    expect(problems).toEqual([]);
+    expect(Math.min(...Object.values(faults))).toBeGreaterThan(10);
+  },
+);

@@ -1,0 +1,296 @@
+import { chatRoutes } from '@hanin/contract/chat';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { setNotice } from '../server/src/modules/chat/groups';
+import { chatter, texts } from '../server/src/testing/chat';
+import { hostMeetup, joinMeetup } from '../server/src/testing/meetups';
+import { uploadPhoto } from '../server/src/testing/photos';
+import { button, expect, field, snap, tab, test, text } from './support/fixtures';
+import { restartOffline } from './support/offline';
+
+const composer = (page: Page) => field(page, '메시지 보내기');
+const list = (page: Page) => page.getByTestId('messages');
+
+async function write(page: Page, words: string) {
+  await composer(page).fill(words);
+  await button(page, '전송').click();
+}
+
+async function choosePhoto(page: Page) {
+  const buffer = await sharp({ create: { width: 600, height: 400, channels: 3, background: '#7aa' } })
+    .jpeg()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, '사진 보내기').click();
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+test('check 6: Message on a profile reaches the other member in a new direct room', async ({ server, open }) => {
+  const [a, b] = [await server.member({ nickname: '지훈' }), await server.member({ nickname: '서아' })];
+  const [pageA, pageB] = [await open(a, `/users/${b.id}`), await open(b, '/chats')];
+  await expect(text(pageB, '아직 대화가 없어요')).toBeVisible();
+  await button(pageA, /^메시지/).click();
+  await expect(text(pageA, '먼저 인사를 건네 보세요')).toBeVisible();
+  expect((await composer(pageA).boundingBox())?.height).toBe(44);
+  await snap(pageA, 'direct-empty');
+  await composer(pageA).fill('hi');
+  await composer(pageA).press('Enter');
+
+  await expect(tab(pageB, '채팅')).toHaveAccessibleName(/1개/);
+  await pageB.getByRole('link', { name: /지훈.*hi/ }).click();
+  await expect(text(list(pageB), 'hi')).toBeVisible();
+  await expect(composer(pageA)).toBeFocused();
+  await expect(pageA.getByLabel('1명 안 읽음')).toBeVisible();
+
+  await write(pageB, '반가워요');
+  await expect(text(pageA, '반가워요')).toBeVisible();
+  await expect(pageA.getByLabel('1명 안 읽음')).toHaveCount(0);
+  await composer(pageB).fill('저는');
+  await expect(text(pageA, '서아 님이 입력 중…')).toBeVisible();
+
+  await button(pageB, '뒤로').click();
+  await expect(tab(pageB, '채팅')).toHaveAccessibleName('채팅');
+  await pageB.reload();
+  await pageB.getByRole('link', { name: /지훈/ }).click();
+  await expect(composer(pageB)).toHaveValue('저는');
+});
+
+test('check 7: after a block nothing is delivered and the room is hidden', async ({ server, open }) => {
+  const [a, b] = [await server.member(), await chatter(server, { nickname: '지훈' })];
+  const { roomId } = await b.say({ toUserId: a.id }, '안녕하세요');
+  const [pageA, pageB] = [await open(a, `/rooms/${roomId}`), await open(b, `/rooms/${roomId}`)];
+  await button(pageA, '메뉴').click();
+  await snap(pageA, 'direct-menu');
+  await button(pageA.getByRole('dialog'), '차단').click();
+  await button(pageA, '차단하기').click();
+  await expect(text(pageA, '아직 대화가 없어요')).toBeVisible();
+
+  await write(pageB, '왜 답이 없어요');
+  await expect(text(pageB, '보내는 중')).toHaveCount(0);
+  await expect(text(pageB, '왜 답이 없어요')).toBeVisible();
+  await expect(text(pageB, '전송 실패')).toHaveCount(0);
+  await expect(text(pageA, '아직 대화가 없어요')).toBeVisible();
+  await expect.poll(() => pageA.evaluate(() => JSON.stringify(localStorage))).not.toContain('안녕하세요');
+
+  await pageA.goto('/settings/blocked');
+  await expect(text(pageA, '지훈')).toBeVisible();
+  await snap(pageA, 'blocked');
+  await button(pageA, '차단 풀기').click();
+  await expect(text(pageA, '차단한 회원이 없어요')).toBeVisible();
+  await pageA.goto(`/rooms/${roomId}`);
+  await expect(text(pageA, '안녕하세요')).toBeVisible();
+  await expect(text(pageA, '왜 답이 없어요')).toHaveCount(0);
+});
+
+test('messages written offline outlive a reload, and arrive once and in order', async ({ server, open }) => {
+  const [a, b] = [await server.member(), await chatter(server)];
+  const { roomId } = await b.say({ toUserId: a.id }, '어디예요?');
+  const page = await open(a, `/rooms/${roomId}`);
+  await expect(text(page, '어디예요?')).toBeVisible();
+  await restartOffline(page, '어디예요?');
+  await write(page, '하나');
+  await choosePhoto(page);
+  await expect(text(page, '보내는 중')).toHaveCount(2);
+  await write(page, '둘');
+  await b.say({ roomId }, '기다릴게요');
+  await page.reload();
+  await expect(text(page, '보내는 중')).toHaveCount(3);
+  await expect(text(page, '어디예요?')).toBeVisible();
+  await snap(page, 'offline');
+
+  await page.context().setOffline(false);
+  await expect(text(page, '보내는 중')).toHaveCount(0, { timeout: 15_000 });
+  const stored = (await b.history(roomId)).items.map((message) => message.text ?? 'photo');
+  expect(stored).toEqual(['어디예요?', '기다릴게요', '하나', 'photo', '둘']);
+  // The list is inverted, so the page holds the latest first.
+  await expect(list(page).getByRole('button')).toHaveText(['둘', '', '하나', '기다릴게요', '어디예요?']);
+});
+
+test("a stranger's links and photos are held back, and a scam cue is pointed out", async ({ server, open }) => {
+  const me = await server.member();
+  const stranger = await chatter(server, {
+    nickname: '지훈',
+    status: 'traveller',
+    homeRegionId: 'kr-seoul',
+    currentRegionId: 'de-berlin',
+  });
+  const meetup = await hostMeetup(me);
+  const { roomId } = await stranger.say(
+    { toUserId: me.id, about: { type: 'meetup', id: meetup.id } },
+    '혹시 유로 환전도 가능하세요?',
+  );
+  await stranger.say({ roomId }, 'https://example.com/pay에서 봐 주세요');
+  await stranger.send({ roomId, photoUrl: await uploadPhoto(server, stranger) });
+  const page = await open(me, `/rooms/${roomId}`);
+  const link = page.getByRole('link', { name: 'https://example.com/pay', exact: true });
+
+  await expect(text(page, '오늘 가입 · 함께한 모임 없음')).toBeVisible();
+  await expect(text(page, '개인 간 환전은 사기가 잦아요')).toBeVisible();
+  await expect(text(page, meetup.title)).toBeVisible();
+  await expect(text(page, '눌러서 보기')).toBeVisible();
+  await expect(link.or(list(page).locator('img'))).toHaveCount(0);
+  await snap(page, 'stranger');
+
+  await write(page, '환전은 은행을 이용해 주세요');
+  await expect(link).toBeVisible();
+  await expect(text(page, '처음 대화하는 회원이에요')).toHaveCount(0);
+  await button(page, '사진').click();
+  await expect(page.getByRole('dialog').locator('img')).toBeVisible();
+});
+
+test('a refused message says why, and can be sent again', async ({ server, open }) => {
+  const [a, b] = [await server.member(), await server.member()];
+  const [pageA, pageB] = [await open(a, `/rooms/with/${b.id}`), await open(b, '/settings/messages')];
+  const choose = async (name: string, acceptFrom: string) => {
+    await pageB.getByRole('radio', { name }).click();
+    await expect.poll(() => b.call(chatRoutes.settings)).toEqual({ acceptFrom });
+  };
+  await composer(pageA).fill('안녕하세요');
+  await choose('받지 않음', 'nobody');
+  await snap(pageB, 'message-settings');
+  await button(pageA, '전송').click();
+  await expect(text(pageA, '이 회원은 새 대화를 받지 않아요.')).toBeVisible();
+  await snap(pageA, 'refused');
+  await choose('모든 회원', 'everyone');
+  await button(pageA, '다시 보내기').click();
+  await expect(pageA.getByLabel('1명 안 읽음')).toBeVisible();
+  await expect(text(pageA, '안녕하세요')).toHaveCount(1);
+});
+
+test('in a group: notice, reply, delete, members, mute and leave', async ({ server, open }) => {
+  const [host, guest] = [await chatter(server, { nickname: '도윤' }), await server.member({ nickname: '민지' })];
+  const meetup = await hostMeetup(host);
+  const roomId = meetup.chatId ?? '';
+  await setNotice(server.ctx, roomId, '북문 앞에서 만나요. 물은 각자 챙겨 오세요!');
+  await joinMeetup(guest, meetup);
+  await joinMeetup(await server.member({ nickname: '태오' }), meetup);
+  await host.say({ roomId }, '환영해요!');
+  await host.say({ roomId }, '토요일 7시 괜찮으세요?');
+  const page = await open(guest, '/chats');
+  await page.getByRole('link', { name: /티어가르텐/ }).click();
+  await expect(text(page, '북문 앞에서 만나요')).toBeVisible();
+  await expect(text(page, '여기부터 새 메시지')).toBeVisible();
+
+  await button(page, '토요일 7시 괜찮으세요?').click();
+  await button(page, '답장').click();
+  await write(page, '네, 좋아요');
+  await expect(button(page, /도윤 님에게 답장.*네, 좋아요/)).toBeVisible();
+  await write(page, '잘못 보냄');
+  await expect(page.getByLabel('2명 안 읽음')).toHaveCount(2);
+  await button(page, '잘못 보냄').click();
+  await button(page, '모두에게서 삭제').click();
+  await button(page, '삭제').click();
+  await expect(text(list(page), '삭제된 메시지예요')).toBeVisible();
+  expect(texts((await host.history(roomId)).items)).not.toContain('잘못 보냄');
+  await snap(page, 'group');
+
+  const choose = async (item: string) => {
+    await button(page, '메뉴').click();
+    await button(page, item).click();
+  };
+  await choose('대화 상대');
+  await expect(button(page, '태오 님에게 메시지')).toBeVisible();
+  await snap(page, 'members');
+  await button(page, '뒤로').click();
+  await choose('알림 끄기');
+  await host.say({ toUserId: guest.id }, '길 찾기 어려우면 연락 주세요');
+  await button(page, '뒤로').click();
+  await expect(page.getByLabel('알림 꺼짐')).toBeVisible();
+  await snap(page, 'chats');
+  await page.getByRole('link', { name: /티어가르텐/ }).click();
+  await choose('나가기');
+  await button(page, '나가기').click();
+  await expect(tab(page, '채팅')).toBeVisible();
+  await expect(text(page, /티어가르텐/)).toHaveCount(0);
+});
+
+test('a new message raises a notification unless its room is muted', async ({ server, open }) => {
+  const [me, quiet, loud] = [await server.member(), await chatter(server), await chatter(server)];
+  const { roomId } = await quiet.say({ toUserId: me.id }, '처음');
+  await me.call(chatRoutes.mute, { params: { id: roomId }, body: { muted: true } });
+  const page = await open(me, '/chats');
+  await expect(page.getByLabel('알림 꺼짐')).toBeVisible();
+  await page.evaluate(`
+    window.alerts = [];
+    Object.defineProperty(document, 'hidden', { value: true });
+    window.Notification = class { static permission = 'granted'; constructor(_title, { body }) { alerts.push(body); } close() {} };
+  `);
+  await quiet.say({ roomId }, '조용히');
+  await expect(text(page, '조용히')).toBeVisible();
+  await loud.say({ toUserId: me.id }, '크게');
+  await expect.poll(() => page.evaluate('alerts')).toEqual(['크게']);
+});
+
+test.describe('a long room', () => {
+  async function longRoom({ server, open }) {
+    const [me, other] = [await server.member(), await chatter(server)];
+    const { roomId } = await other.say({ toUserId: me.id }, '말 0');
+    await Promise.all(Array.from({ length: 119 }, (_, n) => other.say({ roomId }, `말 ${n + 1}`)));
+    const page: Page = await open(me, `/rooms/${roomId}`);
+    await expect(button(page, '말 119')).toBeInViewport();
+    return { page, other, roomId };
+  }
+
+  test('holds its place as newer and older messages come', async ({ server, open }) => {
+    const { page, other, roomId } = await longRoom({ server, open });
+    const scrollTo = (top: number) => list(page).evaluate((element, y) => void (element.scrollTop = y), top);
+    await scrollTo(300);
+    await expect(button(page, '최신 메시지로')).toBeVisible();
+    const place = await button(page, '말 110').boundingBox();
+    await other.say({ roomId }, '새로 온 말');
+    await expect(text(page, '새 메시지 1개')).toBeVisible();
+    expect(await button(page, '말 110').boundingBox()).toEqual(place);
+    await expect(async () => {
+      await scrollTo(100_000);
+      await expect(button(page, '말 0')).toBeInViewport({ timeout: 300 });
+    }).toPass();
+    await button(page, '최신 메시지로').click();
+    await expect(button(page, '새로 온 말')).toBeInViewport();
+  });
+
+  test('typing draws nothing of the list again', async ({ server, open }) => {
+    const { page } = await longRoom({ server, open });
+    // React reports each commit to this hook. A list that rendered again has new props or state.
+    await page.addInitScript(`
+      window.versions = new Set();
+      window.commits = 0;
+      window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot(_id, root) {
+        commits += 1;
+        for (const stack = [root.current]; stack.length > 0; ) {
+          const fiber = stack.pop();
+          if (fiber.memoizedProps?.testID === 'messages') return void versions.add(fiber.memoizedProps);
+          stack.push(...[fiber.sibling, fiber.child].filter(Boolean));
+        }
+      } };
+    `);
+    await page.reload();
+    await composer(page).pressSequentially('a');
+    await page.waitForLoadState('networkidle');
+    await page.evaluate('versions.clear(), (commits = 0)');
+    await composer(page).pressSequentially('0123456789');
+    expect(await page.evaluate('[commits >= 10, versions.size]')).toEqual([true, 1]);
+  });
+
+  test('your own bubble shows within 100 ms at 4× CPU slowdown', async ({ server, open }) => {
+    test.skip(!process.env.MEASURE, 'Timings are noisy. Set MEASURE=1 on a quiet machine.');
+    const { page } = await longRoom({ server, open });
+    await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+    const times: number[] = [];
+    for (let n = 0; n < 9; n += 1) {
+      await composer(page).fill(`빠르게 ${n}`);
+      await page.waitForTimeout(1000);
+      const elapsed = composer(page).evaluate(async (input: HTMLTextAreaElement) => {
+        const [words, start] = [input.value, performance.now()];
+        input.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter' }));
+        do await new Promise(requestAnimationFrame);
+        while (!document.querySelector('[data-testid=messages]')?.textContent?.includes(words));
+        // A task queued in a frame runs once that frame is painted.
+        await new Promise((painted) => setTimeout(painted));
+        return performance.now() - start;
+      });
+      times.push(Math.round(await elapsed));
+    }
+    console.log(`Own bubble, in ms: ${times.join(' ')}`);
+    expect(times.sort((a, b) => a - b)[4]).toBeLessThan(100);
+  });
+});
