@@ -32,6 +32,7 @@ export const authErrors = defineErrors({
     en: 'This email cannot be used for a new account. If you have one, sign in.',
   },
   wrong_credentials: { status: 401, ko: '이메일이나 비밀번호가 맞지 않아요.', en: 'The email or password is wrong.' },
+  wrong_password: { status: 403, ko: '비밀번호가 맞지 않아요.', en: 'That password is wrong.' },
 });
 
 export const authRoutes = {
@@ -65,6 +66,13 @@ export const authRoutes = {
     path: '/auth/logout',
     access: 'account',
     summary: 'End this sign-in and its sockets',
+    response: Done,
+  }),
+  signOutEverywhere: route({
+    method: 'POST',
+    path: '/auth/logout-all',
+    access: 'account',
+    summary: 'End every sign-in of this account and their sockets',
     response: Done,
   }),
 };

@@ -1,3 +1,7 @@
+CREATE TABLE "barred_identities" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -254,6 +258,40 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_kind" CHECK ("notifications"."kind" in ('meetup', 'reminder', 'question', 'urgent', 'safety'))
 );
 --> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "social_codes" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"refresh_token" text,
+	"challenge" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "social_identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"refresh_token" text,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "social_identities_provider_subject_pk" PRIMARY KEY("provider","subject"),
+	CONSTRAINT "social_identities_provider" CHECK ("social_identities"."provider" in ('kakao', 'naver', 'google', 'apple'))
+);
+--> statement-breakpoint
+CREATE TABLE "social_visits" (
+	"state" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"return_to" text NOT NULL,
+	"nonce" text NOT NULL,
+	"pkce_verifier" text,
+	"challenge" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "helpful_answers" (
 	"question_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid
@@ -320,6 +358,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY (
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "helpful_answers" ADD CONSTRAINT "helpful_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_session_id_past_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."past_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -367,6 +407,8 @@ CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_i
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about") WHERE "notifications"."about" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "password_resets_by_user" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "social_identities_by_user" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "helpful_answers_by_user" ON "helpful_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participations_by_user" ON "participations" USING btree ("user_id","ended_at","session_id");--> statement-breakpoint
 CREATE INDEX "past_sessions_by_host" ON "past_sessions" USING btree ("host_id","ended_at","id");--> statement-breakpoint

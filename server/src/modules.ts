@@ -1,3 +1,4 @@
+import { accountModule } from './modules/account/module';
 import { authModule } from './modules/auth/module';
 import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
@@ -7,12 +8,15 @@ import { meetupsModule } from './modules/meetups/module';
 import { membersModule } from './modules/members/module';
 import { moderationModule } from './modules/moderation/module';
 import { notificationsModule } from './modules/notifications/module';
+import { passwordsModule } from './modules/passwords/module';
 import { policiesModule } from './modules/policies/module';
 import { regionsModule } from './modules/regions/module';
+import { socialModule } from './modules/social/module';
 import { trustModule } from './modules/trust/module';
 import type { Module } from './platform/module';
 
 export const MODULES: readonly Module[] = [
+  accountModule,
   authModule,
   blocksModule,
   chatModule,
@@ -22,7 +26,9 @@ export const MODULES: readonly Module[] = [
   membersModule,
   moderationModule,
   notificationsModule,
+  passwordsModule,
   policiesModule,
   regionsModule,
+  socialModule,
   trustModule,
 ];

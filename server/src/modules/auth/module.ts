@@ -1,29 +1,31 @@
-import { authRoutes } from '@hanin/contract/auth';
+import { authErrors, authRoutes } from '@hanin/contract/auth';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
-import type { RateRule } from '../../platform/rate-limit';
+import { Refusal } from '../../platform/refusal';
 import { enrol } from '../members/enrolment';
+import { users } from '../members/tables';
+import { barIfBanned, barringKey, isBarred } from './barring';
 import { hashPassword, memberWithPassword } from './passwords';
-import { endExpiredSignIns, endSignIns, renewSignIn, startSignIn } from './sign-ins';
+import { GUESS_RATE, SIGN_IN_RATE, SIGN_UP_RATE } from './rates';
+import { endAllSignIns, endExpiredSignIns, endSignIns, renewSignIn, startSignIn } from './sign-ins';
 import { signIns } from './tables';
 import { signingKey } from './tokens';
 
-// Per address, with room for 50 people and their typos on one café network.
-const SIGN_UP_RATE: RateRule = { name: 'sign-up', points: 200, seconds: 3600 };
-const SIGN_IN_RATE: RateRule = { name: 'sign-in', points: 300, seconds: 600 };
-// Per address and account together, so that a stranger elsewhere cannot lock a member out.
-const GUESS_RATE: RateRule = { name: 'guess', points: 10, seconds: 600 };
-
 export const authModule: Module = {
   name: 'auth',
-  start: async (ctx) => void (await signingKey(ctx)),
+  start: async (ctx) => void (await Promise.all([signingKey(ctx), barringKey(ctx)])),
   routes: [
     handle(
       authRoutes.signUp,
       async ({ ctx, body, language }) => {
         const credentials = { email: body.email, passwordHash: await hashPassword(body.password) };
-        return ctx.transaction(async () => startSignIn(ctx, await enrol(ctx, body, credentials, language)));
+        return ctx.transaction(async () => {
+          const userId = await enrol(ctx, body, credentials, language);
+          // Checked after the insert, which waits for a deletion that is freeing this address.
+          if (await isBarred(ctx, body.email)) throw new Refusal(authErrors.email_taken, { field: 'email' });
+          return startSignIn(ctx, userId);
+        });
       },
       { rate: SIGN_UP_RATE },
     ),
@@ -40,6 +42,14 @@ export const authModule: Module = {
       await endSignIns(ctx, eq(signIns.id, viewer.signInId));
       return DONE;
     }),
+    handle(authRoutes.signOutEverywhere, async ({ ctx, viewer }) => {
+      await endAllSignIns(ctx, viewer.id);
+      return DONE;
+    }),
   ],
   sweeps: [endExpiredSignIns],
+  async erase(ctx, userId) {
+    const [user] = await ctx.db.select({ email: users.email }).from(users).where(eq(users.id, userId));
+    if (user?.email) await barIfBanned(ctx, userId, user.email);
+  },
 };

@@ -34,6 +34,10 @@ export async function endSignIns(ctx: Context, which: SQL): Promise<void> {
   for (const userId of new Set(ended.map((signIn) => signIn.userId))) announceMemberChange(ctx, userId);
 }
 
+export function endAllSignIns(ctx: Context, userId: string): Promise<void> {
+  return endSignIns(ctx, eq(signIns.userId, userId));
+}
+
 export function endExpiredSignIns(ctx: Context): Promise<void> {
   return endSignIns(ctx, lte(signIns.expiresAt, ctx.clock.now()));
 }

@@ -1,4 +1,4 @@
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant } from '../../platform/database/columns';
 import { users } from '../members/tables';
 
@@ -14,3 +14,6 @@ export const signIns = pgTable(
   },
   (table) => [index('sign_ins_by_user').on(table.userId), index('sign_ins_by_expiry').on(table.expiresAt)],
 );
+
+/** Keyed hashes of the emails and social identities of banned members who then deleted their account. */
+export const barredIdentities = pgTable('barred_identities', { hash: text().primaryKey() });

@@ -1,0 +1,33 @@
+import { say, type Language, type Localized } from '@hanin/contract/language';
+import { passwordErrors, RESET_LIFETIME } from '@hanin/contract/passwords';
+import { MINUTE } from '@hanin/contract/time';
+import type { Context } from '../../platform/context';
+import { mailerOf } from '../../platform/mail';
+import type { RateRule } from '../../platform/rate-limit';
+import { found } from '../../platform/refusal';
+import { createResetLink } from './resets';
+
+/** Counted for every address, known or not, so that a refusal tells nothing either. */
+const MAILBOX_RATE: RateRule = { name: 'reset-mail', points: 3, seconds: 900 };
+
+const SUBJECT: Localized = { ko: '비밀번호 재설정 링크예요', en: 'Reset your password' };
+const BODY: Localized = {
+  ko: '아래 링크에서 새 비밀번호를 정해 주세요. {minutes}분 동안 한 번만 쓸 수 있어요.\n\n{link}\n\n요청한 적이 없다면 이 메일은 무시해도 괜찮아요.',
+  en: 'Choose a new password at this link. It works once, for {minutes} minutes.\n\n{link}\n\nIf you did not ask for it, you can ignore this mail.',
+};
+
+/** Returns before the address is looked up, so that not even the reply's timing tells who has an account. */
+export async function mailResetLink(ctx: Context, email: string, language: Language): Promise<void> {
+  const send = found(mailerOf(ctx), passwordErrors.mail_unavailable);
+  await ctx.limiter.consume(MAILBOX_RATE, email);
+  createResetLink(ctx, email)
+    .then((link) => {
+      if (!link) return undefined;
+      const text = say(BODY, language, { link, minutes: RESET_LIFETIME / MINUTE });
+      return send({ to: email, subject: SUBJECT[language], text });
+    })
+    // A mail server's own words can quote the address.
+    .catch(({ code, responseCode }: { code?: string; responseCode?: number }) =>
+      ctx.log.warn({ code, responseCode }, 'reset mail not sent'),
+    );
+}

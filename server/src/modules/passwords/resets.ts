@@ -1,0 +1,60 @@
+import type { SignedIn } from '@hanin/contract/auth';
+import { passwordErrors, RESET_LIFETIME } from '@hanin/contract/passwords';
+import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import type * as z from 'zod';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { found } from '../../platform/refusal';
+import { digestOf, newCode } from '../auth/one-time-codes';
+import { hashPassword } from '../auth/passwords';
+import { endAllSignIns, startSignIn } from '../auth/sign-ins';
+import { users } from '../members/tables';
+import { passwordResets } from './tables';
+
+type Answer = z.input<typeof SignedIn>;
+
+/** Null if no member has the address. The token is in the fragment, which reaches no proxy's log. */
+export async function createResetLink(ctx: Context, email: string): Promise<string | null> {
+  const [user] = await ctx.db.select({ id: users.id }).from(users).where(eq(users.email, email));
+  if (!user) return null;
+  const { code, digest } = newCode();
+  await ctx.db
+    .insert(passwordResets)
+    .values({ digest, userId: user.id, expiresAt: later(ctx.clock.now(), RESET_LIFETIME) });
+  return `${ctx.publicUrl}/reset-password#${code}`;
+}
+
+export async function forgetResets(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.delete(passwordResets).where(eq(passwordResets.userId, userId));
+}
+
+/** Whoever held the old password, a token or a reset link is shut out. */
+function replaceHash(ctx: Context, userId: string, passwordHash: string): Promise<Answer> {
+  return ctx.transaction(async () => {
+    const [user] = await ctx.db
+      .update(users)
+      .set({ passwordHash })
+      .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')))
+      .returning({ id: users.id });
+    await forgetResets(ctx, found(user).id);
+    await endAllSignIns(ctx, userId);
+    return startSignIn(ctx, userId);
+  });
+}
+
+export async function changePassword(ctx: Context, userId: string, password: string): Promise<Answer> {
+  return replaceHash(ctx, userId, await hashPassword(password));
+}
+
+export async function resetPassword(ctx: Context, token: string, password: string): Promise<Answer> {
+  const passwordHash = await hashPassword(password);
+  const [reset] = await ctx.db
+    .delete(passwordResets)
+    .where(and(eq(passwordResets.digest, digestOf(token)), gt(passwordResets.expiresAt, ctx.clock.now())))
+    .returning();
+  return replaceHash(ctx, found(reset, passwordErrors.reset_expired).userId, passwordHash);
+}
+
+export async function dropExpiredResets(ctx: Context): Promise<void> {
+  await ctx.db.delete(passwordResets).where(lte(passwordResets.expiresAt, ctx.clock.now()));
+}

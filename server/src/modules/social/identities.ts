@@ -1,0 +1,83 @@
+import type { SignedIn } from '@hanin/contract/auth';
+import type { Language } from '@hanin/contract/language';
+import { socialErrors, type SocialProof, type SocialSignUp } from '@hanin/contract/social';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { found, Refusal } from '../../platform/refusal';
+import { barIfBanned, isBarred } from '../auth/barring';
+import { digestOf } from '../auth/one-time-codes';
+import { startSignIn } from '../auth/sign-ins';
+import { enrol } from '../members/enrolment';
+import { logProviderFailure, revoke, type Identity } from './openid';
+import { socialCodes, socialIdentities } from './tables';
+
+type Answer = z.input<typeof SignedIn>;
+
+/** An email has no space, so the two kinds of barred identity cannot collide. */
+const nameOf = ({ provider, subject }: Identity): string => `${provider} ${subject}`;
+
+function provenBy(ctx: Context, { code, verifier }: SocialProof): SQL | undefined {
+  return and(
+    eq(socialCodes.digest, digestOf(code)),
+    eq(socialCodes.challenge, digestOf(verifier)),
+    gt(socialCodes.expiresAt, ctx.clock.now()),
+  );
+}
+
+async function refuseBarred(ctx: Context, identity: Identity): Promise<void> {
+  if (await isBarred(ctx, nameOf(identity))) throw new Refusal(socialErrors.identity_barred);
+}
+
+/** Null for someone new, whose code then stays good for `signUpWithCode`. */
+export function signInWithCode(ctx: Context, proof: SocialProof): Promise<Answer | null> {
+  return ctx.transaction(async () => {
+    const [row] = await ctx.db.select().from(socialCodes).where(provenBy(ctx, proof)).for('update');
+    const code = found(row, socialErrors.social_expired);
+    const [known] = await ctx.db
+      .update(socialIdentities)
+      .set({ refreshToken: code.refreshToken })
+      .where(and(eq(socialIdentities.provider, code.provider), eq(socialIdentities.subject, code.subject)))
+      .returning();
+    if (!known) return refuseBarred(ctx, code).then(() => null);
+    await ctx.db.delete(socialCodes).where(eq(socialCodes.digest, code.digest));
+    return startSignIn(ctx, known.userId);
+  });
+}
+
+/** A refusal, such as a taken nickname, rolls back and so leaves the code good for another try. */
+export function signUpWithCode(ctx: Context, body: z.output<typeof SocialSignUp>, language: Language): Promise<Answer> {
+  return ctx.transaction(async () => {
+    const [row] = await ctx.db.delete(socialCodes).where(provenBy(ctx, body)).returning();
+    const { provider, subject, refreshToken } = found(row, socialErrors.social_expired);
+    const userId = await enrol(ctx, body, { email: null, passwordHash: null }, language);
+    const [linked] = await ctx.db
+      .insert(socialIdentities)
+      .values({ provider, subject, refreshToken, userId })
+      .onConflictDoNothing()
+      .returning();
+    await refuseBarred(ctx, found(linked, socialErrors.social_expired));
+    return startSignIn(ctx, userId);
+  });
+}
+
+export async function eraseIdentities(ctx: Context, userId: string): Promise<void> {
+  for (const identity of await ctx.db.delete(socialIdentities).where(eq(socialIdentities.userId, userId)).returning()) {
+    await barIfBanned(ctx, userId, nameOf(identity));
+    const { provider, refreshToken } = identity;
+    if (!refreshToken) continue;
+    ctx.afterCommit(() => {
+      revoke(ctx, provider, refreshToken).catch((error: unknown) => logProviderFailure(ctx, provider, error));
+    });
+  }
+}
+
+export async function exportIdentities(ctx: Context, userId: string): Promise<Record<string, unknown>> {
+  const { provider, subject } = socialIdentities;
+  return {
+    identities: await ctx.db
+      .select({ provider, subject })
+      .from(socialIdentities)
+      .where(eq(socialIdentities.userId, userId)),
+  };
+}

@@ -1,0 +1,78 @@
+import { socialErrors, type Provider } from '@hanin/contract/social';
+import * as openid from 'openid-client';
+import type { Context } from '../../platform/context';
+import { found } from '../../platform/refusal';
+import { providersOf, type ProviderSettings } from './providers';
+
+const TIMEOUT_SECONDS = 10;
+
+/** What ties the provider's answer to our request. */
+export interface Checks {
+  state: string;
+  nonce: string;
+  pkceVerifier: string | null;
+}
+
+export interface Identity {
+  provider: Provider;
+  subject: string;
+  refreshToken: string | null;
+}
+
+export const callbackPath = (provider: Provider): string => `/api/social/${provider}/callback`;
+
+async function connect(ctx: Context, provider: Provider): Promise<ProviderSettings & { client: openid.Configuration }> {
+  const settings = found(providersOf(ctx).get(provider), socialErrors.provider_unavailable);
+  const issuer = new URL(settings.issuer);
+  const client = await openid.discovery(issuer, settings.clientId, await settings.clientSecret(), undefined, {
+    timeout: TIMEOUT_SECONDS,
+    execute: issuer.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
+  });
+  return { ...settings, client };
+}
+
+export async function providerPage(ctx: Context, provider: Provider): Promise<{ url: string; checks: Checks }> {
+  const { client, parameters } = await connect(ctx, provider);
+  const [state, nonce] = [openid.randomState(), openid.randomNonce()];
+  const pkceVerifier = client.serverMetadata().supportsPKCE() ? openid.randomPKCECodeVerifier() : null;
+  const url = openid.buildAuthorizationUrl(client, {
+    ...parameters,
+    redirect_uri: ctx.publicUrl + callbackPath(provider),
+    state,
+    nonce,
+    ...(pkceVerifier && {
+      code_challenge: await openid.calculatePKCECodeChallenge(pkceVerifier),
+      code_challenge_method: 'S256',
+    }),
+  });
+  return { url: url.href, checks: { state, nonce, pkceVerifier } };
+}
+
+/** Trades the provider's answer for an ID token, which the library checks for issuer, audience, nonce and expiry. */
+export async function identify(
+  ctx: Context,
+  provider: Provider,
+  answer: URLSearchParams,
+  { state, nonce, pkceVerifier }: Checks,
+): Promise<Identity> {
+  const { client, repeatsState, revokesOnDeletion } = await connect(ctx, provider);
+  const tokens = await openid.authorizationCodeGrant(
+    client,
+    new URL(`${ctx.publicUrl}${callbackPath(provider)}?${answer}`),
+    { expectedState: state, expectedNonce: nonce, pkceCodeVerifier: pkceVerifier ?? undefined },
+    repeatsState ? { state } : undefined,
+  );
+  const refreshToken = revokesOnDeletion ? (tokens.refresh_token ?? null) : null;
+  return { provider, subject: found(tokens.claims()).sub, refreshToken };
+}
+
+export async function revoke(ctx: Context, provider: Provider, refreshToken: string): Promise<void> {
+  const { client } = await connect(ctx, provider);
+  await openid.tokenRevocation(client, refreshToken, { token_type_hint: 'refresh_token' });
+}
+
+/** The library's errors carry the provider's whole answer, tokens included, so only their codes are logged. */
+export function logProviderFailure(ctx: Context, provider: Provider, failure: unknown): void {
+  const { name, code, error } = failure as { name?: string; code?: string; error?: string };
+  ctx.log.warn({ provider, type: name, code, answer: error }, 'sign-in provider failed');
+}

@@ -1,0 +1,45 @@
+import { PROVIDERS, RETURN_TARGETS } from '@hanin/contract/social';
+import { check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, oneOf } from '../../platform/database/columns';
+import { users } from '../members/tables';
+
+const identityColumns = {
+  provider: text({ enum: PROVIDERS }).notNull(),
+  subject: text().notNull(),
+  /** Kept only for a provider that wants it revoked when the account is deleted. */
+  refreshToken: text(),
+};
+
+export const socialIdentities = pgTable(
+  'social_identities',
+  {
+    ...identityColumns,
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.provider, table.subject] }),
+    index('social_identities_by_user').on(table.userId),
+    check('social_identities_provider', oneOf(table.provider, PROVIDERS)),
+  ],
+);
+
+/** Someone is at the provider's page. It is kept here because Apple's return by form post brings no cookie. */
+export const socialVisits = pgTable('social_visits', {
+  state: text().primaryKey(),
+  provider: text({ enum: PROVIDERS }).notNull(),
+  returnTo: text({ enum: RETURN_TARGETS }).notNull(),
+  nonce: text().notNull(),
+  pkceVerifier: text(),
+  challenge: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** The provider has vouched for someone, and the app has yet to trade its one-time code. */
+export const socialCodes = pgTable('social_codes', {
+  digest: text().primaryKey(),
+  ...identityColumns,
+  challenge: text().notNull(),
+  expiresAt: instant().notNull(),
+});
