@@ -62,4 +62,9 @@ export const commonErrors = defineErrors({
     ko: '서버가 잠시 응답하지 못해요. 곧 다시 시도해 주세요.',
     en: 'The server is briefly unavailable. Please try again soon.',
   },
+  storage_full: {
+    status: 507,
+    ko: '서버 저장 공간이 부족해서 저장하지 못했어요. 잠시 뒤에 다시 시도해 주세요.',
+    en: 'The server is out of storage, so this was not saved. Please try again later.',
+  },
 });

@@ -8,4 +8,11 @@ export const healthRoutes = {
     summary: 'Whether the process is up',
     response: Done,
   }),
+  ready: route({
+    method: 'GET',
+    path: '/health/ready',
+    access: 'public',
+    summary: 'Whether the process can serve: 503 while it cannot reach the database',
+    response: Done,
+  }),
 };

@@ -4,11 +4,15 @@ import type { DestinationStream, Logger } from 'pino';
 import { MODULES } from './modules';
 import { createAuthenticator } from './modules/auth/authenticator';
 import { systemClock, type Clock } from './platform/clock';
+import { ALONE } from './platform/cluster/cluster';
+import { joinCluster } from './platform/cluster/postgres-cluster';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database/database';
 import { openDatabase } from './platform/database/open';
 import { createHttpServer, registerHttp } from './platform/http/server';
+import { prepareShutdown } from './platform/http/shutdown';
 import { createLog } from './platform/log';
+import { createMetrics } from './platform/metrics';
 import { createRateLimiter } from './platform/rate-limit';
 import { createLive } from './platform/realtime/live';
 import { createSocketServer, registerSockets } from './platform/realtime/sockets';
@@ -23,7 +27,7 @@ export interface AppOptions {
   logTo?: DestinationStream;
 }
 
-export interface App {
+export interface App extends Pick<Database, 'answerCalls'> {
   ctx: Context;
   http: FastifyInstance;
   /** Starts serving and sweeping. Returns the local address. */
@@ -43,8 +47,11 @@ export async function createApp({
   const settings = readEnvironment(Settings, environment);
   const log = createLog(settings, logTo);
   const database = await (openOther ? openOther(log) : openDatabase(settings, log));
-  const http = createHttpServer(log);
+  const http = createHttpServer(settings, log);
+  const shutDown = prepareShutdown(http);
   const io = createSocketServer(http.server);
+  const cluster = settings.DATABASE_URL ? await joinCluster(io, settings.DATABASE_URL, log) : ALONE;
+  const metrics = settings.METRICS_PORT === undefined ? undefined : createMetrics(http, io, cluster);
   const localUrl = (): string => {
     const host = /^(0\.0\.0\.0|::)$/.test(settings.HOST) ? '127.0.0.1' : settings.HOST;
     return `http://${host.includes(':') ? `[${host}]` : host}:${(http.server.address() as AddressInfo | null)?.port ?? settings.PORT}`;
@@ -61,34 +68,36 @@ export async function createApp({
     },
     clock,
     log,
-    live: createLive(io, database),
-    limiter: createRateLimiter(settings.RATE_LIMIT_SCALE),
+    live: createLive(io, database, cluster),
+    cluster,
+    limiter: createRateLimiter(settings, cluster, log),
     modules: MODULES,
   };
   let sweeper: Sweeper | undefined;
+  let closeSockets: (() => Promise<void>) | undefined;
 
   const app: App = {
     ctx,
     http,
+    answerCalls: database.answerCalls,
     async listen() {
+      await metrics?.server.listen({ port: settings.METRICS_PORT, host: settings.METRICS_HOST });
       await http.listen({ port: settings.PORT, host: settings.HOST });
       sweeper = startSweeper(ctx);
       return localUrl();
     },
     sweep: async () => sweeper?.run(),
     async close() {
-      await sweeper?.stop();
-      // Closing the transports, unlike disconnecting, tells apps to reconnect.
-      io.engine.close();
-      await http.close();
-      await database.close();
+      await Promise.all([sweeper?.stop(), shutDown(closeSockets), metrics?.server.close()]);
+      await cluster.close();
+      await Promise.all([ctx.limiter.close(), database.close()]);
     },
   };
 
   try {
     for (const module of MODULES) await module.start?.(ctx);
     const authenticator = createAuthenticator(ctx);
-    registerSockets(io, ctx, authenticator);
+    closeSockets = registerSockets(io, ctx, authenticator, metrics);
     await registerHttp(http, ctx, authenticator);
   } catch (error) {
     await app.close();

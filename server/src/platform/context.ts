@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
+import type { Cluster } from './cluster/cluster';
 import type { Database } from './database/database';
 import type { Module } from './module';
 import type { RateLimiter } from './rate-limit';
@@ -16,6 +17,8 @@ export interface Context extends Pick<Database, 'db' | 'transaction' | 'afterCom
   clock: Clock;
   log: Logger;
   live: Live;
+  /** Modules reach other processes through `live`. */
+  cluster: Pick<Cluster, 'isLinked' | 'peerCount'>;
   limiter: RateLimiter;
   modules: readonly Module[];
 }

@@ -20,7 +20,7 @@ export type Call<R extends Route> = ParsedInput<R> & {
 export interface RouteHandler {
   route: Route;
   run(call: never): unknown;
-  /** Per member, or per address on a public route. Writes have a default. */
+  /** Per member, or per address on a public route. Reads and writes each have a default. */
   rate?: RateRule;
 }
 

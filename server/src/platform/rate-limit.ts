@@ -1,6 +1,13 @@
+import { createHash } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { getTableName } from 'drizzle-orm';
+import type { Logger } from 'pino';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Cluster } from './cluster/cluster';
+import { createPool } from './database/postgres';
 import { Refusal } from './refusal';
+import type { Settings } from './settings';
+import { rateCounts } from './tables';
 
 /** A cap on request rate. Product rules, such as two urgent posts a day, are not these. */
 export interface RateRule {
@@ -9,29 +16,80 @@ export interface RateRule {
   seconds: number;
 }
 
+export const READ_RATE: RateRule = { name: 'read', points: 600, seconds: 30 };
+/** For reads that need no sign-in. It is per address, and many members can share one. */
+export const PUBLIC_READ_RATE: RateRule = { name: 'public-read', points: 3000, seconds: 30 };
+/** Per address, for calls whose sign-in is missing or has ended. */
+export const STRANGER_RATE: RateRule = { name: 'stranger', points: 600, seconds: 30 };
 export const WRITE_RATE: RateRule = { name: 'write', points: 120, seconds: 60 };
 export const EVENT_RATE: RateRule = { name: 'event', points: 300, seconds: 30 };
+export const CONNECT_RATE: RateRule = { name: 'connect', points: 120, seconds: 60 };
+
+/** A rule this long guards something rare, such as password guesses, and PostgreSQL counts it exactly. */
+const STORED_FROM_SECONDS = 600;
+/** Shorter rules are counted in memory, and each process tells the others its counts this often. */
+const SHARE_EVERY_MS = 100;
 
 export interface RateLimiter {
   /** Counts one use, and refuses with 429 past the rule's limit. */
   consume(rule: RateRule, key: string): Promise<void>;
+  close(): Promise<void>;
 }
 
-export function createRateLimiter(scale: number): RateLimiter {
-  const limiters = new Map<string, RateLimiterMemory>();
+type Tally = [rule: RateRule, key: string, uses: number];
+
+export function createRateLimiter(settings: Settings, cluster: Cluster, log: Logger): RateLimiter {
+  // Its own connections: a count must outlive the rollback of the request that it counts.
+  const pool = settings.DATABASE_URL ? createPool(settings.DATABASE_URL, 2, log) : undefined;
+  const limiters = new Map<string, RateLimiterMemory | RateLimiterPostgres>();
+  const unshared = new Map<string, Tally>();
+  const isStored = (rule: RateRule): boolean => !!pool && rule.seconds >= STORED_FROM_SECONDS;
+
+  function limiterOf(rule: RateRule): RateLimiterMemory | RateLimiterPostgres {
+    let limiter = limiters.get(rule.name);
+    if (limiter) return limiter;
+    const points = Math.ceil(rule.points * settings.RATE_LIMIT_SCALE);
+    const options = { keyPrefix: rule.name, points, duration: rule.seconds };
+    limiter = isStored(rule)
+      ? new RateLimiterPostgres({
+          ...options,
+          storeClient: pool,
+          storeType: 'pool',
+          tableName: getTableName(rateCounts),
+          tableCreated: true,
+          inMemoryBlockOnConsumed: points + 1,
+        })
+      : new RateLimiterMemory(options);
+    limiters.set(rule.name, limiter);
+    return limiter;
+  }
+
+  function share(): void {
+    cluster.publish('rates', [...unshared.values()]);
+    unshared.clear();
+  }
+
+  function tally(rule: RateRule, key: string): void {
+    if (unshared.size === 0) setTimeout(share, SHARE_EVERY_MS).unref();
+    const id = `${rule.name} ${key}`;
+    unshared.set(id, [rule, key, (unshared.get(id)?.[2] ?? 0) + 1]);
+  }
+
+  cluster.subscribe<Tally[]>('rates', (tallies) => {
+    for (const [rule, key, uses] of tallies) void limiterOf(rule).penalty(key, uses);
+  });
+
   return {
-    async consume({ name, points, seconds }, key) {
-      let limiter = limiters.get(name);
-      if (!limiter) {
-        limiter = new RateLimiterMemory({ points: Math.ceil(points * scale), duration: seconds });
-        limiters.set(name, limiter);
-      }
+    async consume(rule, key) {
       try {
-        await limiter.consume(key);
+        // A key may hold an email and an address, which have no place in the table.
+        await limiterOf(rule).consume(isStored(rule) ? createHash('sha256').update(key).digest('base64url') : key);
       } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
         throw new Refusal(commonErrors.rate_limited, { slots: { seconds: Math.ceil(outcome.msBeforeNext / 1000) } });
       }
+      if (cluster.peerCount() > 0 && !isStored(rule)) tally(rule, key);
     },
+    close: async () => pool?.end(),
   };
 }

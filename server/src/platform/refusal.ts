@@ -3,7 +3,8 @@ import { say, type Language, type Slots } from '@hanin/contract/language';
 import { issueWording } from '@hanin/contract/validation';
 import type { Logger } from 'pino';
 import type * as z from 'zod';
-import { isDatabaseDown } from './database/failures';
+import { compiled } from './compiled';
+import { isPassing, isStorageFull, isUnstorable } from './database/failures';
 
 interface RefusalDetails {
   slots?: Slots;
@@ -39,7 +40,7 @@ export function parseInput<Schema extends z.ZodType>(
   input: unknown,
   language: Language,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, { error: issueWording(language) });
+  const result = compiled(schema).safeParse(input, { error: issueWording(language) });
   if (result.success) return result.data;
   const fields: Record<string, string> = {};
   for (const issue of result.error.issues.slice(0, 20)) fields[issue.path.join('.')] ??= issue.message;
@@ -49,6 +50,11 @@ export function parseInput<Schema extends z.ZodType>(
 /** What the caller is told about any failure. Unexpected ones are logged. */
 export function toRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof Refusal) return error;
+  if (isUnstorable(error)) {
+    log.warn({ error }, 'input refused by the database');
+    return new Refusal(commonErrors.invalid);
+  }
   log.error({ error }, 'request failed');
-  return new Refusal(isDatabaseDown(error) ? commonErrors.unavailable : commonErrors.internal);
+  if (isStorageFull(error)) return new Refusal(commonErrors.storage_full);
+  return new Refusal(isPassing(error) ? commonErrors.unavailable : commonErrors.internal);
 }

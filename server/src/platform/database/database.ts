@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { FolderClaim } from './folder-claim';
 
 interface RowsResult extends PgQueryResultHKT {
   type: Record<'rows', this['row'][]>;
@@ -27,6 +28,8 @@ export interface Database {
   transaction<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Runs once the current transaction has committed, or now if there is none. */
   afterCommit(effect: () => void): void;
+  /** Present when this process alone can open the database, so that others have to ask it. */
+  answerCalls?: FolderClaim['answerCalls'];
   close(): Promise<void>;
 }
 

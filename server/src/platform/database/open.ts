@@ -6,5 +6,7 @@ import { openPostgres } from './postgres';
 
 /** Opens and migrates the database that the settings name. */
 export function openDatabase(settings: Settings, log: Logger): Promise<Database> {
-  return settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : openEmbedded(settings.DATA_DIR, log);
+  return settings.DATABASE_URL
+    ? openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
+    : openEmbedded(settings.DATA_DIR, log);
 }

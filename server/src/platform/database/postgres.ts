@@ -3,17 +3,30 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIR } from '../paths';
+import { OperatorError } from '../settings';
 import { createDatabase, type Database } from './database';
 
 const MIGRATION_LOCK = 0x68616e69;
 
-export async function openPostgres(url: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 10, connectionTimeoutMillis: 10_000 });
+export function createPool(url: string, max: number, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A connection that drops with no listener would crash the process.
   pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'database connection lost')));
   pool.on('error', () => undefined);
+  return pool;
+}
 
-  const migrator = await pool.connect();
+export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
+  const pool = createPool(url, poolSize, log);
+  const migrator = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Could not connect to the database in DATABASE_URL: ${error.message || error.code}`);
+  });
   try {
     await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(migrator), { migrationsFolder: MIGRATIONS_DIR });

@@ -2,18 +2,35 @@ import { ErrorBody } from '@hanin/contract/errors';
 import { topicOf, type Route } from '@hanin/contract/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requireAccess, type Authenticator, type Viewer } from '../access';
+import { compiled } from '../compiled';
 import type { Context } from '../context';
 import type { RouteHandler } from '../module';
-import { WRITE_RATE } from '../rate-limit';
+import { PUBLIC_READ_RATE, READ_RATE, STRANGER_RATE, WRITE_RATE, type RateRule } from '../rate-limit';
 import { parseInput } from '../refusal';
 import { languageOf } from './language';
 
-async function identify(route: Route, request: FastifyRequest, authenticator: Authenticator): Promise<Viewer | null> {
-  if (route.access === 'public') return null;
+function defaultRate({ method, access }: Route): RateRule {
+  if (method !== 'GET') return WRITE_RATE;
+  return access === 'public' ? PUBLIC_READ_RATE : READ_RATE;
+}
+
+/** Checks rate and access. The rate comes first, on the cached member, so that a flood never reaches the database. */
+async function admit(
+  ctx: Context,
+  authenticator: Authenticator,
+  { route, rate = defaultRate(route) }: RouteHandler,
+  request: FastifyRequest,
+): Promise<Viewer | null> {
+  if (route.access === 'public') {
+    await ctx.limiter.consume(rate, request.ip);
+    return null;
+  }
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const signInId = token && (await authenticator.signInOf(token));
-  const fresh = route.method !== 'GET' || route.access !== 'read';
-  return requireAccess(route.access, signInId ? await authenticator.viewerOf(signInId, fresh) : null);
+  const known = signInId ? await authenticator.viewerOf(signInId, false) : null;
+  await (known ? ctx.limiter.consume(rate, known.id) : ctx.limiter.consume(STRANGER_RATE, request.ip));
+  const mustBeFresh = route.method !== 'GET' || route.access !== 'read';
+  return requireAccess(route.access, known && mustBeFresh ? await authenticator.viewerOf(known.signInId, true) : known);
 }
 
 async function checkPublicText(ctx: Context, names: readonly string[], body: unknown): Promise<void> {
@@ -31,7 +48,6 @@ export function registerRoute(
 ): void {
   const { route } = handler;
   if (!route.access) throw new Error(`${route.method} ${route.path} declares no access level`);
-  const rate = handler.rate ?? (route.method === 'GET' ? undefined : WRITE_RATE);
   const status = route.status ?? 200;
 
   http.route({
@@ -49,8 +65,7 @@ export function registerRoute(
       response: { [status]: route.response, default: ErrorBody },
     },
     async handler(request, reply) {
-      const viewer = await identify(route, request, authenticator);
-      if (rate) await ctx.limiter.consume(rate, viewer?.id ?? request.ip);
+      const viewer = await admit(ctx, authenticator, handler, request);
       const language = languageOf(request.headers['accept-language']);
       const params = route.params && parseInput(route.params, request.params, language);
       const query = route.query && parseInput(route.query, request.query, language);
@@ -59,7 +74,7 @@ export function registerRoute(
       const result = await handler.run({ ctx, viewer, language, request, params, query, body } as never);
       void reply.code(status).header('cache-control', 'no-store');
       // Parsing drops every field that the contract does not name, so a row can never leak whole.
-      return route.response.parse(result);
+      return compiled(route.response).parse(result);
     },
   });
 }

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -8,12 +10,20 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import type { Authenticator } from '../access';
 import type { Context } from '../context';
+import { crashReportOrigins } from '../crash-reports';
+import type { RateRule } from '../rate-limit';
 import { Refusal, toRefusal } from '../refusal';
+import type { Settings } from '../settings';
 import { languageOf } from './language';
 import { registerRoute } from './routes';
 import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+/** A page of a list stays under this, and costs less to send than to compress. */
+const COMPRESS_FROM_BYTES = 32 * 1024;
+/** An instant refusal would let a flooding client keep the process busy with its next request. */
+const OVER_RATE_PAUSE_MS = 250;
+const DOCUMENT_RATE: RateRule = { name: 'openapi', points: 30, seconds: 60 };
 
 /** Fastify and its plugins mark what the client got wrong with a 4xx status. */
 function clientMistake({ statusCode = 500 }: Partial<FastifyError>): Refusal | undefined {
@@ -22,16 +32,25 @@ function clientMistake({ statusCode = 500 }: Partial<FastifyError>): Refusal | u
   return statusCode < 500 ? new Refusal(commonErrors.malformed) : undefined;
 }
 
-export function createHttpServer(log: Logger): FastifyInstance {
-  function sendError(error: Partial<FastifyError>, request: FastifyRequest, reply: FastifyReply): void {
+export function createHttpServer(settings: Settings, log: Logger): FastifyInstance {
+  async function sendError(error: Partial<FastifyError>, request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const refusal = clientMistake(error) ?? toRefusal(error, log.child({ route: request.routeOptions.url }));
-    if (refusal.kind.status === 429) void reply.header('retry-after', refusal.details.slots?.seconds);
-    void reply
+    if (refusal.kind.status === 429) {
+      void reply.header('retry-after', refusal.details.slots?.seconds);
+      await setTimeout(OVER_RATE_PAUSE_MS);
+    }
+    await reply
       .code(refusal.kind.status)
       .send({ error: refusal.describe(languageOf(request.headers['accept-language'])) });
   }
 
-  const http = Fastify({ bodyLimit: BODY_LIMIT_BYTES, requestTimeout: 60_000, frameworkErrors: sendError });
+  const http = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: settings.TRUST_PROXY,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
   http.setErrorHandler(sendError);
   http.setValidatorCompiler(() => () => true);
   http.setSerializerCompiler(() => (data) => JSON.stringify(data));
@@ -57,9 +76,15 @@ export async function registerHttp(http: FastifyInstance, ctx: Context, authenti
     transform: jsonSchemaTransform,
   });
 
-  for (const handler of ctx.modules.flatMap((module) => module.routes ?? []))
-    registerRoute(http, ctx, authenticator, handler);
-  http.get('/api/openapi.json', { schema: { hide: true } }, () => http.swagger());
+  await http.register(async (api) => {
+    await api.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
+    for (const handler of ctx.modules.flatMap((module) => module.routes ?? []))
+      registerRoute(api, ctx, authenticator, handler);
+    api.get('/api/openapi.json', { schema: { hide: true } }, async (request) => {
+      await ctx.limiter.consume(DOCUMENT_RATE, request.ip);
+      return http.swagger();
+    });
+  });
 
   await http.register(async (site) => {
     await site.register(helmet, {
@@ -67,7 +92,7 @@ export async function registerHttp(http: FastifyInstance, ctx: Context, authenti
       contentSecurityPolicy: {
         directives: {
           imgSrc: ["'self'", 'data:', 'blob:'],
-          connectSrc: ["'self'", 'data:', 'blob:'],
+          connectSrc: ["'self'", 'data:', 'blob:', ...crashReportOrigins(ctx.environment)],
           upgradeInsecureRequests: null,
         },
       },

@@ -2,15 +2,26 @@ import { EventEmitter } from 'node:events';
 import { staleEvent, type ServerEvent } from '@hanin/contract/events';
 import type { Server } from 'socket.io';
 import type * as z from 'zod';
+import type { Cluster } from '../cluster/cluster';
+import { compiled } from '../compiled';
 import type { Database } from '../database/database';
+import { createSequencer, type Position } from './sequencer';
+
+/** Apps that must catch up are let go at this pace, so that they do not all return at once. */
+const CATCH_UPS_PER_SECOND = 1000;
 
 export const memberChannel = (userId: string): string => `member:${userId}`;
 export const signInChannel = (signInId: string): string => `sign-in:${signInId}`;
 
-/** What the server tells connected apps. Inside a transaction, each call waits for the commit. */
+/** What the server tells connected apps, on any process. Inside a transaction, each call waits for the commit. */
 export interface Live {
-  /** Sends an event to every device of these members. */
-  send<E extends ServerEvent>(userIds: readonly string[], event: E, payload: z.input<E['payload']>): void;
+  /** Sends an event to every device of these members. Those with a position arrive in its order. */
+  send<E extends ServerEvent>(
+    userIds: readonly string[],
+    event: E,
+    payload: z.input<E['payload']>,
+    position?: Position,
+  ): void;
   /** Makes these members' apps refetch what they hold under the topics. */
   refresh(userIds: readonly string[], topics: string[]): void;
   disconnect(signInIds: readonly string[]): void;
@@ -20,23 +31,61 @@ export interface Live {
   onSignal(name: string, listener: (key: string | null) => void): void;
 }
 
-export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCommit'>): Live {
-  const signals = new EventEmitter();
+interface Delivery {
+  userIds: readonly string[];
+  name: string;
+  wire: unknown;
+  position?: Position;
+}
 
-  const send: Live['send'] = (userIds, event, payload) => {
+export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCommit'>, cluster: Cluster): Live {
+  const signals = new EventEmitter();
+  const sequencer = createSequencer();
+
+  /** Makes a function that runs `act` on every process after the commit. */
+  function everywhere<Data>(topic: string, act: (data: Data) => void): (data: Data) => void {
+    cluster.subscribe(topic, act);
+    return (data) =>
+      afterCommit(() => {
+        cluster.publish(topic, data);
+        act(data);
+      });
+  }
+
+  function emit({ userIds, name, wire }: Delivery): void {
     // socket.io reads an empty list of channels as "everyone".
-    if (userIds.length === 0) return;
-    const wire = event.payload.parse(payload);
-    afterCommit(() => io.to(userIds.map(memberChannel)).emit(event.name, wire));
+    if (userIds.length > 0) io.local.to(userIds.map(memberChannel)).emit(name, wire);
+  }
+
+  const deliver = everywhere<Delivery>('deliver', (delivery) => {
+    const { position } = delivery;
+    if (position && (cluster.peerCount() > 0 || sequencer.follows(position.stream)))
+      sequencer.add(position, () => emit(delivery));
+    else emit(delivery);
+  });
+  const disconnect = everywhere<readonly string[]>('disconnect', (signInIds) =>
+    io.local.in(signInIds.map(signInChannel)).disconnectSockets(true),
+  );
+  const signal = everywhere<[string, string]>('signal', ([name, key]) => signals.emit(name, key));
+
+  // An app fetches what it missed each time it connects, and its sign-in is checked again then.
+  cluster.onMissed(() => {
+    for (const name of signals.eventNames()) signals.emit(name, null);
+    [...io.of('/').sockets.values()].forEach(({ conn }, index) =>
+      setTimeout(() => conn.close(), (index * 1000) / CATCH_UPS_PER_SECOND).unref(),
+    );
+  });
+
+  const send: Live['send'] = (userIds, event, payload, position) => {
+    if (userIds.length > 0 || position)
+      deliver({ userIds, name: event.name, wire: compiled(event.payload).parse(payload), position });
   };
 
   return {
     send,
     refresh: (userIds, topics) => send(userIds, staleEvent, { topics }),
-    disconnect(signInIds) {
-      if (signInIds.length > 0) afterCommit(() => io.in(signInIds.map(signInChannel)).disconnectSockets(true));
-    },
-    signal: (name, key) => afterCommit(() => signals.emit(name, key)),
+    disconnect: (signInIds) => void (signInIds.length > 0 && disconnect(signInIds)),
+    signal: (name, key) => signal([name, key]),
     onSignal: (name, listener) => void signals.on(name, listener),
   };
 }

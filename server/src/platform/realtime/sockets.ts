@@ -1,17 +1,28 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Language } from '@hanin/contract/language';
 import { Server, type Socket } from 'socket.io';
 import { requireAccess, type Authenticator, type Viewer } from '../access';
+import { compiled } from '../compiled';
 import type { Context } from '../context';
 import { languageOf } from '../http/language';
+import type { Metrics } from '../metrics';
 import type { EventHandler } from '../module';
-import { EVENT_RATE } from '../rate-limit';
+import { CONNECT_RATE, EVENT_RATE } from '../rate-limit';
 import { parseInput, Refusal, toRefusal } from '../refusal';
 import { memberChannel, signInChannel } from './live';
 
 /** A larger frame closes the connection. A smaller one that breaks a limit gets a refusal. */
 const FRAME_LIMIT_BYTES = 1024 * 1024;
+const OVER_RATE_PAUSE_MS = 1000;
+
+/** The `ws` connection under a WebSocket transport. */
+interface Pausable {
+  isPaused: boolean;
+  pause(): void;
+  resume(): void;
+}
 
 export function createSocketServer(http: HttpServer): Server {
   return new Server(http, { serveClient: false, maxHttpBufferSize: FRAME_LIMIT_BYTES, cors: { origin: '*' } });
@@ -21,29 +32,52 @@ function languageOfSocket({ handshake }: Socket): Language {
   return languageOf(handshake.auth.language ?? handshake.headers['accept-language']);
 }
 
-export function registerSockets(io: Server, ctx: Context, authenticator: Authenticator): void {
+/** Refusing costs time too. While we do not read, a flood backs up in its sender's own buffers. */
+function pauseReading({ conn }: Socket): void {
+  const { socket } = conn.transport as unknown as { socket?: Pausable };
+  if (!socket || socket.isPaused) return;
+  socket.pause();
+  setTimeout(() => socket.resume(), OVER_RATE_PAUSE_MS).unref();
+}
+
+/** Returns the function that answers the events under way and then closes every socket. */
+export function registerSockets(
+  io: Server,
+  ctx: Context,
+  authenticator: Authenticator,
+  metrics?: Metrics,
+): () => Promise<void> {
   const handlers = new Map<unknown, EventHandler>(
     ctx.modules.flatMap((module) => module.events ?? []).map((handler) => [handler.event.name, handler]),
   );
+  const underWay = new Set<Promise<void>>();
+  let isClosing = false;
 
   async function admit(socket: Socket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
     const signInId = typeof token === 'string' && (await authenticator.signInOf(token));
+    if (signInId) await ctx.limiter.consume(CONNECT_RATE, signInId);
     socket.data = requireAccess('read', signInId ? await authenticator.viewerOf(signInId, true) : null);
   }
 
-  async function answer(socket: Socket, name: unknown, input: unknown): Promise<unknown> {
+  async function answer(socket: Socket, handler: EventHandler | undefined, input: unknown): Promise<unknown> {
     const { id, signInId } = socket.data as Viewer;
     const language = languageOfSocket(socket);
+    const start = performance.now();
+    let outcome = 'ok';
     try {
-      const handler = handlers.get(name);
       await ctx.limiter.consume(handler?.rate ?? EVENT_RATE, id);
       if (!handler) throw new Refusal(commonErrors.not_found);
       const viewer = requireAccess(handler.event.access, await authenticator.viewerOf(signInId, false));
       const payload = parseInput(handler.event.payload, input, language);
-      return handler.event.ack.parse(await handler.run({ ctx, viewer, payload, socket } as never));
+      return compiled(handler.event.ack).parse(await handler.run({ ctx, viewer, payload, socket } as never));
     } catch (error) {
-      return { error: toRefusal(error, ctx.log).describe(language) };
+      const refusal = toRefusal(error, ctx.log);
+      if (refusal.kind === commonErrors.rate_limited) pauseReading(socket);
+      outcome = refusal.kind.code;
+      return { error: refusal.describe(language) };
+    } finally {
+      metrics?.observeEvent(handler?.event.name ?? 'other', outcome, performance.now() - start);
     }
   }
 
@@ -67,8 +101,23 @@ export function registerSockets(io: Server, ctx: Context, authenticator: Authent
     );
 
     socket.onAny((name: unknown, ...args: unknown[]) => {
+      // With no acknowledgement, the app sends it again once it has reconnected.
+      if (isClosing) return;
       const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (reply: unknown) => void) : undefined;
-      void answer(socket, name, args[0]).then(acknowledge);
+      const answering = answer(socket, handlers.get(name), args[0]).then((reply) => {
+        underWay.delete(answering);
+        acknowledge?.(reply);
+      });
+      underWay.add(answering);
     });
   });
+
+  return async () => {
+    isClosing = true;
+    await Promise.all(underWay);
+    // Closing the transports, unlike disconnecting, tells apps to reconnect. Each sends what it holds first.
+    for (const { conn } of io.of('/').sockets.values()) conn.close();
+    await setImmediate();
+    io.engine.close();
+  };
 }

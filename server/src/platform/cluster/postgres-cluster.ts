@@ -1,0 +1,126 @@
+import { EventEmitter, once } from 'node:events';
+import type { Logger } from 'pino';
+import type { Server } from 'socket.io';
+import type { Cluster } from './cluster';
+import { keepLink, type Link } from './link';
+
+const ROLL_CALL_MS = 1000;
+const WELCOME_WAIT_MS = 3000;
+const FIRST_LINK_WAIT_MS = 30_000;
+
+type Notice = [topic: string, data: unknown];
+
+/**
+ * Joins the processes on this database. One that is alone publishes nothing, so a newcomer says
+ * hello and serves only once each of the others has answered that it now publishes.
+ */
+export async function joinCluster(io: Server, url: string, log: Logger): Promise<Cluster> {
+  const topics = new EventEmitter();
+  const changes = new EventEmitter();
+  const peers = new Set<number>();
+  const awaited = new Set<number>();
+  let link: Link | undefined;
+  let isLinked = false;
+  let hasServed = false;
+  let outbox: Notice[] = [];
+  let sending: Promise<void> | undefined;
+
+  /** What is published while a batch is on its way shares the next one. */
+  async function sendOutbox(): Promise<void> {
+    await Promise.resolve();
+    while (outbox.length > 0) {
+      const batch = outbox;
+      outbox = [];
+      await link?.send(batch);
+    }
+    sending = undefined;
+  }
+
+  function publish(topic: string, data: unknown): void {
+    if (peers.size === 0) return;
+    outbox.push([topic, data]);
+    sending ??= sendOutbox();
+  }
+
+  function stopAwaiting(peer: number): void {
+    if (awaited.delete(peer) && awaited.size === 0) changes.emit('welcomed');
+  }
+
+  function forget(peer: number): void {
+    peers.delete(peer);
+    stopAwaiting(peer);
+  }
+
+  function hear(from: number, [topic, data]: Notice): void {
+    if (topic === 'hello') {
+      peers.add(from);
+      publish('welcome', from);
+      // It went on serving while its link was down.
+      if (data) changes.emit('missed');
+    } else if (topic === 'welcome') {
+      if (data !== link?.id) return;
+      if (isLinked && awaited.has(from)) changes.emit('missed');
+      stopAwaiting(from);
+    } else if (topic === 'goodbye') forget(from);
+    else topics.emit(topic, data);
+  }
+
+  async function greet(fresh: Link): Promise<void> {
+    link = fresh;
+    for (const peer of await fresh.rollCall()) {
+      peers.add(peer);
+      awaited.add(peer);
+    }
+    publish('hello', hasServed);
+    // A peer that answers later than this makes us catch up then.
+    if (awaited.size > 0)
+      await once(changes, 'welcomed', { signal: AbortSignal.timeout(WELCOME_WAIT_MS) }).catch(() => undefined);
+    if (link !== fresh) return;
+    isLinked = true;
+    changes.emit(hasServed ? 'missed' : 'linked');
+    hasServed = true;
+  }
+
+  /** A process that left without a goodbye may have committed what it never published. */
+  async function checkPeers(): Promise<void> {
+    const known = [...peers];
+    const present = await link?.rollCall();
+    const dead = known.filter((peer) => peers.has(peer) && !present?.includes(peer));
+    for (const peer of dead) forget(peer);
+    if (dead.length > 0) changes.emit('missed');
+  }
+
+  // A failed statement ends the link, and the next link starts afresh.
+  const ignore = (): void => undefined;
+  const stopLink = keepLink(io, url, log, {
+    up: (fresh) => void greet(fresh).catch(ignore),
+    down() {
+      link = undefined;
+      isLinked = false;
+      peers.clear();
+      awaited.clear();
+    },
+    receive: (from, batch) => (batch as Notice[]).forEach((notice) => hear(from, notice)),
+  });
+  const timer = setInterval(() => void checkPeers().catch(ignore), ROLL_CALL_MS);
+
+  async function close(): Promise<void> {
+    clearInterval(timer);
+    publish('goodbye', null);
+    await sending;
+    await stopLink();
+  }
+
+  await once(changes, 'linked', { signal: AbortSignal.timeout(FIRST_LINK_WAIT_MS) }).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+  return {
+    peerCount: () => peers.size,
+    isLinked: () => isLinked,
+    publish,
+    subscribe: (topic, listener) => void topics.on(topic, listener),
+    onMissed: (listener) => void changes.on('missed', listener),
+    close,
+  };
+}

@@ -1,0 +1,58 @@
+import { LRUCache } from 'lru-cache';
+
+/** Past this, an event is taken for lost, and apps fetch it when they see the gap. */
+const GAP_WAIT_MS = 1000;
+/** For the first event seen in a stream, where there is no telling whether an earlier one is on its way. */
+const FIRST_WAIT_MS = 200;
+
+/** An event's place in a stream whose events are numbered 1, 2, 3… as they commit. */
+export interface Position {
+  stream: string;
+  seq: number;
+}
+
+interface Stream {
+  next?: number;
+  held: Map<number, () => void>;
+  timer?: NodeJS.Timeout;
+}
+
+export interface Sequencer {
+  follows(stream: string): boolean;
+  /** Runs `deliver` once those before it in the stream have run. */
+  add(position: Position, deliver: () => void): void;
+}
+
+/** An event from another process arrives later than one from this process, and so can be overtaken. */
+export function createSequencer(): Sequencer {
+  const streams = new LRUCache<string, Stream>({ max: 50_000 });
+
+  function release(stream: Stream, from: number): void {
+    for (stream.next = from; stream.held.has(stream.next); stream.next += 1) {
+      stream.held.get(stream.next)?.();
+      stream.held.delete(stream.next);
+    }
+    clearTimeout(stream.timer);
+    stream.timer = undefined;
+    if (stream.held.size > 0) wait(stream);
+  }
+
+  function wait(stream: Stream): void {
+    stream.timer ??= setTimeout(
+      () => release(stream, Math.min(...stream.held.keys())),
+      stream.next === undefined ? FIRST_WAIT_MS : GAP_WAIT_MS,
+    ).unref();
+  }
+
+  return {
+    follows: (name) => streams.has(name),
+    add({ stream: name, seq }, deliver) {
+      const stream: Stream = streams.get(name) ?? { held: new Map() };
+      streams.set(name, stream);
+      if (stream.next !== undefined && seq < stream.next) return deliver();
+      stream.held.set(seq, deliver);
+      if (seq === (stream.next ?? 1)) release(stream, seq);
+      else wait(stream);
+    },
+  };
+}
