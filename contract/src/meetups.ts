@@ -135,6 +135,11 @@ export const meetupErrors = defineErrors({
     ko: '참가 중인 회원만 할 수 있어요.',
     en: 'That is only for members who are attending.',
   },
+  cannot_host: {
+    status: 409,
+    ko: '지금은 이 회원에게 모임을 넘길 수 없어요.',
+    en: 'That member cannot take over at the moment.',
+  },
   host_only: { status: 403, ko: '호스트만 할 수 있어요.', en: 'Only the host can do that.' },
 });
 
@@ -191,6 +196,7 @@ export const meetupRoutes = {
     path: '/meetups/:id/notice',
     summary: "Pin a notice in the meetup's chat. An empty text removes it",
     body: z.object({ text: text(MEETUP_LIMITS.notice).nullable() }),
+    publicText: ['text'],
   }),
   cancelSession: route({ ...change, path: '/sessions/:id/cancel', summary: 'Cancel one session' }),
   skipSession: route({

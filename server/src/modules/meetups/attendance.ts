@@ -3,7 +3,7 @@ import { attendanceErrors, type AttendanceState, type JoinRequest } from '@hanin
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
 import { meetupErrors } from '@hanin/contract/meetups';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
@@ -13,30 +13,45 @@ import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { viewerStanding } from './cards';
 import { withMeetupLock } from './lock';
-import { announceMeetupChange, NEWS, tell } from './notices';
+import { announceMeetupChange, NEWS, refreshScreens, tell } from './notices';
 import { fillSeats, hasFreeSeat, moveAttendance, needsApproval } from './seats';
 import { requireHost, requireNotStarted, requireRunning } from './state';
-import { attendances, meetups, sessions, type Attendance } from './tables';
+import { attendances, meetups, OPEN_STATES, sessions, type Attendance } from './tables';
+
+const ofMeetup = eq(attendances.meetupId, meetups.id);
 
 const joinerQuery = prepared((db) =>
   db
-    .select({ own: attendances, standing: viewerStanding(meetups.regionId) })
+    .select({
+      own: attendances,
+      standing: viewerStanding(meetups.regionId),
+      involved: sql<
+        string[]
+      >`array(select ${attendances.userId}::text from ${attendances} where ${ofMeetup} and ${inArray(attendances.state, OPEN_STATES)})`,
+      promised: sql<number>`(select count(*)::int from ${attendances} where ${ofMeetup} and ${attendances.promoted})`,
+    })
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
-    .leftJoin(attendances, and(eq(attendances.meetupId, meetups.id), eq(attendances.userId, VIEWER)))
+    .leftJoin(attendances, and(ofMeetup, eq(attendances.userId, VIEWER)))
     .where(and(eq(meetups.id, sql.placeholder('id')), visibleTo(VIEWER, meetups.hidden))),
 );
 
 export function join(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {
   return withMeetupLock(ctx, request.meetupId, async (meetup) => {
-    const { own, standing } = found((await joinerQuery(ctx).execute({ id: meetup.id, viewerId: userId }))[0]);
+    const { own, standing, involved, promised } = found(
+      (await joinerQuery(ctx).execute({ id: meetup.id, viewerId: userId }))[0],
+    );
     if (own?.state === 'pending' || own?.state === 'approved' || own?.state === 'waitlisted') return own;
     if (own?.state === 'declined' || own?.state === 'removed') throw new Refusal(attendanceErrors.not_welcome);
     if (meetup.hostId === userId) throw new Refusal(attendanceErrors.attendance_changed);
     requireRunning(meetup);
     if (!hasFreeSeat(meetup) && !request.waitlist) throw new Refusal(attendanceErrors.meetup_full);
 
-    const state = !hasFreeSeat(meetup) ? 'waitlisted' : needsApproval(meetup, standing) ? 'pending' : 'approved';
+    const state = !hasFreeSeat(meetup)
+      ? 'waitlisted'
+      : needsApproval(meetup, standing, promised)
+        ? 'pending'
+        : 'approved';
     const id = own?.id ?? request.id ?? randomUUID();
     const attendance = await moveAttendance(ctx, meetup, own?.state, {
       id,
@@ -50,7 +65,7 @@ export function join(ctx: Context, userId: string, request: z.output<typeof Join
         actorId: userId,
         path: '/attendees',
       });
-    await announceMeetupChange(ctx, meetup);
+    refreshScreens(ctx, [meetup.hostId, userId, ...involved]);
     return attendance;
   }).catch((error: unknown) => {
     throw violates(error, 'attendances_pkey') ? new Refusal(commonErrors.id_taken) : error;
@@ -71,7 +86,7 @@ export const STEPS: Record<Step, Transition> = {
   decline: { by: 'host', from: ['pending', 'waitlisted'], to: 'declined', news: NEWS.declined },
   remove: { by: 'host', from: ['approved'], to: 'removed', news: NEWS.removed },
   readmit: { by: 'host', from: ['declined', 'removed'], to: 'left' },
-  leave: { by: 'member', from: ['pending', 'approved', 'waitlisted'], to: 'left' },
+  leave: { by: 'member', from: [...OPEN_STATES], to: 'left' },
 };
 
 export async function takeStep(ctx: Context, viewerId: string, id: string, step: Step): Promise<Attendance> {

@@ -10,7 +10,7 @@ import { VIEWER, visibleTo } from '../members/visibility';
 import { cardColumns, toCard, viewerStanding } from './cards';
 import { needsApproval } from './seats';
 import { rollWeeklyGroups } from './sweeps';
-import { attendances, meetups, sessions } from './tables';
+import { attendances, meetups, OPEN_STATES, sessions } from './tables';
 
 const MEETUP = sql.placeholder('id');
 const SESSIONS_SHOWN = 12;
@@ -45,13 +45,14 @@ const peopleQuery = prepared((db) =>
       ...memberCard(meetups.regionId),
       state: attendances.state,
       skipping: attendances.skipping,
+      promoted: attendances.promoted,
       isVisible: sql<boolean>`${visibleTo(VIEWER)}`,
       isBlocked: sql<boolean>`exists (select 1 from ${blocks} where ${blocks.blockerId} = ${VIEWER} and ${blocks.blockedId} = ${users.id})`,
     })
     .from(attendances)
     .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
     .innerJoin(users, eq(users.id, attendances.userId))
-    .where(and(eq(attendances.meetupId, MEETUP), inArray(attendances.state, ['pending', 'approved', 'waitlisted'])))
+    .where(and(eq(attendances.meetupId, MEETUP), inArray(attendances.state, OPEN_STATES)))
     .orderBy(attendances.joinedAt, attendances.id),
 );
 
@@ -59,14 +60,20 @@ const sessionsQuery = prepared((db) =>
   db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(desc(sessions.startAt)).limit(SESSIONS_SHOWN),
 );
 
-export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof MeetupDetail>> {
-  await rollWeeklyGroups(ctx);
-  const [[row], people, schedule] = await Promise.all([
-    meetupQuery(ctx).execute({ viewerId, id }),
-    peopleQuery(ctx).execute({ viewerId, id }),
-    sessionsQuery(ctx).execute({ id }),
-  ]);
-  const meetup = toCard(ctx.clock.now(), found(row));
+export type Detail = z.input<typeof MeetupDetail>;
+
+type RowOf<Query extends (ctx: Context) => { execute(): Promise<unknown[]> }> = Awaited<
+  ReturnType<ReturnType<Query>['execute']>
+>[number];
+
+export function toDetail(
+  now: Date,
+  viewerId: string,
+  row: RowOf<typeof meetupQuery>,
+  people: RowOf<typeof peopleQuery>[],
+  schedule: Detail['sessions'],
+): Detail {
+  const meetup = toCard(now, row);
   const isHost = meetup.host.id === viewerId;
   const own = isHost ? null : meetup.own;
   const isIn = isHost || own?.state === 'approved';
@@ -77,7 +84,7 @@ export async function readMeetup(ctx: Context, viewerId: string, id: string): Pr
     place: isIn ? { name: meetup.placeName, lat: meetup.lat, lng: meetup.lng } : null,
     chatId: isIn ? meetup.chatId : null,
     attendees: shown('approved').map((person) => Object.assign(person, { skipping: isIn && person.skipping })),
-    sessions: schedule.reverse(),
+    sessions: schedule,
     viewer: {
       isHost,
       attendance: own?.state ?? null,
@@ -85,8 +92,18 @@ export async function readMeetup(ctx: Context, viewerId: string, id: string): Pr
       pendingCount: isHost ? shown('pending').length : 0,
       waitlistPosition: inState('waitlisted').findIndex((person) => person.id === viewerId) + 1 || null,
       skipping: own?.skipping ?? false,
-      needsApproval: needsApproval(meetup, meetup.standing),
+      needsApproval: needsApproval(meetup, meetup.standing, people.filter(({ promoted }) => promoted).length),
       blockedAttendee: inState('approved').some(({ isBlocked }) => isBlocked),
     },
   });
+}
+
+export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<Detail> {
+  await rollWeeklyGroups(ctx);
+  const [[row], people, schedule] = await Promise.all([
+    meetupQuery(ctx).execute({ viewerId, id }),
+    peopleQuery(ctx).execute({ viewerId, id }),
+    sessionsQuery(ctx).execute({ id }),
+  ]);
+  return toDetail(ctx.clock.now(), viewerId, found(row), people, schedule.reverse());
 }

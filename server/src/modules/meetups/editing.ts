@@ -1,104 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import { commonErrors } from '@hanin/contract/errors';
-import { MEETUP_LIMITS, meetupErrors, type MeetupChanges, type NewMeetup } from '@hanin/contract/meetups';
-import { DAY, wallClock, weekdayOf } from '@hanin/contract/time';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { later } from '../../platform/clock';
+import { meetupErrors, type MeetupChanges } from '@hanin/contract/meetups';
+import { wallClock } from '@hanin/contract/time';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { violates } from '../../platform/database/failures';
-import { prepared } from '../../platform/database/prepared';
 import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
-import { addToGroup, createGroup, renameGroup } from '../chat/groups';
-import { postSystemLine } from '../chat/posting';
+import { renameGroup } from '../chat/groups';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { asHost } from './lock';
 import { NEWS, tellGroup } from './notices';
-import { catchUp, comingSessionOf, nextReminder, occurrenceFrom } from './schedule';
+import { catchUp, comingSessionOf, nextReminder, timingOf, type Timing } from './schedule';
 import { fillSeats } from './seats';
 import { endOf, requireNotStarted } from './state';
 import { meetups, sessions, type Meetup } from './tables';
-
-type Timing = Pick<Meetup, 'startAt' | 'weekday' | 'localTime'>;
-
-function timingOf(
-  ctx: Context,
-  meetup: Pick<Meetup, 'type' | 'regionId'>,
-  startLocal: string,
-  chosenWeekday?: number | null,
-): Timing {
-  const weekday = meetup.type === 'recurring' ? (chosenWeekday ?? weekdayOf(startLocal)) : null;
-  const localTime = startLocal.slice(11);
-  const startAt = occurrenceFrom(startLocal.slice(0, 10), { weekday, localTime, regionId: meetup.regionId });
-  const now = ctx.clock.now();
-  if (startAt <= now) throw new Refusal(meetupErrors.start_in_past, { field: 'startLocal' });
-  if (startAt > later(now, MEETUP_LIMITS.daysAhead * DAY))
-    throw new Refusal(meetupErrors.start_too_far, { field: 'startLocal' });
-  return { startAt, weekday, localTime };
-}
-
-async function alreadyCreated(ctx: Context, hostId: string, id: string): Promise<boolean> {
-  const [first] = await ctx.db.select({ hostId: meetups.hostId }).from(meetups).where(eq(meetups.id, id));
-  if (first && first.hostId !== hostId) throw new Refusal(commonErrors.id_taken);
-  return first !== undefined;
-}
-
-const insertQuery = prepared((db) => {
-  const everyColumn = Object.fromEntries(
-    Object.keys(getTableColumns(meetups)).map((name) => [name, sql`${sql.placeholder(name)}`]),
-  );
-  const created = db.$with('created').as(
-    db
-      .insert(meetups)
-      .values(everyColumn as unknown as Meetup)
-      .returning({ id: meetups.id }),
-  );
-  return db
-    .with(created)
-    .insert(sessions)
-    .values({
-      meetupId: sql`(select id from ${created})`,
-      startAt: sql`${sql.placeholder('startAt')}`,
-      remindAt: sql`${sql.placeholder('remindAt')}`,
-    });
-});
-
-/** Returns the meetup's id. */
-export async function createMeetup(ctx: Context, hostId: string, input: NewMeetup): Promise<string> {
-  const { id = randomUUID(), title, regionId, photoUrls } = input;
-  if (input.id && (await alreadyCreated(ctx, hostId, id))) return id;
-  const createdAt = ctx.clock.now();
-  const timing = timingOf(ctx, input, input.startLocal, input.weekday);
-  try {
-    await ctx.transaction(async () => {
-      const chatId = await createGroup(ctx, { title, regionId, meetupId: id });
-      const meetup: Meetup = {
-        ...input,
-        ...timing,
-        ...searchFields(title, input.description),
-        id,
-        hostId,
-        chatId,
-        createdAt,
-        endAt: endOf({ startAt: timing.startAt, durationMin: input.durationMin }),
-        joinQuestion: input.joinQuestion || null,
-        seatsTaken: 1,
-        phase: 'active',
-        hidden: false,
-      };
-      await insertQuery(ctx).execute({ ...meetup, remindAt: nextReminder(createdAt, timing.startAt) });
-      if (photoUrls.length > 0) await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
-      await addToGroup(ctx, chatId, hostId);
-      await postSystemLine(ctx, chatId, NEWS.opened, hostId);
-      ctx.live.refresh([hostId], ['meetups', 'home']);
-    });
-  } catch (error) {
-    // A retry that overlaps the first attempt loses at a unique key, and gets the first result.
-    if (!violates(error, 'meetups_pkey') || !(await alreadyCreated(ctx, hostId, id))) throw error;
-  }
-  return id;
-}
 
 /** The new timing, or nothing if the changes leave the schedule as it is. */
 function retiming(ctx: Context, meetup: Meetup, { startLocal, weekday }: MeetupChanges): Timing | undefined {

@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { meetupErrors } from '@hanin/contract/meetups';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/refusal';
+import { found, Refusal } from '../../platform/refusal';
 import { setNotice } from '../chat/groups';
 import { postSystemLine } from '../chat/posting';
+import { accountStateAt } from '../members/account-state';
 import { users } from '../members/tables';
 import { visibleTo } from '../members/visibility';
 import { meetupOfSession, requireComing } from './attendance';
 import { asHost } from './lock';
 import { attendeesOf, NEWS, tell, tellGroup } from './notices';
 import { closeMeetup, closeSession, scheduleNextWeek } from './schedule';
-import { swapHost } from './seats';
+import { fillSeats, swapHost } from './seats';
 import { requireNotStarted } from './state';
 import { attendances, type Meetup } from './tables';
 
@@ -42,7 +43,7 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
     // Whoever hosts a session is the one who is rated for it.
     requireNotStarted(ctx, meetup);
     const [successor] = await ctx.db
-      .select({ attendance: attendances })
+      .select({ attendance: attendances, accountState: users.accountState, suspendedUntil: users.suspendedUntil })
       .from(attendances)
       .innerJoin(users, eq(users.id, attendances.userId))
       .where(
@@ -53,11 +54,15 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
           visibleTo(viewerId),
         ),
       );
-    await swapHost(ctx, meetup, found(successor, meetupErrors.not_an_attendee).attendance, randomUUID());
+    const { attendance, ...account } = found(successor, meetupErrors.not_an_attendee);
+    if (accountStateAt(ctx.clock.now(), account) !== 'active') throw new Refusal(meetupErrors.cannot_host);
+    await swapHost(ctx, meetup, attendance, randomUUID());
     await postSystemLine(ctx, meetup.chatId, NEWS.handedOver, userId);
     const others = (await attendeesOf(ctx, meetup)).filter((each) => each !== viewerId);
     await tell(ctx, meetup, others, NEWS.handedOver, { actorId: userId });
     await tell(ctx, meetup, [userId], NEWS.madeHost);
+    // The line may hold someone whom only the former host had blocked.
+    await fillSeats(ctx, meetup);
   });
 }
 

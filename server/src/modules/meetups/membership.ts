@@ -1,22 +1,24 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
 import { removeFromGroup, setNotice } from '../chat/groups';
+import { photos } from '../media/tables';
 import { takeStep } from './attendance';
 import { callOff } from './hosting';
 import { withMeetupLock } from './lock';
-import { attendances, meetups } from './tables';
+import { attendances, meetups, OPEN_STATES } from './tables';
 
 /** Frees the member's seats and cancels what they host. */
 export async function withdrawMember(ctx: Context, userId: string): Promise<void> {
-  const seats = await ctx.db
-    .select({ id: attendances.id })
-    .from(attendances)
-    .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
-    .where(and(eq(attendances.userId, userId), inArray(attendances.state, ['pending', 'approved', 'waitlisted'])))
-    .orderBy(meetups.id)
-    .for('no key update', { of: meetups });
-  for (const { id } of seats) await takeStep(ctx, userId, id, 'leave');
+  const isOpen = and(eq(attendances.userId, userId), inArray(attendances.state, OPEN_STATES));
+  const joined = await ctx.db.select().from(attendances).where(isOpen).orderBy(attendances.meetupId);
+  for (const { id, meetupId } of joined) {
+    await withMeetupLock(ctx, meetupId, async () => {
+      // Taking the lock may have ended the meetup, and closed the request with it.
+      if (await ctx.db.$count(attendances, and(eq(attendances.id, id), isOpen)))
+        await takeStep(ctx, userId, id, 'leave');
+    });
+  }
 
   const hosted = await ctx.db
     .select({ id: meetups.id })
@@ -33,6 +35,11 @@ export async function withdrawMember(ctx: Context, userId: string): Promise<void
 
 /** A hosted meetup keeps only its title, for its attendees' history. */
 export async function eraseMember(ctx: Context, userId: string): Promise<void> {
+  // A meetup that the member handed over may still show their photos.
+  const attended = ctx.db.select({ id: attendances.meetupId }).from(attendances).where(eq(attendances.userId, userId));
+  const othersPhotos = sql`array(select url from unnest(${meetups.photoUrls}) as url where not exists (
+    select from ${photos} where ${photos.ownerId} = ${userId} and strpos(url, ${photos.id}::text) > 0))`;
+  await ctx.db.update(meetups).set({ photoUrls: othersPhotos }).where(inArray(meetups.id, attended));
   await ctx.db.delete(attendances).where(eq(attendances.userId, userId));
   const blank = {
     description: '',

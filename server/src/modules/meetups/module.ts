@@ -5,8 +5,9 @@ import { handle, type Module } from '../../platform/module';
 import { join, skipSession, STEPS, takeStep, type Step } from './attendance';
 import { listAttendees, listHostedSeats } from './attendee-lists';
 import { meetupContent } from './content';
+import { createMeetup } from './creating';
 import { readMeetup } from './detail';
-import { createMeetup, updateMeetup } from './editing';
+import { updateMeetup } from './editing';
 import { cancelMeetup, cancelSession, handOver, pinNotice } from './hosting';
 import { listMine, listMyUpcoming, listUpcoming } from './lists';
 import { eraseMember, exportMember, withdrawMember } from './membership';
@@ -34,9 +35,7 @@ export const meetupsModule: Module = {
       };
     }),
     handle(meetupRoutes.detail, ({ ctx, viewer, params }) => readMeetup(ctx, viewer.id, params.id)),
-    handle(meetupRoutes.create, async ({ ctx, viewer, body }) =>
-      readMeetup(ctx, viewer.id, await createMeetup(ctx, viewer.id, body)),
-    ),
+    handle(meetupRoutes.create, ({ ctx, viewer, body }) => createMeetup(ctx, viewer.id, body)),
     handle(meetupRoutes.update, async ({ ctx, viewer, params, body }) => {
       await updateMeetup(ctx, viewer.id, params.id, body);
       return readMeetup(ctx, viewer.id, params.id);

@@ -7,7 +7,7 @@ import { prepared } from '../../platform/database/prepared';
 import { postSystemLine } from '../chat/posting';
 import { notify } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
-import { attendances, type Meetup } from './tables';
+import { attendances, OPEN_STATES, type Meetup } from './tables';
 
 /** `{when}` is the coming session's start. None of these may name the place. */
 export const NEWS = {
@@ -56,15 +56,14 @@ export async function tell(
   { actorId, kind = 'meetup', path = '' }: Telling = {},
 ): Promise<void> {
   if (to.length === 0) return;
-  // A brace in the title must not open a slot when the text is filled for its reader.
-  const title = meetup.title.replaceAll('{', '{\u2060');
   const { ko, en } = fill(news, whenOf(meetup));
   await notify(ctx, {
     to,
     kind,
     actorId,
     link: `/meetups/${meetup.id}${path}`,
-    text: { ko: `「${title}」 ${ko}`, en: `“${title}”: ${en}` },
+    text: { ko: `「{title}」 ${ko}`, en: `“{title}”: ${en}` },
+    slots: { title: meetup.title },
   });
 }
 
@@ -86,11 +85,12 @@ export async function tellGroup(ctx: Context, meetup: Meetup, news: Localized): 
   await tell(ctx, meetup, await attendeesOf(ctx, meetup), news);
 }
 
+export function refreshScreens(ctx: Context, userIds: string[]): void {
+  ctx.live.refresh(userIds, ['meetups', 'attendances', 'rooms', 'home']);
+}
+
 /** Refreshes the screens of everyone who has a stake in the meetup. */
 export async function announceMeetupChange(ctx: Context, meetup: Meetup, alsoTo: string[] = []): Promise<void> {
-  const involved = await inStatesQuery(ctx, ['pending', 'approved', 'waitlisted']).execute({ id: meetup.id });
-  ctx.live.refresh(
-    [meetup.hostId, ...alsoTo, ...involved.map(({ userId }) => userId)],
-    ['meetups', 'attendances', 'rooms', 'home'],
-  );
+  const involved = await inStatesQuery(ctx, [...OPEN_STATES]).execute({ id: meetup.id });
+  refreshScreens(ctx, [meetup.hostId, ...alsoTo, ...involved.map(({ userId }) => userId)]);
 }

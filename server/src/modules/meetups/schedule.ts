@@ -1,7 +1,9 @@
+import { MEETUP_LIMITS, meetupErrors } from '@hanin/contract/meetups';
 import { addDays, DAY, HOUR, localDay, weekdayOf } from '@hanin/contract/time';
 import { and, eq } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
 import { regionOf } from '../regions/catalogue';
 import { momentOf } from '../regions/wall-clock';
 import { recordSessionEnd } from '../trust/records';
@@ -26,6 +28,25 @@ export function occurrenceFrom(day: string, rule: Pick<Meetup, 'weekday' | 'loca
     `${firstDayOn(rule.weekday ?? weekdayOf(day), day)}T${rule.localTime}`,
     regionOf(rule.regionId).timeZone,
   );
+}
+
+export type Timing = Pick<Meetup, 'startAt' | 'weekday' | 'localTime'>;
+
+/** The first session and the weekly rule that a host's choice stands for. */
+export function timingOf(
+  ctx: Context,
+  meetup: Pick<Meetup, 'type' | 'regionId'>,
+  startLocal: string,
+  chosenWeekday?: number | null,
+): Timing {
+  const weekday = meetup.type === 'recurring' ? (chosenWeekday ?? weekdayOf(startLocal)) : null;
+  const localTime = startLocal.slice(11);
+  const startAt = occurrenceFrom(startLocal.slice(0, 10), { weekday, localTime, regionId: meetup.regionId });
+  const now = ctx.clock.now();
+  if (startAt <= now) throw new Refusal(meetupErrors.start_in_past, { field: 'startLocal' });
+  if (startAt > later(now, MEETUP_LIMITS.daysAhead * DAY))
+    throw new Refusal(meetupErrors.start_too_far, { field: 'startLocal' });
+  return { startAt, weekday, localTime };
 }
 
 export const comingSessionOf = (meetup: Meetup): ReturnType<typeof and> =>

@@ -1,11 +1,12 @@
 import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendances';
 import type { Standing } from '@hanin/contract/members';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
-import { addToGroup, removeFromGroup } from '../chat/groups';
+import { enterGroup } from '../chat/group-entry';
+import { removeFromGroup } from '../chat/groups';
 import { postSystemLine } from '../chat/posting';
 import { standingIn } from '../members/cards';
 import { users } from '../members/tables';
@@ -21,25 +22,25 @@ export function hasFreeSeat(meetup: Meetup): boolean {
   return meetup.seatsTaken < meetup.capacity;
 }
 
-export function needsApproval(meetup: Pick<Meetup, 'autoAccept' | 'audiences'>, standing: Standing): boolean {
-  return !meetup.autoAccept || !meetup.audiences.includes(standing);
-}
-
-const seatsQuery = prepared((db) =>
-  db
-    .update(meetups)
-    .set({ seatsTaken: sql`${placeholder('seatsTaken')}` })
-    .where(eq(meetups.id, placeholder('id'))),
-);
-
-async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<void> {
-  meetup.seatsTaken += change;
-  await seatsQuery(ctx).execute({ id: meetup.id, seatsTaken: meetup.seatsTaken });
+/** `promised` counts those moved up from the waitlist who await approval. Auto-accept never gives their seats away. */
+export function needsApproval(
+  meetup: Pick<Meetup, 'autoAccept' | 'audiences' | 'capacity' | 'seatsTaken'>,
+  standing: Standing,
+  promised = 0,
+): boolean {
+  const isSpokenFor = promised > 0 && meetup.seatsTaken + promised >= meetup.capacity;
+  return !meetup.autoAccept || !meetup.audiences.includes(standing) || isSpokenFor;
 }
 
 type Next = Pick<Attendance, 'id' | 'userId' | 'state' | 'note' | 'joinedAt'>;
 
+/** Stores the attendance together with the meetup's count of seats. */
 const saveQuery = prepared((db) => {
+  const seatsTaken = sql`${placeholder('seatsTaken')}::int`;
+  const counted = db
+    .update(meetups)
+    .set({ seatsTaken })
+    .where(and(eq(meetups.id, placeholder('meetupId')), ne(meetups.seatsTaken, seatsTaken)));
   const changing = {
     state: sql`${placeholder('state')}`,
     note: sql`${placeholder('note')}`,
@@ -47,6 +48,7 @@ const saveQuery = prepared((db) => {
     promoted: sql`${placeholder('promoted')}`,
   };
   return db
+    .with(db.$with('counted').as(counted))
     .insert(attendances)
     .values({ id: placeholder('id'), meetupId: placeholder('meetupId'), userId: placeholder('userId'), ...changing })
     .onConflictDoUpdate({ target: [attendances.meetupId, attendances.userId], set: { ...changing, skipping: false } })
@@ -59,7 +61,8 @@ async function save(
   { id, userId, state, note, joinedAt }: Next,
   promoted = false,
 ): Promise<Attendance> {
-  return only(await saveQuery(ctx).execute({ id, meetupId: meetup.id, userId, state, note, joinedAt, promoted }));
+  const { id: meetupId, seatsTaken } = meetup;
+  return only(await saveQuery(ctx).execute({ id, meetupId, seatsTaken, userId, state, note, joinedAt, promoted }));
 }
 
 /** Changes an attendance, so that seats and chat membership always follow it. */
@@ -72,11 +75,10 @@ export async function moveAttendance(
   const { userId, state } = next;
   if (state === 'approved' && from !== 'approved') {
     if (!hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
-    await countSeat(ctx, meetup, 1);
-    await addToGroup(ctx, meetup.chatId, userId);
-    await postSystemLine(ctx, meetup.chatId, NEWS.joined, userId);
+    meetup.seatsTaken += 1;
+    await enterGroup(ctx, meetup.chatId, userId, NEWS.joined);
   } else if (from === 'approved' && state !== 'approved') {
-    await countSeat(ctx, meetup, -1);
+    meetup.seatsTaken -= 1;
     await removeFromGroup(ctx, meetup.chatId, userId);
     await postSystemLine(ctx, meetup.chatId, NEWS.left, userId);
   }

@@ -96,6 +96,9 @@ export const sessions = pgTable(
   ],
 );
 
+/** The states in which a member still has a stake in the meetup. */
+export const OPEN_STATES = ['pending', 'approved', 'waitlisted'] as const;
+
 /** One row per member and meetup. The host has none. */
 export const attendances = pgTable(
   'attendances',
