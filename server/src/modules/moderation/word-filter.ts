@@ -12,19 +12,7 @@ const WORDS_CHANGED = 'words-changed';
 /** Model-labelled, and short on purpose. Moderators extend it in the app. */
 const STARTER_WORDS = {
   refused: ['시발', '씨발', '개새끼', '병신', '좆', '지랄', '조건만남', '성매매', 'fuck', 'nigger', 'faggot'],
-  spared: [
-    '시발점',
-    '시발역',
-    '시발택시',
-    '시발자동차',
-    '병신년',
-    '다시발',
-    '즉시발',
-    '임시발',
-    '동시발',
-    '수시발',
-    '도시발',
-  ],
+  spared: ['시발점', '시발역', '시발택시', '시발자동차', '다시발', '즉시발', '임시발', '동시발', '수시발', '도시발'],
 };
 
 type Word = typeof filterWords.$inferSelect;
