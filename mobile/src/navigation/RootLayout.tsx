@@ -4,11 +4,13 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { LanguageSync } from '@/features/settings/LanguageSync';
 import { restoreLanguage } from '@/i18n/language';
 import { watchConnectivity } from '@/services/connectivity';
+import { startCrashReports } from '@/services/crash-reports';
 import { prepareOfflineStart } from '@/services/offline-start';
 import { persistOptions, queryClient } from '@/services/query-client';
-import { restoreSession } from '@/services/session';
+import { followOtherTabs, restoreSession, useIsSignedIn } from '@/services/session';
 import { useFontsReady } from '@/theme/fonts';
 import { DARK } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
@@ -16,10 +18,12 @@ import { PlatformProviders } from './Providers';
 
 void SplashScreen.preventAutoHideAsync();
 watchConnectivity();
+followOtherTabs();
 
 /** Holds the splash screen until the sign-in, language and font are ready. */
 export function RootLayout(): ReactElement | null {
   const palette = usePalette();
+  const isSignedIn = useIsSignedIn();
   const [isRestored, setRestored] = useState(false);
   const isReady = useFontsReady() && isRestored;
 
@@ -31,6 +35,7 @@ export function RootLayout(): ReactElement | null {
     SplashScreen.hide();
     prepareOfflineStart();
   }, [isReady]);
+  useEffect(startCrashReports, []);
   if (!isReady) return null;
 
   const base = palette === DARK ? DarkTheme : DefaultTheme;
@@ -39,6 +44,7 @@ export function RootLayout(): ReactElement | null {
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
           <StatusBar style="auto" />
+          {isSignedIn && <LanguageSync />}
           <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
         </ThemeProvider>
       </PersistQueryClientProvider>

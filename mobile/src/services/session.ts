@@ -1,8 +1,8 @@
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 import { openMemberStorage } from './member-storage';
-import { clearQueries } from './query-client';
-import { loadToken, saveToken } from './token-store';
+import { clearQueries, queryClient } from './query-client';
+import { loadToken, onTokenChangedElsewhere, saveToken } from './token-store';
 
 export interface Session {
   token: string;
@@ -36,4 +36,15 @@ export async function restoreSession(): Promise<void> {
 export async function endSession({ forget = false } = {}): Promise<void> {
   useSessionState.setState({ session: null });
   await Promise.all([saveToken(null), clearQueries(), forget && openMemberStorage(null)]);
+}
+
+/** Keeps a second browser tab from showing, or acting as, a member who has left. */
+export function followOtherTabs(): void {
+  onTokenChangedElsewhere(async (token) => {
+    if (!token || jwtDecode(token).sub !== currentSession()?.userId) {
+      useSessionState.setState({ session: null });
+      queryClient.clear();
+    }
+    if (token) await adoptToken(token);
+  });
 }

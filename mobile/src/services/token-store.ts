@@ -9,3 +9,6 @@ export function loadToken(): Promise<string | null> {
 export function saveToken(token: string | null): Promise<void> {
   return token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY);
 }
+
+/** A phone runs one copy of the app, so nothing else changes the token. */
+export function onTokenChangedElsewhere(_listener: (token: string | null) => void): void {}

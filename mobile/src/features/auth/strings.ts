@@ -6,6 +6,11 @@ export const authStrings = defineStrings({
   email: ['이메일', 'Email'],
   password: ['비밀번호', 'Password'],
   passwordHint: ['{min}자 이상', 'At least {min} characters'],
+  newPassword: ['새 비밀번호', 'New password'],
+  forgotPassword: ['비밀번호를 잊었어요', 'I forgot my password'],
+  resetPassword: ['비밀번호 재설정', 'Reset password'],
+  othersSignedOut: ['비밀번호를 바꾸면 다른 기기에서는 로그아웃돼요.', 'A new password signs you out on other devices.'],
+  passwordChanged: ['비밀번호를 바꿨어요.', 'Your password is changed.'],
 });
 
 export const EMAIL_INPUT = {

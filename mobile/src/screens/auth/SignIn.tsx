@@ -1,10 +1,13 @@
 import { authRoutes, SignIn as Credentials } from '@hanin/contract/auth';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { PasswordField } from '@/features/auth/PasswordField';
+import { ProviderButtons } from '@/features/auth/ProviderButtons';
 import { enter } from '@/features/auth/session';
 import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { useStrings } from '@/i18n/strings';
@@ -24,15 +27,10 @@ export function SignIn(): ReactElement {
     <Screen header={<TopBar title={t('signIn')} />}>
       <Body>
         <TextField control={control} name="email" label={t('email')} {...EMAIL_INPUT} />
-        <TextField
-          control={control}
-          name="password"
-          label={t('password')}
-          secureTextEntry
-          autoComplete="current-password"
-          onSubmitEditing={() => void submit()}
-        />
+        <PasswordField control={control} name="password" onSubmitEditing={() => void submit()} />
         <Button label={t('signIn')} busy={isSubmitting} onPress={() => void submit()} />
+        <Button kind="quiet" label={t('forgotPassword')} onPress={() => router.push('/forgot-password')} />
+        <ProviderButtons />
       </Body>
     </Screen>
   );

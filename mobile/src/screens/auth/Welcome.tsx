@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { ProviderButtons } from '@/features/auth/ProviderButtons';
 import { authStrings } from '@/features/auth/strings';
 import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
@@ -53,6 +54,7 @@ export function Welcome(): ReactElement {
             </Column>
           ))}
         </Column>
+        <ProviderButtons />
       </Body>
     </Screen>
   );

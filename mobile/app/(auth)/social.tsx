@@ -1,0 +1,1 @@
+export { SocialReturn as default } from '@/screens/auth/SocialReturn';

@@ -1,0 +1,11 @@
+import { defineStrings } from '@/i18n/strings';
+
+export const settingsStrings = defineStrings({
+  language: ['언어', 'Language'],
+  device: ['기기 설정 따르기', 'Follow the device'],
+  ko: ['한국어', '한국어'],
+  en: ['English', 'English'],
+  changePassword: ['비밀번호 변경', 'Change password'],
+  download: ['내 데이터 내려받기', 'Download my data'],
+  deleteAccount: ['계정 삭제', 'Delete account'],
+});

@@ -1,0 +1,69 @@
+import { passwordErrors, passwordRoutes, ResetRequest } from '@hanin/contract/passwords';
+import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { Body, Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { EmptyState } from '@/components/state/EmptyState';
+import { Loaded } from '@/components/state/Loaded';
+import { Notice } from '@/components/Tag';
+import { useServerConfig } from '@/features/auth/config';
+import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
+import { openPolicy, policyStrings } from '@/features/safety/policies';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { api } from '@/services/api';
+
+const strings = defineStrings({
+  hint: ['가입할 때 쓴 이메일로 재설정 링크를 보내 드려요.', 'We will mail a reset link to the address you signed up with.'],
+  send: ['링크 받기', 'Send the link'],
+  sent: [
+    '가입된 이메일이라면 곧 링크가 도착해요. 보이지 않으면 스팸함도 확인해 주세요.',
+    'If that address has an account, a link is on its way. Check your spam folder too.',
+  ],
+});
+
+function RequestForm(): ReactElement {
+  const t = useStrings(strings);
+  const tAuth = useStrings(authStrings);
+  const [isSent, setSent] = useState(false);
+  const form = useSchemaForm(ResetRequest, { email: '' });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const submit = form.handleSubmit((body) =>
+    api(passwordRoutes.forgot, { body }).then(
+      () => setSent(true),
+      (error: unknown) => showFailure(form, error),
+    ),
+  );
+  return (
+    <Body>
+      <TextField
+        control={form.control}
+        name="email"
+        label={tAuth('email')}
+        hint={t('hint')}
+        onSubmitEditing={() => void submit()}
+        {...EMAIL_INPUT}
+      />
+      <Button label={t('send')} needsServer busy={isSubmitting} onPress={() => void submit()} />
+      {isSent && <Notice tint="green" icon="mail-outline" text={t('sent')} />}
+    </Body>
+  );
+}
+
+export function ForgotPassword(): ReactElement {
+  const config = useServerConfig();
+  const noMail = passwordErrors.mail_unavailable[useLanguage()];
+  const support = { label: useStrings(policyStrings)('support'), onPress: () => openPolicy('support') };
+  return (
+    <Screen header={<TopBar title={useStrings(authStrings)('resetPassword')} />}>
+      <Loaded query={config}>
+        {({ sendsMail }) =>
+          sendsMail ? <RequestForm /> : <EmptyState icon="mail-outline" title={noMail} action={support} />
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { socialErrors, socialRoutes, type SocialProof } from '@hanin/contract/social';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/state/EmptyState';
+import { Skeleton } from '@/components/state/Skeleton';
+import { enterSocially, resumeSocialSignIn } from '@/features/auth/social';
+import { currentLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { api, messageOf } from '@/services/api';
+import { SocialSignUp } from './SocialSignUp';
+
+const strings = defineStrings({ again: ['처음으로', 'Go to the start'] });
+
+interface Outcome {
+  newcomer?: SocialProof;
+  failure?: string;
+}
+
+const startOver = (): void => router.dismissTo('/welcome');
+
+async function settle(code: string | undefined, error: string | undefined): Promise<Outcome> {
+  const proof = await resumeSocialSignIn(code);
+  if (error === 'declined') startOver();
+  else if (!proof) return { failure: socialErrors.social_expired[currentLanguage()] };
+  else {
+    const { signedIn } = await api(socialRoutes.signIn, { body: proof });
+    if (!signedIn) return { newcomer: proof };
+    await enterSocially(signedIn);
+  }
+  return {};
+}
+
+/** Where the browser lands after a provider's page. */
+export function SocialReturn(): ReactElement {
+  const t = useStrings(strings);
+  const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
+  const [{ newcomer, failure }, setOutcome] = useState<Outcome>({});
+  useEffect(() => {
+    settle(code, error).then(setOutcome, (cause: unknown) => setOutcome({ failure: messageOf(cause) }));
+  }, [code, error]);
+
+  if (newcomer) return <SocialSignUp proof={newcomer} onBack={startOver} />;
+  return (
+    <Screen>
+      {failure ? (
+        <EmptyState icon="alert-circle-outline" title={failure} action={{ label: t('again'), onPress: startOver }} />
+      ) : (
+        <Skeleton cards={1} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { Enrolment } from '@hanin/contract/auth';
+import { socialRoutes, type SocialProof } from '@hanin/contract/social';
+import type { ReactElement } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import { Divider } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/auth/EnrolmentFields';
+import { enterSocially } from '@/features/auth/social';
+import { authStrings } from '@/features/auth/strings';
+import { useStrings } from '@/i18n/strings';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { api } from '@/services/api';
+
+/** For someone whom a provider has vouched for, and who has no account here yet. */
+export function SocialSignUp({ proof, onBack }: { proof: SocialProof; onBack: () => void }): ReactElement {
+  const t = useStrings(authStrings);
+  const form = useSchemaForm(Enrolment, BLANK_ENROLMENT);
+  const { isSubmitting } = useFormState({ control: form.control });
+  const submit = form.handleSubmit((enrolment) =>
+    api(socialRoutes.signUp, { body: { ...enrolment, ...proof } }).then(enterSocially, (error: unknown) =>
+      showFailure(form, error),
+    ),
+  );
+
+  const footer = (
+    <BottomBar>
+      <Button label={t('signUp')} needsServer busy={isSubmitting} onPress={() => void submit()} />
+    </BottomBar>
+  );
+  return (
+    <Screen header={<TopBar title={t('signUp')} onBack={onBack} />} footer={footer}>
+      <Body>
+        <FormProvider {...form}>
+          <ConsentFields />
+          <Divider />
+          <FirstProfileFields />
+        </FormProvider>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { accountRoutes, Closure } from '@hanin/contract/account';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { ToggleField } from '@/components/form/Toggle';
+import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import { Column, Divider } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { confirm, toast } from '@/components/overlays/store';
+import { Text } from '@/components/Text';
+import { PasswordField } from '@/features/auth/PasswordField';
+import { useMe } from '@/features/members/me';
+import { openPolicy, policyStrings } from '@/features/safety/policies';
+import { settingsStrings } from '@/features/settings/strings';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { api } from '@/services/api';
+import { endSession } from '@/services/session';
+
+const strings = defineStrings({
+  goes: ['지워지는 것', 'What goes'],
+  goesText: [
+    '프로필, 이메일, 생년월일, 사진, 게시판 글, 동네 소식, 후기 글이 지워져요.',
+    'Your profile, email, birth date, photos, listings, quick posts and rating comments.',
+  ],
+  meetups: ['모임', 'Meetups'],
+  meetupsText: [
+    '참가한 모임에서는 빠지고, 내가 연 모임은 참가자에게 알린 뒤 취소돼요.',
+    'You leave those that you joined. Those that you host are cancelled, and their attendees are told.',
+  ],
+  stays: ['남는 것', 'What stays'],
+  staysText: [
+    '메시지, 질문, 답변은 "탈퇴한 회원"의 글로 남아요. 신고된 내용의 사본은 정해진 기간 동안 보관해요.',
+    'Messages, questions and answers stay as those of a "deleted user". Copies of anything reported are kept for a set time.',
+  ],
+  eraseText: ['내 메시지, 질문, 답변의 내용도 지우기', 'Also erase the text of my messages, questions and answers'],
+  sure: ['정말 계정을 삭제할까요?', 'Delete your account?'],
+  final: ['삭제한 계정은 되돌릴 수 없어요.', 'This cannot be undone.'],
+  confirm: ['영구 삭제', 'Delete for good'],
+  done: ['계정을 삭제했어요. 그동안 고마웠어요.', 'Your account is deleted. Thank you for being here.'],
+});
+
+export function DeleteAccount(): ReactElement {
+  const t = useStrings(strings);
+  const title = useStrings(settingsStrings)('deleteAccount');
+  const { hasPassword } = useMe();
+  const form = useSchemaForm(Closure, { password: hasPassword ? '' : undefined, eraseText: false });
+  const { control } = form;
+  const { isSubmitting } = useFormState({ control });
+
+  async function leave(): Promise<void> {
+    await endSession({ forget: true });
+    toast(t('done'));
+  }
+
+  const submit = form.handleSubmit(async (body) => {
+    if (await confirm({ title: t('sure'), message: t('final'), confirmLabel: t('confirm'), danger: true }))
+      await api(accountRoutes.close, { body }).then(leave, (error: unknown) => showFailure(form, error));
+  });
+
+  const footer = (
+    <BottomBar>
+      <Button kind="danger" label={title} needsServer busy={isSubmitting} onPress={() => void submit()} />
+    </BottomBar>
+  );
+  return (
+    <Screen header={<TopBar title={title} />} footer={footer}>
+      <Body>
+        {(['goes', 'meetups', 'stays'] as const).map((topic) => (
+          <Column key={topic} gap="xs">
+            <Text as="label">{t(topic)}</Text>
+            <Text tone="muted">{t(`${topic}Text`)}</Text>
+          </Column>
+        ))}
+        <Button kind="quiet" label={useStrings(policyStrings)('privacy')} onPress={() => openPolicy('privacy')} />
+        <Divider />
+        <ToggleField control={control} name="eraseText" label={t('eraseText')} />
+        {hasPassword && <PasswordField control={control} name="password" />}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import type { IconName } from '@/components/Icon';
+import { Body, Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { ListRow } from '@/components/ListRow';
+import { openMenu, toast } from '@/components/overlays/store';
+import { Text } from '@/components/Text';
+import { signOut, signOutEverywhere } from '@/features/auth/session';
+import { useMe } from '@/features/members/me';
+import { openPolicy, policyStrings } from '@/features/safety/policies';
+import { DownloadRow } from '@/features/settings/DownloadRow';
+import { settingsStrings } from '@/features/settings/strings';
+import { useLanguageState } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { messageOf } from '@/services/api';
+
+const strings = defineStrings({
+  title: ['설정', 'Settings'],
+  general: ['일반', 'General'],
+  notifications: ['알림 설정', 'Notifications'],
+  safety: ['안전', 'Safety'],
+  messages: ['메시지를 보낼 수 있는 사람', 'Who may message me'],
+  blocked: ['차단한 회원', 'Blocked members'],
+  reports: ['내 신고', 'My reports'],
+  decisions: ['운영 조치와 이의 신청', 'Decisions and appeals'],
+  account: ['계정', 'Account'],
+  signOut: ['로그아웃', 'Sign out'],
+  here: ['이 기기에서 로그아웃', 'Sign out on this device'],
+  everywhere: ['모든 기기에서 로그아웃', 'Sign out everywhere'],
+  help: ['도움말과 정책', 'Help and policies'],
+});
+
+const POLICIES = ['support', 'guidelines', 'terms', 'privacy', 'child-safety'] as const;
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column>
+      <Text as="detail" tone="muted" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+function LinkRow({ href, ...row }: { href: Href; icon: IconName; label: string; detail?: string }): ReactElement {
+  return <ListRow {...row} onPress={() => router.push(href)} />;
+}
+
+export function Settings(): ReactElement {
+  const t = useStrings(strings);
+  const tSettings = useStrings(settingsStrings);
+  const tPolicy = useStrings(policyStrings);
+  const { email, hasPassword } = useMe();
+  const language = tSettings(useLanguageState((state) => state.choice));
+
+  function offerSignOut(): void {
+    openMenu([
+      { label: t('here'), icon: 'phone-portrait-outline', onPress: () => void signOut() },
+      {
+        label: t('everywhere'),
+        icon: 'globe-outline',
+        onPress: () => void signOutEverywhere().catch((error: unknown) => toast(messageOf(error))),
+      },
+    ]);
+  }
+
+  return (
+    <Screen header={<TopBar title={t('title')} />}>
+      <Body>
+        <Group title={t('general')}>
+          <LinkRow href="/settings/language" icon="language-outline" label={tSettings('language')} detail={language} />
+          <LinkRow href="/settings/notifications" icon="notifications-outline" label={t('notifications')} />
+        </Group>
+        <Group title={t('safety')}>
+          <LinkRow href="/settings/messages" icon="chatbubble-outline" label={t('messages')} />
+          <LinkRow href="/settings/blocked" icon="ban-outline" label={t('blocked')} />
+          <LinkRow href="/settings/reports" icon="flag-outline" label={t('reports')} />
+          <LinkRow href="/settings/decisions" icon="shield-outline" label={t('decisions')} />
+        </Group>
+        <Group title={email ? `${t('account')} · ${email}` : t('account')}>
+          {hasPassword && (
+            <LinkRow href="/settings/password/edit" icon="key-outline" label={tSettings('changePassword')} />
+          )}
+          <DownloadRow />
+          <ListRow icon="log-out-outline" label={t('signOut')} end={null} onPress={offerSignOut} />
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            label={tSettings('deleteAccount')}
+            onPress={() => router.push('/settings/delete-account')}
+          />
+        </Group>
+        <Group title={t('help')}>
+          {POLICIES.map((name) => (
+            <ListRow key={name} label={tPolicy(name)} onPress={() => openPolicy(name)} />
+          ))}
+        </Group>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export const RETURN_TO = 'web';
+
+/** Leaves for a sign-in provider's page, which comes back to the app's return screen. */
+export async function visitProviderPage(url: string): Promise<void> {
+  window.location.assign(url);
+}

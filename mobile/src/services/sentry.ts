@@ -1,0 +1,27 @@
+import { captureException, init, setUser, type ErrorEvent } from '@sentry/react-native';
+import { useSessionState } from './session';
+
+/** An error's own wording can quote a message, and the page's address can hold a reset token. */
+function withoutText({ message, logentry, extra, request, breadcrumbs, ...event }: ErrorEvent): ErrorEvent {
+  const values = event.exception?.values?.map(({ value, ...exception }) => exception);
+  return { ...event, exception: { values } };
+}
+
+/** Reports carry the member's id, the error's type and its stack. Returns the function that sends one. */
+export function connectSentry(dsn: string): (error: unknown) => void {
+  init({
+    dsn,
+    sendDefaultPii: false,
+    // The native SDKs skip `beforeSend`, but they obey this.
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    beforeSend: withoutText,
+  });
+  const identify = (): void => {
+    const { session } = useSessionState.getState();
+    setUser(session && { id: session.userId });
+  };
+  identify();
+  useSessionState.subscribe(identify);
+  return captureException;
+}
