@@ -9,7 +9,10 @@ export const authStrings = defineStrings({
   newPassword: ['새 비밀번호', 'New password'],
   forgotPassword: ['비밀번호를 잊었어요', 'I forgot my password'],
   resetPassword: ['비밀번호 재설정', 'Reset password'],
-  othersSignedOut: ['비밀번호를 바꾸면 다른 기기에서는 로그아웃돼요.', 'A new password signs you out on other devices.'],
+  othersSignedOut: [
+    '비밀번호를 바꾸면 다른 기기에서는 로그아웃돼요.',
+    'A new password signs you out on other devices.',
+  ],
   passwordChanged: ['비밀번호를 바꿨어요.', 'Your password is changed.'],
 });
 

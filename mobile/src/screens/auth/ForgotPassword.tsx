@@ -17,7 +17,10 @@ import { showFailure, useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
 
 const strings = defineStrings({
-  hint: ['가입할 때 쓴 이메일로 재설정 링크를 보내 드려요.', 'We will mail a reset link to the address you signed up with.'],
+  hint: [
+    '가입할 때 쓴 이메일로 재설정 링크를 보내 드려요.',
+    'We will mail a reset link to the address you signed up with.',
+  ],
   send: ['링크 받기', 'Send the link'],
   sent: [
     '가입된 이메일이라면 곧 링크가 도착해요. 보이지 않으면 스팸함도 확인해 주세요.',
