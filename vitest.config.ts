@@ -7,6 +7,10 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'contract', include: ['contract/src/**/*.test.ts'] } },
       { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'] } },
+      // These start processes of their own, and each has its script.
+      { extends: true, test: { name: 'faults', include: ['server/system/faults/*.test.ts'], testTimeout: 300_000 } },
+      { extends: true, test: { name: 'package', include: ['server/system/package.test.ts'], testTimeout: 900_000 } },
+      { extends: true, test: { name: 's3', include: ['server/system/s3.test.ts'] } },
     ],
   },
 });

@@ -20,14 +20,15 @@ export function buildServer() {
     ['server/src', 'contract/src', 'package-lock.json', 'scripts/build.mjs'],
     async () => {
       const { build } = await import('esbuild');
-      const { dependencies } = JSON.parse(readFileSync('server/package.json', 'utf8'));
+      // The server's libraries are the package's own, since an install takes no notice of workspaces.
+      const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
       await build({
         entryPoints: ['server/src/cli.ts'],
         outfile: 'server/dist/bin/cli.js',
         bundle: true,
         platform: 'node',
         format: 'esm',
-        external: Object.keys(dependencies).filter((name) => !name.startsWith('@hanin/')),
+        external: Object.keys(dependencies),
       });
     },
   );

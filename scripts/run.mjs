@@ -31,8 +31,14 @@ async function runForPhone() {
   );
 }
 
+// npm runs `prepare` to pack, to install from a git address, and after an install in a clone. The last needs no build.
+const { npm_command: npmCommand = '', npm_config_local_prefix: project } = process.env;
+if (command === 'prepare' && npmCommand !== 'pack' && npmCommand !== 'publish' && project === process.cwd())
+  process.exit();
+
 await install();
 if (command !== 'install') await buildServer();
-if (command === 'start' || command === 'demo' || (command === 'build' && rest[0] !== 'server')) await buildWeb();
+if (['start', 'demo', 'prepare'].includes(command ?? '') || (command === 'build' && rest[0] !== 'server'))
+  await buildWeb();
 if (command === 'start' || command === 'demo' || command === 'admin') await runServer([command, ...rest]);
 if (command === 'phone') await runForPhone();

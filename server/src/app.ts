@@ -9,6 +9,7 @@ import { joinCluster } from './platform/cluster/postgres-cluster';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database/database';
 import { openDatabase } from './platform/database/open';
+import { filesOf } from './platform/files/store';
 import { createHttpServer, registerHttp } from './platform/http/server';
 import { prepareShutdown } from './platform/http/shutdown';
 import { createLog } from './platform/log';
@@ -95,6 +96,8 @@ export async function createApp({
   };
 
   try {
+    // Its settings are checked now, and not at the first upload.
+    filesOf(ctx);
     for (const module of MODULES) await module.start?.(ctx);
     const authenticator = createAuthenticator(ctx);
     closeSockets = registerSockets(io, ctx, authenticator, metrics);

@@ -1,10 +1,11 @@
 #!/usr/bin/env node
+import { resolve } from 'node:path';
 import { ROLES, type Role } from '@hanin/contract/members';
 import { Argument, Command } from 'commander';
+import { runAdminTask } from './commands/admin';
 import { demo } from './commands/demo';
-import { grantRole } from './commands/grant';
+import { restore } from './commands/restore';
 import { serve } from './commands/serve';
-import { withApp } from './commands/with-app';
 import { OperatorError } from './platform/settings';
 
 const program = new Command('korean-expat-community');
@@ -17,7 +18,22 @@ admin
   .description("set a member's role")
   .argument('<email>')
   .addArgument(new Argument('<role>').choices(ROLES))
-  .action((email: string, role: Role) => withApp((ctx) => grantRole(ctx, email, role)));
+  .action((email: string, role: Role) => runAdminTask(process.env, 'grantRole', email, role).then(console.log));
+admin
+  .command('reset-link')
+  .description('print a link with which a member sets a new password')
+  .argument('<email>')
+  .action((email: string) => runAdminTask(process.env, 'printResetLink', email).then(console.log));
+admin
+  .command('backup')
+  .description('save the database and photos to a new folder; the server may keep running')
+  .argument('<folder>')
+  .action((folder: string) => runAdminTask(process.env, 'backUp', resolve(folder)).then(console.log));
+admin
+  .command('restore')
+  .description('fill a new installation, embedded or PostgreSQL, from a backup')
+  .argument('<folder>')
+  .action((folder: string) => restore(process.env, resolve(folder)).then(console.log));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);

@@ -1,5 +1,6 @@
-import { perServer } from '../context';
+import { perServer, type Context } from '../context';
 import { diskStore } from './disk';
+import { s3Store } from './s3';
 
 /** Where photos are kept. A key is a plain file name that the server made. */
 export interface FileStore {
@@ -10,4 +11,8 @@ export interface FileStore {
   keys(): Promise<string[]>;
 }
 
-export const filesOf = perServer<FileStore>((ctx) => diskStore(ctx.settings.DATA_DIR));
+export function openFileStore({ settings, environment }: Pick<Context, 'settings' | 'environment'>): FileStore {
+  return environment.S3_URL?.trim() ? s3Store(environment) : diskStore(settings.DATA_DIR);
+}
+
+export const filesOf = perServer<FileStore>(openFileStore);

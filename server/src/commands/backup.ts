@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { describeBackup, writeManifest, type Manifest } from '../platform/backup/manifest';
+import { tableNames, writeTable } from '../platform/backup/table-files';
+import type { Context } from '../platform/context';
+import { rootCause } from '../platform/database/failures';
+import { copyFiles } from '../platform/files/copy';
+import { diskStore } from '../platform/files/disk';
+import { filesOf } from '../platform/files/store';
+import { OperatorError } from '../platform/settings';
+
+/** Every table as it stood at one moment. */
+function writeTables(ctx: Context, folder: string): Promise<Pick<Manifest, 'migrations' | 'tables'>> {
+  return ctx.transaction(async () => {
+    await ctx.db.execute(sql`set transaction isolation level repeatable read, read only`);
+    const applied = await ctx.db.execute<{ hash: string }>(
+      sql`select hash from drizzle.__drizzle_migrations order by id`,
+    );
+    const tables: Manifest['tables'] = {};
+    for (const table of await tableNames(ctx.db)) tables[table] = await writeTable(ctx.db, table, folder);
+    return { migrations: applied.rows.map(({ hash }) => hash), tables };
+  });
+}
+
+export async function backUp(ctx: Context, folder: string): Promise<string> {
+  const isTaken = existsSync(folder) && (await readdir(folder).catch(() => [folder])).length > 0;
+  if (isTaken) throw new OperatorError(`${folder} already holds something. Name a new folder.`);
+  const madeAt = ctx.clock.now().toISOString();
+  try {
+    await mkdir(join(folder, 'tables'), { recursive: true, mode: 0o700 });
+    const database = await writeTables(ctx, join(folder, 'tables'));
+    // Photos come second, so that every one that the rows use had been stored by then.
+    const photoFiles = await copyFiles(filesOf(ctx), diskStore(folder));
+    const manifest: Manifest = { format: 1, madeAt, ...database, photoFiles };
+    await writeManifest(folder, manifest);
+    return `Saved ${describeBackup(manifest)} to ${folder}.`;
+  } catch (error) {
+    for (const part of ['tables', 'photos', 'manifest.json'])
+      await rm(join(folder, part), { recursive: true, force: true }).catch(() => undefined);
+    throw new OperatorError(`No backup was made: ${(rootCause(error) as Error).message}`);
+  }
+}
