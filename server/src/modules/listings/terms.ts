@@ -1,0 +1,22 @@
+import { listingErrors, type Board, type Terms } from '@hanin/contract/listings';
+import { readPrice } from '@hanin/contract/prices';
+import type { Region } from '@hanin/contract/regions';
+import { Refusal } from '../../platform/refusal';
+import { REGIONS } from '../regions/catalogue';
+import type { ListingRow } from './tables';
+
+const CURRENCIES = new Set([...Intl.supportedValuesOf('currency'), ...REGIONS.map(({ currency }) => currency)]);
+
+/** The fields that the board has, checked, and null for the others. */
+export function termsFor(board: Board, region: Region, given: Terms): Pick<ListingRow, keyof Terms> {
+  if (board === 'jobs') return { payText: given.payText || null, price: null, currency: null, dealType: null };
+
+  const dealType = board === 'realEstate' ? given.dealType : null;
+  if (board === 'realEstate' && !dealType) throw new Refusal(listingErrors.deal_type_required, { field: 'dealType' });
+  const currency = given.currency ?? region.currency;
+  if (!CURRENCIES.has(currency)) throw new Refusal(listingErrors.unknown_currency, { field: 'currency' });
+  if (given.price == null || given.price === '') throw new Refusal(listingErrors.price_required, { field: 'price' });
+  const price = readPrice(given.price, currency);
+  if (price === null) throw new Refusal(listingErrors.price_unreadable, { field: 'price' });
+  return { payText: null, price, currency, dealType: dealType ?? null };
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import type { ArticleChanges, NewArticle } from '@hanin/contract/magazine';
+import { eq, type SQL } from 'drizzle-orm';
+import type { Viewer } from '../../platform/access';
+import type { Context } from '../../platform/context';
+import { insertOnce } from '../../platform/database/insert-once';
+import { found } from '../../platform/refusal';
+import { attachPhotos, releasePhotos } from '../media/photos';
+import { regionOf } from '../regions/catalogue';
+import { readArticle } from './lists';
+import { articles } from './tables';
+
+/** An upload's path where Markdown can name one: `![](path)`, `![](<path>)` or `[label]: path`. */
+const UPLOAD_IN_BODY = /(?<=\]\(\s?<?|\]:\s?<?)(\/media\/[0-9a-f-]{36})(?:\.small)?\.jpg/g;
+
+function announceChange(ctx: Context, editorId: string): void {
+  ctx.live.refresh([editorId], ['articles', 'home']);
+}
+
+function keepPhotos(ctx: Context, editorId: string, id: string, { coverUrl, bodyMarkdown }: NewArticle): Promise<void> {
+  const inBody = [...bodyMarkdown.matchAll(UPLOAD_IN_BODY)].map(([, path]) => `${path}.jpg`);
+  return attachPhotos(ctx, editorId, { kind: 'article', id }, coverUrl == null ? inBody : [coverUrl, ...inBody]);
+}
+
+/** Returns the article's id. */
+export function createArticle(ctx: Context, authorId: string, input: NewArticle): Promise<string> {
+  const { id = randomUUID(), state } = input;
+  const regionId = regionOf(input.regionId).id;
+  const now = ctx.clock.now();
+  const row = { ...input, id, authorId, regionId, updatedAt: now, publishedAt: state === 'published' ? now : null };
+  return ctx.transaction(async () => {
+    if (!(await insertOnce(ctx, articles, row))) return id;
+    await keepPhotos(ctx, authorId, id, input);
+    announceChange(ctx, authorId);
+    return id;
+  });
+}
+
+/** Editors share the magazine: any of them may change an article that they can read. */
+export function updateArticle(ctx: Context, editor: Viewer, id: string, changes: ArticleChanges): Promise<void> {
+  if (changes.regionId) regionOf(changes.regionId);
+  const now = ctx.clock.now();
+  return ctx.transaction(async () => {
+    const { publishedAt } = await readArticle(ctx, editor, id);
+    const isFirstPublication = changes.state === 'published' && !publishedAt;
+    const [article] = await ctx.db
+      .update(articles)
+      .set({ ...changes, updatedAt: now, publishedAt: isFirstPublication ? now : undefined })
+      .where(eq(articles.id, id))
+      .returning();
+    await keepPhotos(ctx, editor.id, id, found(article));
+    announceChange(ctx, editor.id);
+  });
+}
+
+/** Deletes articles with their photos. Call in a transaction. */
+export async function removeArticles(ctx: Context, which: SQL): Promise<void> {
+  for (const { id } of await ctx.db.delete(articles).where(which).returning({ id: articles.id }))
+    await releasePhotos(ctx, { kind: 'article', id });
+}
+
+export function deleteArticle(ctx: Context, editor: Viewer, id: string): Promise<void> {
+  return ctx.transaction(async () => {
+    await readArticle(ctx, editor, id);
+    await removeArticles(ctx, eq(articles.id, id));
+    announceChange(ctx, editor.id);
+  });
+}

@@ -1,0 +1,71 @@
+import { commonErrors } from '@hanin/contract/errors';
+import type { Article, ArticleCard, articleRoutes, ArticleState } from '@hanin/contract/magazine';
+import type { Page, ParsedInput } from '@hanin/contract/route';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { Viewer } from '../../platform/access';
+import type { Context } from '../../platform/context';
+import { oneOf } from '../../platform/database/columns';
+import { prepared } from '../../platform/database/prepared';
+import { keyset, toPage } from '../../platform/paging';
+import { found, Refusal } from '../../platform/refusal';
+import { memberCard } from '../members/cards';
+import { users } from '../members/tables';
+import { VIEWER, visibleTo } from '../members/visibility';
+import { regionOf } from '../regions/catalogue';
+import { articles } from './tables';
+
+const { placeholder } = sql;
+const { authorId: _authorId, bodyMarkdown, ...ownColumns } = getTableColumns(articles);
+const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
+const newestFirst = {
+  published: keyset('desc', articles.publishedAt, articles.id),
+  draft: keyset('desc', articles.updatedAt, articles.id),
+};
+
+const shelfQuery = prepared((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) =>
+  db
+    .select(cardColumns)
+    .from(articles)
+    .innerJoin(users, eq(users.id, articles.authorId))
+    .where(
+      and(
+        byRegion ? eq(articles.regionId, placeholder('regionId')) : undefined,
+        // A literal, which lets the planner use the state's partial index.
+        oneOf(articles.state, [state]),
+        newestFirst[state].after,
+        visibleTo(VIEWER),
+      ),
+    )
+    .orderBy(...newestFirst[state].orderBy)
+    .limit(placeholder('limit')),
+);
+
+/** Without a region, it is the published articles of the viewer's current one, or the drafts of all. */
+export async function listArticles(
+  ctx: Context,
+  viewer: Viewer,
+  query: ParsedInput<typeof articleRoutes.list>['query'],
+): Promise<Page<z.input<typeof ArticleCard>>> {
+  const { state = 'published', regionId = state === 'draft' ? undefined : viewer.currentRegionId } = query;
+  if (state === 'draft' && viewer.role !== 'editor') throw new Refusal(commonErrors.forbidden);
+  const rows = await shelfQuery(ctx, { state, byRegion: !!regionId }).execute({
+    viewerId: viewer.id,
+    regionId: regionId && regionOf(regionId).id,
+    ...newestFirst[state].values(query),
+  });
+  return toPage(rows, query.limit, (row) => (state === 'published' && row.publishedAt) || row.updatedAt);
+}
+
+const articleQuery = prepared((db) =>
+  db
+    .select({ ...cardColumns, bodyMarkdown })
+    .from(articles)
+    .innerJoin(users, eq(users.id, articles.authorId))
+    .where(and(eq(articles.id, placeholder('id')), visibleTo(VIEWER))),
+);
+
+export async function readArticle(ctx: Context, viewer: Viewer, id: string): Promise<z.input<typeof Article>> {
+  const [article] = await articleQuery(ctx).execute({ viewerId: viewer.id, id });
+  return found(article?.state === 'published' || viewer.role === 'editor' ? article : undefined);
+}

@@ -1,0 +1,30 @@
+import { articleRoutes } from '@hanin/contract/magazine';
+import { DONE } from '@hanin/contract/route';
+import { eq } from 'drizzle-orm';
+import { handle, type Module } from '../../platform/module';
+import { createArticle, deleteArticle, removeArticles, updateArticle } from './editing';
+import { listArticles, readArticle } from './lists';
+import { articles } from './tables';
+
+export const magazineModule: Module = {
+  name: 'magazine',
+  routes: [
+    handle(articleRoutes.list, ({ ctx, viewer, query }) => listArticles(ctx, viewer, query)),
+    handle(articleRoutes.detail, ({ ctx, viewer, params }) => readArticle(ctx, viewer, params.id)),
+    handle(articleRoutes.create, async ({ ctx, viewer, body }) =>
+      readArticle(ctx, viewer, await createArticle(ctx, viewer.id, body)),
+    ),
+    handle(articleRoutes.update, async ({ ctx, viewer, params, body }) => {
+      await updateArticle(ctx, viewer, params.id, body);
+      return readArticle(ctx, viewer, params.id);
+    }),
+    handle(articleRoutes.remove, async ({ ctx, viewer, params }) => {
+      await deleteArticle(ctx, viewer, params.id);
+      return DONE;
+    }),
+  ],
+  erase: (ctx, userId) => removeArticles(ctx, eq(articles.authorId, userId)),
+  exportData: async (ctx, userId) => ({
+    articles: await ctx.db.select().from(articles).where(eq(articles.authorId, userId)),
+  }),
+};

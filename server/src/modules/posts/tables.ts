@@ -1,0 +1,40 @@
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instant } from '../../platform/database/columns';
+import { users } from '../members/tables';
+
+export const quickPosts = pgTable(
+  'quick_posts',
+  {
+    id: idColumn(),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    regionId: text().notNull(),
+    text: text().notNull(),
+    photoUrl: text(),
+    urgent: boolean().notNull(),
+    hidden: boolean().notNull().default(false),
+    /** The feed's order: `expiresAt` for an urgent post, which is ahead of every other post's `createdAt`. */
+    rankAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('quick_posts_feed').on(table.regionId, table.rankAt, table.id),
+    index('quick_posts_by_author').on(table.authorId),
+    index('quick_posts_by_expiry').on(table.expiresAt),
+  ],
+);
+
+/** Kept apart from the posts, so that deleting one gives no urgent post back. */
+export const urgentUses = pgTable(
+  'urgent_uses',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    countsUntil: instant().notNull(),
+  },
+  (table) => [index('urgent_uses_by_user').on(table.userId), index('urgent_uses_by_expiry').on(table.countsUntil)],
+);

@@ -1,0 +1,46 @@
+import type { Localized } from '@hanin/contract/language';
+import { POST_LIMITS, postErrors } from '@hanin/contract/posts';
+import { excerpt } from '@hanin/contract/text';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { users } from '../members/tables';
+import { notify, retractNotifications } from '../notifications/notify';
+import { urgentUses, type quickPosts } from './tables';
+
+const ALERT: Localized = { ko: '긴급 소식: {text}', en: 'Urgent: {text}' };
+const aboutPost = (id: string): string => `post:${id}`;
+
+/** Call in the post's transaction. The lock on the member's row makes simultaneous posts count one another. */
+export async function spendUrgentUse(ctx: Context, userId: string): Promise<void> {
+  const { count, within } = POST_LIMITS.urgent;
+  await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  const now = ctx.clock.now();
+  const used = await ctx.db.$count(urgentUses, and(eq(urgentUses.userId, userId), gt(urgentUses.countsUntil, now)));
+  if (used >= count) throw new Refusal(postErrors.urgent_limit, { field: 'urgent', slots: { count } });
+  await ctx.db.insert(urgentUses).values({ userId, countsUntil: later(now, within) });
+}
+
+export async function forgetOldUrgentUses(ctx: Context): Promise<void> {
+  await ctx.db.delete(urgentUses).where(lte(urgentUses.countsUntil, ctx.clock.now()));
+}
+
+export function alertRegion(
+  ctx: Context,
+  post: Pick<typeof quickPosts.$inferSelect, 'id' | 'authorId' | 'regionId' | 'text'>,
+): Promise<void> {
+  return notify(ctx, {
+    to: sql`select ${users.id} from ${users} where ${users.currentRegionId} = ${post.regionId}`,
+    kind: 'urgent',
+    text: ALERT,
+    slots: { text: excerpt(post.text, 80) },
+    link: `/quick-posts/${post.id}`,
+    actorId: post.authorId,
+    about: aboutPost(post.id),
+  });
+}
+
+export function retractAlert(ctx: Context, postId: string): Promise<void> {
+  return retractNotifications(ctx, aboutPost(postId));
+}
