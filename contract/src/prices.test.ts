@@ -40,13 +40,18 @@ test.each([
 test('any amount reads back exactly, in the way that each country writes it', () => {
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ko-KR');
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 999_999_999_999 }), fc.constantFrom('KRW', 'EUR'), locales, (minor, currency, locale) => {
-      const decimals = decimalsOf(currency);
-      const amount = Number(`${minor}e-${decimals}`);
-      const written = amount.toLocaleString(locale, { minimumFractionDigits: decimals });
-      for (const typed of [written, String(amount), formatPrice(amount, currency)])
-        expect(readPrice(typed, currency)).toBe(amount);
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 999_999_999_999 }),
+      fc.constantFrom('KRW', 'EUR'),
+      locales,
+      (minor, currency, locale) => {
+        const decimals = decimalsOf(currency);
+        const amount = Number(`${minor}e-${decimals}`);
+        const written = amount.toLocaleString(locale, { minimumFractionDigits: decimals });
+        for (const typed of [written, String(amount), formatPrice(amount, currency)])
+          expect(readPrice(typed, currency)).toBe(amount);
+      },
+    ),
     { seed: 7, numRuns: 2000 },
   );
 });

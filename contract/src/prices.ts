@@ -18,7 +18,11 @@ export function decimalsOf(currency: string): number {
 }
 
 function amountOf(typed: string, currency: string): number {
-  const bare = typed.normalize('NFKC').toUpperCase().replace(currency, '').replace(/[\s'’]/g, '');
+  const bare = typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/[\s'’]/g, '');
   const [, digits = '', unit = ''] = TYPED.exec(bare) ?? [];
   // 1.200 is twelve hundred euros, but one and a fifth dinars.
   const isDecimal = decimalsOf(currency) === 3 && /^\d+\.\d{3}$/.test(digits);

@@ -69,6 +69,43 @@ CREATE TABLE "rooms" (
 	CONSTRAINT "rooms_kind" CHECK ("rooms"."kind" in ('group', 'direct', 'lounge'))
 );
 --> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"board" text NOT NULL,
+	"region_id" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"photo_urls" text[] NOT NULL,
+	"price" numeric(15, 3),
+	"currency" text,
+	"pay_text" text,
+	"deal_type" text,
+	"state" text DEFAULT 'active' NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"search_text" text NOT NULL,
+	"search_pairs" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "listings_board" CHECK ("listings"."board" in ('jobs', 'secondhand', 'realEstate')),
+	CONSTRAINT "listings_state" CHECK ("listings"."state" in ('active', 'closed')),
+	CONSTRAINT "listings_deal_type" CHECK ("listings"."deal_type" in ('rent', 'sale')),
+	CONSTRAINT "listings_price" CHECK ("listings"."price" >= 0 and ("listings"."price" is null) = ("listings"."currency" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"region_id" text NOT NULL,
+	"title" text NOT NULL,
+	"cover_url" text,
+	"body_markdown" text NOT NULL,
+	"state" text NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "articles_state" CHECK ("articles"."state" in ('draft', 'published')),
+	CONSTRAINT "articles_dated" CHECK ("articles"."state" = 'draft' or "articles"."published_at" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "photo_uses" (
 	"kind" text NOT NULL,
 	"item_id" text NOT NULL,
@@ -264,6 +301,25 @@ CREATE TABLE "password_resets" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "quick_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"region_id" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_url" text,
+	"urgent" boolean NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"rank_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "urgent_uses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"counts_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "social_codes" (
 	"digest" text PRIMARY KEY NOT NULL,
 	"provider" text NOT NULL,
@@ -348,6 +404,8 @@ ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOR
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_starter_id_users_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_uses" ADD CONSTRAINT "photo_uses_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +423,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quick_posts" ADD CONSTRAINT "quick_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "urgent_uses" ADD CONSTRAINT "urgent_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "helpful_answers" ADD CONSTRAINT "helpful_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_session_id_past_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."past_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +441,13 @@ CREATE INDEX "past_stays_by_user" ON "past_stays" USING btree ("user_id","room_i
 CREATE INDEX "room_members_by_user" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_one_per_pair" ON "rooms" USING btree ("pair");--> statement-breakpoint
 CREATE INDEX "rooms_by_starter" ON "rooms" USING btree ("starter_id","created_at");--> statement-breakpoint
+CREATE INDEX "listings_by_board" ON "listings" USING btree ("region_id","board","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_by_region" ON "listings" USING btree ("region_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_by_author" ON "listings" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_search" ON "listings" USING gin ("search_pairs");--> statement-breakpoint
+CREATE INDEX "articles_published" ON "articles" USING btree ("region_id","published_at","id") WHERE "articles"."state" = 'published';--> statement-breakpoint
+CREATE INDEX "articles_drafts" ON "articles" USING btree ("updated_at","id") WHERE "articles"."state" = 'draft';--> statement-breakpoint
+CREATE INDEX "articles_by_author" ON "articles" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "photo_uses_by_photo" ON "photo_uses" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_to_discard" ON "photos" USING btree ("discard_at") WHERE "photos"."discard_at" is not null;--> statement-breakpoint
@@ -414,6 +481,11 @@ CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") W
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about") WHERE "notifications"."about" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "password_resets_by_user" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "quick_posts_feed" ON "quick_posts" USING btree ("region_id","rank_at","id");--> statement-breakpoint
+CREATE INDEX "quick_posts_by_author" ON "quick_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "quick_posts_by_expiry" ON "quick_posts" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "urgent_uses_by_user" ON "urgent_uses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "urgent_uses_by_expiry" ON "urgent_uses" USING btree ("counts_until");--> statement-breakpoint
 CREATE INDEX "social_identities_by_user" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "helpful_answers_by_user" ON "helpful_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participations_by_user" ON "participations" USING btree ("user_id","ended_at","session_id");--> statement-breakpoint

@@ -3,6 +3,8 @@ import { authModule } from './modules/auth/module';
 import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
 import { healthModule } from './modules/health/module';
+import { listingsModule } from './modules/listings/module';
+import { magazineModule } from './modules/magazine/module';
 import { mediaModule } from './modules/media/module';
 import { meetupsModule } from './modules/meetups/module';
 import { membersModule } from './modules/members/module';
@@ -10,6 +12,7 @@ import { moderationModule } from './modules/moderation/module';
 import { notificationsModule } from './modules/notifications/module';
 import { passwordsModule } from './modules/passwords/module';
 import { policiesModule } from './modules/policies/module';
+import { postsModule } from './modules/posts/module';
 import { regionsModule } from './modules/regions/module';
 import { socialModule } from './modules/social/module';
 import { trustModule } from './modules/trust/module';
@@ -21,6 +24,8 @@ export const MODULES: readonly Module[] = [
   blocksModule,
   chatModule,
   healthModule,
+  listingsModule,
+  magazineModule,
   mediaModule,
   meetupsModule,
   membersModule,
@@ -28,6 +33,7 @@ export const MODULES: readonly Module[] = [
   notificationsModule,
   passwordsModule,
   policiesModule,
+  postsModule,
   regionsModule,
   socialModule,
   trustModule,

@@ -46,7 +46,10 @@ test.each([
   [{ regionId: 'atlantis' }, 'regionId'],
   [{ photoUrls: Array(11).fill('/media/x.jpg') }, 'photoUrls'],
 ])('%j is refused beside %s', async (fields, field) => {
-  await expect(postListing(seller, fields)).rejects.toMatchObject({ status: 422, fields: { [field]: expect.any(String) } });
+  await expect(postListing(seller, fields)).rejects.toMatchObject({
+    status: 422,
+    fields: { [field]: expect.any(String) },
+  });
 });
 
 test('any price comes back exactly', async () => {

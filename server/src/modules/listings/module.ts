@@ -32,7 +32,9 @@ export const listingsModule: Module = {
   name: 'listings',
   routes: [
     handle(listingRoutes.list, ({ ctx, viewer, query }) => listListings(ctx, viewer, query)),
-    handle(listingRoutes.detail, async ({ ctx, viewer, params }) => found(await findListing(ctx, viewer.id, params.id))),
+    handle(listingRoutes.detail, async ({ ctx, viewer, params }) =>
+      found(await findListing(ctx, viewer.id, params.id)),
+    ),
     handle(listingRoutes.create, async ({ ctx, viewer, body }) =>
       found(await findListing(ctx, viewer.id, await createListing(ctx, viewer.id, body))),
     ),

@@ -13,7 +13,8 @@ const { ctx } = server;
 const [editor, colleague] = [await server.member({ role: 'editor' }), await server.member({ role: 'editor' })];
 const [reader, moderator] = [await server.member(), await server.member({ role: 'moderator' })];
 
-const idsOf = async (member, query = {}) => (await member.call(articleRoutes.list, { query })).items.map(({ id }) => id);
+const idsOf = async (member, query = {}) =>
+  (await member.call(articleRoutes.list, { query })).items.map(({ id }) => id);
 const edit = (article, body, member = editor) => member.call(articleRoutes.update, { params: article, body });
 const statusOf = async (url) => (await fetch(server.url + url)).status;
 
@@ -43,7 +44,10 @@ test('articles are ordered by first publication, in their own region, and can be
   await server.advance(HOUR);
   await edit(late, { state: 'published' }, colleague);
   await server.advance(HOUR);
-  expect(await edit(early, { title: '고친 제목' })).toMatchObject({ state: 'published', publishedAt: early.publishedAt });
+  expect(await edit(early, { title: '고친 제목' })).toMatchObject({
+    state: 'published',
+    publishedAt: early.publishedAt,
+  });
 
   const { items, nextCursor } = await reader.call(articleRoutes.list, { query: { limit: 1 } });
   expect([items[0].id, await idsOf(reader, { cursor: nextCursor })]).toEqual([late.id, [early.id]]);

@@ -43,7 +43,7 @@ test('urgent posts stay pinned across pages, and a feed holds one region', async
   const elsewhere = await quickPost(member, { regionId: 'kr-seoul' });
 
   const seen = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await member.call(postRoutes.list, { query: { limit: 1, cursor } });
     seen.push(page.items[0].id);
     cursor = page.nextCursor;
@@ -98,7 +98,9 @@ test('an urgent post alerts those who are in the region now, and deleting it tak
   await quickPost(author);
   const post = await urgent(author, { text: 'S반 파업 {name}' });
 
-  expect(await inboxOf(visitor)).toMatchObject([{ text: '긴급 소식: S반 파업 {name}', link: `/quick-posts/${post.id}` }]);
+  expect(await inboxOf(visitor)).toMatchObject([
+    { text: '긴급 소식: S반 파업 {name}', link: `/quick-posts/${post.id}` },
+  ]);
   for (const member of [author, away, blocker]) expect(await inboxOf(member)).toEqual([]);
   expect(await feedOf(blocker)).toEqual([]);
   await expect(visitor.call(postRoutes.remove, { params: post })).rejects.toMatchObject({ status: 403 });

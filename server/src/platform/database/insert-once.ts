@@ -13,7 +13,11 @@ export async function insertOnce<Table extends PgTable & { id: PgColumn; authorI
   table: Table,
   row: PgInsertValue<Table> & { id: string; authorId: string },
 ): Promise<boolean> {
-  const inserted = await ctx.db.insert(table).values(row).onConflictDoNothing({ target: table.id }).returning({ id: table.id });
+  const inserted = await ctx.db
+    .insert(table)
+    .values(row)
+    .onConflictDoNothing({ target: table.id })
+    .returning({ id: table.id });
   if (inserted.length > 0) return true;
   if ((await ctx.db.$count(table, and(eq(table.id, row.id), eq(table.authorId, row.authorId)))) > 0) return false;
   throw new Refusal(commonErrors.id_taken);
