@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTokenRenewal } from '@/features/auth/useTokenRenewal';
 import { ChatProvider } from '@/features/chat/ChatProvider';
+import { dropForgottenPhotos } from '@/features/media/photos';
+import { useLiveNotifications } from '@/features/notifications/useLiveNotifications';
 import { useLanguage } from '@/i18n/language';
 import { stayConnected } from '@/services/socket';
 
@@ -9,6 +11,8 @@ export function MemberServices({ children }: { children: ReactNode }): ReactElem
   const language = useLanguage();
   // The socket names its language when it connects, so a change reconnects it.
   useEffect(stayConnected, [language]);
+  useEffect(() => void dropForgottenPhotos(), []);
   useTokenRenewal();
+  useLiveNotifications();
   return <ChatProvider>{children}</ChatProvider>;
 }

@@ -1,8 +1,12 @@
 import type { MemberCard, TrustCard } from '@hanin/contract/members';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { Avatar } from './Avatar';
 import { StandingTag } from './StandingTag';
 import { memberStrings, useNameOf } from './strings';
@@ -23,19 +27,23 @@ export function useTrustSummary(): (member: TrustCard) => string {
 interface Props {
   member: MemberCard;
   detail?: string;
+  /** Stays outside the link, so it can be a control of its own. */
   end?: ReactNode;
+  /** No link to the profile, as inside something that is itself tapped. */
+  plain?: boolean;
 }
 
-/** A member with their standing, wherever one is shown beside content. */
-export function MemberLine({ member, detail, end }: Props): ReactElement {
+/** A member with their standing, wherever one is shown beside content. It leads to their profile. */
+export function MemberLine({ member, detail, end, plain }: Props): ReactElement {
   const nameOf = useNameOf();
-  return (
-    <Row gap="md">
+  const isDeleted = member.nickname === null;
+  const identity = (
+    <>
       <Avatar member={member} />
       <Column fill>
         <Row wrap>
           <Text as="label">{nameOf(member)}</Text>
-          {member.nickname !== null && <StandingTag standing={member.standing} />}
+          {!isDeleted && <StandingTag standing={member.standing} />}
         </Row>
         {!!detail && (
           <Text as="detail" tone="muted">
@@ -43,7 +51,22 @@ export function MemberLine({ member, detail, end }: Props): ReactElement {
           </Text>
         )}
       </Column>
+    </>
+  );
+  return (
+    <Row gap="md">
+      {plain || isDeleted ? (
+        identity
+      ) : (
+        <Touchable role="link" style={styles.link} onPress={() => router.push(`/users/${member.id}`)}>
+          {identity}
+        </Touchable>
+      )}
       {end}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

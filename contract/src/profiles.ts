@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { IdParams, pageOf, paging, route } from './route';
+import { Instant } from './time';
+
+export const ACTIVITY_KINDS = ['hosted', 'joined'] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+/** Something that a member has done. Nothing upcoming is ever listed. */
+export const Activity = z.object({
+  id: z.string(),
+  type: z.enum(['meetup', 'question', 'post', 'listing']),
+  title: z.string(),
+  regionId: z.string(),
+  at: Instant,
+  /** The app path of the item. Null for someone else's visit to a group that still meets. */
+  link: z.string().nullable(),
+});
+export type Activity = z.output<typeof Activity>;
+
+export const profileRoutes = {
+  activity: route({
+    method: 'GET',
+    path: '/users/:id/activity',
+    access: 'read',
+    summary: "A member's past sessions or posts, newest first",
+    params: IdParams,
+    query: z.object({ kind: z.enum(ACTIVITY_KINDS).default('hosted'), ...paging }),
+    response: pageOf(Activity),
+  }),
+};

@@ -1,0 +1,1 @@
+export { NoShows as default } from '@/screens/trust/NoShows';

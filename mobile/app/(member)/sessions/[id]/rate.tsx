@@ -1,0 +1,1 @@
+export { RateHost as default } from '@/screens/trust/RateHost';

@@ -1,0 +1,1 @@
+export { ActivityHistory as default } from '@/screens/profile/ActivityHistory';

@@ -1,0 +1,1 @@
+export { MemberProfile as default } from '@/screens/profile/MemberProfile';

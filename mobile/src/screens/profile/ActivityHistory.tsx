@@ -1,0 +1,29 @@
+import { ACTIVITY_KINDS, profileRoutes } from '@hanin/contract/profiles';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Segments } from '@/components/Segments';
+import { EmptyState } from '@/components/state/EmptyState';
+import { PagedList } from '@/components/state/PagedList';
+import { ActivityRow } from '@/features/profiles/ActivityRow';
+import { profileStrings } from '@/features/profiles/strings';
+import { useStrings } from '@/i18n/strings';
+import { usePagedApi } from '@/lib/queries';
+
+export function ActivityHistory(): ReactElement {
+  const t = useStrings(profileStrings);
+  const params = useLocalSearchParams<{ id: string; kind?: string }>();
+  const kind = ACTIVITY_KINDS.find((each) => each === params.kind) ?? 'hosted';
+  return (
+    <Screen header={<TopBar title={t('activity')} />}>
+      <Segments values={ACTIVITY_KINDS} value={kind} labelOf={t} onChange={(next) => router.setParams({ kind: next })} />
+      <PagedList
+        flush
+        query={usePagedApi(profileRoutes.activity, { params: { id: params.id }, query: { kind } })}
+        renderItem={(activity) => <ActivityRow activity={activity} />}
+        empty={<EmptyState icon="time-outline" title={t('noActivity')} hint={t('pastOnly')} />}
+      />
+    </Screen>
+  );
+}

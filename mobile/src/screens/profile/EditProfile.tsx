@@ -1,0 +1,51 @@
+import { BIO_LIMIT, memberRoutes, ProfileChanges } from '@hanin/contract/members';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { WhereaboutsFields } from '@/features/auth/WhereaboutsFields';
+import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { useMe } from '@/features/members/me';
+import { profileStrings } from '@/features/profiles/strings';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { goBack } from '@/navigation/go-back';
+import { api } from '@/services/api';
+import { refreshTopics } from '@/services/query-client';
+
+const strings = defineStrings({
+  photo: ['프로필 사진', 'Profile photo'],
+  nickname: ['닉네임', 'Nickname'],
+  bio: ['소개', 'About you'],
+});
+
+export function EditProfile(): ReactElement {
+  const t = useStrings(strings);
+  const { nickname, bio, photoUrl, status, homeRegionId, currentRegionId } = useMe();
+  const form = useSchemaForm(
+    ProfileChanges,
+    { nickname: nickname ?? '', bio: bio ?? '', photoUrl, status, homeRegionId, currentRegionId },
+    'profile',
+  );
+  return (
+    <FormScreen
+      title={useStrings(profileStrings)('edit')}
+      form={form}
+      submitLabel={useStrings(commonStrings)('save')}
+      disabled={useIsUploading()}
+      submit={(body) => api(memberRoutes.update, { body })}
+      onDone={() => {
+        void refreshTopics(['me', 'users']);
+        goBack();
+      }}
+    >
+      <PhotoField control={form.control} name="photoUrl" label={t('photo')} />
+      <TextField control={form.control} name="nickname" label={t('nickname')} autoCapitalize="none" autoCorrect={false} />
+      <TextField control={form.control} name="bio" label={t('bio')} limit={BIO_LIMIT} />
+      <FormProvider {...form}>
+        <WhereaboutsFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { memberRoutes, type Profile } from '@hanin/contract/members';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import { Row } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { openMenu } from '@/components/overlays/store';
+import { Loaded, shownData } from '@/components/state/Loaded';
+import { openDirectChat } from '@/features/chat/open-direct';
+import { useMe } from '@/features/members/me';
+import { ProfileCard } from '@/features/profiles/ProfileCard';
+import { profileStrings } from '@/features/profiles/strings';
+import { TrustPicture } from '@/features/profiles/TrustPicture';
+import { openReport, safetyItems } from '@/features/safety/report';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useApi } from '@/lib/queries';
+
+const strings = defineStrings({ message: ['메시지', 'Message'] });
+
+function ContactBar({ profile: { id } }: { profile: Profile }): ReactElement {
+  return (
+    <Row>
+      <Button kind="outline" label={useStrings(commonStrings)('report')} onPress={() => openReport({ targetType: 'user', targetId: id })} />
+      <Button fill icon="chatbubble-outline" label={useStrings(strings)('message')} onPress={() => openDirectChat(id)} />
+    </Row>
+  );
+}
+
+export function MemberProfile(): ReactElement {
+  const t = useStrings(profileStrings);
+  const common = useStrings(commonStrings);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isOwn = useMe().id === id;
+  const query = useApi(memberRoutes.profile, { params: { id } });
+  const profile = shownData(query);
+
+  const menu = profile && !isOwn && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={common('menu')}
+      onPress={() => openMenu(safetyItems({ targetType: 'user', targetId: id, author: profile }))}
+    />
+  );
+  const footer = profile && (
+    <BottomBar>
+      {isOwn ? <Button kind="outline" label={t('edit')} onPress={() => router.push('/profile/edit')} /> : <ContactBar profile={profile} />}
+    </BottomBar>
+  );
+  return (
+    <Screen header={<TopBar title={t('profile')} actions={menu} />} footer={footer}>
+      <Loaded query={query}>
+        {(shown) => (
+          <Body>
+            <ProfileCard profile={shown} />
+            <TrustPicture profile={shown} />
+          </Body>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { trustRoutes } from '@hanin/contract/trust';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { EmptyState } from '@/components/state/EmptyState';
+import { PagedList } from '@/components/state/PagedList';
+import { profileStrings } from '@/features/profiles/strings';
+import { ReviewTile } from '@/features/trust/ReviewTile';
+import { useStrings } from '@/i18n/strings';
+import { usePagedApi } from '@/lib/queries';
+
+export function Reviews(): ReactElement {
+  const t = useStrings(profileStrings);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen header={<TopBar title={t('reviews')} />}>
+      <PagedList
+        query={usePagedApi(trustRoutes.reviews, { query: { hostId: id } })}
+        renderItem={(review) => <ReviewTile review={review} />}
+        empty={<EmptyState icon="star-outline" title={t('noReviews')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { POINTS, trustErrors, trustRoutes, type PastSession } from '@hanin/contract/trust';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Body, Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Loaded } from '@/components/state/Loaded';
+import { Notice } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { MemberLine } from '@/features/members/MemberLine';
+import { useNameOf } from '@/features/members/strings';
+import { SessionHeading } from '@/features/trust/SessionHeading';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useAction, useApi } from '@/lib/queries';
+import { useIsOnline } from '@/services/connectivity';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
+
+const strings = defineStrings({
+  title: ['불참 표시', 'No-shows'],
+  explain: [
+    '말없이 오지 않은 분만 표시해 주세요. 참여 점수가 {points}점 깎이고 본인에게 알려 드려요. 끝난 뒤 24시간 동안 바꿀 수 있어요.',
+    'Mark only those who stayed away without a word. They lose {points} points and are told. You can change this for 24 hours after the end.',
+  ],
+  noShow: ['불참', 'No-show'],
+  noShowOf: ['{name} 불참', '{name} did not show up'],
+});
+
+interface Props {
+  session: PastSession;
+  attendee: PastSession['attendees'][number];
+}
+
+function AttendeeRow({ session, attendee: { member, noShow } }: Props): ReactElement {
+  const t = useStrings(strings);
+  const mark = useAction(trustRoutes.markNoShow);
+  const isMarked = mark.isPending ? mark.variables.body.noShow : noShow;
+  const tone = isMarked ? 'danger' : 'muted';
+  const box = (
+    <Touchable
+      role="checkbox"
+      aria-checked={isMarked}
+      aria-label={t('noShowOf', { name: useNameOf()(member) })}
+      disabled={!useIsOnline() || !session.canMarkNoShows || mark.isPending}
+      style={styles.box}
+      onPress={() => mark.mutate({ params: { id: session.id, userId: member.id }, body: { noShow: !isMarked } })}
+    >
+      <Text tone={tone}>{t('noShow')}</Text>
+      <Icon name={isMarked ? 'checkbox' : 'square-outline'} size={24} tone={tone} />
+    </Touchable>
+  );
+  return <MemberLine member={member} end={box} />;
+}
+
+export function NoShows(): ReactElement {
+  const t = useStrings(strings);
+  const closed = trustErrors.no_shows_closed[useLanguage()];
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(trustRoutes.session, { params: { id } });
+  return (
+    <Screen header={<TopBar title={t('title')} />}>
+      <Loaded query={query}>
+        {(session) => (
+          <Body>
+            <SessionHeading session={session} />
+            <Notice text={session.canMarkNoShows ? t('explain', { points: POINTS.noShow }) : closed} />
+            {session.attendees.map((attendee) => (
+              <AttendeeRow key={attendee.member.id} session={session} attendee={attendee} />
+            ))}
+          </Body>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,81 @@
+import { NewRating, RATING_COMMENT_LIMIT, trustErrors, trustRoutes, type PastSession } from '@hanin/contract/trust';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { v4 as uuid } from 'uuid';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { toast } from '@/components/overlays/store';
+import { EmptyState } from '@/components/state/EmptyState';
+import { Loaded } from '@/components/state/Loaded';
+import { SessionHeading } from '@/features/trust/SessionHeading';
+import { StarsField } from '@/features/trust/Stars';
+import { commonStrings } from '@/i18n/common';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { useApi } from '@/lib/queries';
+import { goBack } from '@/navigation/go-back';
+import { api } from '@/services/api';
+
+const strings = defineStrings({
+  title: ['호스트 평가', 'Rate the host'],
+  stars: ['모임은 어땠나요?', 'How was it?'],
+  comment: ['후기 (선택)', 'Comment (optional)'],
+  commentHint: [
+    '후기를 쓰면 내 닉네임, 별점과 함께 호스트의 프로필에 보여요. 별점만 주면 이름은 표시되지 않아요.',
+    'A comment shows on the host’s profile with your nickname and stars. Stars alone show no name.',
+  ],
+  send: ['평가 보내기', 'Send rating'],
+  thanks: ['평가를 보냈어요. 고마워요!', 'Rating sent. Thank you!'],
+});
+
+function RatingForm({ session, onSend }: { session: PastSession; onSend: () => void }): ReactElement {
+  const t = useStrings(strings);
+  const [id] = useState(() => uuid());
+  const form = useSchemaForm(NewRating, { sessionId: session.id, stars: 0, comment: '' }, `rating/${session.id}`);
+  return (
+    <FormScreen
+      title={t('title')}
+      form={form}
+      submitLabel={t('send')}
+      submit={(values) => {
+        onSend();
+        return api(trustRoutes.rate, { body: { ...values, id } });
+      }}
+      onDone={() => {
+        goBack();
+        toast(t('thanks'));
+      }}
+    >
+      <SessionHeading session={session} />
+      <StarsField control={form.control} name="stars" label={t('stars')} />
+      <TextField control={form.control} name="comment" label={t('comment')} hint={t('commentHint')} limit={RATING_COMMENT_LIMIT} />
+    </FormScreen>
+  );
+}
+
+export function RateHost(): ReactElement {
+  const t = useStrings(strings);
+  const common = useStrings(commonStrings);
+  const language = useLanguage();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(trustRoutes.session, { params: { id } });
+  // The session refreshes as rated before the form has closed.
+  const [isSent, setSent] = useState(false);
+  if (query.data && (query.data.canRate || isSent)) return <RatingForm session={query.data} onSend={() => setSent(true)} />;
+  return (
+    <Screen header={<TopBar modal title={t('title')} />}>
+      <Loaded query={query}>
+        {({ stars }) => (
+          <EmptyState
+            icon="star-outline"
+            title={trustErrors[stars === null ? 'rating_closed' : 'already_rated'][language]}
+            action={{ label: common('back'), onPress: goBack }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
