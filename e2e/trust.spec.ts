@@ -21,7 +21,10 @@ async function afterMeetup(server: TestServer) {
   return { host, guest, meetup };
 }
 
-test('check 11: a rating updates the host’s average and score, and a second one is refused', async ({ server, open }) => {
+test('check 11: a rating updates the host’s average and score, and a second one is refused', async ({
+  server,
+  open,
+}) => {
   const { host, guest } = await afterMeetup(server);
   const hostPage = await open(host, '/profile');
   await expect(figure(hostPage, '호스트 점수 15')).toBeVisible();
@@ -74,7 +77,10 @@ test('a host marks and unmarks a no-show, and the member sees it at once', async
 
 test('the bell counts live, a tap opens the screen, and a kind can be switched off', async ({ server, open }) => {
   const [host, guest] = [await server.member(), await server.member()];
-  const [first, second] = [await hostMeetup(host, { autoAccept: false }), await hostMeetup(host, { autoAccept: false })];
+  const [first, second] = [
+    await hostMeetup(host, { autoAccept: false }),
+    await hostMeetup(host, { autoAccept: false }),
+  ];
   const [request, laterRequest] = [await joinMeetup(guest, first), await joinMeetup(guest, second)];
   const page = await open(guest, '/profile');
   await expect(button(page, '알림')).toBeVisible();
@@ -86,7 +92,10 @@ test('the bell counts live, a tap opens the screen, and a kind can be switched o
   await expect(page.getByRole('link', { name: /읽지 않음/ })).toHaveCount(0);
 
   await button(page, '알림 설정').click();
-  await Promise.all([page.waitForResponse((response) => response.request().method() === 'PATCH'), choice(page, '모임 소식').click()]);
+  await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'PATCH'),
+    choice(page, '모임 소식').click(),
+  ]);
   await snap(page, 'notification-settings');
   await host.call(attendanceRoutes.approve, { params: { id: laterRequest.id } });
   expect(await inboxOf(guest)).toHaveLength(1);

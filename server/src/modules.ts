@@ -13,6 +13,7 @@ import { notificationsModule } from './modules/notifications/module';
 import { passwordsModule } from './modules/passwords/module';
 import { policiesModule } from './modules/policies/module';
 import { postsModule } from './modules/posts/module';
+import { profilesModule } from './modules/profiles/module';
 import { regionsModule } from './modules/regions/module';
 import { socialModule } from './modules/social/module';
 import { trustModule } from './modules/trust/module';
@@ -34,6 +35,7 @@ export const MODULES: readonly Module[] = [
   passwordsModule,
   policiesModule,
   postsModule,
+  profilesModule,
   regionsModule,
   socialModule,
   trustModule,

@@ -3,6 +3,7 @@ import { useTokenRenewal } from '@/features/auth/useTokenRenewal';
 import { ChatProvider } from '@/features/chat/ChatProvider';
 import { dropForgottenPhotos } from '@/features/media/photos';
 import { useLiveNotifications } from '@/features/notifications/useLiveNotifications';
+import { useReminders } from '@/features/notifications/useReminders';
 import { useLanguage } from '@/i18n/language';
 import { stayConnected } from '@/services/socket';
 
@@ -14,5 +15,6 @@ export function MemberServices({ children }: { children: ReactNode }): ReactElem
   useEffect(() => void dropForgottenPhotos(), []);
   useTokenRenewal();
   useLiveNotifications();
+  useReminders();
   return <ChatProvider>{children}</ChatProvider>;
 }

@@ -38,7 +38,12 @@ beforeEach(() => {
 });
 
 const NOW = Date.parse('2027-02-04T00:00Z');
-const dinner = { meetupId: 'a', title: '순두부 번개', startAt: '2027-02-06T02:00:00.000Z', timeZone: 'America/Los_Angeles' };
+const dinner = {
+  meetupId: 'a',
+  title: '순두부 번개',
+  startAt: '2027-02-06T02:00:00.000Z',
+  timeZone: 'America/Los_Angeles',
+};
 const alert = { title: '모임 소식', body: '승인됐어요', link: '/meetups/a', inboxId: 'n1' };
 const tapOn = (request) => ({ notification: { request } });
 
@@ -52,7 +57,11 @@ test('the library loads on first use, and never in Expo Go on Android', async ()
 
 test('permission is asked once, and nothing is raised without it', async () => {
   Object.assign(mockDevice, { status: 'undetermined', answer: 'denied' });
-  expect([await pushService.register(), await pushService.register(), mockDevice.asked]).toEqual(['denied', 'denied', 1]);
+  expect([await pushService.register(), await pushService.register(), mockDevice.asked]).toEqual([
+    'denied',
+    'denied',
+    1,
+  ]);
   await pushService.present(alert);
   await pushService.schedule(remindersFor([dinner], 'ko', NOW));
   expect(mockDevice.requests).toEqual([]);
@@ -71,7 +80,9 @@ test('a tap gives its link, also the tap that started the app, and only once', a
 
 test('reminders fall a day and two hours before, in the words of the region’s clock', async () => {
   await pushService.schedule(remindersFor([dinner], 'ko', NOW));
-  expect(mockDevice.requests.map(({ trigger, content }) => [new Date(trigger.date).toISOString(), content.body])).toEqual([
+  expect(
+    mockDevice.requests.map(({ trigger, content }) => [new Date(trigger.date).toISOString(), content.body]),
+  ).toEqual([
     ['2027-02-05T02:00:00.000Z', '2월 5일 (금) 오후 6:00에 만나요.'],
     ['2027-02-06T00:00:00.000Z', '2시간 뒤, 오후 6:00에 시작해요.'],
   ]);

@@ -7,7 +7,10 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { askForPushPermission, usePushPermission } from './permission';
 
 const strings = defineStrings({
-  unasked: ['알림을 켜면 모임과 메시지를 놓치지 않아요.', 'Turn on alerts so that you do not miss meetups and messages.'],
+  unasked: [
+    '알림을 켜면 모임과 메시지를 놓치지 않아요.',
+    'Turn on alerts so that you do not miss meetups and messages.',
+  ],
   denied: [
     '이 기기에서 알림이 꺼져 있어요. 기기나 브라우저 설정에서 켤 수 있어요.',
     'Alerts are off on this device. You can turn them on in its settings, or the browser’s.',
@@ -26,7 +29,9 @@ export function PermissionCard(): ReactElement | null {
       {permission === 'unasked' ? (
         <Button label={t('allow')} onPress={() => void askForPushPermission()} />
       ) : (
-        Platform.OS !== 'web' && <Button kind="outline" label={t('settings')} onPress={() => void Linking.openSettings()} />
+        Platform.OS !== 'web' && (
+          <Button kind="outline" label={t('settings')} onPress={() => void Linking.openSettings()} />
+        )
       )}
     </Card>
   );

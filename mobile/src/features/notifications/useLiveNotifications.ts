@@ -15,7 +15,12 @@ function listen(): () => void {
     void refreshTopics(['notifications']);
     // A phone raises reminders from its own schedule.
     if (kind === 'reminder' && pushService.canSchedule) return;
-    void pushService.present({ title: stringsNow(kindStrings)(kind), body: text[currentLanguage()], link, inboxId: id });
+    void pushService.present({
+      title: stringsNow(kindStrings)(kind),
+      body: text[currentLanguage()],
+      link,
+      inboxId: id,
+    });
   });
   const stopTaps = pushService.onReceive(openNotification);
   return () => {

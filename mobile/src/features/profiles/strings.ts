@@ -7,7 +7,10 @@ export const profileStrings = defineStrings({
   noReviews: ['아직 받은 후기가 없어요', 'No reviews yet'],
   activity: ['지난 활동', 'Past activity'],
   noActivity: ['아직 기록이 없어요', 'Nothing here yet'],
-  pastOnly: ['끝난 모임만 보여요. 앞으로 갈 모임은 프로필에 나오지 않아요.', 'Only past meetups are listed, never upcoming ones.'],
+  pastOnly: [
+    '끝난 모임만 보여요. 앞으로 갈 모임은 프로필에 나오지 않아요.',
+    'Only past meetups are listed, never upcoming ones.',
+  ],
   hosted: ['연 모임', 'Hosted'],
   joined: ['참가한 모임', 'Joined'],
   posts: ['쓴 글', 'Posts'],

@@ -53,7 +53,10 @@ export function ScoreBoard({ profile, record }: { profile: Profile; record?: Tru
       <Row style={styles.figures}>
         <Figure value={profile.participationScore} label={t('participation')} />
         <Figure value={profile.hostingScore} label={t('hosting')} />
-        <Figure value={count > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–'} label={t(count > 0 ? 'ratings' : 'unrated', { count })} />
+        <Figure
+          value={count > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–'}
+          label={t(count > 0 ? 'ratings' : 'unrated', { count })}
+        />
       </Row>
       <Divider />
       <Touchable aria-expanded={isExplained} style={styles.how} onPress={() => setExplained(!isExplained)}>
@@ -79,5 +82,11 @@ export function ScoreBoard({ profile, record }: { profile: Profile; record?: Tru
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start', marginBottom: space.xs },
-  how: { minHeight: TOUCH_TARGET, marginTop: -space.sm, marginBottom: -space.md, flexDirection: 'row', alignItems: 'center' },
+  how: {
+    minHeight: TOUCH_TARGET,
+    marginTop: -space.sm,
+    marginBottom: -space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
 });

@@ -25,7 +25,11 @@ export function Stars({ count }: { count: number }): ReactElement {
   );
 }
 
-export function StarsField<Values extends FieldValues>({ control, name, label }: Bound<Values> & { label: string }): ReactElement {
+export function StarsField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+}: Bound<Values> & { label: string }): ReactElement {
   const t = useStrings(trustStrings);
   const { field, fieldState } = useController({ control, name });
   return (

@@ -27,7 +27,10 @@ const strings = defineStrings({
   readAll: ['모두 읽음으로 표시', 'Mark all as read'],
   unread: ['읽지 않음', 'Unread'],
   empty: ['아직 알림이 없어요', 'No notifications yet'],
-  emptyHint: ['모임에 참가하거나 질문을 남기면 소식이 여기에 모여요.', 'Join a meetup or ask a question, and news of it gathers here.'],
+  emptyHint: [
+    '모임에 참가하거나 질문을 남기면 소식이 여기에 모여요.',
+    'Join a meetup or ask a question, and news of it gathers here.',
+  ],
   browse: ['모임 둘러보기', 'Browse meetups'],
 });
 
@@ -46,7 +49,11 @@ function InboxRow({ item }: { item: InboxItem }): ReactElement {
   const { id, kind, link, read } = item;
   const isUrgent = kind === 'urgent';
   return (
-    <Touchable role="link" style={styles.row} onPress={() => openNotification({ link, inboxId: read ? undefined : id })}>
+    <Touchable
+      role="link"
+      style={styles.row}
+      onPress={() => openNotification({ link, inboxId: read ? undefined : id })}
+    >
       <View style={[styles.disc, isUrgent && styles.urgent]}>
         <Icon name={ICONS[kind]} tone={isUrgent ? 'danger' : 'accent'} />
       </View>
@@ -95,7 +102,13 @@ export function Inbox(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', gap: space.md, paddingVertical: space.md, borderBottomWidth: 1, borderColor: palette.hairline },
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
   disc: { alignSelf: 'flex-start', padding: space.sm, borderRadius: radius.pill, backgroundColor: palette.accentSoft },
   urgent: { backgroundColor: palette.dangerSoft },
   dot: { width: 8, height: 8, marginTop: space.sm, borderRadius: radius.pill, backgroundColor: palette.accent },

@@ -19,7 +19,10 @@ const strings = defineStrings({
   message: ['알림을 끈 채팅방은 제외해요', 'Except in rooms that you muted'],
   question: ['내 질문에 달린 답변과 우리 동네 질문', 'Answers to yours, and questions about where you live'],
   urgent: ['지금 보는 도시에 올라온 긴급 글', 'In your current region'],
-  safety: ['신고 결과처럼 계정과 안전에 관한 알림은 항상 보내 드려요.', 'Notices about your account and safety are always sent.'],
+  safety: [
+    '신고 결과처럼 계정과 안전에 관한 알림은 항상 보내 드려요.',
+    'Notices about your account and safety are always sent.',
+  ],
   phone: [
     '모임 미리 알림은 앱이 꺼져 있어도 울려요. 다른 알림은 앱이 켜져 있을 때만 울리고, 놓친 소식은 알림함에 남아요.',
     'Meetup reminders fire with the app closed. Other alerts reach only a running app; what you miss waits in the inbox.',

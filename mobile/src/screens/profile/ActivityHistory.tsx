@@ -17,7 +17,12 @@ export function ActivityHistory(): ReactElement {
   const kind = ACTIVITY_KINDS.find((each) => each === params.kind) ?? 'hosted';
   return (
     <Screen header={<TopBar title={t('activity')} />}>
-      <Segments values={ACTIVITY_KINDS} value={kind} labelOf={t} onChange={(next) => router.setParams({ kind: next })} />
+      <Segments
+        values={ACTIVITY_KINDS}
+        value={kind}
+        labelOf={t}
+        onChange={(next) => router.setParams({ kind: next })}
+      />
       <PagedList
         flush
         query={usePagedApi(profileRoutes.activity, { params: { id: params.id }, query: { kind } })}

@@ -41,7 +41,13 @@ export function EditProfile(): ReactElement {
       }}
     >
       <PhotoField control={form.control} name="photoUrl" label={t('photo')} />
-      <TextField control={form.control} name="nickname" label={t('nickname')} autoCapitalize="none" autoCorrect={false} />
+      <TextField
+        control={form.control}
+        name="nickname"
+        label={t('nickname')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <TextField control={form.control} name="bio" label={t('bio')} limit={BIO_LIMIT} />
       <FormProvider {...form}>
         <WhereaboutsFields />

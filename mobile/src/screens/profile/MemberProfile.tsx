@@ -23,8 +23,17 @@ const strings = defineStrings({ message: ['메시지', 'Message'] });
 function ContactBar({ profile: { id } }: { profile: Profile }): ReactElement {
   return (
     <Row>
-      <Button kind="outline" label={useStrings(commonStrings)('report')} onPress={() => openReport({ targetType: 'user', targetId: id })} />
-      <Button fill icon="chatbubble-outline" label={useStrings(strings)('message')} onPress={() => openDirectChat(id)} />
+      <Button
+        kind="outline"
+        label={useStrings(commonStrings)('report')}
+        onPress={() => openReport({ targetType: 'user', targetId: id })}
+      />
+      <Button
+        fill
+        icon="chatbubble-outline"
+        label={useStrings(strings)('message')}
+        onPress={() => openDirectChat(id)}
+      />
     </Row>
   );
 }
@@ -46,7 +55,11 @@ export function MemberProfile(): ReactElement {
   );
   const footer = profile && (
     <BottomBar>
-      {isOwn ? <Button kind="outline" label={t('edit')} onPress={() => router.push('/profile/edit')} /> : <ContactBar profile={profile} />}
+      {isOwn ? (
+        <Button kind="outline" label={t('edit')} onPress={() => router.push('/profile/edit')} />
+      ) : (
+        <ContactBar profile={profile} />
+      )}
     </BottomBar>
   );
   return (

@@ -50,7 +50,12 @@ export function OwnProfile(): ReactElement {
         )}
         <TrustPicture profile={me} record={record} />
         <Column>
-          <ListRow icon="trash-outline" tone="danger" label={t('deleteAccount')} onPress={() => router.push('/settings/delete-account')} />
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            label={t('deleteAccount')}
+            onPress={() => router.push('/settings/delete-account')}
+          />
         </Column>
       </Body>
     </Screen>

@@ -51,7 +51,13 @@ function RatingForm({ session, onSend }: { session: PastSession; onSend: () => v
     >
       <SessionHeading session={session} />
       <StarsField control={form.control} name="stars" label={t('stars')} />
-      <TextField control={form.control} name="comment" label={t('comment')} hint={t('commentHint')} limit={RATING_COMMENT_LIMIT} />
+      <TextField
+        control={form.control}
+        name="comment"
+        label={t('comment')}
+        hint={t('commentHint')}
+        limit={RATING_COMMENT_LIMIT}
+      />
     </FormScreen>
   );
 }
@@ -64,7 +70,8 @@ export function RateHost(): ReactElement {
   const query = useApi(trustRoutes.session, { params: { id } });
   // The session refreshes as rated before the form has closed.
   const [isSent, setSent] = useState(false);
-  if (query.data && (query.data.canRate || isSent)) return <RatingForm session={query.data} onSend={() => setSent(true)} />;
+  if (query.data && (query.data.canRate || isSent))
+    return <RatingForm session={query.data} onSend={() => setSent(true)} />;
   return (
     <Screen header={<TopBar modal title={t('title')} />}>
       <Loaded query={query}>

@@ -47,14 +47,21 @@ const joinedQuery = prepared((db) =>
     .select({
       ...columns,
       // A group that still meets would tell where the member will be next.
-      link: sql<string | null>`case when ${meetups.phase} <> 'active' or ${participations.userId} = ${VIEWER} then ${meetupLink} end`,
+      link: sql<
+        string | null
+      >`case when ${meetups.phase} <> 'active' or ${participations.userId} = ${VIEWER} then ${meetupLink} end`,
     })
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId))
     .innerJoin(users, eq(users.id, pastSessions.hostId))
     .where(
-      and(eq(participations.userId, MEMBER), not(participations.noShow), visibleTo(VIEWER, meetups.hidden), joinedOrder.after),
+      and(
+        eq(participations.userId, MEMBER),
+        not(participations.noShow),
+        visibleTo(VIEWER, meetups.hidden),
+        joinedOrder.after,
+      ),
     )
     .orderBy(...joinedOrder.orderBy)
     .limit(sql.placeholder('limit')),

@@ -73,8 +73,18 @@ test('after every step of any history, stored scores equal the formulas', { time
         await server.advance(step.hours * HOUR);
       } else if (step.type === 'end') {
         const guests = step.guests.filter((guest) => guest !== step.host);
-        const id = await endSession(server, members[step.host]!, guests.map((guest) => members[guest]!));
-        history.push({ id, hour, host: step.host, noShow: new Map(guests.map((each) => [each, false])), stars: new Map() });
+        const id = await endSession(
+          server,
+          members[step.host]!,
+          guests.map((guest) => members[guest]!),
+        );
+        history.push({
+          id,
+          hour,
+          host: step.host,
+          noShow: new Map(guests.map((each) => [each, false])),
+          stars: new Map(),
+        });
       } else if (step.type === 'helpful') {
         await setHelpfulAnswer(server.ctx, questions[step.question]!, step.who === null ? null : members[step.who]!.id);
         helpfulMarks[step.question] = step.who;

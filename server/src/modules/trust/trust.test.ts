@@ -66,7 +66,12 @@ test('a host marks and unmarks a no-show for 24 hours, and the member is told', 
   expect(await me(guest)).toMatchObject({ participationScore: -5, badges: [] });
   expect(await inboxOf(guest)).toMatchObject([{ text: expect.stringContaining('불참으로 표시됐어요') }]);
   const recent = async (now: Date) =>
-    (await ctx.db.select({ count: recentNoShows(users.id, now) }).from(users).where(eq(users.id, guest.id)))[0]?.count;
+    (
+      await ctx.db
+        .select({ count: recentNoShows(users.id, now) })
+        .from(users)
+        .where(eq(users.id, guest.id))
+    )[0]?.count;
   expect([await recent(ctx.clock.now()), await recent(later(ctx.clock.now(), 91 * DAY))]).toEqual([1, 0]);
   expect((await guest.call(trustRoutes.session, { params: { id: session } })).attendees).toEqual([]);
 
@@ -117,7 +122,10 @@ test('hiding a rating or deleting its author removes the words and keeps the sta
   const session = await endSession(server, host, [one, two]);
   const { id } = await rate(one, session, 2, { comment: '별로였어요' });
   await rate(two, session, 4, { comment: '좋았어요' });
-  expect(await ratingContent.snapshot(ctx, null as never, id)).toMatchObject({ authorId: one.id, text: '★★\n별로였어요' });
+  expect(await ratingContent.snapshot(ctx, null as never, id)).toMatchObject({
+    authorId: one.id,
+    text: '★★\n별로였어요',
+  });
   await ratingContent.setHidden(ctx, id, true);
   expect(await reviews(host, host)).toMatchObject([{ comment: '좋았어요' }]);
   await eraseTrust(ctx, two.id);
