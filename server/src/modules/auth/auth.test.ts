@@ -80,3 +80,13 @@ test('a renewed token outlives the first', async () => {
   await expect(member.call(memberRoutes.me)).rejects.toMatchObject({ status: 401 });
   expect((await callerFor(server.url, token)(memberRoutes.me)).id).toBe(member.id);
 });
+
+test("signing out everywhere ends the member's other devices and nobody else's", async () => {
+  const [member, other] = [await server.member(), await server.member()];
+  const socket = await member.connect();
+  const { token } = await server.call(authRoutes.signIn, { body: { email: member.email, password: TEST_PASSWORD } });
+  await callerFor(server.url, token)(authRoutes.signOutEverywhere);
+  await expect(member.call(memberRoutes.me)).rejects.toMatchObject({ status: 401 });
+  await expect.poll(() => socket.raw.connected).toBe(false);
+  expect((await other.call(memberRoutes.me)).id).toBe(other.id);
+});

@@ -1,0 +1,32 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { router } from 'expo-router';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import { visitProviderPage } from './provider-page';
+
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ExecutionEnvironment: { Bare: 'bare', Standalone: 'standalone', StoreClient: 'storeClient' },
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'hanin' } },
+}));
+
+const PAGE = 'https://provider.example/authorize';
+const browser = jest.mocked(openAuthSessionAsync);
+beforeEach(() => void jest.clearAllMocks());
+
+test('the return screen is opened once: by this call on iOS, and by the link itself on Android', async () => {
+  browser.mockResolvedValue({ type: 'success', url: 'hanin://social?code=a-b_c' });
+  await visitProviderPage(PAGE);
+  expect(browser).toHaveBeenCalledWith(PAGE, 'hanin://social');
+  expect(jest.mocked(router.push).mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[{ pathname: '/social', params: { code: 'a-b_c' } }]] : [],
+  );
+});
+
+test('closing the browser leaves the member where they were', async () => {
+  browser.mockResolvedValue({ type: 'cancel' } as never);
+  await visitProviderPage(PAGE);
+  expect(router.push).not.toHaveBeenCalled();
+});

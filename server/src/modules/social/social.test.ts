@@ -1,0 +1,158 @@
+import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
+import { accountRoutes } from '@hanin/contract/account';
+import { socialRoutes, type Provider, type SocialProof } from '@hanin/contract/social';
+import { HOUR } from '@hanin/contract/time';
+import { eq } from 'drizzle-orm';
+import { jwtVerify } from 'jose';
+import { afterAll, expect, test } from 'vitest';
+import { callerFor } from '../../api-client';
+import { startMockProvider } from '../../testing/sign-in-provider';
+import { serverForFile } from '../../testing/suite';
+import { signUpFields, startTestServer } from '../../testing/test-server';
+import { users } from '../members/tables';
+import { socialCodes, socialVisits } from './tables';
+
+const provider = await startMockProvider();
+afterAll(() => provider.mock.stop());
+const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+const server = await serverForFile({
+  environment: {
+    ...provider.settingsAs('KAKAO'),
+    ...provider.settingsAs('NAVER'),
+    ...provider.settingsAs('APPLE'),
+    APPLE_TEAM_ID: 'TEAM',
+    APPLE_KEY_ID: 'KEY',
+    APPLE_PRIVATE_KEY: appleKey.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString().replaceAll('\n', '\\n'),
+  },
+});
+
+async function follow(url: string | URL, init?: RequestInit) {
+  return new URL((await fetch(url, { ...init, redirect: 'manual' })).headers.get('location')!);
+}
+
+/** As far as the provider's redirect back to our server. */
+async function visit(name: Provider = 'kakao', returnTo: 'web' | 'phone' = 'web') {
+  const verifier = randomUUID() + randomUUID();
+  const challenge = createHash('sha256').update(verifier).digest('hex');
+  const { url } = await server.call(socialRoutes.start, { body: { provider: name, returnTo, challenge } });
+  return { verifier, page: new URL(url), callback: await follow(url) };
+}
+
+async function proofFor(claims: { sub: string; email?: string }, name?: Provider): Promise<SocialProof> {
+  provider.vouchFor(claims);
+  const { verifier, callback } = await visit(name);
+  return { verifier, code: (await follow(callback)).searchParams.get('code')! };
+}
+
+const signUp = (proof: SocialProof, fields = {}) =>
+  server.call(socialRoutes.signUp, { body: { ...signUpFields(fields), ...proof } });
+const signIn = async (body: SocialProof) => (await server.call(socialRoutes.signIn, { body })).signedIn;
+const nextTokenRequest = () =>
+  new Promise<Record<string, string>>((resolve) =>
+    provider.mock.service.once('beforeResponse', (_response, request) => resolve(request.body)),
+  );
+
+test('only configured providers are offered or can be started', async () => {
+  expect((await server.call(accountRoutes.config)).providers).toEqual(['kakao', 'naver', 'apple']);
+  await expect(visit('google')).rejects.toMatchObject({ status: 409, code: 'provider_unavailable' });
+});
+
+test('a half-configured provider stops the start with a clear message', async () => {
+  await expect(startTestServer({ environment: { KAKAO_CLIENT_ID: 'id' } })).rejects.toThrow('KAKAO_CLIENT_SECRET');
+});
+
+test('no account exists until the age check passes, and the next visit signs in', async () => {
+  const before = await server.ctx.db.$count(users);
+  const proof = await proofFor({ sub: 'first' });
+  expect(await signIn(proof)).toBeNull();
+  await expect(signUp(proof, { birthDate: '2009-12-31' })).rejects.toMatchObject({ code: 'underage' });
+  expect(await server.ctx.db.$count(users)).toBe(before);
+
+  const { user } = await signUp(proof);
+  expect(user).toMatchObject({ email: null, hasPassword: false });
+  expect((await signIn(await proofFor({ sub: 'first' })))?.user.id).toBe(user.id);
+});
+
+test('a code needs its verifier, works once and expires', async () => {
+  await signUp(await proofFor({ sub: 'once' }));
+  const proof = await proofFor({ sub: 'once' });
+  await expect(signIn({ ...proof, verifier: randomUUID() })).rejects.toMatchObject({ code: 'social_expired' });
+  const tries = await Promise.allSettled([signIn(proof), signIn(proof), signIn(proof)]);
+  expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+
+  const late = await proofFor({ sub: 'once' });
+  await visit();
+  server.setTime(server.ctx.clock.now().getTime() + HOUR);
+  await expect(signIn(late)).rejects.toMatchObject({ code: 'social_expired' });
+  await server.advance(0);
+  expect([await server.ctx.db.$count(socialCodes), await server.ctx.db.$count(socialVisits)]).toEqual([0, 0]);
+});
+
+test('two sign-ups at once for one identity make one account', async () => {
+  const proofs = [await proofFor({ sub: 'twin' }), await proofFor({ sub: 'twin' })];
+  const before = await server.ctx.db.$count(users);
+  await Promise.allSettled(proofs.map((proof) => signUp(proof)));
+  expect(await server.ctx.db.$count(users)).toBe(before + 1);
+});
+
+test('accounts are keyed on provider and subject, never on email', async () => {
+  const { email } = await server.member();
+  await signUp(await proofFor({ sub: '42' }));
+  expect(await signIn(await proofFor({ sub: '43', email }))).toBeNull();
+  expect(await signIn(await proofFor({ sub: '42' }, 'naver'))).toBeNull();
+});
+
+test('the browser returns only to our own app, with a code and nothing else', async () => {
+  provider.vouchFor({ sub: 'returning' });
+  const [web, phone] = [await visit(), await visit('kakao', 'phone')];
+  expect(web.page.searchParams.get('code_challenge_method')).toBe('S256');
+  expect((await follow(web.callback)).href).toMatch(new RegExp(`^${server.url}/social\\?code=[\\w-]{43}$`));
+  expect((await follow(phone.callback)).href).toMatch(/^hanin:\/\/social\?code=[\w-]{43}$/);
+  await expect(visit('kakao', 'https://example.org' as never)).rejects.toMatchObject({ status: 422 });
+});
+
+test('a repeated, unknown, declined or mismatched answer gives no code', async () => {
+  const { callback } = await visit();
+  await follow(callback);
+  expect((await follow(callback)).search).toBe('?error=failed');
+  callback.searchParams.set('state', '\0');
+  expect((await follow(callback)).search).toBe('?error=failed');
+
+  const declined = (await visit()).callback;
+  declined.searchParams.set('error', 'access_denied');
+  expect((await follow(declined)).search).toBe('?error=declined');
+
+  for (const claim of ['nonce', 'aud', 'iss']) {
+    provider.vouchFor({ sub: 'someone', [claim]: 'another' });
+    expect((await follow((await visit()).callback)).search).toBe('?error=failed');
+  }
+  expect(server.logs.join()).not.toContain('eyJ');
+});
+
+test('Apple answers by form post, takes a signed secret and is told of a deletion', async () => {
+  provider.vouchFor({ sub: 'apple-person' });
+  const { verifier, page, callback } = await visit('apple');
+  expect(page.searchParams.get('response_mode')).toBe('form_post');
+  const request = nextTokenRequest();
+  const landing = await follow(server.url + callback.pathname, { method: 'POST', body: callback.searchParams });
+  const secret = await jwtVerify((await request).client_secret, appleKey.publicKey, {
+    currentDate: server.ctx.clock.now(),
+  });
+  expect(secret.payload).toMatchObject({ iss: 'TEAM', sub: 'APPLE-client', aud: 'https://appleid.apple.com' });
+
+  const { token } = await signUp({ verifier, code: landing.searchParams.get('code')! });
+  let revocations = 0;
+  provider.mock.service.on('beforeRevoke', () => (revocations += 1));
+  await callerFor(server.url, token)(accountRoutes.close, { body: {} });
+  await expect.poll(() => revocations).toBe(1);
+  expect(await signIn(await proofFor({ sub: 'apple-person' }, 'apple'))).toBeNull();
+});
+
+test('a banned identity cannot sign up again after deleting the account', async () => {
+  const { token, user } = await signUp(await proofFor({ sub: 'banned' }));
+  await server.ctx.db.update(users).set({ accountState: 'banned' }).where(eq(users.id, user.id));
+  await callerFor(server.url, token)(accountRoutes.close, { body: {} });
+  const proof = await proofFor({ sub: 'banned' });
+  await expect(signIn(proof)).rejects.toMatchObject({ code: 'identity_barred' });
+  await expect(signUp(proof)).rejects.toMatchObject({ code: 'identity_barred' });
+});
