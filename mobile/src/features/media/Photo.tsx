@@ -16,7 +16,7 @@ import { heldUri } from './held-photos';
 import { HELD } from './photos';
 import { photoStrings } from './strings';
 
-interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius'> {
+interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' | 'onLoad'> {
   /** A path on the server, or what `pickPhotos` gave. */
   url: string;
   thumbnail?: boolean;

@@ -18,7 +18,8 @@ import { Photo } from './Photo';
 import { HELD, pickPhotos, uploadPhoto } from './photos';
 import { photoStrings } from './strings';
 
-const UPLOAD = { mutationKey: ['upload'], scope: { id: 'upload' } };
+/** Uploads run one at a time, and count towards `useIsUploading`. */
+export const UPLOAD = { mutationKey: ['upload'], scope: { id: 'upload' } };
 
 /** For holding a form's submit button back. */
 export function useIsUploading(): boolean {

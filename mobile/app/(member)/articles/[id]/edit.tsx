@@ -1,0 +1,1 @@
+export { EditArticle as default } from '@/screens/magazine/EditArticle';

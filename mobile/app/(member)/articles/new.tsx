@@ -1,0 +1,1 @@
+export { WriteArticle as default } from '@/screens/magazine/WriteArticle';

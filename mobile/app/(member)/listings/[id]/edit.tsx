@@ -1,0 +1,1 @@
+export { EditListing as default } from '@/screens/listings/EditListing';

@@ -1,0 +1,1 @@
+export { WriteListing as default } from '@/screens/listings/WriteListing';

@@ -1,0 +1,1 @@
+export { QuickPostPage as default } from '@/screens/posts/QuickPostPage';

@@ -1,0 +1,1 @@
+export { WriteQuickPost as default } from '@/screens/posts/WriteQuickPost';

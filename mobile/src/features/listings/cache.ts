@@ -1,0 +1,11 @@
+import { listingRoutes, type Listing } from '@hanin/contract/listings';
+import { keyOf } from '@/lib/queries';
+import { queryClient } from '@/services/query-client';
+
+/** Where listings show besides the boards. */
+export const LISTING_TOPICS = ['home', 'users'];
+
+/** Lets the listing's page open at once, and offline. */
+export function rememberListing(listing: Listing): void {
+  queryClient.setQueryData(keyOf(listingRoutes.detail, { params: { id: listing.id } }), listing);
+}

@@ -1,0 +1,69 @@
+import { ARTICLE_LIMITS, ARTICLE_STATES, articleRoutes, NewArticle, type Article } from '@hanin/contract/magazine';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { RegionField } from '@/features/regions/RegionField';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { keyOf } from '@/lib/queries';
+import { queryClient, refreshTopics } from '@/services/query-client';
+import { BodyField } from './BodyField';
+import { magazineStrings } from './strings';
+
+const strings = defineStrings({
+  title: ['제목', 'Title'],
+  cover: ['표지 사진', 'Cover photo'],
+  region: ['지역', 'Region'],
+  state: ['상태', 'State'],
+  stateHint: ['임시저장한 기사는 에디터에게만 보여요.', 'Only editors can see a draft.'],
+  draft: ['임시저장하기', 'Save draft'],
+  published: ['발행하기', 'Publish'],
+});
+
+interface Props {
+  title: string;
+  defaults: NewArticle;
+  draftKey: string;
+  submit: (values: NewArticle) => Promise<Article>;
+  onDone: (article: Article) => void;
+}
+
+export function ArticleForm({ title, defaults, draftKey, submit, onDone }: Props): ReactElement {
+  const t = useStrings(strings);
+  const form = useSchemaForm(NewArticle, defaults, draftKey);
+  const { control } = form;
+  const state = useWatch({ control, name: 'state' }) ?? defaults.state;
+
+  function finish(article: Article): void {
+    queryClient.setQueryData(keyOf(articleRoutes.detail, { params: { id: article.id } }), article);
+    void refreshTopics(['articles', 'home']);
+    onDone(article);
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t(state)}
+      disabled={useIsUploading()}
+      submit={submit}
+      onDone={finish}
+    >
+      <TextField control={control} name="title" label={t('title')} limit={ARTICLE_LIMITS.title} />
+      <BodyField form={form} />
+      <PhotoField control={control} name="coverUrl" label={t('cover')} />
+      <RegionField control={control} name="regionId" label={t('region')} />
+      <ChoiceField
+        control={control}
+        name="state"
+        label={t('state')}
+        hint={t('stateHint')}
+        values={ARTICLE_STATES}
+        labelOf={useStrings(magazineStrings)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RenderedMarkdown as MarkdownText } from './RenderedMarkdown';

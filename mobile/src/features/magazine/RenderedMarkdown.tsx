@@ -1,0 +1,83 @@
+import { PHOTO_PATH } from '@hanin/contract/media';
+import cjkFriendly from 'markdown-it-cjk-friendly';
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import Markdown, { MarkdownIt, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import { Text } from '@/components/Text';
+import { radius, space, textRoles } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { ArticleImage } from './ArticleImage';
+
+const WEB_ADDRESS = /^https?:\/\//i;
+
+// The plugin closes emphasis before a Korean particle, as in **"인용"**은.
+const parser = MarkdownIt({ html: false }).use(cjkFriendly);
+parser.validateLink = (url) => WEB_ADDRESS.test(url) || PHOTO_PATH.test(url);
+
+const heading: RenderFunction = (node, children, _parents, styles) => (
+  // The article's title is the first level.
+  <View key={node.key} role="heading" aria-level={Math.max(2, node.markup.length)} style={styles.heading}>
+    {children}
+  </View>
+);
+
+const rules: RenderRules = {
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
+  // An image from another site would tell that site who is reading, so only its description shows.
+  image: ({ key, attributes: { src, alt } }) =>
+    PHOTO_PATH.test(src) ? (
+      <ArticleImage key={key} url={src} label={alt} />
+    ) : (
+      <Text key={key} tone="muted">
+        {alt || src}
+      </Text>
+    ),
+  link: ({ key, attributes: { href } }, children) =>
+    WEB_ADDRESS.test(href) ? (
+      <Text key={key} role="link" onPress={() => void Linking.openURL(href)}>
+        {children}
+      </Text>
+    ) : (
+      children
+    ),
+  // A tap on a photo opens the viewer, so a link around one is dropped.
+  blocklink: (_node, children) => children,
+};
+
+export function RenderedMarkdown({ source }: { source: string }): ReactElement {
+  return (
+    <Markdown markdownit={parser} rules={rules} style={useStyles()}>
+      {source}
+    </Markdown>
+  );
+}
+
+const useStyles = themedStyles((palette) => {
+  const code = { backgroundColor: palette.sunken, borderWidth: 0, fontSize: textRoles.detail.fontSize };
+  return {
+    body: { fontSize: 16, lineHeight: 27, color: palette.text },
+    paragraph: { marginTop: space.sm, marginBottom: space.sm },
+    heading: { marginTop: space.lg },
+    heading1: textRoles.headline,
+    heading2: textRoles.title,
+    heading3: textRoles.heading,
+    heading4: textRoles.label,
+    heading5: textRoles.label,
+    heading6: textRoles.label,
+    link: { color: palette.accent },
+    blockquote: {
+      marginLeft: 0,
+      marginVertical: space.sm,
+      paddingHorizontal: space.lg,
+      borderColor: palette.accent,
+      backgroundColor: palette.sunken,
+    },
+    hr: { marginVertical: space.lg, backgroundColor: palette.hairline },
+    code_inline: { ...code, padding: 2 },
+    code_block: { ...code, borderRadius: radius.control },
+    fence: { ...code, borderRadius: radius.control },
+    table: { marginVertical: space.sm, borderColor: palette.outline },
+    tr: { borderColor: palette.hairline },
+    th: { fontWeight: '700' },
+  };
+});

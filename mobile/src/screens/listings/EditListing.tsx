@@ -1,0 +1,57 @@
+import { listingRoutes, NewListing, type Listing } from '@hanin/contract/listings';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/components/form/FormScreen';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Loaded } from '@/components/state/Loaded';
+import { LISTING_TOPICS, rememberListing } from '@/features/listings/cache';
+import { ListingFields } from '@/features/listings/ListingFields';
+import { useIsUploading } from '@/features/media/PhotoFields';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { useApi } from '@/lib/queries';
+import { goBack } from '@/navigation/go-back';
+import { api } from '@/services/api';
+import { refreshTopics } from '@/services/query-client';
+
+const strings = defineStrings({ title: ['글 수정', 'Edit listing'] });
+
+function finish(listing: Listing): void {
+  rememberListing(listing);
+  void refreshTopics(['listings', ...LISTING_TOPICS]);
+  goBack();
+}
+
+function EditForm({ listing }: { listing: Listing }): ReactElement {
+  const { id, board, regionId, title, body, photoUrls, payText, price, currency, dealType } = listing;
+  const form = useSchemaForm(
+    NewListing,
+    { board, regionId, title, body, photoUrls, payText, price: String(price ?? ''), currency, dealType },
+    `listing/${id}`,
+  );
+  return (
+    <FormScreen
+      title={useStrings(strings)('title')}
+      form={form}
+      submitLabel={useStrings(commonStrings)('save')}
+      disabled={useIsUploading()}
+      submit={(changes) => api(listingRoutes.update, { params: { id }, body: changes })}
+      onDone={finish}
+    >
+      <ListingFields control={form.control} board={board} />
+    </FormScreen>
+  );
+}
+
+export function EditListing(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(listingRoutes.detail, { params: { id } });
+  if (query.data) return <EditForm listing={query.data} />;
+  return (
+    <Screen header={<TopBar modal />}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { listingRoutes, type Listing } from '@hanin/contract/listings';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import { Column, Divider } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { deleteItem } from '@/components/overlays/delete-item';
+import { openMenu } from '@/components/overlays/store';
+import { Loaded, shownData } from '@/components/state/Loaded';
+import { Notice } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { openDirectChat } from '@/features/chat/open-direct';
+import { LISTING_TOPICS } from '@/features/listings/cache';
+import { ListingTerms } from '@/features/listings/ListingTerms';
+import { listingStrings } from '@/features/listings/strings';
+import { PhotoStrip } from '@/features/media/Photo';
+import { useMe } from '@/features/members/me';
+import { MemberLine } from '@/features/members/MemberLine';
+import { useRegion } from '@/features/regions/regions';
+import { HiddenNotice } from '@/features/safety/HiddenNotice';
+import { safetyItems } from '@/features/safety/report';
+import { commonStrings } from '@/i18n/common';
+import { useDates } from '@/i18n/dates';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useAction, useApi } from '@/lib/queries';
+import { useNow } from '@/lib/useNow';
+import { goBack } from '@/navigation/go-back';
+
+const strings = defineStrings({
+  messageSeller: ['판매자에게 메시지', 'Message seller'],
+  messageAuthor: ['글쓴이에게 메시지', 'Message the poster'],
+  jobs: ['채용 완료로 표시', 'Mark as filled'],
+  secondhand: ['판매 완료로 표시', 'Mark as sold'],
+  realEstate: ['거래 완료로 표시', 'Mark as taken'],
+  reopen: ['완료 표시 취소', 'Reopen'],
+});
+
+interface Props {
+  listing: Listing;
+}
+
+function ListingMenu({ listing: { id, author } }: Props): ReactElement {
+  const t = useStrings(commonStrings);
+  const isOwn = author.id === useMe().id;
+  const remove = useAction(listingRoutes.remove, { refresh: LISTING_TOPICS, onDone: goBack });
+  const showMenu = (): void =>
+    openMenu([
+      isOwn && { label: t('edit'), icon: 'create-outline', onPress: () => router.push(`/listings/${id}/edit`) },
+      isOwn && deleteItem(() => remove.mutate({ params: { id } })),
+      ...safetyItems({ targetType: 'listing', targetId: id, author }),
+    ]);
+  return <IconButton icon="ellipsis-horizontal" label={t('menu')} onPress={showMenu} />;
+}
+
+function MainAction({ listing: { id, author, board, state } }: Props): ReactElement {
+  const t = useStrings(strings);
+  const isOwn = author.id === useMe().id;
+  const update = useAction(listingRoutes.update, { refresh: LISTING_TOPICS });
+  const isActive = state === 'active';
+  return isOwn ? (
+    <Button
+      kind="outline"
+      label={t(isActive ? board : 'reopen')}
+      needsServer
+      busy={update.isPending}
+      onPress={() => update.mutate({ params: { id }, body: { state: isActive ? 'closed' : 'active' } })}
+    />
+  ) : (
+    <Button
+      icon="chatbubble-outline"
+      label={t(board === 'secondhand' ? 'messageSeller' : 'messageAuthor')}
+      onPress={() => openDirectChat(author.id, { type: 'listing', id })}
+    />
+  );
+}
+
+function Details({ listing }: Props): ReactElement {
+  const t = useStrings(listingStrings);
+  const region = useRegion(listing.regionId);
+  const age = useDates().ago(listing.createdAt, useNow());
+  return (
+    <Body>
+      {listing.hidden && <HiddenNotice />}
+      <PhotoStrip urls={listing.photoUrls} />
+      <Column gap="xs">
+        <Text as="kicker" tone="accent">
+          {[t(listing.board), region?.name].filter(Boolean).join(' · ')}
+        </Text>
+        <Text as="headline" role="heading">
+          {listing.title}
+        </Text>
+        <ListingTerms listing={listing} as="heading" />
+      </Column>
+      <Divider />
+      <MemberLine member={listing.author} detail={age} />
+      <Divider />
+      {listing.board === 'realEstate' && <Notice tint="amber" icon="shield-outline" text={t('viewFirst')} />}
+      <Text selectable>{listing.body}</Text>
+    </Body>
+  );
+}
+
+export function ListingPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(listingRoutes.detail, { params: { id } });
+  const shown = shownData(query);
+  const footer = shown && (
+    <BottomBar>
+      <MainAction listing={shown} />
+    </BottomBar>
+  );
+  return (
+    <Screen header={<TopBar actions={shown && <ListingMenu listing={shown} />} />} footer={footer}>
+      <Loaded query={query}>{(listing) => <Details listing={listing} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { listingRoutes, NewListing, type Listing } from '@hanin/contract/listings';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { v4 as uuid } from 'uuid';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useBoard } from '@/features/listings/board';
+import { LISTING_TOPICS, rememberListing } from '@/features/listings/cache';
+import { ListingFields } from '@/features/listings/ListingFields';
+import { listingStrings } from '@/features/listings/strings';
+import { useIsUploading } from '@/features/media/PhotoFields';
+import { useMe } from '@/features/members/me';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { api } from '@/services/api';
+import { refreshTopics } from '@/services/query-client';
+
+const strings = defineStrings({ title: ['{board} 글쓰기', 'Post in {board}'], submit: ['올리기', 'Post'] });
+
+const BLANK = { title: '', body: '', payText: '', price: '', currency: null, dealType: 'rent' } as const;
+
+function open(listing: Listing): void {
+  rememberListing(listing);
+  void refreshTopics(['listings', ...LISTING_TOPICS]);
+  router.replace(`/listings/${listing.id}`);
+}
+
+export function WriteListing(): ReactElement {
+  const t = useStrings(strings);
+  const board = useBoard();
+  const regionId = useMe().currentRegionId;
+  const [id] = useState(() => uuid());
+  const form = useSchemaForm(NewListing, { ...BLANK, id, board, regionId, photoUrls: [] }, `listing/${board}`);
+  return (
+    <FormScreen
+      title={t('title', { board: useStrings(listingStrings)(board) })}
+      form={form}
+      submitLabel={t('submit')}
+      disabled={useIsUploading()}
+      submit={(body) => api(listingRoutes.create, { body })}
+      onDone={open}
+    >
+      <ListingFields control={form.control} board={board} />
+    </FormScreen>
+  );
+}
