@@ -14,7 +14,11 @@ export function ArticleImage({ url, label }: { url: string; label?: string }): R
   return (
     <>
       <Touchable aria-label={label || t('photo')} onPress={() => setOpen(true)} style={styles.frame}>
-        <Photo url={url} style={{ aspectRatio }} onLoad={({ source }) => setAspectRatio(source.width / source.height)} />
+        <Photo
+          url={url}
+          style={{ aspectRatio }}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        />
       </Touchable>
       {isOpen && <PhotoViewer urls={[url]} index={0} onClose={() => setOpen(false)} />}
     </>

@@ -19,7 +19,10 @@ import { MarkdownText } from './MarkdownText';
 
 const strings = defineStrings({
   body: ['본문', 'Body'],
-  syntax: ['## 소제목, **굵게**, - 목록, [글자](https://주소)', '## Heading, **bold**, - list, [text](https://address)'],
+  syntax: [
+    '## 소제목, **굵게**, - 목록, [글자](https://주소)',
+    '## Heading, **bold**, - list, [text](https://address)',
+  ],
   preview: ['미리보기', 'Preview'],
   addImage: ['본문에 사진 넣기', 'Insert a photo'],
 });

@@ -37,7 +37,9 @@ export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?
       <MemberLine
         member={author}
         detail={age}
-        end={<IconButton icon="ellipsis-horizontal" size={20} tone="muted" label={tCommon('menu')} onPress={showMenu} />}
+        end={
+          <IconButton icon="ellipsis-horizontal" size={20} tone="muted" label={tCommon('menu')} onPress={showMenu} />
+        }
       />
       {post.urgent && (
         <Row>
