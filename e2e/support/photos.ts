@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+import { plainImage } from '../../server/src/testing/photos';
+import { button } from './fixtures';
+
+/** Taps the button and answers the browser's file dialog with these files, or with one small photo. */
+export async function choosePhotos(page: Page, label: string, files?: Buffer[]) {
+  const buffers = files ?? [await plainImage(900, 600).png().toBuffer()];
+  const dialog = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (await dialog).setFiles(buffers.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })));
+}

@@ -1,0 +1,31 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Linking } from 'react-native';
+import { MarkdownText } from './MarkdownText';
+
+const UPLOAD = '/media/0b9c5c0e-6f0a-4c57-9d53-1d1f0c9a7e11.jpg';
+
+test.each([
+  ['**"인용"**은', '"인용"'],
+  ['**안멜둥(Anmeldung)**을 해요', '안멜둥(Anmeldung)'],
+  ['세금은**(19%)**예요', '(19%)'],
+])('%s is bold beside a particle', (source, bold) => {
+  render(<MarkdownText source={source} />);
+  expect(screen.getByText(bold)).toHaveStyle({ fontWeight: 'bold' });
+  expect(screen.queryByText(/\*/)).toBeNull();
+});
+
+test('HTML stays text, and only a web address becomes a link', () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  render(<MarkdownText source={`<b>굵게</b>\n\n[전화](tel:110) <sms:110> [파일](${UPLOAD}) [안내](https://example.com/a)`} />);
+  expect(screen.getByText('<b>굵게</b>')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('link'));
+  expect(openURL.mock.calls).toEqual([['https://example.com/a']]);
+});
+
+test("an upload is drawn, and another site's image is only described", () => {
+  render(<MarkdownText source={`![광장](${UPLOAD})\n\n![바깥 사진](https://example.com/a.png)`} />);
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toContain(UPLOAD);
+  expect(screen.getByText('바깥 사진')).toBeOnTheScreen();
+});
