@@ -5,7 +5,8 @@ import { LANGUAGES } from './language';
 import { RegionId } from './regions';
 import { IdParams, route } from './route';
 import { text } from './text';
-import { Instant } from './time';
+import { DAY, Instant, isCalendarDate, LocalDate } from './time';
+import { problem } from './validation';
 
 /** A member's own status, and also their standing in one region. */
 export const STANDINGS = ['resident', 'traveller', 'planning'] as const;
@@ -19,6 +20,8 @@ export const ACCOUNT_STATES = ['active', 'suspended', 'banned', 'deleted'] as co
 export type AccountState = (typeof ACCOUNT_STATES)[number];
 
 export const BIO_LIMIT = { max: 300, multiline: true } as const;
+
+export const HOME_RULE = { freeFor: DAY, changeEvery: 30 * DAY, newInTownFor: 90 * DAY } as const;
 
 /** A member as shown beside their content. `standing` is for the content's region. */
 export const MemberCard = z.object({
@@ -46,6 +49,9 @@ export const Profile = TrustCard.extend({
   role: z.enum(ROLES),
   badges: z.array(z.string()),
   createdAt: Instant,
+  /** Since when the member has declared this home region. */
+  homeSince: Instant,
+  newInTown: z.boolean(),
 });
 export type Profile = z.output<typeof Profile>;
 
@@ -57,11 +63,35 @@ export const Me = Profile.extend({
   hasPassword: z.boolean(),
   accountState: z.enum(ACCOUNT_STATES),
   suspendedUntil: Instant.nullable(),
+  trip: z.object({ regionId: z.string(), from: z.string(), to: z.string() }).nullable(),
+  moveMonth: z.string().nullable(),
+  /** Earlier current regions, latest first. */
+  recentRegionIds: z.array(z.string()),
+  /** Null while the home region can be changed. */
+  homeLockedUntil: Instant.nullable(),
 });
 export type Me = z.output<typeof Me>;
 
+/** Days in the region visited, both included. */
+const TripDays = z.object({ from: LocalDate, to: LocalDate }).refine(({ from, to }) => from <= to, {
+  path: ['to'],
+  ...problem({ ko: '떠나는 날이 도착하는 날보다 빨라요.', en: 'The last day is before the first.' }),
+});
+
+/** `2027-03` */
+const Month = z
+  .string()
+  .refine(
+    (value) => isCalendarDate(`${value}-01`),
+    problem({ ko: '2027-03처럼 연도와 달을 적어 주세요.', en: 'Give a year and month, such as 2027-03.' }),
+  );
+
 /** Where a member lives and where they are or are heading. */
-export const Whereabouts = z.object({ status: Standing, homeRegionId: RegionId, currentRegionId: RegionId });
+export const Whereabouts = z.object({
+status: Standing, homeRegionId: RegionId, currentRegionId: RegionId,
+/** A stay in the current region. It stays with that region when the member looks at another. */
+trip: TripDays.nullish(), moveMonth: Month.nullish() });
+export type Whereabouts = z.output<typeof Whereabouts>;
 
 export const ProfileChanges = Whereabouts.extend({
   nickname: Nickname,
@@ -72,6 +102,11 @@ export const ProfileChanges = Whereabouts.extend({
 
 export const memberErrors = defineErrors({
   nickname_taken: { status: 409, ko: '이미 쓰고 있는 닉네임이에요.', en: 'That nickname is taken.' },
+  home_locked: {
+    status: 422,
+    ko: '사는 도시는 30일에 한 번만 바꿀 수 있어요. {days}일 뒤에 다시 바꿀 수 있어요.',
+    en: 'Your home city can change once in 30 days. Days until you can change it again: {days}.',
+  },
 });
 
 export const memberRoutes = {

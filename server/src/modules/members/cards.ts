@@ -33,3 +33,8 @@ export function memberCard(regionId: RegionRef): MemberColumns {
 export function trustCard(regionId: RegionRef): MemberColumns & typeof scores {
   return { ...memberCard(regionId), ...scores };
 }
+
+/** One member's standing in a region, as a value. */
+export function standingOf(userId: SQLWrapper | string, regionId: RegionRef): SQL<Standing> {
+  return sql<Standing>`(select ${standingIn(regionId)} from ${users} where ${users.id} = ${userId})`;
+}

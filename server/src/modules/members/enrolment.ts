@@ -10,6 +10,7 @@ import { Refusal } from '../../platform/refusal';
 import { regionOf } from '../regions/catalogue';
 import { refuseTakenNickname } from './profile';
 import { users } from './tables';
+import { recordWhereabouts } from './whereabouts';
 
 interface Credentials {
   email: string | null;
@@ -23,12 +24,13 @@ export async function enrol(
   credentials: Credentials,
   language: Language,
 ): Promise<string> {
-  const { birthDate, nickname, status, homeRegionId, currentRegionId } = enrolment;
+  const { birthDate, nickname, status, homeRegionId, currentRegionId, trip, moveMonth } = enrolment;
   const now = ctx.clock.now();
   const home = regionOf(homeRegionId, 'homeRegionId');
   regionOf(currentRegionId, 'currentRegionId');
   if (!isAdult(birthDate, localDay(now, home.timeZone))) throw new Refusal(authErrors.underage, { field: 'birthDate' });
 
+  return ctx.transaction(async () => {
   const rows = await ctx.db
     .insert(users)
     .values({
@@ -47,5 +49,8 @@ export async function enrol(
       if (violates(error, 'users_email')) throw new Refusal(authErrors.email_taken, { field: 'email' });
       return refuseTakenNickname(error);
     });
-  return only(rows).id;
+  const { id } = only(rows);
+  if (trip || moveMonth) await recordWhereabouts(ctx, id, { trip, moveMonth });
+  return id;
+});
 }

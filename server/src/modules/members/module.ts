@@ -1,5 +1,6 @@
-import { memberRoutes } from '@hanin/contract/members';
+import { Me, memberRoutes } from '@hanin/contract/members';
 import { handle, type Module } from '../../platform/module';
+import { eraseMember } from './erasure';
 import { updateProfile } from './profile';
 import { readMe, readProfile } from './queries';
 
@@ -13,4 +14,6 @@ export const membersModule: Module = {
     }),
     handle(memberRoutes.profile, ({ ctx, viewer, params }) => readProfile(ctx, viewer.id, params.id)),
   ],
+  erase: eraseMember,
+  exportData: async (ctx, userId) => ({ profile: Me.parse(await readMe(ctx, userId)) }),
 };

@@ -10,6 +10,7 @@ import { Refusal } from '../../platform/refusal';
 import { regionOf } from '../regions/catalogue';
 import { announceMemberChange } from './account-state';
 import { users } from './tables';
+import { recordWhereabouts } from './whereabouts';
 
 type Changes = z.output<typeof ProfileChanges>;
 
@@ -30,11 +31,15 @@ export async function updateProfile(ctx: Context, viewer: Viewer, changes: Chang
   if (changes.currentRegionId) regionOf(changes.currentRegionId, 'currentRegionId');
 
   await ctx.transaction(async () => {
+    await recordWhereabouts(ctx, viewer.id, changes);
+    const { trip, moveMonth, ...columns } = changes;
+    if (Object.keys(columns).length > 0) {
     await ctx.db
       .update(users)
-      .set({ ...changes, nicknameKey: changes.nickname && foldText(changes.nickname) })
+      .set({ ...columns, nicknameKey: changes.nickname && foldText(changes.nickname) })
       .where(eq(users.id, viewer.id))
       .catch(refuseTakenNickname);
+    }
     for (const module of ctx.modules) await module.profileChanged?.(ctx, viewer.id, changes);
     announceMemberChange(ctx, viewer.id);
   });

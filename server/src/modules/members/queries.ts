@@ -1,13 +1,15 @@
-import type { Me, Profile } from '@hanin/contract/members';
+import { HOME_RULE, type Me, type Profile } from '@hanin/contract/members';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type * as z from 'zod';
+import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { found } from '../../platform/refusal';
 import { accountStateAt } from './account-state';
-import { trustCard } from './cards';
-import { users } from './tables';
+import { standingIn, trustCard } from './cards';
+import { users, whereabouts } from './tables';
 import { VIEWER, visibleTo } from './visibility';
+import { homeLockedUntil } from './whereabouts';
 
 const profileColumns = {
   ...trustCard(users.currentRegionId),
@@ -18,17 +20,22 @@ const profileColumns = {
   role: users.role,
   badges: users.badges,
   createdAt: users.createdAt,
+  homeSince: sql`coalesce(${whereabouts.homeChangedAt}, ${users.createdAt})`.mapWith(users.createdAt),
+  newInTown: sql<boolean>`coalesce(${whereabouts.arrivedAt} > ${sql.placeholder('arrivedAfter')}, false)`,
 };
+
+const arrivedAfter = (ctx: Context): Date => later(ctx.clock.now(), -HOME_RULE.newInTownFor);
 
 const profileQuery = prepared((db) =>
   db
     .select(profileColumns)
     .from(users)
+    .leftJoin(whereabouts, eq(whereabouts.userId, users.id))
     .where(and(eq(users.id, sql.placeholder('id')), ne(users.accountState, 'deleted'), visibleTo(VIEWER))),
 );
 
 export async function readProfile(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof Profile>> {
-  const [profile] = await profileQuery(ctx).execute({ viewerId, id });
+  const [profile] = await profileQuery(ctx).execute({ viewerId, id, arrivedAfter: arrivedAfter(ctx) });
   return found(profile);
 }
 
@@ -44,13 +51,35 @@ const meQuery = prepared((db) =>
       hasPassword: sql<boolean>`${users.passwordHash} is not null`,
       accountState: users.accountState,
       suspendedUntil: users.suspendedUntil,
+      trip: whereabouts.trip,
+      moveMonth: whereabouts.moveMonth,
+      recentRegionIds: whereabouts.recentRegionIds,
+      homeChangedAt: whereabouts.homeChangedAt,
     })
     .from(users)
+    .leftJoin(whereabouts, eq(whereabouts.userId, users.id))
     .where(eq(users.id, VIEWER)),
 );
 
 export async function readMe(ctx: Context, viewerId: string): Promise<z.input<typeof Me>> {
-  const me = found((await meQuery(ctx).execute({ viewerId }))[0]);
+  const me = found((await meQuery(ctx).execute({ viewerId, arrivedAfter: arrivedAfter(ctx) }))[0]);
   const accountState = accountStateAt(ctx.clock.now(), me);
-  return { ...me, accountState, suspendedUntil: accountState === 'suspended' ? me.suspendedUntil : null };
+  return Object.assign(me, {
+accountState, suspendedUntil: accountState === 'suspended' ? me.suspendedUntil : null,
+recentRegionIds: me.recentRegionIds ?? [],
+homeLockedUntil: homeLockedUntil(ctx.clock.now(), me.homeChangedAt) });
+}
+
+const stayQuery = prepared((db) =>
+  db
+    .select({ standing: standingIn(sql.placeholder('regionId')), trip: whereabouts.trip })
+    .from(users)
+    .leftJoin(whereabouts, eq(whereabouts.userId, users.id))
+    .where(eq(users.id, VIEWER)),
+);
+
+/** A member's standing in a region, and their trip if it is to there. */
+export async function readStay(ctx: Context, viewerId: string, regionId: string): Promise<Pick<Me, 'standing' | 'trip'>> {
+  const { standing, trip } = found((await stayQuery(ctx).execute({ viewerId, regionId }))[0]);
+  return { standing, trip: trip?.regionId === regionId ? trip : null };
 }

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@hanin/contract/language';
-import { ACCOUNT_STATES, ROLES, STANDINGS } from '@hanin/contract/members';
+import { ACCOUNT_STATES, ROLES, STANDINGS, type Me } from '@hanin/contract/members';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -8,6 +8,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -60,6 +61,20 @@ export const users = pgTable(
     check('users_account_state', oneOf(table.accountState, ACCOUNT_STATES)),
   ],
 );
+
+/** The history and private plans behind a member's regions. Without a row there are none. */
+export const whereabouts = pgTable('whereabouts', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  /** The last move of home. Corrections on the account's first day do not count. */
+  homeChangedAt: instant(),
+  /** When a planner arrived in the present home region. */
+  arrivedAt: instant(),
+  trip: jsonb().$type<Me['trip']>(),
+  moveMonth: text(),
+  recentRegionIds: text().array().notNull().default([]),
+});
 
 export const blocks = pgTable(
   'blocks',

@@ -1,0 +1,68 @@
+import type { Home } from '@hanin/contract/home';
+import type { Standing } from '@hanin/contract/members';
+import { byDistance, type Region } from '@hanin/contract/regions';
+import type { Page } from '@hanin/contract/route';
+import { DAY, localDay } from '@hanin/contract/time';
+import type * as z from 'zod';
+import type { Viewer } from '../../platform/access';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { readLounge } from '../audiences/lounges';
+import { activeRegionCounts, listMyUpcoming, listUpcoming } from '../meetups/lists';
+import { readStay } from '../members/queries';
+import { listQuestions, type QuestionQuery } from '../questions/lists';
+import { REGIONS } from '../regions/catalogue';
+
+/** Items in a section. */
+const limit = 3;
+/** An older question has stopped waiting. */
+const WAITING_FOR = 30 * DAY;
+
+const PEERS: Record<Standing, Partial<QuestionQuery> | null> = {
+  resident: null,
+  traveller: { audience: 'travellers' },
+  planning: { askedAs: 'planning', byOthers: true },
+};
+
+const itemsOf = async <Item>(page: Promise<Page<Item>>): Promise<Item[]> => (await page).items;
+
+async function nearbyRegions(ctx: Context, viewerId: string, region: Region): Promise<Home['nearbyRegions']> {
+  const others = byDistance(REGIONS, region).flatMap(({ id }) => (id === region.id ? [] : id));
+  return (await activeRegionCounts(ctx, viewerId, others)).slice(0, limit);
+}
+
+/** One query a section, however much the region holds. */
+export async function readHome(ctx: Context, viewer: Viewer, region: Region): Promise<z.input<typeof Home>> {
+  const regionId = region.id;
+  const now = ctx.clock.now();
+  const today = localDay(now, region.timeZone);
+  const { standing, trip } = await readStay(ctx, viewer.id, regionId);
+  const stay = standing === 'traveller' && trip && trip.to >= today ? { from: trip.from > today ? trip.from : today, to: trip.to } : null;
+  const peers = PEERS[standing];
+  const questions = (filters: Partial<QuestionQuery>): Promise<z.input<typeof Home>['peerQuestions']> =>
+    itemsOf(listQuestions(ctx, viewer, { regionId, limit, ...filters }));
+
+  const [myMeetups, todayMeetups, upcomingMeetups, unansweredQuestions, peerQuestions, helpfulQuestions, lounge] = await Promise.all([
+    listMyUpcoming(ctx, viewer.id, limit),
+    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', date: today })),
+    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
+    questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
+    peers ? questions(peers) : [],
+    standing === 'planning' ? questions({ helpful: true }) : [],
+    standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
+  ]);
+
+  return {
+    regionId,
+    standing,
+    myMeetups,
+    todayMeetups,
+    upcomingMeetups,
+    duringTrip: stay !== null,
+    unansweredQuestions,
+    peerQuestions,
+    helpfulQuestions,
+    lounge,
+    nearbyRegions: upcomingMeetups.length === 0 ? await nearbyRegions(ctx, viewer.id, region) : [],
+  };
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { commonErrors } from '@hanin/contract/errors';
+import { questionErrors, type NewAnswer } from '@hanin/contract/questions';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { found, Refusal } from '../../platform/refusal';
+import { standingOf } from '../members/cards';
+import { retractNotifications } from '../notifications/notify';
+import { setHelpfulAnswer } from '../trust/records';
+import { findAnswer } from './answer-lists';
+import { lockQuestion, ownedBy, requireRetry } from './authorship';
+import { readQuestion } from './lists';
+import { announceQuestion, NEWS, tell } from './notices';
+import { answers, questions, type Question } from './tables';
+
+/** Returns the answer's id. */
+export function answer(ctx: Context, authorId: string, { id = randomUUID(), questionId, body }: NewAnswer): Promise<string> {
+  return ctx.transaction(async () => {
+    await lockQuestion(ctx, questionId);
+    const question = await readQuestion(ctx, authorId, questionId);
+    const [created] = await ctx.db
+      .insert(answers)
+      .values({ id, questionId, authorId, body, standing: standingOf(authorId, question.regionId), createdAt: ctx.clock.now() })
+      .onConflictDoNothing()
+      .returning({ id: answers.id });
+    if (!created) {
+      await requireRetry(ctx, answers, id, authorId);
+      return id;
+    }
+    await tell(ctx, question, { to: [question.author.id], text: NEWS.answered, actorId: authorId, about: `answer:${id}` });
+    announceQuestion(ctx, [authorId, question.author.id]);
+    return id;
+  });
+}
+
+async function lockAnswer(ctx: Context, id: string): Promise<{ authorId: string; question: Question } | undefined> {
+  const [row] = await ctx.db.select().from(answers).where(eq(answers.id, id));
+  const question = row && (await lockQuestion(ctx, row.questionId));
+  return question && { authorId: row.authorId, question };
+}
+
+export function editAnswer(ctx: Context, userId: string, id: string, body: string): Promise<void> {
+  return ctx.transaction(async () => {
+    const { question } = ownedBy(userId, await lockAnswer(ctx, id));
+    await ctx.db.update(answers).set({ body, editedAt: ctx.clock.now() }).where(eq(answers.id, id));
+    announceQuestion(ctx, [userId, question.authorId]);
+  });
+}
+
+export function deleteAnswer(ctx: Context, userId: string, id: string): Promise<void> {
+  return ctx.transaction(async () => {
+    const { question } = ownedBy(userId, await lockAnswer(ctx, id));
+    await ctx.db.delete(answers).where(eq(answers.id, id));
+    if (question.helpfulAnswerId === id) await setHelpfulAnswer(ctx, question.id, null);
+    await retractNotifications(ctx, `answer:${id}`);
+    announceQuestion(ctx, [userId, question.authorId]);
+  });
+}
+
+/** A helpful answer does not count towards its author's score while it is hidden. */
+export async function setAnswerHidden(ctx: Context, id: string, hidden: boolean): Promise<void> {
+  const locked = await lockAnswer(ctx, id);
+  if (!locked) return;
+  const { authorId, question } = locked;
+  await ctx.db.update(answers).set({ hidden }).where(eq(answers.id, id));
+  if (question.helpfulAnswerId === id) await setHelpfulAnswer(ctx, question.id, hidden ? null : authorId);
+  if (hidden) await retractNotifications(ctx, `answer:${id}`);
+  announceQuestion(ctx, [authorId, question.authorId]);
+}
+
+export function markHelpful(ctx: Context, userId: string, questionId: string, answerId: string | null): Promise<void> {
+  return ctx.transaction(async () => {
+    const question = ownedBy(userId, await lockQuestion(ctx, questionId));
+    const chosen = answerId ? found(await findAnswer(ctx, userId, answerId)) : null;
+    if (chosen && chosen.questionId !== questionId) throw new Refusal(commonErrors.not_found);
+    if (chosen?.author.id === userId) throw new Refusal(questionErrors.own_answer);
+    await ctx.db.update(questions).set({ helpfulAnswerId: answerId }).where(eq(questions.id, questionId));
+    await setHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
+    if (chosen) {
+      await tell(ctx, question, { to: [chosen.author.id], text: NEWS.helpful, actorId: userId, about: `answer:${chosen.id}`, once: `helpful:${questionId}` });
+    }
+    announceQuestion(ctx, chosen ? [userId, chosen.author.id] : [userId]);
+  });
+}

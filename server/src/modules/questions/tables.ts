@@ -1,0 +1,78 @@
+import { STANDINGS } from '@hanin/contract/members';
+import { QUESTION_AUDIENCES, TOPICS } from '@hanin/contract/questions';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { users } from '../members/tables';
+
+const writingColumns = {
+  id: idColumn(),
+  authorId: uuid()
+    .notNull()
+    .references(() => users.id),
+  /** The author's standing in the question's region at the time of writing. */
+  standing: text({ enum: STANDINGS }).notNull(),
+  body: text().notNull(),
+  hidden: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+  editedAt: instant(),
+};
+
+/** A question's row is locked before any of its answers'. */
+export const questions = pgTable(
+  'questions',
+  {
+    ...writingColumns,
+    regionId: text().notNull(),
+    audience: text({ enum: QUESTION_AUDIENCES }).notNull(),
+    topic: text({ enum: TOPICS }).notNull(),
+    /** Empty once the author has closed the account and erased their words. */
+    title: text().notNull(),
+    photoUrl: text(),
+    helpfulAnswerId: uuid().references((): AnyPgColumn => answers.id, { onDelete: 'set null' }),
+    searchText: text().notNull(),
+    searchPairs: text().array().notNull(),
+  },
+  (table) => [
+    index('questions_by_region').on(table.regionId, table.createdAt, table.id),
+    index('questions_by_author').on(table.authorId, table.createdAt),
+    index('questions_by_helpful_answer')
+      .on(table.helpfulAnswerId)
+      .where(sql`${table.helpfulAnswerId} is not null`),
+    index('questions_search').using('gin', table.searchPairs),
+    check('questions_audience', oneOf(table.audience, QUESTION_AUDIENCES)),
+    check('questions_topic', oneOf(table.topic, TOPICS)),
+    check('questions_standing', oneOf(table.standing, STANDINGS)),
+  ],
+);
+export type Question = typeof questions.$inferSelect;
+
+export const answers = pgTable(
+  'answers',
+  {
+    ...writingColumns,
+    questionId: uuid()
+      .notNull()
+      .references(() => questions.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    index('answers_by_question').on(table.questionId),
+    index('answers_by_author').on(table.authorId, table.createdAt),
+    check('answers_standing', oneOf(table.standing, STANDINGS)),
+  ],
+);
+
+/** Residents who are open to questions. Opting out empties `topics`, so the day's count of notices stays. */
+export const guides = pgTable(
+  'guides',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    regionId: text().notNull(),
+    topics: text({ enum: TOPICS }).array().notNull(),
+    /** When the latest few notices were sent, newest first. */
+    notifiedAt: instant().array().notNull().default([]),
+  },
+  (table) => [index('guides_by_region').on(table.regionId)],
+);
