@@ -88,9 +88,13 @@ const Month = z
 
 /** Where a member lives and where they are or are heading. */
 export const Whereabouts = z.object({
-status: Standing, homeRegionId: RegionId, currentRegionId: RegionId,
-/** A stay in the current region. It stays with that region when the member looks at another. */
-trip: TripDays.nullish(), moveMonth: Month.nullish() });
+  status: Standing,
+  homeRegionId: RegionId,
+  currentRegionId: RegionId,
+  /** A stay in the current region. It stays with that region when the member looks at another. */
+  trip: TripDays.nullish(),
+  moveMonth: Month.nullish(),
+});
 export type Whereabouts = z.output<typeof Whereabouts>;
 
 export const ProfileChanges = Whereabouts.extend({

@@ -13,6 +13,8 @@ import { READING_WIDTH, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 const strings = defineStrings({
+  index: ['홈', 'Home'],
+  community: ['커뮤니티', 'Community'],
   meetups: ['모임', 'Meetups'],
   chats: ['채팅', 'Chats'],
   profile: ['프로필', 'Profile'],
@@ -20,7 +22,9 @@ const strings = defineStrings({
 });
 
 const SECTIONS = [
+  { name: 'index', icon: 'home' },
   { name: 'meetups', icon: 'people' },
+  { name: 'community', icon: 'newspaper' },
   { name: 'chats', icon: 'chatbubbles' },
   { name: 'profile', icon: 'person' },
 ] as const;

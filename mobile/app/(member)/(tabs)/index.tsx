@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function FirstTab(): ReactElement {
-  return <Redirect href="/meetups" />;
-}
+export { Home as default } from '@/screens/home/Home';

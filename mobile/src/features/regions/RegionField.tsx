@@ -9,11 +9,11 @@ import { Touchable } from '@/components/Touchable';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import type { Bound } from '@/lib/forms';
 import { useRegion } from './regions';
-import { RegionSheet } from './RegionSheet';
+import { RegionSheet, type RegionSheetProps } from './RegionSheet';
 
 const strings = defineStrings({ choose: ['도시 고르기', 'Choose a city'] });
 
-interface Props {
+interface Props extends Pick<RegionSheetProps, 'barred'> {
   label: string;
   hint?: string;
   onPick?: (regionId: string) => void;
@@ -24,6 +24,7 @@ export function RegionField<Values extends FieldValues>({
   name,
   label,
   hint,
+  barred,
   onPick,
 }: Props & Bound<Values>): ReactElement {
   const t = useStrings(strings);
@@ -52,7 +53,9 @@ export function RegionField<Values extends FieldValues>({
           <Icon name="chevron-down" size={18} tone="muted" />
         </Row>
       </Touchable>
-      {isOpen && <RegionSheet title={label} value={field.value} onPick={pick} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <RegionSheet title={label} value={field.value} barred={barred} onPick={pick} onClose={() => setOpen(false)} />
+      )}
     </Labelled>
   );
 }

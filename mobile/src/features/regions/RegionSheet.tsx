@@ -24,16 +24,18 @@ const strings = defineStrings({
   noneHint: ['가까운 큰 도시나 나라 이름으로 찾아보세요.', 'Try the nearest large city, or the country.'],
 });
 
-interface Props {
+export interface RegionSheetProps {
   title: string;
   value?: string;
   /** Region ids to list before the rest. */
   first?: string[];
+  /** A region that cannot be chosen here, with the reason shown beside it. */
+  barred?: { regionId: string; reason: string };
   onPick: (regionId: string) => void;
   onClose: () => void;
 }
 
-export function RegionSheet({ title, value, first = [], onPick, onClose }: Props): ReactElement {
+export function RegionSheet({ title, value, first = [], barred, onPick, onClose }: RegionSheetProps): ReactElement {
   const t = useStrings(strings);
   const regions = useRegions();
   const named = useNamer();
@@ -49,7 +51,7 @@ export function RegionSheet({ title, value, first = [], onPick, onClose }: Props
     setLocating('busy');
     const position = await roughPosition();
     const nearest = position && byDistance(all, position)[0];
-    if (nearest) pick(nearest);
+    if (nearest && nearest.id !== barred?.regionId) pick(nearest);
     else setLocating('failed');
   }
 
@@ -88,7 +90,8 @@ export function RegionSheet({ title, value, first = [], onPick, onClose }: Props
               renderItem={({ item }) => (
                 <ListRow
                   label={named(item).name}
-                  detail={named(item).countryName}
+                  detail={item.id === barred?.regionId ? barred.reason : named(item).countryName}
+                  disabled={item.id === barred?.regionId}
                   chosen={item.id === value}
                   onPress={() => pick(item)}
                 />

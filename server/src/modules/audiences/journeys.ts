@@ -23,6 +23,10 @@ export function endTrip(ctx: Context, viewer: Viewer): Promise<void> {
     const { status, homeRegionId, currentRegionId } = await lockMember(ctx, viewer.id);
     const { trip } = await readMe(ctx, viewer.id);
     await leaveLounges(ctx, viewer.id, [trip?.regionId ?? currentRegionId]);
-    await updateProfile(ctx, viewer, { status: status === 'traveller' ? 'resident' : status, currentRegionId: homeRegionId, trip: null });
+    await updateProfile(ctx, viewer, {
+      status: status === 'traveller' ? 'resident' : status,
+      currentRegionId: homeRegionId,
+      trip: null,
+    });
   });
 }

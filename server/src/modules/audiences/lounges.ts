@@ -32,21 +32,33 @@ export async function readLounge(ctx: Context, viewerId: string, regionId: strin
 async function roomOf(ctx: Context, regionId: string): Promise<string> {
   // The empty update locks the row, so that two first travellers make one room.
   const lounge = only(
-    await ctx.db.insert(lounges).values({ regionId }).onConflictDoUpdate({ target: lounges.regionId, set: { regionId } }).returning(),
+    await ctx.db
+      .insert(lounges)
+      .values({ regionId })
+      .onConflictDoUpdate({ target: lounges.regionId, set: { regionId } })
+      .returning(),
   );
   if (lounge.roomId) return lounge.roomId;
-  const roomId = await createGroup(ctx, { kind: 'lounge', regionId, title: `${regionOf(regionId).cityKo} 여행자 라운지` });
+  const roomId = await createGroup(ctx, {
+    kind: 'lounge',
+    regionId,
+    title: `${regionOf(regionId).cityKo} 여행자 라운지`,
+  });
   await ctx.db.update(lounges).set({ roomId }).where(eq(lounges.regionId, regionId));
   return roomId;
 }
 
-const departureOf = (userId: string, regionId: string): SQL | undefined => and(eq(departures.userId, userId), eq(departures.regionId, regionId));
+const departureOf = (userId: string, regionId: string): SQL | undefined =>
+  and(eq(departures.userId, userId), eq(departures.regionId, regionId));
 
 /** Sets when the member leaves this region's lounge: after the last day of their trip there, or never without one. */
 export async function planDeparture(ctx: Context, userId: string, regionId: string): Promise<void> {
   const { trip } = await readStay(ctx, userId, regionId);
   await ctx.db.delete(departures).where(departureOf(userId, regionId));
-  if (trip) await ctx.db.insert(departures).values({ userId, regionId, leaveAt: daySpan(trip.to, regionOf(regionId).timeZone).until });
+  if (trip)
+    await ctx.db
+      .insert(departures)
+      .values({ userId, regionId, leaveAt: daySpan(trip.to, regionOf(regionId).timeZone).until });
 }
 
 /** Returns the room's id. */
@@ -57,7 +69,8 @@ export function enterLounge(ctx: Context, userId: string, regionId: string): Pro
     const { standing, trip } = await readStay(ctx, userId, regionId);
     if (standing !== 'traveller') throw new Refusal(audienceErrors.travellers_only);
     // Coming back after the trip is a new visit, which the old dates must not end.
-    if (trip && daySpan(trip.to, timeZone).until <= ctx.clock.now()) await ctx.db.delete(departures).where(departureOf(userId, regionId));
+    if (trip && daySpan(trip.to, timeZone).until <= ctx.clock.now())
+      await ctx.db.delete(departures).where(departureOf(userId, regionId));
     else if (trip) await planDeparture(ctx, userId, regionId);
     const roomId = await roomOf(ctx, regionId);
     await addToGroup(ctx, roomId, userId, { muted: true });
@@ -90,7 +103,10 @@ export async function seeOffTravellers(ctx: Context): Promise<void> {
   for (const { userId, regionId } of await ctx.db.select().from(departures).where(isDue)) {
     await ctx.transaction(async () => {
       // A trip that was extended meanwhile is no longer due.
-      const claimed = await ctx.db.delete(departures).where(and(departureOf(userId, regionId), isDue)).returning();
+      const claimed = await ctx.db
+        .delete(departures)
+        .where(and(departureOf(userId, regionId), isDue))
+        .returning();
       if (claimed.length > 0) await leaveLounges(ctx, userId, [regionId]);
     });
   }

@@ -9,7 +9,9 @@ import { departures } from './tables';
 export const audiencesModule: Module = {
   name: 'audiences',
   routes: [
-    handle(audienceRoutes.enterLounge, async ({ ctx, viewer, body }) => ({ roomId: await enterLounge(ctx, viewer.id, body.regionId) })),
+    handle(audienceRoutes.enterLounge, async ({ ctx, viewer, body }) => ({
+      roomId: await enterLounge(ctx, viewer.id, body.regionId),
+    })),
     handle(audienceRoutes.arrive, ({ ctx, viewer }) => arrive(ctx, viewer).then(() => readMe(ctx, viewer.id))),
     handle(audienceRoutes.endTrip, ({ ctx, viewer }) => endTrip(ctx, viewer).then(() => readMe(ctx, viewer.id))),
   ],

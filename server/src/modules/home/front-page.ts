@@ -37,20 +37,24 @@ export async function readHome(ctx: Context, viewer: Viewer, region: Region): Pr
   const now = ctx.clock.now();
   const today = localDay(now, region.timeZone);
   const { standing, trip } = await readStay(ctx, viewer.id, regionId);
-  const stay = standing === 'traveller' && trip && trip.to >= today ? { from: trip.from > today ? trip.from : today, to: trip.to } : null;
+  const stay =
+    standing === 'traveller' && trip && trip.to >= today
+      ? { from: trip.from > today ? trip.from : today, to: trip.to }
+      : null;
   const peers = PEERS[standing];
   const questions = (filters: Partial<QuestionQuery>): Promise<z.input<typeof Home>['peerQuestions']> =>
     itemsOf(listQuestions(ctx, viewer, { regionId, limit, ...filters }));
 
-  const [myMeetups, todayMeetups, upcomingMeetups, unansweredQuestions, peerQuestions, helpfulQuestions, lounge] = await Promise.all([
-    listMyUpcoming(ctx, viewer.id, limit),
-    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', date: today })),
-    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
-    questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
-    peers ? questions(peers) : [],
-    standing === 'planning' ? questions({ helpful: true }) : [],
-    standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
-  ]);
+  const [myMeetups, todayMeetups, upcomingMeetups, unansweredQuestions, peerQuestions, helpfulQuestions, lounge] =
+    await Promise.all([
+      listMyUpcoming(ctx, viewer.id, limit),
+      itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', date: today })),
+      itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
+      questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
+      peers ? questions(peers) : [],
+      standing === 'planning' ? questions({ helpful: true }) : [],
+      standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
+    ]);
 
   return {
     regionId,

@@ -5,5 +5,9 @@ import { readHome } from './front-page';
 
 export const homeModule: Module = {
   name: 'home',
-  routes: [handle(homeRoutes.read, ({ ctx, viewer, query }) => readHome(ctx, viewer, regionOf(query.regionId ?? viewer.currentRegionId)))],
+  routes: [
+    handle(homeRoutes.read, ({ ctx, viewer, query }) =>
+      readHome(ctx, viewer, regionOf(query.regionId ?? viewer.currentRegionId)),
+    ),
+  ],
 };

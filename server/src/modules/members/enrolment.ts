@@ -31,26 +31,26 @@ export async function enrol(
   if (!isAdult(birthDate, localDay(now, home.timeZone))) throw new Refusal(authErrors.underage, { field: 'birthDate' });
 
   return ctx.transaction(async () => {
-  const rows = await ctx.db
-    .insert(users)
-    .values({
-      ...credentials,
-      birthDate,
-      nickname,
-      nicknameKey: foldText(nickname),
-      status,
-      homeRegionId,
-      currentRegionId,
-      language,
-      createdAt: now,
-    })
-    .returning({ id: users.id })
-    .catch((error: unknown) => {
-      if (violates(error, 'users_email')) throw new Refusal(authErrors.email_taken, { field: 'email' });
-      return refuseTakenNickname(error);
-    });
-  const { id } = only(rows);
-  if (trip || moveMonth) await recordWhereabouts(ctx, id, { trip, moveMonth });
-  return id;
-});
+    const rows = await ctx.db
+      .insert(users)
+      .values({
+        ...credentials,
+        birthDate,
+        nickname,
+        nicknameKey: foldText(nickname),
+        status,
+        homeRegionId,
+        currentRegionId,
+        language,
+        createdAt: now,
+      })
+      .returning({ id: users.id })
+      .catch((error: unknown) => {
+        if (violates(error, 'users_email')) throw new Refusal(authErrors.email_taken, { field: 'email' });
+        return refuseTakenNickname(error);
+      });
+    const { id } = only(rows);
+    if (trip || moveMonth) await recordWhereabouts(ctx, id, { trip, moveMonth });
+    return id;
+  });
 }

@@ -1,8 +1,9 @@
 import { Me, memberRoutes } from '@hanin/contract/members';
+import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
-import { eraseMember } from './erasure';
 import { updateProfile } from './profile';
 import { readMe, readProfile } from './queries';
+import { whereabouts } from './tables';
 
 export const membersModule: Module = {
   name: 'members',
@@ -14,6 +15,8 @@ export const membersModule: Module = {
     }),
     handle(memberRoutes.profile, ({ ctx, viewer, params }) => readProfile(ctx, viewer.id, params.id)),
   ],
-  erase: eraseMember,
+  async erase(ctx, userId) {
+    await ctx.db.delete(whereabouts).where(eq(whereabouts.userId, userId));
+  },
   exportData: async (ctx, userId) => ({ profile: Me.parse(await readMe(ctx, userId)) }),
 };

@@ -34,11 +34,11 @@ export async function updateProfile(ctx: Context, viewer: Viewer, changes: Chang
     await recordWhereabouts(ctx, viewer.id, changes);
     const { trip, moveMonth, ...columns } = changes;
     if (Object.keys(columns).length > 0) {
-    await ctx.db
-      .update(users)
-      .set({ ...columns, nicknameKey: changes.nickname && foldText(changes.nickname) })
-      .where(eq(users.id, viewer.id))
-      .catch(refuseTakenNickname);
+      await ctx.db
+        .update(users)
+        .set({ ...columns, nicknameKey: changes.nickname && foldText(changes.nickname) })
+        .where(eq(users.id, viewer.id))
+        .catch(refuseTakenNickname);
     }
     for (const module of ctx.modules) await module.profileChanged?.(ctx, viewer.id, changes);
     announceMemberChange(ctx, viewer.id);

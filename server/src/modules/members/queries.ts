@@ -65,9 +65,11 @@ export async function readMe(ctx: Context, viewerId: string): Promise<z.input<ty
   const me = found((await meQuery(ctx).execute({ viewerId, arrivedAfter: arrivedAfter(ctx) }))[0]);
   const accountState = accountStateAt(ctx.clock.now(), me);
   return Object.assign(me, {
-accountState, suspendedUntil: accountState === 'suspended' ? me.suspendedUntil : null,
-recentRegionIds: me.recentRegionIds ?? [],
-homeLockedUntil: homeLockedUntil(ctx.clock.now(), me.homeChangedAt) });
+    accountState,
+    suspendedUntil: accountState === 'suspended' ? me.suspendedUntil : null,
+    recentRegionIds: me.recentRegionIds ?? [],
+    homeLockedUntil: homeLockedUntil(ctx.clock.now(), me.homeChangedAt),
+  });
 }
 
 const stayQuery = prepared((db) =>
@@ -79,7 +81,11 @@ const stayQuery = prepared((db) =>
 );
 
 /** A member's standing in a region, and their trip if it is to there. */
-export async function readStay(ctx: Context, viewerId: string, regionId: string): Promise<Pick<Me, 'standing' | 'trip'>> {
+export async function readStay(
+  ctx: Context,
+  viewerId: string,
+  regionId: string,
+): Promise<Pick<Me, 'standing' | 'trip'>> {
   const { standing, trip } = found((await stayQuery(ctx).execute({ viewerId, regionId }))[0]);
   return { standing, trip: trip?.regionId === regionId ? trip : null };
 }

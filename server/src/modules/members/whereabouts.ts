@@ -23,7 +23,13 @@ export async function lockMember(ctx: Context, userId: string): Promise<typeof u
 export async function recordWhereabouts(ctx: Context, userId: string, changes: Partial<Whereabouts>): Promise<void> {
   const before = await lockMember(ctx, userId);
   const [kept] = await ctx.db.select().from(whereabouts).where(eq(whereabouts.userId, userId));
-  const { status = before.status, homeRegionId = before.homeRegionId, currentRegionId = before.currentRegionId, trip, moveMonth } = changes;
+  const {
+    status = before.status,
+    homeRegionId = before.homeRegionId,
+    currentRegionId = before.currentRegionId,
+    trip,
+    moveMonth,
+  } = changes;
   const now = ctx.clock.now();
   const next: typeof whereabouts.$inferInsert = { ...kept, userId };
 

@@ -50,7 +50,11 @@ const answersQuery = prepared((db, wanted: keyof typeof WANTED) =>
     .limit(placeholder('limit')),
 );
 
-export async function listAnswers(ctx: Context, viewerId: string, query: ParsedInput<typeof answerRoutes.list>['query']): Promise<Page<Shown>> {
+export async function listAnswers(
+  ctx: Context,
+  viewerId: string,
+  query: ParsedInput<typeof answerRoutes.list>['query'],
+): Promise<Page<Shown>> {
   const { questionId, limit } = query;
   await readQuestion(ctx, viewerId, questionId);
   const rows = await answersQuery(ctx, 'page').execute({ viewerId, questionId, ...inOrder.values(query) });

@@ -14,20 +14,36 @@ import { announceQuestion, NEWS, tell } from './notices';
 import { answers, questions, type Question } from './tables';
 
 /** Returns the answer's id. */
-export function answer(ctx: Context, authorId: string, { id = randomUUID(), questionId, body }: NewAnswer): Promise<string> {
+export function answer(
+  ctx: Context,
+  authorId: string,
+  { id = randomUUID(), questionId, body }: NewAnswer,
+): Promise<string> {
   return ctx.transaction(async () => {
     await lockQuestion(ctx, questionId);
     const question = await readQuestion(ctx, authorId, questionId);
     const [created] = await ctx.db
       .insert(answers)
-      .values({ id, questionId, authorId, body, standing: standingOf(authorId, question.regionId), createdAt: ctx.clock.now() })
+      .values({
+        id,
+        questionId,
+        authorId,
+        body,
+        standing: standingOf(authorId, question.regionId),
+        createdAt: ctx.clock.now(),
+      })
       .onConflictDoNothing()
       .returning({ id: answers.id });
     if (!created) {
       await requireRetry(ctx, answers, id, authorId);
       return id;
     }
-    await tell(ctx, question, { to: [question.author.id], text: NEWS.answered, actorId: authorId, about: `answer:${id}` });
+    await tell(ctx, question, {
+      to: [question.author.id],
+      text: NEWS.answered,
+      actorId: authorId,
+      about: `answer:${id}`,
+    });
     announceQuestion(ctx, [authorId, question.author.id]);
     return id;
   });
@@ -77,7 +93,13 @@ export function markHelpful(ctx: Context, userId: string, questionId: string, an
     await ctx.db.update(questions).set({ helpfulAnswerId: answerId }).where(eq(questions.id, questionId));
     await setHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
     if (chosen) {
-      await tell(ctx, question, { to: [chosen.author.id], text: NEWS.helpful, actorId: userId, about: `answer:${chosen.id}`, once: `helpful:${questionId}` });
+      await tell(ctx, question, {
+        to: [chosen.author.id],
+        text: NEWS.helpful,
+        actorId: userId,
+        about: `answer:${chosen.id}`,
+        once: `helpful:${questionId}`,
+      });
     }
     announceQuestion(ctx, chosen ? [userId, chosen.author.id] : [userId]);
   });

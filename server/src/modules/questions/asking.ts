@@ -20,7 +20,14 @@ export function ask(ctx: Context, authorId: string, input: NewQuestion): Promise
   return ctx.transaction(async () => {
     const [question] = await ctx.db
       .insert(questions)
-      .values({ ...input, ...searchFields(title, body), id, authorId, standing: standingOf(authorId, regionId), createdAt: ctx.clock.now() })
+      .values({
+        ...input,
+        ...searchFields(title, body),
+        id,
+        authorId,
+        standing: standingOf(authorId, regionId),
+        createdAt: ctx.clock.now(),
+      })
       .onConflictDoNothing()
       .returning();
     if (!question) {
@@ -41,7 +48,8 @@ export function editQuestion(ctx: Context, userId: string, id: string, changes: 
       .update(questions)
       .set({ ...changes, ...searchFields(title, body), editedAt: ctx.clock.now() })
       .where(eq(questions.id, id));
-    if (changes.photoUrl !== undefined) await attachPhotos(ctx, userId, { kind: 'question', id }, changes.photoUrl === null ? [] : [changes.photoUrl]);
+    if (changes.photoUrl !== undefined)
+      await attachPhotos(ctx, userId, { kind: 'question', id }, changes.photoUrl === null ? [] : [changes.photoUrl]);
     announceQuestion(ctx, [userId]);
   });
 }

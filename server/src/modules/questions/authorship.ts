@@ -15,7 +15,12 @@ export function ownedBy<Item extends { authorId: string }>(userId: string, item:
 }
 
 /** After an insert that met its own id: a retry gets the first result, and anyone else is refused. */
-export async function requireRetry(ctx: Context, table: typeof questions | typeof answers, id: string, userId: string): Promise<void> {
+export async function requireRetry(
+  ctx: Context,
+  table: typeof questions | typeof answers,
+  id: string,
+  userId: string,
+): Promise<void> {
   const [first] = await ctx.db.select({ authorId: table.authorId }).from(table).where(eq(table.id, id));
   if (first?.authorId !== userId) throw new Refusal(commonErrors.id_taken);
 }

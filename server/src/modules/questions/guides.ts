@@ -34,7 +34,11 @@ const guidesQuery = prepared((db, byTopic: boolean) =>
     .limit(PAGE_SIZE.max),
 );
 
-export function listGuides(ctx: Context, viewer: Viewer, { regionId = viewer.currentRegionId, topic }: ParsedInput<typeof guideRoutes.list>['query']): Promise<Guide[]> {
+export function listGuides(
+  ctx: Context,
+  viewer: Viewer,
+  { regionId = viewer.currentRegionId, topic }: ParsedInput<typeof guideRoutes.list>['query'],
+): Promise<Guide[]> {
   return guidesQuery(ctx, !!topic).execute({ viewerId: viewer.id, regionId: regionOf(regionId).id, topic });
 }
 
@@ -47,7 +51,10 @@ export function saveGuideTopics(ctx: Context, userId: string, chosen: Topic[]): 
   return ctx.transaction(async () => {
     const { homeRegionId } = await lockMember(ctx, userId);
     const offer = { regionId: homeRegionId, topics: TOPICS.filter((topic) => chosen.includes(topic)) };
-    await ctx.db.insert(guides).values({ userId, ...offer }).onConflictDoUpdate({ target: guides.userId, set: offer });
+    await ctx.db
+      .insert(guides)
+      .values({ userId, ...offer })
+      .onConflictDoUpdate({ target: guides.userId, set: offer });
     ctx.live.refresh([userId], ['guides']);
     return offer.topics;
   });
@@ -55,7 +62,10 @@ export function saveGuideTopics(ctx: Context, userId: string, chosen: Topic[]): 
 
 /** The offer was about the old home, so a move ends it. */
 export async function endOfferElsewhere(ctx: Context, userId: string, homeRegionId: string): Promise<void> {
-  await ctx.db.update(guides).set({ topics: [] }).where(and(eq(guides.userId, userId), ne(guides.regionId, homeRegionId)));
+  await ctx.db
+    .update(guides)
+    .set({ topics: [] })
+    .where(and(eq(guides.userId, userId), ne(guides.regionId, homeRegionId)));
 }
 
 export async function tellGuides(ctx: Context, question: Question): Promise<void> {

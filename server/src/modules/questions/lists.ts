@@ -40,15 +40,23 @@ const cardColumns = {
   author: { ...memberCard(questions.regionId), standing: questions.standing },
   answerCount: sql<number>`(select count(*)::int ${fromShownAnswers()})`,
   helpfulAnswerId: questions.helpfulAnswerId,
-  helpful: sql`(select json_build_object('excerpt', ${answers.body}, 'standing', ${answers.standing}) ${fromHelpfulAnswer})`.mapWith(
-    (helpful: NonNullable<Card['helpful']>): Card['helpful'] => ({ excerpt: excerpt(helpful.excerpt, EXCERPT_LENGTH), standing: helpful.standing }),
-  ),
+  helpful:
+    sql`(select json_build_object('excerpt', ${answers.body}, 'standing', ${answers.standing}) ${fromHelpfulAnswer})`.mapWith(
+      (helpful: NonNullable<Card['helpful']>): Card['helpful'] => ({
+        excerpt: excerpt(helpful.excerpt, EXCERPT_LENGTH),
+        standing: helpful.standing,
+      }),
+    ),
   underReview: questions.hidden,
   createdAt: questions.createdAt,
   editedAt: questions.editedAt,
 };
 
-const isListed = and(eq(questions.regionId, placeholder('regionId')), sql`${questions.title} <> ''`, visibleTo(VIEWER, questions.hidden));
+const isListed = and(
+  eq(questions.regionId, placeholder('regionId')),
+  sql`${questions.title} <> ''`,
+  visibleTo(VIEWER, questions.hidden),
+);
 
 const FILTERS = {
   audience: eq(questions.audience, placeholder('audience')),
@@ -90,7 +98,9 @@ const questionQuery = prepared((db) =>
     .select(cardColumns)
     .from(questions)
     .innerJoin(users, eq(users.id, questions.authorId))
-    .where(and(eq(questions.id, placeholder('id')), or(eq(questions.authorId, VIEWER), visibleTo(VIEWER, questions.hidden)))),
+    .where(
+      and(eq(questions.id, placeholder('id')), or(eq(questions.authorId, VIEWER), visibleTo(VIEWER, questions.hidden))),
+    ),
 );
 
 export async function readQuestion(ctx: Context, viewerId: string, id: string): Promise<Card> {
@@ -116,7 +126,11 @@ const similarQuery = prepared((db) =>
     .limit(SIMILAR.count),
 );
 
-export function listSimilar(ctx: Context, viewer: Viewer, query: ParsedInput<typeof questionRoutes.similar>['query']): Promise<Card[]> {
+export function listSimilar(
+  ctx: Context,
+  viewer: Viewer,
+  query: ParsedInput<typeof questionRoutes.similar>['query'],
+): Promise<Card[]> {
   const words = query.title.replace(FILLER, ' ').split(' ');
   const pairs = [...new Set(words.flatMap((word) => pairsOf(foldText(word))))];
   return similarQuery(ctx).execute({

@@ -7,7 +7,11 @@ import { retractAnswerNotices } from './notices';
 import { answers, guides, questions } from './tables';
 
 /** Questions and answers stay, under no name, because others' answers and scores rest on them. */
-export async function eraseWritings(ctx: Context, userId: string, { eraseText }: { eraseText: boolean }): Promise<void> {
+export async function eraseWritings(
+  ctx: Context,
+  userId: string,
+  { eraseText }: { eraseText: boolean },
+): Promise<void> {
   await ctx.db.delete(guides).where(eq(guides.userId, userId));
   const asked = await ctx.db
     .update(questions)

@@ -14,28 +14,42 @@ export const questionsModule: Module = {
   name: 'questions',
   routes: [
     handle(questionRoutes.list, ({ ctx, viewer, query }) => listQuestions(ctx, viewer, query)),
-    handle(questionRoutes.similar, async ({ ctx, viewer, query }) => ({ items: await listSimilar(ctx, viewer, query), nextCursor: null })),
+    handle(questionRoutes.similar, async ({ ctx, viewer, query }) => ({
+      items: await listSimilar(ctx, viewer, query),
+      nextCursor: null,
+    })),
     handle(questionRoutes.detail, ({ ctx, viewer, params }) => readQuestion(ctx, viewer.id, params.id)),
-    handle(questionRoutes.create, async ({ ctx, viewer, body }) => readQuestion(ctx, viewer.id, await ask(ctx, viewer.id, body))),
+    handle(questionRoutes.create, async ({ ctx, viewer, body }) =>
+      readQuestion(ctx, viewer.id, await ask(ctx, viewer.id, body)),
+    ),
     handle(questionRoutes.update, async ({ ctx, viewer, params, body }) => {
       await editQuestion(ctx, viewer.id, params.id, body);
       return readQuestion(ctx, viewer.id, params.id);
     }),
-    handle(questionRoutes.remove, ({ ctx, viewer, params }) => deleteQuestion(ctx, viewer.id, params.id).then(() => DONE)),
+    handle(questionRoutes.remove, ({ ctx, viewer, params }) =>
+      deleteQuestion(ctx, viewer.id, params.id).then(() => DONE),
+    ),
     handle(questionRoutes.markHelpful, async ({ ctx, viewer, params, body }) => {
       await markHelpful(ctx, viewer.id, params.id, body.answerId);
       return readQuestion(ctx, viewer.id, params.id);
     }),
     handle(answerRoutes.list, ({ ctx, viewer, query }) => listAnswers(ctx, viewer.id, query)),
-    handle(answerRoutes.create, async ({ ctx, viewer, body }) => found(await findAnswer(ctx, viewer.id, await answer(ctx, viewer.id, body)))),
+    handle(answerRoutes.create, async ({ ctx, viewer, body }) =>
+      found(await findAnswer(ctx, viewer.id, await answer(ctx, viewer.id, body))),
+    ),
     handle(answerRoutes.update, async ({ ctx, viewer, params, body }) => {
       await editAnswer(ctx, viewer.id, params.id, body.body);
       return found(await findAnswer(ctx, viewer.id, params.id));
     }),
     handle(answerRoutes.remove, ({ ctx, viewer, params }) => deleteAnswer(ctx, viewer.id, params.id).then(() => DONE)),
-    handle(guideRoutes.list, async ({ ctx, viewer, query }) => ({ items: await listGuides(ctx, viewer, query), nextCursor: null })),
+    handle(guideRoutes.list, async ({ ctx, viewer, query }) => ({
+      items: await listGuides(ctx, viewer, query),
+      nextCursor: null,
+    })),
     handle(guideRoutes.mine, async ({ ctx, viewer }) => ({ topics: await readGuideTopics(ctx, viewer.id) })),
-    handle(guideRoutes.save, async ({ ctx, viewer, body }) => ({ topics: await saveGuideTopics(ctx, viewer.id, body.topics) })),
+    handle(guideRoutes.save, async ({ ctx, viewer, body }) => ({
+      topics: await saveGuideTopics(ctx, viewer.id, body.topics),
+    })),
   ],
   content: [questionContent, answerContent],
   async profileChanged(ctx, userId, { homeRegionId }) {

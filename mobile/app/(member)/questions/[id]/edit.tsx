@@ -1,0 +1,1 @@
+export { EditQuestion as default } from '@/screens/questions/EditQuestion';

@@ -1,0 +1,1 @@
+export { QuestionList as default } from '@/screens/questions/QuestionList';

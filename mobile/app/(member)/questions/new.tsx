@@ -1,0 +1,1 @@
+export { AskQuestion as default } from '@/screens/questions/AskQuestion';

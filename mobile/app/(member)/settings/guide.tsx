@@ -1,0 +1,1 @@
+export { GuideSettings as default } from '@/screens/questions/GuideSettings';

@@ -1,0 +1,1 @@
+export { EditWhereabouts as default } from '@/screens/members/EditWhereabouts';

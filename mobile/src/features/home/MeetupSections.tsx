@@ -1,0 +1,117 @@
+import type { Home } from '@hanin/contract/home';
+import type { MeetupCard } from '@hanin/contract/meetups';
+import { wallClock } from '@hanin/contract/time';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Section } from '@/components/layout/Section';
+import { Column } from '@/components/layout/Stack';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { MeetupTile } from '@/features/meetups/MeetupTile';
+import { useMe } from '@/features/members/me';
+import { useRegion, useNamer, useRegions } from '@/features/regions/regions';
+import { useSwitchRegion } from '@/features/regions/RegionSwitcher';
+import { commonStrings } from '@/i18n/common';
+import { useDates } from '@/i18n/dates';
+import { useStrings } from '@/i18n/strings';
+import { homeStrings } from './strings';
+
+/** For a planner, who is still on their home city's clock. */
+function TimeAtHome({ meetup }: { meetup: MeetupCard }): ReactElement | null {
+  const t = useStrings(homeStrings);
+  const dates = useDates();
+  const home = useRegion(useMe().homeRegionId);
+  const local = home && wallClock(meetup.startAt, home.timeZone);
+  if (!local || local === wallClock(meetup.startAt, meetup.timeZone)) return null;
+  return (
+    <Text as="caption" tone="muted" style={{ textAlign: 'right' }}>
+      {t('cityTime', { city: home.name, time: `${dates.day(local)} ${dates.time(local)}` })}
+    </Text>
+  );
+}
+
+function MeetupSection({
+  title,
+  meetups,
+  home,
+  more = '/meetups',
+}: {
+  title: string;
+  meetups: MeetupCard[];
+  home: Home;
+  more?: Href;
+}): ReactElement | null {
+  const tCommon = useStrings(commonStrings);
+  if (meetups.length === 0) return null;
+  return (
+    <Section title={title} action={{ label: tCommon('more'), onPress: () => router.navigate(more) }}>
+      {meetups.map((meetup) => (
+        <Column key={meetup.id} gap="xs">
+          <MeetupTile meetup={meetup} />
+          {home.standing === 'planning' && <TimeAtHome meetup={meetup} />}
+        </Column>
+      ))}
+    </Section>
+  );
+}
+
+/** A meetup shows once on Home, in the most particular section that has it. */
+function without(meetups: MeetupCard[], shown: MeetupCard[]): MeetupCard[] {
+  return meetups.filter(({ id }) => !shown.some((other) => other.id === id));
+}
+
+export function MyMeetups({ home }: { home: Home }): ReactElement {
+  return (
+    <MeetupSection
+      home={home}
+      title={useStrings(homeStrings)('myMeetups')}
+      meetups={home.myMeetups}
+      more="/meetups/mine"
+    />
+  );
+}
+
+export function TodayMeetups({ home }: { home: Home }): ReactElement {
+  const shown = home.duringTrip ? [...home.myMeetups, ...home.upcomingMeetups] : home.myMeetups;
+  return (
+    <MeetupSection home={home} title={useStrings(homeStrings)('today')} meetups={without(home.todayMeetups, shown)} />
+  );
+}
+
+export function UpcomingMeetups({ home }: { home: Home }): ReactElement {
+  const shown = home.duringTrip ? home.myMeetups : [...home.myMeetups, ...home.todayMeetups];
+  return (
+    <MeetupSection
+      home={home}
+      title={useStrings(homeStrings)(home.duringTrip ? 'duringTrip' : 'upcoming')}
+      meetups={without(home.upcomingMeetups, shown)}
+    />
+  );
+}
+
+export function NearbyRegions({ home }: { home: Home }): ReactElement | null {
+  const t = useStrings(homeStrings);
+  const regions = useRegions().data?.items;
+  const named = useNamer();
+  const switchTo = useSwitchRegion();
+  if (home.nearbyRegions.length === 0) return null;
+  return (
+    <Section title={t('nearby')}>
+      <Column>
+        {home.nearbyRegions.map(({ regionId, count }) => {
+          const region = regions?.find(({ id }) => id === regionId);
+          return (
+            region && (
+              <ListRow
+                key={regionId}
+                label={named(region).name}
+                detail={`${named(region).countryName} · ${t('meetupCount', { count })}`}
+                onPress={() => switchTo(regionId)}
+              />
+            )
+          );
+        })}
+      </Column>
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import { defineStrings } from '@/i18n/strings';
+
+export const homeStrings = defineStrings({
+  myMeetups: ['내 다음 모임', 'Your next meetups'],
+  today: ['오늘의 번개', 'One-offs today'],
+  upcoming: ['다가오는 모임', 'Coming up'],
+  duringTrip: ['머무는 동안 열리는 모임', 'During your stay'],
+  waiting: ['답변을 기다려요', 'Waiting for a local'],
+  travellers: ['여행자들의 질문', "Travellers' questions"],
+  planners: ['함께 준비하는 분들의 질문', 'From others planning a move'],
+  moving: ['이주 준비', 'Planning your move'],
+  byTopic: ['주제별 보기', 'By topic'],
+  nearby: ['모임이 있는 가까운 도시', 'Nearest cities with meetups'],
+  meetupCount: ['모임 {count}개', '{count} meetups', '1 meetup'],
+  cityTime: ['{city} 시간으로 {time}', '{time} in {city}'],
+});

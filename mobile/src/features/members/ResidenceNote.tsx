@@ -1,0 +1,33 @@
+import type { Profile } from '@hanin/contract/members';
+import { localDay } from '@hanin/contract/time';
+import type { ReactElement } from 'react';
+import { Row } from '@/components/layout/Stack';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useRegion } from '@/features/regions/regions';
+import { useDates } from '@/i18n/dates';
+import { defineStrings, useStrings } from '@/i18n/strings';
+
+const strings = defineStrings({
+  since: ['{month}부터 {city} 거주민 · 본인이 밝힌 정보예요', 'Resident of {city} since {month} · self-declared'],
+  newInTown: ['새 이웃', 'New in town'],
+});
+
+export function ResidenceNote({
+  profile,
+}: {
+  profile: Pick<Profile, 'homeRegionId' | 'homeSince' | 'newInTown'>;
+}): ReactElement | null {
+  const t = useStrings(strings);
+  const dates = useDates();
+  const home = useRegion(profile.homeRegionId);
+  if (!home) return null;
+  return (
+    <Row wrap>
+      {profile.newInTown && <Tag label={t('newInTown')} icon="sparkles-outline" tint="amber" />}
+      <Text as="detail" tone="muted">
+        {t('since', { city: home.name, month: dates.month(localDay(profile.homeSince, home.timeZone)) })}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  NewQuestion,
+  QUESTION_AUDIENCES,
+  QUESTION_LIMITS,
+  questionRoutes,
+  TOPICS,
+  type QuestionCard,
+} from '@hanin/contract/questions';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { Column } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
+import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { useRegion } from '@/features/regions/regions';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useSchemaForm } from '@/lib/forms';
+import { keyOf, useApi } from '@/lib/queries';
+import { queryClient, refreshTopics } from '@/services/query-client';
+import { QuestionRow } from './QuestionRow';
+import { questionStrings } from './strings';
+
+const strings = defineStrings({
+  audience: ['누구에게 물을까요?', 'Who are you asking?'],
+  where: ['{city} 질문에 올라가요. 답변은 누구나 할 수 있어요.', 'It goes to the Q&A of {city}. Anyone may answer.'],
+  topic: ['주제', 'Topic'],
+  title: ['제목', 'Title'],
+  body: ['자세한 내용', 'Details'],
+  photo: ['사진 (선택)', 'Photo (optional)'],
+  similar: ['비슷한 질문이 있어요', 'Similar questions'],
+});
+
+const PAUSE_MS = 400;
+
+function SimilarQuestions({ regionId, title }: { regionId: string; title: string }): ReactElement | null {
+  const t = useStrings(strings);
+  const [settled, setSettled] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(title), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [title]);
+  const enabled = NewQuestion.shape.title.safeParse(settled).success;
+  const { data } = useApi(
+    questionRoutes.similar,
+    { query: { regionId, title: settled } },
+    { enabled, placeholderData: keepPreviousData, gcTime: 0, meta: { persist: false } },
+  );
+  if (!enabled || !data?.items.length) return null;
+  return (
+    <Column>
+      <Text as="kicker" tone="muted" aria-live="polite">
+        {t('similar')}
+      </Text>
+      {data.items.map((question) => (
+        <QuestionRow key={question.id} question={question} />
+      ))}
+    </Column>
+  );
+}
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  defaults: z.input<typeof NewQuestion>;
+  draftKey: string;
+  suggestSimilar?: boolean;
+  submit: (values: NewQuestion) => Promise<QuestionCard>;
+  onDone: (question: QuestionCard) => void;
+}
+
+export function QuestionForm({ defaults, draftKey, suggestSimilar, onDone, ...screen }: Props): ReactElement {
+  const t = useStrings(strings);
+  const tQuestion = useStrings(questionStrings);
+  const form = useSchemaForm(NewQuestion, defaults, draftKey);
+  const { control } = form;
+  const title = useWatch({ control, name: 'title' });
+  const region = useRegion(defaults.regionId);
+
+  function finish(question: QuestionCard): void {
+    queryClient.setQueryData(keyOf(questionRoutes.detail, { params: { id: question.id } }), question);
+    void refreshTopics(['questions', 'home']);
+    onDone(question);
+  }
+
+  return (
+    <FormScreen {...screen} form={form} disabled={useIsUploading()} onDone={finish}>
+      <ChoiceField
+        control={control}
+        name="audience"
+        label={t('audience')}
+        hint={region && t('where', { city: region.name })}
+        values={QUESTION_AUDIENCES}
+        labelOf={tQuestion}
+      />
+      <TextField control={control} name="title" label={t('title')} limit={QUESTION_LIMITS.title} />
+      {suggestSimilar && <SimilarQuestions regionId={defaults.regionId} title={title} />}
+      <ChoiceField control={control} name="topic" label={t('topic')} values={TOPICS} labelOf={tQuestion} />
+      <TextField control={control} name="body" label={t('body')} limit={QUESTION_LIMITS.body} />
+      <PhotoField control={control} name="photoUrl" label={t('photo')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import { TOPICS, type Topic } from '@hanin/contract/questions';
+import type { ReactElement } from 'react';
+import { Chip, ChipStrip } from '@/components/Chip';
+import { useStrings } from '@/i18n/strings';
+import { questionStrings } from './strings';
+
+/** A filter on one topic, or on none. */
+export function TopicChips({ value, onChange }: { value?: Topic; onChange: (topic?: Topic) => void }): ReactElement {
+  const t = useStrings(questionStrings);
+  return (
+    <ChipStrip>
+      {TOPICS.map((topic) => (
+        <Chip
+          key={topic}
+          label={t(topic)}
+          selected={topic === value}
+          onPress={() => onChange(topic === value ? undefined : topic)}
+        />
+      ))}
+    </ChipStrip>
+  );
+}

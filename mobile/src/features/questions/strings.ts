@@ -1,0 +1,24 @@
+import { defineStrings } from '@/i18n/strings';
+
+export const questionStrings = defineStrings({
+  questions: ['질문', 'Q&A'],
+  ask: ['질문하기', 'Ask a question'],
+  residents: ['거주민에게', 'Ask residents'],
+  travellers: ['여행자끼리', 'Travellers'],
+  visa: ['비자', 'Visa'],
+  housing: ['집 구하기', 'Housing'],
+  work: ['취업', 'Work'],
+  school: ['학교', 'School'],
+  health: ['병원', 'Health'],
+  money: ['은행·세금', 'Money'],
+  transport: ['교통', 'Transport'],
+  food: ['먹거리', 'Food'],
+  other: ['기타', 'Other'],
+  helpful: ['도움이 된 답변', 'Helpful answer'],
+  answers: ['답변 {count}', '{count} answers', '1 answer'],
+  edited: ['수정됨', 'edited'],
+  erased: ['작성자가 탈퇴하면서 지운 글이에요.', 'Its author erased this when they left.'],
+  message: ['메시지', 'Message'],
+  guides: ['질문을 받는 거주민', 'Residents open to questions'],
+  beGuide: ['질문 받기', 'Be open to questions'],
+});

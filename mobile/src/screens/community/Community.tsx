@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { Screen } from '@/components/layout/Screen';
+import { Segments } from '@/components/Segments';
+import { Text } from '@/components/Text';
+import { useMe } from '@/features/members/me';
+import { QuestionsPane } from '@/features/questions/QuestionsPane';
+import { useRegion } from '@/features/regions/regions';
+import { defineStrings, useStrings } from '@/i18n/strings';
+
+const strings = defineStrings({
+  title: ['커뮤니티', 'Community'],
+  questions: ['질문', 'Q&A'],
+  posts: ['동네 소식', 'Quick posts'],
+  boards: ['게시판', 'Boards'],
+  magazine: ['매거진', 'Magazine'],
+});
+
+const PANES = { questions: QuestionsPane } satisfies Record<string, ComponentType>;
+const NAMES = Object.keys(PANES) as (keyof typeof PANES)[];
+
+export function Community(): ReactElement {
+  const t = useStrings(strings);
+  const region = useRegion(useMe().currentRegionId);
+  const params = useLocalSearchParams<{ pane?: string }>();
+  const name = NAMES.find((each) => each === params.pane) ?? 'questions';
+  const Pane = PANES[name];
+  const city = (
+    <Text as="detail" tone="muted">
+      {region?.name ?? ' '}
+    </Text>
+  );
+  return (
+    <Screen header={<PageHeader title={t('title')} below={city} />}>
+      <Segments values={NAMES} value={name} labelOf={t} onChange={(pane) => router.setParams({ pane })} />
+      <Pane />
+    </Screen>
+  );
+}

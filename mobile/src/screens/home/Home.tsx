@@ -1,0 +1,80 @@
+import { homeRoutes, type Home as HomeData } from '@hanin/contract/home';
+import type { Standing } from '@hanin/contract/members';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { Screen } from '@/components/layout/Screen';
+import { Loaded } from '@/components/state/Loaded';
+import { MyMeetups, NearbyRegions, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
+import { Arrival, FirstStep, GuideInvitation, TravellerLinks, TripOver } from '@/features/home/Prompts';
+import { MovingAdvice, PeerQuestions, WaitingQuestions } from '@/features/home/QuestionSections';
+import { WhereaboutsLine } from '@/features/home/WhereaboutsLine';
+import { useMe } from '@/features/members/me';
+import { Bell } from '@/features/notifications/Bell';
+import { RegionSwitcher } from '@/features/regions/RegionSwitcher';
+import { AfterSession } from '@/features/trust/AfterSession';
+import { useApi } from '@/lib/queries';
+import { space } from '@/theme/metrics';
+
+/** Each audience's front page, top to bottom. A section with nothing to show draws nothing. */
+const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
+  resident: [MyMeetups, TodayMeetups, FirstStep, WaitingQuestions, UpcomingMeetups, NearbyRegions, GuideInvitation],
+  traveller: [
+    MyMeetups,
+    UpcomingMeetups,
+    FirstStep,
+    TravellerLinks,
+    PeerQuestions,
+    TodayMeetups,
+    WaitingQuestions,
+    NearbyRegions,
+  ],
+  planning: [
+    MovingAdvice,
+    PeerQuestions,
+    Arrival,
+    MyMeetups,
+    TodayMeetups,
+    UpcomingMeetups,
+    FirstStep,
+    WaitingQuestions,
+    NearbyRegions,
+  ],
+};
+
+export function Home(): ReactElement {
+  const regionId = useMe().currentRegionId;
+  const query = useApi(homeRoutes.read, { query: { regionId } });
+  const { refetch } = query;
+  const [isPulled, setPulled] = useState(false);
+  // A tab stays mounted, so coming back to it would otherwise show the page as it was left.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  function pull(): void {
+    setPulled(true);
+    void refetch().finally(() => setPulled(false));
+  }
+
+  return (
+    <Screen header={<PageHeader title={<RegionSwitcher />} below={<WhereaboutsLine />} actions={<Bell />} />}>
+      <Loaded query={query}>
+        {(home) => (
+          <ScrollView
+            key={regionId}
+            contentContainerStyle={styles.page}
+            refreshControl={<RefreshControl refreshing={isPulled && !query.isPaused} onRefresh={pull} />}
+          >
+            <TripOver />
+            <AfterSession />
+            {SECTIONS[home.standing].map((Part, index) => (
+              <Part key={index} home={home} />
+            ))}
+          </ScrollView>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { padding: space.gutter, paddingBottom: space.section, gap: space.gutter } });

@@ -1,0 +1,36 @@
+import { questionRoutes } from '@hanin/contract/questions';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useMe } from '@/features/members/me';
+import { QuestionForm } from '@/features/questions/QuestionForm';
+import { questionStrings } from '@/features/questions/strings';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { api } from '@/services/api';
+
+const strings = defineStrings({ submit: ['질문 올리기', 'Post question'] });
+
+export function AskQuestion(): ReactElement {
+  const regionId = useMe().currentRegionId;
+  const { audience } = useLocalSearchParams<{ audience?: string }>();
+  const [id] = useState(() => uuid());
+  return (
+    <QuestionForm
+      suggestSimilar
+      title={useStrings(questionStrings)('ask')}
+      submitLabel={useStrings(strings)('submit')}
+      defaults={{
+        id,
+        regionId,
+        audience: audience === 'travellers' ? audience : 'residents',
+        topic: 'other',
+        title: '',
+        body: '',
+        photoUrl: null,
+      }}
+      draftKey={`question/${regionId}`}
+      submit={(body) => api(questionRoutes.create, { body })}
+      onDone={(question) => router.replace(`/questions/${question.id}`)}
+    />
+  );
+}

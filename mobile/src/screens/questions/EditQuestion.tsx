@@ -1,0 +1,39 @@
+import { QuestionChanges, questionRoutes } from '@hanin/contract/questions';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Loaded } from '@/components/state/Loaded';
+import { QuestionForm } from '@/features/questions/QuestionForm';
+import { commonStrings } from '@/i18n/common';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useApi } from '@/lib/queries';
+import { goBack } from '@/navigation/go-back';
+import { api } from '@/services/api';
+
+const strings = defineStrings({ title: ['질문 수정', 'Edit question'] });
+
+export function EditQuestion(): ReactElement {
+  const t = useStrings(strings);
+  const tCommon = useStrings(commonStrings);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(questionRoutes.detail, { params: { id } });
+  if (!query.data) {
+    return (
+      <Screen header={<TopBar modal />}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  const { regionId, audience, topic, title, body, photoUrl } = query.data;
+  return (
+    <QuestionForm
+      title={t('title')}
+      submitLabel={tCommon('save')}
+      defaults={{ regionId, audience, topic, title, body, photoUrl }}
+      draftKey={`question/${id}`}
+      submit={(values) => api(questionRoutes.update, { params: { id }, body: QuestionChanges.parse(values) })}
+      onDone={goBack}
+    />
+  );
+}

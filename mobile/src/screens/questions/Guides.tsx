@@ -1,0 +1,71 @@
+import { guideRoutes, type Topic } from '@hanin/contract/questions';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { BottomBar, Screen } from '@/components/layout/Screen';
+import { Row } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { EmptyState } from '@/components/state/EmptyState';
+import { PagedList } from '@/components/state/PagedList';
+import { Tag } from '@/components/Tag';
+import { openDirectChat } from '@/features/chat/open-direct';
+import { useMe } from '@/features/members/me';
+import { MemberLine } from '@/features/members/MemberLine';
+import { questionStrings } from '@/features/questions/strings';
+import { TopicChips } from '@/features/questions/TopicChips';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { usePagedApi } from '@/lib/queries';
+
+const strings = defineStrings({
+  helpfulCount: ['도움이 된 답변 {count}개', '{count} helpful answers', '1 helpful answer'],
+  empty: ['아직 질문을 받는 거주민이 없어요', 'No resident has offered yet'],
+  emptyHint: ['질문을 올리면 누구나 답할 수 있어요.', 'Post your question, and anyone can answer it.'],
+});
+
+export function Guides(): ReactElement {
+  const t = useStrings(strings);
+  const tQuestion = useStrings(questionStrings);
+  const me = useMe();
+  const [topic, setTopic] = useState<Topic>();
+  const guides = usePagedApi(guideRoutes.list, { query: { regionId: me.currentRegionId, topic } });
+  const footer = me.standing === 'resident' && (
+    <BottomBar>
+      <Button kind="outline" label={tQuestion('beGuide')} onPress={() => router.push('/settings/guide')} />
+    </BottomBar>
+  );
+  return (
+    <Screen header={<TopBar title={tQuestion('guides')} />} footer={footer}>
+      <TopicChips value={topic} onChange={setTopic} />
+      <PagedList
+        query={guides}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('empty')}
+            hint={t('emptyHint')}
+            action={{ label: tQuestion('ask'), needsServer: true, onPress: () => router.push('/questions/new') }}
+          />
+        }
+        renderItem={(guide) => (
+          <Card>
+            <MemberLine
+              member={guide}
+              detail={t('helpfulCount', { count: guide.helpfulCount })}
+              end={
+                guide.id !== me.id && (
+                  <Button kind="outline" label={tQuestion('message')} onPress={() => openDirectChat(guide.id)} />
+                )
+              }
+            />
+            <Row wrap gap="xs">
+              {guide.topics.map((each) => (
+                <Tag key={each} label={tQuestion(each)} />
+              ))}
+            </Row>
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { questionRoutes } from '@hanin/contract/questions';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { QuestionsPane } from '@/features/questions/QuestionsPane';
+import { questionStrings } from '@/features/questions/strings';
+import { useStrings } from '@/i18n/strings';
+
+const LinkedFilters = questionRoutes.list.query.pick({
+  audience: true,
+  topic: true,
+  askedAs: true,
+  unanswered: true,
+  helpful: true,
+});
+
+/** The questions behind a section of Home, with that section's filters from the link. */
+export function QuestionList(): ReactElement {
+  return (
+    <Screen header={<TopBar title={useStrings(questionStrings)('questions')} />}>
+      <QuestionsPane initial={LinkedFilters.safeParse(useLocalSearchParams()).data} />
+    </Screen>
+  );
+}
