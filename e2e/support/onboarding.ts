@@ -23,3 +23,11 @@ export async function signUpAsResident(page: Page, email: string, nickname: stri
   await field(page, '닉네임').fill(nickname);
   await button(page, '가입하기').click();
 }
+
+/** From the welcome screen to the question of where a visitor to Berlin lives. */
+export async function startAsVisitor(page: Page, status: '여행자' | '이주 준비', email: string, nickname: string) {
+  await fillAccountStep(page, email);
+  await choice(page, status).click();
+  await pickRegion(page, status === '여행자' ? '여행하는 도시' : '이주할 도시', '베를린');
+  await field(page, '닉네임').fill(nickname);
+}

@@ -1,3 +1,16 @@
+CREATE TABLE "departures" (
+	"user_id" uuid NOT NULL,
+	"region_id" text NOT NULL,
+	"leave_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "departures_user_id_region_id_pk" PRIMARY KEY("user_id","region_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lounges" (
+	"region_id" text PRIMARY KEY NOT NULL,
+	"room_id" uuid,
+	CONSTRAINT "lounges_roomId_unique" UNIQUE("room_id")
+);
+--> statement-breakpoint
 CREATE TABLE "barred_identities" (
 	"hash" text PRIMARY KEY NOT NULL
 );
@@ -212,6 +225,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_account_state" CHECK ("users"."account_state" in ('active', 'suspended', 'banned', 'deleted'))
 );
 --> statement-breakpoint
+CREATE TABLE "whereabouts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"home_changed_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
+	"trip" jsonb,
+	"move_month" text,
+	"recent_region_ids" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cases" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"target_type" text NOT NULL,
@@ -320,6 +342,46 @@ CREATE TABLE "urgent_uses" (
 	"counts_until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"standing" text NOT NULL,
+	"body" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"question_id" uuid NOT NULL,
+	CONSTRAINT "answers_standing" CHECK ("answers"."standing" in ('resident', 'traveller', 'planning'))
+);
+--> statement-breakpoint
+CREATE TABLE "guides" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"region_id" text NOT NULL,
+	"topics" text[] NOT NULL,
+	"notified_at" timestamp (3) with time zone[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"standing" text NOT NULL,
+	"body" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"region_id" text NOT NULL,
+	"audience" text NOT NULL,
+	"topic" text NOT NULL,
+	"title" text NOT NULL,
+	"photo_url" text,
+	"helpful_answer_id" uuid,
+	"search_text" text NOT NULL,
+	"search_pairs" text[] NOT NULL,
+	CONSTRAINT "questions_audience" CHECK ("questions"."audience" in ('residents', 'travellers')),
+	CONSTRAINT "questions_topic" CHECK ("questions"."topic" in ('visa', 'housing', 'work', 'school', 'health', 'money', 'transport', 'food', 'other')),
+	CONSTRAINT "questions_standing" CHECK ("questions"."standing" in ('resident', 'traveller', 'planning'))
+);
+--> statement-breakpoint
 CREATE TABLE "social_codes" (
 	"digest" text PRIMARY KEY NOT NULL,
 	"provider" text NOT NULL,
@@ -394,6 +456,8 @@ CREATE TABLE "secrets" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "departures" ADD CONSTRAINT "departures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lounges" ADD CONSTRAINT "lounges_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_settings" ADD CONSTRAINT "chat_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -415,6 +479,7 @@ ALTER TABLE "meetups" ADD CONSTRAINT "meetups_chat_id_rooms_id_fk" FOREIGN KEY (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "whereabouts" ADD CONSTRAINT "whereabouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -425,6 +490,11 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quick_posts" ADD CONSTRAINT "quick_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "urgent_uses" ADD CONSTRAINT "urgent_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guides" ADD CONSTRAINT "guides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_helpful_answer_id_answers_id_fk" FOREIGN KEY ("helpful_answer_id") REFERENCES "public"."answers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "helpful_answers" ADD CONSTRAINT "helpful_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_session_id_past_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."past_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,6 +502,7 @@ ALTER TABLE "participations" ADD CONSTRAINT "participations_user_id_users_id_fk"
 ALTER TABLE "past_sessions" ADD CONSTRAINT "past_sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_by_attendees_only" FOREIGN KEY ("session_id","rater_id") REFERENCES "public"."participations"("session_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "departures_due" ON "departures" USING btree ("leave_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
@@ -486,6 +557,13 @@ CREATE INDEX "quick_posts_by_author" ON "quick_posts" USING btree ("author_id");
 CREATE INDEX "quick_posts_by_expiry" ON "quick_posts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "urgent_uses_by_user" ON "urgent_uses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "urgent_uses_by_expiry" ON "urgent_uses" USING btree ("counts_until");--> statement-breakpoint
+CREATE INDEX "answers_by_question" ON "answers" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "answers_by_author" ON "answers" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "guides_by_region" ON "guides" USING btree ("region_id");--> statement-breakpoint
+CREATE INDEX "questions_by_region" ON "questions" USING btree ("region_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_by_author" ON "questions" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "questions_by_helpful_answer" ON "questions" USING btree ("helpful_answer_id") WHERE "questions"."helpful_answer_id" is not null;--> statement-breakpoint
+CREATE INDEX "questions_search" ON "questions" USING gin ("search_pairs");--> statement-breakpoint
 CREATE INDEX "social_identities_by_user" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "helpful_answers_by_user" ON "helpful_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participations_by_user" ON "participations" USING btree ("user_id","ended_at","session_id");--> statement-breakpoint

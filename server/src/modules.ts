@@ -1,8 +1,10 @@
 import { accountModule } from './modules/account/module';
+import { audiencesModule } from './modules/audiences/module';
 import { authModule } from './modules/auth/module';
 import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
 import { healthModule } from './modules/health/module';
+import { homeModule } from './modules/home/module';
 import { listingsModule } from './modules/listings/module';
 import { magazineModule } from './modules/magazine/module';
 import { mediaModule } from './modules/media/module';
@@ -14,6 +16,7 @@ import { passwordsModule } from './modules/passwords/module';
 import { policiesModule } from './modules/policies/module';
 import { postsModule } from './modules/posts/module';
 import { profilesModule } from './modules/profiles/module';
+import { questionsModule } from './modules/questions/module';
 import { regionsModule } from './modules/regions/module';
 import { socialModule } from './modules/social/module';
 import { trustModule } from './modules/trust/module';
@@ -21,10 +24,12 @@ import type { Module } from './platform/module';
 
 export const MODULES: readonly Module[] = [
   accountModule,
+  audiencesModule,
   authModule,
   blocksModule,
   chatModule,
   healthModule,
+  homeModule,
   listingsModule,
   magazineModule,
   mediaModule,
@@ -36,6 +41,7 @@ export const MODULES: readonly Module[] = [
   policiesModule,
   postsModule,
   profilesModule,
+  questionsModule,
   regionsModule,
   socialModule,
   trustModule,

@@ -1,0 +1,71 @@
+import { homeRoutes } from '@hanin/contract/home';
+import { expect, test, vi } from 'vitest';
+import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
+import { serverForFile } from '../../testing/suite';
+
+const server = await serverForFile();
+const visitor = (status, fields = {}) => server.member({ status, homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin', ...fields });
+const homeOf = (member, regionId?) => member.call(homeRoutes.read, { query: { regionId } });
+const ids = (items) => items.map(({ id }) => id);
+
+test('one city gives each audience its own Home', async () => {
+  const [host, resident, planner, otherPlanner] = [await server.member(), await server.member(), await visitor('planning'), await visitor('planning')];
+  const traveller = await visitor('traveller', { trip: { from: '2027-01-15', to: '2027-01-17' } });
+  const tonight = await hostMeetup(host, { startLocal: '2027-01-06T19:00' });
+  const weekly = await hostMeetup(host, { type: 'recurring' });
+  await joinMeetup(resident, weekly);
+  const solved = await askQuestion(planner);
+  await markHelpful(planner, await answerQuestion(host, solved));
+  const waiting = await askQuestion(otherPlanner);
+  const amongTravellers = await askQuestion(traveller, { audience: 'travellers' });
+
+  const forResident = await homeOf(resident);
+  expect([forResident.myMeetups, forResident.todayMeetups, forResident.unansweredQuestions].map(ids)).toEqual([[weekly.id], [tonight.id], [waiting.id]]);
+  expect(forResident).toMatchObject({ standing: 'resident', lounge: null, nearbyRegions: [] });
+  expect(await homeOf(traveller)).toMatchObject({
+    duringTrip: true,
+    upcomingMeetups: [{ id: weekly.id, startAt: '2027-01-16T18:00:00.000Z' }],
+    peerQuestions: [{ id: amongTravellers.id }],
+    lounge: { roomId: null, memberCount: 0 },
+  });
+  expect(await homeOf(planner)).toMatchObject({ helpfulQuestions: [{ id: solved.id }], peerQuestions: [{ id: waiting.id }], lounge: null });
+  expect((await homeOf(traveller, 'fr-paris')).duringTrip).toBe(false);
+});
+
+test('an empty city points to the nearest ones with meetups', async () => {
+  const member = await server.member();
+  await hostMeetup(member, { regionId: 'us-los-angeles' });
+  await hostMeetup(member, { regionId: 'us-new-york' });
+  const { nearbyRegions } = await homeOf(member, 'ca-toronto');
+  expect(nearbyRegions.slice(0, 2)).toEqual([{ regionId: 'us-new-york', count: 1 }, { regionId: 'us-los-angeles', count: 1 }]);
+});
+
+test('Home makes the same number of queries however much a city holds', async () => {
+  const regionId = 'gb-london';
+  const readers = await Promise.all([server.member({ homeRegionId: regionId }), ...['traveller', 'planning'].map((status) => visitor(status, { currentRegionId: regionId }))]);
+  const addContent = async () => {
+    const author = await visitor('planning', { currentRegionId: regionId });
+    await joinMeetup(readers[0], await hostMeetup(author, { regionId, startLocal: '2027-01-06T20:00' }));
+    await askQuestion(author, { regionId });
+    await markHelpful(author, await answerQuestion(readers[0], await askQuestion(author, { regionId, audience: 'travellers' })));
+  };
+  const countQueries = async () => {
+    const counts = [];
+    for (const reader of readers) {
+      await homeOf(reader);
+      const query = vi.spyOn(server.ctx.db.$client, 'query');
+      await homeOf(reader);
+      // The timed sweeps share the connection, and only a request's queries name its member.
+      counts.push(query.mock.calls.filter((call) => JSON.stringify(call[1] ?? []).includes(reader.id)).length);
+      query.mockRestore();
+    }
+    return counts;
+  };
+  await addContent();
+  const few = await countQueries();
+  for (let round = 0; round < 6; round += 1) await addContent();
+  expect(await countQueries()).toEqual(few);
+  expect(Math.min(...few)).toBeGreaterThan(4);
+  expect(Math.max(...few)).toBeLessThanOrEqual(14);
+});
