@@ -1,41 +1,15 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { addDays, localDay } from '@hanin/contract/time';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { device } from 'expo-notifications';
 import { signOut } from '@/features/auth/session';
 import { launchApp, sampleMember } from './app';
 
-const mockDevice = { status: 'undetermined', scheduled: [], shown: [], onTap: null };
-
-jest.mock('expo-notifications', () => {
-  const status = () => ({ status: mockDevice.status, granted: mockDevice.status === 'granted' });
-  return {
-    AndroidImportance: {},
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationHandler: () => undefined,
-    setNotificationChannelAsync: async () => undefined,
-    getPermissionsAsync: async () => status(),
-    requestPermissionsAsync: async () => {
-      mockDevice.status = 'granted';
-      return status();
-    },
-    scheduleNotificationAsync: async ({ content, trigger }) =>
-      void mockDevice[trigger?.date ? 'scheduled' : 'shown'].push(content),
-    cancelAllScheduledNotificationsAsync: async () => void (mockDevice.scheduled = []),
-    dismissAllNotificationsAsync: async () => void (mockDevice.shown = []),
-    getLastNotificationResponse: () => null,
-    clearLastNotificationResponse: () => undefined,
-    addNotificationResponseReceivedListener: (listener) => {
-      mockDevice.onTap = listener;
-      return { remove: () => undefined };
-    },
-  };
-});
-
-const about = (contents, meetup) => contents.filter(({ data }) => data.link === `/meetups/${meetup.id}`);
+const about = (requests, meetup) => requests.filter(({ content }) => content.data.link === `/meetups/${meetup.id}`);
 const expectReminders = (meetup, count: number) =>
-  waitFor(() => expect(about(mockDevice.scheduled, meetup)).toHaveLength(count));
+  waitFor(() => expect(about(device.scheduled, meetup)).toHaveLength(count));
 
 test('reminders follow joining, leaving, a cancellation and signing out, and a tap opens the meetup', async () => {
   const [host, guest] = [await sampleMember('resident'), await sampleMember('traveller')];
@@ -70,11 +44,10 @@ test('reminders follow joining, leaving, a cancellation and signing out, and a t
   await expectReminders(cancelled, 0);
   await expectReminders(kept, 2);
 
-  await waitFor(() => expect(about(mockDevice.shown, cancelled)).toHaveLength(1));
-  const [content] = about(mockDevice.shown, cancelled);
-  await act(async () => mockDevice.onTap({ notification: { request: { content } } }));
+  await waitFor(() => expect(about(device.shown, cancelled)).toHaveLength(1));
+  await act(async () => device.tap(about(device.shown, cancelled)[0]));
   expect(app.getPathname()).toBe(`/meetups/${cancelled.id}`);
 
   await act(signOut);
-  await waitFor(() => expect([mockDevice.scheduled, mockDevice.shown]).toEqual([[], []]));
+  await waitFor(() => expect([device.scheduled, device.shown]).toEqual([[], []]));
 });

@@ -2,38 +2,21 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { Platform } from 'react-native';
 import { remindersFor } from '@/features/notifications/reminders';
 
-const mockDevice = { expoGo: false, loads: 0, status: '', answer: '', asked: 0, requests: [], last: null, onTap: null };
+const mockApp = { inExpoGo: false, libraryLoads: 0, library: null };
 
-jest.mock('expo', () => ({ isRunningInExpoGo: () => mockDevice.expoGo }));
+jest.mock('expo', () => ({ isRunningInExpoGo: () => mockApp.inExpoGo }));
 jest.mock('expo-notifications', () => {
-  mockDevice.loads += 1;
-  const status = () => ({ status: mockDevice.status, granted: mockDevice.status === 'granted' });
-  return {
-    AndroidImportance: { HIGH: 6 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationHandler: () => undefined,
-    setNotificationChannelAsync: async () => undefined,
-    getPermissionsAsync: async () => status(),
-    requestPermissionsAsync: async () => {
-      Object.assign(mockDevice, { status: mockDevice.answer, asked: mockDevice.asked + 1 });
-      return status();
-    },
-    scheduleNotificationAsync: async (request) => void mockDevice.requests.push(request),
-    cancelAllScheduledNotificationsAsync: async () => void (mockDevice.requests = []),
-    dismissAllNotificationsAsync: async () => undefined,
-    getLastNotificationResponse: () => mockDevice.last,
-    clearLastNotificationResponse: () => void (mockDevice.last = null),
-    addNotificationResponseReceivedListener: (listener) => {
-      mockDevice.onTap = listener;
-      return { remove: () => void (mockDevice.onTap = null) };
-    },
-  };
+  mockApp.libraryLoads += 1;
+  return mockApp.library;
 });
 
 let pushService;
+let device;
 beforeEach(() => {
-  Object.assign(mockDevice, { expoGo: false, loads: 0, status: 'granted', asked: 0, requests: [], last: null });
   jest.resetModules();
+  const library = jest.requireActual('../../__mocks__/expo-notifications');
+  Object.assign(mockApp, { inExpoGo: false, libraryLoads: 0, library });
+  device = Object.assign(library.device, { status: 'granted' });
   ({ pushService } = jest.requireActual('./push'));
 });
 
@@ -45,43 +28,42 @@ const dinner = {
   timeZone: 'America/Los_Angeles',
 };
 const alert = { title: '모임 소식', body: '승인됐어요', link: '/meetups/a', inboxId: 'n1' };
-const tapOn = (request) => ({ notification: { request } });
 
 test('the library loads on first use, and never in Expo Go on Android', async () => {
-  expect(mockDevice.loads).toBe(0);
-  mockDevice.expoGo = true;
+  expect(mockApp.libraryLoads).toBe(0);
+  mockApp.inExpoGo = true;
   await pushService.present(alert);
   const works = Platform.OS === 'ios';
-  expect([mockDevice.loads, await pushService.register()]).toEqual(works ? [1, 'granted'] : [0, 'unsupported']);
+  expect([mockApp.libraryLoads, await pushService.register()]).toEqual(works ? [1, 'granted'] : [0, 'unsupported']);
 });
 
 test('permission is asked once, and nothing is raised without it', async () => {
-  Object.assign(mockDevice, { status: 'undetermined', answer: 'denied' });
-  expect([await pushService.register(), await pushService.register(), mockDevice.asked]).toEqual([
+  Object.assign(device, { status: 'undetermined', answer: 'denied' });
+  expect([await pushService.register(), await pushService.register(), device.timesAsked]).toEqual([
     'denied',
     'denied',
     1,
   ]);
   await pushService.present(alert);
   await pushService.schedule(remindersFor([dinner], 'ko', NOW));
-  expect(mockDevice.requests).toEqual([]);
+  expect([...device.shown, ...device.scheduled]).toEqual([]);
 });
 
 test('a tap gives its link, also the tap that started the app, and only once', async () => {
   await pushService.present(alert);
-  mockDevice.last = tapOn(mockDevice.requests[0]);
+  device.tap(device.shown[0]);
   const opened = jest.fn();
   pushService.onReceive(opened)();
   pushService.onReceive(opened);
   expect(opened.mock.calls).toEqual([[{ link: '/meetups/a', inboxId: 'n1' }]]);
-  mockDevice.onTap(tapOn({ content: { data: { link: '/rooms/b' } } }));
+  device.tap({ content: { data: { link: '/rooms/b' } } });
   expect(opened).toHaveBeenLastCalledWith({ link: '/rooms/b' });
 });
 
 test('reminders fall a day and two hours before, in the words of the region’s clock', async () => {
   await pushService.schedule(remindersFor([dinner], 'ko', NOW));
   expect(
-    mockDevice.requests.map(({ trigger, content }) => [new Date(trigger.date).toISOString(), content.body]),
+    device.scheduled.map(({ trigger, content }) => [new Date(trigger.date).toISOString(), content.body]),
   ).toEqual([
     ['2027-02-05T02:00:00.000Z', '2월 5일 (금) 오후 6:00에 만나요.'],
     ['2027-02-06T00:00:00.000Z', '2시간 뒤, 오후 6:00에 시작해요.'],
@@ -92,7 +74,7 @@ test('reminders fall a day and two hours before, in the words of the region’s 
 test('a new schedule replaces the old, and a sign-out wins over one that is under way', async () => {
   await pushService.schedule(remindersFor([dinner, { ...dinner, meetupId: 'b' }], 'ko', NOW));
   await pushService.schedule(remindersFor([dinner], 'ko', NOW));
-  expect(mockDevice.requests.map(({ content }) => content.data.link)).toEqual(['/meetups/a', '/meetups/a']);
+  expect(device.scheduled.map(({ content }) => content.data.link)).toEqual(['/meetups/a', '/meetups/a']);
   await Promise.all([pushService.schedule(remindersFor([dinner], 'ko', NOW)), pushService.clear()]);
-  expect(mockDevice.requests).toEqual([]);
+  expect([...device.shown, ...device.scheduled]).toEqual([]);
 });
