@@ -1,5 +1,5 @@
 import type { Message, Reader } from '@hanin/contract/chat';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
@@ -13,9 +13,8 @@ import { themedStyles } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
 import { toRows, type MessageRowModel, type RowSetting } from './message-rows';
 import { MessageRow } from './MessageRow';
-import type { OutboxEntry } from './outbox';
 import { shownMessages } from './timeline';
-import { UnsentRow } from './UnsentRow';
+import { isFor, Unsent } from './Unsent';
 import { useReading } from './useReading';
 
 /** How far above the end the reader counts as having left it. */
@@ -26,9 +25,7 @@ const strings = defineStrings({
   arrived: ['새 메시지 {count}개', '{count} new messages', '1 new message'],
 });
 
-type Item = MessageRowModel | OutboxEntry;
-
-const keyOf = (item: Item): string => ('message' in item ? item.message.id : item.clientId);
+const keyOf = ({ message }: MessageRowModel): string => message.id;
 
 interface Props {
   /** Undefined before a direct room's first message. */
@@ -46,12 +43,9 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
   const t = useStrings(strings);
   const me = useMe();
   const client = useChatClient();
-  const list = useRef<FlatList<Item>>(null);
+  const list = useRef<FlatList<MessageRowModel>>(null);
   const timeline = useStore(client.timelines.store, (all) => all[roomId ?? '']);
   const reads = useStore(client.presence, (presence) => presence.reads[roomId ?? '']);
-  const unsent = useStore(client.outbox.store).filter((entry) =>
-    entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId,
-  );
 
   // The list is inverted, so older messages never move it. Newer ones wait while the reader is away from the end.
   const [heldAt, setHeldAt] = useState<number>();
@@ -60,10 +54,6 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
   useReading(roomId, heldAt ?? timeline?.throughSeq);
 
   const jump = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const newest = unsent.at(-1)?.clientId;
-  useEffect(() => {
-    if (newest) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [newest]);
 
   const rows = toRows(shown, {
     readerId: me.id,
@@ -71,9 +61,9 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
     readers: readers.map(({ userId, readSeq }) => ({ userId, readSeq: Math.max(readSeq, reads?.[userId] ?? 0) })),
     unread,
     warnsOfScams: !!peerId,
-  });
-  const items: Item[] = [...rows, ...unsent].reverse();
-  if (items.length === 0 && empty) return empty;
+  }).reverse();
+  const isEmpty = useStore(client.outbox.store, (entries) => rows.length === 0 && !entries.some(isFor(roomId, peerId)));
+  if (isEmpty && empty) return empty;
 
   return (
     <View style={styles.fill}>
@@ -81,23 +71,20 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
         ref={list}
         inverted
         testID="messages"
-        data={items}
+        data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) =>
-          'message' in item ? (
-            <MessageRow
-              {...item}
-              isOwn={item.message.senderId === me.id}
-              showsName={!peerId}
-              isGuarded={isGuarded}
-              onMenu={onMenu}
-            />
-          ) : (
-            <UnsentRow entry={item} />
-          )
-        }
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            isOwn={item.message.senderId === me.id}
+            showsName={!peerId}
+            isGuarded={isGuarded}
+            onMenu={onMenu}
+          />
+        )}
+        ListHeaderComponent={<Unsent roomId={roomId} peerId={peerId} onAdded={() => heldAt !== undefined && jump()} />}
         initialNumToRender={16}
-        windowSize={7}
+        windowSize={5}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
           setHeldAt(nativeEvent.contentOffset.y > AWAY_PX ? (heldAt ?? timeline?.throughSeq) : undefined)

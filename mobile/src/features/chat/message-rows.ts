@@ -64,7 +64,7 @@ export function toRows(messages: Message[], setting: RowSetting): MessageRowMode
       message,
       local,
       startsDay,
-      startsUnread: message === firstUnread,
+      startsUnread: message === firstUnread && message.seq > 1,
       startsRun: startsDay || !continues(previous, message),
       showsTime: !continues(message, next) || localOf(next) !== local,
       unreadBy: readers.filter(

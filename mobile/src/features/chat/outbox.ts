@@ -7,6 +7,7 @@ import type { ChatDevice } from './transport';
 const PASSING_ERRORS = [
   commonErrors.internal,
   commonErrors.unavailable,
+  commonErrors.storage_full,
   commonErrors.rate_limited,
   commonErrors.unauthenticated,
 ].map(({ code }) => code);

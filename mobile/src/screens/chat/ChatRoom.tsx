@@ -1,25 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Loaded } from '@/components/state/Loaded';
-import { useChatClient } from '@/features/chat/ChatProvider';
 import { Conversation } from '@/features/chat/Conversation';
-import { UnsentRow } from '@/features/chat/UnsentRow';
+import { Unsent } from '@/features/chat/Unsent';
 import { useRoom } from '@/features/chat/useRoom';
 
 export function ChatRoom(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { room, query } = useRoom(id);
-  const outbox = useStore(useChatClient().outbox.store);
   if (room) return <Conversation key={id} roomId={id} room={room} peer={room.peer} />;
   // What a removed member had written is still theirs to see and discard.
   return (
     <Screen header={<TopBar />}>
       <Body>
         <Loaded query={query}>{() => null}</Loaded>
-        {outbox.map((entry) => entry.roomId === id && <UnsentRow key={entry.clientId} entry={entry} />)}
+        <Unsent roomId={id} />
       </Body>
     </Screen>
   );

@@ -85,7 +85,7 @@ export async function append(ctx: Context, roomId: string, drafts: Draft[]): Pro
   const members = rows[0]?.audience?.split(',') ?? [];
   for (const row of rows) {
     const recipients = members.filter((userId) => !row.withheldFrom.includes(userId));
-    ctx.live.send(recipients, chatEvents.arrived, signed(ctx, row));
+    ctx.live.send(recipients, chatEvents.arrived, signed(ctx, row), { stream: roomId, seq: row.seq });
     // The stranger card goes, and the read mark is no longer kept back.
     if (row.isFirstAnswer) ctx.live.refresh(recipients, ['rooms']);
   }

@@ -1,5 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout/Stack';
@@ -17,8 +18,7 @@ const strings = defineStrings({
   resend: ['다시 보내기', 'Send again'],
 });
 
-/** A message in the outbox. */
-export const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry }): ReactElement {
+const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry }): ReactElement {
   const t = useStrings(strings);
   const tCommon = useStrings(commonStrings);
   const { outbox } = useChatClient();
@@ -55,5 +55,32 @@ export const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry
     </View>
   );
 });
+
+export function isFor(roomId: string | undefined, peerId: string | undefined): (entry: OutboxEntry) => boolean {
+  return (entry) => (entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId);
+}
+
+interface Props {
+  roomId: string | undefined;
+  peerId?: string;
+  onAdded?: () => void;
+}
+
+/** A room's part of the outbox. It stands apart from the history, so that a new bubble does not wait for the whole list. */
+export function Unsent({ roomId, peerId, onAdded }: Props): ReactElement {
+  const entries = useStore(useChatClient().outbox.store).filter(isFor(roomId, peerId));
+  const newest = entries.at(-1)?.clientId;
+  const announce = useEffectEvent(() => onAdded?.());
+  useEffect(() => {
+    if (newest) announce();
+  }, [newest]);
+  return (
+    <View>
+      {entries.map((entry) => (
+        <UnsentRow key={entry.clientId} entry={entry} />
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({ row: { paddingTop: 6 }, refusal: { alignItems: 'flex-end', paddingTop: space.xs } });
