@@ -4,7 +4,10 @@ import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
+import { BoardsPane } from '@/features/listings/BoardsPane';
+import { MagazinePane } from '@/features/magazine/MagazinePane';
 import { useMe } from '@/features/members/me';
+import { QuickPostsPane } from '@/features/posts/QuickPostsPane';
 import { QuestionsPane } from '@/features/questions/QuestionsPane';
 import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -17,7 +20,12 @@ const strings = defineStrings({
   magazine: ['매거진', 'Magazine'],
 });
 
-const PANES = { questions: QuestionsPane } satisfies Record<string, ComponentType>;
+const PANES = {
+  questions: QuestionsPane,
+  posts: QuickPostsPane,
+  boards: BoardsPane,
+  magazine: MagazinePane,
+} satisfies Record<string, ComponentType>;
 const NAMES = Object.keys(PANES) as (keyof typeof PANES)[];
 
 export function Community(): ReactElement {
