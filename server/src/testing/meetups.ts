@@ -1,6 +1,5 @@
 import { attendanceRoutes, type Attendance } from '@hanin/contract/attendances';
 import { meetupRoutes, type MeetupDetail, type NewMeetup } from '@hanin/contract/meetups';
-import { notificationRoutes } from '@hanin/contract/notifications';
 import type * as z from 'zod';
 import type { TestMember } from './test-server';
 
@@ -30,9 +29,4 @@ export function hostMeetup(host: Pick<TestMember, 'call'>, fields?: Fields): Pro
 
 export function joinMeetup(member: Pick<TestMember, 'call'>, meetup: { id: string }): Promise<Attendance> {
   return member.call(attendanceRoutes.join, { body: { meetupId: meetup.id } });
-}
-
-/** The texts of a member's notifications, newest first. */
-export async function inboxOf(member: Pick<TestMember, 'call'>): Promise<string[]> {
-  return (await member.call(notificationRoutes.list, { query: { limit: 100 } })).items.map(({ text }) => text);
 }

@@ -5,3 +5,7 @@ import type { TestMember } from './test-server';
 export async function inboxOf(member: Pick<TestMember, 'call'>): Promise<InboxItem[]> {
   return (await member.call(notificationRoutes.list, { query: { limit: 100 } })).items;
 }
+
+export async function inboxTexts(member: Pick<TestMember, 'call'>): Promise<string[]> {
+  return (await inboxOf(member)).map(({ text }) => text);
+}

@@ -1,5 +1,6 @@
+import { mediaErrors } from '@hanin/contract/media';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Labelled } from '@/components/form/Labelled';
@@ -11,7 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
 import type { Bound } from '@/lib/forms';
-import { messageOf } from '@/services/api';
+import { isRefusal, messageOf } from '@/services/api';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Photo } from './Photo';
@@ -26,8 +27,17 @@ export function useIsUploading(): boolean {
   return useIsMutating({ mutationKey: UPLOAD.mutationKey }) > 0;
 }
 
+const UNUSABLE = [mediaErrors.not_a_photo, mediaErrors.photo_too_large];
+
+interface UploadProps {
+  uri: string;
+  onDone: (url: string) => void;
+  /** The server will never take this file, so a retry is no use. */
+  onRefused: () => void;
+}
+
 /** Covers a photo that is still on the device, and uploads it. */
-function Upload({ uri, onDone }: { uri: string; onDone: (url: string) => void }): ReactElement {
+function Upload({ uri, onDone, onRefused }: UploadProps): ReactElement {
   const styles = useStyles();
   const t = useStrings(photoStrings);
   const [progress, setProgress] = useState(0);
@@ -35,7 +45,10 @@ function Upload({ uri, onDone }: { uri: string; onDone: (url: string) => void })
     ...UPLOAD,
     mutationFn: () => uploadPhoto(uri, setProgress),
     onSuccess: (url) => onDone(url),
-    onError: (error) => toast(messageOf(error)),
+    onError(error) {
+      toast(messageOf(error));
+      if (UNUSABLE.some((kind) => isRefusal(error, kind))) onRefused();
+    },
   });
   useEffect(() => mutate(), [mutate]);
 
@@ -62,6 +75,15 @@ interface PickerProps {
 function PhotoPicker({ label, max, urls, error, onChange }: PickerProps): ReactElement {
   const styles = useStyles();
   const t = useStrings(photoStrings);
+  // Picking and uploading take time, in which the list may change or a photo be taken out.
+  const latest = useRef(urls);
+  useEffect(() => void (latest.current = urls), [urls]);
+  function change(edit: (current: string[]) => string[]): void {
+    latest.current = edit(latest.current);
+    onChange(latest.current);
+  }
+  const add = (picked: string[]): void => change((current) => [...current, ...picked].slice(0, max));
+  const remove = (url: string): void => change((current) => current.filter((each) => each !== url));
   const counter = (
     <Text as="caption" tone="muted">
       {urls.length} / {max}
@@ -74,16 +96,15 @@ function PhotoPicker({ label, max, urls, error, onChange }: PickerProps): ReactE
           <View key={url} style={styles.tile}>
             <Photo url={url} thumbnail label={t('photo')} style={StyleSheet.absoluteFill} />
             {url.startsWith(HELD) && (
-              <Upload uri={url} onDone={(uploaded) => onChange(urls.map((each) => (each === url ? uploaded : each)))} />
+              <Upload
+                uri={url}
+                onRefused={() => remove(url)}
+                onDone={(uploaded) => change((current) => current.map((each) => (each === url ? uploaded : each)))}
+              />
             )}
             <View style={styles.remove}>
               <View style={styles.disc} />
-              <IconButton
-                icon="close"
-                size={16}
-                label={t('remove')}
-                onPress={() => onChange(urls.filter((each) => each !== url))}
-              />
+              <IconButton icon="close" size={16} label={t('remove')} onPress={() => remove(url)} />
             </View>
           </View>
         ))}
@@ -91,7 +112,7 @@ function PhotoPicker({ label, max, urls, error, onChange }: PickerProps): ReactE
           <Touchable
             aria-label={t('add')}
             style={styles.tile}
-            onPress={async () => onChange([...urls, ...(await pickPhotos(max - urls.length))])}
+            onPress={() => void pickPhotos(max - urls.length).then(add)}
           >
             <Icon name="camera-outline" size={26} tone="muted" />
           </Touchable>

@@ -31,25 +31,26 @@ async function hasAccess(): Promise<boolean> {
   return false;
 }
 
+function sayUnreadable(): undefined {
+  toast(mediaErrors.not_a_photo[currentLanguage()]);
+}
+
+async function hold(uri: string): Promise<string> {
+  const key = uuid();
+  // Most browsers cannot read HEIC. The server can, so it gets the original and decides.
+  await holdFile(key, await compressPhoto(uri).catch(() => uri));
+  return HELD + key;
+}
+
 /** Lets the member choose photos, and gives them compressed, as URIs that survive a restart. */
 export async function pickPhotos(max: number): Promise<string[]> {
   if (!(await hasAccess())) return [];
+  const options = { mediaTypes: 'images', allowsMultipleSelection: max > 1, selectionLimit: max } as const;
+  const assets = (await ImagePicker.launchImageLibraryAsync(options).catch(sayUnreadable))?.assets ?? [];
+  if (assets.length > max) toast(stringsNow(photoStrings)('tooMany', { count: max }));
   const held: string[] = [];
-  try {
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: max > 1,
-      selectionLimit: max,
-    });
-    if (assets && assets.length > max) toast(stringsNow(photoStrings)('tooMany', { count: max }));
-    for (const { uri } of assets?.slice(0, max) ?? []) {
-      const key = uuid();
-      await holdFile(key, await compressPhoto(uri));
-      held.push(HELD + key);
-    }
-  } catch {
-    toast(mediaErrors.not_a_photo[currentLanguage()]);
-  }
+  // One at a time, to spare a phone's memory.
+  for (const { uri } of assets.slice(0, max)) await hold(uri).then((key) => held.push(key), sayUnreadable);
   return held;
 }
 

@@ -1,9 +1,9 @@
 import { attendanceRoutes, type Attendee } from '@hanin/contract/attendances';
-import { meetupRoutes } from '@hanin/contract/meetups';
+import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { confirm, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
@@ -17,7 +17,12 @@ const strings = defineStrings({
   decline: ['거절', 'Decline'],
   remove: ['내보내기', 'Remove'],
   readmit: ['다시 신청 허용', 'Let them back'],
-  approveDone: ['{name} 님을 승인했어요.', 'You approved {name}.'],
+  approveDone: [
+    '{name} 님을 승인했어요. {count}자리 남았어요.',
+    'You approved {name}. {count} spots left.',
+    'You approved {name}. 1 spot left.',
+  ],
+  filled: ['{name} 님을 승인했어요. 이제 정원이 찼어요.', 'You approved {name}. The meetup is now full.'],
   declineDone: ['{name} 님의 신청을 거절했어요.', 'You declined {name}.'],
   removeDone: ['{name} 님을 내보냈어요.', 'You removed {name}.'],
   readmitDone: ['{name} 님이 다시 신청할 수 있어요.', '{name} can ask to join again.'],
@@ -47,13 +52,15 @@ const STEPS: Record<Attendee['state'], Step[]> = {
   closed: [],
 };
 
-function StepButton({ step, attendee }: { step: Step; attendee: Attendee }): ReactElement {
+interface Props {
+  attendee: Attendee;
+  meetup: MeetupDetail;
+}
+
+function StepButton({ step, attendee, meetup }: Props & { step: Step }): ReactElement {
   const t = useStrings(strings);
   const name = useNameOf()(attendee.member);
-  const action = useAction(attendanceRoutes[step], {
-    refresh: ['meetups'],
-    onDone: () => toast(t(`${step}Done`, { name })),
-  });
+  const action = useAction(attendanceRoutes[step], { refresh: ['meetups'] });
 
   async function take(): Promise<void> {
     const question = {
@@ -62,7 +69,16 @@ function StepButton({ step, attendee }: { step: Step; attendee: Attendee }): Rea
       confirmLabel: t('remove'),
       danger: true,
     };
-    if (step !== 'remove' || (await confirm(question))) action.mutate({ params: { id: attendee.id } });
+    if (step === 'remove' && !(await confirm(question))) return;
+    // Worded now, since the seats on screen may refresh before the answer comes. A failure has its own toast.
+    const done = t(step === 'approve' && meetup.spotsLeft === 1 ? 'filled' : `${step}Done`, {
+      name,
+      count: meetup.spotsLeft - 1,
+    });
+    await action.mutateAsync({ params: { id: attendee.id } }).then(
+      () => toast(done),
+      () => undefined,
+    );
   }
 
   return (
@@ -101,17 +117,27 @@ function HandOverButton({ attendee: { meetupId, userId, member } }: { attendee: 
   );
 }
 
-export function AttendeeTile({ attendee }: { attendee: Attendee }): ReactElement {
+export function AttendeeTile({ attendee, meetup }: Props): ReactElement {
   const summaryOf = useTrustSummary();
+  const isRunning = meetup.state === 'open' || meetup.state === 'full';
   const noShows = useStrings(strings)('noShows', { count: attendee.recentNoShows });
   return (
     <Card>
       <MemberLine member={attendee.member} detail={`${summaryOf(attendee.member)} · ${noShows}`} />
-      {!!attendee.note && <Text>{attendee.note}</Text>}
+      {!!attendee.note && (
+        <Column>
+          {!!meetup.joinQuestion && (
+            <Text as="detail" tone="muted">
+              {meetup.joinQuestion}
+            </Text>
+          )}
+          <Text>{attendee.note}</Text>
+        </Column>
+      )}
       <Row>
-        {attendee.state === 'approved' && <HandOverButton attendee={attendee} />}
+        {attendee.state === 'approved' && isRunning && <HandOverButton attendee={attendee} />}
         {STEPS[attendee.state].map((step) => (
-          <StepButton key={`${attendee.id} ${step}`} step={step} attendee={attendee} />
+          <StepButton key={`${attendee.id} ${step}`} step={step} attendee={attendee} meetup={meetup} />
         ))}
       </Row>
     </Card>

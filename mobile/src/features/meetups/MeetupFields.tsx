@@ -1,16 +1,13 @@
 import { CATEGORIES, MEETUP_LIMITS, MEETUP_TYPES, type NewMeetup } from '@hanin/contract/meetups';
 import { STANDINGS } from '@hanin/contract/members';
-import { isCalendarDate } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import type * as z from 'zod';
 import { ChoiceField } from '@/components/form/ChoiceField';
-import { DateInput } from '@/components/form/DateInput';
 import { Labelled } from '@/components/form/Labelled';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/Toggle';
-import { Column, Row } from '@/components/layout/Stack';
 import { PlaceMap } from '@/components/map/PlaceMap';
 import { PhotosField } from '@/features/media/PhotoFields';
 import { memberStrings } from '@/features/members/strings';
@@ -18,16 +15,13 @@ import { RegionField } from '@/features/regions/RegionField';
 import { useRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { StartField } from './StartField';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
   title: ['제목', 'Title'],
   titleExample: ['퇴근하고 순두부 한 그릇', 'Sundubu after work'],
   type: ['모임 종류', 'Type'],
-  weekly: [
-    '매주 {weekday} 같은 시간에 열려요. 요일을 바꾸려면 날짜를 바꿔 주세요.',
-    'It repeats every {weekday} at this time. Change the date to change the day.',
-  ],
   audiences: ['누구를 위한 모임인가요?', 'Who is it for?'],
   audiencesHint: [
     '고르지 않은 사람도 볼 수 있지만, 참가하려면 승인이 필요해요.',
@@ -36,9 +30,6 @@ const strings = defineStrings({
   joinQuestion: ['신청할 때 물어볼 질문 (선택)', 'A question for applicants (optional)'],
   photos: ['사진 (선택)', 'Photos (optional)'],
   category: ['카테고리', 'Category'],
-  start: ['시작', 'Starts'],
-  date: ['날짜', 'Date'],
-  time: ['시간', 'Time'],
   duration: ['진행 시간', 'Duration'],
   region: ['지역', 'Region'],
   map: ['만날 위치', 'Where to meet'],
@@ -71,11 +62,8 @@ export function MeetupFields({
   const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
   const region = useRegion(useWatch({ control, name: 'regionId' }));
-  const isWeekly = useWatch({ control, name: 'type' }) === 'recurring';
-  const start = useController({ control, name: 'startLocal' });
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
-  const [day = '', time = ''] = start.field.value.split('T');
   const pin = lat.field.value == null ? undefined : { lat: lat.field.value, lng: lng.field.value };
 
   function movePin(to: { lat: number | null; lng: number | null }): void {
@@ -94,35 +82,7 @@ export function MeetupFields({
         limit={MEETUP_LIMITS.title}
       />
       <ChoiceField control={control} name="category" label={t('category')} values={CATEGORIES} labelOf={tMeetup} />
-      <Labelled
-        label={t('start')}
-        hint={[
-          region && tMeetup('zone', { city: region.name }),
-          isWeekly && isCalendarDate(day) && t('weekly', { weekday: dates.weekday(day) }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        error={start.fieldState.error?.message}
-      >
-        <Row>
-          <Column fill>
-            <DateInput
-              mode="date"
-              label={t('date')}
-              value={day}
-              onChange={(next) => start.field.onChange(`${next}T${time}`)}
-            />
-          </Column>
-          <Column fill>
-            <DateInput
-              mode="time"
-              label={t('time')}
-              value={time}
-              onChange={(next) => start.field.onChange(`${day}T${next}`)}
-            />
-          </Column>
-        </Row>
-      </Labelled>
+      <StartField control={control} region={region} />
       <ChoiceField
         control={control}
         name="durationMin"

@@ -1,4 +1,5 @@
 import type { MeetupCard } from '@hanin/contract/meetups';
+import { STANDINGS } from '@hanin/contract/members';
 import { wallClock } from '@hanin/contract/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -12,7 +13,7 @@ import { StandingTag } from '@/features/members/StandingTag';
 import { memberStrings, useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
-import { radius } from '@/theme/metrics';
+import { radius, space } from '@/theme/metrics';
 import { useKindOf } from './kind';
 import { meetupStrings } from './strings';
 
@@ -32,6 +33,8 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
   const facts = [
     underDay ? dates.time(start) : `${dates.day(start)} ${dates.time(start)}`,
     dates.duration(meetup.durationMin),
+    meetup.audiences.length < STANDINGS.length &&
+      t('meantFor', { audiences: meetup.audiences.map((each) => tMember(each)).join(', ') }),
     !meetup.autoAccept && t('needsApproval'),
   ];
 
@@ -67,4 +70,6 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: 56, height: 56, borderRadius: radius.control } });
+const styles = StyleSheet.create({
+  cover: { width: 56, height: 56, marginTop: space.xs, borderRadius: radius.control },
+});

@@ -14,6 +14,7 @@ import { meetupStrings } from './strings';
 const strings = defineStrings({
   title: ['일정', 'Schedule'],
   scheduled: ['다음 모임', 'Next'],
+  going: ['{count}명 참석 예정', '{count} going'],
   cancelled: ['취소됨', 'Cancelled'],
   done: ['진행함', 'Held'],
   skip: ['이번 주 쉬기', 'Skip this week'],
@@ -32,26 +33,27 @@ export function Sessions({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const skip = useAction(meetupRoutes.skipSession, { refresh: ['meetups', 'home'] });
   const coming = meetup.sessions.find(({ state }) => state === 'scheduled');
   const { skipping, attendance } = meetup.viewer;
+  const going = meetup.capacity - meetup.spotsLeft - meetup.attendees.filter((each) => each.skipping).length;
   return (
     <Section title={t('title')}>
-      {meetup.sessions
-        .slice(-SHOWN)
-        .reverse()
-        .map(({ id, startAt, state }) => {
-          const local = wallClock(startAt, meetup.timeZone);
-          return (
-            <Row key={id}>
-              <Text fill tone={state === 'scheduled' ? 'text' : 'muted'}>
-                {dates.day(local)} {dates.time(local)}
-              </Text>
-              {state === 'scheduled' && skipping ? (
-                <Tag label={tMeetup('skipping')} />
-              ) : (
-                <Tag label={t(state)} tint={TINTS[state]} />
-              )}
-            </Row>
-          );
-        })}
+      {meetup.sessions.slice(-SHOWN).map(({ id, startAt, state }) => {
+        const local = wallClock(startAt, meetup.timeZone);
+        return (
+          <Row key={id}>
+            <Text fill tone={state === 'scheduled' ? 'text' : 'muted'}>
+              {dates.day(local)} {dates.time(local)}
+            </Text>
+            {state === 'scheduled' && skipping ? (
+              <Tag label={tMeetup('skipping')} />
+            ) : (
+              <Tag
+                label={state === 'scheduled' && meetup.chatId ? t('going', { count: going }) : t(state)}
+                tint={TINTS[state]}
+              />
+            )}
+          </Row>
+        );
+      })}
       {coming && attendance === 'approved' && (
         <>
           <Button

@@ -15,6 +15,7 @@ export const meetupStrings = defineStrings({
   cancelled: ['취소됨', 'Cancelled'],
   ended: ['종료', 'Ended'],
   needsApproval: ['승인 필요', 'Approval needed'],
+  meantFor: ['{audiences} 대상', 'For: {audiences}'],
   create: ['모임 만들기', 'Create a meetup'],
   mine: ['내 모임', 'My meetups'],
   manage: ['참가자 관리', 'Manage attendees'],

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Segments } from '@/components/Segments';
 import { EmptyState } from '@/components/state/EmptyState';
+import { Loaded } from '@/components/state/Loaded';
 import { PagedList } from '@/components/state/PagedList';
 import { AttendeeTile } from '@/features/meetups/AttendeeTile';
 import { MeetupMenu } from '@/features/meetups/MeetupMenu';
@@ -31,12 +32,17 @@ export function AttendeeManager(): ReactElement {
   const [state, setState] = useState<(typeof STATES)[number]>('pending');
   const attendees = usePagedApi(attendanceRoutes.list, { query: { meetupId: id, state } });
   const counts = useApi(attendanceRoutes.list, { query: { meetupId: id, limit: 1 } }).data?.counts;
-  const meetup = useApi(meetupRoutes.detail, { params: { id } }).data;
+  const detail = useApi(meetupRoutes.detail, { params: { id } });
   // The last two matter only once someone is in them.
   const tabs = STATES.filter((each, index) => index < 3 || each === state || counts?.[each]);
   return (
     <Screen
-      header={<TopBar title={useStrings(meetupStrings)('manage')} actions={meetup && <MeetupMenu meetup={meetup} />} />}
+      header={
+        <TopBar
+          title={useStrings(meetupStrings)('manage')}
+          actions={detail.data && <MeetupMenu meetup={detail.data} />}
+        />
+      }
     >
       <Segments
         values={tabs}
@@ -44,11 +50,15 @@ export function AttendeeManager(): ReactElement {
         onChange={setState}
         labelOf={(each) => `${t(each)} ${counts?.[each] ?? 0}`}
       />
-      <PagedList
-        query={attendees}
-        renderItem={(attendee) => <AttendeeTile attendee={attendee} />}
-        empty={<EmptyState icon="people-outline" title={t('empty')} hint={t('emptyHint')} />}
-      />
+      <Loaded query={detail}>
+        {(meetup) => (
+          <PagedList
+            query={attendees}
+            renderItem={(attendee) => <AttendeeTile attendee={attendee} meetup={meetup} />}
+            empty={<EmptyState icon="people-outline" title={t('empty')} hint={t('emptyHint')} />}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import type { meetupRoutes, MyMeetupRole } from '@hanin/contract/meetups';
-import type { Page, ParsedInput } from '@hanin/contract/route';
+import { PAGE_SIZE, type Page, type ParsedInput } from '@hanin/contract/route';
 import { addDays, weekdayOf } from '@hanin/contract/time';
-import { and, eq, gt, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
 import { matchesSearch, searchValues } from '../../platform/database/search';
 import { keyset, toPage } from '../../platform/paging';
@@ -20,7 +21,8 @@ const soonestFirst = keyset('asc', meetups.startAt, meetups.id);
 const latestFirst = keyset('desc', meetups.startAt, meetups.id);
 const { placeholder } = sql;
 
-const isRunning = and(sql`${meetups.phase} = 'active'`, gt(meetups.endAt, placeholder('now')));
+// The subquery hides the time from the planner, which otherwise never settles on one plan.
+const isRunning = sql`${meetups.phase} = 'active' and ${meetups.endAt} > (select ${placeholder('now')}::timestamptz)`;
 
 const FILTERS = {
   type: eq(meetups.type, placeholder('type')),
@@ -36,8 +38,18 @@ const FILTERS = {
 
 type Filter = keyof typeof FILTERS;
 
-const upcomingQuery = prepared((db, filters: Filter[]) =>
-  db
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<CardRow[]>;
+}
+
+interface Shape {
+  filters: Filter[];
+  /** Written into the statement: with a placeholder here, PostgreSQL plans it anew for every call. */
+  rows: number;
+}
+
+function selectUpcoming(db: Db, { filters, rows }: Shape): Statement & { prepare(name: string): Statement } {
+  return db
     .select(cardColumns)
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
@@ -51,8 +63,16 @@ const upcomingQuery = prepared((db, filters: Filter[]) =>
       ),
     )
     .orderBy(...soonestFirst.orderBy)
-    .limit(placeholder('limit')),
-);
+    .limit(sql.raw(String(rows)) as unknown as number);
+}
+
+const preparedUpcoming = prepared(selectUpcoming);
+
+/** A search is planned for its words: a common one is best found in time order, and a rare one by its index. */
+function upcomingQuery(ctx: Context, filters: Filter[], limit: number): Statement {
+  const shape = { filters, rows: (limit > PAGE_SIZE.usual ? PAGE_SIZE.max : PAGE_SIZE.usual) + 1 };
+  return filters.includes('q') ? selectUpcoming(ctx.db, shape) : preparedUpcoming(ctx, shape);
+}
 
 function toCardPage(now: Date, rows: CardRow[], limit: number): Page<CardRow & Card> {
   return toPage(
@@ -86,17 +106,17 @@ export async function listUpcoming(
     soonestFirst.values(query),
     q ? searchValues(q) : undefined,
   );
-  const within = upcomingQuery(ctx, [
-    ...chosen,
-    ...(from ? (['from'] as const) : []),
-    ...(to ? (['to'] as const) : []),
-  ]);
+  const within = upcomingQuery(
+    ctx,
+    [...chosen, ...(from ? (['from'] as const) : []), ...(to ? (['to'] as const) : [])],
+    query.limit,
+  );
   if (!from) return toCardPage(now, await within.execute(values), query.limit);
 
   const days = Array.from({ length: 7 }, (_, offset) => addDays(from, offset)).filter((day) => !to || day <= to);
   values.weekdays = days.map(weekdayOf);
   const [weekly, dated] = await Promise.all([
-    upcomingQuery(ctx, [...chosen, 'laterWeek']).execute(values),
+    upcomingQuery(ctx, [...chosen, 'laterWeek'], query.limit).execute(values),
     within.execute(values),
   ]);
   const page = toCardPage(now, [...weekly, ...dated], query.limit);

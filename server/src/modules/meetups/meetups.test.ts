@@ -55,6 +55,16 @@ test('pages cover a list once, also among equal start times', async () => {
   expect(seen).toEqual(created.map(({ id }) => id).sort());
 });
 
+test('a page may be longer than usual', async () => {
+  const regionId = 'gb-london';
+  await Promise.all(Array.from({ length: 23 }, () => hostMeetup(host, { regionId })));
+  for (const q of [undefined, '달려요']) {
+    const page = await host.call(meetupRoutes.list, { query: { regionId, q, limit: 22 } });
+    expect(page.items).toHaveLength(22);
+    expect(await listed({ regionId, q, cursor: page.nextCursor })).toHaveLength(1);
+  }
+});
+
 test('repeating a create gives the first meetup and one room', async () => {
   const member = await server.member();
   const id = randomUUID();

@@ -1,15 +1,20 @@
+import { accountRoutes } from '@hanin/contract/account';
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
-import { hostMeetup, inboxOf, joinMeetup } from '../../testing/meetups';
+import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { inboxTexts } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
+import { TEST_PASSWORD } from '../../testing/test-server';
 import { blocks } from '../members/tables';
 import { withdrawMember } from './membership';
 import { previewTags } from './share-page';
 
 const server = await serverForFile();
 const { ctx } = server;
+
+const closeAccount = (member) => member.call(accountRoutes.close, { body: { password: TEST_PASSWORD } });
 
 async function fullMeetup(fields = {}) {
   const [host, seated, first, second] = await Promise.all([1, 2, 3, 4].map(() => server.member()));
@@ -36,14 +41,15 @@ test.each([
     'more capacity',
     ({ host, meetup }) => host.call(meetupRoutes.update, { params: { id: meetup.id }, body: { capacity: 3 } }),
   ],
-  ['a ban or a deleted account', ({ seated }) => ctx.transaction(() => withdrawMember(ctx, seated.id))],
+  ['a deleted account', ({ seated }) => closeAccount(seated)],
+  ['a ban', ({ seated }) => ctx.transaction(() => withdrawMember(ctx, seated.id))],
 ])('a seat freed by %s moves the first in line up once', async (_name, free) => {
   const scene = await fullMeetup();
   expect(await scene.view(scene.second)).toMatchObject({ place: null, chatId: null, viewer: { waitlistPosition: 2 } });
   await free(scene);
   expect((await scene.view(scene.first)).viewer.attendance).toBe('approved');
   expect((await scene.view(scene.second)).viewer.waitlistPosition).toBe(1);
-  expect(await inboxOf(scene.first)).toEqual([expect.stringContaining('자리가 나서')]);
+  expect(await inboxTexts(scene.first)).toEqual([expect.stringContaining('자리가 나서')]);
 });
 
 test('the waitlist never bypasses approval, and a decline moves the next up', async () => {
@@ -57,11 +63,11 @@ test('the waitlist never bypasses approval, and a decline moves the next up', as
   expect((await view(second)).viewer.attendance).toBe('pending');
 });
 
-test("a host's withdrawal cancels the meetup with notice", async () => {
+test("deleting a host's account cancels the meetup with notice", async () => {
   const { host, seated, first, view } = await fullMeetup();
-  await ctx.transaction(() => withdrawMember(ctx, host.id));
+  await closeAccount(host);
   expect(await view(seated)).toMatchObject({ state: 'cancelled', sessions: [{ state: 'cancelled' }] });
-  expect(await inboxOf(seated)).toContainEqual(expect.stringContaining('취소됐어요'));
+  expect(await inboxTexts(seated)).toContainEqual(expect.stringContaining('취소됐어요'));
   expect((await view(first)).viewer.attendance).toBe('closed');
 });
 

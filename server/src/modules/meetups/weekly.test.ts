@@ -3,7 +3,8 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { memberRoutes } from '@hanin/contract/members';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { beforeEach, expect, test } from 'vitest';
-import { hostMeetup, inboxOf, joinMeetup } from '../../testing/meetups';
+import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { inboxTexts } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 
 const server = await serverForFile();
@@ -78,7 +79,7 @@ test('cancelling one session tells the group, once, and the next week follows', 
   await cancel();
   await expect(cancel()).rejects.toMatchObject({ status: 409 });
   expect(await schedule(meetup)).toEqual(['01-09T18:00 cancelled', '01-16T18:00 scheduled']);
-  expect(await inboxOf(guest)).toEqual([expect.stringContaining('1월 9일 19:00 회차가 취소')]);
+  expect(await inboxTexts(guest)).toEqual([expect.stringContaining('1월 9일 19:00 회차가 취소')]);
   const { items } = await guest.call(chatRoutes.messages, { params: { id: meetup.chatId }, query: {} });
   expect(items.at(-1).system.en).toContain('cancelled');
 });
@@ -88,7 +89,7 @@ test("a same-day reminder comes once and gives the region's time", async () => {
   await hostMeetup(host, { regionId: 'us-los-angeles', startLocal: '2027-01-06T18:00' });
   await server.advance(HOUR + 1000);
   await server.advance(1000);
-  expect(await inboxOf(host)).toEqual([expect.stringContaining('18:00')]);
+  expect(await inboxTexts(host)).toEqual([expect.stringContaining('18:00')]);
 });
 
 test('a change of time or place is announced without the place, and other edits are not', async () => {
@@ -96,9 +97,9 @@ test('a change of time or place is announced without the place, and other edits 
   await joinMeetup(guest, meetup);
   const edit = (body) => host.call(meetupRoutes.update, { params: { id: meetup.id }, body });
   await edit({ description: '새 소개', startLocal: '2027-01-09T19:00', durationMin: 60 });
-  expect(await inboxOf(guest)).toEqual([]);
+  expect(await inboxTexts(guest)).toEqual([]);
   await edit({ startLocal: '2027-01-10T11:00', placeName: '비밀 장소' });
-  const inbox = (await inboxOf(guest)).join('\n');
+  const inbox = (await inboxTexts(guest)).join('\n');
   expect(inbox).toContain('1월 10일 11:00');
   expect(inbox).toContain('장소가 바뀌었어요');
   expect(inbox).not.toContain('비밀');

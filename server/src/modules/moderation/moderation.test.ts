@@ -6,7 +6,8 @@ import { moderationRoutes } from '@hanin/contract/moderation';
 import { SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
-import { hostMeetup, inboxOf, joinMeetup } from '../../testing/meetups';
+import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { inboxTexts } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
 
@@ -40,7 +41,7 @@ test('three reporters at once hide a meetup; a dismissal holds until it is edite
   await pileOn();
   expect([await canSee(stranger, meetup), await canSee(guest, meetup)]).toEqual([false, true]);
   await expect(joinMeetup(stranger, meetup)).rejects.toMatchObject({ status: 404 });
-  expect((await inboxOf(host)).filter((text) => text.includes('검토하는 동안'))).toHaveLength(1);
+  expect((await inboxTexts(host)).filter((text) => text.includes('검토하는 동안'))).toHaveLength(1);
   expect((await caseOn(meetup.id)).reports).toHaveLength(3);
 
   await decide(await caseOn(meetup.id), 'dismiss');
@@ -115,7 +116,7 @@ test('a ban for a scam cancels meetups, warns contacts, cuts the socket and can 
   await expect.poll(() => socket.raw.connected).toBe(false);
   await expect(scammer.connect()).rejects.toThrow('banned');
   expect((await victim.call(meetupRoutes.detail, { params: { id: meetup.id } })).state).toBe('cancelled');
-  expect(await inboxOf(victim)).toContainEqual(expect.stringContaining('사기로 이용 정지'));
+  expect(await inboxTexts(victim)).toContainEqual(expect.stringContaining('사기로 이용 정지'));
   const sanctions = await scammer.call(safetyRoutes.mySanctions, { query: {} });
   expect(sanctions.items).toMatchObject([{ action: 'ban', reason: 'scam', state: 'standing' }]);
   expect(JSON.stringify(sanctions)).not.toContain(trio[0].id);
