@@ -115,3 +115,15 @@ test('a member edits their profile, and a taken nickname loses nothing', async (
   await expect(page.getByRole('heading', { name: '빵굽는도윤' })).toBeVisible();
   await expect(text(page, '베를린에서 빵을 구워요.')).toBeVisible();
 });
+
+test('Home asks for a rating, and a skipped prompt stays on the meetup’s page', async ({ server, open }) => {
+  const { guest, meetup } = await afterMeetup(server);
+  const page = await open(guest);
+  await expect(button(page, '호스트 평가하기')).toBeVisible();
+  await snap(page, 'home-prompt');
+  await button(page, '건너뛰기').click();
+  await expect(button(page, '호스트 평가하기')).toBeHidden();
+  await page.goto(`/meetups/${meetup.id}`);
+  await expect(button(page, '호스트 평가하기')).toBeVisible();
+  await snap(page, 'meetup-prompt');
+});

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { IdParams, pageOf, paging, route } from './route';
 import { Instant } from './time';
 
-export const ACTIVITY_KINDS = ['hosted', 'joined'] as const;
+export const ACTIVITY_KINDS = ['hosted', 'joined', 'posts'] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 /** Something that a member has done. Nothing upcoming is ever listed. */

@@ -6,17 +6,16 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/features/members/Avatar';
+import { ResidenceNote } from '@/features/members/ResidenceNote';
 import { STANDING_LOOKS, StandingTag } from '@/features/members/StandingTag';
 import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
-  resident: ['{city} 거주', 'Lives in {city}'],
   traveller: ['{city} 여행', 'Visiting {city}'],
   planning: ['{city} 이주 준비', 'Planning a move to {city}'],
   joined: ['{month} 가입', 'Joined {month}'],
-  selfDeclared: ['지역과 거주 기간은 본인이 입력한 정보예요.', 'Regions and length of residence are self-declared.'],
   editor: ['에디터', 'Editor'],
   moderator: ['운영진', 'Moderator'],
 });
@@ -34,7 +33,6 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
   const t = useStrings(strings);
   const dates = useDates();
-  const home = useRegion(profile.homeRegionId);
   const current = useRegion(profile.currentRegionId);
   const { role, standing } = profile;
   return (
@@ -56,13 +54,10 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
       </Row>
       {!!profile.bio && <Text selectable>{profile.bio}</Text>}
       <Column gap="xs">
-        {home && <Fact icon={STANDING_LOOKS.resident.icon} text={t('resident', { city: home.name })} />}
         {current && standing !== 'resident' && (
           <Fact icon={STANDING_LOOKS[standing].icon} text={t(standing, { city: current.name })} />
         )}
-        <Text as="caption" tone="muted">
-          {t('selfDeclared')}
-        </Text>
+        <ResidenceNote profile={profile} />
       </Column>
     </Column>
   );

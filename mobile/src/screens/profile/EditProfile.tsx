@@ -1,9 +1,9 @@
 import { BIO_LIMIT, memberRoutes, ProfileChanges } from '@hanin/contract/members';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { WhereaboutsFields } from '@/features/auth/WhereaboutsFields';
+import { ListRow } from '@/components/ListRow';
 import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
 import { useMe } from '@/features/members/me';
 import { profileStrings } from '@/features/profiles/strings';
@@ -18,14 +18,16 @@ const strings = defineStrings({
   photo: ['프로필 사진', 'Profile photo'],
   nickname: ['닉네임', 'Nickname'],
   bio: ['소개', 'About you'],
+  whereabouts: ['상태와 지역', 'Status and regions'],
+  whereaboutsHint: ['사는 도시, 여행 일정, 이주 계획', 'Where you live, a trip or a move'],
 });
 
 export function EditProfile(): ReactElement {
   const t = useStrings(strings);
-  const { nickname, bio, photoUrl, status, homeRegionId, currentRegionId } = useMe();
+  const { nickname, bio, photoUrl } = useMe();
   const form = useSchemaForm(
     ProfileChanges,
-    { nickname: nickname ?? '', bio: bio ?? '', photoUrl, status, homeRegionId, currentRegionId },
+    { nickname: nickname ?? '', bio: bio ?? '', photoUrl },
     'profile',
   );
   return (
@@ -49,9 +51,7 @@ export function EditProfile(): ReactElement {
         autoCorrect={false}
       />
       <TextField control={form.control} name="bio" label={t('bio')} limit={BIO_LIMIT} />
-      <FormProvider {...form}>
-        <WhereaboutsFields />
-      </FormProvider>
+      <ListRow icon="location-outline" label={t('whereabouts')} detail={t('whereaboutsHint')} onPress={() => router.push('/whereabouts/edit')} />
     </FormScreen>
   );
 }

@@ -23,7 +23,7 @@ const strings = defineStrings({
   deleteAccount: ['계정 삭제', 'Delete account'],
 });
 
-const STAFF_SCREENS = { moderator: '/moderation', editor: '/magazine/editor' } as const;
+const STAFF_SCREENS = { moderator: '/moderation', editor: '/community?pane=magazine' } as const;
 
 export function OwnProfile(): ReactElement {
   const t = useStrings(strings);

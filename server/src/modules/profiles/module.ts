@@ -2,9 +2,10 @@ import { profileRoutes } from '@hanin/contract/profiles';
 import { handle, type Module } from '../../platform/module';
 import { toPage } from '../../platform/paging';
 import { readProfile } from '../members/queries';
+import { writtenPosts } from './posts';
 import { hostedSessions, joinedSessions } from './sessions';
 
-const SOURCES = { hosted: hostedSessions, joined: joinedSessions };
+const SOURCES = { hosted: hostedSessions, joined: joinedSessions, posts: writtenPosts };
 
 export const profilesModule: Module = {
   name: 'profiles',

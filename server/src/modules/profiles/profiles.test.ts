@@ -1,4 +1,8 @@
+import { listingRoutes } from '@hanin/contract/listings';
+import { postRoutes } from '@hanin/contract/posts';
 import { profileRoutes, type ActivityKind } from '@hanin/contract/profiles';
+import { questionRoutes } from '@hanin/contract/questions';
+import { HOUR } from '@hanin/contract/time';
 import { trustRoutes } from '@hanin/contract/trust';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -6,6 +10,7 @@ import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { serverForFile } from '../../testing/suite';
 import type { TestMember } from '../../testing/test-server';
 import { endSession } from '../../testing/trust';
+import { listings } from '../listings/tables';
 import { meetups } from '../meetups/tables';
 import { blocks } from '../members/tables';
 
@@ -44,4 +49,28 @@ test('missed sessions, hidden meetups and blocked members leave the history', as
 
   await ctx.db.update(meetups).set({ hidden: true }).where(eq(meetups.id, meetup.id));
   expect(await activity(guest, host, 'hosted')).toEqual([]);
+});
+
+test('posts of every kind page in one order, without the expired and the hidden', async () => {
+  const [author, viewer] = [await server.member(), await server.member()];
+  const regionId = 'de-berlin';
+  const written: string[] = [];
+  for (const round of [1, 2]) {
+    const title = `${round}번째로 쓰는 글이에요`;
+    const asked = { regionId, audience: 'residents', title, body: '궁금해요' } as const;
+    const offered = { regionId, board: 'jobs', title, body: '구해요', payText: '협의' } as const;
+    written.unshift((await author.call(questionRoutes.create, { body: asked })).id);
+    written.unshift((await author.call(postRoutes.create, { body: { regionId, text: title } })).id);
+    written.unshift((await author.call(listingRoutes.create, { body: offered })).id);
+  }
+  const page = (cursor?: string) =>
+    viewer.call(profileRoutes.activity, { params: { id: author.id }, query: { kind: 'posts', limit: 4, cursor } });
+  const first = await page();
+  const second = await page(first.nextCursor!);
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(written);
+  expect(second.nextCursor).toBeNull();
+
+  await ctx.db.update(listings).set({ hidden: true }).where(eq(listings.id, written[0]!));
+  server.setTime(ctx.clock.now().getTime() + 49 * HOUR);
+  expect((await page()).items.map(({ type }) => type)).toEqual(['question', 'listing', 'question']);
 });
