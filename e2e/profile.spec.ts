@@ -2,7 +2,12 @@ import { postRoutes } from '@hanin/contract/posts';
 import { button, choice, expect, snap, test, text } from './support/fixtures';
 
 test('a profile lists posts, and leads to a message, a report and a block', async ({ server, open }) => {
-  const other = await server.member({ nickname: '태오', status: 'traveller', homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin' });
+  const other = await server.member({
+    nickname: '태오',
+    status: 'traveller',
+    homeRegionId: 'kr-seoul',
+    currentRegionId: 'de-berlin',
+  });
   for (const count of [1, 2, 3, 4])
     await other.call(postRoutes.create, { body: { regionId: 'de-berlin', text: `베를린 ${count}일째예요` } });
   const page = await open(await server.member(), `/users/${other.id}`);
@@ -28,7 +33,10 @@ test('a profile lists posts, and leads to a message, a report and a block', asyn
   await expect(page.getByRole('heading', { name: '태오' })).toBeHidden();
 });
 
-test('your own profile leads to its forms, to settings, and to the tools of your role alone', async ({ server, open }) => {
+test('your own profile leads to its forms, to settings, and to the tools of your role alone', async ({
+  server,
+  open,
+}) => {
   const page = await open(await server.member({ role: 'moderator', nickname: '하늘' }), '/profile');
   await expect(page.getByRole('heading', { name: '하늘' })).toBeVisible();
   await expect(button(page, '매거진 편집')).toBeHidden();

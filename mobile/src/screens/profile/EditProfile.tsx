@@ -25,11 +25,7 @@ const strings = defineStrings({
 export function EditProfile(): ReactElement {
   const t = useStrings(strings);
   const { nickname, bio, photoUrl } = useMe();
-  const form = useSchemaForm(
-    ProfileChanges,
-    { nickname: nickname ?? '', bio: bio ?? '', photoUrl },
-    'profile',
-  );
+  const form = useSchemaForm(ProfileChanges, { nickname: nickname ?? '', bio: bio ?? '', photoUrl }, 'profile');
   return (
     <FormScreen
       title={useStrings(profileStrings)('edit')}
@@ -51,7 +47,12 @@ export function EditProfile(): ReactElement {
         autoCorrect={false}
       />
       <TextField control={form.control} name="bio" label={t('bio')} limit={BIO_LIMIT} />
-      <ListRow icon="location-outline" label={t('whereabouts')} detail={t('whereaboutsHint')} onPress={() => router.push('/whereabouts/edit')} />
+      <ListRow
+        icon="location-outline"
+        label={t('whereabouts')}
+        detail={t('whereaboutsHint')}
+        onPress={() => router.push('/whereabouts/edit')}
+      />
     </FormScreen>
   );
 }

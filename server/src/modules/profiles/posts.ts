@@ -34,7 +34,13 @@ const SOURCES: Source[] = [
   },
 ];
 
-function readerOf({ type, table, title, path, shown }: Source): (ctx: Context, query: ActivityQuery) => Promise<ActivityRow[]> {
+function readerOf({
+  type,
+  table,
+  title,
+  path,
+  shown,
+}: Source): (ctx: Context, query: ActivityQuery) => Promise<ActivityRow[]> {
   const order = keyset('desc', table.createdAt, table.id);
   const statement = prepared((db) =>
     db
@@ -47,7 +53,9 @@ function readerOf({ type, table, title, path, shown }: Source): (ctx: Context, q
   );
   return async (ctx, query) => {
     const rows = await statement(ctx).execute({ ...query, now: ctx.clock.now(), ...order.values(query) });
-    return rows.map((row) => Object.assign(row, { type, title: excerpt(row.title, TITLE_LENGTH), link: `${path}/${row.id}` }));
+    return rows.map((row) =>
+      Object.assign(row, { type, title: excerpt(row.title, TITLE_LENGTH), link: `${path}/${row.id}` }),
+    );
   };
 }
 
