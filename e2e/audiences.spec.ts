@@ -1,5 +1,6 @@
 import { guideRoutes } from '@hanin/contract/questions';
 import { DAY } from '@hanin/contract/time';
+import { postListing, quickPost } from '../server/src/testing/community';
 import { hostMeetup } from '../server/src/testing/meetups';
 import { answerQuestion, askQuestion, markHelpful } from '../server/src/testing/questions';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
@@ -8,10 +9,15 @@ import { pickRegion, signUpAsResident, startAsVisitor } from './support/onboardi
 const FROM_SEOUL = { homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin' };
 const IN_SEOUL = { timezoneId: 'Asia/Seoul' };
 
-test('a planner asks, a resident answers, it is marked helpful, they talk, and the planner arrives', async ({ server, open }) => {
+test('a planner asks, a resident answers, it is marked helpful, they talk, and the planner arrives', async ({
+  server,
+  open,
+}) => {
   const local = await server.member({ nickname: '서아' });
   await local.call(guideRoutes.save, { body: { topics: ['visa', 'housing'] } });
   await hostMeetup(local);
+  await quickPost(local, { urgent: true, text: '오늘 S반 파업, 공항은 버스로 가세요' });
+  await postListing(local, { board: 'realEstate', dealType: 'rent', title: '미테 원룸 3월 입주', price: 900 });
   const earlier = await server.member({ ...FROM_SEOUL, status: 'planning', nickname: '태오' });
   await markHelpful(earlier, await answerQuestion(local, await askQuestion(earlier)));
 
@@ -28,6 +34,8 @@ test('a planner asks, a resident answers, it is marked helpful, they talk, and t
   await expect(text(planner, /2027년 3월 이주 예정 · 현지 오전 10:0/)).toBeVisible();
   await expect(text(planner, '아침 8시에 취소 자리가 풀려요.')).toBeVisible();
   await expect(text(planner, /서울 시간으로 1월 10일.*오전 3:00/)).toBeVisible();
+  await expect(text(planner, '오늘 S반 파업')).toBeVisible();
+  await expect(text(planner, '미테 원룸 3월 입주')).toBeVisible();
   await snap(planner, 'home-planner');
 
   await tab(planner, '커뮤니티').click();
@@ -99,9 +107,16 @@ test('a traveller sees meetups during the stay, talks in the lounge, and goes ho
   await expect(button(page, /^거주민/)).toBeVisible();
 });
 
-test('a resident opens up to questions, is found by a visitor, and is a traveller elsewhere', async ({ server, open }) => {
+test('a resident opens up to questions, is found by a visitor, and is a traveller elsewhere', async ({
+  server,
+  open,
+}) => {
   const visitor = await server.member({ ...FROM_SEOUL, status: 'planning', nickname: '민지' });
-  await hostMeetup(await server.member({ nickname: '하늘' }), { title: '퇴근하고 순두부 한 그릇', category: 'food', startLocal: '2027-01-06T19:00' });
+  await hostMeetup(await server.member({ nickname: '하늘' }), {
+    title: '퇴근하고 순두부 한 그릇',
+    category: 'food',
+    startLocal: '2027-01-06T19:00',
+  });
   const page = await open(null);
   await signUpAsResident(page, 'seoa@example.com', '서아');
   await expect(text(page, '오늘의 번개')).toBeVisible();
@@ -115,13 +130,14 @@ test('a resident opens up to questions, is found by a visitor, and is a travelle
   await snap(page, 'home-resident');
 
   const theirs = await open(visitor, '/community');
+  await expect(text(theirs, /^안멜둥 예약/)).toBeVisible();
   await snap(theirs, 'community');
   await button(theirs, '질문을 받는 거주민').click();
   await expect(text(theirs, '서아')).toBeVisible();
   await snap(theirs, 'guides');
 
   await pickRegion(page, '도시 바꾸기', '파리');
-  await expect(button(page, /^여행자$/)).toBeVisible();
+  await expect(button(page, /^여행자.내 상태/)).toBeVisible();
   await expect(text(page, '파리의 다음 모임을 열어 보세요')).toBeVisible();
   await snap(page, 'home-empty');
   await button(page, /^도시 바꾸기/).click();
@@ -153,4 +169,33 @@ test('authors edit and delete their own questions and answers', async ({ server,
   await expect(text(page, '달린 답변도 함께 사라져요.')).toBeVisible();
   await button(page, '삭제').click();
   await expect(text(page, '아직 질문이 없어요')).toBeVisible();
+});
+
+test('a planner browses helpful answers by topic, then filters and searches', async ({ server, open }) => {
+  const [planner, local] = [await server.member({ ...FROM_SEOUL, status: 'planning' }), await server.member()];
+  const flat = await askQuestion(planner, { topic: 'housing', title: '슈파 없이 집을 구할 수 있나요?' });
+  await markHelpful(planner, await answerQuestion(local, flat));
+  const visa = await askQuestion(planner);
+  const page = await open(planner);
+  await button(page, '집 구하기').click();
+  await expect(choice(page, '집 구하기')).toBeChecked();
+  const listed = (title: string) => page.getByRole('link', { name: title });
+  await expect(listed(flat.title)).toBeVisible();
+  await expect(listed(visa.title)).toHaveCount(0);
+  await choice(page, '집 구하기').click();
+  await choice(page, '도움이 된 답변').click();
+  await choice(page, '검색').click();
+  await field(page, '검색').fill('안멜둥');
+  await expect(listed(flat.title)).toHaveCount(0);
+  await expect(listed(visa.title)).toBeVisible();
+});
+
+test('a resident who looks at another city adds trip dates from Home', async ({ server, open }) => {
+  const page = await open(await server.member({ currentRegionId: 'fr-paris' }));
+  await button(page, /^여행 날짜 적기/).click();
+  await choice(page, '여행 날짜가 정해졌어요').click();
+  await snap(page, 'whereabouts');
+  await button(page, '저장').click();
+  await expect(button(page, /^여행자.*1월 6일.*1월 12일/)).toBeVisible();
+  await expect(text(page, '머무는 동안 열리는 모임이 아직 없어요')).toBeVisible();
 });

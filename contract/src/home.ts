@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { Lounge } from './audiences';
+import { Listing } from './listings';
+import { ArticleCard } from './magazine';
 import { MeetupCard } from './meetups';
 import { Standing } from './members';
+import { QuickPost } from './posts';
 import { QuestionCard } from './questions';
 import { RegionId } from './regions';
 import { route } from './route';
@@ -21,6 +24,12 @@ export const Home = z.object({
   peerQuestions: z.array(QuestionCard),
   /** For a planner: questions that have a helpful answer. */
   helpfulQuestions: z.array(QuestionCard),
+  /** Urgent ones first. */
+  quickPosts: z.array(QuickPost),
+  articles: z.array(ArticleCard),
+  /** For a planner. */
+  housing: z.array(Listing),
+  jobs: z.array(Listing),
   /** For a traveller. */
   lounge: Lounge.nullable(),
   /** The nearest regions with meetups, when this one shows none. */

@@ -12,6 +12,7 @@ import { questionStrings } from '@/features/questions/strings';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { space } from '@/theme/metrics';
+import { Arrival } from './Prompts';
 import { homeStrings } from './strings';
 
 const browse = (params: Record<string, string>): void => router.push({ pathname: '/questions', params });
@@ -73,6 +74,7 @@ export function MovingAdvice({ home }: { home: Home }): ReactElement {
         </View>
         {rows(home.helpfulQuestions)}
         <ListRow icon="people-outline" label={tQuestion('guides')} onPress={() => router.push('/guides')} />
+        <Arrival home={home} />
       </Column>
     </Section>
   );

@@ -1,7 +1,7 @@
 import { wallClock } from '@hanin/contract/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Icon } from '@/components/Icon';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -11,10 +11,10 @@ import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
-import { space } from '@/theme/metrics';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
 
 const strings = defineStrings({
-  edit: ['내 상태와 도시 바꾸기', 'Change your status and cities'],
+  edit: ['내 상태 바꾸기', 'Change your status'],
   moving: ['{month} 이주 예정', 'Moving in {month}'],
   local: ['현지 {time}', '{time} there'],
   newInTown: ['새 이웃', 'New in town'],
@@ -36,17 +36,22 @@ export function WhereaboutsLine(): ReactElement {
   return (
     <Touchable
       accessibilityHint={t('edit')}
-      hitSlop={{ top: space.sm, bottom: space.lg }}
+
       onPress={() => router.push('/whereabouts/edit')}
-      style={{ maxWidth: '100%' }}
+      style={styles.line}
     >
-      <Row wrap gap="xs">
+      <Row gap="xs">
         <StandingTag standing={standing} />
-        <Text as="detail" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
+        <Text as="detail" tone="muted" style={styles.facts}>
+          {facts.filter(Boolean).join(' · ') || t('edit')}
         </Text>
-        <Icon name="chevron-forward" size={14} tone="muted" />
       </Row>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // The target reaches into the header's padding, so the line keeps its place.
+  line: { maxWidth: '100%', minHeight: TOUCH_TARGET, paddingTop: space.xs, marginBottom: -space.md },
+  facts: { flexShrink: 1 },
+});

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout/Stack';
-import { confirm, openMenu } from '@/components/overlays/store';
+import { deleteItem } from '@/components/overlays/delete-item';
+import { openMenu } from '@/components/overlays/store';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -22,7 +23,6 @@ const strings = defineStrings({
   menu: ['답변 메뉴', 'Answer menu'],
   mark: ['도움이 됐어요', 'This helped'],
   unmark: ['선택 취소', 'Unmark'],
-  deleteTitle: ['답변을 삭제할까요?', 'Delete your answer?'],
 });
 
 interface Props {
@@ -42,15 +42,10 @@ export function AnswerRow({ answer, question, onEdit }: Props): ReactElement {
   const { id, author, helpful } = answer;
   const isMine = author.id === me.id;
 
-  async function confirmDelete(): Promise<void> {
-    if (await confirm({ title: t('deleteTitle'), confirmLabel: tCommon('delete'), danger: true }))
-      remove.mutate({ params: { id } });
-  }
-
   const showMenu = (): void =>
     openMenu([
       isMine && { label: tCommon('edit'), icon: 'create-outline', onPress: onEdit },
-      isMine && { label: tCommon('delete'), icon: 'trash-outline', danger: true, onPress: () => void confirmDelete() },
+      isMine && deleteItem(() => remove.mutate({ params: { id } })),
       ...safetyItems({ targetType: 'answer', targetId: id, author }),
     ]);
 

@@ -6,8 +6,9 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Loaded } from '@/components/state/Loaded';
+import { Articles, HousingAndJobs, NewPosts, UrgentPosts } from '@/features/home/CommunitySections';
 import { MyMeetups, NearbyRegions, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
-import { Arrival, FirstStep, GuideInvitation, TravellerLinks, TripOver } from '@/features/home/Prompts';
+import { FirstStep, GuideInvitation, TravellerLinks, TripOver } from '@/features/home/Prompts';
 import { MovingAdvice, PeerQuestions, WaitingQuestions } from '@/features/home/QuestionSections';
 import { WhereaboutsLine } from '@/features/home/WhereaboutsLine';
 import { useMe } from '@/features/members/me';
@@ -19,7 +20,17 @@ import { space } from '@/theme/metrics';
 
 /** Each audience's front page, top to bottom. A section with nothing to show draws nothing. */
 const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
-  resident: [MyMeetups, TodayMeetups, FirstStep, WaitingQuestions, UpcomingMeetups, NearbyRegions, GuideInvitation],
+  resident: [
+    MyMeetups,
+    TodayMeetups,
+    FirstStep,
+    WaitingQuestions,
+    NewPosts,
+    UpcomingMeetups,
+    Articles,
+    NearbyRegions,
+    GuideInvitation,
+  ],
   traveller: [
     MyMeetups,
     UpcomingMeetups,
@@ -27,17 +38,21 @@ const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
     TravellerLinks,
     PeerQuestions,
     TodayMeetups,
+    NewPosts,
+    Articles,
     WaitingQuestions,
     NearbyRegions,
   ],
   planning: [
     MovingAdvice,
     PeerQuestions,
-    Arrival,
+    HousingAndJobs,
     MyMeetups,
     TodayMeetups,
     UpcomingMeetups,
     FirstStep,
+    Articles,
+    NewPosts,
     WaitingQuestions,
     NearbyRegions,
   ],
@@ -65,6 +80,7 @@ export function Home(): ReactElement {
             contentContainerStyle={styles.page}
             refreshControl={<RefreshControl refreshing={isPulled && !query.isPaused} onRefresh={pull} />}
           >
+            <UrgentPosts home={home} />
             <TripOver />
             <AfterSession />
             {SECTIONS[home.standing].map((Part, index) => (

@@ -8,12 +8,17 @@ import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { readLounge } from '../audiences/lounges';
+import { listListings } from '../listings/lists';
+import { listArticles } from '../magazine/lists';
 import { activeRegionCounts, listMyUpcoming, listUpcoming } from '../meetups/lists';
 import { readStay } from '../members/queries';
+import { listQuickPosts } from '../posts/lists';
 import { listQuestions, type QuestionQuery } from '../questions/lists';
 import { REGIONS } from '../regions/catalogue';
 
-/** Items in a section. */
+type Sections = z.input<typeof Home>;
+
+/** Items in most sections. */
 const limit = 3;
 /** An older question has stopped waiting. */
 const WAITING_FOR = 30 * DAY;
@@ -32,7 +37,7 @@ async function nearbyRegions(ctx: Context, viewerId: string, region: Region): Pr
 }
 
 /** One query a section, however much the region holds. */
-export async function readHome(ctx: Context, viewer: Viewer, region: Region): Promise<z.input<typeof Home>> {
+export async function readHome(ctx: Context, viewer: Viewer, region: Region): Promise<Sections> {
   const regionId = region.id;
   const now = ctx.clock.now();
   const today = localDay(now, region.timeZone);
@@ -42,19 +47,37 @@ export async function readHome(ctx: Context, viewer: Viewer, region: Region): Pr
       ? { from: trip.from > today ? trip.from : today, to: trip.to }
       : null;
   const peers = PEERS[standing];
-  const questions = (filters: Partial<QuestionQuery>): Promise<z.input<typeof Home>['peerQuestions']> =>
+  const questions = (filters: Partial<QuestionQuery>): Promise<Sections['peerQuestions']> =>
     itemsOf(listQuestions(ctx, viewer, { regionId, limit, ...filters }));
 
-  const [myMeetups, todayMeetups, upcomingMeetups, unansweredQuestions, peerQuestions, helpfulQuestions, lounge] =
-    await Promise.all([
-      listMyUpcoming(ctx, viewer.id, limit),
-      itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', date: today })),
-      itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
-      questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
-      peers ? questions(peers) : [],
-      standing === 'planning' ? questions({ helpful: true }) : [],
-      standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
-    ]);
+  const listings = (board: 'realEstate' | 'jobs'): Promise<Sections['jobs']> | [] =>
+    standing === 'planning' ? itemsOf(listListings(ctx, viewer, { regionId, board, state: 'active', limit: 2 })) : [];
+
+  const [
+    myMeetups,
+    todayMeetups,
+    upcomingMeetups,
+    unansweredQuestions,
+    peerQuestions,
+    helpfulQuestions,
+    quickPosts,
+    articles,
+    housing,
+    jobs,
+    lounge,
+  ] = await Promise.all([
+    listMyUpcoming(ctx, viewer.id, limit),
+    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', to: today })),
+    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
+    questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
+    peers ? questions(peers) : [],
+    standing === 'planning' ? questions({ helpful: true }) : [],
+    itemsOf(listQuickPosts(ctx, viewer, { regionId, limit: 4 })),
+    itemsOf(listArticles(ctx, viewer, { regionId, limit: 2 })),
+    listings('realEstate'),
+    listings('jobs'),
+    standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
+  ]);
 
   return {
     regionId,
@@ -66,6 +89,10 @@ export async function readHome(ctx: Context, viewer: Viewer, region: Region): Pr
     unansweredQuestions,
     peerQuestions,
     helpfulQuestions,
+    quickPosts,
+    articles,
+    housing,
+    jobs,
     lounge,
     nearbyRegions: upcomingMeetups.length === 0 ? await nearbyRegions(ctx, viewer.id, region) : [],
   };

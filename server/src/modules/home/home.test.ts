@@ -1,16 +1,23 @@
 import { homeRoutes } from '@hanin/contract/home';
 import { expect, test, vi } from 'vitest';
+import { postListing, quickPost, writeArticle } from '../../testing/community';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
 
 const server = await serverForFile();
-const visitor = (status, fields = {}) => server.member({ status, homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin', ...fields });
+const visitor = (status, fields = {}) =>
+  server.member({ status, homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin', ...fields });
 const homeOf = (member, regionId?) => member.call(homeRoutes.read, { query: { regionId } });
 const ids = (items) => items.map(({ id }) => id);
 
 test('one city gives each audience its own Home', async () => {
-  const [host, resident, planner, otherPlanner] = [await server.member(), await server.member(), await visitor('planning'), await visitor('planning')];
+  const [host, resident, planner, otherPlanner] = [
+    await server.member(),
+    await server.member(),
+    await visitor('planning'),
+    await visitor('planning'),
+  ];
   const traveller = await visitor('traveller', { trip: { from: '2027-01-15', to: '2027-01-17' } });
   const tonight = await hostMeetup(host, { startLocal: '2027-01-06T19:00' });
   const weekly = await hostMeetup(host, { type: 'recurring' });
@@ -21,7 +28,11 @@ test('one city gives each audience its own Home', async () => {
   const amongTravellers = await askQuestion(traveller, { audience: 'travellers' });
 
   const forResident = await homeOf(resident);
-  expect([forResident.myMeetups, forResident.todayMeetups, forResident.unansweredQuestions].map(ids)).toEqual([[weekly.id], [tonight.id], [waiting.id]]);
+  expect([forResident.myMeetups, forResident.todayMeetups, forResident.unansweredQuestions].map(ids)).toEqual([
+    [weekly.id],
+    [tonight.id],
+    [waiting.id],
+  ]);
   expect(forResident).toMatchObject({ standing: 'resident', lounge: null, nearbyRegions: [] });
   expect(await homeOf(traveller)).toMatchObject({
     duringTrip: true,
@@ -29,8 +40,29 @@ test('one city gives each audience its own Home', async () => {
     peerQuestions: [{ id: amongTravellers.id }],
     lounge: { roomId: null, memberCount: 0 },
   });
-  expect(await homeOf(planner)).toMatchObject({ helpfulQuestions: [{ id: solved.id }], peerQuestions: [{ id: waiting.id }], lounge: null });
+  expect(await homeOf(planner)).toMatchObject({
+    helpfulQuestions: [{ id: solved.id }],
+    peerQuestions: [{ id: waiting.id }],
+    lounge: null,
+  });
   expect((await homeOf(traveller, 'fr-paris')).duringTrip).toBe(false);
+});
+
+test('Home pins urgent posts, carries the magazine, and shows planners housing and jobs', async () => {
+  const regionId = 'fr-paris';
+  const editor = await server.member({ homeRegionId: regionId, role: 'editor' });
+  const urgent = await quickPost(editor, { regionId, urgent: true });
+  const chatter = await quickPost(editor, { regionId });
+  const article = await writeArticle(editor, { regionId });
+  await writeArticle(editor, { regionId, state: 'draft' });
+  const flat = await postListing(editor, { regionId, board: 'realEstate', dealType: 'rent' });
+  const job = await postListing(editor, { regionId, board: 'jobs', price: undefined });
+  const sections = ({ quickPosts, articles, housing, jobs }) => [quickPosts, articles, housing, jobs].map(ids);
+  expect(sections(await homeOf(editor))).toEqual([[urgent.id, chatter.id], [article.id], [], []]);
+  expect(sections(await homeOf(await visitor('planning', { currentRegionId: regionId }))).slice(2)).toEqual([
+    [flat.id],
+    [job.id],
+  ]);
 });
 
 test('an empty city points to the nearest ones with meetups', async () => {
@@ -38,17 +70,28 @@ test('an empty city points to the nearest ones with meetups', async () => {
   await hostMeetup(member, { regionId: 'us-los-angeles' });
   await hostMeetup(member, { regionId: 'us-new-york' });
   const { nearbyRegions } = await homeOf(member, 'ca-toronto');
-  expect(nearbyRegions.slice(0, 2)).toEqual([{ regionId: 'us-new-york', count: 1 }, { regionId: 'us-los-angeles', count: 1 }]);
+  expect(nearbyRegions.slice(0, 2)).toEqual([
+    { regionId: 'us-new-york', count: 1 },
+    { regionId: 'us-los-angeles', count: 1 },
+  ]);
 });
 
 test('Home makes the same number of queries however much a city holds', async () => {
   const regionId = 'gb-london';
-  const readers = await Promise.all([server.member({ homeRegionId: regionId }), ...['traveller', 'planning'].map((status) => visitor(status, { currentRegionId: regionId }))]);
+  const readers = await Promise.all([
+    server.member({ homeRegionId: regionId }),
+    ...['traveller', 'planning'].map((status) => visitor(status, { currentRegionId: regionId })),
+  ]);
   const addContent = async () => {
     const author = await visitor('planning', { currentRegionId: regionId });
     await joinMeetup(readers[0], await hostMeetup(author, { regionId, startLocal: '2027-01-06T20:00' }));
     await askQuestion(author, { regionId });
-    await markHelpful(author, await answerQuestion(readers[0], await askQuestion(author, { regionId, audience: 'travellers' })));
+    await quickPost(author, { regionId });
+    await postListing(author, { regionId, board: 'realEstate', dealType: 'rent' });
+    await markHelpful(
+      author,
+      await answerQuestion(readers[0], await askQuestion(author, { regionId, audience: 'travellers' })),
+    );
   };
   const countQueries = async () => {
     const counts = [];

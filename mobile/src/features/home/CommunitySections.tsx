@@ -1,0 +1,95 @@
+import type { Home } from '@hanin/contract/home';
+import { isLive, type QuickPost } from '@hanin/contract/posts';
+import { excerpt } from '@hanin/contract/text';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Section } from '@/components/layout/Section';
+import { Column } from '@/components/layout/Stack';
+import { Notice } from '@/components/Tag';
+import { Touchable } from '@/components/Touchable';
+import { ListingTile } from '@/features/listings/ListingTile';
+import { ArticleTile } from '@/features/magazine/ArticleTile';
+import { QuickPostTile } from '@/features/posts/QuickPostTile';
+import { postStrings } from '@/features/posts/strings';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+import { useNow } from '@/lib/useNow';
+import { homeStrings } from './strings';
+
+const URGENT_LENGTH = 60;
+
+function CommunitySection({
+  title,
+  more,
+  children,
+}: {
+  title: string;
+  more: Href;
+  children: ReactElement[];
+}): ReactElement | null {
+  const tCommon = useStrings(commonStrings);
+  if (children.length === 0) return null;
+  return (
+    <Section title={title} action={{ label: tCommon('more'), onPress: () => router.navigate(more) }}>
+      {children}
+    </Section>
+  );
+}
+
+/** A saved copy of Home can outlive its posts. */
+function useLivePosts(home: Home, urgent: boolean): QuickPost[] {
+  const now = useNow();
+  return home.quickPosts.filter((post) => post.urgent === urgent && isLive(post, now));
+}
+
+export function UrgentPosts({ home }: { home: Home }): ReactElement | null {
+  const tPost = useStrings(postStrings);
+  const posts = useLivePosts(home, true);
+  if (posts.length === 0) return null;
+  return (
+    <Column gap="sm">
+      {posts.map(({ id, text }) => (
+        <Touchable key={id} role="link" onPress={() => router.push(`/quick-posts/${id}`)}>
+          <Notice tint="red" icon="alert-circle" text={`${tPost('urgent')} · ${excerpt(text, URGENT_LENGTH)}`} />
+        </Touchable>
+      ))}
+    </Column>
+  );
+}
+
+export function NewPosts({ home }: { home: Home }): ReactElement {
+  const posts = useLivePosts(home, false);
+  return (
+    <CommunitySection title={useStrings(homeStrings)('posts')} more="/community?pane=posts">
+      {posts.map((post) => (
+        <QuickPostTile key={post.id} post={post} />
+      ))}
+    </CommunitySection>
+  );
+}
+
+export function Articles({ home }: { home: Home }): ReactElement {
+  return (
+    <CommunitySection title={useStrings(homeStrings)('magazine')} more="/community?pane=magazine">
+      {home.articles.map((article) => (
+        <ArticleTile key={article.id} article={article} />
+      ))}
+    </CommunitySection>
+  );
+}
+
+export function HousingAndJobs({ home }: { home: Home }): ReactElement {
+  const t = useStrings(homeStrings);
+  const tiles = (listings: Home['jobs']): ReactElement[] =>
+    listings.map((listing) => <ListingTile key={listing.id} listing={listing} />);
+  return (
+    <>
+      <CommunitySection title={t('housing')} more="/community?pane=boards&board=realEstate">
+        {tiles(home.housing)}
+      </CommunitySection>
+      <CommunitySection title={t('jobs')} more="/community?pane=boards&board=jobs">
+        {tiles(home.jobs)}
+      </CommunitySection>
+    </>
+  );
+}
