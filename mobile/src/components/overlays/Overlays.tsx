@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import { Sheet } from './Sheet';
 import { closePopup, useOverlays } from './store';
 
-/** Draws the current toast, menu or question. The last two share a sheet, as iOS cannot swap two modals at once. */
+/** Draws the current toast, menu or question.  */
 export function Overlays(): ReactElement {
   const styles = useStyles();
   const t = useStrings(commonStrings);
@@ -34,10 +34,7 @@ export function Overlays(): ReactElement {
                   icon={icon}
                   tone={danger ? 'danger' : 'text'}
                   end={null}
-                  onPress={() => {
-                    closePopup();
-                    onPress();
-                  }}
+                  onPress={() => closePopup(onPress)}
                 />
               ))}
             </ScrollView>
@@ -50,7 +47,7 @@ export function Overlays(): ReactElement {
                   fill
                   kind={popup.danger ? 'danger' : 'primary'}
                   label={popup.confirmLabel}
-                  onPress={() => closePopup(true)}
+                  onPress={() => closePopup(() => popup.answer(true))}
                 />
               </Row>
             </Column>

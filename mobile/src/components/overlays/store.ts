@@ -1,8 +1,9 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 import type { IconName } from '../Icon';
 
 const TOAST_MS = 3500;
+const FADE_MS = 400;
 
 export interface MenuItem {
   label: string;
@@ -43,8 +44,11 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((answer) => useOverlays.setState({ popup: { kind: 'question', ...question, answer } }));
 }
 
-export function closePopup(confirmed = false): void {
+/** Then runs `next`, or answers the question. iOS drops a modal that is presented while another fades out. */
+export function closePopup(next?: () => void): void {
   const { popup } = useOverlays.getState();
   useOverlays.setState({ popup: null });
-  if (popup?.kind === 'question') popup.answer(confirmed);
+  const proceed = next ?? ((): void => (popup?.kind === 'question' ? popup.answer(false) : undefined));
+  if (Platform.OS === 'ios') setTimeout(proceed, FADE_MS);
+  else proceed();
 }

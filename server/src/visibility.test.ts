@@ -1,0 +1,46 @@
+import { blockRoutes } from '@hanin/contract/blocks';
+import { requestFor } from '@hanin/contract/client';
+import { moderationRoutes } from '@hanin/contract/moderation';
+import { safetyRoutes } from '@hanin/contract/safety';
+import { expect, test } from 'vitest';
+import { paramsFor, routesOf, writeOneOfEach } from './testing/scene';
+import { serverForFile } from './testing/suite';
+
+const server = await serverForFile();
+const moderator = await server.member({ role: 'moderator' });
+
+/** The routes whose answer holds the words, of all that a member can read. */
+async function routesShowing(words, viewer, scene) {
+  const showing = [];
+  for (const route of routesOf(server).filter(({ method, access }) => method === 'GET' && access !== 'moderator')) {
+    const query = { questionId: scene.answered, meetupId: scene.meetups, userId: scene.users, hostId: scene.users, role: 'joined', title: words, targetType: 'meetup', targetId: scene.meetups };
+    const { path, ...options } = requestFor(route, { params: paramsFor(route, scene), query }, viewer);
+    const response = await fetch(server.url + path, options);
+    expect([route.path, response.status]).toEqual([route.path, expect.toBeOneOf([200, 404])]);
+    if ((await response.text()).includes(words)) showing.push(route.path);
+  }
+  return showing;
+}
+
+async function sanction(targetType, targetId, action) {
+  await (await server.member()).call(safetyRoutes.report, { body: { targetType, targetId, reason: 'spam' } });
+  const [{ id }] = (await moderator.call(moderationRoutes.queue, { query: {} })).items;
+  await moderator.call(moderationRoutes.decide, { params: { id }, body: { action, reason: 'spam' } });
+}
+
+const KINDS = { meetup: 'meetups', question: 'questions', answer: 'answers', post: 'quick-posts', listing: 'listings' };
+
+test.each([
+  ['차단한사람', (viewer, author) => viewer.call(blockRoutes.block, { body: { userId: author.id } })],
+  ['차단당한쪽', (viewer, author) => author.call(blockRoutes.block, { body: { userId: viewer.id } })],
+  ['영구정지됨', (_viewer, author) => sanction('user', author.id, 'ban')],
+  ['숨겨진내용', async (_viewer, _author, scene) => {
+    for (const [type, key] of Object.entries(KINDS)) await sanction(type, scene[key], 'hide');
+  }],
+])('no route shows what is blocked, banned or hidden: %s', async (words, withdraw) => {
+  const [viewer, author] = [await server.member(), await server.member({ role: 'editor' })];
+  const scene = await writeOneOfEach(server, author, words);
+  expect(await routesShowing(words, viewer, scene)).toEqual(expect.arrayContaining(['/home', '/meetups', '/questions', '/answers', '/quick-posts', '/listings']));
+  await withdraw(viewer, author, scene);
+  expect(await routesShowing(words, viewer, scene)).toEqual([]);
+});
