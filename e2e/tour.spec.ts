@@ -18,7 +18,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const present = server.ctx.clock.now().getTime();
     const rewind = (milliseconds: number) => (server.setTime(present - milliseconds), server.advance(0));
     const [{ password }] = await addSampleContent({ ...server, rewind });
-    const signIn = (name: string) => server.call(authRoutes.signIn, { body: { email: `${name}@sample.example`, password } });
+    const signIn = (name: string) =>
+      server.call(authRoutes.signIn, { body: { email: `${name}@sample.example`, password } });
     const stops = await tourOf('mobile/app', async (name) => callerFor(server.url, (await signIn(name)).token));
 
     for (const as of new Set(stops.map((stop) => stop.as))) {
@@ -28,9 +29,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
         await expect(page.locator('[dir=auto]').filter({ visible: true }).first(), name).toBeVisible();
         await expect(page.getByRole('progressbar'), name).toHaveCount(0);
         await snap(page, `${look}/${name.replace(/\W+/g, '-')}`);
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+        const { violations } = await new AxeBuilder({ page })
+          .setLegacyMode()
+          .options({ resultTypes: ['violations'] })
+          .analyze();
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`), name).toEqual([]);
+        expect
+          .soft(
+            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
+            name,
+          )
+          .toEqual([]);
         expect.soft(await page.evaluate('document.documentElement.scrollWidth <= innerWidth'), name).toBe(true);
       }
     }

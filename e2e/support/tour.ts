@@ -26,7 +26,9 @@ const WHO: [RegExp, string][] = [
 export async function tourOf(appDir: string, callAs): Promise<Stop[]> {
   const [resident, moderator] = [await callAs('resident'), await callAs('moderator')];
   const first = async (route, query = {}, call = resident) => (await call(route, { query })).items[0];
-  const group = await resident(meetupRoutes.detail, { params: { id: (await first(meetupRoutes.mine, { role: 'hosting' })).id } });
+  const group = await resident(meetupRoutes.detail, {
+    params: { id: (await first(meetupRoutes.mine, { role: 'hosting' })).id },
+  });
   const other = group.attendees[0].id;
   const ids = {
     meetups: group.id,
@@ -40,17 +42,27 @@ export async function tourOf(appDir: string, callAs): Promise<Stop[]> {
     moderation: (await first(moderationRoutes.queue, {}, moderator)).id,
   };
 
-  const files = readdirSync(appDir, { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'));
+  const files = readdirSync(appDir, { recursive: true, encoding: 'utf8' }).filter(
+    (file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'),
+  );
   const stops = files.sort().map((file) => {
     const name = file.replace(/\([a-z]+\)\/|\.tsx$/g, '').replace(/\/?index$/, '');
     const path = name.replace('[id]', () => ids[name.split('/')[0]]).replace('[userId]', other);
     if (path.includes('undefined')) throw new Error(`The tour has no sample item for ${file}`);
     const as = file.startsWith('(member)') ? (WHO.find(([pattern]) => pattern.test(name))?.[1] ?? 'resident') : null;
-    return { name: name || 'home', as, href: `/${path}${name === 'report' ? `?targetType=user&targetId=${other}` : ''}` };
+    return {
+      name: name || 'home',
+      as,
+      href: `/${path}${name === 'report' ? `?targetType=user&targetId=${other}` : ''}`,
+    };
   });
   return [
     ...stops,
     ...['traveller', 'planner'].map((as) => ({ name: `home-${as}`, href: '/', as })),
-    ...['posts', 'boards', 'magazine'].map((pane) => ({ name: `community-${pane}`, href: `/community?pane=${pane}`, as: 'resident' })),
+    ...['posts', 'boards', 'magazine'].map((pane) => ({
+      name: `community-${pane}`,
+      href: `/community?pane=${pane}`,
+      as: 'resident',
+    })),
   ];
 }

@@ -16,7 +16,8 @@ const OPEN_TO = {
     POST /passwords/forgot, POST /passwords/reset, POST /social/start, POST /social/login, POST /social/signup`),
   banned: list(`GET /me, DELETE /me, POST /auth/renew, POST /auth/logout, POST /auth/logout-all,
     GET /sanctions, POST /sanctions/:id/appeal`),
-  suspended: list(`PATCH /me, GET /me/export, GET /me/record, POST /passwords/change, GET /users/:id, GET /users/:id/activity,
+  suspended:
+    list(`PATCH /me, GET /me/export, GET /me/record, POST /passwords/change, GET /users/:id, GET /users/:id/activity,
     GET /home, GET /blocks, POST /blocks, DELETE /blocks/:userId, POST /reports, GET /reports, GET /reports/subject,
     GET /rooms, GET /rooms/:id, GET /rooms/with/:userId, GET /rooms/:id/messages, GET /rooms/:id/members,
     PUT /rooms/:id/mute, POST /rooms/:id/hide, POST /rooms/:id/leave, DELETE /messages/:id,
@@ -71,10 +72,14 @@ test('every route and event has exactly one expectation', () => {
 });
 
 test.each(Object.keys(ADMITTED))('each route and event admits or refuses: %s', async (persona) => {
-  const member = persona === 'signedOut' ? null : await server.member({ role: persona in REFUSED_WITH ? 'moderator' : persona });
+  const member =
+    persona === 'signedOut' ? null : await server.member({ role: persona in REFUSED_WITH ? 'moderator' : persona });
   const socket = await member?.connect();
   if (persona === 'banned' || persona === 'suspended') {
-    await ctx.db.update(users).set({ accountState: persona, suspendedUntil: new Date('2030-01-01') }).where(eq(users.id, member.id));
+    await ctx.db
+      .update(users)
+      .set({ accountState: persona, suspendedUntil: new Date('2030-01-01') })
+      .where(eq(users.id, member.id));
     announceMemberChange(ctx, member.id);
   }
   const refusal = REFUSED_WITH[persona] ?? 'forbidden';
@@ -82,7 +87,9 @@ test.each(Object.keys(ADMITTED))('each route and event admits or refuses: %s', a
 
   for (const event of socket ? events : []) {
     const name = `event ${event.name}`;
-    expect([name, (await socket.emit(event, { roomId: randomUUID() })).error?.code === refusal]).toEqual(expected(name));
+    expect([name, (await socket.emit(event, { roomId: randomUUID() })).error?.code === refusal]).toEqual(
+      expected(name),
+    );
   }
   for (const route of routesOf(server)) {
     const { status, code } = await call(route, member, { params: { id: randomUUID(), userId: randomUUID() } });
@@ -95,16 +102,31 @@ test('a socket needs a sign-in', async () => {
   await expect(connectSocket(server.url, '')).rejects.toThrow('unauthenticated');
 });
 
-test.each(['member', 'moderator'])("an unrelated %s changes nothing of another's, and reads none of their chat", async (role) => {
-  const stranger = await server.member({ role });
-  const body = { title: '내 마음대로 바꾼 제목', body: '바꿈', text: '바꿈', userId: stranger.id, answerId: null, skipping: true, muted: true, noShow: true };
-  const isOthers = ({ method, path }) => path.includes(':id') && (method !== 'GET' || path.startsWith('/rooms')) && !path.startsWith('/moderation');
-  for (const route of routesOf(server).filter(isOthers)) {
-    const { status } = await call(route, stranger, { params: paramsFor(route, scene), ...(route.body && { body }) });
-    expect([nameOf(route), [403, 404, 409].includes(status)]).toEqual([nameOf(route), true]);
-  }
-  const socket = await stranger.connect();
-  for (const event of events.filter(({ name }) => name === 'message:send' || name === 'read')) {
-    expect(await socket.emit(event, { roomId: scene.rooms, clientId: randomUUID(), text: '끼어들기', seq: 1 })).toHaveProperty('error.code', 'not_in_room');
-  }
-});
+test.each(['member', 'moderator'])(
+  "an unrelated %s changes nothing of another's, and reads none of their chat",
+  async (role) => {
+    const stranger = await server.member({ role });
+    const body = {
+      title: '내 마음대로 바꾼 제목',
+      body: '바꿈',
+      text: '바꿈',
+      userId: stranger.id,
+      answerId: null,
+      skipping: true,
+      muted: true,
+      noShow: true,
+    };
+    const isOthers = ({ method, path }) =>
+      path.includes(':id') && (method !== 'GET' || path.startsWith('/rooms')) && !path.startsWith('/moderation');
+    for (const route of routesOf(server).filter(isOthers)) {
+      const { status } = await call(route, stranger, { params: paramsFor(route, scene), ...(route.body && { body }) });
+      expect([nameOf(route), [403, 404, 409].includes(status)]).toEqual([nameOf(route), true]);
+    }
+    const socket = await stranger.connect();
+    for (const event of events.filter(({ name }) => name === 'message:send' || name === 'read')) {
+      expect(
+        await socket.emit(event, { roomId: scene.rooms, clientId: randomUUID(), text: '끼어들기', seq: 1 }),
+      ).toHaveProperty('error.code', 'not_in_room');
+    }
+  },
+);

@@ -17,9 +17,15 @@ export async function writeOneOfEach(server: TestServer, author: TestMember, wor
   const meetup = await hostMeetup(author, { title: `${words} 모임입니다`, startLocal: '2027-01-06T22:00' });
   const guest = await server.member();
   const attendance = await joinMeetup(guest, meetup);
-  const sent = await (await author.connect()).emit(chatEvents.send, { roomId: meetup.chatId ?? '', clientId: randomUUID(), text: words });
-  const question = await author.call(questionRoutes.create, { body: { regionId, audience: 'residents', title: words } });
-  const answered = await guest.call(questionRoutes.create, { body: { regionId, audience: 'residents', title: '답을 받은 질문' } });
+  const sent = await (
+    await author.connect()
+  ).emit(chatEvents.send, { roomId: meetup.chatId ?? '', clientId: randomUUID(), text: words });
+  const question = await author.call(questionRoutes.create, {
+    body: { regionId, audience: 'residents', title: words },
+  });
+  const answered = await guest.call(questionRoutes.create, {
+    body: { regionId, audience: 'residents', title: '답을 받은 질문' },
+  });
   const answer = await author.call(answerRoutes.create, { body: { questionId: answered.id, body: words } });
   await guest.call(questionRoutes.markHelpful, { params: { id: answered.id }, body: { answerId: answer.id } });
   await author.call(guideRoutes.save, { body: { topics: ['visa'] } });
@@ -34,8 +40,14 @@ export async function writeOneOfEach(server: TestServer, author: TestMember, wor
     answered: answered.id,
     answers: answer.id,
     'quick-posts': (await author.call(postRoutes.create, { body: { regionId, text: words } })).id,
-    listings: (await author.call(listingRoutes.create, { body: { regionId, board: 'jobs', title: words, body: words } })).id,
-    articles: (await author.call(articleRoutes.create, { body: { regionId, title: '매거진 글', bodyMarkdown: '본문', state: 'published' } })).id,
+    listings: (
+      await author.call(listingRoutes.create, { body: { regionId, board: 'jobs', title: words, body: words } })
+    ).id,
+    articles: (
+      await author.call(articleRoutes.create, {
+        body: { regionId, title: '매거진 글', bodyMarkdown: '본문', state: 'published' },
+      })
+    ).id,
   };
 }
 
