@@ -1,1 +1,3 @@
-export { ResetPassword as default } from '@/screens/auth/ResetPassword';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ResetPassword');

@@ -1,1 +1,3 @@
-export { ForgotPassword as default } from '@/screens/auth/ForgotPassword';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ForgotPassword');

@@ -1,1 +1,3 @@
-export { SignIn as default } from '@/screens/auth/SignIn';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('SignIn');

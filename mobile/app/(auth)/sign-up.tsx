@@ -1,1 +1,3 @@
-export { SignUp as default } from '@/screens/auth/SignUp';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('SignUp');

@@ -1,1 +1,3 @@
-export { SocialReturn as default } from '@/screens/auth/SocialReturn';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('SocialReturn');

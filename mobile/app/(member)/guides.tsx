@@ -1,1 +1,3 @@
-export { Guides as default } from '@/screens/questions/Guides';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Guides');

@@ -1,1 +1,3 @@
-export { Inbox as default } from '@/screens/notifications/Inbox';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Inbox');

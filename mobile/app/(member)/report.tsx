@@ -1,1 +1,3 @@
-export { ReportForm as default } from '@/screens/safety/ReportForm';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ReportForm');

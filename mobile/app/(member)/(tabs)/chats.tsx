@@ -1,1 +1,3 @@
-export { Chats as default } from '@/screens/chat/Chats';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Chats');

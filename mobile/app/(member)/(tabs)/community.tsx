@@ -1,1 +1,3 @@
-export { Community as default } from '@/screens/community/Community';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Community');

@@ -1,1 +1,3 @@
-export { Meetups as default } from '@/screens/meetups/Meetups';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Meetups');

@@ -1,1 +1,3 @@
-export { OwnProfile as default } from '@/screens/profile/OwnProfile';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('OwnProfile');

@@ -1,1 +1,3 @@
-export { WriteArticle as default } from '@/screens/magazine/WriteArticle';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('WriteArticle');

@@ -1,1 +1,3 @@
-export { WriteListing as default } from '@/screens/listings/WriteListing';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('WriteListing');

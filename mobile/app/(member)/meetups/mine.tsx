@@ -1,1 +1,3 @@
-export { MyMeetups as default } from '@/screens/meetups/MyMeetups';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('MyMeetups');

@@ -1,1 +1,3 @@
-export { CreateMeetup as default } from '@/screens/meetups/CreateMeetup';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('CreateMeetup');

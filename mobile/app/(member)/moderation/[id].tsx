@@ -1,1 +1,3 @@
-export { CasePage as default } from '@/screens/moderation/CasePage';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('CasePage');

@@ -1,1 +1,3 @@
-export { ModerationQueue as default } from '@/screens/moderation/ModerationQueue';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ModerationQueue');

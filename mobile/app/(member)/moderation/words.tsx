@@ -1,1 +1,3 @@
-export { WordFilter as default } from '@/screens/moderation/WordFilter';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('WordFilter');

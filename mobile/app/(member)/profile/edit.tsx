@@ -1,1 +1,3 @@
-export { EditProfile as default } from '@/screens/profile/EditProfile';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EditProfile');

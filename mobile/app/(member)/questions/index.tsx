@@ -1,1 +1,3 @@
-export { QuestionList as default } from '@/screens/questions/QuestionList';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('QuestionList');

@@ -1,1 +1,3 @@
-export { AskQuestion as default } from '@/screens/questions/AskQuestion';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('AskQuestion');

@@ -1,1 +1,3 @@
-export { QuickPostPage as default } from '@/screens/posts/QuickPostPage';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('QuickPostPage');

@@ -1,1 +1,3 @@
-export { WriteQuickPost as default } from '@/screens/posts/WriteQuickPost';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('WriteQuickPost');

@@ -1,1 +1,3 @@
-export { BlockedMembers as default } from '@/screens/chat/BlockedMembers';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('BlockedMembers');

@@ -1,1 +1,3 @@
-export { Decisions as default } from '@/screens/safety/Decisions';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Decisions');

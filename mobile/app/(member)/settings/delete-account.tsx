@@ -1,1 +1,3 @@
-export { DeleteAccount as default } from '@/screens/settings/DeleteAccount';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('DeleteAccount');

@@ -1,1 +1,3 @@
-export { GuideSettings as default } from '@/screens/questions/GuideSettings';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('GuideSettings');

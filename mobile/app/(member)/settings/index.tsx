@@ -1,1 +1,3 @@
-export { Settings as default } from '@/screens/settings/Settings';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Settings');

@@ -1,1 +1,3 @@
-export { LanguageSettings as default } from '@/screens/settings/LanguageSettings';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('LanguageSettings');

@@ -1,1 +1,3 @@
-export { MessageSettings as default } from '@/screens/chat/MessageSettings';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('MessageSettings');

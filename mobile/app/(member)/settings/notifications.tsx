@@ -1,1 +1,3 @@
-export { NotificationSettings as default } from '@/screens/notifications/NotificationSettings';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('NotificationSettings');

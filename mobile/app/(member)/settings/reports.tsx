@@ -1,1 +1,3 @@
-export { MyReports as default } from '@/screens/safety/MyReports';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('MyReports');

@@ -1,1 +1,3 @@
-export { EditWhereabouts as default } from '@/screens/members/EditWhereabouts';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EditWhereabouts');

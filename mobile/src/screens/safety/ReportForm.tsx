@@ -13,6 +13,7 @@ import { toast } from '@/components/overlays/store';
 import { Notice } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { blockMember } from '@/features/blocks/block';
+import { offerRemoval } from '@/features/meetups/offer-removal';
 import { useNameOf } from '@/features/members/strings';
 import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -64,6 +65,7 @@ export function ReportForm(): ReactElement {
   function leave(): void {
     goBack();
     toast(t('sent'));
+    if (alsoBlock && subject) void offerRemoval({ id: subject.authorId, nickname: subject.nickname });
   }
 
   return (

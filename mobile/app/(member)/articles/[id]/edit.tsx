@@ -1,1 +1,3 @@
-export { EditArticle as default } from '@/screens/magazine/EditArticle';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EditArticle');

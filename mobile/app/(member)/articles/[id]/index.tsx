@@ -1,1 +1,3 @@
-export { ArticlePage as default } from '@/screens/magazine/ArticlePage';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ArticlePage');

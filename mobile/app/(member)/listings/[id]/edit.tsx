@@ -1,1 +1,3 @@
-export { EditListing as default } from '@/screens/listings/EditListing';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EditListing');

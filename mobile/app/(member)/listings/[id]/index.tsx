@@ -1,1 +1,3 @@
-export { ListingPage as default } from '@/screens/listings/ListingPage';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ListingPage');

@@ -1,1 +1,3 @@
-export { AttendeeManager as default } from '@/screens/meetups/AttendeeManager';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('AttendeeManager');

@@ -1,1 +1,3 @@
-export { EditMeetup as default } from '@/screens/meetups/EditMeetup';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EditMeetup');

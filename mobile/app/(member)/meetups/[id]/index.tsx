@@ -1,1 +1,3 @@
-export { MeetupPage as default } from '@/screens/meetups/MeetupPage';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('MeetupPage');

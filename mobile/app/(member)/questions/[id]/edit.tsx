@@ -1,1 +1,3 @@
-export { EditQuestion as default } from '@/screens/questions/EditQuestion';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EditQuestion');

@@ -1,1 +1,3 @@
-export { QuestionPage as default } from '@/screens/questions/QuestionPage';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('QuestionPage');

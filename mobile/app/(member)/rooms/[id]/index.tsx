@@ -1,1 +1,3 @@
-export { ChatRoom as default } from '@/screens/chat/ChatRoom';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ChatRoom');

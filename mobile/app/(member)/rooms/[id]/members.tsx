@@ -1,1 +1,3 @@
-export { RoomMembers as default } from '@/screens/chat/RoomMembers';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('RoomMembers');

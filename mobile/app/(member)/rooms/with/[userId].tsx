@@ -1,1 +1,3 @@
-export { DirectRoom as default } from '@/screens/chat/DirectRoom';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('DirectRoom');

@@ -1,1 +1,3 @@
-export { NoShows as default } from '@/screens/trust/NoShows';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('NoShows');

@@ -1,1 +1,3 @@
-export { RateHost as default } from '@/screens/trust/RateHost';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('RateHost');

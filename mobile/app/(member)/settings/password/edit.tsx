@@ -1,1 +1,3 @@
-export { ChangePassword as default } from '@/screens/settings/ChangePassword';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ChangePassword');

@@ -1,1 +1,3 @@
-export { ActivityHistory as default } from '@/screens/profile/ActivityHistory';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ActivityHistory');

@@ -1,1 +1,3 @@
-export { MemberProfile as default } from '@/screens/profile/MemberProfile';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('MemberProfile');

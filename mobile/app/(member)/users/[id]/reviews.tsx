@@ -1,1 +1,3 @@
-export { Reviews as default } from '@/screens/profile/Reviews';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('Reviews');
