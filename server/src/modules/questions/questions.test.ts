@@ -4,7 +4,7 @@ import { memberRoutes } from '@hanin/contract/members';
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
-import { inboxOf } from '../../testing/meetups';
+import { inboxOf } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
@@ -12,9 +12,12 @@ import { answerContent, questionContent } from './content';
 import { eraseWritings } from './member-data';
 
 const server = await serverForFile();
-const planner = (currentRegionId = 'de-berlin') => server.member({ status: 'planning', homeRegionId: 'kr-seoul', currentRegionId });
-const answersTo = async (question, member, query = {}) => member.call(answerRoutes.list, { query: { questionId: question.id, ...query } });
-const titles = async (member, query = {}) => (await member.call(questionRoutes.list, { query })).items.map(({ title }) => title);
+const planner = (currentRegionId = 'de-berlin') =>
+  server.member({ status: 'planning', homeRegionId: 'kr-seoul', currentRegionId });
+const answersTo = async (question, member, query = {}) =>
+  member.call(answerRoutes.list, { query: { questionId: question.id, ...query } });
+const titles = async (member, query = {}) =>
+  (await member.call(questionRoutes.list, { query })).items.map(({ title }) => title);
 const scoreOf = async (member) => (await member.call(memberRoutes.me)).participationScore;
 const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 
@@ -22,11 +25,15 @@ test('an answer keeps the badge that it was written with, and no client can set 
   const [asker, local] = [await planner(), await server.member()];
   const question = await askQuestion(asker, { standing: 'resident' });
   await answerQuestion(local, question);
-  await asker.call(answerRoutes.create, { body: { questionId: question.id, body: '감사합니다', isResident: true, standing: 'resident' } });
+  await asker.call(answerRoutes.create, {
+    body: { questionId: question.id, body: '감사합니다', isResident: true, standing: 'resident' },
+  });
   await local.call(memberRoutes.update, { body: { homeRegionId: 'fr-paris' } });
   await answerQuestion(local, question);
   expect(question.author.standing).toBe('planning');
-  expect((await answersTo(question, asker)).items.map(({ isResident, author }) => [isResident, author.standing])).toEqual([
+  expect(
+    (await answersTo(question, asker)).items.map(({ isResident, author }) => [isResident, author.standing]),
+  ).toEqual([
     [true, 'resident'],
     [false, 'planning'],
     [false, 'traveller'],
@@ -34,8 +41,15 @@ test('an answer keeps the badge that it was written with, and no client can set 
 });
 
 test("the helpful answer leads, then residents' if they were asked, across pages", async () => {
-  const [asker, local, visitor] = [await planner(), await server.member(), await server.member({ homeRegionId: 'us-new-york' })];
-  for (const [audience, expected] of [['residents', 'cbda'], ['travellers', 'cabd']]) {
+  const [asker, local, visitor] = [
+    await planner(),
+    await server.member(),
+    await server.member({ homeRegionId: 'us-new-york' }),
+  ];
+  for (const [audience, expected] of [
+    ['residents', 'cbda'],
+    ['travellers', 'cabd'],
+  ]) {
     const question = await askQuestion(asker, { audience });
     await answerQuestion(visitor, question, 'a');
     await answerQuestion(local, question, 'b');
@@ -55,7 +69,10 @@ test("the mark is the asker's to move, never to themselves, and scores follow it
   const question = await askQuestion(asker);
   const [first, second] = [await answerQuestion(one, question), await answerQuestion(other, question)];
   const scores = async () => [await scoreOf(one), await scoreOf(other)];
-  expect(await inboxOf(asker)).toEqual([expect.stringContaining(other.user.nickname), expect.stringContaining(one.user.nickname)]);
+  expect(await inboxOf(asker)).toEqual([
+    expect.stringContaining(other.user.nickname),
+    expect.stringContaining(one.user.nickname),
+  ]);
   await refused(markHelpful(one, first), 'forbidden');
   await refused(markHelpful(asker, await answerQuestion(asker, question)), 'own_answer');
   await refused(markHelpful(asker, { id: first.id, questionId: (await askQuestion(asker)).id }), 'not_found');
@@ -95,7 +112,12 @@ test('only authors edit and delete, an edit keeps what it leaves out, and a retr
   await refused(askQuestion(other, { photoUrl: fields.photoUrl }), 'unknown_photo');
   await refused(other.call(questionRoutes.update, { params, body: { title: '남의 질문' } }), 'forbidden');
   await refused(other.call(questionRoutes.remove, { params }), 'forbidden');
-  expect(await asker.call(questionRoutes.update, { params, body: { title: '블루카드 질문' } })).toMatchObject({ ...fields, topic: 'visa', title: '블루카드 질문', editedAt: expect.any(String) });
+  expect(await asker.call(questionRoutes.update, { params, body: { title: '블루카드 질문' } })).toMatchObject({
+    ...fields,
+    topic: 'visa',
+    title: '블루카드 질문',
+    editedAt: expect.any(String),
+  });
   expect(await titles(other, { q: '블루카드' })).toEqual(['블루카드 질문']);
 
   const body = { id: randomUUID(), questionId: question.id, body: '답' };
@@ -110,7 +132,11 @@ test('only authors edit and delete, an edit keeps what it leaves out, and a retr
 test('filters, search and similar titles', async () => {
   const regionId = 'fr-paris';
   const [asker, local] = [await planner(regionId), await server.member({ homeRegionId: regionId })];
-  const [visa, food, rent] = ['체류증 갱신은 어떻게 하나요?', '한인 마트는 어디에 있나요?', '보증인 없이 집을 어떻게 구하나요?'];
+  const [visa, food, rent] = [
+    '체류증 갱신은 어떻게 하나요?',
+    '한인 마트는 어디에 있나요?',
+    '보증인 없이 집을 어떻게 구하나요?',
+  ];
   await markHelpful(asker, await answerQuestion(local, await askQuestion(asker, { regionId, title: visa })));
   await askQuestion(local, { regionId, title: food, topic: 'food', audience: 'travellers' });
   await answerQuestion(asker, await askQuestion(asker, { regionId, title: rent, topic: 'housing' }), '덧붙여요');
@@ -119,8 +145,12 @@ test('filters, search and similar titles', async () => {
   expect(await titles(local, { unanswered: true })).toEqual([rent, food]);
   expect(await titles(local, { helpful: true })).toEqual([visa]);
   expect(await titles(local, { askedAs: 'planning' })).toEqual([rent, visa]);
-  expect([await titles(local, { q: '한인마트'.normalize('NFD') }), await titles(local, { q: '%' })]).toEqual([[food], []]);
-  const similar = async (title) => (await local.call(questionRoutes.similar, { query: { title } })).items.map((item) => item.title);
+  expect([await titles(local, { q: '한인마트'.normalize('NFD') }), await titles(local, { q: '%' })]).toEqual([
+    [food],
+    [],
+  ]);
+  const similar = async (title) =>
+    (await local.call(questionRoutes.similar, { query: { title } })).items.map((item) => item.title);
   expect([await similar('체류증 연장 어떻게 하나요?'), await similar('어떻게 하나요?')]).toEqual([[visa], []]);
 });
 
@@ -131,7 +161,9 @@ test('a block or a hidden item removes it from lists, counts and previews', asyn
   await markHelpful(asker, await answerQuestion(rude, question));
   const theirs = await askQuestion(rude, { regionId });
   await reader.call(blockRoutes.block, { body: { userId: rude.id } });
-  expect((await reader.call(questionRoutes.list, { query: {} })).items).toMatchObject([{ id: question.id, answerCount: 0, helpful: null }]);
+  expect((await reader.call(questionRoutes.list, { query: {} })).items).toMatchObject([
+    { id: question.id, answerCount: 0, helpful: null },
+  ]);
   expect((await answersTo(question, reader)).items).toEqual([]);
   await refused(answerQuestion(reader, theirs), 'not_found');
 
@@ -144,12 +176,22 @@ test('a block or a hidden item removes it from lists, counts and previews', asyn
 test('guides are listed by helpful answers, hear of three questions a day, and stop on moving', async () => {
   const regionId = 'gb-london';
   const asker = await planner(regionId);
-  const [quiet, helper] = [await server.member({ homeRegionId: regionId }), await server.member({ homeRegionId: regionId })];
+  const [quiet, helper] = [
+    await server.member({ homeRegionId: regionId }),
+    await server.member({ homeRegionId: regionId }),
+  ];
   await markHelpful(asker, await answerQuestion(helper, await askQuestion(asker, { regionId })));
   await quiet.call(guideRoutes.save, { body: { topics: ['visa'] } });
   await helper.call(guideRoutes.save, { body: { topics: ['food'] } });
-  const listed = async (topic?) => (await asker.call(guideRoutes.list, { query: { topic } })).items.map(({ id, helpfulCount }) => [id, helpfulCount]);
-  expect([await listed(), await listed('visa')]).toEqual([[[helper.id, 1], [quiet.id, 0]], [[quiet.id, 0]]]);
+  const listed = async (topic?) =>
+    (await asker.call(guideRoutes.list, { query: { topic } })).items.map(({ id, helpfulCount }) => [id, helpfulCount]);
+  expect([await listed(), await listed('visa')]).toEqual([
+    [
+      [helper.id, 1],
+      [quiet.id, 0],
+    ],
+    [[quiet.id, 0]],
+  ]);
 
   await askQuestion(asker, { regionId, audience: 'travellers' });
   await askQuestion(asker, { regionId, topic: 'work' });
