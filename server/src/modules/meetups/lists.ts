@@ -1,78 +1,26 @@
 import type { meetupRoutes, MyMeetupRole } from '@hanin/contract/meetups';
-import { PAGE_SIZE, type Page, type ParsedInput } from '@hanin/contract/route';
+import type { Page, ParsedInput } from '@hanin/contract/route';
 import { addDays, weekdayOf } from '@hanin/contract/time';
-import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
-import { matchesSearch, searchValues } from '../../platform/database/search';
+import { searchValues } from '../../platform/database/search';
 import { keyset, toPage } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
 import { momentOf } from '../regions/wall-clock';
-import { cardColumns, toCard, viewerStanding, type Card, type CardRow } from './cards';
+import { cardColumns, toCard, type Card, type CardRow } from './cards';
 import { occurrenceFrom } from './schedule';
 import { rollWeeklyGroups } from './sweeps';
 import { attendances, meetups, sessions } from './tables';
+import { findUpcoming, soonestFirst, type Filter } from './upcoming-query';
 
-const soonestFirst = keyset('asc', meetups.startAt, meetups.id);
 const latestFirst = keyset('desc', meetups.startAt, meetups.id);
 const { placeholder } = sql;
 
-// The subquery hides the time from the planner, which otherwise never settles on one plan.
-const isRunning = sql`${meetups.phase} = 'active' and ${meetups.endAt} > (select ${placeholder('now')}::timestamptz)`;
-
-const FILTERS = {
-  type: eq(meetups.type, placeholder('type')),
-  category: eq(meetups.category, placeholder('category')),
-  q: matchesSearch(meetups),
-  hasSpots: lt(meetups.seatsTaken, meetups.capacity),
-  forMe: sql`${viewerStanding(placeholder('regionId'))} = any(${meetups.audiences})`,
-  from: gte(meetups.startAt, placeholder('from')),
-  to: lt(meetups.startAt, placeholder('until')),
-  /** Weekly groups whose coming session is before the days asked for, and that also meet on one of them. */
-  laterWeek: sql`${meetups.weekday} = any(${placeholder('weekdays')}::int[]) and ${meetups.startAt} < ${placeholder('from')}`,
-} satisfies Record<string, SQL>;
-
-type Filter = keyof typeof FILTERS;
-
-interface Statement {
-  execute(values: Record<string, unknown>): Promise<CardRow[]>;
-}
-
-interface Shape {
-  filters: Filter[];
-  /** Written into the statement: with a placeholder here, PostgreSQL plans it anew for every call. */
-  rows: number;
-}
-
-function selectUpcoming(db: Db, { filters, rows }: Shape): Statement & { prepare(name: string): Statement } {
-  return db
-    .select(cardColumns)
-    .from(meetups)
-    .innerJoin(users, eq(users.id, meetups.hostId))
-    .where(
-      and(
-        eq(meetups.regionId, placeholder('regionId')),
-        isRunning,
-        ...filters.map((name) => FILTERS[name]),
-        soonestFirst.after,
-        visibleTo(VIEWER, meetups.hidden),
-      ),
-    )
-    .orderBy(...soonestFirst.orderBy)
-    .limit(sql.raw(String(rows)) as unknown as number);
-}
-
-const preparedUpcoming = prepared(selectUpcoming);
-
-/** A search is planned for its words: a common one is best found in time order, and a rare one by its index. */
-function upcomingQuery(ctx: Context, filters: Filter[], limit: number): Statement {
-  const shape = { filters, rows: (limit > PAGE_SIZE.usual ? PAGE_SIZE.max : PAGE_SIZE.usual) + 1 };
-  return filters.includes('q') ? selectUpcoming(ctx.db, shape) : preparedUpcoming(ctx, shape);
-}
+const isRunning = and(sql`${meetups.phase} = 'active'`, gt(meetups.endAt, placeholder('now')));
 
 function toCardPage(now: Date, rows: CardRow[], limit: number): Page<CardRow & Card> {
   return toPage(
@@ -106,18 +54,15 @@ export async function listUpcoming(
     soonestFirst.values(query),
     q ? searchValues(q) : undefined,
   );
-  const within = upcomingQuery(
-    ctx,
-    [...chosen, ...(from ? (['from'] as const) : []), ...(to ? (['to'] as const) : [])],
-    query.limit,
-  );
-  if (!from) return toCardPage(now, await within.execute(values), query.limit);
+  const find = (...more: Filter[]): Promise<CardRow[]> => findUpcoming(ctx, [...chosen, ...more], query.limit, values);
+  const end: Filter[] = to ? ['to'] : [];
+  if (!from) return toCardPage(now, await find(...end), query.limit);
 
   const days = Array.from({ length: 7 }, (_, offset) => addDays(from, offset)).filter((day) => !to || day <= to);
   values.weekdays = days.map(weekdayOf);
   const [weekly, dated] = await Promise.all([
-    upcomingQuery(ctx, [...chosen, 'laterWeek'], query.limit).execute(values),
-    within.execute(values),
+    find(days.length === 1 ? 'laterWeekOneDay' : 'laterWeek'),
+    find('from', ...end),
   ]);
   const page = toCardPage(now, [...weekly, ...dated], query.limit);
   // The cursor is made, so a weekly group can now show the session that falls on the days asked for.
