@@ -14,7 +14,8 @@ import { serverForFile } from '../../testing/suite';
 const server = await serverForFile();
 beforeEach(() => server.setTime('2027-01-06T09:00Z'));
 
-const traveller = (fields = {}) => server.member({ status: 'traveller', homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin', ...fields });
+const traveller = (fields = {}) =>
+  server.member({ status: 'traveller', homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin', ...fields });
 const change = (member, body) => member.call(memberRoutes.update, { body });
 const enter = (member, regionId = 'de-berlin') => member.call(audienceRoutes.enterLounge, { body: { regionId } });
 const roomsOf = async (member) => (await member.call(chatRoutes.rooms, { query: {} })).items;
@@ -36,11 +37,19 @@ test('standing follows from any status and regions', async () => {
   const member = await server.member();
   const region = fc.constantFrom('de-berlin', 'fr-paris', 'kr-seoul');
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...STANDINGS), region, region, region, async (status, homeRegionId, currentRegionId, regionId) => {
-      await change(member, { status, homeRegionId, currentRegionId });
-      const away = status === 'planning' && regionId === currentRegionId ? 'planning' : 'traveller';
-      expect((await member.call(homeRoutes.read, { query: { regionId } })).standing).toBe(regionId === homeRegionId ? 'resident' : away);
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(...STANDINGS),
+      region,
+      region,
+      region,
+      async (status, homeRegionId, currentRegionId, regionId) => {
+        await change(member, { status, homeRegionId, currentRegionId });
+        const away = status === 'planning' && regionId === currentRegionId ? 'planning' : 'traveller';
+        expect((await member.call(homeRoutes.read, { query: { regionId } })).standing).toBe(
+          regionId === homeRegionId ? 'resident' : away,
+        );
+      },
+    ),
     { seed: 6, numRuns: 40 },
   );
 });
@@ -48,9 +57,14 @@ test('standing follows from any status and regions', async () => {
 test('home is free on the first day, then changes once in 30 days, even in a race', async () => {
   const member = await server.member();
   await change(member, { homeRegionId: 'fr-paris' });
-  expect(await change(member, { homeRegionId: 'gb-london' })).toMatchObject({ homeSince: member.user.createdAt, homeLockedUntil: null });
+  expect(await change(member, { homeRegionId: 'gb-london' })).toMatchObject({
+    homeSince: member.user.createdAt,
+    homeLockedUntil: null,
+  });
   await server.advance(DAY);
-  const outcomes = await Promise.allSettled(['jp-tokyo', 'kr-seoul'].map((homeRegionId) => change(member, { homeRegionId })));
+  const outcomes = await Promise.allSettled(
+    ['jp-tokyo', 'kr-seoul'].map((homeRegionId) => change(member, { homeRegionId })),
+  );
   expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'home_locked' } }]);
   const { homeRegionId, homeSince } = await member.call(memberRoutes.me);
   expect(homeSince).toMatch(/^2027-01-07/);
@@ -67,11 +81,18 @@ test('arriving makes a resident who is new in town for 90 days, within the home 
   const member = await traveller({ status: 'planning', moveMonth: '2027-03' });
   expect(member.user.moveMonth).toBe('2027-03');
   await server.advance(2 * DAY);
-  expect(await member.call(audienceRoutes.arrive)).toMatchObject({ status: 'resident', standing: 'resident', homeRegionId: 'de-berlin', moveMonth: null, newInTown: true });
+  expect(await member.call(audienceRoutes.arrive)).toMatchObject({
+    status: 'resident',
+    standing: 'resident',
+    homeRegionId: 'de-berlin',
+    moveMonth: null,
+    newInTown: true,
+  });
   await refused(member.call(audienceRoutes.arrive), 'no_destination');
   await change(member, { status: 'planning', currentRegionId: 'fr-paris' });
   await refused(member.call(audienceRoutes.arrive), 'home_locked');
-  const isNew = async () => (await (await server.member()).call(memberRoutes.profile, { params: { id: member.id } })).newInTown;
+  const isNew = async () =>
+    (await (await server.member()).call(memberRoutes.profile, { params: { id: member.id } })).newInTown;
   await server.advance(90 * DAY - HOUR);
   expect(await isNew()).toBe(true);
   await server.advance(HOUR);
@@ -98,7 +119,9 @@ test('trip dates and the month of a move reach no one else', async () => {
   ];
   expect(JSON.stringify(seen)).toContain(owner.id);
   expect(JSON.stringify(seen)).not.toContain('2027-05');
-  await expect(change(owner, { trip: { from: secret.to, to: secret.from } })).rejects.toMatchObject({ fields: { 'trip.to': expect.any(String) } });
+  await expect(change(owner, { trip: { from: secret.to, to: secret.from } })).rejects.toMatchObject({
+    fields: { 'trip.to': expect.any(String) },
+  });
 });
 
 test('a lounge is one muted room, for travellers only and for as long as they are', async () => {
@@ -129,5 +152,9 @@ test("a traveller leaves the lounge when the trip's last day ends there, and one
   await enter(member);
   await server.advance(HOUR);
   expect(await roomsOf(member)).toHaveLength(1);
-  expect(await member.call(audienceRoutes.endTrip)).toMatchObject({ status: 'resident', currentRegionId: 'kr-seoul', trip: null });
+  expect(await member.call(audienceRoutes.endTrip)).toMatchObject({
+    status: 'resident',
+    currentRegionId: 'kr-seoul',
+    trip: null,
+  });
 });

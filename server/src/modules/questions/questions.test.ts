@@ -4,7 +4,7 @@ import { memberRoutes } from '@hanin/contract/members';
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
-import { inboxOf } from '../../testing/notifications';
+import { inboxTexts } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
@@ -69,7 +69,7 @@ test("the mark is the asker's to move, never to themselves, and scores follow it
   const question = await askQuestion(asker);
   const [first, second] = [await answerQuestion(one, question), await answerQuestion(other, question)];
   const scores = async () => [await scoreOf(one), await scoreOf(other)];
-  expect(await inboxOf(asker)).toEqual([
+  expect(await inboxTexts(asker)).toEqual([
     expect.stringContaining(other.user.nickname),
     expect.stringContaining(one.user.nickname),
   ]);
@@ -89,7 +89,7 @@ test("the mark is the asker's to move, never to themselves, and scores follow it
   expect(await scores()).toEqual([0, 0]);
   await markHelpful(asker, first);
   await asker.call(questionRoutes.remove, { params: { id: question.id } });
-  expect([await scores(), await inboxOf(asker), await inboxOf(one)]).toEqual([[0, 0], [], []]);
+  expect([await scores(), await inboxTexts(asker), await inboxTexts(one)]).toEqual([[0, 0], [], []]);
 });
 
 test('marks given at the same moment leave exactly one answer scored', async () => {
@@ -126,7 +126,7 @@ test('only authors edit and delete, an edit keeps what it leaves out, and a retr
   await refused(asker.call(answerRoutes.remove, { params: { id: body.id } }), 'forbidden');
   await other.call(answerRoutes.update, { params: { id: body.id }, body: { body: '고친 답' } });
   expect((await answersTo(question, asker)).items.map((answer) => answer.body)).toEqual(['고친 답']);
-  expect(await inboxOf(asker)).toHaveLength(1);
+  expect(await inboxTexts(asker)).toHaveLength(1);
 });
 
 test('filters, search and similar titles', async () => {
@@ -168,7 +168,7 @@ test('a block or a hidden item removes it from lists, counts and previews', asyn
   await refused(answerQuestion(reader, theirs), 'not_found');
 
   await server.ctx.transaction(() => questionContent.setHidden(server.ctx, question.id, true));
-  expect([await titles(reader), await inboxOf(asker)]).toEqual([[], []]);
+  expect([await titles(reader), await inboxTexts(asker)]).toEqual([[], []]);
   await refused(answersTo(question, reader), 'not_found');
   expect((await asker.call(questionRoutes.detail, { params: { id: question.id } })).underReview).toBe(true);
 });
@@ -195,12 +195,12 @@ test('guides are listed by helpful answers, hear of three questions a day, and s
 
   await askQuestion(asker, { regionId, audience: 'travellers' });
   await askQuestion(asker, { regionId, topic: 'work' });
-  expect(await inboxOf(quiet)).toEqual([]);
+  expect(await inboxTexts(quiet)).toEqual([]);
   await Promise.all([1, 2, 3, 4, 5].map(() => askQuestion(asker, { regionId })));
-  expect(await inboxOf(quiet)).toHaveLength(3);
+  expect(await inboxTexts(quiet)).toHaveLength(3);
   await server.advance(DAY);
   await askQuestion(asker, { regionId });
-  expect(await inboxOf(quiet)).toHaveLength(4);
+  expect(await inboxTexts(quiet)).toHaveLength(4);
 
   await quiet.call(memberRoutes.update, { body: { homeRegionId: 'fr-paris' } });
   expect(await listed()).toEqual([[helper.id, 1]]);
@@ -214,5 +214,5 @@ test("erasing a member's words keeps others' answers and scores", async () => {
   await answerQuestion(leaver, question, '지울 말');
   await eraseWritings(server.ctx, leaver.id, { eraseText: true });
   expect((await answersTo(question, local)).items.map(({ body }) => body)).toEqual(['남는 답', '']);
-  expect([await titles(local), await inboxOf(local), await scoreOf(local)]).toEqual([[], [], 2]);
+  expect([await titles(local), await inboxTexts(local), await scoreOf(local)]).toEqual([[], [], 2]);
 });
