@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { closePopup, useOverlays } from '@/components/overlays/store';
+import { useOverlays } from '@/components/overlays/store';
 import { heldPart } from './held-photos';
 import { dropForgottenPhotos, HELD, pickPhotos } from './photos';
 
@@ -71,7 +71,7 @@ test('denied access offers the settings, and opens no picker', async () => {
   const picking = pickPhotos(5);
   await new Promise((resolve) => setTimeout(resolve));
   expect(useOverlays.getState().popup).toMatchObject({ confirmLabel: '설정 열기' });
-  closePopup(true);
+  useOverlays.getState().popup.answer(true);
   expect(await picking).toEqual([]);
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(picker.launchImageLibraryAsync).not.toHaveBeenCalled();
