@@ -13,6 +13,8 @@ export async function serveUntilStopped(app: App): Promise<string> {
       : error;
   });
   app.answerCalls?.((caller) => void answerAdmin(app.ctx, caller));
+  // Node ignores this signal of a file-size limit, so that the write fails instead. The folder lock's exit hook would not.
+  process.on('SIGXFSZ', () => undefined);
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => void (closing ??= app.close().then(() => process.exit())));

@@ -1,0 +1,56 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { authRoutes } from '@hanin/contract/auth';
+import { chatRoutes } from '@hanin/contract/chat';
+import { meetupRoutes } from '@hanin/contract/meetups';
+import { extract } from 'tar';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { callerFor } from './api-client';
+import { createApp } from './app';
+import { restore } from './commands/restore';
+import { createPostgresDatabase, POSTGRES_URL } from './testing/test-database';
+
+// A failure here means that members' data would not survive the upgrade. Add a migration; do not rewrite the sample.
+const SAMPLES = join(import.meta.dirname, '../stored-formats');
+
+describe.each(readdirSync(SAMPLES).filter((name) => /^\d/.test(name)))('what version %s stored', (version) => {
+  const facts = JSON.parse(readFileSync(join(SAMPLES, version, 'facts.json'), 'utf8'));
+
+  async function unpack() {
+    const cwd = mkdtempSync(join(tmpdir(), 'hanin-formats-'));
+    onTestFinished(() => rmSync(cwd, { recursive: true }));
+    await extract({ cwd, file: join(SAMPLES, version, 'installation.tar.br') });
+    return cwd;
+  }
+
+  async function expectSampleContent(environment) {
+    const app = await createApp({
+      environment: { ...environment, PORT: '0' },
+      clock: { now: () => new Date(facts.now) },
+    });
+    onTestFinished(() => app.close());
+    const url = await app.listen();
+    const { token, user } = await callerFor(url)(authRoutes.signIn, { body: facts });
+    expect(user.photoUrl).toBe(facts.photoUrl);
+    expect((await fetch(url + facts.photoUrl)).headers.get('content-type')).toBe('image/jpeg');
+    const meetup = await callerFor(url, token)(meetupRoutes.detail, { params: { id: facts.meetupId } });
+    expect(meetup.place.name).toBe(facts.placeName);
+    const { items } = await callerFor(url, token)(chatRoutes.messages, { params: { id: meetup.chatId } });
+    expect(items.at(-1).text).toBe(facts.text);
+  }
+
+  test('its data folder opens', async () => {
+    await expectSampleContent({ DATA_DIR: join(await unpack(), 'data') });
+  });
+
+  test('its backup restores', async () => {
+    const folder = await unpack();
+    const environment = {
+      DATA_DIR: join(folder, 'new'),
+      DATABASE_URL: POSTGRES_URL && (await createPostgresDatabase()),
+    };
+    await restore(environment, join(folder, 'backup'));
+    await expectSampleContent(environment);
+  });
+});
