@@ -54,7 +54,7 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
             >
               {isActive && <View style={styles.line} />}
               <Icon name={isActive ? icon : `${icon}-outline`} size={23} tone={tone} />
-              <Text as={isActive ? 'kicker' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text as={isActive ? 'kicker' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
                 {t(name)}
               </Text>
               <CountBadge count={count} style={styles.badge} />
@@ -74,6 +74,7 @@ const useStyles = themedStyles((palette) => ({
   bar: { borderTopWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: space.sm, gap: 2 },
+  label: { fontSize: 11, letterSpacing: -0.2 },
   line: { position: 'absolute', top: -1, width: 42, height: 2, backgroundColor: palette.accent },
   badge: { position: 'absolute', top: 4, left: '55%' },
 }));

@@ -39,7 +39,7 @@ export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapP
       Leaflet.circle([lat, lng], { ...line, radius: km * 1000, fill: false, dashArray: '4 4' }).addTo(created);
     const caption = Object.assign(document.createElement('span'), { textContent: name });
     Leaflet.circleMarker([lat, lng], { ...line, radius: 3, color: palette.muted, fillOpacity: 1 })
-      .bindTooltip(caption, { permanent: true, direction: 'bottom' })
+      .bindTooltip(caption, { permanent: true, direction: 'bottom', offset: [0, 10], opacity: 0.85 })
       .addTo(created);
     Leaflet.control.scale({ imperial: false }).addTo(created);
     // Leaflet focuses the map on a press, which would scroll it from under the finger.

@@ -1,10 +1,11 @@
 import { DECISION_AIM, type Case } from '@hanin/contract/moderation';
-import { HOUR } from '@hanin/contract/time';
+import { MINUTE } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/layout/Stack';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useSafetyNames } from '@/features/safety/strings';
+import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
 import { moderationStrings } from './strings';
@@ -12,6 +13,7 @@ import { moderationStrings } from './strings';
 export function CaseHeading({ item }: { item: Case }): ReactElement {
   const t = useStrings(moderationStrings);
   const { reasonName, targetName } = useSafetyNames();
+  const dates = useDates();
   const waited = Math.max(0, useNow() - Date.parse(item.queuedAt));
   const isWaiting = item.state === 'open' || item.state === 'appealed';
   return (
@@ -28,7 +30,7 @@ export function CaseHeading({ item }: { item: Case }): ReactElement {
       </Row>
       <Text as="detail" tone={isWaiting && waited > DECISION_AIM ? 'danger' : 'muted'}>
         {t('reportCount', { count: item.reports.length })}
-        {isWaiting && ` · ${t('waited', { hours: Math.floor(waited / HOUR) })}`}
+        {isWaiting && ` · ${t('waited', { span: dates.duration(Math.ceil(waited / MINUTE) || 1) })}`}
       </Text>
     </Column>
   );

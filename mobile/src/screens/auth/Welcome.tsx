@@ -13,7 +13,7 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
-  tagline: ['어느 도시에 있든,\n오늘 만날 사람이 있어요', 'Whichever city you are in,\nthere is someone to meet today'],
+  tagline: ['어느 도시에 있든,\n오늘 만날 사람이 있어요', 'In any city, someone to meet today'],
   resident: ['퇴근 후 번개부터 매주 만나는 모임까지', 'From a dinner tonight to a weekly club'],
   traveller: ['머무는 동안 함께할 동행과 현지 소식', 'Company and local news during your stay'],
   planning: ['먼저 살아 본 사람에게 바로 묻기', 'Ask the people who already live there'],
