@@ -29,7 +29,10 @@ test('check 10: three reports take a listing off the board and into the queue', 
   await expect(text(await open(seller, `/listings/${id}`), '지금은 나에게만 보여요')).toBeVisible();
 });
 
-test('check 12: offline, Boards shows its cached listings and the banner, and Post is disabled', async ({ server, open }) => {
+test('check 12: offline, Boards shows its cached listings and the banner, and Post is disabled', async ({
+  server,
+  open,
+}) => {
   const seller = await server.member({ nickname: '서아' });
   await postListing(seller, { title: '이케아 책장 가져가세요', price: 0 });
   const { title, body } = await postListing(seller, { photoUrls: [await uploadPhoto(server, seller)] });

@@ -6,7 +6,10 @@ import { choosePhotos } from './support/photos';
 
 const noise = { type: 'gaussian', mean: 128, sigma: 90 } as const;
 
-test('photos are compressed before upload, a failed upload keeps the draft, and the viewer pages', async ({ server, open }) => {
+test('photos are compressed before upload, a failed upload keeps the draft, and the viewer pages', async ({
+  server,
+  open,
+}) => {
   const heavy = await sharp({ create: { width: 2000, height: 1500, channels: 3, background: '#888', noise } })
     .jpeg({ quality: 95 })
     .toBuffer();
@@ -50,6 +53,9 @@ test('photos are compressed before upload, a failed upload keeps the draft, and 
   await snap(page, 'listing-photos');
   await button(page, '사진 1 / 3').click();
   await button(page, '다음 사진').click();
-  await expect(page.getByRole('dialog').getByRole('img', { name: '사진 2 / 3' })).toHaveJSProperty('naturalHeight', 900);
+  await expect(page.getByRole('dialog').getByRole('img', { name: '사진 2 / 3' })).toHaveJSProperty(
+    'naturalHeight',
+    900,
+  );
   await snap(page, 'viewer');
 });

@@ -7,5 +7,7 @@ export async function choosePhotos(page: Page, label: string, files?: Buffer[]) 
   const buffers = files ?? [await plainImage(900, 600).png().toBuffer()];
   const dialog = page.waitForEvent('filechooser');
   await button(page, label).click();
-  await (await dialog).setFiles(buffers.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })));
+  await (
+    await dialog
+  ).setFiles(buffers.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })));
 }

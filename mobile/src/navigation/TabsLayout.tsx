@@ -54,7 +54,13 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
             >
               {isActive && <View style={styles.line} />}
               <Icon name={isActive ? icon : `${icon}-outline`} size={23} tone={tone} />
-              <Text as={isActive ? 'kicker' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+              <Text
+                as={isActive ? 'kicker' : 'caption'}
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
                 {t(name)}
               </Text>
               <CountBadge count={count} style={styles.badge} />

@@ -62,9 +62,7 @@ test('a tap gives its link, also the tap that started the app, and only once', a
 
 test('reminders fall a day and two hours before, in the words of the region’s clock', async () => {
   await pushService.schedule(remindersFor([dinner], 'ko', NOW));
-  expect(
-    device.scheduled.map(({ trigger, content }) => [new Date(trigger.date).toISOString(), content.body]),
-  ).toEqual([
+  expect(device.scheduled.map(({ trigger, content }) => [new Date(trigger.date).toISOString(), content.body])).toEqual([
     ['2027-02-05T02:00:00.000Z', '2월 5일 (금) 오후 6:00에 만나요.'],
     ['2027-02-06T00:00:00.000Z', '2시간 뒤, 오후 6:00에 시작해요.'],
   ]);

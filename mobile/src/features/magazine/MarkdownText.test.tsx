@@ -18,7 +18,11 @@ test.each([
 
 test('HTML stays text, and only a web address becomes a link', () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  render(<MarkdownText source={`<b>굵게</b>\n\n[전화](tel:110) <sms:110> [파일](${UPLOAD}) [안내](https://example.com/a)`} />);
+  render(
+    <MarkdownText
+      source={`<b>굵게</b>\n\n[전화](tel:110) <sms:110> [파일](${UPLOAD}) [안내](https://example.com/a)`}
+    />,
+  );
   expect(screen.getByText('<b>굵게</b>')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('link'));
   expect(openURL.mock.calls).toEqual([['https://example.com/a']]);

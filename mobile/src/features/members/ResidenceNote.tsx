@@ -9,7 +9,10 @@ import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
-  since: ['{month}부터 {city} 거주민으로 등록 · 본인이 밝힌 정보예요', 'Listed as a resident of {city} since {month} · self-declared'],
+  since: [
+    '{month}부터 {city} 거주민으로 등록 · 본인이 밝힌 정보예요',
+    'Listed as a resident of {city} since {month} · self-declared',
+  ],
   newInTown: ['새 이웃', 'New in town'],
 });
 

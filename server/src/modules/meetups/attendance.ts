@@ -9,9 +9,9 @@ import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
 import { prepared } from '../../platform/database/prepared';
 import { found, Refusal } from '../../platform/refusal';
+import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { viewerStanding } from './cards';
 import { withMeetupLock } from './lock';
 import { announceMeetupChange, NEWS, refreshScreens, tell } from './notices';
 import { fillSeats, hasFreeSeat, moveAttendance, needsApproval } from './seats';
@@ -24,7 +24,7 @@ const joinerQuery = prepared((db) =>
   db
     .select({
       own: attendances,
-      standing: viewerStanding(meetups.regionId),
+      standing: standingOf(VIEWER, meetups.regionId),
       involved: sql<
         string[]
       >`array(select ${attendances.userId}::text from ${attendances} where ${ofMeetup} and ${inArray(attendances.state, OPEN_STATES)})`,

@@ -1,20 +1,12 @@
 import type { MeetupCard } from '@hanin/contract/meetups';
-import type { Standing } from '@hanin/contract/members';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
-import { standingIn, trustCard } from '../members/cards';
-import { users } from '../members/tables';
-import { VIEWER } from '../members/visibility';
+import { trustCard } from '../members/cards';
 import { regionOf } from '../regions/catalogue';
 import { areaAround } from './area';
 import { stateAt } from './state';
 import { meetups, type Meetup } from './tables';
 
 export type Card = z.input<typeof MeetupCard>;
-
-export function viewerStanding(regionId: SQLWrapper): SQL<Standing> {
-  return sql<Standing>`(select ${standingIn(regionId)} from ${users} where ${users.id} = ${VIEWER})`;
-}
 
 /** For a query that joins `users` as the host. */
 export const cardColumns = {

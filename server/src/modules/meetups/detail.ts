@@ -4,10 +4,10 @@ import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { found } from '../../platform/refusal';
-import { memberCard } from '../members/cards';
+import { memberCard, standingOf } from '../members/cards';
 import { blocks, users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { cardColumns, toCard, viewerStanding } from './cards';
+import { cardColumns, toCard } from './cards';
 import { needsApproval } from './seats';
 import { rollWeeklyGroups } from './sweeps';
 import { attendances, meetups, OPEN_STATES, sessions } from './tables';
@@ -24,7 +24,7 @@ export const meetupQuery = prepared((db) =>
       underReview: meetups.hidden,
       placeName: meetups.placeName,
       chatId: meetups.chatId,
-      standing: viewerStanding(meetups.regionId),
+      standing: standingOf(VIEWER, meetups.regionId),
       own: { id: attendances.id, state: attendances.state, skipping: attendances.skipping },
     })
     .from(meetups)

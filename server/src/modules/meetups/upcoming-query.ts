@@ -4,9 +4,10 @@ import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { matchesSearch } from '../../platform/database/search';
 import { keyset } from '../../platform/paging';
+import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { cardColumns, viewerStanding, type CardRow } from './cards';
+import { cardColumns, type CardRow } from './cards';
 import { meetups } from './tables';
 
 // The list must walk a region's index in time order and stop at a full page. PostgreSQL does that, on one
@@ -32,7 +33,7 @@ const FILTERS = {
   type: { checked: eq(meetups.type, placeholder('type')) },
   category: { checked: eq(meetups.category, placeholder('category')) },
   hasSpots: { checked: lt(meetups.seatsTaken, meetups.capacity) },
-  forMe: { checked: sql`${viewerStanding(placeholder('regionId'))} = any(${meetups.audiences})` },
+  forMe: { checked: sql`${standingOf(VIEWER, placeholder('regionId'))} = any(${meetups.audiences})` },
   from: { indexed: sql`${meetups.startAt} >= ${time('from')}` },
   to: { indexed: startsBefore(time('until')) },
   q: { indexed: matchesSearch(meetups) },
