@@ -59,7 +59,7 @@ test('check 9: a third urgent post is refused with the limit, and the draft stay
   expect(alerts).toHaveLength(2);
   await expect(text(await open(neighbour, alerts[0].link), '알렉산더 광장역이 통제됐어요')).toBeVisible();
 
-  await button(page, '메뉴').first().click();
+  await button(text(page, '알렉산더 광장역').locator('..'), '메뉴').click();
   await text(page.getByRole('dialog'), '삭제').click();
   await button(page.getByRole('dialog'), '삭제').click();
   await expect(text(page, '알렉산더 광장역')).toBeHidden();

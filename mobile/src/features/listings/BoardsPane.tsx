@@ -14,6 +14,7 @@ import { useMe } from '@/features/members/me';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { space } from '@/theme/metrics';
 import { useBoard } from './board';
 import { ListingTile } from './ListingTile';
@@ -39,6 +40,7 @@ export function BoardsPane(): ReactElement {
     { query: { regionId: useMe().currentRegionId, board, q } },
     { meta: { persist: q === '' } },
   );
+  useRefetchOnReturn(listings);
 
   const warning = (
     <Column style={styles.warning}>

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/state/PagedList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { space } from '@/theme/metrics';
 import { ArticleTile } from './ArticleTile';
 import { magazineStrings } from './strings';
@@ -34,6 +35,7 @@ export function MagazinePane(): ReactElement {
   const articles = usePagedApi(articleRoutes.list, {
     query: { state, regionId: state === 'published' ? currentRegionId : undefined },
   });
+  useRefetchOnReturn(articles);
   return (
     <>
       {isEditor && (

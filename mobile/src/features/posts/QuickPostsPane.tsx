@@ -7,6 +7,7 @@ import { PagedList } from '@/components/state/PagedList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { useNow } from '@/lib/useNow';
 import { QuickPostTile } from './QuickPostTile';
 import { postStrings } from './strings';
@@ -20,6 +21,7 @@ export function QuickPostsPane(): ReactElement {
   const t = useStrings(strings);
   const now = useNow();
   const posts = usePagedApi(postRoutes.list, { query: { regionId: useMe().currentRegionId } });
+  useRefetchOnReturn(posts);
   return (
     <>
       <PagedList
