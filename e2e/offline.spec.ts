@@ -1,3 +1,6 @@
+import { articleRoutes } from '@hanin/contract/magazine';
+import { postRoutes } from '@hanin/contract/posts';
+import { questionRoutes } from '@hanin/contract/questions';
 import type { Page } from '@playwright/test';
 import { hostMeetup } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
@@ -19,6 +22,34 @@ test('with no network the app starts, shows the saved feed and recovers', async 
   await page.context().setOffline(false);
   await expect(banner(page)).toHaveCount(0);
   await expect(button(page, '모임 만들기').first()).toBeEnabled();
+});
+
+test('Home and the community feeds each open from their saved copy', async ({ server, open }) => {
+  const [author, regionId] = [await server.member({ role: 'editor' }), 'de-berlin'];
+  const [post, question, article] = ['오늘 S반 파업이에요', '일요일에 여는 마트가 있나요?', '겨울 베를린 산책길'];
+  await author.call(postRoutes.create, { body: { text: post, urgent: true } });
+  await author.call(questionRoutes.create, { body: { regionId, audience: 'residents', title: question } });
+  await author.call(articleRoutes.create, {
+    body: { regionId, title: article, bodyMarkdown: '걸어요', state: 'published' },
+  });
+  const feeds = [
+    ['/', '/home', post],
+    ['/community?pane=questions', '/questions', question],
+    ['/community?pane=posts', '/quick-posts', post],
+    ['/community?pane=magazine', '/articles', article],
+  ];
+
+  const page = await open(await server.member());
+  for (const [path, route] of feeds) {
+    await page.goto(path);
+    await untilSaved(page, `"${route}"`);
+  }
+  await page.context().setOffline(true);
+  for (const [path, , words] of feeds) {
+    await page.goto(path);
+    await expect(text(page, words).first()).toBeVisible();
+    await expect(banner(page)).toBeVisible();
+  }
 });
 
 test('with the network up and the server down, a saved meetup shows and cannot be joined', async ({ server, open }) => {
