@@ -1,4 +1,4 @@
-/* global importScripts, caches */
+/* global importScripts */
 
 // Lets the web app start with no network. It keeps the built files and nothing of any member.
 // The list names every file by its hash, so a new build changes it and the browser installs afresh.

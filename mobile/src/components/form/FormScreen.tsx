@@ -7,7 +7,7 @@ import { feelSuccess } from '@/services/haptics';
 import { Button } from '../Button';
 import { Body, BottomBar, Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
-import { confirm, toast } from '../overlays/store';
+import { clearToast, confirm, toast } from '../overlays/store';
 
 const strings = defineStrings({
   discardTitle: ['작성 중인 내용을 버릴까요?', 'Discard what you wrote?'],
@@ -50,6 +50,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
   });
 
   function save(values: Output): Promise<void> {
+    clearToast();
     return submit(values).then(
       (result) => {
         isSaved.current = true;

@@ -32,7 +32,11 @@ export function toast(message: string): void {
   clearTimeout(toastTimer);
   useOverlays.setState({ toast: message });
   AccessibilityInfo.announceForAccessibility(message);
-  toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
+  toastTimer = setTimeout(clearToast, TOAST_MS);
+}
+
+export function clearToast(): void {
+  useOverlays.setState({ toast: null });
 }
 
 /** The one action sheet. Falsy items are left out, so that a condition can stand in the list. */

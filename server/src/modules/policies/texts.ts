@@ -115,8 +115,8 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['탈퇴하면 지워지는 것', 'What deletion removes'],
         [
-          '프로필, 이메일, 생년월일, 사진, 게시글, 동네 소식, 후기 글이 지워져요.',
-          'Your profile, email, birth date, photos, listings, quick posts and rating comments.',
+          '프로필, 이메일, 생년월일, 사진, 게시글, 동네 소식, 후기 글, 내가 쓴 매거진 기사가 지워져요.',
+          'Your profile, email, birth date, photos, listings, quick posts, rating comments and any magazine articles.',
         ],
       ],
       [
