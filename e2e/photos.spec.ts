@@ -27,6 +27,8 @@ test('photos are compressed before upload, a failed upload keeps the draft, and 
   await field(page, '내용').fill('작년에 샀어요.');
   await choosePhotos(page, '사진 추가', [Buffer.from('just text')]);
   await expect(page.getByRole('alert')).toContainText('사진으로 읽을 수 없는 파일이에요');
+  // What the browser cannot read goes to the server, which might, and there this one was refused.
+  expect(sent.splice(0)).toHaveLength(1);
 
   await page.route('**/api/media', (route) => route.abort());
   await choosePhotos(page, '사진 추가', [heavy]);

@@ -508,6 +508,7 @@ CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> s
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_changed" ON "messages" USING btree ("room_id","changed_at_seq") WHERE "messages"."changed_at_seq" is not null;--> statement-breakpoint
+CREATE INDEX "messages_by_card" ON "messages" USING btree (("about" ->> 'link')) WHERE "messages"."about" is not null;--> statement-breakpoint
 CREATE INDEX "past_stays_by_user" ON "past_stays" USING btree ("user_id","room_id");--> statement-breakpoint
 CREATE INDEX "room_members_by_user" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_one_per_pair" ON "rooms" USING btree ("pair");--> statement-breakpoint

@@ -78,7 +78,7 @@ async function busyMember() {
 
   await member.call(postRoutes.create, { body: { text: PERSONAL, urgent: true, photoUrl: await photo() } });
   const listing = await member.call(listingRoutes.create, {
-    body: { board: 'secondhand', regionId, title: '책상', body: PERSONAL, price: 5, photoUrls: [await photo()] },
+    body: { board: 'secondhand', regionId, title: PERSONAL, body: PERSONAL, price: 5, photoUrls: [await photo()] },
   });
   await member.call(articleRoutes.create, {
     body: {

@@ -1,5 +1,5 @@
 import { chatErrors, chatEvents, DELETE_WITHIN_MS } from '@hanin/contract/chat';
-import { and, eq, isNull, lt, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/refusal';
 import { releasePhotos } from '../media/photos';
@@ -7,9 +7,20 @@ import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
 import { lockRoom } from './membership';
 import { findMessage, notWithheldFrom, type MessageRow } from './message-rows';
-import { messages, roomMembers } from './tables';
+import { messages, roomMembers, rooms } from './tables';
 
 export const WIPED = { state: 'deleted', text: null, photoUrl: null, about: null } as const;
+
+/** Takes the cards that lead to these app paths off every message, once their items are gone. */
+export async function dropCards(ctx: Context, links: string[]): Promise<void> {
+  await ctx.db
+    .update(messages)
+    .set({
+      about: null,
+      changedAtSeq: sql`(select ${rooms.lastSeq} from ${rooms} where ${rooms.id} = ${messages.roomId})`,
+    })
+    .where(and(sql`${messages.about} is not null`, inArray(sql`${messages.about} ->> 'link'`, links)));
+}
 
 /** Changes a message that is not deleted, and tells those who may see it. Runs in a transaction. */
 async function change(

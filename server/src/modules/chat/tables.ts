@@ -112,6 +112,9 @@ export const messages = pgTable(
     index('messages_changed')
       .on(table.roomId, table.changedAtSeq)
       .where(sql`${table.changedAtSeq} is not null`),
+    index('messages_by_card')
+      .on(sql`(${table.about} ->> 'link')`)
+      .where(sql`${table.about} is not null`),
     check('messages_state', oneOf(table.state, MESSAGE_STATES)),
   ],
 );

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';
 import { found, Refusal } from '../../platform/refusal';
+import { dropCards } from '../chat/retraction';
 import { attachPhotos, releasePhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { findListing } from './lists';
@@ -63,8 +64,12 @@ export function updateListing(ctx: Context, viewerId: string, id: string, change
 
 /** Deletes listings with their photos. Call in a transaction. */
 export async function removeListings(ctx: Context, which: SQL): Promise<void> {
-  for (const { id } of await ctx.db.delete(listings).where(which).returning({ id: listings.id }))
-    await releasePhotos(ctx, { kind: 'listing', id });
+  const removed = await ctx.db.delete(listings).where(which).returning({ id: listings.id });
+  for (const { id } of removed) await releasePhotos(ctx, { kind: 'listing', id });
+  await dropCards(
+    ctx,
+    removed.map(({ id }) => `/listings/${id}`),
+  );
 }
 
 export function deleteListing(ctx: Context, viewerId: string, id: string): Promise<void> {

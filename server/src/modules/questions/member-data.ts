@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
+import { dropCards } from '../chat/retraction';
 import { retractNotifications } from '../notifications/notify';
 import { readGuideTopics } from './guides';
 import { retractAnswerNotices } from './notices';
@@ -20,7 +21,11 @@ export async function eraseWritings(
     .returning({ id: questions.id });
   if (!eraseText) return;
   await ctx.db.update(answers).set({ body: '' }).where(eq(answers.authorId, userId));
-  // Notices quote the title.
+  // Notices and chat cards quote the title.
+  await dropCards(
+    ctx,
+    asked.map(({ id }) => `/questions/${id}`),
+  );
   for (const { id } of asked) {
     await retractNotifications(ctx, `question:${id}`);
     await retractAnswerNotices(ctx, id);
