@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { keyPressFor } from './key-press';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -10,6 +11,7 @@ export function Touchable({ style, role = 'button', ...rest }: Props): ReactElem
   return (
     <Pressable
       role={role}
+      {...keyPressFor(role)}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />
