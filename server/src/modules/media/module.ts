@@ -12,14 +12,12 @@ import { photos } from './tables';
 const UPLOAD_RATE: RateRule = { name: 'upload', points: 200, seconds: 3600 };
 
 async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file({ limits: { fileSize: PHOTO_LIMITS.uploadBytes, files: 1, parts: 10 } });
-    return await found(file).toBuffer();
-  } catch (error) {
-    throw new Refusal(
-      (error as { statusCode?: number }).statusCode === 413 ? mediaErrors.photo_too_large : mediaErrors.not_a_photo,
-    );
-  }
+  const limits = { fileSize: PHOTO_LIMITS.uploadBytes, files: 1, parts: 10 };
+  const part = await request.file({ limits }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  // When the limit falls between two chunks, `toBuffer` gives the cut file without an error.
+  if (part?.file.truncated) throw new Refusal(mediaErrors.photo_too_large);
+  return found(bytes, mediaErrors.not_a_photo);
 }
 
 export const mediaModule: Module = {
