@@ -28,3 +28,8 @@ jest.mock('expo-secure-store', () => {
 jest.mock('react-native-get-random-values', () => ({}));
 // FlashList draws only the rows that fit, and nothing has a size here.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// The preset poses as Expo Go, where Android has no notifications. These tests are of a real build.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));

@@ -50,6 +50,13 @@ export async function refreshTopics(topics: readonly string[]): Promise<void> {
   await queryClient.invalidateQueries(filters);
 }
 
+/** A fetch that is under way may predate what was missed. It finishes, so that its screen shows, and then runs again. */
+export async function refreshEverything(): Promise<void> {
+  const underWay = new Set<unknown>(queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' }));
+  await queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.constant !== true }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ predicate: (query) => underWay.has(query) && query.meta?.constant !== true });
+}
+
 export async function clearQueries(): Promise<void> {
   queryClient.clear();
   await persistOptions.persister.removeClient();

@@ -6,7 +6,7 @@ import type * as z from 'zod';
 import { currentLanguage } from '@/i18n/language';
 import { REQUEST_TIMEOUT_MS } from './api';
 import { reportReachable } from './connectivity';
-import { queryClient, refreshTopics } from './query-client';
+import { refreshEverything, refreshTopics } from './query-client';
 import { SERVER_URL } from './server-url';
 import { currentSession, endSession } from './session';
 
@@ -46,10 +46,7 @@ export function stayConnected(): () => void {
   function onConnect(): void {
     reportReachable(true);
     // Whatever was announced while there was no connection is lost.
-    void queryClient.invalidateQueries(
-      { predicate: (query) => query.meta?.constant !== true },
-      { cancelRefetch: false },
-    );
+    void refreshEverything();
   }
   function onConnectError(error: Error & { data?: ErrorDetail }): void {
     if (error.data?.code === commonErrors.unauthenticated.code) void endSession();

@@ -21,7 +21,7 @@ import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
 import { api } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { refreshEverything } from '@/services/query-client';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
@@ -62,7 +62,7 @@ export function ReportForm(): ReactElement {
   async function submit(body: NewReport): Promise<void> {
     await api(safetyRoutes.report, { body });
     // This report may be the one that hides the item.
-    void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.constant !== true });
+    void refreshEverything();
     if (alsoBlock && subject) await blockMember(subject.authorId);
   }
   function leave(): void {
