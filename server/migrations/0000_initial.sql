@@ -72,6 +72,7 @@ CREATE TABLE "rooms" (
 	"meetup_id" uuid,
 	"region_id" text,
 	"notice" text,
+	"notice_author_id" uuid,
 	"pair" text,
 	"starter_id" uuid,
 	"answered" boolean DEFAULT false NOT NULL,

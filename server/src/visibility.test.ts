@@ -1,10 +1,15 @@
+import { accountRoutes } from '@hanin/contract/account';
 import { blockRoutes } from '@hanin/contract/blocks';
+import { chatRoutes } from '@hanin/contract/chat';
 import { requestFor } from '@hanin/contract/client';
+import { meetupRoutes } from '@hanin/contract/meetups';
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { safetyRoutes } from '@hanin/contract/safety';
 import { expect, test } from 'vitest';
+import { hostMeetup, joinMeetup } from './testing/meetups';
 import { paramsFor, routesOf, writeOneOfEach } from './testing/scene';
 import { serverForFile } from './testing/suite';
+import { TEST_PASSWORD } from './testing/test-server';
 
 const server = await serverForFile();
 const moderator = await server.member({ role: 'moderator' });
@@ -42,6 +47,13 @@ const KINDS = { meetup: 'meetups', question: 'questions', answer: 'answers', pos
 test.each([
   ['차단한사람', (viewer, author) => viewer.call(blockRoutes.block, { body: { userId: author.id } })],
   ['차단당한쪽', (viewer, author) => author.call(blockRoutes.block, { body: { userId: viewer.id } })],
+  [
+    '정지후탈퇴',
+    async (_viewer, author) => {
+      await sanction('user', author.id, 'ban');
+      await author.call(accountRoutes.close, { body: { password: TEST_PASSWORD } });
+    },
+  ],
   ['영구정지됨', (_viewer, author) => sanction('user', author.id, 'ban')],
   [
     '숨겨진내용',
@@ -57,4 +69,16 @@ test.each([
   );
   await withdraw(viewer, author, scene);
   expect(await routesShowing(words, viewer, scene)).toEqual([]);
+});
+
+test("a host's pinned notice goes with a block or a ban", async () => {
+  const [host, blocker, guest] = await Promise.all([1, 2, 3].map(() => server.member()));
+  const meetup = await hostMeetup(host);
+  for (const member of [blocker, guest]) await joinMeetup(member, meetup);
+  await blocker.call(blockRoutes.block, { body: { userId: host.id } });
+  await host.call(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text: '먼저 입금하세요' } });
+  const noticeFor = async (member) => (await member.call(chatRoutes.room, { params: { id: meetup.chatId } })).notice;
+  expect([await noticeFor(blocker), await noticeFor(guest)]).toEqual([null, '먼저 입금하세요']);
+  await sanction('user', host.id, 'ban');
+  expect(await noticeFor(guest)).toBeNull();
 });

@@ -32,8 +32,11 @@ export function closeAccount(ctx: Context, userId: string, choices: { eraseText:
   return ctx.transaction(async () => {
     // First, so that a second request waits here for these rows.
     await endAllSignIns(ctx, userId);
+    // What a ban hid would show again as a deleted user's, so it goes whatever the member chose.
+    const [user] = await ctx.db.select({ accountState: users.accountState }).from(users).where(eq(users.id, userId));
+    const eraseText = choices.eraseText || user?.accountState === 'banned';
     for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
-    for (const module of ctx.modules) await module.erase?.(ctx, userId, choices);
+    for (const module of ctx.modules) await module.erase?.(ctx, userId, { eraseText });
     await ctx.db.update(users).set(BLANK_MEMBER).where(eq(users.id, userId));
   });
 }

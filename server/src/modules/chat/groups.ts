@@ -23,7 +23,7 @@ export async function createGroup(ctx: Context, { kind = 'group', ...group }: Gr
 async function changeGroup(
   ctx: Context,
   roomId: string,
-  change: { title: string } | { notice: string | null },
+  change: { title: string } | { notice: string | null; noticeAuthorId: string | null },
 ): Promise<void> {
   await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
   const members = await ctx.db
@@ -41,8 +41,8 @@ export function renameGroup(ctx: Context, roomId: string, title: string): Promis
 }
 
 /** Every member sees the notice, whenever they joined. */
-export function setNotice(ctx: Context, roomId: string, text: string | null): Promise<void> {
-  return changeGroup(ctx, roomId, { notice: text || null });
+export function setNotice(ctx: Context, roomId: string, text: string | null, authorId?: string): Promise<void> {
+  return changeGroup(ctx, roomId, { notice: text || null, noticeAuthorId: authorId ?? null });
 }
 
 /** Does nothing for someone who is in the room already. A full lounge refuses with `room_full`. */

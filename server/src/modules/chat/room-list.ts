@@ -6,7 +6,7 @@ import { prepared } from '../../platform/database/prepared';
 import { keyset, toPage } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 import { users } from '../members/tables';
-import { VIEWER } from '../members/visibility';
+import { notBlocked, VIEWER } from '../members/visibility';
 import { isOpenTo, ROOM } from './membership';
 import { cardInRoom, messageColumns, messageIsVisible, signed } from './message-rows';
 import { messages, roomMembers, rooms } from './tables';
@@ -41,7 +41,9 @@ const roomsQuery = prepared((db, one: boolean) =>
       meetupId: rooms.meetupId,
       regionId: rooms.regionId,
       peer: cardInRoom,
-      notice: rooms.notice,
+      notice: sql<
+        string | null
+      >`case when ${rooms.noticeAuthorId} is null or ${notBlocked(VIEWER, rooms.noticeAuthorId)} then ${rooms.notice} end`,
       muted: roomMembers.muted,
       memberCount: sql<number>`(select count(*)::int from ${roomMembers} others where others.room_id = ${rooms.id})`,
       unread,

@@ -27,6 +27,8 @@ export const rooms = pgTable(
     /** Where the standing of its members is taken. A direct room has none. */
     regionId: text(),
     notice: text(),
+    /** A block hides the notice like its author's messages. */
+    noticeAuthorId: uuid(),
     /** A direct room's two member ids, sorted. */
     pair: text(),
     starterId: uuid().references(() => users.id),

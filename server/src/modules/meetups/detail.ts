@@ -21,7 +21,7 @@ export const meetupQuery = prepared((db) =>
       ...cardColumns,
       description: meetups.description,
       joinQuestion: meetups.joinQuestion,
-      underReview: meetups.hidden,
+      underReview: sql<boolean>`${meetups.hidden} and ${meetups.phase} = 'active'`,
       placeName: meetups.placeName,
       chatId: meetups.chatId,
       standing: standingOf(VIEWER, meetups.regionId),

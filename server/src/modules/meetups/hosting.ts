@@ -68,7 +68,9 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
 
 export function pinNotice(ctx: Context, viewerId: string, id: string, text: string | null): Promise<void> {
   return asHost(ctx, viewerId, id, async (meetup) => {
-    await setNotice(ctx, meetup.chatId, text || null);
-    if (text) await tellGroup(ctx, meetup, NEWS.noticePinned);
+    await setNotice(ctx, meetup.chatId, text || null, viewerId);
+    if (!text) return;
+    await postSystemLine(ctx, meetup.chatId, NEWS.noticePinned);
+    await tell(ctx, meetup, await attendeesOf(ctx, meetup), NEWS.noticePinned, { actorId: viewerId });
   });
 }

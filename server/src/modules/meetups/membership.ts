@@ -3,6 +3,7 @@ import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
 import { removeFromGroup, setNotice } from '../chat/groups';
 import { photos } from '../media/tables';
+import { users } from '../members/tables';
 import { takeStep } from './attendance';
 import { callOff } from './hosting';
 import { withMeetupLock } from './lock';
@@ -28,6 +29,7 @@ export async function withdrawMember(ctx: Context, userId: string): Promise<void
   for (const { id } of hosted) {
     await withMeetupLock(ctx, id, async (meetup) => {
       if (meetup.phase === 'active') await callOff(ctx, meetup);
+      await setNotice(ctx, meetup.chatId, null);
       await removeFromGroup(ctx, meetup.chatId, userId);
     });
   }
@@ -41,7 +43,10 @@ export async function eraseMember(ctx: Context, userId: string): Promise<void> {
     select from ${photos} where ${photos.ownerId} = ${userId} and strpos(url, ${photos.id}::text) > 0))`;
   await ctx.db.update(meetups).set({ photoUrls: othersPhotos }).where(inArray(meetups.id, attended));
   await ctx.db.delete(attendances).where(eq(attendances.userId, userId));
+  const wasBanned = (await ctx.db.$count(users, and(eq(users.id, userId), eq(users.accountState, 'banned')))) > 0;
   const blank = {
+    // What the ban hid stays hidden.
+    ...(wasBanned && { hidden: true }),
     description: '',
     placeName: '',
     lat: 0,

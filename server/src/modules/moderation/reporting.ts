@@ -59,7 +59,10 @@ async function takeSnapshot(
   const snapshot = found(await kindOf(ctx, target.targetType).snapshot(ctx, viewer, target.targetId));
   if (snapshot.authorId === viewer.id) throw new Refusal(safetyErrors.own_content);
   const author = await ctx.db
-    .select({ nickname: users.nickname, isVisible: sql<boolean>`${visibleTo(viewer.id)}` })
+    .select({
+      nickname: users.nickname,
+      isVisible: sql<boolean>`${visibleTo(viewer.id)} and ${users.accountState} <> 'deleted'`,
+    })
     .from(users)
     .where(eq(users.id, snapshot.authorId));
   return { ...snapshot, ...only(author) };
