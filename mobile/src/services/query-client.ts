@@ -54,7 +54,9 @@ export async function refreshTopics(topics: readonly string[]): Promise<void> {
 export async function refreshEverything(): Promise<void> {
   const underWay = new Set<unknown>(queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' }));
   await queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.constant !== true }, { cancelRefetch: false });
-  await queryClient.invalidateQueries({ predicate: (query) => underWay.has(query) && query.meta?.constant !== true });
+  await queryClient.invalidateQueries({
+    predicate: (query) => underWay.has(query) && query.state.status === 'success' && query.meta?.constant !== true,
+  });
 }
 
 export async function clearQueries(): Promise<void> {
