@@ -1,6 +1,7 @@
 import { mediaErrors, PHOTO_LIMITS } from '@hanin/contract/media';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../platform/refusal';
+import { decodeHeic } from './heic';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
@@ -13,8 +14,7 @@ async function open(bytes: Buffer): Promise<Sharp> {
     return sharp(bytes, { limitInputPixels: PHOTO_LIMITS.pixels, failOn: 'error' }).autoOrient();
 
   // sharp reads a HEIC's header but cannot decode it.
-  const { default: decodeHeic } = await import('heic-decode');
-  const { data, ...size } = await decodeHeic({ buffer: bytes });
+  const { data, ...size } = await decodeHeic(bytes);
   return sharp(data, { raw: { ...size, channels: 4 } });
 }
 

@@ -1,14 +1,17 @@
 import { PHOTO_PATH } from '@hanin/contract/media';
 import { DAY } from '@hanin/contract/time';
-import { and, eq, exists, lte, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, lte, ne, notInArray, notLike, or, sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { filesOf } from '../../platform/files/store';
+import { users } from '../members/tables';
 import { encodePhoto } from './encoding';
+import { TAKEN_DOWN } from './photos';
 import { isSigned } from './signing';
 import { photos, photoUses } from './tables';
+import { inTurn } from './turns';
 
 /** Long enough for a saved draft to be finished. */
 const DRAFT_LIFETIME = 7 * DAY;
@@ -23,7 +26,8 @@ async function removePhoto(ctx: Context, id: string): Promise<void> {
 
 /** The row comes first, so that the sweep finds the files of an upload that was cut short. */
 export async function storePhoto(ctx: Context, ownerId: string, bytes: Buffer): Promise<string> {
-  const { full, small } = await encodePhoto(bytes);
+  // One at a time for each member, so that no one's uploads fill the threads that all members share.
+  const { full, small } = await inTurn(ownerId, () => encodePhoto(bytes));
   const { id } = only(
     await ctx.db
       .insert(photos)
@@ -40,17 +44,24 @@ export async function storePhoto(ctx: Context, ownerId: string, bytes: Buffer): 
   return urlOf(id);
 }
 
+const isPublicUse = and(notInArray(photoUses.kind, PRIVATE_USES), notLike(photoUses.kind, `${TAKEN_DOWN}%`));
+
 const servableQuery = prepared((db, signed: boolean) => {
   const uses = db
     .select()
     .from(photoUses)
-    .where(
-      and(eq(photoUses.photoId, sql.placeholder('id')), signed ? undefined : notInArray(photoUses.kind, PRIVATE_USES)),
-    );
+    .where(and(eq(photoUses.photoId, sql.placeholder('id')), signed ? undefined : isPublicUse));
   return db
     .select({ id: photos.id })
     .from(photos)
-    .where(and(eq(photos.id, sql.placeholder('id')), or(eq(photos.isDraft, true), exists(uses))));
+    .innerJoin(users, eq(users.id, photos.ownerId))
+    .where(
+      and(
+        eq(photos.id, sql.placeholder('id')),
+        or(eq(photos.isDraft, true), exists(uses)),
+        signed ? undefined : ne(users.accountState, 'banned'),
+      ),
+    );
 });
 
 export async function readPhoto(ctx: Context, name: string, query: Record<string, unknown>): Promise<Buffer | null> {
@@ -70,4 +81,10 @@ export function discardDuePhotos(ctx: Context): Promise<void> {
       .for('update', { skipLocked: true });
     for (const { id } of due) await removePhoto(ctx, id);
   });
+}
+
+/** The store's keys of the photos that something uses, without their thumbnails. */
+export async function keptPhotoFiles(ctx: Context): Promise<string[]> {
+  const kept = await ctx.db.select({ id: photos.id }).from(photos).where(isNull(photos.discardAt));
+  return kept.map(({ id }) => `${id}.jpg`);
 }

@@ -2,12 +2,15 @@ import { readFileSync } from 'node:fs';
 import { thumbnailOf } from '@hanin/contract/media';
 import { memberRoutes } from '@hanin/contract/members';
 import { DAY } from '@hanin/contract/time';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { filesOf } from '../../platform/files/store';
 import { plainImage, uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
-import { attachPhotos, erasePhotosOf, holdPhotos, signPhotoUrl } from './photos';
+import { startTestServer } from '../../testing/test-server';
+import { users } from '../members/tables';
+import { attachPhotos, erasePhotosOf, holdPhotos, releasePhotos, setPhotosTakenDown, signPhotoUrl } from './photos';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -67,6 +70,48 @@ test('a chat photo needs a signature, which expires', async () => {
   ]);
   await server.advance(2 * DAY);
   expect(await statusOf(signed)).toBe(404);
+});
+
+test('a photo that is taken down needs a signature until it is restored, and still goes with its item', async () => {
+  const url = await uploadPhoto(server, member);
+  const use = { kind: 'listing', id: 'hidden' };
+  const statuses = () => Promise.all([url, thumbnailOf(url), signPhotoUrl(ctx, url)].map(statusOf));
+  await attachPhotos(ctx, member.id, use, [url]);
+  await setPhotosTakenDown(ctx, use, true);
+  await attachPhotos(ctx, member.id, use, [url]);
+  expect(await statuses()).toEqual([404, 404, 200]);
+  await setPhotosTakenDown(ctx, use, false);
+  expect(await statuses()).toEqual([200, 200, 200]);
+  await setPhotosTakenDown(ctx, use, true);
+  await releasePhotos(ctx, use);
+  expect(await statuses()).toEqual([404, 404, 404]);
+});
+
+test("a banned member's photos need a signature", async () => {
+  const banned = await server.member();
+  const [photoUrl, draft] = [await uploadPhoto(server, banned), await uploadPhoto(server, banned)];
+  await banned.call(memberRoutes.update, { body: { photoUrl } });
+  await ctx.db.update(users).set({ accountState: 'banned' }).where(eq(users.id, banned.id));
+  expect(await Promise.all([photoUrl, draft, signPhotoUrl(ctx, photoUrl)].map(statusOf))).toEqual([404, 404, 200]);
+});
+
+test('uploads that come together all end, whatever becomes of the others', async () => {
+  const heic = readFileSync(new URL('sample.heic', import.meta.url));
+  const misnamed = Buffer.concat([heic.subarray(0, 8), Buffer.from('heim'), heic.subarray(12)]);
+  const outcomes = await Promise.allSettled([heic, misnamed, Buffer.from('글'), heic].map((bytes) => stored(bytes)));
+  expect(outcomes.map(({ value, reason }) => value?.width ?? reason.code)).toEqual([
+    96,
+    'not_a_photo',
+    'not_a_photo',
+    96,
+  ]);
+});
+
+test('downloads have a rate limit', async ({ onTestFinished }) => {
+  const strict = await startTestServer({ environment: { RATE_LIMIT_SCALE: '0.0001' } });
+  onTestFinished(() => strict.close());
+  const url = strict.url + (await uploadPhoto(strict, await strict.member()));
+  expect([(await fetch(url)).status, (await fetch(url)).status]).toEqual([200, 429]);
 });
 
 test('replaced and never-used photos are cleared', async () => {

@@ -10,6 +10,8 @@ import { loadSigningKey, signPhotoUrl } from './signing';
 import { photos } from './tables';
 
 const UPLOAD_RATE: RateRule = { name: 'upload', points: 200, seconds: 3600 };
+/** Per address, with room for 50 people who scroll through photos on one café network. */
+const DOWNLOAD_RATE: RateRule = { name: 'photo', points: 6000, seconds: 30 };
 
 async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   const limits = { fileSize: PHOTO_LIMITS.uploadBytes, files: 1, parts: 10 };
@@ -34,7 +36,8 @@ export const mediaModule: Module = {
     http.get<{ Params: { name: string }; Querystring: Record<string, unknown> }>(
       '/media/:name',
       { schema: { hide: true } },
-      async ({ params, query }, reply) => {
+      async ({ ip, params, query }, reply) => {
+        await ctx.limiter.consume(DOWNLOAD_RATE, ip);
         const bytes = found(await readPhoto(ctx, params.name, query));
         return reply.type('image/jpeg').header('cache-control', 'private, max-age=86400').send(bytes);
       },

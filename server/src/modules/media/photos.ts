@@ -13,7 +13,11 @@ export interface PhotoUse {
   id: string;
 }
 
-const ofUse = (use: PhotoUse): SQL | undefined => and(eq(photoUses.kind, use.kind), eq(photoUses.itemId, use.id));
+/** Put before the kind of a use while a moderator's decision hides its item. */
+export const TAKEN_DOWN = 'taken-down ';
+
+const ofUse = ({ kind, id }: PhotoUse): SQL | undefined =>
+  and(inArray(photoUses.kind, [kind, TAKEN_DOWN + kind]), eq(photoUses.itemId, id));
 
 /** Takes the photos' row locks, which orders this against the sweep and against a release. */
 async function addUses(ctx: Context, use: PhotoUse, ids: string[], ownerId?: string): Promise<number> {
@@ -75,6 +79,14 @@ export async function holdPhotos(ctx: Context, use: PhotoUse, urls: readonly str
 
 export function releasePhotos(ctx: Context, use: PhotoUse): Promise<void> {
   return ctx.transaction(() => dropUses(ctx, ofUse(use)));
+}
+
+/** A photo that is taken down is kept, but served only by a signed URL, so that a shared address stops working. */
+export async function setPhotosTakenDown(ctx: Context, use: PhotoUse, isTakenDown: boolean): Promise<void> {
+  await ctx.db
+    .update(photoUses)
+    .set({ kind: isTakenDown ? TAKEN_DOWN + use.kind : use.kind })
+    .where(ofUse(use));
 }
 
 /** Evidence outlives the account. */
