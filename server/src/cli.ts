@@ -8,6 +8,8 @@ import { restore } from './commands/restore';
 import { serve } from './commands/serve';
 import { OperatorError } from './platform/settings';
 
+const MEMBER = 'their email address or nickname';
+
 const program = new Command('korean-expat-community');
 program.command('start', { isDefault: true }).description('serve the API, chat and web app').action(serve);
 program.command('demo').description('serve sample content from memory').action(demo);
@@ -16,14 +18,14 @@ const admin = program.command('admin').description('operator tasks');
 admin
   .command('grant')
   .description("set a member's role")
-  .argument('<email>')
+  .argument('<member>', MEMBER)
   .addArgument(new Argument('<role>').choices(ROLES))
-  .action((email: string, role: Role) => runAdminTask(process.env, 'grantRole', email, role).then(console.log));
+  .action((member: string, role: Role) => runAdminTask(process.env, 'grantRole', member, role).then(console.log));
 admin
   .command('reset-link')
   .description('print a link with which a member sets a new password')
-  .argument('<email>')
-  .action((email: string) => runAdminTask(process.env, 'printResetLink', email).then(console.log));
+  .argument('<member>', MEMBER)
+  .action((member: string) => runAdminTask(process.env, 'printResetLink', member).then(console.log));
 admin
   .command('backup')
   .description('save the database and photos to a new folder; the server may keep running')

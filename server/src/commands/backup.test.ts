@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { authRoutes } from '@hanin/contract/auth';
 import { chatEvents, chatRoutes } from '@hanin/contract/chat';
@@ -17,6 +17,7 @@ import { createPostgresDatabase, POSTGRES_URL } from '../testing/test-database';
 import { signUpFields } from '../testing/test-server';
 import { connectSocket } from '../testing/test-socket';
 import { answerAdmin, runAdminTask } from './admin';
+import { backUp } from './backup';
 import { restore } from './restore';
 
 const AWKWARD = '줄\n바꿈 \u2028 "따옴표" \\ \'; drop table users; -- 👨‍👩‍👧';
@@ -116,6 +117,20 @@ test('a damaged backup restores nothing, and leaves the installation fit for a w
     await expect(restore(target, copy)).rejects.toThrow(complaint);
   }
   expect(await restore(target, backup)).toContain('2 photo files');
+});
+
+test('a backup that cannot find the photos is refused, and one that lacks some says so', async () => {
+  const target = await newInstallation();
+  await restore(target, backup);
+  const copy = await createApp({ environment: target, clock });
+  onTestFinished(() => copy.close());
+  rmSync(join(target.DATA_DIR, 'photos', basename(photoUrl)));
+  await expect(backUp(copy.ctx, newFolder())).rejects.toThrow('DATA_DIR or S3_URL');
+
+  const copyUrl = await copy.listen();
+  const body = { photoUrl: await uploadPhoto({ url: copyUrl }, guest) };
+  await callerFor(copyUrl, guest.token)(memberRoutes.update, { body });
+  expect(await backUp(copy.ctx, newFolder())).toContain('1 of 2 photos in use are missing');
 });
 
 test('a later version runs its migrations on the rows of an older backup', async () => {
