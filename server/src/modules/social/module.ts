@@ -19,7 +19,8 @@ function registerCallbacks(http: FastifyInstance, ctx: Context): void {
       url: callbackPath(provider),
       exposeHeadRoute: false,
       schema: { hide: true },
-      async handler({ body, url }, reply) {
+      async handler({ body, ip, url }, reply) {
+        await ctx.limiter.consume(SIGN_IN_RATE, ip);
         const answer = new URLSearchParams(typeof body === 'string' ? body : new URL(url, ctx.publicUrl).search);
         return reply.header('cache-control', 'no-store').redirect(await finishVisit(ctx, provider, answer), 303);
       },

@@ -1,4 +1,5 @@
 import { socialErrors, type Provider } from '@hanin/contract/social';
+import { base64url, decodeJwt } from 'jose';
 import * as openid from 'openid-client';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
@@ -48,6 +49,22 @@ export async function providerPage(ctx: Context, provider: Provider): Promise<{ 
   return { url: url.href, checks: { state, nonce, pkceVerifier } };
 }
 
+/**
+ * The library accepts one spelling of an issuer, so this gives an ID token its scheme before the library
+ * reads it. That trusts the token endpoint's TLS and not the signature, as the library does.
+ */
+function addingScheme(issuer: string): openid.CustomFetch {
+  return async (url, options) => {
+    const response = await fetch(url, options as RequestInit);
+    if (!response.ok) return response;
+    const tokens = (await response.json()) as { id_token: string };
+    const claims = decodeJwt(tokens.id_token);
+    if (claims.iss !== new URL(issuer).host) return Response.json(tokens);
+    const payload = base64url.encode(JSON.stringify({ ...claims, iss: issuer }));
+    return Response.json({ ...tokens, id_token: tokens.id_token.split('.').with(1, payload).join('.') });
+  };
+}
+
 /** Trades the provider's answer for an ID token, which the library checks for issuer, audience, nonce and expiry. */
 export async function identify(
   ctx: Context,
@@ -55,7 +72,8 @@ export async function identify(
   answer: URLSearchParams,
   { state, nonce, pkceVerifier }: Checks,
 ): Promise<Identity> {
-  const { client, repeatsState, revokesOnDeletion } = await connect(ctx, provider);
+  const { client, repeatsState, omitsScheme, revokesOnDeletion } = await connect(ctx, provider);
+  if (omitsScheme) client[openid.customFetch] = addingScheme(client.serverMetadata().issuer);
   const tokens = await openid.authorizationCodeGrant(
     client,
     new URL(`${ctx.publicUrl}${callbackPath(provider)}?${answer}`),

@@ -10,6 +10,8 @@ interface Traits {
   /** Added to the request for the provider's page. */
   parameters: Record<string, string>;
   repeatsState?: boolean;
+  /** Its ID tokens may name the issuer without `https://`. */
+  omitsScheme?: boolean;
   revokesOnDeletion?: boolean;
 }
 
@@ -17,7 +19,7 @@ interface Traits {
 const TRAITS: Record<Provider, Traits> = {
   kakao: { issuer: 'https://kauth.kakao.com', parameters: { scope: 'openid' } },
   naver: { issuer: 'https://nid.naver.com', parameters: { scope: 'openid' }, repeatsState: true },
-  google: { issuer: 'https://accounts.google.com', parameters: { scope: 'openid email' } },
+  google: { issuer: 'https://accounts.google.com', parameters: { scope: 'openid email' }, omitsScheme: true },
   apple: {
     issuer: 'https://appleid.apple.com',
     parameters: { scope: 'openid', response_mode: 'form_post' },

@@ -4,8 +4,10 @@ import { socialRoutes, type Provider, type SocialProof } from '@hanin/contract/s
 import { HOUR } from '@hanin/contract/time';
 import { eq } from 'drizzle-orm';
 import { jwtVerify } from 'jose';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { callerFor } from '../../api-client';
+import { grantRole } from '../../commands/grant';
+import { printResetLink } from '../../commands/reset-link';
 import { startMockProvider } from '../../testing/sign-in-provider';
 import { serverForFile } from '../../testing/suite';
 import { signUpFields, startTestServer } from '../../testing/test-server';
@@ -19,6 +21,7 @@ const server = await serverForFile({
   environment: {
     ...provider.settingsAs('KAKAO'),
     ...provider.settingsAs('NAVER'),
+    ...provider.settingsAs('GOOGLE'),
     ...provider.settingsAs('APPLE'),
     APPLE_TEAM_ID: 'TEAM',
     APPLE_KEY_ID: 'KEY',
@@ -38,7 +41,7 @@ async function visit(name: Provider = 'kakao', returnTo: 'web' | 'phone' = 'web'
   return { verifier, page: new URL(url), callback: await follow(url) };
 }
 
-async function proofFor(claims: { sub: string; email?: string }, name?: Provider): Promise<SocialProof> {
+async function proofFor(claims: { sub: string; email?: string; iss?: string }, name?: Provider): Promise<SocialProof> {
   provider.vouchFor(claims);
   const { verifier, callback } = await visit(name);
   return { verifier, code: (await follow(callback)).searchParams.get('code')! };
@@ -53,8 +56,13 @@ const nextTokenRequest = () =>
   );
 
 test('only configured providers are offered or can be started', async () => {
-  expect((await server.call(accountRoutes.config)).providers).toEqual(['kakao', 'naver', 'apple']);
-  await expect(visit('google')).rejects.toMatchObject({ status: 409, code: 'provider_unavailable' });
+  expect((await server.call(accountRoutes.config)).providers).toEqual(['kakao', 'naver', 'google', 'apple']);
+  const fewer = await startTestServer({ environment: provider.settingsAs('KAKAO') });
+  onTestFinished(() => fewer.close());
+  expect((await fewer.call(accountRoutes.config)).providers).toEqual(['kakao']);
+  await expect(
+    fewer.call(socialRoutes.start, { body: { provider: 'google', returnTo: 'web', challenge: '0'.repeat(64) } }),
+  ).rejects.toMatchObject({ status: 409, code: 'provider_unavailable' });
 });
 
 test('a half-configured provider stops the start with a clear message', async () => {
@@ -127,6 +135,24 @@ test('a repeated, unknown, declined or mismatched answer gives no code', async (
     expect((await follow((await visit()).callback)).search).toBe('?error=failed');
   }
   expect(server.logs.join()).not.toContain('eyJ');
+});
+
+test('Google alone may name itself without its scheme', async () => {
+  const iss = new URL(provider.mock.issuer.url!).host;
+  const { user } = await signUp(await proofFor({ sub: 'either' }, 'google'));
+  expect((await signIn(await proofFor({ sub: 'either', iss }, 'google')))?.user.id).toBe(user.id);
+  expect((await proofFor({ sub: 'either', iss: 'example.org' }, 'google')).code).toBeNull();
+  expect((await proofFor({ sub: 'either', iss }, 'kakao')).code).toBeNull();
+});
+
+test('the operator names a member who has no address by their nickname', async () => {
+  await signUp(await proofFor({ sub: 'staff' }), { nickname: '김민수 Kim' });
+  await grantRole(server.ctx, '김민수 kim'.normalize('NFD'), 'editor');
+  expect((await signIn(await proofFor({ sub: 'staff' })))?.user.role).toBe('editor');
+  await expect(printResetLink(server.ctx, '김민수 Kim')).rejects.toThrow('no password');
+
+  await server.member({ nickname: 'boss@example.com' });
+  await expect(grantRole(server.ctx, 'boss@example.com', 'moderator')).rejects.toThrow('No member has the address');
 });
 
 test('Apple answers by form post, takes a signed secret and is told of a deletion', async () => {
