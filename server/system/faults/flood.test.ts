@@ -12,6 +12,7 @@ const EVENTS = 50_000;
 const ROUNDS = 30;
 
 // Timings are noisy, so this counts how little of the server the flooder gets while another member is served.
+// `npm run bench -- flood` times the others.
 test('a flooding client is held back, and the others are served', async ({ onTestFinished }) => {
   const server = await startProcess(onTestFinished, { RATE_LIMIT_SCALE: '1' });
   const [flooder, member] = [await signUp(server), await signUp(server)];

@@ -4,8 +4,10 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { chatEvents } from '@hanin/contract/chat';
 import { meetupRoutes } from '@hanin/contract/meetups';
+import pg from 'pg';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { joinMeetup } from '../../src/testing/meetups';
 import { uploadPhoto } from '../../src/testing/photos';
 import { createPostgresDatabase } from '../../src/testing/test-database';
 import { connectSocket } from '../../src/testing/test-socket';
@@ -58,4 +60,30 @@ test('a write to the embedded database on a full disk gets a clear error, and it
   await server.start();
   expect((await list()).items.map(({ id }) => id)).toEqual([meetup.id]);
   expect(written(await history(host, meetup.chatId))).toEqual(written([before, after]));
+});
+
+test('a join that PostgreSQL has no room for gets a clear error, and stores no part of itself', async ({
+  onTestFinished,
+}) => {
+  const DATABASE_URL = await createPostgresDatabase();
+  const server = await startProcess(onTestFinished, { DATABASE_URL });
+  const [host, guest] = [await signUp(server), await signUp(server)];
+  const meetup = await hostSoon(host);
+  const sql = new pg.Client(DATABASE_URL);
+  await sql.connect();
+  onTestFinished(() => sql.end());
+
+  // Filling its disk would need privileges, so a trigger raises its own error for that.
+  await sql.query(`
+    create function no_room() returns trigger language plpgsql as 'begin raise disk_full; end';
+    create trigger no_room before insert on notifications for each row execute function no_room()`);
+  await expect(joinMeetup(guest, meetup)).rejects.toMatchObject(STORAGE_FULL);
+  expect(await guest.call(meetupRoutes.detail, { params: meetup })).toMatchObject({
+    spotsLeft: meetup.spotsLeft,
+    viewer: { attendance: null },
+  });
+  await expect(history(guest, meetup.chatId)).rejects.toMatchObject({ code: 'not_in_room' });
+
+  await sql.query('drop trigger no_room on notifications');
+  expect((await joinMeetup(guest, meetup)).state).toBe('approved');
 });
