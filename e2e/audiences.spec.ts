@@ -1,3 +1,4 @@
+import { memberRoutes } from '@hanin/contract/members';
 import { guideRoutes } from '@hanin/contract/questions';
 import { DAY } from '@hanin/contract/time';
 import { postListing, quickPost } from '../server/src/testing/community';
@@ -198,4 +199,27 @@ test('a resident who looks at another city adds trip dates from Home', async ({ 
   await button(page, '저장').click();
   await expect(button(page, /^여행자.*1월 6일.*1월 12일/)).toBeVisible();
   await expect(text(page, '머무는 동안 열리는 모임이 아직 없어요')).toBeVisible();
+});
+
+test('a planner is asked before their destination changes, and can look at home and return', async ({
+  server,
+  open,
+}) => {
+  const planner = await server.member({ ...FROM_SEOUL, status: 'planning' });
+  const page = await open(planner);
+  await pickRegion(page, '도시 바꾸기', '파리');
+  await expect(text(page, '베를린 → 파리')).toBeVisible();
+  await snap(page, 'destination');
+  await button(page, '그대로 두기').click();
+  expect(await planner.call(memberRoutes.me)).toMatchObject({ currentRegionId: 'de-berlin' });
+
+  await pickRegion(page, '도시 바꾸기', '서울');
+  await expect(button(page, '도시 바꾸기: 서울')).toBeVisible();
+  await snap(page, 'planner-at-home');
+  await button(page, /^베를린 이주 준비로 돌아가기/).click();
+  await expect(button(page, '도시 바꾸기: 베를린')).toBeVisible();
+
+  await pickRegion(page, '도시 바꾸기', '파리');
+  await button(page, '바꾸기').click();
+  await expect(button(page, /^도착했어요.*파리/)).toBeVisible();
 });

@@ -1,9 +1,8 @@
 import type { Home } from '@hanin/contract/home';
 import { isLive, type QuickPost } from '@hanin/contract/posts';
 import { excerpt } from '@hanin/contract/text';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { Notice } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
@@ -11,30 +10,12 @@ import { ListingTile } from '@/features/listings/ListingTile';
 import { ArticleTile } from '@/features/magazine/ArticleTile';
 import { QuickPostTile } from '@/features/posts/QuickPostTile';
 import { postStrings } from '@/features/posts/strings';
-import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
+import { Preview } from './Preview';
 import { homeStrings } from './strings';
 
 const URGENT_LENGTH = 60;
-
-function CommunitySection({
-  title,
-  more,
-  children,
-}: {
-  title: string;
-  more: Href;
-  children: ReactElement[];
-}): ReactElement | null {
-  const tCommon = useStrings(commonStrings);
-  if (children.length === 0) return null;
-  return (
-    <Section title={title} action={{ label: tCommon('more'), onPress: () => router.navigate(more) }}>
-      {children}
-    </Section>
-  );
-}
 
 /** A saved copy of Home can outlive its posts. */
 function useLivePosts(home: Home, urgent: boolean): QuickPost[] {
@@ -60,21 +41,21 @@ export function UrgentPosts({ home }: { home: Home }): ReactElement | null {
 export function NewPosts({ home }: { home: Home }): ReactElement {
   const posts = useLivePosts(home, false);
   return (
-    <CommunitySection title={useStrings(homeStrings)('posts')} more="/community?pane=posts">
+    <Preview title={useStrings(homeStrings)('posts')} more="/community?pane=posts">
       {posts.map((post) => (
         <QuickPostTile key={post.id} post={post} />
       ))}
-    </CommunitySection>
+    </Preview>
   );
 }
 
 export function Articles({ home }: { home: Home }): ReactElement {
   return (
-    <CommunitySection title={useStrings(homeStrings)('magazine')} more="/community?pane=magazine">
+    <Preview title={useStrings(homeStrings)('magazine')} more="/community?pane=magazine">
       {home.articles.map((article) => (
         <ArticleTile key={article.id} article={article} />
       ))}
-    </CommunitySection>
+    </Preview>
   );
 }
 
@@ -84,12 +65,12 @@ export function HousingAndJobs({ home }: { home: Home }): ReactElement {
     listings.map((listing) => <ListingTile key={listing.id} listing={listing} />);
   return (
     <>
-      <CommunitySection title={t('housing')} more="/community?pane=boards&board=realEstate">
+      <Preview title={t('housing')} more="/community?pane=boards&board=realEstate">
         {tiles(home.housing)}
-      </CommunitySection>
-      <CommunitySection title={t('jobs')} more="/community?pane=boards&board=jobs">
+      </Preview>
+      <Preview title={t('jobs')} more="/community?pane=boards&board=jobs">
         {tiles(home.jobs)}
-      </CommunitySection>
+      </Preview>
     </>
   );
 }

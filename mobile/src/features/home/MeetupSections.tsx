@@ -1,7 +1,7 @@
 import type { Home } from '@hanin/contract/home';
 import type { MeetupCard } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
@@ -9,11 +9,11 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { MeetupTile } from '@/features/meetups/MeetupTile';
 import { useMe } from '@/features/members/me';
-import { useRegion, useNamer, useRegions } from '@/features/regions/regions';
-import { useSwitchRegion } from '@/features/regions/RegionSwitcher';
-import { commonStrings } from '@/i18n/common';
+import { useRegion, useRegionFinder } from '@/features/regions/regions';
+import { useSwitchRegion } from '@/features/regions/switching';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
+import { Preview, without } from './Preview';
 import { homeStrings } from './strings';
 
 /** For a planner, who is still on their home city's clock. */
@@ -30,34 +30,24 @@ function TimeAtHome({ meetup }: { meetup: MeetupCard }): ReactElement | null {
   );
 }
 
-function MeetupSection({
-  title,
-  meetups,
-  home,
-  more = '/meetups',
-}: {
+interface Props {
   title: string;
   meetups: MeetupCard[];
   home: Home;
   more?: Href;
-}): ReactElement | null {
-  const tCommon = useStrings(commonStrings);
-  if (meetups.length === 0) return null;
+}
+
+function MeetupSection({ title, meetups, home, more = '/meetups' }: Props): ReactElement {
   return (
-    <Section title={title} action={{ label: tCommon('more'), onPress: () => router.navigate(more) }}>
+    <Preview title={title} more={more}>
       {meetups.map((meetup) => (
         <Column key={meetup.id} gap="xs">
           <MeetupTile meetup={meetup} />
           {home.standing === 'planning' && <TimeAtHome meetup={meetup} />}
         </Column>
       ))}
-    </Section>
+    </Preview>
   );
-}
-
-/** A meetup shows once on Home, in the most particular section that has it. */
-function without(meetups: MeetupCard[], shown: MeetupCard[]): MeetupCard[] {
-  return meetups.filter(({ id }) => !shown.some((other) => other.id === id));
 }
 
 export function MyMeetups({ home }: { home: Home }): ReactElement {
@@ -91,21 +81,20 @@ export function UpcomingMeetups({ home }: { home: Home }): ReactElement {
 
 export function NearbyRegions({ home }: { home: Home }): ReactElement | null {
   const t = useStrings(homeStrings);
-  const regions = useRegions().data?.items;
-  const named = useNamer();
+  const find = useRegionFinder();
   const switchTo = useSwitchRegion();
   if (home.nearbyRegions.length === 0) return null;
   return (
     <Section title={t('nearby')}>
       <Column>
         {home.nearbyRegions.map(({ regionId, count }) => {
-          const region = regions?.find(({ id }) => id === regionId);
+          const region = find(regionId);
           return (
             region && (
               <ListRow
                 key={regionId}
-                label={named(region).name}
-                detail={`${named(region).countryName} · ${t('meetupCount', { count })}`}
+                label={region.name}
+                detail={`${region.countryName} · ${t('meetupCount', { count })}`}
                 onPress={() => switchTo(regionId)}
               />
             )

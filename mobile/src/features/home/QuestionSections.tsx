@@ -9,52 +9,34 @@ import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { QuestionRow } from '@/features/questions/QuestionRow';
 import { questionStrings } from '@/features/questions/strings';
-import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { space } from '@/theme/metrics';
-import { Arrival } from './Prompts';
+import { Arrival } from './PlannerPrompts';
+import { Preview, without } from './Preview';
 import { homeStrings } from './strings';
 
 const browse = (params: Record<string, string>): void => router.push({ pathname: '/questions', params });
 const rows = (questions: QuestionCard[]): ReactElement[] =>
   questions.map((question) => <QuestionRow key={question.id} question={question} />);
 
-function QuestionSection({
-  title,
-  questions,
-  filters,
-}: {
-  title: string;
-  questions: QuestionCard[];
-  filters: Record<string, string>;
-}): ReactElement | null {
-  const tCommon = useStrings(commonStrings);
-  if (questions.length === 0) return null;
-  return (
-    <Section title={title} action={{ label: tCommon('more'), onPress: () => browse(filters) }}>
-      <Column>{rows(questions)}</Column>
-    </Section>
-  );
-}
-
 export function WaitingQuestions({ home }: { home: Home }): ReactElement {
-  const questions = home.unansweredQuestions.filter(({ id }) => !home.peerQuestions.some((peer) => peer.id === id));
   return (
-    <QuestionSection
-      title={useStrings(homeStrings)('waiting')}
-      questions={questions}
-      filters={{ audience: 'residents', unanswered: 'true' }}
-    />
+    <Preview flush title={useStrings(homeStrings)('waiting')} more="/questions?audience=residents&unanswered=true">
+      {rows(without(home.unansweredQuestions, home.peerQuestions))}
+    </Preview>
   );
 }
 
 export function PeerQuestions({ home }: { home: Home }): ReactElement {
-  const t = useStrings(homeStrings);
-  const questions = home.peerQuestions.filter(({ id }) => !home.helpfulQuestions.some((helpful) => helpful.id === id));
-  return home.standing === 'planning' ? (
-    <QuestionSection title={t('planners')} questions={questions} filters={{ askedAs: 'planning' }} />
-  ) : (
-    <QuestionSection title={t('travellers')} questions={questions} filters={{ audience: 'travellers' }} />
+  const isPlanner = home.standing === 'planning';
+  return (
+    <Preview
+      flush
+      title={useStrings(homeStrings)(isPlanner ? 'planners' : 'travellers')}
+      more={isPlanner ? '/questions?askedAs=planning' : '/questions?audience=travellers'}
+    >
+      {rows(without(home.peerQuestions, home.helpfulQuestions))}
+    </Preview>
   );
 }
 

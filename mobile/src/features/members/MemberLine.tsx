@@ -11,7 +11,7 @@ import { Avatar } from './Avatar';
 import { StandingTag } from './StandingTag';
 import { memberStrings, useNameOf } from './strings';
 
-/** Gives "★ 4.8 (23) · 호스트 96 · 참여 140". */
+/** Gives "★ 4.8 (23) · 호스트 96점 · 참여 140점". */
 export function useTrustSummary(): (member: TrustCard) => string {
   const t = useStrings(memberStrings);
   return ({ ratingAvg, ratingCount, hostingScore, participationScore }) =>

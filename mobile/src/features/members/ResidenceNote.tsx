@@ -7,13 +7,13 @@ import { Text } from '@/components/Text';
 import { useRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { memberStrings } from './strings';
 
 const strings = defineStrings({
   since: [
     '{month}부터 {city} 거주민으로 등록 · 본인이 밝힌 정보예요',
     'Listed as a resident of {city} since {month} · self-declared',
   ],
-  newInTown: ['새 이웃', 'New in town'],
 });
 
 export function ResidenceNote({
@@ -22,12 +22,13 @@ export function ResidenceNote({
   profile: Pick<Profile, 'homeRegionId' | 'homeSince' | 'newInTown'>;
 }): ReactElement | null {
   const t = useStrings(strings);
+  const tMember = useStrings(memberStrings);
   const dates = useDates();
   const home = useRegion(profile.homeRegionId);
   if (!home) return null;
   return (
     <Row wrap>
-      {profile.newInTown && <Tag label={t('newInTown')} icon="sparkles-outline" tint="amber" />}
+      {profile.newInTown && <Tag label={tMember('newInTown')} icon="sparkles-outline" tint="amber" />}
       <Text as="detail" tone="muted">
         {t('since', { city: home.name, month: dates.month(localDay(profile.homeSince, home.timeZone)) })}
       </Text>

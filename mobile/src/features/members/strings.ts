@@ -6,8 +6,9 @@ export const memberStrings = defineStrings({
   resident: ['거주민', 'Resident'],
   traveller: ['여행자', 'Traveller'],
   planning: ['이주 준비', 'Planning a move'],
-  hosting: ['호스트 {score}', 'Hosting {score}'],
-  participation: ['참여 {score}', 'Participation {score}'],
+  hosting: ['호스트 {score}점', 'Hosting {score}'],
+  participation: ['참여 {score}점', 'Participation {score}'],
+  newInTown: ['새 이웃', 'New in town'],
 });
 
 /** Gives a member's nickname, or "deleted user". */

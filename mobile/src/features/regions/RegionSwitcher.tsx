@@ -1,24 +1,16 @@
-import { memberRoutes } from '@hanin/contract/members';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { adoptMe } from '@/features/members/adopt-me';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useAction } from '@/lib/queries';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { useRegion } from './regions';
 import { RegionSheet } from './RegionSheet';
+import { useSwitchRegion } from './switching';
 
 const strings = defineStrings({ change: ['도시 바꾸기', 'Change city'] });
-
-/** Gives a function that changes the current region, and nothing else about the member. */
-export function useSwitchRegion(): (regionId: string) => void {
-  const { mutate } = useAction(memberRoutes.update, { onDone: adoptMe });
-  return (currentRegionId) => mutate({ body: { currentRegionId } });
-}
 
 /** The current region as a page title that opens the list of regions. */
 export function RegionSwitcher(): ReactElement {

@@ -23,9 +23,16 @@ export function useNamer(): (region: Region) => NamedRegion {
   });
 }
 
-/** Undefined until the list has loaded. */
-export function useRegion(id: string | undefined): NamedRegion | undefined {
+/** Gives a function that finds a region by its id, once the list has loaded. */
+export function useRegionFinder(): (id: string | undefined) => NamedRegion | undefined {
   const named = useNamer();
-  const region = useRegions().data?.items.find((each) => each.id === id);
-  return region && named(region);
+  const regions = useRegions().data?.items;
+  return (id) => {
+    const region = regions?.find((each) => each.id === id);
+    return region && named(region);
+  };
+}
+
+export function useRegion(id: string | undefined): NamedRegion | undefined {
+  return useRegionFinder()(id);
 }

@@ -1,26 +1,29 @@
 import { homeRoutes, type Home as HomeData } from '@hanin/contract/home';
 import type { Standing } from '@hanin/contract/members';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Loaded } from '@/components/state/Loaded';
 import { Articles, HousingAndJobs, NewPosts, UrgentPosts } from '@/features/home/CommunitySections';
 import { MyMeetups, NearbyRegions, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
-import { FirstStep, GuideInvitation, TravellerLinks, TripOver } from '@/features/home/Prompts';
+import { BackToPlanning } from '@/features/home/PlannerPrompts';
+import { FirstStep, GuideInvitation } from '@/features/home/Prompts';
 import { MovingAdvice, PeerQuestions, WaitingQuestions } from '@/features/home/QuestionSections';
+import { TravellerLinks, TripOver } from '@/features/home/TravellerPrompts';
 import { WhereaboutsLine } from '@/features/home/WhereaboutsLine';
 import { useMe } from '@/features/members/me';
 import { Bell } from '@/features/notifications/Bell';
 import { RegionSwitcher } from '@/features/regions/RegionSwitcher';
 import { AfterSession } from '@/features/trust/AfterSession';
 import { useApi } from '@/lib/queries';
+import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { space } from '@/theme/metrics';
 
 /** Each audience's front page, top to bottom. A section with nothing to show draws nothing. */
 const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
   resident: [
+    BackToPlanning,
     MyMeetups,
     TodayMeetups,
     FirstStep,
@@ -63,8 +66,7 @@ export function Home(): ReactElement {
   const query = useApi(homeRoutes.read, { query: { regionId } });
   const { refetch } = query;
   const [isPulled, setPulled] = useState(false);
-  // A tab stays mounted, so coming back to it would otherwise show the page as it was left.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnReturn(query);
 
   function pull(): void {
     setPulled(true);

@@ -1,0 +1,64 @@
+import { audienceRoutes } from '@hanin/contract/audiences';
+import type { Home } from '@hanin/contract/home';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ListRow';
+import { confirm, toast } from '@/components/overlays/store';
+import { adoptMe } from '@/features/members/adopt-me';
+import { useMe } from '@/features/members/me';
+import { useRegion } from '@/features/regions/regions';
+import { destinationOf, useSwitchRegion } from '@/features/regions/switching';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useAction } from '@/lib/queries';
+
+const strings = defineStrings({
+  arrived: ['도착했어요', "I've arrived"],
+  arrivedHint: ['{city} 거주민으로 시작해요', 'Start as a resident of {city}'],
+  arriveTitle: ['{city}에 도착했나요?', 'Have you arrived in {city}?'],
+  arriveEffect: [
+    '사는 도시가 바뀌고 90일 동안 새 이웃으로 표시돼요. 사는 도시는 30일에 한 번만 바꿀 수 있어요.',
+    'It becomes your home, and you show as new in town for 90 days. Your home can change once in 30 days.',
+  ],
+  welcome: ['{city}에 오신 걸 환영해요!', 'Welcome to {city}!'],
+  resume: ['{city} 이주 준비로 돌아가기', 'Back to planning for {city}'],
+});
+
+export function Arrival({ home }: { home: Home }): ReactElement {
+  const t = useStrings(strings);
+  const city = { city: useRegion(home.regionId)?.name ?? '' };
+  const arrive = useAction(audienceRoutes.arrive, {
+    onDone(me) {
+      adoptMe(me);
+      toast(t('welcome', city));
+    },
+  });
+
+  async function confirmArrival(): Promise<void> {
+    if (await confirm({ title: t('arriveTitle', city), message: t('arriveEffect'), confirmLabel: t('arrived') }))
+      arrive.mutate({});
+  }
+
+  return (
+    <ListRow
+      icon="flag-outline"
+      label={t('arrived')}
+      detail={t('arrivedHint', city)}
+      disabled={arrive.isPending}
+      onPress={() => void confirmArrival()}
+    />
+  );
+}
+
+/** For a planner who is looking at their home region. */
+export function BackToPlanning(): ReactElement | null {
+  const t = useStrings(strings);
+  const destination = useRegion(destinationOf(useMe()));
+  const switchTo = useSwitchRegion();
+  if (!destination) return null;
+  return (
+    <ListRow
+      icon="map-outline"
+      label={t('resume', { city: destination.name })}
+      onPress={() => switchTo(destination.id)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Section } from '@/components/layout/Section';
+import { Column } from '@/components/layout/Stack';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+
+interface Props {
+  title: string;
+  /** The whole list. */
+  more: Href;
+  /** Rows with hairlines sit flush; cards keep a gap. */
+  flush?: boolean;
+  children: ReactElement[];
+}
+
+/** The first few items of a list, as a section of Home. Without items it draws nothing. */
+export function Preview({ title, more, flush, children }: Props): ReactElement | null {
+  const t = useStrings(commonStrings);
+  if (children.length === 0) return null;
+  return (
+    <Section title={title} action={{ label: t('more'), onPress: () => router.navigate(more) }}>
+      {flush ? <Column>{children}</Column> : children}
+    </Section>
+  );
+}
+
+/** An item shows once on Home, in the most particular section that has it. */
+export function without<Item extends { id: string }>(items: Item[], shown: Item[]): Item[] {
+  return items.filter(({ id }) => !shown.some((other) => other.id === id));
+}
