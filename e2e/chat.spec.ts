@@ -1,12 +1,14 @@
-import { chatRoutes } from '@hanin/contract/chat';
+import { chatEvents, chatRoutes } from '@hanin/contract/chat';
+import { moderationRoutes } from '@hanin/contract/moderation';
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import { setNotice } from '../server/src/modules/chat/groups';
 import { chatter, texts } from '../server/src/testing/chat';
 import { hostMeetup, joinMeetup } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
-import { button, expect, field, snap, tab, test, text } from './support/fixtures';
+import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
+import { fromMenu, inSheet } from './support/meetups';
 import { restartOffline } from './support/offline';
+import { choosePhotos } from './support/photos';
 
 const composer = (page: Page) => field(page, '메시지 보내기');
 const list = (page: Page) => page.getByTestId('messages');
@@ -14,15 +16,6 @@ const list = (page: Page) => page.getByTestId('messages');
 async function write(page: Page, words: string) {
   await composer(page).fill(words);
   await button(page, '전송').click();
-}
-
-async function choosePhoto(page: Page) {
-  const buffer = await sharp({ create: { width: 600, height: 400, channels: 3, background: '#7aa' } })
-    .jpeg()
-    .toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, '사진 보내기').click();
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 test('check 6: Message on a profile reaches the other member in a new direct room', async ({ server, open }) => {
@@ -61,7 +54,7 @@ test('check 7: after a block nothing is delivered and the room is hidden', async
   const [pageA, pageB] = [await open(a, `/rooms/${roomId}`), await open(b, `/rooms/${roomId}`)];
   await button(pageA, '메뉴').click();
   await snap(pageA, 'direct-menu');
-  await button(pageA.getByRole('dialog'), '차단').click();
+  await inSheet(pageA, '지훈 님 차단').click();
   await button(pageA, '차단하기').click();
   await expect(text(pageA, '아직 대화가 없어요')).toBeVisible();
 
@@ -89,7 +82,7 @@ test('messages written offline outlive a reload, and arrive once and in order', 
   await expect(text(page, '어디예요?')).toBeVisible();
   await restartOffline(page, '어디예요?');
   await write(page, '하나');
-  await choosePhoto(page);
+  await choosePhotos(page, '사진 보내기');
   await expect(text(page, '보내는 중')).toHaveCount(2);
   await write(page, '둘');
   await b.say({ roomId }, '기다릴게요');
@@ -169,6 +162,66 @@ test('a message can be reported from its menu', async ({ server, open }) => {
   await expect(page).toHaveURL(new RegExp(`/report.*${other.id}.*${roomId}`));
 });
 
+test('a first message written offline has a row in Chats until its room takes over', async ({ server, open }) => {
+  const [me, other] = [await server.member(), await server.member({ nickname: '서아' })];
+  const page = await open(me, `/rooms/with/${other.id}`);
+  await restartOffline(page, '서아');
+  await write(page, '질문이 있어요');
+  await button(page, '뒤로').click();
+  await tab(page, '채팅').click();
+  const row = page.getByRole('link', { name: /서아.*질문이 있어요/ });
+  await expect(row).toContainText('보내는 중');
+  await expect(text(page, '아직 대화가 없어요')).toHaveCount(0);
+  await snap(page, 'chats-unsent');
+
+  await page.context().setOffline(false);
+  await expect(row).toContainText('방금');
+  await row.click();
+  await expect(page.getByLabel('1명 안 읽음')).toBeVisible();
+});
+
+test('a message is copied, and a hidden room comes back with the next one', async ({ server, open }) => {
+  const [me, other] = [await server.member(), await chatter(server, { nickname: '지훈' })];
+  const { roomId } = await other.say({ toUserId: me.id }, '칸트 거리 12번지');
+  const page = await open(me, `/rooms/${roomId}`, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await button(page, '칸트 거리 12번지').click();
+  await snap(page, 'message-menu');
+  await inSheet(page, '복사').click();
+  await expect(text(page, '복사했어요.')).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('칸트 거리 12번지');
+
+  await fromMenu(page, '채팅방 숨기기');
+  await expect(text(page, '아직 대화가 없어요')).toBeVisible();
+  await other.say({ roomId }, '2층이에요');
+  await page.getByRole('link', { name: /지훈.*2층이에요/ }).click();
+  await expect(button(page, '칸트 거리 12번지')).toBeVisible();
+});
+
+test("a group's menu leads to reporting and blocking one of its members", async ({ server, open }) => {
+  const [me, pest] = [await server.member(), await chatter(server, { nickname: '현우' })];
+  const meetup = await hostMeetup(await server.member());
+  for (const member of [me, pest]) await joinMeetup(member, meetup);
+  await pest.say({ roomId: meetup.chatId }, '번호 알려 줘요');
+  const page = await open(me, `/rooms/${meetup.chatId}`);
+  await expect(text(page, '번호 알려 줘요')).toBeVisible();
+  await button(page, '메뉴').click();
+  await snap(page, 'group-menu');
+  await inSheet(page, '회원 신고·차단').click();
+  await button(page, '현우 님 신고·차단').click();
+  await inSheet(page, '신고').click();
+  await page.getByRole('radio', { name: '괴롭힘' }).click();
+  await choice(page, '이 회원도 차단하기').click();
+  await button(page, '신고 보내기').click();
+  await expect(text(page, '신고를 접수했어요')).toBeVisible();
+  await button(page, '뒤로').click();
+  await expect(composer(page)).toBeVisible();
+  await expect(text(page, '번호 알려 줘요')).toHaveCount(0);
+
+  const moderator = await server.member({ role: 'moderator' });
+  const [{ reports }] = (await moderator.call(moderationRoutes.queue, { query: {} })).items;
+  expect(reports[0].conversation).toMatchObject([{ text: '번호 알려 줘요' }]);
+});
+
 test('in a group: notice, reply, delete, members, mute and leave', async ({ server, open }) => {
   const [host, guest] = [await chatter(server, { nickname: '도윤' }), await server.member({ nickname: '민지' })];
   const meetup = await hostMeetup(host);
@@ -196,21 +249,17 @@ test('in a group: notice, reply, delete, members, mute and leave', async ({ serv
   expect(texts((await host.history(roomId)).items)).not.toContain('잘못 보냄');
   await snap(page, 'group');
 
-  const choose = async (item: string) => {
-    await button(page, '메뉴').click();
-    await button(page, item).click();
-  };
-  await choose('대화 상대');
+  await fromMenu(page, '대화 상대');
   await expect(button(page, '태오 님에게 메시지')).toBeVisible();
   await snap(page, 'members');
   await button(page, '뒤로').click();
-  await choose('알림 끄기');
+  await fromMenu(page, '알림 끄기');
   await host.say({ toUserId: guest.id }, '길 찾기 어려우면 연락 주세요');
   await button(page, '뒤로').click();
   await expect(page.getByLabel('알림 꺼짐')).toBeVisible();
   await snap(page, 'chats');
   await page.getByRole('link', { name: /티어가르텐/ }).click();
-  await choose('나가기');
+  await fromMenu(page, '나가기');
   await button(page, '나가기').click();
   await expect(tab(page, '채팅')).toBeVisible();
   await expect(text(page, /티어가르텐/)).toHaveCount(0);
@@ -234,14 +283,38 @@ test('a new message raises a notification unless its room is muted', async ({ se
 });
 
 test.describe('a long room', () => {
-  async function longRoom({ server, open }) {
+  /** 120 messages, 말 0 to 말 119, of which the last few are unread. */
+  async function longRoom({ server, open }, unread = 0) {
     const [me, other] = [await server.member(), await chatter(server)];
     const { roomId } = await other.say({ toUserId: me.id }, '말 0');
     await Promise.all(Array.from({ length: 119 }, (_, n) => other.say({ roomId }, `말 ${n + 1}`)));
+    await (await me.connect()).emit(chatEvents.markRead, { roomId, seq: 120 - unread });
     const page: Page = await open(me, `/rooms/${roomId}`);
-    await expect(button(page, '말 119')).toBeInViewport();
+    await expect(button(page, `말 ${120 - (unread || 1)}`)).toBeInViewport();
     return { page, other, roomId };
   }
+
+  for (const unread of [2, 30, 90]) {
+    test(`opens at the first of ${unread} unread messages`, async ({ server, open }) => {
+      const { page } = await longRoom({ server, open }, unread);
+      await page.waitForLoadState('networkidle');
+      await snap(page, `unread-${unread}`);
+      await expect(text(page, '여기부터 새 메시지')).toBeInViewport();
+      if (unread > 2) await button(page, '최신 메시지로').click();
+      await expect(button(page, '말 119')).toBeInViewport();
+    });
+  }
+
+  test('that the device already holds opens at its new messages too', async ({ server, open }) => {
+    const { page, other, roomId } = await longRoom({ server, open });
+    await button(page, '뒤로').click();
+    await tab(page, '채팅').click();
+    for (let n = 0; n < 70; n += 1) await other.say({ roomId }, `새 말 ${n}`);
+    await page.getByRole('link', { name: /새 말 69/ }).click();
+    await expect(button(page, '새 말 0')).toBeInViewport();
+    await page.waitForLoadState('networkidle');
+    await expect(text(page, '여기부터 새 메시지')).toBeInViewport();
+  });
 
   test('holds its place as newer and older messages come', async ({ server, open }) => {
     const { page, other, roomId } = await longRoom({ server, open });

@@ -1,5 +1,8 @@
+import { memberRoutes } from '@hanin/contract/members';
+import { DAY } from '@hanin/contract/time';
 import { hostMeetup, joinMeetup, PLACE } from '../server/src/testing/meetups';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
+import { fromMenu, inSheet } from './support/meetups';
 
 test('check 2: a new meetup is listed under its category and has a chat', async ({ server, open }) => {
   const page = await open(await server.member({ nickname: '도윤' }), '/meetups');
@@ -35,7 +38,10 @@ test('check 3: auto-accept opens the chat and the exact place', async ({ server,
   await expect(page.getByRole('img', { name: '대략적인 위치' })).toBeVisible();
   await expect(text(page, PLACE.placeName)).toBeHidden();
   await button(page, '참가하기').click();
-  await expect(text(page, PLACE.placeName)).toBeVisible();
+  await expect(field(page, '메시지 보내기')).toBeVisible();
+  await snap(page, 'joined');
+  await button(page, '뒤로').click();
+  await expect(page.getByText(PLACE.placeName, { exact: true })).toBeVisible();
   await button(page, '뒤로').click();
   await tab(page, '채팅').click();
   await expect(page.getByRole('link', { name: meetup.title })).toBeVisible();
@@ -78,6 +84,23 @@ test('check 5: a request waits, the host approves, and both chat live', async ({
   await field(hostPage, '메시지 보내기').press('Enter');
   await expect(text(guestPage, '환영해요')).toBeVisible();
   await snap(guestPage, 'room');
+});
+
+test('an ended meetup offers only its chat, and leaving that keeps the points', async ({ server, open }) => {
+  const [meetup, guest] = [await hostMeetup(await server.member()), await server.member()];
+  await joinMeetup(guest, meetup);
+  await server.advance(4 * DAY);
+  const page = await open(guest, '/meetups/mine');
+  await page.getByRole('link', { name: meetup.title }).click();
+  await expect(text(page, '끝난 모임이에요.')).toBeVisible();
+  await expect(button(page, '나가기')).toHaveCount(0);
+  await snap(page, 'ended');
+  await button(page, '채팅 열기').click();
+  await fromMenu(page, '나가기');
+  await expect(text(page, '참석 기록과 점수는 그대로 남아요')).toBeVisible();
+  await inSheet(page, '나가기').click();
+  await expect(text(page, '아직 대화가 없어요')).toBeVisible();
+  expect(await guest.call(memberRoutes.me)).toMatchObject({ participationScore: 10 });
 });
 
 test('one Enter in the middle of a syllable sends one whole message', async ({ server, open }) => {

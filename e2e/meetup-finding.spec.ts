@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { hostMeetup, joinMeetup, PLACE } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
-import { button, choice, expect, field, snap, test, text } from './support/fixtures';
+import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 import { fromMenu, placeMap } from './support/meetups';
 import { signUpAsResident } from './support/onboarding';
 
@@ -27,8 +27,17 @@ test('search, "has spots" and "for me" narrow the list', async ({ server, open }
   await button(page, '닫기').click();
   await choice(page, '자리 있음').click();
   await expect(cards).toHaveText([/겨울 등산/, /맛집 탐방/]);
-  await choice(page, '나를 위한').click();
+  await choice(page, '거주민 환영').click();
   await expect(cards).toHaveText([/겨울 등산/]);
+  await choice(page, '문화').click();
+  await snap(page, 'no-match');
+  await button(page, '전체 모임 보기').click();
+  await expect(cards).toHaveCount(3);
+
+  await tab(page, '홈').click();
+  await hostMeetup(host, { title: '방금 열린 보드게임' });
+  await tab(page, '모임').click();
+  await expect(cards).toHaveCount(4);
 });
 
 test('a shared link has a preview without the place or people, and survives sign-up', async ({ server, open }) => {
@@ -68,7 +77,9 @@ test('the calendar file keeps the title as text, and has the place only for an a
   );
   expect(asStranger.join('')).not.toContain(PLACE.placeName);
   await button(page, '참가하기').click();
-  await expect(text(page, PLACE.placeName)).toBeVisible();
+  await expect(field(page, '메시지 보내기')).toBeVisible();
+  await button(page, '뒤로').click();
+  await expect(button(page, '채팅 열기')).toBeVisible();
   expect(await calendarLines()).toContain(`LOCATION:${PLACE.placeName}`);
 });
 

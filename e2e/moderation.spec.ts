@@ -27,6 +27,7 @@ test('a message is reported with a block; its sender is suspended, appeals and i
   await snap(victimPage, 'report');
   await button(victimPage, '신고 보내기').click();
   await expect(text(victimPage, '신고를 접수했어요')).toBeVisible();
+  await expect(text(victimPage, '아직 대화가 없어요')).toBeVisible();
 
   const senderPage = await open(sender, `/meetups/${meetup.id}`);
   const desk = await open(await server.member({ role: 'moderator' }), '/moderation');
@@ -36,6 +37,12 @@ test('a message is reported with a block; its sender is suspended, appeals and i
   await snap(desk, 'case');
   await button(desk, '7일 정지').click();
   await snap(desk, 'decision');
+  await field(desk, '운영 메모 (선택)').fill('환전 권유');
+  const error = { code: 'unavailable', message: '잠시 후 다시 시도해 주세요.' };
+  await desk.route('**/actions', (route) => route.fulfill({ status: 503, json: { error } }), { times: 1 });
+  await button(desk, '확정').click();
+  await expect(text(desk, error.message)).toBeVisible();
+  await expect(field(desk, '운영 메모 (선택)')).toHaveValue('환전 권유');
   await button(desk, '확정').click();
 
   await expect(text(senderPage, /까지 읽기만 할 수 있어요/)).toBeVisible();
@@ -56,7 +63,7 @@ test('a message is reported with a block; its sender is suspended, appeals and i
   await expect(text(senderPage, '조치 취소됨')).toBeVisible();
   await button(senderPage, '뒤로').click();
   await button(senderPage, '참가하기').click();
-  await expect(button(senderPage, '채팅 열기')).toBeVisible();
+  await expect(field(senderPage, '메시지 보내기')).toBeVisible();
 
   await victimPage.goto('/settings/reports');
   await expect(text(victimPage, '메시지 · 사기')).toBeVisible();

@@ -24,18 +24,16 @@ export async function blockMember(userId: string): Promise<void> {
   announceBlock({ userId, blocked: true });
 }
 
-/** Asks, blocks and says so. Resolves to whether the member is now blocked. */
-export async function confirmBlock({ id, nickname }: Pick<MemberCard, 'id' | 'nickname'>): Promise<boolean> {
+/** Asks, blocks and says so. */
+export async function confirmBlock({ id, nickname }: Pick<MemberCard, 'id' | 'nickname'>): Promise<void> {
   const t = stringsNow(blockStrings);
   const title = t('ask', { name: nickname ?? stringsNow(commonStrings)('deletedUser') });
-  if (!(await confirm({ title, message: t('effect'), confirmLabel: t('confirm'), danger: true }))) return false;
+  if (!(await confirm({ title, message: t('effect'), confirmLabel: t('confirm'), danger: true }))) return;
   try {
     await blockMember(id);
   } catch (error) {
-    toast(messageOf(error));
-    return false;
+    return toast(messageOf(error));
   }
   toast(t('done'));
   await offerRemoval({ id, nickname });
-  return true;
 }

@@ -7,14 +7,16 @@ import { useStore } from 'zustand';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/state/EmptyState';
 import { Text } from '@/components/Text';
+import { confirmBlock } from '@/features/blocks/block';
 import { useMe } from '@/features/members/me';
 import { useNameOf } from '@/features/members/strings';
+import { openReport } from '@/features/safety/report';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { space } from '@/theme/metrics';
 import { useChatClient } from './ChatProvider';
 import { Composer } from './Composer';
-import { blockFromRoom, openMessageMenu, reportFromRoom } from './menus';
+import { openMessageMenu } from './message-menu';
 import { MessageList } from './MessageList';
 import type { Written } from './outbox';
 import { PinnedNotice } from './PinnedNotice';
@@ -64,7 +66,7 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
   const [replyTo, setReplyTo] = useState<{ roomId: string; seq: number }>();
   const [unread] = useState(() => {
     const atOpening = listedRoom(({ id }) => id === roomId) ?? room;
-    return { after: atOpening?.readSeq ?? 0, through: atOpening?.lastSeq ?? 0 };
+    return atOpening?.unread ? { after: atOpening.readSeq, through: atOpening.lastSeq } : null;
   });
 
   function send(content: Pick<Written, 'text' | 'localPhoto'>): void {
@@ -103,8 +105,8 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
         <View style={styles.stranger}>
           <StrangerCard
             stranger={room.stranger}
-            onBlock={() => void blockFromRoom(peer)}
-            onReport={() => reportFromRoom(peer, room.id)}
+            onBlock={() => void confirmBlock(peer)}
+            onReport={() => openReport({ targetType: 'user', targetId: peer.id, roomId })}
           />
         </View>
       )}

@@ -11,14 +11,19 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
-import { toRows, type MessageRowModel, type RowSetting } from './message-rows';
+import { toRows, type MessageRowModel, type UnreadRange } from './message-rows';
 import { MessageRow } from './MessageRow';
+import { isFor } from './outbox';
 import { shownMessages } from './timeline';
-import { isFor, Unsent } from './Unsent';
+import { Unsent } from './Unsent';
+import { useOpening } from './useOpening';
 import { useReading } from './useReading';
 
 /** How far above the end the reader counts as having left it. */
 const AWAY_PX = 80;
+/** Every platform stops a scroll at the end of the content, which spares measuring it. */
+const PAST_THE_END = 1_000_000;
+const FIRST_ROWS = 16;
 
 const strings = defineStrings({
   latest: ['최신 메시지로', 'Jump to latest'],
@@ -32,7 +37,7 @@ interface Props {
   roomId: string | undefined;
   peerId: string | undefined;
   readers: Reader[];
-  unread: RowSetting['unread'];
+  unread: UnreadRange | null;
   isGuarded: boolean;
   onMenu: (message: Message) => void;
   empty?: ReactElement;
@@ -62,16 +67,30 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
     unread,
     warnsOfScams: !!peerId,
   }).reverse();
+  const opening = useOpening(timeline, unread, rows);
   const isEmpty = useStore(client.outbox.store, (entries) => rows.length === 0 && !entries.some(isFor(roomId, peerId)));
   if (isEmpty && empty) return empty;
+
+  function seek(): void {
+    if (!opening.isSeeking) return;
+    list.current?.scrollToOffset({ offset: PAST_THE_END, animated: false });
+    opening.settle();
+  }
+  function follow(offset: number): void {
+    if (offset <= AWAY_PX) return setHeldAt(undefined);
+    setHeldAt(heldAt ?? timeline?.throughSeq);
+    opening.settle();
+  }
 
   return (
     <View style={styles.fill}>
       <FlatList
+        // A list takes the number of its first rows only as it mounts.
+        key={opening.span === undefined ? 'latest' : 'unread'}
         ref={list}
         inverted
         testID="messages"
-        data={rows}
+        data={opening.isSeeking ? rows.slice(0, opening.span) : rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => (
           <MessageRow
@@ -83,13 +102,12 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
           />
         )}
         ListHeaderComponent={<Unsent roomId={roomId} peerId={peerId} onAdded={() => heldAt !== undefined && jump()} />}
-        initialNumToRender={16}
+        initialNumToRender={Math.max(FIRST_ROWS, opening.span ?? 0)}
         windowSize={5}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setHeldAt(nativeEvent.contentOffset.y > AWAY_PX ? (heldAt ?? timeline?.throughSeq) : undefined)
-        }
-        onEndReached={() => void (roomId && client.timelines.loadOlder(roomId))}
+        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+        onContentSizeChange={seek}
+        onEndReached={() => void (roomId && !opening.isSeeking && client.timelines.loadOlder(roomId))}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

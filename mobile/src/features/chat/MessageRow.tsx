@@ -1,8 +1,7 @@
-import type { Message, SubjectCard } from '@hanin/contract/chat';
-import { router, type Href } from 'expo-router';
+import type { Message } from '@hanin/contract/chat';
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -11,10 +10,12 @@ import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Bubble } from './Bubble';
 import type { MessageRowModel } from './message-rows';
+import { ScamWarning } from './ScamWarning';
+import { SubjectLink } from './SubjectLink';
 import { wordsOf } from './wording';
 
 const AVATAR = 32;
@@ -23,46 +24,7 @@ const strings = defineStrings({
   newMessages: ['여기부터 새 메시지', 'New messages'],
   unreadBy: ['{count}명 안 읽음', 'Unread by {count}'],
   profile: ['{name} 님의 프로필', "{name}'s profile"],
-  meetup: ['이 모임에 대해', 'About this meetup'],
-  listing: ['이 글에 대해', 'About this listing'],
-  answer: ['이 답변에 대해', 'About this answer'],
-  exchange: [
-    '개인 간 환전은 사기가 잦아요. 먼저 송금하지 마세요.',
-    'Private currency exchange is often a scam. Never send money first.',
-  ],
-  deposit: [
-    '직접 보기 전에는 돈이나 신분증을 보내지 마세요.',
-    'Do not send money or ID before you have seen it in person.',
-  ],
-  job: ['고수익이나 비자를 약속하는 제안은 사기일 수 있어요.', 'Promises of high pay or a visa can be a scam.'],
-  parcel: ['남의 짐을 대신 옮기면 범죄에 휘말릴 수 있어요.', "Carrying someone's parcel can make you part of a crime."],
-  checkout: [
-    '다른 앱이나 결제 링크로 이끌면 조심하세요. 인증번호는 알려 주지 마세요.',
-    'Be wary of other apps and payment links. Never share a verification code.',
-  ],
-  officials: [
-    '공관이나 수사기관은 채팅으로 돈이나 개인정보를 요구하지 않아요.',
-    'Officials never ask for money or personal details by chat.',
-  ],
 });
-
-function About({ card, isOwn }: { card: SubjectCard; isOwn: boolean }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="link"
-      onPress={() => router.push(card.link as Href)}
-      style={[styles.about, isOwn && styles.ownAbout]}
-    >
-      <Text as="kicker" tone="accent">
-        {useStrings(strings)(card.type)}
-      </Text>
-      <Text as="label" numberOfLines={2}>
-        {card.title}
-      </Text>
-    </Touchable>
-  );
-}
 
 interface Props extends MessageRowModel {
   isOwn: boolean;
@@ -127,7 +89,7 @@ function Sent({
             {name}
           </Text>
         )}
-        {message.about && <About card={message.about} isOwn={isOwn} />}
+        {message.about && <SubjectLink card={message.about} isOwn={isOwn} />}
         <Bubble
           text={isGone ? wordsOf(message, language) : message.text}
           photoUrl={message.photoUrl}
@@ -138,14 +100,7 @@ function Sent({
           aside={aside}
           onMenu={isGone ? undefined : () => onMenu(message)}
         />
-        {scam && (
-          <Row style={styles.warning}>
-            <Icon name="shield-outline" size={15} tone="amber" />
-            <Text as="caption" tone="amber" fill>
-              {t(scam)}
-            </Text>
-          </Row>
-        )}
+        {scam && <ScamWarning scam={scam} />}
       </Column>
     </View>
   );
@@ -153,7 +108,7 @@ function Sent({
 
 /** One message, with the dividers above it. */
 export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
-  const { message, local, startsDay, startsUnread } = props;
+  const { message, local, startsDay, isFirstUnread } = props;
   const styles = useStyles();
   const t = useStrings(strings);
   const dates = useDates();
@@ -165,7 +120,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
           {dates.longDay(local)}
         </Text>
       )}
-      {startsUnread && (
+      {isFirstUnread && message.seq > 1 && (
         <Row style={styles.divider}>
           <View style={styles.rule} />
           <Text as="kicker" tone="accent">
@@ -191,21 +146,4 @@ const useStyles = themedStyles((palette) => ({
   gutter: { width: AVATAR },
   divider: { paddingTop: space.md },
   rule: { flex: 1, height: 1, backgroundColor: palette.accent },
-  warning: {
-    padding: space.sm,
-    paddingHorizontal: space.md,
-    borderRadius: radius.control,
-    backgroundColor: palette.amberSoft,
-  },
-  about: {
-    alignSelf: 'flex-start',
-    maxWidth: '78%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
-  },
-  ownAbout: { alignSelf: 'flex-end' },
 }));

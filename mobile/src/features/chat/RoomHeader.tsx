@@ -11,7 +11,7 @@ import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
-import { openRoomMenu } from './menus';
+import { openRoomMenu } from './room-menu';
 import { useRoomTitle } from './wording';
 
 /** `room` is undefined before a direct room's first message. */

@@ -1,8 +1,9 @@
 import type { Room } from '@hanin/contract/chat';
 import { excerpt } from '@hanin/contract/text';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
@@ -15,20 +16,32 @@ import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
+import { useChatClient } from './ChatProvider';
+import { isFor } from './outbox';
+import { SendState } from './SendState';
 import { chatStrings, useRoomTitle, wordsOf } from './wording';
 
 const FACE = 48;
+const PREVIEW_LENGTH = 80;
 
-export function RoomRow({ room }: { room: Room }): ReactElement {
+/** A direct room that is not listed yet has nothing but its peer. */
+type RowRoom = Pick<Room, 'kind' | 'title' | 'regionId' | 'peer'> & Partial<Room>;
+
+/** A message that has not gone out stands in for the last one. */
+export function RoomRow({ room, href }: { room: RowRoom; href: Href }): ReactElement {
   const t = useStrings(chatStrings);
   const language = useLanguage();
   const palette = usePalette();
+  const dates = useDates();
+  const now = useNow();
   const title = useRoomTitle(room);
-  const { lastMessage, peer } = room;
-  const ago = useDates().ago(lastMessage?.createdAt ?? room.lastMessageAt, useNow());
+  const { id, lastMessage, peer } = room;
+  const unsent = useStore(useChatClient().outbox.store, (entries) => entries.filter(isFor(id, peer?.id)).at(-1));
+  const preview = unsent ? (unsent.text ?? t('photo')) : lastMessage ? wordsOf(lastMessage, language) : '';
+  const activeAt = lastMessage?.createdAt ?? room.lastMessageAt;
   const isLounge = room.kind === 'lounge';
   return (
-    <Touchable role="link" onPress={() => router.push(`/rooms/${room.id}`)} style={styles.row}>
+    <Touchable role="link" onPress={() => router.push(href)} style={styles.row}>
       {peer ? (
         <Avatar member={peer} size={FACE} />
       ) : (
@@ -53,15 +66,19 @@ export function RoomRow({ room }: { room: Room }): ReactElement {
               </View>
             )}
           </Row>
-          <Text as="caption" tone="muted">
-            {ago}
-          </Text>
+          {unsent ? (
+            <SendState state={unsent.state} />
+          ) : (
+            <Text as="caption" tone="muted">
+              {activeAt && dates.ago(activeAt, now)}
+            </Text>
+          )}
         </Row>
         <Row>
           <Text as="detail" tone="muted" numberOfLines={1} fill>
-            {lastMessage && excerpt(wordsOf(lastMessage, language), 80)}
+            {excerpt(preview, PREVIEW_LENGTH)}
           </Text>
-          <CountBadge count={room.unread} />
+          <CountBadge count={room.unread ?? 0} />
         </Row>
       </Column>
     </Touchable>

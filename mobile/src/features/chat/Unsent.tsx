@@ -2,7 +2,6 @@ import { memo, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { commonStrings } from '@/i18n/common';
@@ -10,28 +9,16 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { space } from '@/theme/metrics';
 import { Bubble } from './Bubble';
 import { useChatClient } from './ChatProvider';
-import type { OutboxEntry } from './outbox';
+import { isFor, type OutboxEntry } from './outbox';
+import { SendState } from './SendState';
 
-const strings = defineStrings({
-  waiting: ['보내는 중', 'Sending'],
-  refused: ['전송 실패', 'Not sent'],
-  resend: ['다시 보내기', 'Send again'],
-});
+const strings = defineStrings({ resend: ['다시 보내기', 'Send again'] });
 
 const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry }): ReactElement {
   const t = useStrings(strings);
   const tCommon = useStrings(commonStrings);
   const { outbox } = useChatClient();
   const { clientId, roomId, replyToSeq, state } = entry;
-  const tone = state === 'refused' ? 'danger' : 'muted';
-  const aside = (
-    <Row gap="xs">
-      <Icon name={state === 'refused' ? 'alert-circle-outline' : 'time-outline'} size={12} tone={tone} />
-      <Text as="caption" tone={tone}>
-        {t(state)}
-      </Text>
-    </Row>
-  );
   return (
     <View style={styles.row}>
       <Bubble
@@ -39,7 +26,7 @@ const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry }): Re
         text={entry.text}
         photoUrl={entry.localPhoto}
         replyTo={roomId && replyToSeq ? { roomId, seq: replyToSeq } : undefined}
-        aside={aside}
+        aside={<SendState state={state} />}
       />
       {state === 'refused' && (
         <View style={styles.refusal}>
@@ -55,10 +42,6 @@ const UnsentRow = memo(function UnsentRow({ entry }: { entry: OutboxEntry }): Re
     </View>
   );
 });
-
-export function isFor(roomId: string | undefined, peerId: string | undefined): (entry: OutboxEntry) => boolean {
-  return (entry) => (entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId);
-}
 
 interface Props {
   roomId: string | undefined;

@@ -8,7 +8,7 @@ export interface MessageRowModel {
   /** The reader's wall clock at sending. */
   local: string;
   startsDay: boolean;
-  startsUnread: boolean;
+  isFirstUnread: boolean;
   /** The first of a run from one sender carries the name. */
   startsRun: boolean;
   showsTime: boolean;
@@ -16,12 +16,17 @@ export interface MessageRowModel {
   scam: Scam | undefined;
 }
 
+/** The seqs that were unread when the room was opened. */
+export interface UnreadRange {
+  after: number;
+  through: number;
+}
+
 export interface RowSetting {
   readerId: string;
   timeZone: string;
   readers: Reader[];
-  /** The messages that were unread when the room was opened. */
-  unread: { after: number; through: number };
+  unread: UnreadRange | null;
   warnsOfScams: boolean;
 }
 
@@ -40,9 +45,8 @@ export function toRows(messages: Message[], setting: RowSetting): MessageRowMode
   const { readerId, timeZone, readers, unread, warnsOfScams } = setting;
   const localOf = (message?: Message): string => (message ? factsOf(message, timeZone).local : '');
   const isFromOther = ({ senderId, system }: Message): boolean => !system && senderId !== readerId;
-  const firstUnread = messages.find(
-    (each) => each.seq > unread.after && each.seq <= unread.through && isFromOther(each),
-  );
+  const firstUnread =
+    unread && messages.find((each) => each.seq > unread.after && each.seq <= unread.through && isFromOther(each));
   const continues = (earlier?: Message, later?: Message): boolean =>
     !!earlier &&
     !!later &&
@@ -64,7 +68,7 @@ export function toRows(messages: Message[], setting: RowSetting): MessageRowMode
       message,
       local,
       startsDay,
-      startsUnread: message === firstUnread && message.seq > 1,
+      isFirstUnread: message === firstUnread,
       startsRun: startsDay || !continues(previous, message),
       showsTime: !continues(message, next) || localOf(next) !== local,
       unreadBy: readers.filter(

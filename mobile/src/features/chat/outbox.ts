@@ -24,6 +24,11 @@ export interface OutboxEntry extends Written {
   reason?: string;
 }
 
+/** Whether an entry is for this room or, before there is one, for this member. */
+export function isFor(roomId: string | undefined, peerId: string | undefined): (entry: OutboxEntry) => boolean {
+  return (entry) => (entry.roomId ? entry.roomId === roomId : entry.toUserId === peerId);
+}
+
 const inOrder = (entries: OutboxEntry[]): OutboxEntry[] => entries.sort((a, b) => a.order - b.order);
 
 /** Messages that the server has not yet acknowledged. They outlive a restart. */

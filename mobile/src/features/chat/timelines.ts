@@ -17,7 +17,7 @@ const PAGE = 50;
 /** Beyond this many pages behind, the latest page comes first and the rest loads as older history. */
 const CATCH_UP_PAGES = 6;
 const SAVE_AFTER_MS = 500;
-const KEPT = { rooms: 30, messages: 60 };
+const KEPT = { rooms: 30, messages: PAGE };
 
 /** `next` is what follows the cursor. `latest` also renews photo signatures, and drops what may no longer be shown. */
 type Need = 'next' | 'latest';

@@ -11,6 +11,7 @@ import { useNameOf } from '@/features/members/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
+import { isRunning } from './state';
 
 const strings = defineStrings({
   approve: ['승인', 'Approve'],
@@ -30,7 +31,7 @@ const strings = defineStrings({
   handOver: ['호스트 넘기기', 'Make host'],
   handOverTitle: ['{name} 님에게 모임을 넘길까요?', 'Hand the meetup to {name}?'],
   handOverMessage: [
-    '나는 참가자로 남고, 모임 관리는 더 할 수 없어요.',
+    '넘긴 뒤에는 참가자로 남고, 모임을 관리할 수 없어요.',
     'You stay as an attendee and can no longer manage it.',
   ],
   removeTitle: ['{name} 님을 내보낼까요?', 'Remove {name}?'],
@@ -119,7 +120,6 @@ function HandOverButton({ attendee: { meetupId, userId, member } }: { attendee: 
 
 export function AttendeeTile({ attendee, meetup }: Props): ReactElement {
   const summaryOf = useTrustSummary();
-  const isRunning = meetup.state === 'open' || meetup.state === 'full';
   const noShows = useStrings(strings)('noShows', { count: attendee.recentNoShows });
   return (
     <Card>
@@ -135,7 +135,7 @@ export function AttendeeTile({ attendee, meetup }: Props): ReactElement {
         </Column>
       )}
       <Row>
-        {attendee.state === 'approved' && isRunning && <HandOverButton attendee={attendee} />}
+        {attendee.state === 'approved' && isRunning(meetup) && <HandOverButton attendee={attendee} />}
         {STEPS[attendee.state].map((step) => (
           <StepButton key={`${attendee.id} ${step}`} step={step} attendee={attendee} meetup={meetup} />
         ))}

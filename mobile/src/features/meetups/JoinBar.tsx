@@ -4,32 +4,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout/Stack';
-import { confirm } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { JoinButtons } from './JoinButtons';
+import { confirmLeaving } from './leaving';
+import { isRunning } from './state';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
   openChat: ['채팅 열기', 'Open chat'],
-  leave: ['나가기', 'Leave'],
-  leaveTitle: ['모임에서 나갈까요?', 'Leave this meetup?'],
-  leaveMessage: [
-    '채팅방에서도 나가게 되고, 장소를 더 볼 수 없어요.',
-    'You will also leave its chat and no longer see the place.',
-  ],
   pending: ['승인을 기다리고 있어요', 'Waiting for approval'],
   pendingHint: ['승인되면 바로 알려 드릴게요', 'We will tell you as soon as you are in'],
-  waitlisted: ['대기 {position}번째예요', 'You are number {position} in line'],
+  waitlisted: ['대기 순서 {position}번이에요', 'You are number {position} in line'],
   waitlistedHint: ['자리가 나면 바로 알려 드릴게요', 'We will tell you when a seat opens'],
   withdraw: ['신청 취소', 'Withdraw'],
   turnedAway: ['이 모임에는 참가할 수 없어요', 'You cannot join this meetup'],
   turnedAwayHint: ['호스트가 다시 허용하면 신청할 수 있어요', 'You can ask again if the host allows it'],
   requests: ['신청 {count}건 보기', '{count} requests', '1 request'],
 });
-
-const refresh = ['meetups', 'rooms', 'home'];
 
 function Status({ title, hint }: { title: string; hint: string }): ReactElement {
   return (
@@ -47,13 +40,8 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
   const { id, chatId, viewer } = meetup;
-  const leaving = useAction(attendanceRoutes.leave, { refresh });
+  const leaving = useAction(attendanceRoutes.leave, { refresh: ['meetups', 'rooms', 'home'] });
   const leave = (): void => leaving.mutate({ params: { id: viewer.attendanceId ?? '' } });
-
-  async function askToLeave(): Promise<void> {
-    if (await confirm({ title: t('leaveTitle'), message: t('leaveMessage'), confirmLabel: t('leave'), danger: true }))
-      leave();
-  }
 
   if (chatId) {
     const manageLabel = viewer.pendingCount > 0 ? t('requests', { count: viewer.pendingCount }) : tMeetup('manage');
@@ -62,13 +50,15 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
         {viewer.isHost ? (
           <Button fill kind="outline" label={manageLabel} onPress={() => router.push(`/meetups/${id}/attendees`)} />
         ) : (
-          <Button
-            kind="outline"
-            needsServer
-            label={t('leave')}
-            busy={leaving.isPending}
-            onPress={() => void askToLeave()}
-          />
+          isRunning(meetup) && (
+            <Button
+              kind="outline"
+              needsServer
+              label={tMeetup('leave')}
+              busy={leaving.isPending}
+              onPress={() => void confirmLeaving(meetup).then((yes) => yes && leave())}
+            />
+          )
         )}
         <Button fill label={t('openChat')} onPress={() => router.push(`/rooms/${chatId}`)} />
       </Row>
@@ -85,7 +75,7 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
       </Row>
     );
   }
-  if (viewer.attendance === 'declined' || viewer.attendance === 'removed') {
+  if (isRunning(meetup) && (viewer.attendance === 'declined' || viewer.attendance === 'removed')) {
     return (
       <Row>
         <Status title={t('turnedAway')} hint={t('turnedAwayHint')} />

@@ -1,19 +1,21 @@
 import { attendanceRoutes, JOIN_NOTE_LIMIT } from '@hanin/contract/attendances';
-import type { MeetupDetail } from '@hanin/contract/meetups';
+import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { TextSheet } from '@/components/form/TextSheet';
 import { Row } from '@/components/layout/Stack';
 import { confirm, toast } from '@/components/overlays/store';
-import { defineStrings, useStrings } from '@/i18n/strings';
+import { defineStrings, stringsNow, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { api } from '@/services/api';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
   join: ['참가하기', 'Join'],
   ask: ['참가 신청', 'Ask to join'],
   wait: ['대기 신청', 'Join the waitlist'],
-  joined: ['참가가 확정됐어요. 인사를 나눠 보세요.', 'You are in. Say hello!'],
+  joined: ['참가가 확정됐어요. 만나는 곳: {place}', 'You are in. It meets at {place}.'],
   question: ['호스트의 질문', 'The host asks'],
   send: ['답하고 신청하기', 'Answer and apply'],
   blockedTitle: ['차단한 회원이 참가하는 모임이에요', 'Someone you blocked attends this meetup'],
@@ -24,6 +26,14 @@ const strings = defineStrings({
   anyway: ['그래도 신청', 'Join anyway'],
 });
 
+/** The chat's id comes with the meetup, now that the member is in. Failing that, the page has its own way there. */
+async function enterChat(id: string): Promise<void> {
+  const meetup = await api(meetupRoutes.detail, { params: { id } }).catch(() => null);
+  if (!meetup?.chatId || !meetup.place) return;
+  router.push(`/rooms/${meetup.chatId}`);
+  toast(stringsNow(strings)('joined', { place: meetup.place.name }));
+}
+
 /** For someone who has no part in the meetup yet. */
 export function JoinButtons({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const t = useStrings(strings);
@@ -32,7 +42,7 @@ export function JoinButtons({ meetup }: { meetup: MeetupDetail }): ReactElement 
   const { id: meetupId, state, viewer, joinQuestion } = meetup;
   const joining = useAction(attendanceRoutes.join, {
     refresh: ['meetups', 'rooms', 'home'],
-    onDone: (seat) => seat.state === 'approved' && toast(t('joined')),
+    onDone: (seat) => seat.state === 'approved' && void enterChat(meetupId),
   });
   const body = { meetupId, waitlist: state === 'full' };
 

@@ -1,9 +1,7 @@
-import { chatRoutes } from '@hanin/contract/chat';
-import { MEETUP_LIMITS, meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
+import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { TextSheet } from '@/components/form/TextSheet';
 import { IconButton } from '@/components/IconButton';
 import { confirm, openMenu, toast } from '@/components/overlays/store';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -11,30 +9,24 @@ import { safetyItems } from '@/features/safety/report';
 import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useAction, useApi } from '@/lib/queries';
-import { api } from '@/services/api';
+import { useAction } from '@/lib/queries';
 import { addToCalendar } from '@/services/calendar';
-import { SERVER_URL } from '@/services/server-url';
 import { shareLink } from '@/services/share';
+import { linkTo } from './link';
+import { NoticeSheet } from './NoticeSheet';
+import { meetupStrings } from './strings';
 
 const strings = defineStrings({
-  share: ['공유', 'Share'],
   calendar: ['캘린더에 추가', 'Add to calendar'],
   noCalendar: [
     '캘린더를 열 수 없어요. 설정에서 캘린더 접근을 확인해 주세요.',
     'The calendar could not be opened. Check its access in Settings.',
   ],
   askHost: ['호스트에게 메시지', 'Message the host'],
-  notice: ['채팅방 공지', 'Chat notice'],
-  noticeLabel: ['공지 내용', 'Notice'],
-  noticeHint: [
-    '나중에 들어온 사람에게도 보여요. 비우고 저장하면 공지가 내려가요.',
-    'Those who join later see it too. Save it empty to take it down.',
-  ],
   cancelSession: ['이번 회차 취소', 'Cancel this session'],
   cancelSessionTitle: ['{day} 회차를 취소할까요?', 'Cancel the session on {day}?'],
   cancelAll: ['모임 취소', 'Cancel the meetup'],
-  cancelAllTitle: ['모임을 아예 취소할까요?', 'Cancel this meetup for good?'],
+  cancelAllTitle: ['모임을 완전히 취소할까요?', 'Cancel this meetup for good?'],
   cancelMessage: [
     '참가자 모두에게 알림이 가고, 되돌릴 수 없어요.',
     'Every attendee is told, and this cannot be undone.',
@@ -43,39 +35,18 @@ const strings = defineStrings({
   cancelled: ['취소하고 참가자에게 알렸어요.', 'Cancelled. The attendees have been told.'],
 });
 
-function NoticeSheet({ meetup, onClose }: { meetup: MeetupDetail; onClose: () => void }): ReactElement | null {
-  const t = useStrings(strings);
-  const save = useStrings(commonStrings)('save');
-  const room = useApi(chatRoutes.room, { params: { id: meetup.chatId ?? '' } }).data;
-  if (!room) return null;
-  const submit = (text: string): Promise<unknown> =>
-    api(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text } });
-  return (
-    <TextSheet
-      title={t('notice')}
-      label={t('noticeLabel')}
-      hint={t('noticeHint')}
-      limit={MEETUP_LIMITS.notice}
-      initial={room.notice ?? ''}
-      draftKey={`notice/${meetup.id}`}
-      submitLabel={save}
-      submit={submit}
-      onClose={onClose}
-    />
-  );
-}
-
 /** The header buttons of a meetup's screens. */
 export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const t = useStrings(strings);
   const tCommon = useStrings(commonStrings);
+  const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
   const [isPinning, setPinning] = useState(false);
   const options = { refresh: ['meetups', 'home'], onDone: () => toast(t('cancelled')) };
   const cancelAll = useAction(meetupRoutes.cancel, options);
   const cancelSession = useAction(meetupRoutes.cancelSession, options);
   const { id, host, viewer } = meetup;
-  const url = `${SERVER_URL}/meetups/${id}`;
+  const url = linkTo(meetup);
   const coming = meetup.state === 'ended' ? undefined : meetup.sessions.find(({ state }) => state === 'scheduled');
   const ifSure = (title: string, confirmLabel: string, act: () => void): void =>
     void confirm({ title, message: t('cancelMessage'), confirmLabel, cancelLabel: t('keep'), danger: true }).then(
@@ -95,7 +66,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
           ),
       },
       hosting && { label: tCommon('edit'), icon: 'create-outline', onPress: () => router.push(`/meetups/${id}/edit`) },
-      hosting && { label: t('notice'), icon: 'megaphone-outline', onPress: () => setPinning(true) },
+      hosting && { label: tMeetup('notice'), icon: 'megaphone-outline', onPress: () => setPinning(true) },
       hosting &&
         meetup.type === 'recurring' && {
           label: t('cancelSession'),
@@ -124,7 +95,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
 
   return (
     <>
-      <IconButton icon="share-outline" label={t('share')} onPress={() => void shareLink(meetup.title, url)} />
+      <IconButton icon="share-outline" label={tMeetup('share')} onPress={() => void shareLink(meetup.title, url)} />
       {(coming || !viewer.isHost) && <IconButton icon="ellipsis-horizontal" label={tCommon('menu')} onPress={open} />}
       {isPinning && <NoticeSheet meetup={meetup} onClose={() => setPinning(false)} />}
     </>

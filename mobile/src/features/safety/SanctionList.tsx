@@ -24,7 +24,7 @@ const strings = defineStrings({
   why: ['조치가 잘못됐다고 생각하는 이유', 'Why the decision is wrong'],
   once: ['한 번만 보낼 수 있어요.', 'You can send this only once.'],
   send: ['이의 신청 보내기', 'Send appeal'],
-  empty: ['내려진 조치가 없어요', 'No decisions about you'],
+  empty: ['받은 조치가 없어요', 'No decisions about you'],
   emptyHint: [
     '검토 중인 내용은 결과가 나오면 알려 드려요.',
     'If something is under review, we will tell you the result.',

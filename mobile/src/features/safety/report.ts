@@ -2,10 +2,11 @@ import type { TargetType } from '@hanin/contract/targets';
 import { router } from 'expo-router';
 import type { MenuItem } from '@/components/overlays/store';
 import { confirmBlock } from '@/features/blocks/block';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { currentSession } from '@/services/session';
 
-const strings = defineStrings({ report: ['신고', 'Report'], block: ['{name} 님 차단', 'Block {name}'] });
+const strings = defineStrings({ block: ['{name} 님 차단', 'Block {name}'] });
 
 export interface ReportTarget {
   targetType: TargetType;
@@ -26,7 +27,7 @@ export function safetyItems({
   if (author.id === currentSession()?.userId) return [];
   const t = stringsNow(strings);
   const report: MenuItem = {
-    label: t('report'),
+    label: stringsNow(commonStrings)('report'),
     icon: 'flag-outline',
     danger: true,
     onPress: () => openReport(target),

@@ -8,7 +8,7 @@ export const safetyStrings = defineStrings({
   suspend: ['7일 정지', 'Suspended for 7 days'],
   ban: ['영구 정지', 'Banned'],
   until: ['{when}까지', 'Until {when}'],
-  decisions: ['내게 내려진 조치', 'Decisions about me'],
+  decisions: ['내가 받은 조치', 'Decisions about me'],
 });
 
 export function useSafetyNames(): { reasonName(reason: ReportReason): string; targetName(type: TargetType): string } {

@@ -4,8 +4,10 @@ import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/state/EmptyState';
 import { PagedList } from '@/components/state/PagedList';
+import { FirstMessageRow, useAwaitedPeers } from '@/features/chat/FirstMessages';
 import { RoomRow } from '@/features/chat/RoomRow';
 import { useRooms } from '@/features/chat/rooms';
+import { meetupStrings } from '@/features/meetups/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
@@ -15,22 +17,35 @@ const strings = defineStrings({
     '모임에 참가하면 채팅방이 바로 열려요. 프로필에서 1:1 메시지도 보낼 수 있어요.',
     'Join a meetup and its chat opens here, or message anyone from their profile.',
   ],
-  browse: ['모임 둘러보기', 'Browse meetups'],
 });
 
 export function Chats(): ReactElement {
   const t = useStrings(strings);
+  const tMeetup = useStrings(meetupStrings);
+  const awaited = useAwaitedPeers();
   const empty = (
     <EmptyState
       icon="chatbubbles-outline"
       title={t('empty')}
       hint={t('emptyHint')}
-      action={{ label: t('browse'), onPress: () => router.navigate('/meetups') }}
+      action={{ label: tMeetup('browse'), onPress: () => router.navigate('/meetups') }}
     />
   );
   return (
     <Screen header={<PageHeader title={t('title')} />}>
-      <PagedList flush query={useRooms()} renderItem={(room) => <RoomRow room={room} />} empty={empty} />
+      <PagedList
+        flush
+        query={useRooms()}
+        header={
+          <>
+            {awaited.map((userId) => (
+              <FirstMessageRow key={userId} userId={userId} />
+            ))}
+          </>
+        }
+        renderItem={(room) => <RoomRow room={room} href={`/rooms/${room.id}`} />}
+        empty={awaited.length > 0 ? <></> : empty}
+      />
     </Screen>
   );
 }

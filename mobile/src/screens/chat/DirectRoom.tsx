@@ -2,13 +2,15 @@ import { chatRoutes, Subject } from '@hanin/contract/chat';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Screen } from '@/components/layout/Screen';
+import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Loaded } from '@/components/state/Loaded';
 import { useChatClient } from '@/features/chat/ChatProvider';
 import { Conversation } from '@/features/chat/Conversation';
 import { roomIn } from '@/features/chat/room-list-patches';
 import { useRooms } from '@/features/chat/rooms';
+import { Unsent } from '@/features/chat/Unsent';
+import { useExitOnBlock } from '@/features/chat/useExitOnBlock';
 import { useRoom } from '@/features/chat/useRoom';
 import { useApi } from '@/lib/queries';
 import { isWithheld } from '@/services/query-client';
@@ -22,10 +24,14 @@ export function DirectRoom(): ReactElement {
   const roomId = lookup.data?.roomId ?? listed?.id ?? made;
   const { room } = useRoom(roomId);
   const peer = isWithheld(lookup.error) ? undefined : (room?.peer ?? lookup.data?.peer);
+  useExitOnBlock(userId);
   if (!peer) {
     return (
       <Screen header={<TopBar />}>
-        <Loaded query={lookup}>{() => null}</Loaded>
+        <Body>
+          <Loaded query={lookup}>{() => null}</Loaded>
+          <Unsent roomId={undefined} peerId={userId} />
+        </Body>
       </Screen>
     );
   }

@@ -3,7 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
+import { Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
+import { openMenu } from '@/components/overlays/store';
 import { EmptyState } from '@/components/state/EmptyState';
 import { PagedList } from '@/components/state/PagedList';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -11,11 +13,13 @@ import { useRoom } from '@/features/chat/useRoom';
 import { chatStrings } from '@/features/chat/wording';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
+import { safetyItems } from '@/features/safety/report';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
 
 const strings = defineStrings({
   message: ['{name} 님에게 메시지', 'Message {name}'],
+  menu: ['{name} 님 신고·차단', 'Report or block {name}'],
   you: ['나', 'You'],
   empty: ['아무도 없어요', 'No one is here'],
 });
@@ -38,13 +42,24 @@ export function RoomMembers(): ReactElement {
             <MemberLine
               member={member}
               end={
-                <IconButton
-                  icon="chatbubble-outline"
-                  size={22}
-                  tone="accent"
-                  label={t('message', { name: member.nickname ?? '' })}
-                  onPress={() => openDirectChat(member.id, about)}
-                />
+                <Row gap="xs">
+                  <IconButton
+                    icon="chatbubble-outline"
+                    size={22}
+                    tone="accent"
+                    label={t('message', { name: member.nickname ?? '' })}
+                    onPress={() => openDirectChat(member.id, about)}
+                  />
+                  <IconButton
+                    icon="ellipsis-horizontal"
+                    size={20}
+                    tone="muted"
+                    label={t('menu', { name: member.nickname ?? '' })}
+                    onPress={() =>
+                      openMenu(safetyItems({ targetType: 'user', targetId: member.id, roomId: id, author: member }))
+                    }
+                  />
+                </Row>
               }
             />
           )

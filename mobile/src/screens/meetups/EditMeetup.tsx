@@ -7,7 +7,8 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Loaded } from '@/components/state/Loaded';
 import { useIsUploading } from '@/features/media/PhotoFields';
-import { MeetupFields } from '@/features/meetups/MeetupFields';
+import { HostOnly } from '@/features/meetups/HostOnly';
+import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
@@ -17,42 +18,22 @@ import { api } from '@/services/api';
 
 const strings = defineStrings({ title: ['모임 수정', 'Edit meetup'] });
 
+function valuesOf({ place, startAt, timeZone, ...meetup }: MeetupDetail): Partial<MeetupValues> {
+  const { type, category, title, description, regionId, durationMin, capacity, autoAccept, audiences } = meetup;
+  return {
+    ...{ type, category, title, description, regionId, durationMin, capacity, autoAccept, audiences },
+    photoUrls: meetup.photoUrls,
+    joinQuestion: meetup.joinQuestion ?? '',
+    startLocal: wallClock(startAt, timeZone),
+    placeName: place?.name,
+    lat: place?.lat,
+    lng: place?.lng,
+  };
+}
+
 function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
-  const {
-    id,
-    type,
-    audiences,
-    photoUrls,
-    category,
-    title,
-    description,
-    regionId,
-    durationMin,
-    capacity,
-    autoAccept,
-    place,
-  } = meetup;
-  const startLocal = wallClock(meetup.startAt, meetup.timeZone);
-  const where = { placeName: place?.name, lat: place?.lat, lng: place?.lng };
-  const form = useSchemaForm(
-    NewMeetup,
-    {
-      type,
-      audiences,
-      photoUrls,
-      joinQuestion: meetup.joinQuestion ?? '',
-      category,
-      title,
-      description,
-      regionId,
-      startLocal,
-      durationMin,
-      capacity,
-      autoAccept,
-      ...where,
-    },
-    `meetup/${id}`,
-  );
+  const { id } = meetup;
+  const form = useSchemaForm(NewMeetup, valuesOf(meetup), `meetup/${id}`);
   return (
     <FormScreen
       title={useStrings(strings)('title')}
@@ -70,10 +51,10 @@ function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
 export function EditMeetup(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(meetupRoutes.detail, { params: { id } });
-  if (query.data) return <EditForm meetup={query.data} />;
+  if (query.data?.viewer.isHost) return <EditForm meetup={query.data} />;
   return (
     <Screen header={<TopBar modal />}>
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query}>{() => <HostOnly />}</Loaded>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Divider } from '@/components/layout/Stack';
@@ -17,7 +16,6 @@ import { Sessions } from '@/features/meetups/Sessions';
 import { meetupStrings } from '@/features/meetups/strings';
 import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
 import { AfterSession } from '@/features/trust/AfterSession';
-
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 

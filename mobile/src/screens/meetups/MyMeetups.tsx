@@ -1,4 +1,5 @@
 import { meetupRoutes, MY_MEETUP_ROLES, type MyMeetupRole } from '@hanin/contract/meetups';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
@@ -14,24 +15,30 @@ const strings = defineStrings({
   hosting: ['내가 연 모임', 'Hosting'],
   joined: ['참가한 모임', 'Joined'],
   pending: ['신청 중', 'Pending'],
-  empty: ['여기에는 아직 모임이 없어요', 'Nothing here yet'],
-  emptyHint: [
-    '모임 탭에서 마음에 드는 모임을 찾거나 직접 열어 보세요.',
-    'Find a meetup in the Meetups tab, or start your own.',
-  ],
+  hostingEmpty: ['아직 연 모임이 없어요', 'You have not hosted yet'],
+  joinedEmpty: ['아직 참가한 모임이 없어요', 'You have not joined a meetup yet'],
+  pendingEmpty: ['승인을 기다리는 신청이 없어요', 'No requests are waiting'],
 });
 
 export function MyMeetups(): ReactElement {
   const t = useStrings(strings);
-  const [role, setRole] = useState<MyMeetupRole>('hosting');
+  const tMeetup = useStrings(meetupStrings);
+  const [chosen, setChosen] = useState<MyMeetupRole>();
+  // Most members never host, and start with what they joined.
+  const hosting = usePagedApi(meetupRoutes.mine, { query: { role: 'hosting' } });
+  const role = chosen ?? (hosting.data?.pages[0]?.items.length === 0 ? 'joined' : 'hosting');
   const meetups = usePagedApi(meetupRoutes.mine, { query: { role } });
+  const create = { label: tMeetup('create'), needsServer: true, onPress: () => router.push('/meetups/new') };
+  const browse = { label: tMeetup('browse'), onPress: () => router.dismissTo('/meetups') };
   return (
-    <Screen header={<TopBar title={useStrings(meetupStrings)('mine')} />}>
-      <Segments values={MY_MEETUP_ROLES} value={role} onChange={setRole} labelOf={t} />
+    <Screen header={<TopBar title={tMeetup('mine')} />}>
+      <Segments values={MY_MEETUP_ROLES} value={role} onChange={setChosen} labelOf={t} />
       <PagedList
         query={meetups}
         renderItem={(meetup) => <MeetupTile meetup={meetup} />}
-        empty={<EmptyState icon="people-outline" title={t('empty')} hint={t('emptyHint')} />}
+        empty={
+          <EmptyState icon="people-outline" title={t(`${role}Empty`)} action={role === 'hosting' ? create : browse} />
+        }
       />
     </Screen>
   );

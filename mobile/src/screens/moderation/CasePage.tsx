@@ -1,18 +1,16 @@
-import { moderationRoutes, TRANSITIONS, type CaseAction, type CaseFile } from '@hanin/contract/moderation';
+import { moderationRoutes } from '@hanin/contract/moderation';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { Body, BottomBar, Screen } from '@/components/layout/Screen';
+import type { ReactElement } from 'react';
+import { Body, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
 import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/state/Loaded';
 import { Notice } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useNameOf } from '@/features/members/strings';
+import { CaseActions } from '@/features/moderation/CaseActions';
 import { CaseHeading } from '@/features/moderation/CaseHeading';
-import { DecisionSheet } from '@/features/moderation/DecisionSheet';
 import { Evidence } from '@/features/moderation/Evidence';
 import { moderationStrings } from '@/features/moderation/strings';
 import { useSafetyNames } from '@/features/safety/strings';
@@ -22,38 +20,10 @@ import { useApi } from '@/lib/queries';
 
 const strings = defineStrings({
   author: ['작성자', 'Author'],
-  background: ['{name} · {count}명이 차단함 · 지난 건 {past}개', '{name} · blocked by {count} · {past} earlier cases'],
+  background: ['{count}명이 차단함 · 지난 신고 {past}건', 'Blocked by {count} · earlier cases: {past}'],
   log: ['처리 기록', 'Log'],
   own: ['내가 신고한 건이라 다른 운영진이 처리해야 해요.', 'You reported this, so another moderator must decide it.'],
 });
-
-function Actions({ item }: { item: CaseFile }): ReactElement | null {
-  const t = useStrings(moderationStrings);
-  const [chosen, setChosen] = useState<CaseAction>();
-  const actions = Object.keys(TRANSITIONS[item.state]) as CaseAction[];
-  if (item.isOwn || actions.length === 0) return null;
-  return (
-    <BottomBar>
-      {[actions.slice(0, 2), actions.slice(2)]
-        .filter((row) => row.length > 0)
-        .map((row) => (
-          <Row key={row[0]}>
-            {row.map((action) => (
-              <Button
-                key={action}
-                fill
-                needsServer
-                kind={action === 'suspend' || action === 'ban' ? 'danger' : 'outline'}
-                label={t(action)}
-                onPress={() => setChosen(action)}
-              />
-            ))}
-          </Row>
-        ))}
-      {chosen && <DecisionSheet item={item} action={chosen} onClose={() => setChosen(undefined)} />}
-    </BottomBar>
-  );
-}
 
 export function CasePage(): ReactElement {
   const t = useStrings(strings);
@@ -64,7 +34,7 @@ export function CasePage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(moderationRoutes.file, { params: { id } }, { meta: { persist: false } });
   return (
-    <Screen header={<TopBar title={tModeration('title')} />} footer={query.data && <Actions item={query.data} />}>
+    <Screen header={<TopBar title={tModeration('title')} />} footer={query.data && <CaseActions item={query.data} />}>
       <Loaded query={query}>
         {(item) => (
           <Body>
@@ -75,13 +45,12 @@ export function CasePage(): ReactElement {
               <Evidence key={report.id} report={report} />
             ))}
             <Section title={t('author')}>
-              <Text>
-                {t('background', {
-                  name: item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null),
-                  count: item.author.blockedBy,
-                  past: item.pastCases.length,
-                })}
-              </Text>
+              <ListRow
+                icon="person-outline"
+                label={item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null)}
+                detail={t('background', { count: item.author.blockedBy, past: item.pastCases.length })}
+                onPress={() => router.push(`/users/${item.author.id}`)}
+              />
               {item.pastCases.map((past) => (
                 <ListRow
                   key={past.id}

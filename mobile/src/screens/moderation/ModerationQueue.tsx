@@ -3,9 +3,9 @@ import { REPORT_REASONS, type ReportReason } from '@hanin/contract/safety';
 import { TARGET_TYPES, type TargetType } from '@hanin/contract/targets';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Segments } from '@/components/Segments';
@@ -22,7 +22,7 @@ const strings = defineStrings({
   waiting: ['대기 중', 'Waiting'],
   appeals: ['이의 신청', 'Appeals'],
   closed: ['처리됨', 'Closed'],
-  empty: ['여기에는 남은 건이 없어요', 'No cases here'],
+  empty: ['해당하는 신고가 없어요', 'No cases here'],
   emptyHint: ['새 신고가 오면 바로 나타나요.', 'New reports appear as they arrive.'],
 });
 
@@ -40,9 +40,7 @@ export function ModerationQueue(): ReactElement {
     { meta: { persist: false } },
   );
 
-  const words = (
-    <IconButton icon="funnel-outline" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />
-  );
+  const words = <Button kind="quiet" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />;
   return (
     <Screen header={<TopBar title={tModeration('title')} actions={words} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />

@@ -1,0 +1,47 @@
+import type { SubjectCard } from '@hanin/contract/chat';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { radius, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+
+const strings = defineStrings({
+  meetup: ['이 모임에 대해', 'About this meetup'],
+  listing: ['이 글에 대해', 'About this listing'],
+  answer: ['이 답변에 대해', 'About this answer'],
+});
+
+/** What a direct chat is about, above its first message. */
+export function SubjectLink({ card, isOwn }: { card: SubjectCard; isOwn: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.push(card.link as Href)}
+      style={[styles.about, isOwn && styles.ownAbout]}
+    >
+      <Text as="kicker" tone="accent">
+        {useStrings(strings)(card.type)}
+      </Text>
+      <Text as="label" numberOfLines={2}>
+        {card.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  about: {
+    alignSelf: 'flex-start',
+    maxWidth: '78%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  ownAbout: { alignSelf: 'flex-end' },
+}));

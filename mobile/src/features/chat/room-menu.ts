@@ -1,0 +1,82 @@
+import { attendanceRoutes } from '@hanin/contract/attendances';
+import { chatRoutes, type Room } from '@hanin/contract/chat';
+import { meetupRoutes } from '@hanin/contract/meetups';
+import { router } from 'expo-router';
+import { confirm, openMenu, toast } from '@/components/overlays/store';
+import { confirmLeaving } from '@/features/meetups/leaving';
+import { openReport, safetyItems } from '@/features/safety/report';
+import { defineStrings, stringsNow } from '@/i18n/strings';
+import { api } from '@/services/api';
+import { attempt } from './attempt';
+import { chatStrings } from './wording';
+
+const strings = defineStrings({
+  mute: ['알림 끄기', 'Mute'],
+  unmute: ['알림 켜기', 'Unmute'],
+  hide: ['채팅방 숨기기', 'Hide this chat'],
+  hidden: ['채팅방을 숨겼어요. 새 메시지가 오면 다시 보여요.', 'Chat hidden. It comes back with the next message.'],
+  leave: ['나가기', 'Leave'],
+  askLounge: ['라운지에서 나갈까요?', 'Leave the lounge?'],
+  historyLost: ['지난 대화는 다시 들어와도 볼 수 없어요.', 'You will not see its history again, even if you return.'],
+  hostStays: [
+    '호스트는 모임을 다른 참가자에게 넘긴 뒤에 나갈 수 있어요.',
+    'A host can leave after handing the meetup to an attendee.',
+  ],
+  reportMeetup: ['모임 신고', 'Report the meetup'],
+  reportMember: ['회원 신고·차단', 'Report or block a member'],
+});
+
+const toChats = (): void => router.dismissTo('/chats');
+
+async function leaveLounge(id: string): Promise<void> {
+  const t = stringsNow(strings);
+  if (!(await confirm({ title: t('askLounge'), message: t('historyLost'), confirmLabel: t('leave'), danger: true })))
+    return;
+  await api(chatRoutes.leave, { params: { id } });
+  toChats();
+}
+
+async function leaveGroup(meetupId: string): Promise<void> {
+  const meetup = await api(meetupRoutes.detail, { params: { id: meetupId } });
+  if (meetup.viewer.isHost) return toast(stringsNow(strings)('hostStays'));
+  if (!(await confirmLeaving(meetup))) return;
+  await api(attendanceRoutes.leave, { params: { id: meetup.viewer.attendanceId ?? '' } });
+  toChats();
+}
+
+export function openRoomMenu(room: Room): void {
+  const t = stringsNow(strings);
+  const { id, muted, peer, meetupId } = room;
+  const params = { id };
+  const showMembers = (): void => router.push(`/rooms/${id}/members`);
+  openMenu([
+    !peer && { label: stringsNow(chatStrings)('members'), icon: 'people-outline', onPress: showMembers },
+    {
+      label: t(muted ? 'unmute' : 'mute'),
+      icon: muted ? 'notifications-outline' : 'notifications-off-outline',
+      onPress: attempt(() => api(chatRoutes.mute, { params, body: { muted: !muted } })),
+    },
+    peer && {
+      label: t('hide'),
+      icon: 'eye-off-outline',
+      onPress: attempt(async () => {
+        await api(chatRoutes.hide, { params });
+        toChats();
+        toast(t('hidden'));
+      }),
+    },
+    ...(peer ? safetyItems({ targetType: 'user', targetId: peer.id, roomId: id, author: peer }) : []),
+    !peer && { label: t('reportMember'), icon: 'ban-outline', onPress: showMembers },
+    !!meetupId && {
+      label: t('reportMeetup'),
+      icon: 'flag-outline',
+      onPress: () => openReport({ targetType: 'meetup', targetId: meetupId }),
+    },
+    !peer && {
+      label: t('leave'),
+      icon: 'exit-outline',
+      danger: true,
+      onPress: attempt(() => (meetupId ? leaveGroup(meetupId) : leaveLounge(id))),
+    },
+  ]);
+}

@@ -1,0 +1,26 @@
+import type { MeetupDetail } from '@hanin/contract/meetups';
+import { confirm } from '@/components/overlays/store';
+import { defineStrings, stringsNow } from '@/i18n/strings';
+import { isRunning } from './state';
+import { meetupStrings } from './strings';
+
+const strings = defineStrings({
+  running: ['모임에서 나갈까요?', 'Leave this meetup?'],
+  runningEffect: [
+    '참가가 취소되고, 채팅방과 정확한 장소도 더는 볼 수 없어요.',
+    'You give up your seat, and no longer see the chat or the exact place.',
+  ],
+  over: ['채팅방에서 나갈까요?', 'Leave this chat?'],
+  overEffect: [
+    '다시 들어올 수 없어요. 참석 기록과 점수는 그대로 남아요.',
+    'You cannot come back. Your attendance and points stay.',
+  ],
+});
+
+/** A meetup and its chat are left together. Once the meetup is over, only the chat is at stake. */
+export function confirmLeaving(meetup: MeetupDetail): Promise<boolean> {
+  const t = stringsNow(strings);
+  const when = isRunning(meetup) ? 'running' : 'over';
+  const confirmLabel = stringsNow(meetupStrings)('leave');
+  return confirm({ title: t(when), message: t(`${when}Effect`), confirmLabel, danger: true });
+}
