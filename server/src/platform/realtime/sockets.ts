@@ -50,8 +50,13 @@ export function registerSockets(
   const handlers = new Map<unknown, EventHandler>(
     ctx.modules.flatMap((module) => module.events ?? []).map((handler) => [handler.event.name, handler]),
   );
-  const underWay = new Set<Promise<void>>();
+  const underWay = new Set<Promise<unknown>>();
   let isClosing = false;
+
+  function track(work: Promise<unknown>): void {
+    underWay.add(work);
+    void work.then(() => underWay.delete(work));
+  }
 
   async function admit(socket: Socket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
@@ -82,12 +87,16 @@ export function registerSockets(
   }
 
   io.use((socket, next) => {
-    admit(socket).then(
-      () => next(),
-      (error: unknown) => {
-        const detail = toRefusal(error, ctx.log).describe(languageOfSocket(socket));
-        next(Object.assign(new Error(detail.code), { data: detail }));
-      },
+    // A closed transport, unlike a refusal, tells the app to try again.
+    if (isClosing) return void socket.conn.close();
+    track(
+      admit(socket).then(
+        () => next(),
+        (error: unknown) => {
+          const detail = toRefusal(error, ctx.log).describe(languageOfSocket(socket));
+          next(Object.assign(new Error(detail.code), { data: detail }));
+        },
+      ),
     );
   });
 
@@ -104,11 +113,7 @@ export function registerSockets(
       // With no acknowledgement, the app sends it again once it has reconnected.
       if (isClosing) return;
       const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (reply: unknown) => void) : undefined;
-      const answering = answer(socket, handlers.get(name), args[0]).then((reply) => {
-        underWay.delete(answering);
-        acknowledge?.(reply);
-      });
-      underWay.add(answering);
+      track(answer(socket, handlers.get(name), args[0]).then(acknowledge));
     });
   });
 
