@@ -102,10 +102,9 @@ export const chatErrors = defineErrors({
   room_full: { status: 409, ko: '채팅방이 가득 찼어요.', en: 'This chat is full.' },
   not_a_lounge: {
     status: 422,
-    ko: '모임 채팅방은 모임에서 나가면 함께 나가져요.',
+    ko: '모임에서 나가면 채팅방에서도 나가게 돼요.',
     en: 'Only a lounge can be left this way. To leave a meetup chat, leave the meetup.',
   },
-  not_direct: { status: 422, ko: '1:1 채팅방만 숨길 수 있어요.', en: 'Only a direct chat can be hidden.' },
   chat_with_self: { status: 422, ko: '나에게는 메시지를 보낼 수 없어요.', en: 'You cannot message yourself.' },
   recipient_gone: { status: 404, ko: '지금은 없는 회원이에요.', en: 'This member is no longer here.' },
   blocked_by_you: {
@@ -120,8 +119,8 @@ export const chatErrors = defineErrors({
   },
   chat_under_review: {
     status: 403,
-    ko: '신고를 검토하는 동안에는 새 대화를 시작할 수 없어요.',
-    en: 'You cannot start new chats while reports about you are reviewed.',
+    ko: '내 프로필이 가려져 있는 동안에는 새 대화를 시작할 수 없어요.',
+    en: 'You cannot start new chats while your profile is hidden.',
   },
   too_many_new_chats: {
     status: 422,
@@ -182,7 +181,7 @@ export const chatRoutes = {
     ...onRoom,
     method: 'POST',
     path: '/rooms/:id/hide',
-    summary: 'Hide a direct room until its next message',
+    summary: 'Take a room off your list until its next message',
   }),
   leave: route({ ...onRoom, method: 'POST', path: '/rooms/:id/leave', summary: 'Leave a lounge' }),
   deleteMessage: route({

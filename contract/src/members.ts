@@ -105,7 +105,7 @@ export const ProfileChanges = Whereabouts.extend({
 }).partial();
 
 export const memberErrors = defineErrors({
-  nickname_taken: { status: 409, ko: '이미 쓰고 있는 닉네임이에요.', en: 'That nickname is taken.' },
+  nickname_taken: { status: 409, ko: '이미 사용 중인 닉네임이에요.', en: 'That nickname is taken.' },
   home_locked: {
     status: 422,
     ko: '사는 도시는 30일에 한 번만 바꿀 수 있어요. {days}일 뒤에 다시 바꿀 수 있어요.',

@@ -2,8 +2,9 @@ import { audienceRoutes } from '@hanin/contract/audiences';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
 import { readMe } from '../members/queries';
+import { REGIONS } from '../regions/catalogue';
 import { arrive, endTrip } from './journeys';
-import { enterLounge, leaveWhereNoTraveller, planDeparture, seeOffTravellers } from './lounges';
+import { enterLounge, leaveLounges, leaveWhereNoTraveller, planDeparture, seeOffTravellers } from './lounges';
 import { departures } from './tables';
 
 export const audiencesModule: Module = {
@@ -21,6 +22,12 @@ export const audiencesModule: Module = {
     if (status || homeRegionId || currentRegionId) await leaveWhereNoTraveller(ctx, userId);
     ctx.live.refresh([userId], ['home']);
   },
+  withdraw: (ctx, userId) =>
+    leaveLounges(
+      ctx,
+      userId,
+      REGIONS.map(({ id }) => id),
+    ),
   async erase(ctx, userId) {
     await ctx.db.delete(departures).where(eq(departures.userId, userId));
   },

@@ -9,7 +9,13 @@ export const blocksModule: Module = {
   name: 'blocks',
   routes: [
     handle(blockRoutes.list, ({ ctx, viewer, query }) => listBlocked(ctx, viewer.id, query)),
-    handle(blockRoutes.block, ({ ctx, viewer, body }) => block(ctx, viewer.id, body.userId).then(() => DONE)),
+    handle(blockRoutes.block, ({ ctx, viewer, body }) =>
+      ctx.transaction(async () => {
+        await block(ctx, viewer.id, body.userId);
+        for (const module of ctx.modules) await module.blocked?.(ctx, viewer.id, body.userId);
+        return DONE;
+      }),
+    ),
     handle(blockRoutes.unblock, ({ ctx, viewer, params }) => unblock(ctx, viewer.id, params.userId).then(() => DONE)),
   ],
   // Blocks against the member stay, so that their old messages do not return to those who blocked them.

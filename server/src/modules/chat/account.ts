@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, not, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { releasePhotos } from '../media/photos';
 import { readSettings } from './direct';
@@ -57,7 +57,7 @@ export async function exportChats(ctx: Context, userId: string): Promise<Record<
       })
       .from(roomMembers)
       .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
-      .where(and(eq(roomMembers.userId, userId), sql`not ${roomMembers.tucked}`)),
+      .where(and(eq(roomMembers.userId, userId), or(not(roomMembers.tucked), ne(rooms.kind, 'direct')))),
     messages: await ctx.db
       .select({
         roomId: messages.roomId,

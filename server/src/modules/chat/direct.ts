@@ -3,10 +3,10 @@ import type { ErrorKind } from '@hanin/contract/errors';
 import type { MemberCard } from '@hanin/contract/members';
 import { and, desc, eq, gt, inArray, isNotNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { only } from '../../platform/database/rows';
 import { found, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { blocks, users } from '../members/tables';
+import { lockMember } from '../members/whereabouts';
 import { chatSettings, roomMembers, rooms } from './tables';
 
 export const pairOf = (oneId: string, otherId: string): string => [oneId, otherId].sort().join(' ');
@@ -83,7 +83,7 @@ export async function findDirectRoom(
 /** The pair's room, made if need be. Call it in the transaction that stores the message. */
 export async function openDirectRoom(ctx: Context, senderId: string, peerId: string): Promise<string> {
   // One start at a time for each sender, so that the daily limit holds against parallel sends.
-  only(await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, senderId)).for('no key update'));
+  await lockMember(ctx, senderId);
   const { roomId, obstacle } = await findDirectRoom(ctx, senderId, peerId);
   if (roomId) return roomId;
   if (obstacle) throw new Refusal(obstacle);

@@ -1,5 +1,5 @@
 import { chatErrors, chatEvents, LOUNGE_CAPACITY } from '@hanin/contract/chat';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
@@ -43,6 +43,17 @@ export function renameGroup(ctx: Context, roomId: string, title: string): Promis
 /** Every member sees the notice, whenever they joined. */
 export function setNotice(ctx: Context, roomId: string, text: string | null, authorId?: string): Promise<void> {
   return changeGroup(ctx, roomId, { notice: text || null, noticeAuthorId: authorId ?? null });
+}
+
+/** Call it once the member has left their rooms. */
+export async function unpinNoticesBy(ctx: Context, userId: string): Promise<void> {
+  const formerRooms = ctx.db.select({ id: pastStays.roomId }).from(pastStays).where(eq(pastStays.userId, userId));
+  const pinned = await ctx.db
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(and(inArray(rooms.id, formerRooms), eq(rooms.noticeAuthorId, userId)))
+    .orderBy(rooms.id);
+  for (const { id } of pinned) await setNotice(ctx, id, null);
 }
 
 /** Does nothing for someone who is in the room already. A full lounge refuses with `room_full`. */

@@ -13,7 +13,7 @@ export async function setMuted(ctx: Context, userId: string, roomId: string, mut
 
 export function hideRoom(ctx: Context, userId: string, roomId: string): Promise<void> {
   return ctx.transaction(async () => {
-    if ((await requireMembership(ctx, userId, roomId)).kind !== 'direct') throw new Refusal(chatErrors.not_direct);
+    await requireMembership(ctx, userId, roomId);
     const { lastSeq } = await lockRoom(ctx, roomId);
     await ctx.db.update(roomMembers).set({ tucked: true, readSeq: lastSeq }).where(seatOf(roomId, userId));
     ctx.live.refresh([userId], ['rooms']);

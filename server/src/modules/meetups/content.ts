@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
-import { meetupQuery } from './detail';
+import { users } from '../members/tables';
+import { visibleTo } from '../members/visibility';
 import { withMeetupLock } from './lock';
 import { announceMeetupChange } from './notices';
 import { fillSeats } from './seats';
@@ -19,7 +20,11 @@ export const meetupContent: ContentKind = {
     };
   },
   async card(ctx, viewer, id) {
-    const [meetup] = await meetupQuery(ctx).execute({ viewerId: viewer.id, id });
+    const [meetup] = await ctx.db
+      .select({ title: meetups.title })
+      .from(meetups)
+      .innerJoin(users, eq(users.id, meetups.hostId))
+      .where(and(eq(meetups.id, id), visibleTo(viewer.id, meetups.hidden)));
     return meetup ? { title: meetup.title, link: `/meetups/${id}` } : null;
   },
   setHidden: (ctx, id, hidden) =>

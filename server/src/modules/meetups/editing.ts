@@ -32,6 +32,8 @@ export function updateMeetup(ctx: Context, viewerId: string, id: string, changes
         slots: { count: meetup.seatsTaken },
       });
     }
+    // Ending a session early would let its host choose who attended it.
+    if (plain.durationMin !== undefined && plain.durationMin < meetup.durationMin) requireNotStarted(ctx, meetup);
     const timing = retiming(ctx, meetup, changes);
     const differs = (...fields: (keyof typeof plain)[]): boolean =>
       fields.some((field) => plain[field] !== undefined && plain[field] !== meetup[field]);

@@ -93,3 +93,11 @@ test('an account can close while its request waits at a meetup that has just end
   await ctx.transaction(() => withdrawMember(ctx, applicant.id));
   expect((await view(applicant, meetup)).viewer.attendance).toBe('closed');
 });
+
+test('a session under way can be made longer, but not shorter', async () => {
+  const params = await hostMeetup(host, { durationMin: 120 });
+  server.setTime(Date.parse(params.startAt) + 30 * 60_000);
+  const last = (durationMin) => host.call(meetupRoutes.update, { params, body: { durationMin } });
+  await expect(last(15)).rejects.toMatchObject({ code: 'session_started' });
+  expect((await last(180)).durationMin).toBe(180);
+});

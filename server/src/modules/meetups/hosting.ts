@@ -9,10 +9,11 @@ import { accountStateAt } from '../members/account-state';
 import { users } from '../members/tables';
 import { visibleTo } from '../members/visibility';
 import { meetupOfSession, requireComing } from './attendance';
+import { endBlockedRequests } from './lapses';
 import { asHost } from './lock';
 import { attendeesOf, NEWS, tell, tellGroup } from './notices';
 import { closeMeetup, closeSession, scheduleNextWeek } from './schedule';
-import { fillSeats, swapHost } from './seats';
+import { swapHost } from './seats';
 import { requireNotStarted } from './state';
 import { attendances, type Meetup } from './tables';
 
@@ -61,8 +62,7 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
     const others = (await attendeesOf(ctx, meetup)).filter((each) => each !== viewerId);
     await tell(ctx, meetup, others, NEWS.handedOver, { actorId: userId });
     await tell(ctx, meetup, [userId], NEWS.madeHost);
-    // The line may hold someone whom only the former host had blocked.
-    await fillSeats(ctx, meetup);
+    await endBlockedRequests(ctx, eq(attendances.meetupId, id));
   });
 }
 

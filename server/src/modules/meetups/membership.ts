@@ -1,11 +1,11 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
-import { removeFromGroup, setNotice } from '../chat/groups';
+import { removeFromGroup, setNotice, unpinNoticesBy } from '../chat/groups';
 import { photos } from '../media/tables';
 import { users } from '../members/tables';
-import { takeStep } from './attendance';
 import { callOff } from './hosting';
+import { leaveIfStill } from './lapses';
 import { withMeetupLock } from './lock';
 import { attendances, meetups, OPEN_STATES } from './tables';
 
@@ -13,13 +13,7 @@ import { attendances, meetups, OPEN_STATES } from './tables';
 export async function withdrawMember(ctx: Context, userId: string): Promise<void> {
   const isOpen = and(eq(attendances.userId, userId), inArray(attendances.state, OPEN_STATES));
   const joined = await ctx.db.select().from(attendances).where(isOpen).orderBy(attendances.meetupId);
-  for (const { id, meetupId } of joined) {
-    await withMeetupLock(ctx, meetupId, async () => {
-      // Taking the lock may have ended the meetup, and closed the request with it.
-      if (await ctx.db.$count(attendances, and(eq(attendances.id, id), isOpen)))
-        await takeStep(ctx, userId, id, 'leave');
-    });
-  }
+  for (const attendance of joined) await leaveIfStill(ctx, attendance, isOpen);
 
   const hosted = await ctx.db
     .select({ id: meetups.id })
@@ -33,6 +27,8 @@ export async function withdrawMember(ctx: Context, userId: string): Promise<void
       await removeFromGroup(ctx, meetup.chatId, userId);
     });
   }
+  // Those in meetups that the member handed over.
+  await unpinNoticesBy(ctx, userId);
 }
 
 /** A hosted meetup keeps only its title, for its attendees' history. */
@@ -55,12 +51,7 @@ export async function eraseMember(ctx: Context, userId: string): Promise<void> {
     photoUrls: [],
     ...searchFields(),
   };
-  const hosted = await ctx.db
-    .update(meetups)
-    .set(blank)
-    .where(eq(meetups.hostId, userId))
-    .returning({ chatId: meetups.chatId });
-  for (const { chatId } of hosted) await setNotice(ctx, chatId, null);
+  await ctx.db.update(meetups).set(blank).where(eq(meetups.hostId, userId));
 }
 
 export async function exportMember(ctx: Context, userId: string): Promise<Record<string, unknown>> {

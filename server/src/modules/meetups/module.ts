@@ -9,6 +9,7 @@ import { createMeetup } from './creating';
 import { readMeetup } from './detail';
 import { updateMeetup } from './editing';
 import { cancelMeetup, cancelSession, handOver, pinNotice } from './hosting';
+import { endRequestsBetween } from './lapses';
 import { listMine, listMyUpcoming, listUpcoming } from './lists';
 import { eraseMember, exportMember, withdrawMember } from './membership';
 import { serveSharePages } from './share-page';
@@ -66,6 +67,7 @@ export const meetupsModule: Module = {
   pages: serveSharePages,
   sweeps: [endDueSessions, sendReminders],
   content: [meetupContent],
+  blocked: endRequestsBetween,
   withdraw: withdrawMember,
   erase: eraseMember,
   exportData: exportMember,

@@ -7,6 +7,7 @@ import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../platform/context';
 import { WEB_APP_DIR } from '../../platform/paths';
+import { PUBLIC_READ_RATE } from '../../platform/rate-limit';
 import { users } from '../members/tables';
 import { visibleTo } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
@@ -40,7 +41,8 @@ export async function previewTags(ctx: Context, id: string): Promise<string | un
 
 /** A meetup's address opens the web app like any other, with Open Graph tags added. */
 export function serveSharePages(http: FastifyInstance, ctx: Context): void {
-  http.get<{ Params: { id: string } }>('/meetups/:id', { schema: { hide: true } }, async ({ params }, reply) => {
+  http.get<{ Params: { id: string } }>('/meetups/:id', { schema: { hide: true } }, async ({ ip, params }, reply) => {
+    await ctx.limiter.consume(PUBLIC_READ_RATE, ip);
     const tags = await previewTags(ctx, params.id);
     if (!tags) return reply.callNotFound();
     const page = await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8');

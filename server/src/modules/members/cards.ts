@@ -12,7 +12,9 @@ export function standingIn(regionId: RegionRef): SQL<Standing> {
     else 'traveller' end`;
 }
 
-export const shownPhotoUrl = sql<string | null>`case when not ${users.hidden} then ${users.photoUrl} end`;
+export const shownPhotoUrl = sql<
+  string | null
+>`case when not ${users.hidden} and ${users.accountState} <> 'banned' then ${users.photoUrl} end`;
 
 const identity = { id: users.id, nickname: users.nickname, photoUrl: shownPhotoUrl };
 const scores = {

@@ -1,4 +1,4 @@
-import { Me, memberRoutes } from '@hanin/contract/members';
+import { memberRoutes } from '@hanin/contract/members';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
 import { updateProfile } from './profile';
@@ -18,5 +18,4 @@ export const membersModule: Module = {
   async erase(ctx, userId) {
     await ctx.db.delete(whereabouts).where(eq(whereabouts.userId, userId));
   },
-  exportData: async (ctx, userId) => ({ profile: Me.parse(await readMe(ctx, userId)) }),
 };

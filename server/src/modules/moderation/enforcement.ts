@@ -5,6 +5,7 @@ import type { ContentKind } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { signIns } from '../auth/tables';
+import { setPhotosTakenDown } from '../media/photos';
 import { announceMemberChange } from '../members/account-state';
 import { users } from '../members/tables';
 import { cases, type CaseRow } from './tables';
@@ -32,13 +33,22 @@ function hides({ state, action, autoHidden, targetType }: CaseRow): boolean {
   return STANDING.includes(state) && (action === 'hide' || targetType !== 'user');
 }
 
+async function casesHiding(ctx: Context, target: Target): Promise<CaseRow[]> {
+  return (await ctx.db.select().from(cases).where(ofTarget(target))).filter(hides);
+}
+
 export async function isHidden(ctx: Context, target: Target): Promise<boolean> {
-  return (await ctx.db.select().from(cases).where(ofTarget(target))).some(hides);
+  return (await casesHiding(ctx, target)).length > 0;
 }
 
 /** Makes the item follow its cases, so that undoing one case never undoes another. */
 export async function enforceOnItem(ctx: Context, target: Target): Promise<void> {
-  await kindOf(ctx, target.targetType).setHidden(ctx, target.targetId, await isHidden(ctx, target));
+  const { targetType, targetId } = target;
+  const hiding = await casesHiding(ctx, target);
+  await kindOf(ctx, targetType).setHidden(ctx, targetId, hiding.length > 0);
+  // Reports alone leave the photos to those who still see the item.
+  const isDecided = hiding.some(({ state }) => state !== 'open');
+  await setPhotosTakenDown(ctx, { kind: targetType === 'user' ? 'profile' : targetType, id: targetId }, isDecided);
 }
 
 /** Makes the account follow the sanctions that stand against it. */

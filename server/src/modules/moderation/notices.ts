@@ -9,15 +9,15 @@ import { reports, type CaseRow } from './tables';
 
 const TO_AUTHOR = {
   review: {
-    ko: '신고가 접수된 {item} 항목을 검토하는 동안 잠시 가렸어요.',
+    ko: '내 {item}에 신고가 들어와서, 검토하는 동안 잠시 가렸어요.',
     en: '{item}: hidden while we review reports about it.',
   },
   restored: {
-    ko: '검토 결과 문제가 없어 {item} 항목을 다시 공개했어요.',
+    ko: '내 {item}에 문제가 없다고 확인되어 다시 공개했어요.',
     en: '{item}: we found no problem, and it is visible again.',
   },
   hide: {
-    ko: '가이드라인 위반({reason})으로 {item} 항목을 숨겼어요.',
+    ko: '내 {item}에서 가이드라인 위반({reason})이 확인되어 숨겼어요.',
     en: '{item}: hidden under the guidelines ({reason}).',
   },
   suspend: {

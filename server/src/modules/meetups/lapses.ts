@@ -1,0 +1,40 @@
+import { and, eq, inArray, not, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { notBlocked } from '../members/visibility';
+import { takeStep } from './attendance';
+import { withMeetupLock } from './lock';
+import { attendances, meetups, type Attendance } from './tables';
+
+const isRequest = inArray(attendances.state, ['pending', 'waitlisted']);
+
+/**
+ * Across a block a host cannot see a request, so it would hold its place in line for good.
+ * It ends as if withdrawn, which tells no one and moves the line up.
+ */
+export async function endBlockedRequests(ctx: Context, among: SQL | undefined): Promise<void> {
+  const requests = await ctx.db
+    .select({ id: attendances.id, meetupId: attendances.meetupId, userId: attendances.userId })
+    .from(attendances)
+    .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
+    .where(and(among, isRequest, not(notBlocked(meetups.hostId, attendances.userId))))
+    .orderBy(attendances.meetupId);
+  for (const request of requests) await leaveIfStill(ctx, request, isRequest);
+}
+
+export function endRequestsBetween(ctx: Context, oneId: string, otherId: string): Promise<void> {
+  const asks = (userId: string, hostId: string): SQL | undefined =>
+    and(eq(attendances.userId, userId), eq(meetups.hostId, hostId));
+  return endBlockedRequests(ctx, or(asks(oneId, otherId), asks(otherId, oneId)));
+}
+
+/** The attendance may have changed before the lock was taken, or by it, since taking it can end the meetup. */
+export function leaveIfStill(
+  ctx: Context,
+  { id, meetupId, userId }: Pick<Attendance, 'id' | 'meetupId' | 'userId'>,
+  condition: SQL | undefined,
+): Promise<void> {
+  return withMeetupLock(ctx, meetupId, async () => {
+    if (await ctx.db.$count(attendances, and(eq(attendances.id, id), condition)))
+      await takeStep(ctx, userId, id, 'leave');
+  });
+}

@@ -1,0 +1,80 @@
+import { attendanceRoutes } from '@hanin/contract/attendances';
+import { audienceRoutes } from '@hanin/contract/audiences';
+import { homeRoutes } from '@hanin/contract/home';
+import { meetupRoutes } from '@hanin/contract/meetups';
+import { memberRoutes } from '@hanin/contract/members';
+import { moderationRoutes } from '@hanin/contract/moderation';
+import { safetyRoutes } from '@hanin/contract/safety';
+import { expect, test } from 'vitest';
+import { chatter } from '../../testing/chat';
+import { postListing, quickPost } from '../../testing/community';
+import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { uploadPhoto } from '../../testing/photos';
+import { askQuestion } from '../../testing/questions';
+import { serverForFile } from '../../testing/suite';
+
+const server = await serverForFile();
+const moderator = await server.member({ role: 'moderator' });
+const reporters = await Promise.all([1, 2, 3].map(() => server.member()));
+
+const statusOf = async (url) => (await fetch(server.url + url)).status;
+const decide = ({ id }, action) =>
+  moderator.call(moderationRoutes.decide, { params: { id }, body: { action, reason: 'scam' } });
+
+async function caseOn(targetType, { id: targetId }) {
+  for (const { call } of reporters) await call(safetyRoutes.report, { body: { targetType, targetId, reason: 'scam' } });
+  return (await moderator.call(moderationRoutes.queue, { query: {} })).items.find((item) => item.targetId === targetId);
+}
+
+test.each([
+  ['user', (author, photoUrl) => author.call(memberRoutes.update, { body: { photoUrl } })],
+  ['meetup', (author, photoUrl) => hostMeetup(author, { photoUrls: [photoUrl] })],
+  ['listing', (author, photoUrl) => postListing(author, { photoUrls: [photoUrl] })],
+  ['post', (author, photoUrl) => quickPost(author, { photoUrl })],
+  ['question', (author, photoUrl) => askQuestion(author, { photoUrl })],
+])("a decision takes down a %s's photo for all but moderators, until it is reversed", async (type, create) => {
+  const author = await server.member();
+  const photoUrl = await uploadPhoto(server, author);
+  const item = await caseOn(type, await create(author, photoUrl));
+  expect(await statusOf(photoUrl)).toBe(200);
+  const { reports } = await decide(item, 'hide');
+  expect([await statusOf(photoUrl), await statusOf(reports[0].photoUrls[0])]).toEqual([404, 200]);
+  await decide(item, 'reverse');
+  expect(await statusOf(photoUrl)).toBe(200);
+});
+
+test('a hidden meetup gives no chat card, even to its host', async () => {
+  const [host, other] = [await chatter(server), await server.member()];
+  const meetup = await hostMeetup(host);
+  const share = () => host.say({ toUserId: other.id, about: { type: 'meetup', id: meetup.id } }, '여기 오세요');
+  expect((await share()).about.title).toBe(meetup.title);
+  await decide(await caseOn('meetup', meetup), 'hide');
+  expect((await share()).about).toBeNull();
+});
+
+test.each([
+  ['stayed', false],
+  ['left', true],
+])('a ban unpins the notice of a former host who %s', async (_name, hasLeft) => {
+  const [host, heir] = [await server.member(), await chatter(server)];
+  const params = await hostMeetup(host);
+  await joinMeetup(heir, params);
+  await host.call(meetupRoutes.pinNotice, { params, body: { text: '회비는 이 계좌로 보내세요' } });
+  await host.call(meetupRoutes.handOver, { params, body: { userId: heir.id } });
+  const { viewer } = await host.call(meetupRoutes.detail, { params });
+  if (hasLeft) await host.call(attendanceRoutes.leave, { params: { id: viewer.attendanceId } });
+  expect((await heir.rooms()).items[0].notice).toContain('회비');
+  await decide(await caseOn('user', host), 'ban');
+  expect((await heir.rooms()).items[0].notice).toBeNull();
+});
+
+test('a ban takes the member out of lounges, and their photo off direct chats', async () => {
+  const traveller = { status: 'traveller', homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin' } as const;
+  const [scammer, other] = [await chatter(server, traveller), await chatter(server, traveller)];
+  await scammer.call(memberRoutes.update, { body: { photoUrl: await uploadPhoto(server, scammer) } });
+  await scammer.call(audienceRoutes.enterLounge, { body: { regionId: 'de-berlin' } });
+  await scammer.say({ toUserId: other.id }, '환전하실래요?');
+  await decide(await caseOn('post', await quickPost(scammer)), 'ban');
+  expect((await other.rooms()).items[0].peer).toMatchObject({ id: scammer.id, photoUrl: null });
+  expect((await other.call(homeRoutes.read, { query: {} })).lounge.memberCount).toBe(0);
+});
