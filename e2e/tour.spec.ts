@@ -1,47 +1,117 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { authRoutes } from '@hanin/contract/auth';
-import { callerFor } from '../server/src/api-client';
-import { addSampleContent } from '../server/src/demo/sample-content';
-import { expect, snap, test } from './support/fixtures';
-import { tourOf } from './support/tour';
+// Every screen in every state. SCREENSHOT_DIR saves a picture of each in both languages, both schemes and three
+// sizes. TOUR_SCREENS and TOUR_LOOKS narrow that by regular expression, as in `^settings` and `dark-320`.
+import { commonErrors } from '@hanin/contract/errors';
+import type { Language } from '@hanin/contract/language';
+import type { Locator, Page } from '@playwright/test';
+import type { TestServer } from '../server/src/testing/test-server';
+import { button, expect, test, text } from './support/fixtures';
+import { stopsIn, type Stop } from './support/tour';
+import { inspect, wear, type Look } from './support/tour/inspect';
+import { longestScene } from './support/tour/longest';
+import { emptyScene, sampleScene, type Scene } from './support/tour/scenes';
 
-const LOOKS = {
-  'ko-light-390': {},
-  'en-dark-320': { locale: 'en-US', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
-  // Only for pictures: axe would find the same as above.
-  ...(process.env.SCREENSHOT_DIR && { 'ko-desktop': { viewport: { width: 1280, height: 800 } } }),
-} as const;
+const { SCREENSHOT_DIR, TOUR_SCREENS = '' } = process.env;
 
-for (const [look, options] of Object.entries(LOOKS)) {
-  test(`every screen loads, fits and passes axe: ${look}`, async ({ server, open }) => {
-    test.setTimeout(600_000);
-    const present = server.ctx.clock.now().getTime();
-    const rewind = (milliseconds: number) => (server.setTime(present - milliseconds), server.advance(0));
-    const [{ password }] = await addSampleContent({ ...server, rewind });
-    const signIn = (name: string) =>
-      server.call(authRoutes.signIn, { body: { email: `${name}@sample.example`, password } });
-    const stops = await tourOf('mobile/app', async (name) => callerFor(server.url, (await signIn(name)).token));
+const READERS = {
+  ko: { locale: 'ko-KR', look: { scheme: 'light', size: '390' }, letters: '가나다라마바사아자차' },
+  en: { locale: 'en-US', look: { scheme: 'dark', size: '320' }, letters: 'Wm' },
+} satisfies Record<Language, { locale: string; look: Look; letters: string }>;
 
-    for (const as of new Set(stops.map((stop) => stop.as))) {
-      const page = await open(as ? await signIn(as) : null, '/', options);
-      for (const { name, href } of stops.filter((stop) => stop.as === as)) {
-        await page.goto(href);
-        await expect(page.locator('[dir=auto]').filter({ visible: true }).first(), name).toBeVisible();
-        await expect(page.getByRole('progressbar'), name).toHaveCount(0);
-        await snap(page, `${look}/${name.replace(/\W+/g, '-')}`);
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .options({ resultTypes: ['violations'] })
-          .analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect
-          .soft(
-            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
-            name,
-          )
-          .toEqual([]);
-        expect.soft(await page.evaluate('document.documentElement.scrollWidth <= innerWidth'), name).toBe(true);
+/** What a screen asks the server for, as opposed to what the whole app needs in order to start. */
+const SCREEN_DATA = /\/api\/(?!(me|regions|health)(\?|$))/;
+
+const skeletons = (page: Page): Locator => page.getByRole('progressbar');
+const retries = (page: Page): Locator => button(page, /^(다시 시도|Try again)$/);
+
+type Visit = (page: Page, stop: Stop, check: (state: string) => Promise<void>) => Promise<void>;
+
+async function arrive(page: Page, href: string): Promise<void> {
+  await page.goto(href);
+  await expect(page.getByRole('button').or(page.getByRole('heading')).first()).toBeVisible();
+}
+
+async function settle(page: Page): Promise<void> {
+  await expect(skeletons(page)).toHaveCount(0);
+  await expect(retries(page)).toHaveCount(0);
+}
+
+function showing(state: string): Visit {
+  return async (page, { href }, check) => {
+    await arrive(page, href);
+    await settle(page);
+    await check(state);
+  };
+}
+
+/** The server is slow, then fails, then answers, and then the network goes. */
+const throughFaults: Visit = async (page, { href, loads }, check) => {
+  if (loads) {
+    let fail = (): void => undefined;
+    const failure = new Promise<void>((resolve) => (fail = resolve));
+    await page.route(SCREEN_DATA, async (route) => {
+      await failure;
+      const { code, status, ko, en } = commonErrors.internal;
+      const message = route.request().headers()['accept-language'] === 'ko' ? ko : en;
+      await route.fulfill({ status, json: { error: { code, message } } });
+    });
+    await arrive(page, href);
+    await expect(skeletons(page).first()).toBeVisible();
+    await check('loading');
+
+    fail();
+    await expect(retries(page).first()).toBeVisible();
+    await expect(skeletons(page)).toHaveCount(0);
+    await check('error');
+
+    await page.unrouteAll({ behavior: 'wait' });
+    await expect(async () => {
+      if (await retries(page).count()) await retries(page).first().click({ timeout: 2000 });
+      expect(await retries(page).or(skeletons(page)).count()).toBe(0);
+    }).toPass({ intervals: [150], timeout: 15_000 });
+  } else await arrive(page, href);
+  await settle(page);
+  await check('sample');
+
+  await page.context().setOffline(true);
+  await expect(text(page, /오프라인이에요|You are offline/)).toBeVisible();
+  await check('offline');
+  await page.context().setOffline(false);
+};
+
+interface Tour {
+  title: string;
+  scene: (server: TestServer, letters: string) => Promise<Scene>;
+  visit: Visit;
+  /** The languages that run when no pictures are asked for. */
+  always: Language[];
+}
+
+const TOURS: Tour[] = [
+  { title: 'loads, fails, retries and goes offline', scene: sampleScene, visit: throughFaults, always: ['ko'] },
+  { title: 'shows an empty city', scene: emptyScene, visit: showing('empty'), always: ['en'] },
+  { title: 'holds the longest texts', scene: longestScene, visit: showing('longest'), always: ['ko', 'en'] },
+];
+
+for (const { title, scene: setUp, visit, always } of TOURS) {
+  for (const language of SCREENSHOT_DIR ? (['ko', 'en'] as const) : always) {
+    test(`every screen ${title}: ${language}`, async ({ server, open }) => {
+      test.setTimeout(SCREENSHOT_DIR ? 0 : 900_000);
+      const { locale, look, letters } = READERS[language];
+      const scene = await setUp(server, letters);
+      const stops = stopsIn('mobile/app', scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
+
+      for (const as of new Set(stops.map((stop) => stop.as))) {
+        const page = await open(as && scene.cast[as], 'about:blank', { locale, serviceWorkers: 'block' });
+        // A saved copy would stand in for the loading and failed states.
+        await page.addInitScript(() => location.host && localStorage.removeItem('queries'));
+        await wear(page, look);
+        for (const stop of stops.filter((each) => each.as === as)) {
+          await test.step(stop.name, () =>
+            visit(page, stop, (state) => inspect(page, look, `${state}/${language}`, stop.name)),
+          );
+        }
+        await page.close();
       }
-    }
-  });
+    });
+  }
 }

@@ -1,0 +1,87 @@
+import { readdirSync } from 'node:fs';
+import { chatRoutes } from '@hanin/contract/chat';
+import { listingRoutes } from '@hanin/contract/listings';
+import { articleRoutes } from '@hanin/contract/magazine';
+import { meetupRoutes } from '@hanin/contract/meetups';
+import { moderationRoutes } from '@hanin/contract/moderation';
+import { postRoutes } from '@hanin/contract/posts';
+import { questionRoutes } from '@hanin/contract/questions';
+import type { Caller } from '../../../server/src/api-client';
+
+export type Member = 'resident' | 'traveller' | 'planner' | 'editor' | 'moderator';
+
+export interface Items {
+  /** An item for each route with an `[id]`, under the route's first segment. */
+  ids: Record<string, string>;
+  /** A member with whom the resident has no direct room. */
+  stranger: string;
+}
+
+export interface Stop {
+  /** The route file's path, such as `meetups/[id]/edit`. */
+  name: string;
+  href: string;
+  /** Who opens it, or null when signed out. */
+  as: Member | null;
+  /** It has nothing to show until the server answers. */
+  loads: boolean;
+}
+
+const WHO: [RegExp, Member][] = [
+  [/^moderation/, 'moderator'],
+  [/^articles($|.*(new|edit)$)/, 'editor'],
+  [/^questions.*edit$|^whereabouts/, 'planner'],
+  [/rate$/, 'traveller'],
+];
+
+const NEEDS_NO_ANSWER =
+  /new$|^(\+not-found|welcome|sign-|social|reset-password|report|profile\/edit|whereabouts|settings($|\/(language|password|delete)))/;
+
+export async function findItems(resident: Caller, moderator: Caller): Promise<Items> {
+  const first = ({ items }: { items: { id: string }[] }): string => items[0].id;
+  const id = first(await resident(meetupRoutes.mine, { query: { role: 'hosting' } }));
+  const group = await resident(meetupRoutes.detail, { params: { id } });
+  const ids = {
+    meetups: id,
+    sessions: group.sessions[0].id,
+    users: group.host.id,
+    rooms: first(await resident(chatRoutes.rooms, { query: {} })),
+    questions: first(await resident(questionRoutes.list, { query: { helpful: true } })),
+    listings: first(await resident(listingRoutes.list, { query: { board: 'secondhand' } })),
+    articles: first(await resident(articleRoutes.list, { query: {} })),
+    'quick-posts': first(await resident(postRoutes.list, { query: {} })),
+    moderation: first(await moderator(moderationRoutes.queue, { query: {} })),
+  };
+  return { ids, stranger: group.attendees[0].id };
+}
+
+/** A stop for every route file of the app, and for the screens that share a route. */
+export function stopsIn(appDir: string, { ids, stranger }: Items): Stop[] {
+  const files = readdirSync(appDir, { recursive: true, encoding: 'utf8' }).filter(
+    (file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'),
+  );
+  const routes = files.sort().map((file): Omit<Stop, 'loads'> => {
+    const name = file.replace(/\([a-z]+\)\/|\.tsx$/g, '').replace(/\/?index$/, '');
+    const path = name.replace('[id]', () => ids[name.split('/')[0]]).replace('[userId]', stranger);
+    if (path.includes('undefined')) throw new Error(`The tour has no item for ${file}`);
+    return {
+      name: name || 'home',
+      as: file.startsWith('(member)') ? (WHO.find(([pattern]) => pattern.test(name))?.[1] ?? 'resident') : null,
+      href: `/${path}${name === 'report' ? `?targetType=user&targetId=${stranger}` : ''}`,
+    };
+  });
+  const variants: Omit<Stop, 'loads'>[] = [
+    { name: 'home-traveller', href: '/', as: 'traveller' },
+    { name: 'home-planner', href: '/', as: 'planner' },
+    { name: 'meetup-pending', href: `/meetups/${ids.meetups}`, as: 'planner' },
+    { name: 'community-posts', href: '/community?pane=posts', as: 'resident' },
+    { name: 'community-boards', href: '/community?pane=boards&board=realEstate', as: 'resident' },
+    { name: 'community-magazine', href: '/community?pane=magazine', as: 'resident' },
+  ];
+  return [...routes, ...variants].map((stop) => ({ ...stop, loads: !NEEDS_NO_ANSWER.test(stop.name) }));
+}
+
+/** The stops on a server with the sample content. */
+export async function tourOf(appDir: string, callAs: (member: Member) => Promise<Caller>): Promise<Stop[]> {
+  return stopsIn(appDir, await findItems(await callAs('resident'), await callAs('moderator')));
+}
