@@ -1,3 +1,4 @@
+import { askQuestion } from '../server/src/testing/questions';
 import { hostMeetup, PLACE } from '../server/src/testing/meetups';
 import { button, choice, expect, tab, test, text } from './support/fixtures';
 
@@ -27,4 +28,17 @@ test('a meetup is found and joined with the keyboard alone', async ({ server, op
   await expect(page.getByRole('dialog')).toBeHidden();
   await tabTo(button(page, '참가하기'), 'Enter');
   await expect(text(page, PLACE.placeName)).toBeVisible();
+});
+
+test('the Tab key goes down a long list in the order shown, page after page', async ({ server, open }) => {
+  const titles = Array.from({ length: 45 }, (_, index) => `질문 ${index + 1}번이에요`);
+  for (const title of titles.toReversed()) await askQuestion(await server.member(), { title });
+  const page = await open(await server.member(), '/questions');
+  const row = (title: string) => page.getByRole('link', { name: title });
+  await row(titles[0]).focus();
+  for (const title of titles.slice(1)) {
+    await expect(row(title)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row(title)).toBeFocused();
+  }
 });

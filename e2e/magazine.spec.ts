@@ -1,4 +1,4 @@
-import { button, choice, expect, field, snap, test, text } from './support/fixtures';
+import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 import { choosePhotos } from './support/photos';
 
 const MAGAZINE = '/community?pane=magazine';
@@ -28,17 +28,21 @@ test('an editor drafts, previews and publishes, and only then can members read i
 
   const reader = await open(await server.member(), new URL(editor.url()).pathname);
   await expect(text(reader, '찾을 수 없어요')).toBeVisible();
-  await reader.goto(MAGAZINE);
+  await reader.goto('/articles');
   await expect(text(reader, '아직 이 도시의 기사가 없어요')).toBeVisible();
   await expect(button(reader, '기사 쓰기')).toBeHidden();
 
   await button(editor, '뒤로').click();
-  await choice(editor, '임시저장').click();
+  await button(editor, /^매거진 편집/).click();
   await expect(text(editor, TITLE)).toBeVisible();
   await snap(editor, 'magazine-drafts');
   await text(editor, TITLE).click();
   await button(editor, '발행하기').click();
   await expect(button(editor, '발행하기')).toBeHidden();
+  await button(editor, '뒤로').click();
+  await expect(text(editor, '임시저장한 기사가 없어요')).toBeVisible();
+  await tab(editor, '베를린에 발행').click();
+  await expect(text(editor, TITLE)).toBeVisible();
 
   await reader.reload();
   await text(reader, TITLE).click();

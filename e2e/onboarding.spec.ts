@@ -1,5 +1,5 @@
 import { users } from '../server/src/modules/members/tables';
-import { button, expect, snap, tab, test, text } from './support/fixtures';
+import { button, expect, field, snap, tab, test, text } from './support/fixtures';
 import { fillAccountStep, signUpAsResident } from './support/onboarding';
 
 test('check 1: a 17-year-old is refused and no account is made', async ({ server, open }) => {
@@ -34,4 +34,15 @@ test('"use my location" picks the nearest region, and a denial falls back to the
   await expect(button(allowed, /^사는 도시.*로스앤젤레스/)).toBeVisible();
   await expect(text(denied, '목록에서 직접 골라 주세요')).toBeVisible();
   await snap(denied, 'regions');
+});
+
+test('a password can be shown while it is typed, and sign-in leads on to sign-up', async ({ open }) => {
+  const page = await open(null, '/sign-in');
+  await button(page, '처음이라면 가입하기').click();
+  await expect(field(page, '생년월일')).toBeVisible();
+  await field(page, '비밀번호').fill('correct horse');
+  await expect(field(page, '비밀번호')).toHaveJSProperty('type', 'password');
+  await button(page, '입력한 글자 보기').click();
+  await expect(field(page, '비밀번호')).toHaveJSProperty('type', 'text');
+  await expect(field(page, '비밀번호')).toHaveValue('correct horse');
 });

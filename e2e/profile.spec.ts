@@ -1,5 +1,6 @@
 import { postRoutes } from '@hanin/contract/posts';
-import { button, choice, expect, snap, test, text } from './support/fixtures';
+import { button, choice, expect, field, snap, test, text } from './support/fixtures';
+import { choosePhotos } from './support/photos';
 
 test('a profile lists posts, and leads to a message, a report and a block', async ({ server, open }) => {
   const other = await server.member({
@@ -57,5 +58,30 @@ test('your own profile leads to its forms, to settings, and to the tools of your
 
   const editorPage = await open(await server.member({ role: 'editor' }), '/profile');
   await button(editorPage, '매거진 편집').click();
-  await expect(text(editorPage, '+ 버튼을 눌러 새 기사를 써 보세요.')).toBeVisible();
+  await expect(text(editorPage, '임시저장한 기사가 없어요')).toBeVisible();
+});
+
+test('a chosen profile photo shows to others until it is taken out', async ({ server, open }) => {
+  const member = await server.member();
+  const page = await open(member, '/profile');
+  const photoOn = (screen) => screen.locator('img[src*="/media/"]').filter({ visible: true });
+  await button(page, '프로필 수정').click();
+  await choosePhotos(page, '사진 추가');
+  await field(page, '소개').fill('베를린 5년 차예요');
+  await expect(photoOn(page)).toBeVisible();
+  await button(page, '저장').click();
+  await expect(page).toHaveURL(/profile$/);
+  await expect(photoOn(page)).toBeVisible();
+
+  const visitor = await open(await server.member(), `/users/${member.id}`);
+  await expect(text(visitor, '베를린 5년 차예요')).toBeVisible();
+  await expect(photoOn(visitor)).toHaveJSProperty('naturalWidth', 480);
+
+  await button(page, '프로필 수정').click();
+  await button(page, '사진 빼기').click();
+  await button(page, '저장').click();
+  await expect(page).toHaveURL(/profile$/);
+  await visitor.reload();
+  await expect(text(visitor, '베를린 5년 차예요')).toBeVisible();
+  await expect(photoOn(visitor)).toHaveCount(0);
 });

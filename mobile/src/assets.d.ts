@@ -8,4 +8,9 @@ declare module '*.woff2' {
   export default asset;
 }
 
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
 declare module '*.css';

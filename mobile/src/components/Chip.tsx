@@ -39,15 +39,15 @@ export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
   );
 }
 
-/** Chips that scroll sideways from edge to edge. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+/** Chips that scroll sideways from edge to edge. `first` keeps them off the line above. */
+export function ChipStrip({ first, children }: { first?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
+      style={[styles.strip, first && styles.first]}
       contentContainerStyle={styles.stripContent}
     >
       {children}
@@ -76,6 +76,7 @@ const useStyles = themedStyles((palette) => ({
   label: { fontSize: 14, lineHeight: 21 },
   selectedLabel: { fontWeight: '700' },
   strip: { flexGrow: 0, flexShrink: 0 },
+  first: { marginTop: space.sm },
   stripContent: { paddingHorizontal: space.gutter, gap: space.sm },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 }));

@@ -4,6 +4,7 @@ import { space } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { themedStyles } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,6 +13,8 @@ interface Props {
   onPress: () => void;
   detail?: string;
   icon?: IconName;
+  /** Sets the icon in a disc, for a row that leads to a place of its own. */
+  disc?: boolean;
   tone?: Tone;
   /** Makes the row one option of a single choice. */
   chosen?: boolean;
@@ -21,7 +24,7 @@ interface Props {
 }
 
 /** A tappable line with a hairline under it, for menus, settings and choices. */
-export function ListRow({ label, onPress, detail, icon, tone, chosen, end, disabled }: Props): ReactElement {
+export function ListRow({ label, onPress, detail, icon, disc, tone, chosen, end, disabled }: Props): ReactElement {
   const styles = useStyles();
   const mark =
     chosen === undefined ? (
@@ -37,7 +40,7 @@ export function ListRow({ label, onPress, detail, icon, tone, chosen, end, disab
       disabled={disabled}
       style={styles.row}
     >
-      {icon && <Icon name={icon} tone={tone} />}
+      {icon && (disc ? <IconDisc name={icon} danger={tone === 'danger'} /> : <Icon name={icon} tone={tone} />)}
       <View style={styles.words}>
         <Text tone={tone}>{label}</Text>
         {!!detail && (

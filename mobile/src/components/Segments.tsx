@@ -46,7 +46,7 @@ export function Segments<Value extends string>({ values, value, labelOf, onChang
 
 const useStyles = themedStyles((palette) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: space.gutter, gap: space.md },
+  content: { paddingHorizontal: space.gutter, gap: space.sm },
   tab: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { textRoles, type TextRole } from '@/theme/metrics';
+import { PHONE_TEXT_LAYOUT, textRoles, type TextRole } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
 
@@ -17,11 +17,15 @@ export function Text({ as = 'body', tone = 'text', center, fill, style, ...rest 
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      style={[roles[as], { color }, center && styles.center, fill && styles.fill, style]}
+      style={[styles.base, roles[as], { color }, center && styles.center, fill && styles.fill, style]}
       {...rest}
     />
   );
 }
 
 const roles = StyleSheet.create(textRoles);
-const styles = StyleSheet.create({ center: { textAlign: 'center' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  base: PHONE_TEXT_LAYOUT,
+  center: { textAlign: 'center' },
+  fill: { flex: 1 },
+});

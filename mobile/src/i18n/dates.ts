@@ -25,6 +25,8 @@ export interface Dates {
   time(local: string): string;
   /** 1월 9일 (토) */
   day(local: string): string;
+  /** 1월 9일 (토) 오전 10:00 */
+  dayTime(local: string): string;
   /** 1월 9일 토요일 */
   longDay(local: string): string;
   /** 2027년 1월 */
@@ -54,10 +56,8 @@ function createDates(language: Language): Dates {
 
   const dates: Dates = {
     day,
-    moment(instant) {
-      const local = wallClock(instant, DEVICE_ZONE);
-      return `${day(local)} ${dates.time(local)}`;
-    },
+    dayTime: (local) => `${day(local)} ${dates.time(local)}`,
+    moment: (instant) => dates.dayTime(wallClock(instant, DEVICE_ZONE)),
     longDay: dateAs({ month: 'long', day: 'numeric', weekday: 'long' }),
     month: dateAs({ year: 'numeric', month: 'long' }),
     weekday: dateAs({ weekday: 'long' }),

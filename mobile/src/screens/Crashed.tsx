@@ -2,6 +2,7 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/state/EmptyState';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { reportCrash } from '@/services/crash-reports';
 import { clearQueries } from '@/services/query-client';
@@ -10,7 +11,6 @@ import { themedStyles } from '@/theme/styles';
 const strings = defineStrings({
   title: ['화면을 보여 드리지 못했어요', 'This screen ran into a problem'],
   hint: ['쓰던 글과 보내지 못한 메시지는 그대로 있어요.', 'Your drafts and unsent messages are safe.'],
-  home: ['처음으로', 'Go to the start'],
 });
 
 /** Stands in for the whole app, providers included, after a screen throws. */
@@ -32,7 +32,7 @@ export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
         icon="alert-circle-outline"
         title={t('title')}
         hint={t('hint')}
-        action={{ label: t('home'), onPress: () => void startOver() }}
+        action={{ label: useStrings(commonStrings)('toStart'), onPress: () => void startOver() }}
       />
     </View>
   );

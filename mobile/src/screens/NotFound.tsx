@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/state/EmptyState';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
   title: ['없는 페이지예요', 'There is no such page'],
-  home: ['처음으로', 'Go to the start'],
+  hint: ['주소가 맞는지 확인해 주세요.', 'Check that the address is right.'],
 });
 
 export function NotFound(): ReactElement {
@@ -16,7 +17,8 @@ export function NotFound(): ReactElement {
       <EmptyState
         icon="compass-outline"
         title={t('title')}
-        action={{ label: t('home'), onPress: () => router.replace('/') }}
+        hint={t('hint')}
+        action={{ label: useStrings(commonStrings)('toStart'), onPress: () => router.replace('/') }}
       />
     </Screen>
   );

@@ -16,6 +16,7 @@ export { ListingPage } from './listings/ListingPage';
 export { WriteListing } from './listings/WriteListing';
 export { ArticlePage } from './magazine/ArticlePage';
 export { EditArticle } from './magazine/EditArticle';
+export { MagazineEditor } from './magazine/MagazineEditor';
 export { WriteArticle } from './magazine/WriteArticle';
 export { AttendeeManager } from './meetups/AttendeeManager';
 export { CreateMeetup } from './meetups/CreateMeetup';

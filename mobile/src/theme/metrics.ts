@@ -8,6 +8,12 @@ export const READING_WIDTH = 520;
 export const TITLE_FONT = 'Hahmlet';
 const fontFamily = Platform.select({ web: `${TITLE_FONT}, system-ui, sans-serif`, default: TITLE_FONT });
 
+/** Has a browser size text as a phone does: never wider than its box, and not squeezed by its neighbours. */
+export const PHONE_TEXT_LAYOUT = Platform.select<TextStyle>({
+  web: { flexShrink: 0, minWidth: 0, maxWidth: '100%' },
+  default: {},
+});
+
 export const textRoles = {
   page: { fontFamily, fontSize: 27, lineHeight: 38, letterSpacing: -0.6 },
   headline: { fontFamily, fontSize: 23, lineHeight: 33, letterSpacing: -0.5 },

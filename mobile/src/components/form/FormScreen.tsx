@@ -2,12 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { showFailure, type Form } from '@/lib/forms';
+import { type Form } from '@/lib/forms';
 import { feelSuccess } from '@/services/haptics';
 import { Button } from '../Button';
 import { Body, BottomBar, Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
 import { clearToast, confirm, toast } from '../overlays/store';
+import { useSubmit } from './useSubmit';
 
 const strings = defineStrings({
   discardTitle: ['작성 중인 내용을 버릴까요?', 'Discard what you wrote?'],
@@ -36,7 +37,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
   const { title, form, submitLabel, submit, onDone, disabled, children } = props;
   const t = useStrings(strings);
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const isSaved = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -49,32 +50,23 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
     navigation.dispatch(data.action);
   });
 
-  function save(values: Output): Promise<void> {
+  async function save(values: Output): Promise<void> {
     clearToast();
-    return submit(values).then(
-      (result) => {
-        isSaved.current = true;
-        form.dropDraft();
-        feelSuccess();
-        onDone(result);
-      },
-      (error: unknown) => showFailure(form, error),
-    );
+    const result = await submit(values);
+    isSaved.current = true;
+    form.dropDraft();
+    feelSuccess();
+    onDone(result);
   }
 
+  const submitting = useSubmit(form, save, () => toast(t('check')));
   const footer = (
     <BottomBar>
-      <Button
-        label={submitLabel}
-        needsServer
-        busy={isSubmitting}
-        disabled={disabled}
-        onPress={() => void form.handleSubmit(save, () => toast(t('check')))()}
-      />
+      <Button label={submitLabel} needsServer disabled={disabled} {...submitting} />
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar modal title={title} />} footer={footer}>
+    <Screen isForm header={<TopBar modal title={title} />} footer={footer}>
       <Body>{children}</Body>
     </Screen>
   );

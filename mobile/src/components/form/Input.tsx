@@ -30,6 +30,6 @@ export const useControlStyles = themedStyles((palette) => ({
   },
   // Below 16 px, Safari on iPhone zooms the page on focus.
   text: { fontSize: 16, color: palette.text },
-  tall: { minHeight: 112, textAlignVertical: 'top' },
+  tall: { minHeight: 112, lineHeight: 24, textAlignVertical: 'top' },
   invalid: { borderColor: palette.danger },
 }));

@@ -4,8 +4,7 @@ import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { space } from '@/theme/metrics';
 import { Input } from './Input';
-
-const PAUSE_MS = 300;
+import { useSettled } from './useSettled';
 
 /** Reports what is typed once the typing pauses, and an empty search when it goes away. */
 export function SearchBox({
@@ -18,10 +17,8 @@ export function SearchBox({
   const t = useStrings(commonStrings);
   const [text, setText] = useState('');
   const search = useEffectEvent(onSearch);
-  useEffect(() => {
-    const timer = setTimeout(() => search(text.trim()), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const settled = useSettled(text.trim());
+  useEffect(() => search(settled), [settled]);
   useEffect(() => () => search(''), []);
   return (
     <Input

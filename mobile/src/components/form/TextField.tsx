@@ -1,8 +1,9 @@
 import { cleanText, countCharacters, type TextLimit } from '@hanin/contract/text';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import type { Bound } from '@/lib/forms';
+import { TOUCH_TARGET } from '@/theme/metrics';
 import { Text } from '../Text';
 import { Input } from './Input';
 import { Labelled } from './Labelled';
@@ -12,6 +13,8 @@ interface Props extends TextInputProps {
   hint?: string;
   /** The contract's limit. It adds a counter, and never cuts what is typed. */
   limit?: TextLimit;
+  /** An icon button inside the field, at its end. */
+  end?: ReactNode;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -20,6 +23,8 @@ export function TextField<Values extends FieldValues>({
   label,
   hint,
   limit,
+  end,
+  style,
   ...rest
 }: Props & Bound<Values>): ReactElement {
   const {
@@ -35,16 +40,25 @@ export function TextField<Values extends FieldValues>({
   );
   return (
     <Labelled label={label} hint={hint} error={error?.message} aside={counter}>
-      <Input
-        ref={ref}
-        aria-label={label}
-        value={text}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        multiline={limit?.multiline}
-        invalid={!!error}
-        {...rest}
-      />
+      <View>
+        <Input
+          ref={ref}
+          aria-label={label}
+          value={text}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          multiline={limit?.multiline}
+          invalid={!!error}
+          style={[!!end && styles.beforeEnd, style]}
+          {...rest}
+        />
+        {end && <View style={styles.end}>{end}</View>}
+      </View>
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({
+  beforeEnd: { paddingRight: TOUCH_TARGET },
+  end: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+});

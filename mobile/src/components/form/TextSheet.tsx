@@ -46,7 +46,7 @@ export function TextSheet({
   );
   return (
     <Sheet title={title} onClose={onClose}>
-      <TextField control={form.control} name="value" label={label} hint={hint} limit={limit} />
+      <TextField autoFocus control={form.control} name="value" label={label} hint={hint} limit={limit} />
       <Button needsServer label={submitLabel} busy={isSubmitting} onPress={() => void send()} />
     </Sheet>
   );

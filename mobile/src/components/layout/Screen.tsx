@@ -19,11 +19,12 @@ interface Props {
   header?: ReactNode;
   /** Stays under the content and above the keyboard, such as a `BottomBar`. */
   footer?: ReactNode;
+  isForm?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, reading width, offline banner, toasts and dialogs. */
-export function Screen({ header, footer, children }: Props): ReactElement {
+export function Screen({ header, footer, isForm, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -39,7 +40,7 @@ export function Screen({ header, footer, children }: Props): ReactElement {
       <AboveKeyboard>
         <View style={styles.column}>
           {header}
-          <OfflineBanner />
+          <OfflineBanner isForm={isForm} />
           {use(AccountBannerContext)}
           <View style={styles.content}>
             {children}

@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import { Sheet } from './Sheet';
 import { closePopup, useOverlays } from './store';
 
-/** Draws the current toast, menu or question.  */
+/** Draws the current toast, menu or question. */
 export function Overlays(): ReactElement {
   const styles = useStyles();
   const t = useStrings(commonStrings);

@@ -1,32 +1,33 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { radius, space } from '@/theme/metrics';
-import { themedStyles } from '@/theme/styles';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/metrics';
 import { Button, type ButtonProps } from '../Button';
-import { Icon, type IconName } from '../Icon';
+import type { IconName } from '../Icon';
+import { IconDisc } from '../IconDisc';
 import { Text } from '../Text';
 
-interface Props {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
-  /** What to do next. */
+  /** What to do next. Left out, it is whatever follows the title's first sentence. */
   hint?: string;
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
-  const styles = useStyles();
+export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
+  const [headline, ...rest] = title.split('. ');
+  const advice = hint ?? rest.join('. ');
   return (
     <View style={styles.box}>
       <View style={styles.disc}>
-        <Icon name={icon} size={26} tone="accent" />
+        <IconDisc name={icon} size={56} />
       </View>
       <Text as="label" center>
-        {title}
+        {hint ? title : headline}
       </Text>
-      {!!hint && (
+      {!!advice && (
         <Text as="detail" tone="muted" center>
-          {hint}
+          {advice}
         </Text>
       )}
       {action && (
@@ -38,8 +39,8 @@ export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   box: { alignItems: 'center', padding: space.section, gap: space.xs },
-  disc: { padding: space.lg, marginBottom: space.sm, borderRadius: radius.pill, backgroundColor: palette.accentSoft },
-  action: { marginTop: space.md },
-}));
+  disc: { marginBottom: space.sm },
+  action: { marginTop: space.md, maxWidth: '100%' },
+});

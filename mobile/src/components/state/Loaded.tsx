@@ -1,21 +1,51 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { goBack } from '@/navigation/go-back';
-import { messageOf } from '@/services/api';
-import { isWithheld } from '@/services/query-client';
+import { messageOf, NetworkError } from '@/services/api';
+import { isWithheld, queryClient } from '@/services/query-client';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
-type Query<Data> = Pick<UseQueryResult<Data>, 'error' | 'isPaused'> & { data: Data | undefined; refetch(): unknown };
+export interface Query<Data> extends Pick<UseQueryResult<Data>, 'error' | 'isPaused'> {
+  data: Data | undefined;
+  refetch(): unknown;
+}
 
 /** A query's data, unless the server has since said that the member may not have it. */
 export function shownData<Data>({ data, error }: Query<Data>): Data | undefined {
   return isWithheld(error) ? undefined : data;
 }
 
-/** Renders a query's data, or its loading, offline or failed state. */
+/** Whatever else on the screen failed with it, such as a count, gets its second try too. */
+function retry(query: Query<unknown>): void {
+  query.refetch();
+  void queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
+/** Why a query has nothing to show: it is loading, offline, failed or refused. */
+export function Waiting({ query }: { query: Query<unknown> }): ReactElement {
+  const t = useStrings(commonStrings);
+  const { error, isPaused } = query;
+  if (isWithheld(error))
+    return (
+      <EmptyState icon="eye-off-outline" title={messageOf(error)} action={{ label: t('back'), onPress: goBack }} />
+    );
+  if (!error && !isPaused) return <Skeleton />;
+  return (
+    <EmptyState
+      icon={!error || error instanceof NetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={error ? messageOf(error) : t('unreachable')}
+      action={isPaused ? undefined : { label: t('retry'), onPress: () => retry(query) }}
+    />
+  );
+}
+
+/** Renders a query's data, or why there is none. */
 export function Loaded<Data>({
   query,
   children,
@@ -23,23 +53,6 @@ export function Loaded<Data>({
   query: Query<Data>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
-  const t = useStrings(commonStrings);
   const data = shownData(query);
-  if (data !== undefined) return children(data);
-  if (isWithheld(query.error))
-    return (
-      <EmptyState
-        icon="eye-off-outline"
-        title={messageOf(query.error)}
-        action={{ label: t('back'), onPress: goBack }}
-      />
-    );
-  if (!query.error && !query.isPaused) return <Skeleton />;
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title={query.error ? messageOf(query.error) : t('unreachable')}
-      action={query.isPaused ? undefined : { label: t('retry'), onPress: () => void query.refetch() }}
-    />
-  );
+  return data === undefined ? <Waiting query={query} /> : children(data);
 }

@@ -1,21 +1,21 @@
 import type { Page } from '@hanin/contract/route';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import type { PagesQuery } from '@/lib/queries';
 import { space } from '@/theme/metrics';
 import { Button } from '../Button';
-import { Loaded } from './Loaded';
+import { shownData, Waiting } from './Loaded';
 import { Skeleton } from './Skeleton';
+import { VirtualList } from './VirtualList';
 
-interface Props<Item> {
+export interface PagedListProps<Item> {
   query: PagesQuery<Page<Item>>;
   /** `previous` lets a row draw a heading when its group changes. */
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
   empty: ReactElement;
-  /** Scrolls with the list. */
+  /** Scrolls with the list, and shows while the list is loading or has failed. */
   header?: ReactElement;
   /** Drops items that the cached copy should no longer show. */
   keep?: (item: Item) => boolean;
@@ -23,7 +23,27 @@ interface Props<Item> {
   flush?: boolean;
 }
 
-/** Every feed: paging, pull to refresh, and the loading, empty and failed states. */
+/** Undefined until there is an answer to show. */
+export function itemsOf<Item>({ query, keep }: Pick<PagedListProps<Item>, 'query' | 'keep'>): Item[] | undefined {
+  return shownData(query)?.pages.flatMap((page) => (keep ? page.items.filter(keep) : page.items));
+}
+
+/** A list says only once that its end is near. If a refetch is under way then, the next page follows it. */
+function useNextPage({
+  data,
+  hasNextPage,
+  isFetching,
+  isFetchNextPageError,
+  fetchNextPage,
+}: PagesQuery<unknown>): () => void {
+  const pages = data?.pages.length;
+  const [pagesAtEnd, setPagesAtEnd] = useState<number>();
+  const isDue = pagesAtEnd === pages && hasNextPage && !isFetching && !isFetchNextPageError;
+  useEffect(() => void (isDue && fetchNextPage()), [isDue, fetchNextPage]);
+  return () => setPagesAtEnd(pages);
+}
+
+/** Every list: paging, pull to refresh, and the loading, empty and failed states. */
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
@@ -31,48 +51,50 @@ export function PagedList<Item extends { id: string }>({
   header,
   keep,
   flush,
-}: Props<Item>): ReactElement {
+}: PagedListProps<Item>): ReactElement {
   const t = useStrings(commonStrings);
   const [isPulled, setPulled] = useState(false);
-  const loadMore = (): void => void (query.hasNextPage && !query.isFetching && query.fetchNextPage());
+  const onEndReached = useNextPage(query);
   const footer = query.isFetchNextPageError ? (
-    <Button kind="quiet" label={t('retry')} onPress={loadMore} />
+    <Button kind="quiet" label={t('retry')} onPress={() => void query.fetchNextPage()} />
   ) : query.isFetchingNextPage ? (
-    <Skeleton cards={1} />
+    <View style={styles.edgeToEdge}>
+      <Skeleton cards={1} />
+    </View>
   ) : null;
 
+  const items = itemsOf({ query, keep });
+  const waiting = (
+    <View style={styles.edgeToEdge}>
+      <Waiting query={query} />
+    </View>
+  );
   return (
-    <Loaded query={query}>
-      {({ pages }) => {
-        const items = pages.flatMap((page) => (keep ? page.items.filter(keep) : page.items));
-        return (
-          <FlashList
-            data={items}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item, index }) => (
-              <View style={!flush && styles.spaced}>{renderItem(item, items[index - 1])}</View>
-            )}
-            ListHeaderComponent={header}
-            ListEmptyComponent={empty}
-            ListFooterComponent={footer}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadMore}
-            refreshing={isPulled && !query.isPaused}
-            onRefresh={() => {
-              setPulled(true);
-              void query.refetch().finally(() => setPulled(false));
-            }}
-          />
-        );
+    <VirtualList
+      data={items ?? []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={!flush && styles.spaced}>{renderItem(item, items?.[index - 1])}</View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={items ? empty : waiting}
+      ListFooterComponent={footer}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      refreshing={isPulled && !query.isPaused}
+      onRefresh={() => {
+        setPulled(true);
+        void query.refetch().finally(() => setPulled(false));
       }}
-    </Loaded>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the floating button.
   content: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: 88 },
+  edgeToEdge: { marginHorizontal: -space.gutter },
   spaced: { paddingBottom: space.md },
 });

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { WhereaboutsFields } from './WhereaboutsFields';
@@ -20,8 +21,8 @@ const strings = defineStrings({
     '나이 확인에만 쓰고, 다른 회원에게는 보이지 않아요.',
     'Year, month, day. Used only to check your age; no one else sees it.',
   ],
+  birthExample: ['예: 19950301', 'For example: 19950301'],
   terms: ['이용약관과 개인정보 처리방침에 동의해요', 'I accept the terms and the privacy policy'],
-  nickname: ['닉네임', 'Nickname'],
 });
 
 export const BLANK_ENROLMENT = { birthDate: '', acceptTerms: false, nickname: '', status: 'resident' } as const;
@@ -38,7 +39,7 @@ export function ConsentFields(): ReactElement {
         name="birthDate"
         label={t('birthDate')}
         hint={t('birthHint')}
-        placeholder="19950301"
+        placeholder={t('birthExample')}
         inputMode="numeric"
       />
       <Column>
@@ -59,7 +60,7 @@ export function ConsentFields(): ReactElement {
 
 /** What other members will see, inside a `FormProvider`. */
 export function FirstProfileFields(): ReactElement {
-  const t = useStrings(strings);
+  const t = useStrings(commonStrings);
   const { control } = useFormContext<z.input<typeof Enrolment>>();
   return (
     <>

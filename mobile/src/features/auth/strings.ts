@@ -3,8 +3,11 @@ import { defineStrings } from '@/i18n/strings';
 export const authStrings = defineStrings({
   signIn: ['로그인', 'Sign in'],
   signUp: ['가입하기', 'Sign up'],
+  newHere: ['처음이라면 가입하기', 'New here? Sign up'],
   email: ['이메일', 'Email'],
   password: ['비밀번호', 'Password'],
+  showPassword: ['입력한 글자 보기', 'Show what you typed'],
+  hidePassword: ['입력한 글자 가리기', 'Hide what you typed'],
   passwordHint: ['{min}자 이상', 'At least {min} characters'],
   newPassword: ['새 비밀번호', 'New password'],
   forgotPassword: ['비밀번호를 잊었어요', 'I forgot my password'],

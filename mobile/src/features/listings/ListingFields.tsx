@@ -11,14 +11,13 @@ import { PhotosField } from '@/features/media/PhotoFields';
 import { photoStrings } from '@/features/media/strings';
 import { RegionField } from '@/features/regions/RegionField';
 import { useRegion } from '@/features/regions/regions';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import type { Bound } from '@/lib/forms';
 import { listingStrings } from './strings';
 
 const strings = defineStrings({
-  title: ['제목', 'Title'],
   body: ['내용', 'Description'],
-  region: ['지역', 'Region'],
   pay: ['급여 (선택)', 'Pay (optional)'],
   payExample: ['예: 시급 14유로, 면접 후 협의', 'For example: €14 an hour'],
   dealType: ['거래 방식', 'Type'],
@@ -64,10 +63,11 @@ function PriceFields({ control }: Props): ReactElement {
 export function ListingFields({ control, board }: Props & { board: Board }): ReactElement {
   const t = useStrings(strings);
   const tListing = useStrings(listingStrings);
+  const tCommon = useStrings(commonStrings);
   const tPhoto = useStrings(photoStrings);
   return (
     <>
-      <TextField control={control} name="title" label={t('title')} limit={LISTING_LIMITS.title} />
+      <TextField control={control} name="title" label={tCommon('title')} limit={LISTING_LIMITS.title} />
       {board === 'realEstate' && (
         <ChoiceField control={control} name="dealType" label={t('dealType')} values={DEAL_TYPES} labelOf={tListing} />
       )}
@@ -84,7 +84,7 @@ export function ListingFields({ control, board }: Props & { board: Board }): Rea
       )}
       <TextField control={control} name="body" label={t('body')} limit={LISTING_LIMITS.body} />
       <PhotosField control={control} name="photoUrls" label={tPhoto('photo')} max={LISTING_LIMITS.photos} />
-      <RegionField control={control} name="regionId" label={t('region')} />
+      <RegionField control={control} name="regionId" label={tCommon('region')} />
     </>
   );
 }

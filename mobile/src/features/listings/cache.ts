@@ -1,6 +1,6 @@
 import { listingRoutes, type Listing } from '@hanin/contract/listings';
 import { keyOf } from '@/lib/queries';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshTopics } from '@/services/query-client';
 
 /** Where listings show besides the boards. */
 export const LISTING_TOPICS = ['home', 'users'];
@@ -8,4 +8,10 @@ export const LISTING_TOPICS = ['home', 'users'];
 /** Lets the listing's page open at once, and offline. */
 export function rememberListing(listing: Listing): void {
   queryClient.setQueryData(keyOf(listingRoutes.detail, { params: { id: listing.id } }), listing);
+}
+
+/** Shows a listing that was just saved wherever it belongs. */
+export function adoptListing(listing: Listing): void {
+  rememberListing(listing);
+  void refreshTopics(['listings', ...LISTING_TOPICS]);
 }

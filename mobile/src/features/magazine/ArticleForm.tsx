@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
 import { RegionField } from '@/features/regions/RegionField';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
@@ -14,13 +15,10 @@ import { BodyField } from './BodyField';
 import { magazineStrings } from './strings';
 
 const strings = defineStrings({
-  title: ['제목', 'Title'],
   cover: ['표지 사진', 'Cover photo'],
-  region: ['지역', 'Region'],
   state: ['상태', 'State'],
   stateHint: ['임시저장한 기사는 에디터에게만 보여요.', 'Only editors can see a draft.'],
   draft: ['임시저장하기', 'Save draft'],
-  published: ['발행하기', 'Publish'],
 });
 
 interface Props {
@@ -33,9 +31,13 @@ interface Props {
 
 export function ArticleForm({ title, defaults, draftKey, submit, onDone }: Props): ReactElement {
   const t = useStrings(strings);
+  const tMagazine = useStrings(magazineStrings);
+  const tCommon = useStrings(commonStrings);
   const form = useSchemaForm(NewArticle, defaults, draftKey);
   const { control } = form;
   const state = useWatch({ control, name: 'state' }) ?? defaults.state;
+  const publishLabel = defaults.state === 'published' ? tCommon('save') : tMagazine('publish');
+  const submitLabel = state === 'draft' ? t('draft') : publishLabel;
 
   function finish(article: Article): void {
     queryClient.setQueryData(keyOf(articleRoutes.detail, { params: { id: article.id } }), article);
@@ -47,22 +49,22 @@ export function ArticleForm({ title, defaults, draftKey, submit, onDone }: Props
     <FormScreen
       title={title}
       form={form}
-      submitLabel={t(state)}
+      submitLabel={submitLabel}
       disabled={useIsUploading()}
       submit={submit}
       onDone={finish}
     >
-      <TextField control={control} name="title" label={t('title')} limit={ARTICLE_LIMITS.title} />
+      <TextField control={control} name="title" label={tCommon('title')} limit={ARTICLE_LIMITS.title} />
       <BodyField form={form} />
       <PhotoField control={control} name="coverUrl" label={t('cover')} />
-      <RegionField control={control} name="regionId" label={t('region')} />
+      <RegionField control={control} name="regionId" label={tCommon('region')} />
       <ChoiceField
         control={control}
         name="state"
         label={t('state')}
         hint={t('stateHint')}
         values={ARTICLE_STATES}
-        labelOf={useStrings(magazineStrings)}
+        labelOf={tMagazine}
       />
     </FormScreen>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import Markdown, { MarkdownIt, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { Text } from '@/components/Text';
-import { radius, space, textRoles } from '@/theme/metrics';
+import { PHONE_TEXT_LAYOUT, radius, space, textRoles } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { ArticleImage } from './ArticleImage';
 
@@ -56,6 +56,7 @@ const useStyles = themedStyles((palette) => {
   const code = { backgroundColor: palette.sunken, borderWidth: 0, fontSize: textRoles.detail.fontSize };
   return {
     body: { fontSize: 16, lineHeight: 27, color: palette.text },
+    textgroup: PHONE_TEXT_LAYOUT,
     paragraph: { marginTop: space.sm, marginBottom: space.sm },
     heading: { marginTop: space.lg },
     heading1: textRoles.headline,

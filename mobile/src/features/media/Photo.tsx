@@ -99,24 +99,30 @@ export function PhotoViewer({
   );
 }
 
-/** An item's photos in a row. A tap opens the viewer. */
+/** An item's photos in a row, or its only one at full width. A tap opens the viewer. */
 export function PhotoStrip({ urls }: { urls: string[] }): ReactElement | null {
   const t = useStrings(photoStrings);
   const [opened, setOpened] = useState<number | null>(null);
   if (urls.length === 0) return null;
+  const isAlone = urls.length === 1;
+  const photos = urls.map((url, index) => (
+    <Touchable
+      key={url}
+      aria-label={t('numbered', { number: index + 1, total: urls.length })}
+      onPress={() => setOpened(index)}
+    >
+      <Photo url={url} thumbnail={!isAlone} style={isAlone ? styles.wide : styles.tile} />
+    </Touchable>
+  ));
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
-        {urls.map((url, index) => (
-          <Touchable
-            key={url}
-            aria-label={t('numbered', { number: index + 1, total: urls.length })}
-            onPress={() => setOpened(index)}
-          >
-            <Photo url={url} thumbnail style={styles.tile} />
-          </Touchable>
-        ))}
-      </ScrollView>
+      {isAlone ? (
+        photos
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+          {photos}
+        </ScrollView>
+      )}
       {opened !== null && <PhotoViewer urls={urls} index={opened} onClose={() => setOpened(null)} />}
     </View>
   );
@@ -125,5 +131,6 @@ export function PhotoStrip({ urls }: { urls: string[] }): ReactElement | null {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   strip: { gap: space.sm },
+  wide: { aspectRatio: 3 / 2, borderRadius: radius.control },
   tile: { width: 208, height: 156, borderRadius: radius.control },
 });

@@ -84,7 +84,7 @@ function PhotoPicker({ label, max, urls, error, onChange }: PickerProps): ReactE
   }
   const add = (picked: string[]): void => change((current) => [...current, ...picked].slice(0, max));
   const remove = (url: string): void => change((current) => current.filter((each) => each !== url));
-  const counter = (
+  const counter = max > 1 && (
     <Text as="caption" tone="muted">
       {urls.length} / {max}
     </Text>

@@ -1,17 +1,15 @@
 import { postRoutes, type QuickPost } from '@hanin/contract/posts';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/layout/Stack';
-import { deleteItem } from '@/components/overlays/delete-item';
-import { openMenu } from '@/components/overlays/store';
+import { deleteItem } from '@/components/overlays/menu-items';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { PhotoStrip } from '@/features/media/Photo';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { safetyItems } from '@/features/safety/report';
-import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
@@ -21,26 +19,18 @@ import { postStrings } from './strings';
 /** A whole post: it is short enough to need no page of its own. */
 export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?: () => void }): ReactElement {
   const t = useStrings(postStrings);
-  const tCommon = useStrings(commonStrings);
   const age = useDates().ago(post.createdAt, useNow());
   const remove = useAction(postRoutes.remove, { refresh: ['home', 'users'], onDone: onDeleted });
   const { id, author } = post;
   const isOwn = author.id === useMe().id;
 
-  const showMenu = (): void =>
-    openMenu([
-      isOwn && deleteItem(() => remove.mutate({ params: { id } })),
-      ...safetyItems({ targetType: 'post', targetId: id, author }),
-    ]);
+  const menu = [
+    isOwn && deleteItem(() => remove.mutate({ params: { id } })),
+    ...safetyItems({ targetType: 'post', targetId: id, author }),
+  ];
   return (
     <Card>
-      <MemberLine
-        member={author}
-        detail={age}
-        end={
-          <IconButton icon="ellipsis-horizontal" size={20} tone="muted" label={tCommon('menu')} onPress={showMenu} />
-        }
-      />
+      <MemberLine member={author} detail={age} end={<MenuButton quiet items={menu} />} />
       {post.urgent && (
         <Row>
           <Tag tint="red" icon="alert-circle" label={t('urgent')} />

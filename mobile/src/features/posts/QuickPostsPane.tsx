@@ -1,13 +1,9 @@
 import { isLive, postRoutes } from '@hanin/contract/posts';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FloatingButton } from '@/components/FloatingButton';
-import { EmptyState } from '@/components/state/EmptyState';
-import { PagedList } from '@/components/state/PagedList';
+import { Feed } from '@/components/state/Feed';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
-import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { useNow } from '@/lib/useNow';
 import { QuickPostTile } from './QuickPostTile';
 import { postStrings } from './strings';
@@ -20,17 +16,13 @@ const strings = defineStrings({
 export function QuickPostsPane(): ReactElement {
   const t = useStrings(strings);
   const now = useNow();
-  const posts = usePagedApi(postRoutes.list, { query: { regionId: useMe().currentRegionId } });
-  useRefetchOnReturn(posts);
   return (
-    <>
-      <PagedList
-        query={posts}
-        keep={(post) => isLive(post, now)}
-        empty={<EmptyState icon="megaphone-outline" title={t('empty')} hint={t('emptyHint')} />}
-        renderItem={(post) => <QuickPostTile post={post} />}
-      />
-      <FloatingButton label={useStrings(postStrings)('write')} onPress={() => router.push('/quick-posts/new')} />
-    </>
+    <Feed
+      query={usePagedApi(postRoutes.list, { query: { regionId: useMe().currentRegionId } })}
+      keep={(post) => isLive(post, now)}
+      empty={{ icon: 'megaphone-outline', title: t('empty'), hint: t('emptyHint') }}
+      create={{ label: useStrings(postStrings)('write'), href: '/quick-posts/new' }}
+      renderItem={(post) => <QuickPostTile post={post} />}
+    />
   );
 }

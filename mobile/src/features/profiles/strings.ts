@@ -5,6 +5,10 @@ export const profileStrings = defineStrings({
   edit: ['프로필 수정', 'Edit profile'],
   reviews: ['받은 후기', 'Reviews'],
   noReviews: ['아직 받은 후기가 없어요', 'No reviews yet'],
+  noReviewsHint: [
+    '모임을 열면 참가한 사람들이 후기를 남길 수 있어요.',
+    'Those who attend a meetup can review its host.',
+  ],
   activity: ['지난 활동', 'Past activity'],
   noActivity: ['아직 기록이 없어요', 'Nothing here yet'],
   pastOnly: [

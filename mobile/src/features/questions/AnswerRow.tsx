@@ -1,10 +1,9 @@
 import { answerRoutes, questionRoutes, type Answer, type QuestionCard } from '@hanin/contract/questions';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout/Stack';
-import { deleteItem } from '@/components/overlays/delete-item';
-import { openMenu } from '@/components/overlays/store';
+import { deleteItem, editItem } from '@/components/overlays/menu-items';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -42,12 +41,11 @@ export function AnswerRow({ answer, question, onEdit }: Props): ReactElement {
   const { id, author, helpful } = answer;
   const isMine = author.id === me.id;
 
-  const showMenu = (): void =>
-    openMenu([
-      isMine && { label: tCommon('edit'), icon: 'create-outline', onPress: onEdit },
-      isMine && deleteItem(() => remove.mutate({ params: { id } })),
-      ...safetyItems({ targetType: 'answer', targetId: id, author }),
-    ]);
+  const menu = [
+    isMine && editItem(onEdit),
+    isMine && deleteItem(() => remove.mutate({ params: { id } })),
+    ...safetyItems({ targetType: 'answer', targetId: id, author }),
+  ];
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -59,7 +57,7 @@ export function AnswerRow({ answer, question, onEdit }: Props): ReactElement {
       <MemberLine
         member={author}
         detail={useWrittenWhen(answer)}
-        end={<IconButton icon="ellipsis-horizontal" size={20} tone="muted" label={t('menu')} onPress={showMenu} />}
+        end={<MenuButton quiet label={t('menu')} items={menu} />}
       />
       <Text selectable tone={answer.body ? 'text' : 'muted'}>
         {answer.body || tQuestion('erased')}
@@ -80,7 +78,7 @@ export function AnswerRow({ answer, question, onEdit }: Props): ReactElement {
             <Button
               kind="quiet"
               icon="chatbubble-outline"
-              label={tQuestion('message')}
+              label={tCommon('message')}
               onPress={() => openDirectChat(author.id, { type: 'answer', id })}
             />
           )}

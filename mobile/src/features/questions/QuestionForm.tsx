@@ -7,16 +7,18 @@ import {
   type QuestionCard,
 } from '@hanin/contract/questions';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import { useSettled } from '@/components/form/useSettled';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
 import { useRegion } from '@/features/regions/regions';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf, useApi } from '@/lib/queries';
@@ -26,23 +28,19 @@ import { questionStrings } from './strings';
 
 const strings = defineStrings({
   audience: ['누구에게 물을까요?', 'Who are you asking?'],
-  where: ['{city} 질문에 올라가요. 답변은 누구나 할 수 있어요.', 'It goes to the Q&A of {city}. Anyone may answer.'],
+  where: [
+    '{city} 커뮤니티에 올라가요. 답변은 누구나 할 수 있어요.',
+    'It goes to the Q&A of {city}. Anyone may answer.',
+  ],
   topic: ['주제', 'Topic'],
-  title: ['제목', 'Title'],
   body: ['자세한 내용', 'Details'],
   photo: ['사진 (선택)', 'Photo (optional)'],
   similar: ['비슷한 질문이 있어요', 'Similar questions'],
 });
 
-const PAUSE_MS = 400;
-
 function SimilarQuestions({ regionId, title }: { regionId: string; title: string }): ReactElement | null {
   const t = useStrings(strings);
-  const [settled, setSettled] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(title), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [title]);
+  const settled = useSettled(title);
   const enabled = NewQuestion.shape.title.safeParse(settled).success;
   const { data } = useApi(
     questionRoutes.similar,
@@ -96,7 +94,12 @@ export function QuestionForm({ defaults, draftKey, suggestSimilar, onDone, ...sc
         values={QUESTION_AUDIENCES}
         labelOf={tQuestion}
       />
-      <TextField control={control} name="title" label={t('title')} limit={QUESTION_LIMITS.title} />
+      <TextField
+        control={control}
+        name="title"
+        label={useStrings(commonStrings)('title')}
+        limit={QUESTION_LIMITS.title}
+      />
       {suggestSimilar && <SimilarQuestions regionId={defaults.regionId} title={title} />}
       <ChoiceField control={control} name="topic" label={t('topic')} values={TOPICS} labelOf={tQuestion} />
       <TextField control={control} name="body" label={t('body')} limit={QUESTION_LIMITS.body} />

@@ -1,11 +1,10 @@
 import { questionRoutes, type QuestionCard } from '@hanin/contract/questions';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/IconButton';
-import { confirm, openMenu } from '@/components/overlays/store';
+import { deleteItem, editItem } from '@/components/overlays/menu-items';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { useMe } from '@/features/members/me';
 import { safetyItems } from '@/features/safety/report';
-import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
@@ -17,20 +16,15 @@ const strings = defineStrings({
 
 export function QuestionMenu({ question: { id, author } }: { question: QuestionCard }): ReactElement {
   const t = useStrings(strings);
-  const tCommon = useStrings(commonStrings);
   const remove = useAction(questionRoutes.remove, { refresh: ['home'], onDone: goBack });
   const isMine = author.id === useMe().id;
-
-  async function confirmDelete(): Promise<void> {
-    if (await confirm({ title: t('title'), message: t('effect'), confirmLabel: tCommon('delete'), danger: true }))
-      remove.mutate({ params: { id } });
-  }
-
-  const showMenu = (): void =>
-    openMenu([
-      isMine && { label: tCommon('edit'), icon: 'create-outline', onPress: () => router.push(`/questions/${id}/edit`) },
-      isMine && { label: tCommon('delete'), icon: 'trash-outline', danger: true, onPress: () => void confirmDelete() },
-      ...safetyItems({ targetType: 'question', targetId: id, author }),
-    ]);
-  return <IconButton icon="ellipsis-horizontal" label={tCommon('menu')} onPress={showMenu} />;
+  return (
+    <MenuButton
+      items={[
+        isMine && editItem(() => router.push(`/questions/${id}/edit`)),
+        isMine && deleteItem(() => remove.mutate({ params: { id } }), { title: t('title'), message: t('effect') }),
+        ...safetyItems({ targetType: 'question', targetId: id, author }),
+      ]}
+    />
+  );
 }

@@ -4,11 +4,17 @@ import { Chip, ChipStrip } from '@/components/Chip';
 import { useStrings } from '@/i18n/strings';
 import { questionStrings } from './strings';
 
+interface Props {
+  value?: Topic;
+  onChange: (topic?: Topic) => void;
+  first?: boolean;
+}
+
 /** A filter on one topic, or on none. */
-export function TopicChips({ value, onChange }: { value?: Topic; onChange: (topic?: Topic) => void }): ReactElement {
+export function TopicChips({ value, onChange, first }: Props): ReactElement {
   const t = useStrings(questionStrings);
   return (
-    <ChipStrip>
+    <ChipStrip first={first}>
       {TOPICS.map((topic) => (
         <Chip
           key={topic}

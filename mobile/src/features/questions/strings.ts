@@ -3,6 +3,7 @@ import { defineStrings } from '@/i18n/strings';
 export const questionStrings = defineStrings({
   questions: ['질문', 'Q&A'],
   ask: ['질문하기', 'Ask a question'],
+  searchHint: ['안멜둥, 비자 연장, 소아과', 'Registration, visa renewal, dentist'],
   residents: ['거주민에게', 'Ask residents'],
   travellers: ['여행자끼리', 'Travellers'],
   visa: ['비자', 'Visa'],
@@ -18,7 +19,6 @@ export const questionStrings = defineStrings({
   answers: ['답변 {count}', '{count} answers', '1 answer'],
   edited: ['수정됨', 'edited'],
   erased: ['작성자가 탈퇴하면서 지운 글이에요.', 'Its author erased this when they left.'],
-  message: ['메시지', 'Message'],
-  guides: ['질문을 받는 거주민', 'Residents open to questions'],
+  guides: ['질문을 받는 거주민', 'Residents to ask'],
   beGuide: ['질문 받기', 'Be open to questions'],
 });

@@ -19,6 +19,7 @@ export function DownloadRow(): ReactElement {
   const download = useMutation({ mutationFn: downloadMyData, onError: (error) => toast(messageOf(error)) });
   return (
     <ListRow
+      disc
       icon="download-outline"
       label={t('download')}
       end={null}

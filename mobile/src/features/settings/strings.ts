@@ -1,6 +1,8 @@
 import { defineStrings } from '@/i18n/strings';
 
 export const settingsStrings = defineStrings({
+  settings: ['설정', 'Settings'],
+  notifications: ['알림 설정', 'Notification settings'],
   language: ['언어', 'Language'],
   device: ['기기 설정 따르기', 'Follow the device'],
   ko: ['한국어', '한국어'],

@@ -1,8 +1,8 @@
 import { passwordErrors, passwordRoutes, ResetRequest } from '@hanin/contract/passwords';
 import { useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
+import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { EmptyState } from '@/components/state/EmptyState';
@@ -13,7 +13,7 @@ import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
 
 const strings = defineStrings({
@@ -33,13 +33,7 @@ function RequestForm(): ReactElement {
   const tAuth = useStrings(authStrings);
   const [isSent, setSent] = useState(false);
   const form = useSchemaForm(ResetRequest, { email: '' });
-  const { isSubmitting } = useFormState({ control: form.control });
-  const submit = form.handleSubmit((body) =>
-    api(passwordRoutes.forgot, { body }).then(
-      () => setSent(true),
-      (error: unknown) => showFailure(form, error),
-    ),
-  );
+  const submit = useSubmit(form, (body) => api(passwordRoutes.forgot, { body }).then(() => setSent(true)));
   return (
     <Body>
       <TextField
@@ -47,10 +41,10 @@ function RequestForm(): ReactElement {
         name="email"
         label={tAuth('email')}
         hint={t('hint')}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit.onPress}
         {...EMAIL_INPUT}
       />
-      <Button label={t('send')} needsServer busy={isSubmitting} onPress={() => void submit()} />
+      <Button label={t('send')} needsServer {...submit} />
       {isSent && <Notice tint="green" icon="mail-outline" text={t('sent')} />}
     </Body>
   );

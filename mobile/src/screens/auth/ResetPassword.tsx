@@ -1,8 +1,8 @@
 import { PasswordReset, passwordErrors, passwordRoutes } from '@hanin/contract/passwords';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/Button';
+import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { toast } from '@/components/overlays/store';
@@ -14,7 +14,7 @@ import { authStrings } from '@/features/auth/strings';
 import { commonStrings } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useSchemaForm } from '@/lib/forms';
 import { api, isRefusal } from '@/services/api';
 
 const strings = defineStrings({ again: ['새 링크 받기', 'Get a new link'] });
@@ -30,19 +30,17 @@ export function ResetPassword(): ReactElement {
   const [expiredToken, setExpiredToken] = useState('');
   const form = useSchemaForm(Fields, { newPassword: '' });
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
 
-  const submit = form.handleSubmit(({ newPassword }) =>
-    api(passwordRoutes.reset, { body: { token, newPassword } }).then(
-      async (signedIn) => {
-        await enter(signedIn);
-        toast(tAuth('passwordChanged'));
-        router.replace('/');
-      },
-      (error: unknown) =>
-        isRefusal(error, passwordErrors.reset_expired) ? setExpiredToken(token) : showFailure(form, error),
-    ),
-  );
+  const submit = useSubmit(form, async ({ newPassword }) => {
+    try {
+      await enter(await api(passwordRoutes.reset, { body: { token, newPassword } }));
+    } catch (error) {
+      if (isRefusal(error, passwordErrors.reset_expired)) return setExpiredToken(token);
+      throw error;
+    }
+    toast(tAuth('passwordChanged'));
+    router.replace('/');
+  });
 
   return (
     <Screen header={<TopBar title={tAuth('resetPassword')} />}>
@@ -59,10 +57,10 @@ export function ResetPassword(): ReactElement {
             name="newPassword"
             label={tAuth('newPassword')}
             isNew
-            onSubmitEditing={() => void submit()}
+            onSubmitEditing={submit.onPress}
           />
           <Notice text={tAuth('othersSignedOut')} />
-          <Button label={tCommon('save')} needsServer busy={isSubmitting} onPress={() => void submit()} />
+          <Button label={tCommon('save')} needsServer {...submit} />
         </Body>
       )}
     </Screen>

@@ -3,9 +3,10 @@ import { ApiError } from '@hanin/contract/client';
 import { BirthDate, isAdult } from '@hanin/contract/identity';
 import { localDay } from '@hanin/contract/time';
 import { useState, type ReactElement } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
+import { useSubmit } from '@/components/form/useSubmit';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/auth/EnrolmentFields';
@@ -15,7 +16,7 @@ import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useSchemaForm } from '@/lib/forms';
 import { goBack } from '@/navigation/go-back';
 import { api } from '@/services/api';
 
@@ -29,7 +30,6 @@ export function SignUp(): ReactElement {
   const [step, setStep] = useState<'account' | 'profile'>('account');
   const form = useSchemaForm(SignUpBody, { ...BLANK_ENROLMENT, email: '', password: '' });
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
 
   async function checkAccount(): Promise<void> {
     if (!(await form.trigger(ACCOUNT_FIELDS, { shouldFocus: true }))) return;
@@ -37,21 +37,21 @@ export function SignUp(): ReactElement {
     else form.setError('birthDate', { message: authErrors.underage[currentLanguage()] });
   }
 
-  const submit = form.handleSubmit((body) =>
+  const submit = useSubmit(form, (body) =>
     api(authRoutes.signUp, { body }).then(enter, (error: unknown) => {
       if (error instanceof ApiError && ACCOUNT_FIELDS.some((name) => name in error.fields)) setStep('account');
-      showFailure(form, error);
+      throw error;
     }),
   );
 
   const isFirst = step === 'account';
   const footer = (
     <BottomBar>
-      <Button
-        label={isFirst ? tCommon('next') : tAuth('signUp')}
-        busy={isSubmitting}
-        onPress={() => void (isFirst ? checkAccount() : submit())}
-      />
+      {isFirst ? (
+        <Button label={tCommon('next')} onPress={() => void checkAccount()} />
+      ) : (
+        <Button label={tAuth('signUp')} {...submit} />
+      )}
     </BottomBar>
   );
   return (

@@ -5,12 +5,11 @@ import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/state/EmptyState';
 import { Skeleton } from '@/components/state/Skeleton';
 import { enterSocially, resumeSocialSignIn } from '@/features/auth/social';
+import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';
-import { defineStrings, useStrings } from '@/i18n/strings';
+import { useStrings } from '@/i18n/strings';
 import { api, messageOf } from '@/services/api';
 import { SocialSignUp } from './SocialSignUp';
-
-const strings = defineStrings({ again: ['처음으로', 'Go to the start'] });
 
 interface Outcome {
   newcomer?: SocialProof;
@@ -33,7 +32,7 @@ async function settle(code: string | undefined, error: string | undefined): Prom
 
 /** Where the browser lands after a provider's page. */
 export function SocialReturn(): ReactElement {
-  const t = useStrings(strings);
+  const t = useStrings(commonStrings);
   const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
   const [{ newcomer, failure }, setOutcome] = useState<Outcome>({});
   useEffect(() => {
@@ -44,7 +43,7 @@ export function SocialReturn(): ReactElement {
   return (
     <Screen>
       {failure ? (
-        <EmptyState icon="alert-circle-outline" title={failure} action={{ label: t('again'), onPress: startOver }} />
+        <EmptyState icon="alert-circle-outline" title={failure} action={{ label: t('toStart'), onPress: startOver }} />
       ) : (
         <Skeleton cards={1} />
       )}

@@ -1,8 +1,9 @@
 import { Enrolment } from '@hanin/contract/auth';
 import { socialRoutes, type SocialProof } from '@hanin/contract/social';
 import type { ReactElement } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
+import { useSubmit } from '@/components/form/useSubmit';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
@@ -10,23 +11,20 @@ import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/a
 import { enterSocially } from '@/features/auth/social';
 import { authStrings } from '@/features/auth/strings';
 import { useStrings } from '@/i18n/strings';
-import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
 
 /** For someone whom a provider has vouched for, and who has no account here yet. */
 export function SocialSignUp({ proof, onBack }: { proof: SocialProof; onBack: () => void }): ReactElement {
   const t = useStrings(authStrings);
   const form = useSchemaForm(Enrolment, BLANK_ENROLMENT);
-  const { isSubmitting } = useFormState({ control: form.control });
-  const submit = form.handleSubmit((enrolment) =>
-    api(socialRoutes.signUp, { body: { ...enrolment, ...proof } }).then(enterSocially, (error: unknown) =>
-      showFailure(form, error),
-    ),
+  const submit = useSubmit(form, (enrolment) =>
+    api(socialRoutes.signUp, { body: { ...enrolment, ...proof } }).then(enterSocially),
   );
 
   const footer = (
     <BottomBar>
-      <Button label={t('signUp')} needsServer busy={isSubmitting} onPress={() => void submit()} />
+      <Button label={t('signUp')} needsServer {...submit} />
     </BottomBar>
   );
   return (

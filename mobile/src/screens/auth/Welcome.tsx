@@ -1,7 +1,7 @@
 import { STANDINGS } from '@hanin/contract/members';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider, Row } from '@/components/layout/Stack';
@@ -11,6 +11,8 @@ import { authStrings } from '@/features/auth/strings';
 import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { radius } from '@/theme/metrics';
+import appIcon from '../../../assets/images/icon.png';
 
 const strings = defineStrings({
   tagline: ['어느 도시에 있든,\n오늘 만날 사람이 있어요', 'In any city, someone to meet today'],
@@ -36,9 +38,12 @@ export function Welcome(): ReactElement {
     <Screen footer={footer}>
       <Body>
         <Column fill gap="lg" style={styles.middle}>
-          <Text as="label" tone="accent">
-            {useStrings(commonStrings)('appName')}
-          </Text>
+          <Row gap="md">
+            <Image source={appIcon} aria-hidden style={styles.icon} />
+            <Text as="title" tone="accent" fill>
+              {useStrings(commonStrings)('appName')}
+            </Text>
+          </Row>
           <Text as="page" tone="accentStrong" role="heading">
             {t('tagline')}
           </Text>
@@ -60,4 +65,7 @@ export function Welcome(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ middle: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0 } });
+const styles = StyleSheet.create({
+  icon: { width: 44, height: 44, borderRadius: radius.control },
+  middle: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0 },
+});

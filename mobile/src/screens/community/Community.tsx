@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
+import { useSearch } from '@/components/form/useSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/Segments';
@@ -9,12 +10,14 @@ import { MagazinePane } from '@/features/magazine/MagazinePane';
 import { useMe } from '@/features/members/me';
 import { QuickPostsPane } from '@/features/posts/QuickPostsPane';
 import { QuestionsPane } from '@/features/questions/QuestionsPane';
+import { questionStrings } from '@/features/questions/strings';
 import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
   title: ['커뮤니티', 'Community'],
   questions: ['질문', 'Q&A'],
+  boardsHint: ['제목이나 내용으로 찾기', 'Search titles and text'],
   posts: ['동네 소식', 'Quick posts'],
   boards: ['게시판', 'Boards'],
   magazine: ['매거진', 'Magazine'],
@@ -25,7 +28,7 @@ const PANES = {
   posts: QuickPostsPane,
   boards: BoardsPane,
   magazine: MagazinePane,
-} satisfies Record<string, ComponentType>;
+} satisfies Record<string, ComponentType<{ q?: string }>>;
 const NAMES = Object.keys(PANES) as (keyof typeof PANES)[];
 
 export function Community(): ReactElement {
@@ -34,15 +37,19 @@ export function Community(): ReactElement {
   const params = useLocalSearchParams<{ pane?: string }>();
   const name = NAMES.find((each) => each === params.pane) ?? 'questions';
   const Pane = PANES[name];
+  const tQuestion = useStrings(questionStrings);
+  const search = useSearch(name === 'boards' ? t('boardsHint') : tQuestion('searchHint'));
+  const isSearchable = name === 'questions' || name === 'boards';
   const city = (
     <Text as="detail" tone="muted">
       {region?.name ?? ' '}
     </Text>
   );
   return (
-    <Screen header={<PageHeader title={t('title')} below={city} />}>
+    <Screen header={<PageHeader title={t('title')} below={city} actions={isSearchable && search.button} />}>
       <Segments values={NAMES} value={name} labelOf={t} onChange={(pane) => router.setParams({ pane })} />
-      <Pane />
+      {isSearchable && search.box}
+      <Pane q={search.q} />
     </Screen>
   );
 }

@@ -2,10 +2,8 @@ import { listingRoutes, NewListing, type Listing } from '@hanin/contract/listing
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
-import { Loaded } from '@/components/state/Loaded';
-import { LISTING_TOPICS, rememberListing } from '@/features/listings/cache';
+import { PendingScreen } from '@/components/state/PendingScreen';
+import { adoptListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
 import { useIsUploading } from '@/features/media/PhotoFields';
 import { commonStrings } from '@/i18n/common';
@@ -14,13 +12,11 @@ import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
 import { api } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
 
 const strings = defineStrings({ title: ['글 수정', 'Edit listing'] });
 
 function finish(listing: Listing): void {
-  rememberListing(listing);
-  void refreshTopics(['listings', ...LISTING_TOPICS]);
+  adoptListing(listing);
   goBack();
 }
 
@@ -48,10 +44,6 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
 export function EditListing(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(listingRoutes.detail, { params: { id } });
-  if (query.data) return <EditForm listing={query.data} />;
-  return (
-    <Screen header={<TopBar modal />}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  const title = useStrings(strings)('title');
+  return query.data ? <EditForm listing={query.data} /> : <PendingScreen modal title={title} query={query} />;
 }

@@ -2,12 +2,11 @@ import { listingRoutes, type Listing } from '@hanin/contract/listings';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
-import { deleteItem } from '@/components/overlays/delete-item';
-import { openMenu } from '@/components/overlays/store';
+import { deleteItem, editItem } from '@/components/overlays/menu-items';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Notice } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -21,7 +20,6 @@ import { MemberLine } from '@/features/members/MemberLine';
 import { useRegion } from '@/features/regions/regions';
 import { HiddenNotice } from '@/features/safety/HiddenNotice';
 import { safetyItems } from '@/features/safety/report';
-import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
@@ -42,16 +40,17 @@ interface Props {
 }
 
 function ListingMenu({ listing: { id, author } }: Props): ReactElement {
-  const t = useStrings(commonStrings);
   const isOwn = author.id === useMe().id;
   const remove = useAction(listingRoutes.remove, { refresh: LISTING_TOPICS, onDone: goBack });
-  const showMenu = (): void =>
-    openMenu([
-      isOwn && { label: t('edit'), icon: 'create-outline', onPress: () => router.push(`/listings/${id}/edit`) },
-      isOwn && deleteItem(() => remove.mutate({ params: { id } })),
-      ...safetyItems({ targetType: 'listing', targetId: id, author }),
-    ]);
-  return <IconButton icon="ellipsis-horizontal" label={t('menu')} onPress={showMenu} />;
+  return (
+    <MenuButton
+      items={[
+        isOwn && editItem(() => router.push(`/listings/${id}/edit`)),
+        isOwn && deleteItem(() => remove.mutate({ params: { id } })),
+        ...safetyItems({ targetType: 'listing', targetId: id, author }),
+      ]}
+    />
+  );
 }
 
 function MainAction({ listing: { id, author, board, state } }: Props): ReactElement {

@@ -4,23 +4,22 @@ import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useBoard } from '@/features/listings/board';
-import { LISTING_TOPICS, rememberListing } from '@/features/listings/cache';
+import { adoptListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
 import { listingStrings } from '@/features/listings/strings';
 import { useIsUploading } from '@/features/media/PhotoFields';
 import { useMe } from '@/features/members/me';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
 
-const strings = defineStrings({ title: ['{board} 글쓰기', 'Post in {board}'], submit: ['올리기', 'Post'] });
+const strings = defineStrings({ title: ['{board} 글쓰기', 'Post in {board}'] });
 
 const BLANK = { title: '', body: '', payText: '', price: '', currency: null, dealType: 'rent' } as const;
 
 function open(listing: Listing): void {
-  rememberListing(listing);
-  void refreshTopics(['listings', ...LISTING_TOPICS]);
+  adoptListing(listing);
   router.replace(`/listings/${listing.id}`);
 }
 
@@ -34,7 +33,7 @@ export function WriteListing(): ReactElement {
     <FormScreen
       title={t('title', { board: useStrings(listingStrings)(board) })}
       form={form}
-      submitLabel={t('submit')}
+      submitLabel={useStrings(commonStrings)('post')}
       disabled={useIsUploading()}
       submit={(body) => api(listingRoutes.create, { body })}
       onDone={open}

@@ -2,25 +2,22 @@ import { articleRoutes, type Article } from '@hanin/contract/magazine';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
-import { Column, Divider } from '@/components/layout/Stack';
+import { Column, Divider, Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
-import { deleteItem } from '@/components/overlays/delete-item';
-import { openMenu } from '@/components/overlays/store';
+import { deleteItem, editItem } from '@/components/overlays/menu-items';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { ArticleImage } from '@/features/magazine/ArticleImage';
 import { ArticleKicker } from '@/features/magazine/ArticleKicker';
 import { MarkdownText } from '@/features/magazine/MarkdownText';
-import { useByline } from '@/features/magazine/strings';
+import { magazineStrings, useByline } from '@/features/magazine/strings';
 import { useMe } from '@/features/members/me';
 import { commonStrings } from '@/i18n/common';
-import { defineStrings, useStrings } from '@/i18n/strings';
+import { useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
-
-const strings = defineStrings({ publish: ['발행하기', 'Publish'] });
 
 function Story({ article }: { article: Article }): ReactElement {
   return (
@@ -41,7 +38,7 @@ function Story({ article }: { article: Article }): ReactElement {
 }
 
 export function ArticlePage(): ReactElement {
-  const t = useStrings(strings);
+  const t = useStrings(magazineStrings);
   const tCommon = useStrings(commonStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(articleRoutes.detail, { params: { id } });
@@ -49,20 +46,20 @@ export function ArticlePage(): ReactElement {
   const remove = useAction(articleRoutes.remove, { refresh: ['home'], onDone: goBack });
   const editable = useMe().role === 'editor' ? shownData(query) : undefined;
 
-  const showMenu = (): void =>
-    openMenu([
-      { label: tCommon('edit'), icon: 'create-outline', onPress: () => router.push(`/articles/${id}/edit`) },
-      deleteItem(() => remove.mutate({ params: { id } })),
-    ]);
-  const menu = editable && <IconButton icon="ellipsis-horizontal" label={tCommon('menu')} onPress={showMenu} />;
+  const edit = (): void => router.push(`/articles/${id}/edit`);
+  const menu = editable && <MenuButton items={[editItem(edit), deleteItem(() => remove.mutate({ params: { id } }))]} />;
   const footer = editable?.state === 'draft' && (
     <BottomBar>
-      <Button
-        label={t('publish')}
-        needsServer
-        busy={update.isPending}
-        onPress={() => update.mutate({ params: { id }, body: { state: 'published' } })}
-      />
+      <Row>
+        <Button fill kind="outline" label={tCommon('edit')} onPress={edit} />
+        <Button
+          fill
+          label={t('publish')}
+          needsServer
+          busy={update.isPending}
+          onPress={() => update.mutate({ params: { id }, body: { state: 'published' } })}
+        />
+      </Row>
     </BottomBar>
   );
   return (

@@ -1,9 +1,7 @@
 import { articleRoutes } from '@hanin/contract/magazine';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
-import { Loaded } from '@/components/state/Loaded';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { ArticleForm } from '@/features/magazine/ArticleForm';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -19,13 +17,7 @@ export function EditArticle(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(articleRoutes.detail, { params: { id } });
   if (role !== 'editor') return <Redirect href={`/articles/${id}`} />;
-  if (!query.data) {
-    return (
-      <Screen header={<TopBar modal />}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
+  if (!query.data) return <PendingScreen modal title={t('title')} query={query} />;
   const { regionId, title, bodyMarkdown, coverUrl, state } = query.data;
   return (
     <ArticleForm

@@ -7,18 +7,18 @@ import { Loaded } from '@/components/state/Loaded';
 import { Notice } from '@/components/Tag';
 import { PermissionCard } from '@/features/notifications/PermissionCard';
 import { kindStrings } from '@/features/notifications/strings';
+import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
 import { useIsOnline } from '@/services/connectivity';
 import { pushService } from '@/services/push';
 
 const strings = defineStrings({
-  title: ['알림 설정', 'Notification settings'],
-  meetup: ['신청, 승인, 변경, 취소와 평가', 'Requests, approvals, changes, cancellations and ratings'],
+  meetup: ['신청, 승인, 변경, 취소, 평가', 'Requests, approvals, changes, cancellations and ratings'],
   reminder: ['하루 전과 2시간 전', 'A day and two hours before'],
   message: ['알림을 끈 채팅방은 제외해요', 'Except in rooms that you muted'],
   question: ['내 질문에 달린 답변과 우리 동네 질문', 'Answers to yours, and questions about where you live'],
-  urgent: ['지금 보는 도시에 올라온 긴급 글', 'In your current region'],
+  urgent: ['지금 보는 도시에 올라온 급한 소식', 'In your current region'],
   safety: [
     '신고 결과처럼 계정과 안전에 관한 알림은 항상 보내 드려요.',
     'Notices about your account and safety are always sent.',
@@ -50,7 +50,7 @@ export function NotificationSettings(): ReactElement {
   const t = useStrings(strings);
   const query = useApi(notificationRoutes.settings, {});
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TopBar title={useStrings(settingsStrings)('notifications')} />}>
       <Loaded query={query}>
         {(settings) => (
           <Body>

@@ -10,6 +10,7 @@ import { photoStrings } from '@/features/media/strings';
 import { useMe } from '@/features/members/me';
 import { postStrings } from '@/features/posts/strings';
 import { useRegion } from '@/features/regions/regions';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
@@ -23,7 +24,6 @@ const strings = defineStrings({
     '맨 위에 고정되고 이 도시의 회원에게 알림이 가요. 24시간에 {count}번까지 쓸 수 있어요.',
     'Pins it and notifies members in this city. You get {count} in 24 hours.',
   ],
-  submit: ['올리기', 'Post'],
 });
 
 function showFeed(): void {
@@ -43,7 +43,7 @@ export function WriteQuickPost(): ReactElement {
     <FormScreen
       title={tPost('write')}
       form={form}
-      submitLabel={t('submit')}
+      submitLabel={useStrings(commonStrings)('post')}
       disabled={useIsUploading()}
       submit={(values) => api(postRoutes.create, { body: { ...values, regionId } })}
       onDone={showFeed}

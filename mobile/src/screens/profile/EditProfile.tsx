@@ -1,3 +1,4 @@
+import { NICKNAME_LIMIT } from '@hanin/contract/identity';
 import { BIO_LIMIT, memberRoutes, ProfileChanges } from '@hanin/contract/members';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -16,7 +17,6 @@ import { refreshTopics } from '@/services/query-client';
 
 const strings = defineStrings({
   photo: ['프로필 사진', 'Profile photo'],
-  nickname: ['닉네임', 'Nickname'],
   bio: ['소개', 'About you'],
   whereabouts: ['상태와 지역', 'Status and regions'],
   whereaboutsHint: ['사는 도시, 여행 일정, 이주 계획', 'Where you live, a trip or a move'],
@@ -24,13 +24,14 @@ const strings = defineStrings({
 
 export function EditProfile(): ReactElement {
   const t = useStrings(strings);
+  const tCommon = useStrings(commonStrings);
   const { nickname, bio, photoUrl } = useMe();
   const form = useSchemaForm(ProfileChanges, { nickname: nickname ?? '', bio: bio ?? '', photoUrl }, 'profile');
   return (
     <FormScreen
       title={useStrings(profileStrings)('edit')}
       form={form}
-      submitLabel={useStrings(commonStrings)('save')}
+      submitLabel={tCommon('save')}
       disabled={useIsUploading()}
       submit={(body) => api(memberRoutes.update, { body })}
       onDone={() => {
@@ -42,12 +43,14 @@ export function EditProfile(): ReactElement {
       <TextField
         control={form.control}
         name="nickname"
-        label={t('nickname')}
+        label={tCommon('nickname')}
+        limit={NICKNAME_LIMIT}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <TextField control={form.control} name="bio" label={t('bio')} limit={BIO_LIMIT} />
       <ListRow
+        disc
         icon="location-outline"
         label={t('whereabouts')}
         detail={t('whereaboutsHint')}

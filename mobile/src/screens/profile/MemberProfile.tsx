@@ -2,11 +2,10 @@ import { memberRoutes, type Profile } from '@hanin/contract/members';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
-import { openMenu } from '@/components/overlays/store';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { openDirectChat } from '@/features/chat/open-direct';
 import { useMe } from '@/features/members/me';
@@ -15,43 +14,28 @@ import { profileStrings } from '@/features/profiles/strings';
 import { TrustPicture } from '@/features/profiles/TrustPicture';
 import { openReport, safetyItems } from '@/features/safety/report';
 import { commonStrings } from '@/i18n/common';
-import { defineStrings, useStrings } from '@/i18n/strings';
+import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 
-const strings = defineStrings({ message: ['메시지', 'Message'] });
-
 function ContactBar({ profile: { id } }: { profile: Profile }): ReactElement {
+  const t = useStrings(commonStrings);
   return (
     <Row>
-      <Button
-        kind="outline"
-        label={useStrings(commonStrings)('report')}
-        onPress={() => openReport({ targetType: 'user', targetId: id })}
-      />
-      <Button
-        fill
-        icon="chatbubble-outline"
-        label={useStrings(strings)('message')}
-        onPress={() => openDirectChat(id)}
-      />
+      <Button kind="outline" label={t('report')} onPress={() => openReport({ targetType: 'user', targetId: id })} />
+      <Button fill icon="chatbubble-outline" label={t('message')} onPress={() => openDirectChat(id)} />
     </Row>
   );
 }
 
 export function MemberProfile(): ReactElement {
   const t = useStrings(profileStrings);
-  const common = useStrings(commonStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
   const isOwn = useMe().id === id;
   const query = useApi(memberRoutes.profile, { params: { id } });
   const profile = shownData(query);
 
   const menu = profile && !isOwn && (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={common('menu')}
-      onPress={() => openMenu(safetyItems({ targetType: 'user', targetId: id, author: profile }))}
-    />
+    <MenuButton items={safetyItems({ targetType: 'user', targetId: id, author: profile })} />
   );
   const footer = profile && (
     <BottomBar>

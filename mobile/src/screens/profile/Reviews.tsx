@@ -18,7 +18,7 @@ export function Reviews(): ReactElement {
       <PagedList
         query={usePagedApi(trustRoutes.reviews, { query: { hostId: id } })}
         renderItem={(review) => <ReviewTile review={review} />}
-        empty={<EmptyState icon="star-outline" title={t('noReviews')} />}
+        empty={<EmptyState icon="star-outline" title={t('noReviews')} hint={t('noReviewsHint')} />}
       />
     </Screen>
   );

@@ -1,9 +1,7 @@
 import { QuestionChanges, questionRoutes } from '@hanin/contract/questions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
-import { Loaded } from '@/components/state/Loaded';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { QuestionForm } from '@/features/questions/QuestionForm';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -18,13 +16,7 @@ export function EditQuestion(): ReactElement {
   const tCommon = useStrings(commonStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(questionRoutes.detail, { params: { id } });
-  if (!query.data) {
-    return (
-      <Screen header={<TopBar modal />}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
+  if (!query.data) return <PendingScreen modal title={t('title')} query={query} />;
   const { regionId, audience, topic, title, body, photoUrl } = query.data;
   return (
     <QuestionForm

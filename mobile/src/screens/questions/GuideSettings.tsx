@@ -2,9 +2,7 @@ import { GUIDE_NOTICES, guideRoutes, GuideTopics, TOPICS, type Topic } from '@ha
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
-import { Loaded } from '@/components/state/Loaded';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { Text } from '@/components/Text';
 import { useMe } from '@/features/members/me';
 import { questionStrings } from '@/features/questions/strings';
@@ -19,7 +17,7 @@ import { queryClient, refreshTopics } from '@/services/query-client';
 
 const strings = defineStrings({
   about: [
-    '{city}의 질문을 받는 거주민 목록에 올라가고, 고른 주제의 새 질문을 하루 {max}번까지 알려 드려요.',
+    '주제를 고르면 {city}에서 질문을 받는 거주민으로 소개돼요. 그 주제의 새 질문은 하루 {max}번까지 알려 드려요.',
     'You are listed among the residents of {city} who take questions, and hear of new ones on your topics up to {max} times a day.',
   ],
   topics: ['답할 수 있는 주제', 'Topics you can help with'],
@@ -59,10 +57,6 @@ function TopicsForm({ topics }: { topics: Topic[] }): ReactElement {
 
 export function GuideSettings(): ReactElement {
   const query = useApi(guideRoutes.mine, {}, { gcTime: 0, meta: { persist: false } });
-  if (query.data) return <TopicsForm topics={query.data.topics} />;
-  return (
-    <Screen header={<TopBar modal />}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  const title = useStrings(questionStrings)('beGuide');
+  return query.data ? <TopicsForm topics={query.data.topics} /> : <PendingScreen modal title={title} query={query} />;
 }

@@ -14,6 +14,7 @@ import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { questionStrings } from '@/features/questions/strings';
 import { TopicChips } from '@/features/questions/TopicChips';
+import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
 
@@ -26,6 +27,7 @@ const strings = defineStrings({
 export function Guides(): ReactElement {
   const t = useStrings(strings);
   const tQuestion = useStrings(questionStrings);
+  const tCommon = useStrings(commonStrings);
   const me = useMe();
   const [topic, setTopic] = useState<Topic>();
   const guides = usePagedApi(guideRoutes.list, { query: { regionId: me.currentRegionId, topic } });
@@ -36,7 +38,7 @@ export function Guides(): ReactElement {
   );
   return (
     <Screen header={<TopBar title={tQuestion('guides')} />} footer={footer}>
-      <TopicChips value={topic} onChange={setTopic} />
+      <TopicChips first value={topic} onChange={setTopic} />
       <PagedList
         query={guides}
         empty={
@@ -54,7 +56,7 @@ export function Guides(): ReactElement {
               detail={t('helpfulCount', { count: guide.helpfulCount })}
               end={
                 guide.id !== me.id && (
-                  <Button kind="outline" label={tQuestion('message')} onPress={() => openDirectChat(guide.id)} />
+                  <Button kind="outline" label={tCommon('message')} onPress={() => openDirectChat(guide.id)} />
                 )
               }
             />

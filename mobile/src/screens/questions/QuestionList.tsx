@@ -1,6 +1,7 @@
 import { questionRoutes } from '@hanin/contract/questions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useSearch } from '@/components/form/useSearch';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { QuestionsPane } from '@/features/questions/QuestionsPane';
@@ -17,9 +18,12 @@ const LinkedFilters = questionRoutes.list.query.pick({
 
 /** The questions behind a section of Home, with that section's filters from the link. */
 export function QuestionList(): ReactElement {
+  const t = useStrings(questionStrings);
+  const { q, button, box } = useSearch(t('searchHint'));
   return (
-    <Screen header={<TopBar title={useStrings(questionStrings)('questions')} />}>
-      <QuestionsPane initial={LinkedFilters.safeParse(useLocalSearchParams()).data} />
+    <Screen header={<TopBar title={t('questions')} actions={button} />}>
+      {box}
+      <QuestionsPane q={q} initial={LinkedFilters.safeParse(useLocalSearchParams()).data} />
     </Screen>
   );
 }

@@ -16,7 +16,6 @@ import { TopBar } from '@/components/layout/TopBar';
 import { EmptyState } from '@/components/state/EmptyState';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { PagedList } from '@/components/state/PagedList';
-import { Notice } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { PhotoStrip } from '@/features/media/Photo';
 import { MemberLine } from '@/features/members/MemberLine';
@@ -25,6 +24,7 @@ import { QuestionMenu } from '@/features/questions/QuestionMenu';
 import { questionStrings } from '@/features/questions/strings';
 import { useWrittenWhen } from '@/features/questions/written-when';
 import { useRegion } from '@/features/regions/regions';
+import { HiddenNotice } from '@/features/safety/HiddenNotice';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi, usePagedApi } from '@/lib/queries';
@@ -38,7 +38,6 @@ const strings = defineStrings({
   send: ['답변 올리기', 'Post answer'],
   none: ['아직 답변이 없어요', 'No answers yet'],
   noneHint: ['알고 있는 것을 나눠 주세요. 짧아도 도움이 돼요.', 'Share what you know. Even a line helps.'],
-  underReview: ['신고가 접수되어 다른 회원에게는 보이지 않아요.', 'After reports, this is hidden from other members.'],
   selfDeclared: ['거주민 표시는 회원이 직접 밝힌 정보예요.', 'The resident tag is self-declared.'],
 });
 
@@ -48,7 +47,7 @@ function Asked({ question }: { question: QuestionCard }): ReactElement {
   const region = useRegion(question.regionId);
   return (
     <Column gap="md" style={{ paddingTop: space.md }}>
-      {question.underReview && <Notice tint="amber" text={t('underReview')} />}
+      {question.underReview && <HiddenNotice />}
       <Column>
         <Text as="kicker" tone="accent">
           {[region?.name, tQuestion(question.audience), tQuestion(question.topic)].filter(Boolean).join(' · ')}

@@ -1,8 +1,8 @@
 import { accountRoutes, Closure } from '@hanin/contract/account';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ToggleField } from '@/components/form/Toggle';
+import { useSubmit } from '@/components/form/useSubmit';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
@@ -13,7 +13,7 @@ import { useMe } from '@/features/members/me';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
 import { endSession } from '@/services/session';
 
@@ -46,21 +46,17 @@ export function DeleteAccount(): ReactElement {
   const { hasPassword } = useMe();
   const form = useSchemaForm(Closure, { password: hasPassword ? '' : undefined, eraseText: false });
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
 
-  async function leave(): Promise<void> {
+  const submit = useSubmit(form, async (body) => {
+    if (!(await confirm({ title: t('sure'), message: t('final'), confirmLabel: t('confirm'), danger: true }))) return;
+    await api(accountRoutes.close, { body });
     await endSession({ forget: true });
     toast(t('done'));
-  }
-
-  const submit = form.handleSubmit(async (body) => {
-    if (await confirm({ title: t('sure'), message: t('final'), confirmLabel: t('confirm'), danger: true }))
-      await api(accountRoutes.close, { body }).then(leave, (error: unknown) => showFailure(form, error));
   });
 
   const footer = (
     <BottomBar>
-      <Button kind="danger" label={title} needsServer busy={isSubmitting} onPress={() => void submit()} />
+      <Button kind="danger" label={title} needsServer {...submit} />
     </BottomBar>
   );
   return (

@@ -9,6 +9,7 @@ import { openMenu, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { signOut, signOutEverywhere } from '@/features/auth/session';
 import { useMe } from '@/features/members/me';
+import { questionStrings } from '@/features/questions/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
 import { DownloadRow } from '@/features/settings/DownloadRow';
 import { settingsStrings } from '@/features/settings/strings';
@@ -17,9 +18,8 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { messageOf } from '@/services/api';
 
 const strings = defineStrings({
-  title: ['설정', 'Settings'],
   general: ['일반', 'General'],
-  notifications: ['알림 설정', 'Notifications'],
+  guideHint: ['사는 도시에 관한 질문에 답해요', 'Answer questions about where you live'],
   safety: ['안전', 'Safety'],
   messages: ['메시지를 보낼 수 있는 사람', 'Who may message me'],
   blocked: ['차단한 회원', 'Blocked members'],
@@ -37,7 +37,7 @@ const POLICIES = ['support', 'guidelines', 'terms', 'privacy', 'child-safety'] a
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Column>
-      <Text as="detail" tone="muted" role="heading" aria-level={2}>
+      <Text as="kicker" tone="accent" role="heading" aria-level={2}>
         {title}
       </Text>
       {children}
@@ -46,7 +46,7 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 }
 
 function LinkRow({ href, ...row }: { href: Href; icon: IconName; label: string; detail?: string }): ReactElement {
-  return <ListRow {...row} onPress={() => router.push(href)} />;
+  return <ListRow disc {...row} onPress={() => router.push(href)} />;
 }
 
 export function Settings(): ReactElement {
@@ -57,22 +57,31 @@ export function Settings(): ReactElement {
   const language = tSettings(useLanguageState((state) => state.choice));
 
   function offerSignOut(): void {
-    openMenu([
-      { label: t('here'), icon: 'phone-portrait-outline', onPress: () => void signOut() },
-      {
-        label: t('everywhere'),
-        icon: 'globe-outline',
-        onPress: () => void signOutEverywhere().catch((error: unknown) => toast(messageOf(error))),
-      },
-    ]);
+    openMenu(
+      [
+        { label: t('here'), icon: 'phone-portrait-outline', onPress: () => void signOut() },
+        {
+          label: t('everywhere'),
+          icon: 'globe-outline',
+          onPress: () => void signOutEverywhere().catch((error: unknown) => toast(messageOf(error))),
+        },
+      ],
+      t('signOut'),
+    );
   }
 
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TopBar title={tSettings('settings')} />}>
       <Body>
         <Group title={t('general')}>
           <LinkRow href="/settings/language" icon="language-outline" label={tSettings('language')} detail={language} />
-          <LinkRow href="/settings/notifications" icon="notifications-outline" label={t('notifications')} />
+          <LinkRow href="/settings/notifications" icon="notifications-outline" label={tSettings('notifications')} />
+          <LinkRow
+            href="/settings/guide"
+            icon="help-circle-outline"
+            label={useStrings(questionStrings)('beGuide')}
+            detail={t('guideHint')}
+          />
         </Group>
         <Group title={t('safety')}>
           <LinkRow href="/settings/messages" icon="chatbubble-outline" label={t('messages')} />
@@ -80,13 +89,19 @@ export function Settings(): ReactElement {
           <LinkRow href="/settings/reports" icon="flag-outline" label={t('reports')} />
           <LinkRow href="/settings/decisions" icon="shield-outline" label={t('decisions')} />
         </Group>
-        <Group title={email ? `${t('account')} · ${email}` : t('account')}>
+        <Group title={t('account')}>
+          {!!email && (
+            <Text as="detail" tone="muted">
+              {email}
+            </Text>
+          )}
           {hasPassword && (
             <LinkRow href="/settings/password/edit" icon="key-outline" label={tSettings('changePassword')} />
           )}
           <DownloadRow />
-          <ListRow icon="log-out-outline" label={t('signOut')} end={null} onPress={offerSignOut} />
+          <ListRow disc icon="log-out-outline" label={t('signOut')} end={null} onPress={offerSignOut} />
           <ListRow
+            disc
             icon="trash-outline"
             tone="danger"
             label={tSettings('deleteAccount')}

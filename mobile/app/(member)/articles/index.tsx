@@ -1,0 +1,3 @@
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('MagazineEditor');

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../layout/Screen';
+import { TopBar } from '../layout/TopBar';
+import { Waiting, type Query } from './Loaded';
+
+interface Props {
+  query: Query<unknown>;
+  title?: string;
+  modal?: boolean;
+}
+
+/** Stands in for a screen that cannot be drawn without the query's data. */
+export function PendingScreen({ query, ...bar }: Props): ReactElement {
+  return (
+    <Screen header={<TopBar {...bar} />}>
+      <Waiting query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { ARTICLE_STATES, articleRoutes, type ArticleState } from '@hanin/contract/magazine';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Segments } from '@/components/Segments';
+import { Feed } from '@/components/state/Feed';
+import { ArticleTile } from '@/features/magazine/ArticleTile';
+import { magazineStrings } from '@/features/magazine/strings';
+import { useMe } from '@/features/members/me';
+import { useRegion } from '@/features/regions/regions';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { usePagedApi } from '@/lib/queries';
+
+const strings = defineStrings({
+  draft: ['임시저장', 'Drafts'],
+  published: ['{city}에 발행', 'Published in {city}'],
+  noDrafts: ['임시저장한 기사가 없어요', 'No drafts'],
+  draftHint: ['쓰다 만 기사는 어느 도시의 것이든 여기에 모여요.', 'Unfinished articles gather here, for every city.'],
+});
+
+function Shelves(): ReactElement {
+  const t = useStrings(strings);
+  const tMagazine = useStrings(magazineStrings);
+  const { currentRegionId } = useMe();
+  const city = useRegion(currentRegionId)?.name ?? '';
+  const [state, setState] = useState<ArticleState>('draft');
+  const isDrafts = state === 'draft';
+  return (
+    <Screen header={<TopBar title={tMagazine('editor')} />}>
+      <Segments values={ARTICLE_STATES} value={state} labelOf={(each) => t(each, { city })} onChange={setState} />
+      <Feed
+        query={usePagedApi(articleRoutes.list, { query: { state, regionId: isDrafts ? undefined : currentRegionId } })}
+        empty={
+          isDrafts
+            ? { icon: 'create-outline', title: t('noDrafts'), hint: t('draftHint') }
+            : { icon: 'book-outline', title: tMagazine('none') }
+        }
+        create={{ label: tMagazine('write'), href: '/articles/new' }}
+        renderItem={(article) => <ArticleTile article={article} />}
+      />
+    </Screen>
+  );
+}
+
+/** An editor's desk: the drafts of every city, and what is published in the current one. */
+export function MagazineEditor(): ReactElement {
+  return useMe().role === 'editor' ? <Shelves /> : <Redirect href="/community?pane=magazine" />;
+}
