@@ -185,7 +185,7 @@ test('a planner browses helpful answers by topic, then filters and searches', as
   await expect(listed(visa.title)).toHaveCount(0);
   await choice(page, '집 구하기').click();
   await choice(page, '도움이 된 답변').click();
-  await choice(page, '검색').click();
+  await button(page, '검색').click();
   await field(page, '검색').fill('안멜둥');
   await expect(listed(flat.title)).toHaveCount(0);
   await expect(listed(visa.title)).toBeVisible();
@@ -207,6 +207,8 @@ test('a planner is asked before their destination changes, and can look at home 
 }) => {
   const planner = await server.member({ ...FROM_SEOUL, status: 'planning' });
   const page = await open(planner);
+  await expect(text(page, '베를린에 사는 분들께 물어보세요')).toBeVisible();
+  await snap(page, 'planner-empty');
   await pickRegion(page, '도시 바꾸기', '파리');
   await expect(text(page, '베를린 → 파리')).toBeVisible();
   await snap(page, 'destination');

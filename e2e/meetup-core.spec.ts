@@ -39,6 +39,7 @@ test('check 3: auto-accept opens the chat and the exact place', async ({ server,
   await expect(text(page, PLACE.placeName)).toBeHidden();
   await button(page, '참가하기').click();
   await expect(field(page, '메시지 보내기')).toBeVisible();
+  await expect(page.getByRole('link', { name: `1월 9일 (토) 오후 7:00 · ${PLACE.placeName}` })).toBeVisible();
   await snap(page, 'joined');
   await button(page, '뒤로').click();
   await expect(page.getByText(PLACE.placeName, { exact: true })).toBeVisible();

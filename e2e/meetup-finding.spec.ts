@@ -31,7 +31,7 @@ test('search, "has spots" and "for me" narrow the list', async ({ server, open }
   await expect(cards).toHaveText([/겨울 등산/]);
   await choice(page, '문화').click();
   await snap(page, 'no-match');
-  await button(page, '전체 모임 보기').click();
+  await button(page, '필터 지우기').click();
   await expect(cards).toHaveCount(3);
 
   await tab(page, '홈').click();

@@ -129,6 +129,9 @@ test('a host moves the time, pins a notice and hands over, and the new host canc
   await inSheet(guestPage, '모임 취소').click();
   await expect(text(hostPage, '취소된 모임이에요.')).toBeVisible();
   await snap(hostPage, 'cancelled');
+  await button(guestPage, '채팅 열기').click();
+  await fromMenu(guestPage, '채팅방 숨기기');
+  await expect(text(guestPage, '아직 대화가 없어요')).toBeVisible();
   for (const screen of ['attendees', 'edit']) {
     await hostPage.goto(`/meetups/${meetup.id}/${screen}`);
     await expect(text(hostPage, '호스트만 할 수 있어요.')).toBeVisible();

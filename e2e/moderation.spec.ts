@@ -49,6 +49,9 @@ test('a message is reported with a block; its sender is suspended, appeals and i
   await expect(text(senderPage, meetup.title)).toBeVisible();
   await button(senderPage, '참가하기').click();
   await expect(text(senderPage, '이용이 정지된 동안에는 읽기만 할 수 있어요.')).toBeVisible();
+  const senderRoom = await open(sender, `/rooms/${message.roomId}`);
+  await expect(text(senderRoom, '이용이 정지된 동안에는 읽기만 할 수 있어요.')).toBeVisible();
+  await expect(field(senderRoom, '메시지 보내기')).toHaveCount(0);
   await text(senderPage, /까지 읽기만 할 수 있어요/).click();
   await expect(text(senderPage, '위반한 가이드라인: 사기')).toBeVisible();
   await snap(senderPage, 'decisions');

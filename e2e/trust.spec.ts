@@ -108,7 +108,7 @@ test('a member edits their profile, and a taken nickname loses nothing', async (
   await field(page, '소개').fill('베를린에서 빵을 구워요.');
   await field(page, '닉네임').fill('하늘');
   await button(page, '저장').click();
-  await expect(text(page, '이미 쓰고 있는 닉네임이에요.').first()).toBeVisible();
+  await expect(text(page, '이미 사용 중인 닉네임이에요.').first()).toBeVisible();
   await snap(page, 'edit-profile');
   await field(page, '닉네임').fill('빵굽는도윤');
   await button(page, '저장').click();

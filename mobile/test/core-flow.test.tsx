@@ -1,6 +1,7 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { chatRoutes } from '@hanin/contract/chat';
 import { meetupRoutes } from '@hanin/contract/meetups';
+import { memberRoutes } from '@hanin/contract/members';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -39,4 +40,15 @@ test('a host creates a meetup, approves a request and chats, through the native 
   await waitFor(async () =>
     expect((await guest.call(chatRoutes.messages, { params: { id: chatId } })).items.at(-1).text).toBe('어서 오세요'),
   );
+});
+
+test('a planner who picks another city is asked once the list has closed', async () => {
+  const planner = await sampleMember('planner');
+  await launchApp(planner.token);
+  await press('도시 바꾸기: 베를린');
+  await type('도시 검색', '파리');
+  fireEvent.press((await screen.findAllByText('파리'))[0]);
+  await screen.findByText(/^베를린 → 파리/);
+  await press('그대로 두기');
+  expect(await planner.call(memberRoutes.me)).toMatchObject({ currentRegionId: 'de-berlin' });
 });

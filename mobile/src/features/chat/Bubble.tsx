@@ -12,7 +12,7 @@ import { Quote } from './Quote';
 import { chatStrings } from './wording';
 
 const strings = defineStrings({
-  covered: ['처음 대화하는 회원의 사진이에요', 'A photo from someone new'],
+  covered: ['낯선 회원이 보낸 사진이에요', 'A photo from someone new'],
   uncover: ['눌러서 보기', 'Tap to show it'],
 });
 

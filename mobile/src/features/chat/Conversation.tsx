@@ -1,4 +1,5 @@
 import { chatErrors, type Reader, type Subject } from '@hanin/contract/chat';
+import { commonErrors } from '@hanin/contract/errors';
 import type { MemberCard } from '@hanin/contract/members';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { BottomBar, Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/state/EmptyState';
 import { Text } from '@/components/Text';
 import { confirmBlock } from '@/features/blocks/block';
+import { MeetingPoint } from '@/features/meetups/MeetingPoint';
 import { useMe } from '@/features/members/me';
 import { useNameOf } from '@/features/members/strings';
 import { openReport } from '@/features/safety/report';
@@ -60,7 +62,7 @@ interface Props {
 export function Conversation({ roomId, room, peer, about, obstacle }: Props): ReactElement {
   const t = useStrings(strings);
   const language = useLanguage();
-  const myId = useMe().id;
+  const { id: myId, suspendedUntil } = useMe();
   const client = useChatClient();
   const subject = useRef(about);
   const [replyTo, setReplyTo] = useState<{ roomId: string; seq: number }>();
@@ -76,7 +78,8 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
     setReplyTo(undefined);
   }
 
-  const closedBecause = peer?.nickname === null ? chatErrors.recipient_gone[language] : obstacle;
+  const refusal = suspendedUntil ? commonErrors.suspended : peer?.nickname === null ? chatErrors.recipient_gone : null;
+  const closedBecause = refusal?.[language] ?? obstacle;
   const footer = closedBecause ? (
     <BottomBar>
       <Text as="detail" tone="muted" center>
@@ -100,6 +103,7 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
 
   return (
     <Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
+      {!!room?.meetupId && <MeetingPoint meetupId={room.meetupId} />}
       {!!room?.notice && <PinnedNotice text={room.notice} />}
       {room?.stranger && peer && (
         <View style={styles.stranger}>

@@ -1,13 +1,15 @@
 import type { Message, Reader } from '@hanin/contract/chat';
 import { useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMe } from '@/features/members/me';
+import { commonStrings } from '@/i18n/common';
 import { DEVICE_ZONE } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useIsOnline } from '@/services/connectivity';
 import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
@@ -46,6 +48,7 @@ interface Props {
 export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu, empty }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
+  const tCommon = useStrings(commonStrings);
   const me = useMe();
   const client = useChatClient();
   const list = useRef<FlatList<MessageRowModel>>(null);
@@ -68,6 +71,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
     warnsOfScams: !!peerId,
   }).reverse();
   const opening = useOpening(timeline, unread, rows);
+  const isLoading = useIsOnline() && !!roomId && !timeline;
   const isEmpty = useStore(client.outbox.store, (entries) => rows.length === 0 && !entries.some(isFor(roomId, peerId)));
   if (isEmpty && empty) return empty;
 
@@ -102,6 +106,9 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
           />
         )}
         ListHeaderComponent={<Unsent roomId={roomId} peerId={peerId} onAdded={() => heldAt !== undefined && jump()} />}
+        ListFooterComponent={
+          isLoading ? <ActivityIndicator aria-label={tCommon('loading')} style={styles.loading} /> : null
+        }
         initialNumToRender={Math.max(FIRST_ROWS, opening.span ?? 0)}
         windowSize={5}
         scrollEventThrottle={50}
@@ -127,6 +134,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
+  loading: { padding: space.section },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.md },
   jump: {
     position: 'absolute',

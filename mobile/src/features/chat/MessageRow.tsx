@@ -54,7 +54,7 @@ function Sent({
   const isGone = message.state !== 'shown';
   const aside = (
     <>
-      {unreadBy > 0 && (
+      {unreadBy > 0 && !isGone && (
         <Text as="kicker" tone="amber" role="img" aria-label={t('unreadBy', { count: unreadBy })}>
           {unreadBy}
         </Text>

@@ -8,9 +8,9 @@ import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 const strings = defineStrings({
-  meetup: ['이 모임에 대해', 'About this meetup'],
-  listing: ['이 글에 대해', 'About this listing'],
-  answer: ['이 답변에 대해', 'About this answer'],
+  meetup: ['모임 문의', 'About this meetup'],
+  listing: ['게시글 문의', 'About this listing'],
+  answer: ['답변을 보고 연락했어요', 'About this answer'],
 });
 
 /** What a direct chat is about, above its first message. */

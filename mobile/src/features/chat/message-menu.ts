@@ -8,7 +8,6 @@ import { api } from '@/services/api';
 import { attempt } from './attempt';
 
 const strings = defineStrings({
-  message: ['메시지', 'Message'],
   reply: ['답장', 'Reply'],
   copy: ['복사', 'Copy'],
   copied: ['복사했어요.', 'Copied.'],
@@ -45,6 +44,6 @@ export function openMessageMenu(message: Message, readerId: string, onReply: () 
         },
       ...(sender ? safetyItems({ targetType: 'message', targetId: id, author: sender }) : []),
     ],
-    t('message'),
+    stringsNow(commonStrings)('message'),
   );
 }

@@ -19,8 +19,8 @@ const strings = defineStrings({
   askLounge: ['라운지에서 나갈까요?', 'Leave the lounge?'],
   historyLost: ['지난 대화는 다시 들어와도 볼 수 없어요.', 'You will not see its history again, even if you return.'],
   hostStays: [
-    '호스트는 모임을 다른 참가자에게 넘긴 뒤에 나갈 수 있어요.',
-    'A host can leave after handing the meetup to an attendee.',
+    '호스트는 나갈 수 없어요. 대신 채팅방을 숨길 수 있어요.',
+    'The host cannot leave, but can hide the chat.',
   ],
   reportMeetup: ['모임 신고', 'Report the meetup'],
   reportMember: ['회원 신고·차단', 'Report or block a member'],
@@ -56,7 +56,7 @@ export function openRoomMenu(room: Room): void {
       icon: muted ? 'notifications-outline' : 'notifications-off-outline',
       onPress: attempt(() => api(chatRoutes.mute, { params, body: { muted: !muted } })),
     },
-    peer && {
+    {
       label: t('hide'),
       icon: 'eye-off-outline',
       onPress: attempt(async () => {

@@ -25,7 +25,7 @@ function TimeAtHome({ meetup }: { meetup: MeetupCard }): ReactElement | null {
   if (!local || local === wallClock(meetup.startAt, meetup.timeZone)) return null;
   return (
     <Text as="caption" tone="muted" style={{ textAlign: 'right' }}>
-      {t('cityTime', { city: home.name, time: `${dates.day(local)} ${dates.time(local)}` })}
+      {t('cityTime', { city: home.name, time: dates.dayTime(local) })}
     </Text>
   );
 }

@@ -1,14 +1,18 @@
 import { audienceRoutes } from '@hanin/contract/audiences';
 import type { Home } from '@hanin/contract/home';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { confirm, toast } from '@/components/overlays/store';
 import { adoptMe } from '@/features/members/adopt-me';
 import { useMe } from '@/features/members/me';
+import { questionStrings } from '@/features/questions/strings';
 import { useRegion } from '@/features/regions/regions';
 import { destinationOf, useSwitchRegion } from '@/features/regions/switching';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { PromptCard } from './PromptCard';
 
 const strings = defineStrings({
   arrived: ['도착했어요', "I've arrived"],
@@ -19,8 +23,23 @@ const strings = defineStrings({
     'It becomes your home, and you show as new in town for 90 days. Your home can change once in 30 days.',
   ],
   welcome: ['{city}에 오신 걸 환영해요!', 'Welcome to {city}!'],
+  ask: ['{city}에 사는 분들께 물어보세요', 'Ask those who live in {city}'],
+  askHint: ['비자, 집, 학교, 무엇이든 좋아요.', 'Visas, housing, schools: anything goes.'],
   resume: ['{city} 이주 준비로 돌아가기', 'Back to planning for {city}'],
 });
+
+/** Stands in for the advice that a quiet city does not have yet. */
+export function FirstQuestion({ home }: { home: Home }): ReactElement | null {
+  const t = useStrings(strings);
+  const tQuestion = useStrings(questionStrings);
+  const city = useRegion(home.regionId)?.name ?? '';
+  if (home.helpfulQuestions.length > 0) return null;
+  return (
+    <PromptCard title={t('ask', { city })} hint={t('askHint')}>
+      <Button needsServer label={tQuestion('ask')} onPress={() => router.push('/questions/new')} />
+    </PromptCard>
+  );
+}
 
 export function Arrival({ home }: { home: Home }): ReactElement {
   const t = useStrings(strings);

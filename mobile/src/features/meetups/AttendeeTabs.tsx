@@ -5,7 +5,7 @@ import { Segments } from '@/components/Segments';
 import { EmptyState } from '@/components/state/EmptyState';
 import { PagedList } from '@/components/state/PagedList';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useApi, usePagedApi } from '@/lib/queries';
+import { usePagedApi } from '@/lib/queries';
 import { shareLink } from '@/services/share';
 import { AttendeeTile } from './AttendeeTile';
 import { linkTo } from './link';
@@ -38,7 +38,9 @@ export function AttendeeTabs({ meetup }: { meetup: MeetupDetail }): ReactElement
   const t = useStrings(strings);
   const [state, setState] = useState(() => firstTab(meetup));
   const attendees = usePagedApi(attendanceRoutes.list, { query: { meetupId: meetup.id, state } });
-  const counts = useApi(attendanceRoutes.list, { query: { meetupId: meetup.id, limit: 1 } }).data?.counts;
+  // Every answer counts all states. Taking them from one list keeps them on screen while another loads.
+  const counts = usePagedApi(attendanceRoutes.list, { query: { meetupId: meetup.id, state: 'pending' } }).data?.pages[0]
+    ?.counts;
   const invitation = meetup.state === 'open' && {
     hint: t('inviteHint'),
     action: { label: t('invite'), onPress: () => void shareLink(meetup.title, linkTo(meetup)) },
@@ -49,7 +51,7 @@ export function AttendeeTabs({ meetup }: { meetup: MeetupDetail }): ReactElement
         values={[...ALWAYS, ...ONCE_USED.filter((each) => each === state || counts?.[each])]}
         value={state}
         onChange={setState}
-        labelOf={(each) => `${t(each)} ${counts?.[each] ?? 0}`}
+        labelOf={(each) => (counts ? `${t(each)} ${counts[each] ?? 0}` : t(each))}
       />
       <PagedList
         query={attendees}

@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout/Stack';
 import { confirm, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
-import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
-import { useNameOf } from '@/features/members/strings';
+import { MemberLine } from '@/features/members/MemberLine';
+import { memberStrings, useNameOf } from '@/features/members/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
@@ -119,11 +119,11 @@ function HandOverButton({ attendee: { meetupId, userId, member } }: { attendee: 
 }
 
 export function AttendeeTile({ attendee, meetup }: Props): ReactElement {
-  const summaryOf = useTrustSummary();
+  const score = useStrings(memberStrings)('participation', { score: attendee.member.participationScore });
   const noShows = useStrings(strings)('noShows', { count: attendee.recentNoShows });
   return (
     <Card>
-      <MemberLine member={attendee.member} detail={`${summaryOf(attendee.member)} · ${noShows}`} />
+      <MemberLine member={attendee.member} detail={`${score} · ${noShows}`} />
       {!!attendee.note && (
         <Column>
           {!!meetup.joinQuestion && (

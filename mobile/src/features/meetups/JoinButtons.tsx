@@ -15,7 +15,7 @@ const strings = defineStrings({
   join: ['참가하기', 'Join'],
   ask: ['참가 신청', 'Ask to join'],
   wait: ['대기 신청', 'Join the waitlist'],
-  joined: ['참가가 확정됐어요. 만나는 곳: {place}', 'You are in. It meets at {place}.'],
+  joined: ['참가가 확정됐어요. 인사를 나눠 보세요.', 'You are in. Say hello!'],
   question: ['호스트의 질문', 'The host asks'],
   send: ['답하고 신청하기', 'Answer and apply'],
   blockedTitle: ['차단한 회원이 참가하는 모임이에요', 'Someone you blocked attends this meetup'],
@@ -29,9 +29,9 @@ const strings = defineStrings({
 /** The chat's id comes with the meetup, now that the member is in. Failing that, the page has its own way there. */
 async function enterChat(id: string): Promise<void> {
   const meetup = await api(meetupRoutes.detail, { params: { id } }).catch(() => null);
-  if (!meetup?.chatId || !meetup.place) return;
+  if (!meetup?.chatId) return;
   router.push(`/rooms/${meetup.chatId}`);
-  toast(stringsNow(strings)('joined', { place: meetup.place.name }));
+  toast(stringsNow(strings)('joined'));
 }
 
 /** For someone who has no part in the meetup yet. */

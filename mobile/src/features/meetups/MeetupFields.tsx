@@ -13,14 +13,14 @@ import { PhotosField } from '@/features/media/PhotoFields';
 import { memberStrings } from '@/features/members/strings';
 import { RegionField } from '@/features/regions/RegionField';
 import { useRegion } from '@/features/regions/regions';
+import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { StartField } from './StartField';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
-  title: ['제목', 'Title'],
-  titleExample: ['퇴근하고 순두부 한 그릇', 'Sundubu after work'],
+  titleExample: ['예: 퇴근하고 순두부 한 그릇', 'e.g. Sundubu after work'],
   type: ['모임 종류', 'Type'],
   audiences: ['누구를 위한 모임인가요?', 'Who is it for?'],
   audiencesHint: [
@@ -31,7 +31,6 @@ const strings = defineStrings({
   photos: ['사진 (선택)', 'Photos (optional)'],
   category: ['카테고리', 'Category'],
   duration: ['진행 시간', 'Duration'],
-  region: ['지역', 'Region'],
   map: ['만날 위치', 'Where to meet'],
   mapHint: ['지도를 눌러 위치를 골라 주세요.', 'Tap the map to choose the spot.'],
   placeName: ['장소 이름', 'Place name'],
@@ -39,7 +38,7 @@ const strings = defineStrings({
   capacity: ['정원', 'Capacity'],
   capacityHint: ['호스트를 포함한 인원이에요.', 'This includes you.'],
   autoAccept: ['신청하면 바로 참가', 'Accept everyone automatically'],
-  autoAcceptHint: ['끄면 호스트가 한 명씩 승인해요.', 'Turn it off to approve each request.'],
+  autoAcceptHint: ['꺼 두면 신청을 하나씩 보고 승인해요.', 'While this is off, you approve each request.'],
   description: ['소개 (선택)', 'Description (optional)'],
   descriptionHint: [
     '모든 회원에게 보여요. 주소는 장소 이름에만 써 주세요.',
@@ -60,6 +59,7 @@ export function MeetupFields({
 }): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
+  const tCommon = useStrings(commonStrings);
   const dates = useDates();
   const region = useRegion(useWatch({ control, name: 'regionId' }));
   const lat = useController({ control, name: 'lat' });
@@ -77,7 +77,7 @@ export function MeetupFields({
       <TextField
         control={control}
         name="title"
-        label={t('title')}
+        label={tCommon('title')}
         placeholder={t('titleExample')}
         limit={MEETUP_LIMITS.title}
       />
@@ -94,7 +94,7 @@ export function MeetupFields({
         <RegionField
           control={control}
           name="regionId"
-          label={t('region')}
+          label={tCommon('region')}
           onPick={() => movePin({ lat: null, lng: null })}
         />
       )}

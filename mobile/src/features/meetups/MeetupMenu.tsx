@@ -3,6 +3,7 @@ import { wallClock } from '@hanin/contract/time';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
+import { editItem } from '@/components/overlays/menu-items';
 import { confirm, openMenu, toast } from '@/components/overlays/store';
 import { openDirectChat } from '@/features/chat/open-direct';
 import { safetyItems } from '@/features/safety/report';
@@ -61,11 +62,13 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
         label: t('calendar'),
         icon: 'calendar-outline',
         onPress: () =>
-          void addToCalendar({ ...meetup, id: coming.id, location: meetup.place?.name, url }).catch(() =>
-            toast(t('noCalendar')),
-          ),
+          void addToCalendar({
+            ...meetup,
+            location: meetup.place?.name,
+            url,
+          }).catch(() => toast(t('noCalendar'))),
       },
-      hosting && { label: tCommon('edit'), icon: 'create-outline', onPress: () => router.push(`/meetups/${id}/edit`) },
+      hosting && editItem(() => router.push(`/meetups/${id}/edit`)),
       hosting && { label: tMeetup('notice'), icon: 'megaphone-outline', onPress: () => setPinning(true) },
       hosting &&
         meetup.type === 'recurring' && {

@@ -30,8 +30,7 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
   const { place, capacity } = meetup;
   const there = wallClock(meetup.startAt, meetup.timeZone);
   const here = wallClock(meetup.startAt, DEVICE_ZONE);
-  const ownTime =
-    here.slice(0, 10) === there.slice(0, 10) ? dates.time(here) : `${dates.day(here)} ${dates.time(here)}`;
+  const ownTime = here.slice(0, 10) === there.slice(0, 10) ? dates.time(here) : dates.dayTime(here);
 
   return (
     <Column gap="md">
@@ -52,7 +51,7 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
         <Icon name="time-outline" tone="muted" />
         <Column fill>
           <Text>
-            {dates.day(there)} {dates.time(there)} · {dates.duration(meetup.durationMin)}
+            {dates.dayTime(there)} · {dates.duration(meetup.durationMin)}
           </Text>
           {here !== there && region && (
             <Text as="detail" tone="muted">

@@ -16,6 +16,7 @@ import { useStrings } from '@/i18n/strings';
 import { radius, space } from '@/theme/metrics';
 import { useKindOf } from './kind';
 import { meetupStrings } from './strings';
+import { useStartOf } from './when';
 
 /** `underDay` leaves the date out, for a list that is grouped by day. */
 export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?: boolean }): ReactElement {
@@ -24,14 +25,11 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
   const dates = useDates();
   const nameOf = useNameOf();
   const kind = useKindOf(meetup);
-  const {
-    host,
-    state,
-    photoUrls: [cover],
-  } = meetup;
-  const start = wallClock(meetup.startAt, meetup.timeZone);
+  const startOf = useStartOf();
+  const { host, state } = meetup;
+  const cover = meetup.photoUrls[0];
   const facts = [
-    underDay ? dates.time(start) : `${dates.day(start)} ${dates.time(start)}`,
+    underDay ? dates.time(wallClock(meetup.startAt, meetup.timeZone)) : startOf(meetup),
     dates.duration(meetup.durationMin),
     meetup.audiences.length < STANDINGS.length &&
       t('meantFor', { audiences: meetup.audiences.map((each) => tMember(each)).join(', ') }),
@@ -51,7 +49,9 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
         </Row>
         <Row gap="md">
           <Column fill>
-            <Text as="title">{meetup.title}</Text>
+            <Text as="title" numberOfLines={3}>
+              {meetup.title}
+            </Text>
             <Text as="detail" tone="muted">
               {facts.filter(Boolean).join(' · ')}
             </Text>
@@ -61,15 +61,21 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
       </Column>
       <Row>
         <Avatar member={host} size={24} />
-        <Text as="detail" tone="muted" fill>
-          {nameOf(host)} · {tMember('hosting', { score: host.hostingScore })}
+        <Row fill gap="xs">
+          <Text as="detail" tone="muted" numberOfLines={1} style={styles.name}>
+            {nameOf(host)}
+          </Text>
+          <StandingTag standing={host.standing} />
+        </Row>
+        <Text as="detail" tone="muted">
+          {tMember('hosting', { score: host.hostingScore })}
         </Text>
-        <StandingTag standing={host.standing} />
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
   cover: { width: 56, height: 56, marginTop: space.xs, borderRadius: radius.control },
 });

@@ -16,9 +16,9 @@ const strings = defineStrings({
   scheduled: ['다음 모임', 'Next'],
   going: ['{count}명 참석 예정', '{count} going'],
   cancelled: ['취소됨', 'Cancelled'],
-  done: ['진행함', 'Held'],
+  done: ['완료', 'Held'],
   skip: ['이번 주 쉬기', 'Skip this week'],
-  unskip: ['이번 주에 갈게요', 'Go after all'],
+  unskip: ['이번 주 참석하기', 'Go after all'],
   skipHint: ['미리 알리고 쉬면 점수가 깎이지 않아요.', 'Skipping ahead of time costs no points.'],
 });
 
@@ -41,7 +41,7 @@ export function Sessions({ meetup }: { meetup: MeetupDetail }): ReactElement {
         return (
           <Row key={id}>
             <Text fill tone={state === 'scheduled' ? 'text' : 'muted'}>
-              {dates.day(local)} {dates.time(local)}
+              {dates.dayTime(local)}
             </Text>
             {state === 'scheduled' && skipping ? (
               <Tag label={tMeetup('skipping')} />

@@ -18,6 +18,7 @@ export const meetupStrings = defineStrings({
   meantFor: ['{audiences} 대상', 'For: {audiences}'],
   create: ['모임 만들기', 'Create a meetup'],
   browse: ['모임 둘러보기', 'Browse meetups'],
+  details: ['모임 정보', 'Meetup details'],
   mine: ['내 모임', 'My meetups'],
   manage: ['참가자 관리', 'Manage attendees'],
   leave: ['나가기', 'Leave'],

@@ -1,3 +1,4 @@
+import { wallClock } from '@hanin/contract/time';
 import { trustRoutes, type SessionPrompt } from '@hanin/contract/trust';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -5,11 +6,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
 import { memberStorage } from '@/services/member-storage';
-import { trustStrings, useMoment } from './strings';
+import { trustStrings } from './strings';
 
 const strings = defineStrings({
   rate: ['모임은 어땠나요?', 'How did it go?'],
@@ -23,7 +25,7 @@ const DISMISSED_KEPT = 50;
 
 function PromptCard({ prompt, onDismiss }: { prompt: SessionPrompt; onDismiss?: () => void }): ReactElement {
   const t = useStrings(strings);
-  const moment = useMoment();
+  const moment = useDates().dayTime(wallClock(prompt.closesAt, prompt.timeZone));
   const { id, task } = prompt;
   return (
     <Card>
@@ -37,7 +39,7 @@ function PromptCard({ prompt, onDismiss }: { prompt: SessionPrompt; onDismiss?: 
           </Text>
         )}
         <Text as="detail" tone="muted">
-          {t('until', { moment: moment(prompt.closesAt, prompt.timeZone) })}
+          {t('until', { moment })}
         </Text>
       </Column>
       <Row>

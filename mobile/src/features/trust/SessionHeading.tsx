@@ -1,14 +1,15 @@
+import { wallClock } from '@hanin/contract/time';
 import type { PastSession } from '@hanin/contract/trust';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useMoment } from './strings';
 
 const strings = defineStrings({ ended: ['{moment}에 끝난 모임', 'Ended {moment}'] });
 
 export function SessionHeading({ session }: { session: PastSession }): ReactElement {
-  const moment = useMoment()(session.endedAt, session.timeZone);
+  const moment = useDates().dayTime(wallClock(session.endedAt, session.timeZone));
   return (
     <Column>
       <Text as="headline">{session.title}</Text>

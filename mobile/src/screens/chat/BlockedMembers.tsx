@@ -20,7 +20,7 @@ const strings = defineStrings({
   title: ['차단한 회원', 'Blocked members'],
   unblock: ['차단 풀기', 'Unblock'],
   unblocked: [
-    '차단을 풀었어요. 차단한 동안 온 메시지는 오지 않아요.',
+    '차단을 풀었어요. 차단한 동안 상대가 보낸 메시지는 볼 수 없어요.',
     'Unblocked. Messages sent meanwhile will not arrive.',
   ],
   empty: ['차단한 회원이 없어요', 'You have not blocked anyone'],

@@ -2,14 +2,11 @@ import { chatRoutes, Subject } from '@hanin/contract/chat';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Body, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
-import { Loaded } from '@/components/state/Loaded';
 import { useChatClient } from '@/features/chat/ChatProvider';
+import { ClosedRoom } from '@/features/chat/ClosedRoom';
 import { Conversation } from '@/features/chat/Conversation';
 import { roomIn } from '@/features/chat/room-list-patches';
 import { useRooms } from '@/features/chat/rooms';
-import { Unsent } from '@/features/chat/Unsent';
 import { useExitOnBlock } from '@/features/chat/useExitOnBlock';
 import { useRoom } from '@/features/chat/useRoom';
 import { useApi } from '@/lib/queries';
@@ -25,16 +22,7 @@ export function DirectRoom(): ReactElement {
   const { room } = useRoom(roomId);
   const peer = isWithheld(lookup.error) ? undefined : (room?.peer ?? lookup.data?.peer);
   useExitOnBlock(userId);
-  if (!peer) {
-    return (
-      <Screen header={<TopBar />}>
-        <Body>
-          <Loaded query={lookup}>{() => null}</Loaded>
-          <Unsent roomId={undefined} peerId={userId} />
-        </Body>
-      </Screen>
-    );
-  }
+  if (!peer) return <ClosedRoom query={lookup} roomId={roomId} peerId={userId} />;
   return (
     <Conversation
       key={userId}

@@ -16,7 +16,7 @@ const strings = defineStrings({
   meetups: ['모임을 함께한 회원만', 'People from my meetups'],
   nobody: ['받지 않음', 'Nobody'],
   hint: [
-    '이미 나누고 있는 대화는 그대로 이어지고, 내가 먼저 말을 거는 것은 언제나 가능해요.',
+    '이미 하고 있는 대화는 그대로 이어져요. 내가 먼저 말을 거는 건 언제든 할 수 있어요.',
     'Chats that you already have go on, and you can always start one yourself.',
   ],
 });

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Loaded } from '@/components/state/Loaded';
 import { Articles, HousingAndJobs, NewPosts, UrgentPosts } from '@/features/home/CommunitySections';
 import { MyMeetups, NearbyRegions, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
-import { BackToPlanning } from '@/features/home/PlannerPrompts';
+import { BackToPlanning, FirstQuestion } from '@/features/home/PlannerPrompts';
 import { FirstStep, GuideInvitation } from '@/features/home/Prompts';
 import { MovingAdvice, PeerQuestions, WaitingQuestions } from '@/features/home/QuestionSections';
 import { TravellerLinks, TripOver } from '@/features/home/TravellerPrompts';
@@ -36,24 +36,24 @@ const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
   ],
   traveller: [
     MyMeetups,
+    TodayMeetups,
     UpcomingMeetups,
     FirstStep,
     TravellerLinks,
     PeerQuestions,
-    TodayMeetups,
     NewPosts,
     Articles,
     WaitingQuestions,
     NearbyRegions,
   ],
   planning: [
+    FirstQuestion,
     MovingAdvice,
     PeerQuestions,
     HousingAndJobs,
     MyMeetups,
     TodayMeetups,
     UpcomingMeetups,
-    FirstStep,
     Articles,
     NewPosts,
     WaitingQuestions,

@@ -5,9 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
-import { Loaded } from '@/components/state/Loaded';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { useIsUploading } from '@/features/media/PhotoFields';
 import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
 import { meetupStrings } from '@/features/meetups/strings';
@@ -73,10 +71,5 @@ function CreateForm({ region }: { region: NamedRegion }): ReactElement {
 export function CreateMeetup(): ReactElement {
   const regions = useRegions();
   const region = useRegion(useMe().currentRegionId);
-  if (region) return <CreateForm region={region} />;
-  return (
-    <Screen header={<TopBar modal />}>
-      <Loaded query={regions}>{() => null}</Loaded>
-    </Screen>
-  );
+  return region ? <CreateForm region={region} /> : <PendingScreen modal query={regions} />;
 }

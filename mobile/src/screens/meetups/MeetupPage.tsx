@@ -20,10 +20,11 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 
 const strings = defineStrings({
+  host: ['호스트', 'Host'],
   attendees: ['함께하는 사람', 'Who is coming'],
   underReview: [
-    '신고가 접수되어 검토 중이에요. 그동안 목록에서 빠지고 새 참가를 받지 않아요.',
-    'This meetup is under review. Meanwhile it is off the lists and takes no one new.',
+    '신고로 숨겨진 모임이에요. 목록에 나오지 않고 새 참가자도 받지 않아요.',
+    'This meetup was hidden after reports. It is off the lists and takes no one new.',
   ],
   cancelled: ['취소된 모임이에요.', 'This meetup was cancelled.'],
   ended: ['끝난 모임이에요.', 'This meetup has ended.'],
@@ -55,7 +56,15 @@ export function MeetupPage(): ReactElement {
             <AfterSession meetupId={id} />
             <MeetupSummary meetup={meetup} />
             <Divider />
-            <MemberLine member={meetup.host} detail={summaryOf(meetup.host)} />
+            <MemberLine
+              member={meetup.host}
+              detail={summaryOf(meetup.host)}
+              end={
+                <Text as="kicker" tone="accent">
+                  {t('host')}
+                </Text>
+              }
+            />
             <Divider />
             {!!meetup.description && <Text selectable>{meetup.description}</Text>}
             <PhotoStrip urls={meetup.photoUrls} />

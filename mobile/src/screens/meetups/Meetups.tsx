@@ -4,8 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
-import { SearchBox } from '@/components/form/SearchBox';
-import { IconButton } from '@/components/IconButton';
+import { useSearch } from '@/components/form/useSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
@@ -17,7 +16,6 @@ import { MeetupTile } from '@/features/meetups/MeetupTile';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
 import { useRegion } from '@/features/regions/regions';
-import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -30,7 +28,7 @@ const strings = defineStrings({
   empty: ['아직 모임이 없어요', 'No meetups yet'],
   noMatch: ['조건에 맞는 모임이 없어요', 'No meetups match'],
   noMatchHint: ['조건을 바꾸거나 직접 모임을 열어 보세요.', 'Change the filters, or start one yourself.'],
-  showAll: ['전체 모임 보기', 'Show all meetups'],
+  clear: ['필터 지우기', 'Clear filters'],
   emptyHint: ['+ 버튼을 눌러 첫 번개를 열어 보세요.', 'Tap + to start the first one.'],
 });
 
@@ -40,29 +38,23 @@ const create = (): void => router.push('/meetups/new');
 export function Meetups(): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
-  const tCommon = useStrings(commonStrings);
   const dates = useDates();
   const now = useNow();
   const regionId = useMe().currentRegionId;
   const region = useRegion(regionId);
   const [filters, setFilters] = useState<Filters>({});
-  const [isSearching, setSearching] = useState(false);
-  const [q, setQ] = useState('');
+  const { q, ...search } = useSearch(t('searchHint'));
   const meetups = usePagedApi(meetupRoutes.list, { query: { regionId, q, ...filters } });
   useRefetchOnReturn(meetups);
 
-  function showAll(): void {
-    setFilters({});
-    setSearching(false);
-  }
-
-  const isNarrowed = !!q || Object.values(filters).some(Boolean);
+  const isFiltered = Object.values(filters).some(Boolean);
+  const isNarrowed = isFiltered || !!q;
   const empty = (
     <EmptyState
       icon="people-outline"
       title={t(isNarrowed ? 'noMatch' : 'empty')}
       hint={t(isNarrowed ? 'noMatchHint' : 'emptyHint')}
-      action={isNarrowed ? { label: t('showAll'), onPress: showAll } : undefined}
+      action={isFiltered ? { label: t('clear'), onPress: () => setFilters({}) } : undefined}
     />
   );
   const header = (
@@ -76,11 +68,7 @@ export function Meetups(): ReactElement {
       actions={
         <>
           <Button kind="quiet" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} />
-          <IconButton
-            icon={isSearching ? 'close' : 'search-outline'}
-            label={tCommon(isSearching ? 'close' : 'search')}
-            onPress={() => setSearching(!isSearching)}
-          />
+          {search.button}
         </>
       }
     />
@@ -88,7 +76,7 @@ export function Meetups(): ReactElement {
   return (
     <Screen header={header}>
       <Column gap="sm">
-        {isSearching && <SearchBox placeholder={t('searchHint')} onSearch={setQ} />}
+        {search.box}
         <FilterBar value={filters} onChange={setFilters} />
       </Column>
       <PagedList

@@ -19,10 +19,7 @@ const strings = defineStrings({
     'Public text that contains one is refused. Chat is not filtered.',
   ],
   spared: ['예외 표현', 'Spared'],
-  sparedHint: [
-    '막는 표현이 들어 있어도 문제없는 낱말이에요. (예: 시발점)',
-    'Innocent words that contain a refused one.',
-  ],
+  sparedHint: ['막는 표현이 들어 있어도 문제없는 낱말이에요.', 'Innocent words that contain a refused one.'],
   add: ['추가', 'Add'],
   word: ['표현', 'Word'],
   remove: ['빼기', 'Remove'],

@@ -78,7 +78,7 @@ export function ReportForm(): ReactElement {
           <Text as="detail" tone="muted">
             {t('whose', { name: nameOf(subject), item: targetName(targetType) })}
           </Text>
-          {!!subject.excerpt && <Text>{subject.excerpt}</Text>}
+          {!!subject.excerpt && subject.excerpt !== subject.nickname && <Text>{subject.excerpt}</Text>}
         </View>
       )}
       <Labelled label={t('reason')} error={reason.fieldState.error?.message}>

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
+import { TopBar } from '@/components/layout/TopBar';
+import { Waiting, type Query } from '@/components/state/Loaded';
+import { Unsent } from './Unsent';
+
+/** A room that has not loaded, or is closed to the member. What they wrote for it is still theirs to discard. */
+export function ClosedRoom({
+  query,
+  ...room
+}: ComponentProps<typeof Unsent> & { query: Query<unknown> }): ReactElement {
+  return (
+    <Screen header={<TopBar />}>
+      <ScrollView>
+        <Waiting query={query} />
+        <Column inset>
+          <Unsent {...room} />
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}
