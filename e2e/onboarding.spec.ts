@@ -46,3 +46,11 @@ test('a password can be shown while it is typed, and sign-in leads on to sign-up
   await expect(field(page, '비밀번호')).toHaveJSProperty('type', 'text');
   await expect(field(page, '비밀번호')).toHaveValue('correct horse');
 });
+
+test('going back from the second step of sign-up keeps what was typed in the first', async ({ open }) => {
+  const page = await open(null);
+  await fillAccountStep(page, 'minsu@example.com');
+  await expect(field(page, '닉네임')).toBeVisible();
+  await page.goBack();
+  await expect(field(page, '이메일')).toHaveValue('minsu@example.com');
+});

@@ -6,7 +6,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { TestServer } from '../server/src/testing/test-server';
 import { button, expect, test, text } from './support/fixtures';
 import { stopsIn, type Stop } from './support/tour';
-import { inspect, wear, type Look } from './support/tour/inspect';
+import { enlargeText, inspect, wear, type Look } from './support/tour/inspect';
 import { longestScene } from './support/tour/longest';
 import { emptyScene, sampleScene, type Scene } from './support/tour/scenes';
 
@@ -78,6 +78,13 @@ const throughFaults: Visit = async (page, { href, loads }, check) => {
   await page.context().setOffline(false);
 };
 
+const atLargeText: Visit = async (page, { href }, check) => {
+  await arrive(page, href);
+  await settle(page);
+  await enlargeText(page, 2);
+  await check('large-text');
+};
+
 interface Tour {
   title: string;
   scene: (server: TestServer, letters: string) => Promise<Scene>;
@@ -89,7 +96,8 @@ interface Tour {
 const TOURS: Tour[] = [
   { title: 'loads, fails, retries and goes offline', scene: sampleScene, visit: throughFaults, always: ['ko'] },
   { title: 'shows an empty city', scene: emptyScene, visit: showing('empty'), always: ['en'] },
-  { title: 'holds the longest texts', scene: longestScene, visit: showing('longest'), always: ['ko', 'en'] },
+  { title: 'holds the longest texts', scene: longestScene, visit: showing('longest'), always: ['en'] },
+  { title: 'holds text at twice its size', scene: sampleScene, visit: atLargeText, always: [] },
 ];
 
 for (const { title, scene: setUp, visit, always } of TOURS) {

@@ -57,9 +57,27 @@ async function seriousViolations(page: Page): Promise<string[]> {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`);
 }
 
+/** Stands in for a phone's text size setting, which leaves icons and avatars as they are. */
+export async function enlargeText(page: Page, scale: number): Promise<void> {
+  await page.evaluate((by) => {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')];
+    // Last to first, so that nested text is measured before it inherits a larger size.
+    for (const element of elements.filter((each) => !each.closest('[aria-hidden=true]')).reverse()) {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `calc(${fontSize} * ${by})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${by})`;
+    }
+  }, scale);
+}
+
+/** These states are the same few parts on every screen, so without pictures axe sees them on one of each layout. */
+const SHARED_STATES = /^(loading|error|offline)/;
+const LAYOUTS = ['home', 'meetups', 'questions/[id]', 'listings/[id]/edit', 'rooms/[id]', 'sign-in'];
+
 /** Checks the open screen in its usual look. With SCREENSHOT_DIR, it also fits and pictures every other look. */
 export async function inspect(page: Page, usual: Look, folder: string, name: string): Promise<void> {
-  expect.soft(await seriousViolations(page), `${folder} ${name} passes axe`).toEqual([]);
+  if (SCREENSHOT_DIR || !SHARED_STATES.test(folder) || LAYOUTS.includes(name))
+    expect.soft(await seriousViolations(page), `${folder} ${name} passes axe`).toEqual([]);
   for (const look of SCREENSHOT_DIR ? EVERY_LOOK : [usual]) {
     const path = `${folder}-${look.scheme}-${look.size}/${name.replace(/\W+/g, '-')}`;
     if (SCREENSHOT_DIR) {

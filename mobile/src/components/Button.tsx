@@ -69,6 +69,6 @@ const useStyles = themedStyles((palette) => ({
   outline: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card },
   danger: { backgroundColor: palette.dangerSoft },
   quiet: { paddingHorizontal: space.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 }));

@@ -60,7 +60,7 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,7 +73,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   selected: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
-  label: { fontSize: 14, lineHeight: 21 },
+  label: { flexShrink: 1, fontSize: 14, lineHeight: 21 },
   selectedLabel: { fontWeight: '700' },
   strip: { flexGrow: 0, flexShrink: 0 },
   first: { marginTop: space.sm },

@@ -22,7 +22,7 @@ export function Tag({ label, icon, tint = 'grey' }: { label: string; icon?: Icon
   return (
     <View style={[styles.tag, { backgroundColor: usePalette()[fill] }]}>
       {icon && <Icon name={icon} size={12} tone={ink} />}
-      <Text as="caption" tone={ink}>
+      <Text as="caption" tone={ink} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -52,6 +52,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
     borderRadius: radius.pill,
   },
+  label: { flexShrink: 1 },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

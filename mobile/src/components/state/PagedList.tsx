@@ -79,7 +79,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : waiting}
       ListFooterComponent={footer}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, flush && styles.flush]}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
@@ -94,7 +94,8 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the floating button.
-  content: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: 88 },
+  content: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: 88 },
+  flush: { paddingTop: space.xs },
   edgeToEdge: { marginHorizontal: -space.gutter },
   spaced: { paddingBottom: space.md },
 });

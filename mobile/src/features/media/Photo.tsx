@@ -99,12 +99,12 @@ export function PhotoViewer({
   );
 }
 
-/** An item's photos in a row, or its only one at full width. A tap opens the viewer. */
-export function PhotoStrip({ urls }: { urls: string[] }): ReactElement | null {
+/** An item's photos in a row, or its only one at full width unless `small`. A tap opens the viewer. */
+export function PhotoStrip({ urls, small }: { urls: string[]; small?: boolean }): ReactElement | null {
   const t = useStrings(photoStrings);
   const [opened, setOpened] = useState<number | null>(null);
   if (urls.length === 0) return null;
-  const isAlone = urls.length === 1;
+  const isAlone = urls.length === 1 && !small;
   const photos = urls.map((url, index) => (
     <Touchable
       key={url}

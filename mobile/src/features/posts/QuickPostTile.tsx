@@ -37,7 +37,7 @@ export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?
         </Row>
       )}
       <Text selectable>{post.text}</Text>
-      {post.photoUrl !== null && <PhotoStrip urls={[post.photoUrl]} />}
+      {post.photoUrl !== null && <PhotoStrip small urls={[post.photoUrl]} />}
     </Card>
   );
 }

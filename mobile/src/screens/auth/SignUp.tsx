@@ -2,6 +2,7 @@ import { authErrors, authRoutes, SignUp as SignUpBody } from '@hanin/contract/au
 import { ApiError } from '@hanin/contract/client';
 import { BirthDate, isAdult } from '@hanin/contract/identity';
 import { localDay } from '@hanin/contract/time';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
@@ -30,6 +31,9 @@ export function SignUp(): ReactElement {
   const [step, setStep] = useState<'account' | 'profile'>('account');
   const form = useSchemaForm(SignUpBody, { ...BLANK_ENROLMENT, email: '', password: '' });
   const { control } = form;
+
+  // Android's back button and the swipe on iOS return to the first step, like the arrow.
+  usePreventRemove(step === 'profile', () => setStep('account'));
 
   async function checkAccount(): Promise<void> {
     if (!(await form.trigger(ACCOUNT_FIELDS, { shouldFocus: true }))) return;

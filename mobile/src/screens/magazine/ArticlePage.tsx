@@ -3,16 +3,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
-import { Column, Divider, Row } from '@/components/layout/Stack';
+import { Divider, Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
-import { Text } from '@/components/Text';
+import { ArticleHeading } from '@/features/magazine/ArticleHeading';
 import { ArticleImage } from '@/features/magazine/ArticleImage';
-import { ArticleKicker } from '@/features/magazine/ArticleKicker';
 import { MarkdownText } from '@/features/magazine/MarkdownText';
-import { magazineStrings, useByline } from '@/features/magazine/strings';
+import { magazineStrings } from '@/features/magazine/strings';
 import { useMe } from '@/features/members/me';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
@@ -22,15 +21,7 @@ import { goBack } from '@/navigation/go-back';
 function Story({ article }: { article: Article }): ReactElement {
   return (
     <Body>
-      <Column gap="xs">
-        <ArticleKicker article={article} />
-        <Text as="page" role="heading">
-          {article.title}
-        </Text>
-        <Text as="detail" tone="muted">
-          {useByline(article)}
-        </Text>
-      </Column>
+      <ArticleHeading article={article} on="page" />
       {article.coverUrl === null ? <Divider /> : <ArticleImage url={article.coverUrl} />}
       <MarkdownText source={article.bodyMarkdown} />
     </Body>

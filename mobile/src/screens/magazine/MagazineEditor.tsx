@@ -16,7 +16,7 @@ const strings = defineStrings({
   draft: ['임시저장', 'Drafts'],
   published: ['{city}에 발행', 'Published in {city}'],
   noDrafts: ['임시저장한 기사가 없어요', 'No drafts'],
-  draftHint: ['쓰다 만 기사는 어느 도시의 것이든 여기에 모여요.', 'Unfinished articles gather here, for every city.'],
+  draftHint: ['발행하기 전의 기사가 여기에 모여요.', 'Articles wait here until they are published.'],
 });
 
 function Shelves(): ReactElement {
