@@ -1,7 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { reportCrash } from '@/services/crash-reports';
@@ -28,7 +28,7 @@ export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
 
   return (
     <View style={styles.page}>
-      <EmptyState
+      <Blank
         icon="alert-circle-outline"
         title={t('title')}
         hint={t('hint')}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
@@ -14,7 +14,7 @@ export function NotFound(): ReactElement {
   const t = useStrings(strings);
   return (
     <Screen>
-      <EmptyState
+      <Blank
         icon="compass-outline"
         title={t('title')}
         hint={t('hint')}

@@ -5,7 +5,7 @@ import { useStrings } from '@/i18n/strings';
 import { goBack } from '@/navigation/go-back';
 import { messageOf, NetworkError } from '@/services/api';
 import { isWithheld, queryClient } from '@/services/query-client';
-import { EmptyState } from './EmptyState';
+import { Blank } from './Blank';
 import { Skeleton } from './Skeleton';
 
 export interface Query<Data> extends Pick<UseQueryResult<Data>, 'error' | 'isPaused'> {
@@ -32,12 +32,10 @@ export function Waiting({ query }: { query: Query<unknown> }): ReactElement {
   const t = useStrings(commonStrings);
   const { error, isPaused } = query;
   if (isWithheld(error))
-    return (
-      <EmptyState icon="eye-off-outline" title={messageOf(error)} action={{ label: t('back'), onPress: goBack }} />
-    );
+    return <Blank icon="eye-off-outline" title={messageOf(error)} action={{ label: t('back'), onPress: goBack }} />;
   if (!error && !isPaused) return <Skeleton />;
   return (
-    <EmptyState
+    <Blank
       icon={!error || error instanceof NetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={error ? messageOf(error) : t('unreachable')}
       action={isPaused ? undefined : { label: t('retry'), onPress: () => retry(query) }}

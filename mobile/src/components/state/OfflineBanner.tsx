@@ -5,7 +5,7 @@ import { useIsOnline } from '@/services/connectivity';
 import { useIsSignedIn } from '@/services/session';
 import { space } from '@/theme/metrics';
 import { Column } from '../layout/Stack';
-import { Notice } from '../Tag';
+import { Notice } from '../Notice';
 
 const strings = defineStrings({
   reading: ['오프라인이에요. 저장된 내용을 보여 드려요.', 'You are offline. Showing what was saved.'],

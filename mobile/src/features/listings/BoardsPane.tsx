@@ -4,8 +4,8 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { Column } from '@/components/layout/Stack';
-import { Feed } from '@/components/state/Feed';
-import { Notice } from '@/components/Tag';
+import { Notice } from '@/components/Notice';
+import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -48,7 +48,7 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
           />
         ))}
       </ChipStrip>
-      <Feed
+      <CommunityList
         key={board}
         query={listings}
         header={board === 'realEstate' ? warning : undefined}

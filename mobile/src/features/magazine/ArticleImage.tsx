@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/Touchable';
-import { Photo, PhotoViewer } from '@/features/media/Photo';
+import { Photo } from '@/features/media/Photo';
+import { PhotoViewer } from '@/features/media/PhotoViewer';
 import { photoStrings } from '@/features/media/strings';
 import { useStrings } from '@/i18n/strings';
 import { radius } from '@/theme/metrics';

@@ -4,7 +4,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
-import { Feed } from '@/components/state/Feed';
+import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -34,7 +34,7 @@ export function MagazinePane(): ReactElement {
     </Column>
   );
   return (
-    <Feed
+    <CommunityList
       query={usePagedApi(articleRoutes.list, { query: { state: 'published', regionId: currentRegionId } })}
       header={isEditor ? desk : undefined}
       empty={{ icon: 'book-outline', title: tMagazine('none'), hint: isEditor ? undefined : t('readerHint') }}

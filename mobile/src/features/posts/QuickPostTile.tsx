@@ -6,7 +6,7 @@ import { deleteItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { PhotoStrip } from '@/features/media/Photo';
+import { PhotoStrip } from '@/features/media/PhotoStrip';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { safetyItems } from '@/features/safety/report';

@@ -1,6 +1,6 @@
 import { isLive, postRoutes } from '@hanin/contract/posts';
 import type { ReactElement } from 'react';
-import { Feed } from '@/components/state/Feed';
+import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -17,7 +17,7 @@ export function QuickPostsPane(): ReactElement {
   const t = useStrings(strings);
   const now = useNow();
   return (
-    <Feed
+    <CommunityList
       query={usePagedApi(postRoutes.list, { query: { regionId: useMe().currentRegionId } })}
       keep={(post) => isLive(post, now)}
       empty={{ icon: 'megaphone-outline', title: t('empty'), hint: t('emptyHint') }}

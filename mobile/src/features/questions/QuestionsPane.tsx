@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
-import { Feed } from '@/components/state/Feed';
+import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -60,7 +60,7 @@ export function QuestionsPane({ q, initial = {} }: { q?: string; initial?: Quest
         {chip(t('byPlanners'), 'askedAs', 'planning')}
       </ChipStrip>
       <TopicChips value={filters.topic} onChange={(topic) => change({ topic })} />
-      <Feed
+      <CommunityList
         flush
         query={questions}
         header={

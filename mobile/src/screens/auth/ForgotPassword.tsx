@@ -5,9 +5,9 @@ import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Notice } from '@/components/Notice';
+import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
-import { Notice } from '@/components/Tag';
 import { useServerConfig } from '@/features/auth/config';
 import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
@@ -58,7 +58,7 @@ export function ForgotPassword(): ReactElement {
     <Screen header={<TopBar title={useStrings(authStrings)('resetPassword')} />}>
       <Loaded query={config}>
         {({ sendsMail }) =>
-          sendsMail ? <RequestForm /> : <EmptyState icon="mail-outline" title={noMail} action={support} />
+          sendsMail ? <RequestForm /> : <Blank icon="mail-outline" title={noMail} action={support} />
         }
       </Loaded>
     </Screen>

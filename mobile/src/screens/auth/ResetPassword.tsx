@@ -5,9 +5,9 @@ import { Button } from '@/components/Button';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { Notice } from '@/components/Notice';
 import { toast } from '@/components/overlays/store';
-import { EmptyState } from '@/components/state/EmptyState';
-import { Notice } from '@/components/Tag';
+import { Blank } from '@/components/state/Blank';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { enter } from '@/features/auth/session';
 import { authStrings } from '@/features/auth/strings';
@@ -45,7 +45,7 @@ export function ResetPassword(): ReactElement {
   return (
     <Screen header={<TopBar title={tAuth('resetPassword')} />}>
       {token === expiredToken ? (
-        <EmptyState
+        <Blank
           icon="time-outline"
           title={passwordErrors.reset_expired[language]}
           action={{ label: t('again'), onPress: () => router.replace('/forgot-password') }}

@@ -2,7 +2,7 @@ import { socialErrors, socialRoutes, type SocialProof } from '@hanin/contract/so
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { Skeleton } from '@/components/state/Skeleton';
 import { enterSocially, resumeSocialSignIn } from '@/features/auth/social';
 import { commonStrings } from '@/i18n/common';
@@ -43,7 +43,7 @@ export function SocialReturn(): ReactElement {
   return (
     <Screen>
       {failure ? (
-        <EmptyState icon="alert-circle-outline" title={failure} action={{ label: t('toStart'), onPress: startOver }} />
+        <Blank icon="alert-circle-outline" title={failure} action={{ label: t('toStart'), onPress: startOver }} />
       ) : (
         <Skeleton cards={1} />
       )}

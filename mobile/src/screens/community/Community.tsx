@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { useSearch } from '@/components/form/useSearch';
+import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/Segments';
@@ -38,7 +38,7 @@ export function Community(): ReactElement {
   const name = NAMES.find((each) => each === params.pane) ?? 'questions';
   const Pane = PANES[name];
   const tQuestion = useStrings(questionStrings);
-  const search = useSearch(name === 'boards' ? t('boardsHint') : tQuestion('searchHint'));
+  const search = useHeaderSearch(name === 'boards' ? t('boardsHint') : tQuestion('searchHint'));
   const isSearchable = name === 'questions' || name === 'boards';
   const city = (
     <Text as="detail" tone="muted">

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Segments } from '@/components/Segments';
-import { Feed } from '@/components/state/Feed';
+import { CommunityList } from '@/components/state/CommunityList';
 import { ArticleTile } from '@/features/magazine/ArticleTile';
 import { magazineStrings } from '@/features/magazine/strings';
 import { useMe } from '@/features/members/me';
@@ -29,7 +29,7 @@ function Shelves(): ReactElement {
   return (
     <Screen header={<TopBar title={tMagazine('editor')} />}>
       <Segments values={ARTICLE_STATES} value={state} labelOf={(each) => t(each, { city })} onChange={setState} />
-      <Feed
+      <CommunityList
         query={usePagedApi(articleRoutes.list, { query: { state, regionId: isDrafts ? undefined : currentRegionId } })}
         empty={
           isDrafts

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { InboxRow } from '@/features/notifications/InboxRow';
 import { settingsStrings } from '@/features/settings/strings';
@@ -49,7 +49,7 @@ export function Inbox(): ReactElement {
         query={inbox}
         renderItem={(item) => <InboxRow item={item} />}
         empty={
-          <EmptyState
+          <Blank
             icon="notifications-outline"
             title={t('empty')}
             hint={t('emptyHint')}

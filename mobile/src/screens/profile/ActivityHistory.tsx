@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Segments } from '@/components/Segments';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { ActivityRow } from '@/features/profiles/ActivityRow';
 import { profileStrings } from '@/features/profiles/strings';
@@ -27,7 +27,7 @@ export function ActivityHistory(): ReactElement {
         flush
         query={usePagedApi(profileRoutes.activity, { params: { id: params.id }, query: { kind } })}
         renderItem={(activity) => <ActivityRow activity={activity} />}
-        empty={<EmptyState icon="time-outline" title={t('noActivity')} hint={t('pastOnly')} />}
+        empty={<Blank icon="time-outline" title={t('noActivity')} hint={t('pastOnly')} />}
       />
     </Screen>
   );

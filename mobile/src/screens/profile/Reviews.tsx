@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { profileStrings } from '@/features/profiles/strings';
 import { ReviewTile } from '@/features/trust/ReviewTile';
@@ -18,7 +18,7 @@ export function Reviews(): ReactElement {
       <PagedList
         query={usePagedApi(trustRoutes.reviews, { query: { hostId: id } })}
         renderItem={(review) => <ReviewTile review={review} />}
-        empty={<EmptyState icon="star-outline" title={t('noReviews')} hint={t('noReviewsHint')} />}
+        empty={<Blank icon="star-outline" title={t('noReviews')} hint={t('noReviewsHint')} />}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -42,7 +42,7 @@ export function Guides(): ReactElement {
       <PagedList
         query={guides}
         empty={
-          <EmptyState
+          <Blank
             icon="people-outline"
             title={t('empty')}
             hint={t('emptyHint')}

@@ -1,7 +1,7 @@
 import { questionRoutes } from '@hanin/contract/questions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSearch } from '@/components/form/useSearch';
+import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { QuestionsPane } from '@/features/questions/QuestionsPane';
@@ -19,7 +19,7 @@ const LinkedFilters = questionRoutes.list.query.pick({
 /** The questions behind a section of Home, with that section's filters from the link. */
 export function QuestionList(): ReactElement {
   const t = useStrings(questionStrings);
-  const { q, button, box } = useSearch(t('searchHint'));
+  const { q, button, box } = useHeaderSearch(t('searchHint'));
   return (
     <Screen header={<TopBar title={t('questions')} actions={button} />}>
       {box}

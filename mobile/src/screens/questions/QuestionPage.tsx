@@ -13,11 +13,11 @@ import { TextSheet } from '@/components/form/TextSheet';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { PagedList } from '@/components/state/PagedList';
 import { Text } from '@/components/Text';
-import { PhotoStrip } from '@/features/media/Photo';
+import { PhotoStrip } from '@/features/media/PhotoStrip';
 import { MemberLine } from '@/features/members/MemberLine';
 import { AnswerRow } from '@/features/questions/AnswerRow';
 import { QuestionMenu } from '@/features/questions/QuestionMenu';
@@ -103,7 +103,7 @@ export function QuestionPage(): ReactElement {
             flush
             query={answers}
             header={<Asked question={shown} />}
-            empty={<EmptyState icon="chatbubble-ellipses-outline" title={t('none')} hint={t('noneHint')} />}
+            empty={<Blank icon="chatbubble-ellipses-outline" title={t('none')} hint={t('noneHint')} />}
             renderItem={(answer) => <AnswerRow answer={answer} question={shown} onEdit={() => setWriting(answer)} />}
           />
         )}

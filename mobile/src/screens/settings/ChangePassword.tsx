@@ -1,8 +1,8 @@
 import { PasswordChange } from '@hanin/contract/passwords';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Notice } from '@/components/Notice';
 import { toast } from '@/components/overlays/store';
-import { Notice } from '@/components/Tag';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { changePassword } from '@/features/auth/session';
 import { authStrings } from '@/features/auth/strings';
