@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 // Jest uses this stand-in for every test. `device` is the state of the phone's notification centre.
 export const device = {
   status: 'undetermined',
@@ -19,7 +21,14 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => undefined;
 export const setNotificationChannelAsync = async () => undefined;
-export const getPermissionsAsync = async () => ({ status: device.status, granted: device.status === 'granted' });
+
+/** Android 13 never says "undetermined", and allows a second prompt after a refusal. */
+export async function getPermissionsAsync() {
+  const granted = device.status === 'granted';
+  return Platform.OS === 'android'
+    ? { granted, status: granted ? 'granted' : 'denied', canAskAgain: device.timesAsked < 2 }
+    : { granted, status: device.status, canAskAgain: device.status !== 'denied' };
+}
 
 export function requestPermissionsAsync() {
   device.status = device.answer;

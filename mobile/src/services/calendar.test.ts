@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { addToCalendar } from './calendar';
 
 jest.mock('expo-calendar', () => ({
+  Frequency: { WEEKLY: 'weekly' },
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),
 }));
@@ -29,6 +30,13 @@ test("the system sheet gets the session in the region's zone", async () => {
     location: entry.location,
     notes: entry.url,
   });
+});
+
+test('a weekly group repeats', async () => {
+  await addToCalendar({ ...entry, weekly: true });
+  expect(Calendar.createEventInCalendarAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ timeZone: 'Europe/Berlin', recurrenceRule: { frequency: 'weekly' } }),
+  );
 });
 
 test.each(['16.7', '17.0'])('only iOS before 17 is asked for calendar access (version %s)', async (version) => {

@@ -7,19 +7,14 @@ export interface CalendarEntry {
   startAt: string;
   durationMin: number;
   timeZone: string;
+  weekly?: boolean;
   location?: string;
   url: string;
 }
 
 /** Opens the system's own event sheet. Only iOS before 17 asks for calendar access to do that. */
-export async function addToCalendar({
-  title,
-  startAt,
-  durationMin,
-  timeZone,
-  location,
-  url,
-}: CalendarEntry): Promise<void> {
+export async function addToCalendar(entry: CalendarEntry): Promise<void> {
+  const { title, startAt, durationMin, timeZone, weekly, location, url } = entry;
   if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) await Calendar.requestCalendarPermissionsAsync();
   const startDate = new Date(startAt);
   await Calendar.createEventInCalendarAsync({
@@ -29,5 +24,6 @@ export async function addToCalendar({
     timeZone,
     location,
     notes: url,
+    ...(weekly && { recurrenceRule: { frequency: Calendar.Frequency.WEEKLY } }),
   });
 }

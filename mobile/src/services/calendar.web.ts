@@ -1,7 +1,9 @@
+import { wallClock } from '@hanin/contract/time';
 import type { CalendarEntry } from './calendar';
 import { saveFile } from './save-file';
 
-export async function addToCalendar({ id, title, startAt, durationMin, location, url }: CalendarEntry): Promise<void> {
+export async function addToCalendar(entry: CalendarEntry): Promise<void> {
+  const { id, title, startAt, durationMin, timeZone, weekly, location, url } = entry;
   const { createEvent } = await import('ics');
   const { value, error } = createEvent({
     uid: id,
@@ -11,7 +13,10 @@ export async function addToCalendar({ id, title, startAt, durationMin, location,
     start: Date.parse(startAt),
     startInputType: 'utc',
     duration: { minutes: durationMin },
+    ...(weekly && { recurrenceRule: 'FREQ=WEEKLY' }),
   });
   if (!value) throw error;
-  await saveFile('meetup.ics', 'text/calendar', value);
+  // The library writes no zones, and a weekly start in UTC would slip by an hour with daylight saving.
+  const zonedStart = `DTSTART;TZID=${timeZone}:${wallClock(startAt, timeZone).replace(/[-:]/g, '')}00`;
+  await saveFile('meetup.ics', 'text/calendar', weekly ? value.replace(/^DTSTART:\w+/m, zonedStart) : value);
 }

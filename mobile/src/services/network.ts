@@ -3,6 +3,12 @@ import NetInfo from '@react-native-community/netinfo';
 // Our own server is the only host that matters, so NetInfo's probe of a third party stays off.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/** A move between Wi-Fi and mobile data counts as a break: the socket dies, and would be slow to notice. */
 export function onNetworkChange(listener: (connected: boolean) => void): void {
-  NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  let lastType: string | undefined;
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    if (isConnected && lastType && lastType !== type) listener(false);
+    lastType = isConnected ? type : undefined;
+    listener(isConnected !== false);
+  });
 }

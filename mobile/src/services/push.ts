@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import type * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -8,6 +9,7 @@ import type { Push, PushPermission, PushService, ScheduledPush } from './push-ty
 type Library = typeof ExpoNotifications;
 
 const CHANNEL = 'alerts';
+const ASKED_KEY = 'notifications-asked';
 /** iOS keeps the 64 soonest and drops the rest. */
 const MOST_SCHEDULED = 64;
 
@@ -29,11 +31,6 @@ function load(): Library | undefined {
   return library;
 }
 
-function permissionOf({ granted, status }: ExpoNotifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return status === 'undetermined' ? 'unasked' : 'denied';
-}
-
 async function permission(): Promise<PushPermission> {
   const notifications = load();
   if (!notifications) return 'unsupported';
@@ -44,7 +41,11 @@ async function permission(): Promise<PushPermission> {
       importance: notifications.AndroidImportance.HIGH,
     });
   }
-  return permissionOf(await notifications.getPermissionsAsync());
+  const { granted, status, canAskAgain } = await notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android 13 reports "denied" before its first prompt, and the same after one refusal.
+  const isUnasked = status === 'undetermined' || (canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY)));
+  return isUnasked ? 'unasked' : 'denied';
 }
 
 function contentOf({ title, body, link, inboxId }: Push): ExpoNotifications.NotificationContentInput {
@@ -77,10 +78,11 @@ export const pushService: PushService = {
   permission,
 
   async register() {
-    const [notifications, current] = [load(), await permission()];
-    return notifications && current === 'unasked'
-      ? permissionOf(await notifications.requestPermissionsAsync())
-      : current;
+    if ((await permission()) === 'unasked') {
+      await load()?.requestPermissionsAsync();
+      await AsyncStorage.setItem(ASKED_KEY, 'yes');
+    }
+    return permission();
   },
 
   onReceive(listener) {

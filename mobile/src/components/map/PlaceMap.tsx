@@ -34,8 +34,11 @@ export function PlaceMap({ label, city, area, pin, onPick }: PlaceMapProps): Rea
   }
   const span = pin || area ? 0.02 : 0.15;
   const view = { ...toLatLng(pin ?? area ?? city), latitudeDelta: span, longitudeDelta: span };
+  const pick = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void =>
+    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   return (
     <View
+      accessible={!onPick}
       aria-label={label}
       style={[
         styles.frame,
@@ -47,10 +50,8 @@ export function PlaceMap({ label, city, area, pin, onPick }: PlaceMapProps): Rea
         style={StyleSheet.absoluteFill}
         {...(onPick ? { initialRegion: view } : { region: view })}
         toolbarEnabled={false}
-        onPress={({ nativeEvent: { coordinate } }) => onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude })}
-        onPoiClick={({ nativeEvent: { coordinate } }) =>
-          onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-        }
+        onPress={pick}
+        onPoiClick={pick}
       >
         {pin ? (
           <Marker coordinate={toLatLng(pin)} pinColor={palette.accent} />
