@@ -5,7 +5,7 @@ const APP_SCHEME = process.env.APP_SCHEME ?? 'hanin';
 const APP_GOOGLE_MAPS_KEY = process.env.APP_GOOGLE_MAPS_KEY;
 const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUBLIC_SERVER_URL) : undefined;
 /** Shared meetup links open the app only over HTTPS. */
-const linkHost = server?.protocol === 'https:' ? server.host : undefined;
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
 
 const NAME = { ko: '한인 커뮤니티', en: 'Korean Expat Community' };
 const FOREST = '#28533A';
@@ -70,7 +70,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'ko', name: NAME.ko, favicon: './assets/images/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -1,4 +1,3 @@
-import { getChoseong } from 'es-hangul';
 import * as z from 'zod';
 import { defineErrors } from './errors';
 import { pageOf, route } from './route';
@@ -53,6 +52,9 @@ function searchKey(name: string): string {
     .replace(/[\u0300-\u036f.,'’-]/g, '');
 }
 
+/** What is left of decomposed Hangul is its initial consonants: ㅂㄹㄹ for 베를린. */
+const ALL_BUT_INITIALS = /[^\u1100-\u1112]/g;
+
 const keysByRegion = new WeakMap<Region, string[][]>();
 
 /** Names in falling order of weight: the city, its aliases, its country. */
@@ -62,8 +64,8 @@ function keysOf(region: Region): string[][] {
     const tiers = [[region.cityKo, region.city], region.aliases, [region.countryNameKo, region.countryName]];
     keys = tiers.map((names) =>
       names
-        .flatMap((name) => [name, getChoseong(name)])
         .map(searchKey)
+        .flatMap((key) => [key, key.replace(ALL_BUT_INITIALS, '')])
         .filter(Boolean),
     );
     keysByRegion.set(region, keys);

@@ -1,2 +1,2 @@
-export { RootLayout as default } from '@/navigation/RootLayout';
+export { AppFrame as default } from '@/navigation/AppFrame';
 export { Crashed as ErrorBoundary } from '@/screens/Crashed';

@@ -23,9 +23,26 @@
       #root {
         display: flex;
       }
+      .scene {
+        flex: 1;
+        display: flex;
+        flex-direction: column;
+        contain: strict;
+      }
+      .covered {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .covered {
+          visibility: hidden;
+        }
+      }
       :focus-visible {
         outline: 2px solid #28533a;
         outline-offset: -2px;
+      }
+      [role='link']:focus-visible {
+        outline-offset: 3px;
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -2,32 +2,26 @@ import { memberRoutes } from '@hanin/contract/members';
 import { Redirect, Stack, usePathname, type Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccountBannerContext, Screen } from '@/components/layout/Screen';
-import { Loaded } from '@/components/state/Loaded';
+import { Waiting } from '@/components/state/Loaded';
 import { MeContext } from '@/features/members/me';
 import { SuspensionBanner } from '@/features/safety/SuspensionBanner';
 import { useApi } from '@/lib/queries';
 import { useIsSignedIn } from '@/services/session';
-import { useDestination } from './destination';
+import { goToDestination, useDestination } from './destination';
 import { MemberServices } from './MemberServices';
-
-/** A route whose last segment is one of these is a form, and slides up as a modal. */
-const FORM_ROUTE = /(^|\/)(new|edit|report|rate|appeal)$/;
-const FORM_OPTIONS = {
-  presentation: 'fullScreenModal',
-  animation: 'slide_from_bottom',
-  gestureEnabled: false,
-} as const;
+import { presentationOf, sceneLayout } from './scenes';
 
 /** All that a banned member can open. */
 const BANNED_SCREENS = ['settings/decisions', 'settings/delete-account'];
 
 function MemberStack(): ReactElement {
   const me = useApi(memberRoutes.me, {});
-  useEffect(() => useDestination.setState({ href: null }), []);
+  const canBrowse = me.data !== undefined && me.data.accountState !== 'banned';
+  useEffect(() => (canBrowse ? goToDestination() : undefined), [canBrowse]);
   if (!me.data) {
     return (
       <Screen>
-        <Loaded query={me}>{() => null}</Loaded>
+        <Waiting query={me} />
       </Screen>
     );
   }
@@ -48,7 +42,8 @@ function MemberStack(): ReactElement {
       <MemberServices>
         <AccountBannerContext value={<SuspensionBanner />}>
           <Stack
-            screenOptions={({ route }) => ({ headerShown: false, ...(FORM_ROUTE.test(route.name) && FORM_OPTIONS) })}
+            screenOptions={({ route }) => ({ headerShown: false, ...presentationOf(route.name) })}
+            screenLayout={sceneLayout}
           />
         </AccountBannerContext>
       </MemberServices>

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import * as screens from '@/screens/deferred';
 
-export type DeferredName = keyof typeof screens;
+export type DeferredName = Exclude<keyof typeof screens, 'RegionSheet'>;
 
 /** A phone has its whole bundle at once, so nothing is deferred there. */
 export function deferred(name: DeferredName): ComponentType {

@@ -1,4 +1,5 @@
 // Every screen but the first ones, Welcome and Home. The web loads these in a second download.
+export { RegionSheet } from '@/features/regions/RegionSheet';
 export { ForgotPassword } from './auth/ForgotPassword';
 export { ResetPassword } from './auth/ResetPassword';
 export { SignIn } from './auth/SignIn';

@@ -1,10 +1,9 @@
 import { ApiError } from '@hanin/contract/client';
 import { DAY } from '@hanin/contract/time';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { persister } from './query-persister';
 
 const KEEP_FOR = 7 * DAY;
 
@@ -21,12 +20,7 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'queries',
-    throttleTime: 500,
-    retry: removeOldestQuery,
-  }),
+  persister,
   maxAge: KEEP_FOR,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
@@ -61,5 +55,5 @@ export async function refreshEverything(): Promise<void> {
 
 export async function clearQueries(): Promise<void> {
   queryClient.clear();
-  await persistOptions.persister.removeClient();
+  await persister.removeClient();
 }

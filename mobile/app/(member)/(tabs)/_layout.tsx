@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/navigation/TabsLayout';
+export { SectionTabs as default } from '@/navigation/SectionTabs';

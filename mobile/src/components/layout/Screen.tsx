@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
@@ -11,9 +11,6 @@ import { AboveKeyboard, FieldScroller } from './Keyboard';
 
 /** A notice about the member's account, which every screen shows under its header. */
 export const AccountBannerContext = createContext<ReactNode>(null);
-
-/** On the web, a tab behind the current one would still be in the keyboard's way. */
-const BEHIND = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 interface Props {
   header?: ReactNode;
@@ -30,13 +27,7 @@ export function Screen({ header, footer, isForm, children }: Props): ReactElemen
   const isFocused = useIsFocused();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <View
-      style={[
-        styles.page,
-        !isFocused && BEHIND,
-        { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom },
-      ]}
-    >
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
       <AboveKeyboard>
         <View style={styles.column}>
           {header}

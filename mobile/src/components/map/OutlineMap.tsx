@@ -1,13 +1,10 @@
 import 'leaflet/dist/leaflet.css';
 import * as Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { feature } from 'topojson-client';
-import world from 'world-atlas/countries-50m.json';
 import { usePalette } from '@/theme/styles';
+import { landWithin } from './land';
 import type { PlaceMapProps } from './types';
 
-const topology = world as unknown as Parameters<typeof feature>[0];
-const LAND = feature(topology, topology.objects.land ?? 'land');
 const RING_KM = [2, 5, 10, 20];
 
 /** The web's map: coastlines, the city centre, distance rings and a scale. It contacts no tile service. */
@@ -34,7 +31,9 @@ export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapP
     });
     created.setView(focus(), movable ? 11 : 12);
     const line = { interactive: false, color: palette.outline, weight: 1 };
-    Leaflet.geoJSON(LAND, { style: { ...line, fillColor: palette.warm, fillOpacity: 1 } }).addTo(created);
+    const landInView = (): Leaflet.LatLngTuple[][] => landWithin(created.getBounds().pad(1));
+    const land = Leaflet.polygon(landInView(), { ...line, fillColor: palette.warm, fillOpacity: 1 }).addTo(created);
+    created.on('moveend', () => land.setLatLngs(landInView()));
     for (const km of RING_KM)
       Leaflet.circle([lat, lng], { ...line, radius: km * 1000, fill: false, dashArray: '4 4' }).addTo(created);
     const caption = Object.assign(document.createElement('span'), { textContent: name });
@@ -70,7 +69,7 @@ export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapP
           fillOpacity: 0.25,
         });
     mark.addTo(map);
-    if (!movable) map.panTo(spot, { animate: false });
+    if (!movable && !map.getCenter().equals(spot)) map.panTo(spot, { animate: false });
     return () => void mark.remove();
   }, [map, pin, area, movable, palette]);
 

@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAfterFirstFrame } from '@/lib/useAfterFirstFrame';
 import { radius } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { MAP_HEIGHT, type PlaceMapProps } from './types';
@@ -11,11 +12,10 @@ const OutlineMap = lazy<(props: PlaceMapProps) => ReactElement | null>(() =>
 
 export function PlaceMap(props: PlaceMapProps): ReactElement {
   const height = props.onPick ? MAP_HEIGHT.picking : MAP_HEIGHT.shown;
+  const isPageDrawn = useAfterFirstFrame();
   return (
     <View style={{ height, borderRadius: radius.card, overflow: 'hidden', backgroundColor: usePalette().warm }}>
-      <Suspense>
-        <OutlineMap {...props} />
-      </Suspense>
+      <Suspense>{isPageDrawn && <OutlineMap {...props} />}</Suspense>
     </View>
   );
 }

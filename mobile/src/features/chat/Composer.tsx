@@ -6,7 +6,7 @@ import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
-import { pickPhotos } from '@/features/media/photos';
+import { pickPhotos } from '@/features/media/pick-photos';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { memberStorage } from '@/services/member-storage';
 import { space, TOUCH_TARGET } from '@/theme/metrics';

@@ -16,7 +16,8 @@ import { isRefusal, messageOf } from '@/services/api';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Photo } from './Photo';
-import { HELD, pickPhotos, uploadPhoto } from './photos';
+import { HELD, uploadPhoto } from './photos';
+import { pickPhotos } from './pick-photos';
 import { photoStrings } from './strings';
 
 /** Uploads run one at a time, and count towards `useIsUploading`. */

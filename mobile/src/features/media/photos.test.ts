@@ -3,7 +3,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { useOverlays } from '@/components/overlays/store';
 import { heldPart } from './held-photos';
-import { dropForgottenPhotos, HELD, pickPhotos } from './photos';
+import { dropForgottenPhotos, HELD } from './photos';
+import { pickPhotos } from './pick-photos';
 
 /** The phone's disk: each file's pixels and bytes. */
 const mockDisk = new Map<string, { width: number; height: number; size: number }>();

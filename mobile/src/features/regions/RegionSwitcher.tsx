@@ -7,7 +7,7 @@ import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { useRegion } from './regions';
-import { RegionSheet } from './RegionSheet';
+import { RegionSheet } from './DeferredRegionSheet';
 import { useSwitchRegion } from './switching';
 
 const strings = defineStrings({ change: ['도시 바꾸기', 'Change city'] });

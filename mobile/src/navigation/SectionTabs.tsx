@@ -11,6 +11,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { feelSelection } from '@/services/haptics';
 import { READING_WIDTH, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
+import { sceneLayout } from './scenes';
 
 const strings = defineStrings({
   index: ['홈', 'Home'],
@@ -72,8 +73,14 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
   );
 }
 
-export function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <SectionBar {...props} />} />;
+export function SectionTabs(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={sceneLayout}
+      tabBar={(props) => <SectionBar {...props} />}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -21,7 +21,7 @@ watchConnectivity();
 followOtherTabs();
 
 /** Holds the splash screen until the sign-in, language and font are ready. */
-export function RootLayout(): ReactElement | null {
+export function AppFrame(): ReactElement | null {
   const palette = usePalette();
   const isSignedIn = useIsSignedIn();
   const [isRestored, setRestored] = useState(false);

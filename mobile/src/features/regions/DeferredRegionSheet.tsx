@@ -1,0 +1,1 @@
+export { RegionSheet } from './RegionSheet';

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+
+const SAVE_AFTER_MS = 500;
+/** Android cannot read back a value above 2 MB, and a Hangul character takes three bytes. */
+const MOST_CHARACTERS = 650_000;
+
+/** When not all fits, constant lists are kept first, then what was fetched last. */
+function serialize(client: PersistedClient): string {
+  const whole = JSON.stringify(client);
+  if (whole.length <= MOST_CHARACTERS) return whole;
+  let used = 0;
+  const queries = [...client.clientState.queries]
+    .sort(
+      (a, b) => Number(!a.meta?.constant) - Number(!b.meta?.constant) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      return used + size <= MOST_CHARACTERS && (used += size);
+    });
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
+const disk = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', throttleTime: 0, serialize });
+
+let latest: PersistedClient;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** The library's own throttle writes at the start of its interval, which is just when a tap opens a screen. */
+export const persister: Persister = {
+  ...disk,
+  persistClient(client) {
+    latest = client;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void disk.persistClient(latest);
+    }, SAVE_AFTER_MS);
+  },
+};
