@@ -8,7 +8,6 @@ import { text } from './text';
 import { DAY, Instant } from './time';
 
 export const QUESTION_AUDIENCES = ['residents', 'travellers'] as const;
-export type QuestionAudience = (typeof QUESTION_AUDIENCES)[number];
 export const TOPICS = ['visa', 'housing', 'work', 'school', 'health', 'money', 'transport', 'food', 'other'] as const;
 export type Topic = (typeof TOPICS)[number];
 
@@ -18,8 +17,8 @@ export const QUESTION_LIMITS = {
   answer: { min: 1, max: 3000, multiline: true },
 } as const;
 
-/** How often a resident who is open to questions hears of a new one. */
-export const GUIDE_NOTICES = { max: 3, withinMs: DAY } as const;
+/** How often a resident who is open to questions hears of a new one, and how many hear of each. */
+export const GUIDE_NOTICES = { max: 3, withinMs: DAY, guidesEach: 30 } as const;
 
 const Audience = z.enum(QUESTION_AUDIENCES);
 const Topic = z.enum(TOPICS);
@@ -197,8 +196,8 @@ export const guideRoutes = {
     method: 'GET',
     path: '/guides',
     access: 'read',
-    summary: 'Up to 100 residents who are open to questions, most helpful answers first',
-    query: z.object({ regionId: RegionId.optional(), topic: Topic.optional() }),
+    summary: 'Residents who are open to questions, most helpful answers first',
+    query: z.object({ ...paging, regionId: RegionId.optional(), topic: Topic.optional() }),
     response: pageOf(Guide),
   }),
   mine: route({

@@ -27,7 +27,7 @@ export interface RouteHandler {
 /** Binds a contract route to its work. Access, parsing and the response shape come from the route. */
 export function handle<R extends Route>(
   route: R,
-  run: (call: Call<R>) => Promise<z.input<R['response']>> | z.input<R['response']>,
+  run: (call: Call<R>) => PromiseLike<z.input<R['response']>> | z.input<R['response']>,
   options: Pick<RouteHandler, 'rate'> = {},
 ): RouteHandler {
   return { route, run, ...options };

@@ -1,7 +1,7 @@
 import { audienceErrors, type Lounge } from '@hanin/contract/audiences';
 import { and, eq, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { reading, type Reading } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { addToGroup, createGroup, removeFromGroup } from '../chat/groups';
@@ -14,7 +14,7 @@ import { regionOf } from '../regions/catalogue';
 import { daySpan } from '../regions/wall-clock';
 import { departures, lounges } from './tables';
 
-const loungeQuery = prepared((db) =>
+const loungeQuery = reading((db) =>
   db
     .select({
       memberCount: sql<number>`count(*)::int`,
@@ -25,8 +25,8 @@ const loungeQuery = prepared((db) =>
     .where(eq(lounges.regionId, sql.placeholder('regionId'))),
 );
 
-export async function readLounge(ctx: Context, viewerId: string, regionId: string): Promise<Lounge> {
-  return only(await loungeQuery(ctx).execute({ viewerId, regionId }));
+export function readLounge(ctx: Context, viewerId: string, regionId: string): Reading<Lounge> {
+  return loungeQuery(ctx, { viewerId, regionId }).map(only);
 }
 
 async function roomOf(ctx: Context, regionId: string): Promise<string> {

@@ -1,8 +1,9 @@
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Authenticator, Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { reading } from '../../platform/database/reading';
 import { accountStateAt, MEMBER_CHANGED } from '../members/account-state';
 import { users } from '../members/tables';
 import { signIns } from './tables';
@@ -13,7 +14,7 @@ const CACHE_TTL_MS = 5000;
 
 type Row = Viewer & { suspendedUntil: Date | null };
 
-const viewerQuery = prepared((db) =>
+const viewersQuery = reading((db) =>
   db
     .select({
       id: users.id,
@@ -25,7 +26,7 @@ const viewerQuery = prepared((db) =>
     })
     .from(signIns)
     .innerJoin(users, eq(users.id, signIns.userId))
-    .where(eq(signIns.id, sql.placeholder('signInId'))),
+    .where(sql`${signIns.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`),
 );
 
 export function createAuthenticator(ctx: Context): Authenticator {
@@ -33,6 +34,14 @@ export function createAuthenticator(ctx: Context): Authenticator {
   // after that outdates it, even one that arrives while the query is still under way.
   const rows = new LRUCache<string, { row: Row; stamp: number }>({ max: 50_000, ttl: CACHE_TTL_MS });
   const changedAt = new LRUCache<string, number>({ ttl: 12 * CACHE_TTL_MS, ttlAutopurge: true });
+  // Requests that arrive together share one query, which starts after the last of them and so is fresh for all.
+  const loader = new DataLoader<string, Row | undefined>(
+    async (ids) => {
+      const found = new Map((await viewersQuery(ctx, { ids })).map((row) => [row.signInId, row]));
+      return ids.map((id) => found.get(id));
+    },
+    { cache: false, maxBatchSize: 500, batchScheduleFn: setImmediate },
+  );
   let changes = 0;
   let allChangedAt = 0;
 
@@ -46,7 +55,7 @@ export function createAuthenticator(ctx: Context): Authenticator {
     const cached = fresh ? undefined : rows.get(signInId);
     if (cached && cached.stamp >= Math.max(allChangedAt, changedAt.get(cached.row.id) ?? 0)) return cached.row;
     const stamp = changes;
-    const [row] = await viewerQuery(ctx).execute({ signInId });
+    const row = await loader.load(signInId);
     if (row) rows.set(signInId, { row, stamp });
     else rows.delete(signInId);
     return row;
@@ -57,7 +66,7 @@ export function createAuthenticator(ctx: Context): Authenticator {
     async viewerOf(signInId, fresh) {
       const row = await load(signInId, fresh);
       return row && row.accountState !== 'deleted'
-        ? { ...row, accountState: accountStateAt(ctx.clock.now(), row) }
+        ? Object.assign({}, row, { accountState: accountStateAt(ctx.clock.now(), row) })
         : null;
     },
   };

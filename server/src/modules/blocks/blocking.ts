@@ -1,14 +1,14 @@
 import { blockErrors, blockEvents, type BlockedMember } from '@hanin/contract/blocks';
 import type { Page } from '@hanin/contract/route';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { type Reading } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
+import { type Paging } from '../../platform/paging';
 import { found, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { blocks, users } from '../members/tables';
-import { VIEWER } from '../members/visibility';
 
 export async function block(ctx: Context, blockerId: string, userId: string): Promise<void> {
   if (blockerId === userId) throw new Refusal(blockErrors.block_self);
@@ -28,23 +28,19 @@ export async function unblock(ctx: Context, blockerId: string, userId: string): 
   ctx.live.send([blockerId], blockEvents.changed, { userId, blocked: false });
 }
 
-const order = keyset('desc', blocks.createdAt, blocks.blockedId);
-
-const blockedQuery = prepared((db) =>
-  db
-    .select({ ...memberCard(users.currentRegionId), blockedAt: blocks.createdAt })
+const blocked = pagedList((db) => ({
+  select: db
+    .select({ ...memberCard(users.currentRegionId), id: blocks.blockedId, blockedAt: blocks.createdAt })
     .from(blocks)
-    .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, VIEWER), order.after))
-    .orderBy(...order.orderBy)
-    .limit(sql.placeholder('limit')),
-);
+    .innerJoin(users, eq(users.id, blocks.blockedId)),
+  within: [isGiven(blocks.blockerId, 'viewerId')],
+  order: ['desc', 'blockedAt'],
+}));
 
-export async function listBlocked(
+export function listBlocked(
   ctx: Context,
   viewerId: string,
-  query: { cursor?: string; limit: number },
-): Promise<Page<z.input<typeof BlockedMember>>> {
-  const rows = await blockedQuery(ctx).execute({ viewerId, ...order.values(query) });
-  return toPage(rows, query.limit, (row) => row.blockedAt);
+  paging: Paging,
+): Reading<Page<z.input<typeof BlockedMember>>> {
+  return blocked(ctx, paging, { viewerId });
 }

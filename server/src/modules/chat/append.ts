@@ -26,7 +26,7 @@ const admitted = sql`
   ) with ordinality as draft(id, "clientId", "senderId", text, "photoUrl", "replyToSeq", about, system, place)
   where (draft.system is not null or (
     select ${roomMembers.peerId} is null
-      or exists (select from ${users} where ${users.id} = ${roomMembers.peerId} and ${users.accountState} <> 'deleted')
+      or exists (select from ${users} where ${users.id} = ${roomMembers.peerId} and ${users.accountState} not in ('banned', 'deleted'))
     from ${roomMembers} where ${roomMembers.roomId} = ${ROOM} and ${isOpenTo(SENDER)}
   )) and (
     select ${messages.id} from ${messages} where ${messages.senderId} = ${SENDER} and ${messages.clientId} = draft."clientId"
@@ -41,11 +41,11 @@ const advanced = sql`
     last_message_at = ${NOW},
     answered = answered or exists (select from admitted where "senderId" <> starter_id)
   where id = ${ROOM} and revision = (select revision from ${rooms} where id = ${ROOM}) and exists (select from admitted)
-  returning kind, answered, last_seq - (select count(*) from admitted) as previous_seq`;
+  returning answered, last_seq - (select count(*) from admitted) as previous_seq`;
 
 const untucked = sql`
   update ${roomMembers} set tucked = false
-  where room_id = ${ROOM} and tucked and exists (select from advanced where kind = 'direct')
+  where room_id = ${ROOM} and tucked and exists (select from advanced)
     and exists (select from admitted where user_id <> all(withheld_from))`;
 
 const stored = sql`

@@ -3,6 +3,7 @@ import type { Localized } from '@hanin/contract/language';
 import { eq, sql, type WithSubquery } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
+import { inOrder } from '../../platform/database/in-order';
 import { prepared } from '../../platform/database/prepared';
 import { append } from './append';
 import { ROOM } from './membership';
@@ -52,11 +53,10 @@ const enterQuery = prepared((db) => {
     .onConflictDoNothing();
 });
 
-/** Adds a member to a meetup's room and posts a line about them, under one lock of the room. */
-export function enterGroup(ctx: Context, roomId: string, userId: string, line: Localized): Promise<void> {
-  return ctx.transaction(async () => {
-    await enterQuery(ctx).execute({ roomId, userId, now: ctx.clock.now() });
-    ctx.live.refresh([userId], ['rooms']);
-    await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: userId, system: line }]);
-  });
+/** Adds a member to a meetup's room and posts a line about them. Call it in a transaction, where it locks the room. */
+export async function enterGroup(ctx: Context, roomId: string, userId: string, line: Localized): Promise<void> {
+  await inOrder([
+    enterQuery(ctx).execute({ roomId, userId, now: ctx.clock.now() }),
+    append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: userId, system: line }]),
+  ]);
 }

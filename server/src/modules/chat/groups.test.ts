@@ -74,10 +74,12 @@ test('unread counts follow reading, and clear after a removal and a rejoin', asy
   expect(await counts()).toEqual([0, 0]);
 });
 
-test('a hidden group leaves the list and the badge, and still opens', async () => {
+test('a hidden group leaves the list and the badge, and comes back with the next message', async () => {
   const { guest, roomId, post, history } = await group();
   await post('잘 들어가세요');
   await guest.call(chatRoutes.hide, { params: { id: roomId } });
   expect(await guest.call(chatRoutes.rooms, { query: {} })).toMatchObject({ items: [], totalUnread: 0 });
   expect(texts((await history()).items)).toEqual(['잘 들어가세요']);
+  await post('다음 주에 봐요');
+  expect((await guest.call(chatRoutes.rooms, { query: {} })).items).toMatchObject([{ id: roomId }]);
 });

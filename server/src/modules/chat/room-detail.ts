@@ -5,17 +5,19 @@ import { and, eq, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { isGiven, pagedList } from '../../platform/lists';
+import { type Paging } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { sharedMeetups } from './direct';
-import { facesStranger, requireMembership, ROOM } from './membership';
+import { facesStranger, requireMembership } from './membership';
 import { cardInRoom } from './message-rows';
 import { findRoom } from './room-list';
 import { roomMembers, rooms } from './tables';
 
 /** A blocked member still sees the other in their direct room, or the block would show. */
-const isFellow = and(eq(roomMembers.roomId, ROOM), or(eq(rooms.kind, 'direct'), visibleTo(VIEWER)));
+const isShown = or(eq(rooms.kind, 'direct'), visibleTo(VIEWER));
+const inRoom = isGiven(roomMembers.roomId, 'roomId');
 
 const readersQuery = prepared((db) =>
   db
@@ -28,7 +30,7 @@ const readersQuery = prepared((db) =>
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
     .innerJoin(users, eq(users.id, roomMembers.userId))
-    .where(isFellow),
+    .where(and(inRoom, isShown)),
 );
 
 export async function readRoom(ctx: Context, viewerId: string, roomId: string): Promise<z.input<typeof RoomDetail>> {
@@ -43,26 +45,23 @@ export async function readRoom(ctx: Context, viewerId: string, roomId: string): 
   return Object.assign(room, { readers, stranger });
 }
 
-const order = keyset('asc', roomMembers.joinedAt, roomMembers.userId);
-
-const membersQuery = prepared((db) =>
-  db
-    .select({ ...cardInRoom, joinedAt: roomMembers.joinedAt })
+const members = pagedList((db) => ({
+  select: db
+    .select({ ...cardInRoom, id: roomMembers.userId, joinedAt: roomMembers.joinedAt })
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
-    .innerJoin(users, eq(users.id, roomMembers.userId))
-    .where(and(isFellow, order.after))
-    .orderBy(...order.orderBy)
-    .limit(sql.placeholder('limit')),
-);
+    .innerJoin(users, eq(users.id, roomMembers.userId)),
+  within: [inRoom],
+  where: [isShown],
+  order: ['asc', 'joinedAt'],
+}));
 
 export async function listMembers(
   ctx: Context,
   viewerId: string,
   roomId: string,
-  query: { cursor?: string; limit: number },
+  paging: Paging,
 ): Promise<Page<MemberCard>> {
   await requireMembership(ctx, viewerId, roomId);
-  const rows = await membersQuery(ctx).execute({ viewerId, roomId, ...order.values(query) });
-  return toPage(rows, query.limit, (row) => row.joinedAt);
+  return members(ctx, paging, { viewerId, roomId });
 }

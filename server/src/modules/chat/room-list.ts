@@ -1,9 +1,10 @@
 import { chatErrors, UNREAD_CAP, type Room, type RoomPage } from '@hanin/contract/chat';
-import { and, eq, gt, isNull, lte, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { reading, together } from '../../platform/database/reading';
+import { only } from '../../platform/database/rows';
+import { keyset, LIMIT, toPage, type Paging } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 import { users } from '../members/tables';
 import { notBlocked, VIEWER } from '../members/visibility';
@@ -13,16 +14,20 @@ import { messages, roomMembers, rooms } from './tables';
 
 type RoomRow = z.input<typeof Room>;
 
-function fromRoomMessages(condition: SQL | undefined): SQL {
+const PREVIEW_REACH = 200;
+
+/** Among the room's latest few, so that a member who blocked its senders does not cause a walk through it all. */
+function fromLatest(count: number, afterSeq: SQLWrapper, condition?: SQL): SQL {
+  const isLatest = sql`${messages.seq} between greatest(${afterSeq}, ${rooms.lastSeq} - ${count}) + 1 and ${rooms.lastSeq}`;
   return sql`from ${messages} left join ${users} on ${users.id} = ${messages.senderId}
-    where ${and(eq(messages.roomId, roomMembers.roomId), condition, messageIsVisible)}`;
+    where ${and(eq(messages.roomId, roomMembers.roomId), isLatest, condition, messageIsVisible)}`;
 }
 
-const isUnread = and(gt(messages.seq, roomMembers.readSeq), isNull(messages.system), ne(messages.senderId, VIEWER));
+const isUnread = and(isNull(messages.system), ne(messages.senderId, VIEWER));
 
 /** The one calculation behind both a room's count and the tab badge. */
 const unread = sql<number>`(select count(*)::int from (
-  select ${fromRoomMessages(isUnread)} order by ${messages.seq} limit ${sql.raw(String(UNREAD_CAP))}) as unread)`;
+  select ${fromLatest(2 * UNREAD_CAP, roomMembers.readSeq, isUnread)} order by ${messages.seq} limit ${UNREAD_CAP}) as unread)`;
 
 const isListed = and(isOpenTo(VIEWER), not(roomMembers.tucked));
 const order = keyset('desc', rooms.lastMessageAt, rooms.id);
@@ -30,9 +35,9 @@ const order = keyset('desc', rooms.lastMessageAt, rooms.id);
 /** The page is chosen first, so that the work for each room does not grow with the number of rooms. */
 const pageOfRooms = sql`array(
   select ${rooms.id} from ${roomMembers} join ${rooms} on ${rooms.id} = ${roomMembers.roomId}
-  where ${and(isListed, order.after)} order by ${sql.join(order.orderBy, sql`, `)} limit ${sql.placeholder('limit')})`;
+  where ${and(isListed, order.after)} order by ${sql.join(order.orderBy, sql`, `)} limit ${LIMIT})`;
 
-const roomsQuery = prepared((db, one: boolean) =>
+const roomsQuery = reading((db, one: boolean) =>
   db
     .select({
       id: rooms.id,
@@ -51,7 +56,7 @@ const roomsQuery = prepared((db, one: boolean) =>
       readSeq: roomMembers.readSeq,
       lastMessageAt: rooms.lastMessageAt,
       lastMessageId: sql<string | null>`(select ${messages.id}
-        ${fromRoomMessages(and(gt(messages.seq, roomMembers.joinedSeq), lte(messages.seq, rooms.lastSeq)))}
+        ${fromLatest(PREVIEW_REACH, roomMembers.joinedSeq)}
         order by ${messages.seq} desc limit 1)`,
     })
     .from(rooms)
@@ -61,7 +66,7 @@ const roomsQuery = prepared((db, one: boolean) =>
     .orderBy(...order.orderBy),
 );
 
-const totalUnreadQuery = prepared((db) =>
+const totalUnreadQuery = reading((db) =>
   db
     .select({ total: sql<number>`coalesce(sum(${unread}), 0)::int` })
     .from(roomMembers)
@@ -69,7 +74,7 @@ const totalUnreadQuery = prepared((db) =>
     .where(and(isListed, gt(rooms.lastSeq, roomMembers.readSeq))),
 );
 
-const messagesByIdQuery = prepared((db) =>
+const messagesByIdQuery = reading((db) =>
   db
     .select(messageColumns)
     .from(messages)
@@ -78,28 +83,26 @@ const messagesByIdQuery = prepared((db) =>
     .where(sql`${messages.id} = any(${sql.placeholder('ids')}::uuid[])`),
 );
 
-async function selectRooms(ctx: Context, one: boolean, values: Record<string, unknown>): Promise<RoomRow[]> {
-  const rows = await roomsQuery(ctx, one).execute(values);
-  const last = await messagesByIdQuery(ctx).execute({ ids: rows.flatMap((row) => row.lastMessageId ?? []) });
+async function withLastMessages<Row extends { lastMessageId: string | null }>(
+  ctx: Context,
+  rows: Row[],
+): Promise<(Row & Pick<RoomRow, 'lastMessage'>)[]> {
+  const last = await messagesByIdQuery(ctx, { ids: rows.flatMap((row) => row.lastMessageId ?? []) });
   const byId = new Map(last.map((message) => [message.id, signed(ctx, message)]));
   return rows.map((row) => Object.assign(row, { lastMessage: byId.get(row.lastMessageId ?? '') ?? null }));
 }
 
-export async function listRooms(
-  ctx: Context,
-  viewerId: string,
-  query: { cursor?: string; limit: number },
-): Promise<z.input<typeof RoomPage>> {
-  const [rows, [sum]] = await Promise.all([
-    selectRooms(ctx, false, { viewerId, ...order.values(query) }),
-    totalUnreadQuery(ctx).execute({ viewerId }),
-  ]);
-  const page = toPage(rows, query.limit, (room) => room.lastMessageAt);
-  // With one page the badge is its sum, which no message between the two queries can put out of step.
-  const isWhole = !query.cursor && page.nextCursor === null;
-  return { ...page, totalUnread: isWhole ? rows.reduce((total, room) => total + room.unread, 0) : (sum?.total ?? 0) };
+export async function listRooms(ctx: Context, viewerId: string, paging: Paging): Promise<z.input<typeof RoomPage>> {
+  // On one snapshot, so that no message can put the badge out of step with the rooms.
+  const { rows, sum } = await together(ctx, {
+    rows: roomsQuery(ctx, { viewerId, ...order.values(paging) }, false),
+    sum: totalUnreadQuery(ctx, { viewerId }),
+  });
+  const { items, nextCursor } = toPage(rows, paging.limit, 'lastMessageAt');
+  return { items: await withLastMessages(ctx, items), nextCursor, totalUnread: only(sum).total };
 }
 
 export async function findRoom(ctx: Context, viewerId: string, roomId: string): Promise<RoomRow> {
-  return found((await selectRooms(ctx, true, { viewerId, roomId }))[0], chatErrors.not_in_room);
+  const [room] = await withLastMessages(ctx, await roomsQuery(ctx, { viewerId, roomId }, true));
+  return found(room, chatErrors.not_in_room);
 }

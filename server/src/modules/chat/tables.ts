@@ -62,7 +62,7 @@ export const roomMembers = pgTable(
     joinedSeq: integer().notNull(),
     readSeq: integer().notNull(),
     muted: boolean().notNull().default(false),
-    /** A direct room stays off the member's list until a message is delivered to them. */
+    /** The room stays off the member's list until a message is delivered to them. */
     tucked: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },

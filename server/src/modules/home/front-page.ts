@@ -7,10 +7,13 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { together, type Reading } from '../../platform/database/reading';
 import { readLounge } from '../audiences/lounges';
 import { listListings } from '../listings/lists';
 import { listArticles } from '../magazine/lists';
-import { activeRegionCounts, listMyUpcoming, listUpcoming } from '../meetups/lists';
+import { activeRegionCounts, listMyUpcoming } from '../meetups/lists';
+import { rollWeeklyGroups } from '../meetups/sweeps';
+import { listUpcoming } from '../meetups/upcoming';
 import { readStay } from '../members/queries';
 import { listQuickPosts } from '../posts/lists';
 import { listQuestions, type QuestionQuery } from '../questions/lists';
@@ -29,15 +32,16 @@ const PEERS: Record<Standing, Partial<QuestionQuery> | null> = {
   planning: { askedAs: 'planning', byOthers: true },
 };
 
-const itemsOf = async <Item>(page: Promise<Page<Item>>): Promise<Item[]> => (await page).items;
+const itemsOf = <Item>(page: Reading<Page<Item>>): Reading<Item[]> => page.map(({ items }) => items);
 
 async function nearbyRegions(ctx: Context, viewerId: string, region: Region): Promise<Home['nearbyRegions']> {
   const others = byDistance(REGIONS, region).flatMap(({ id }) => (id === region.id ? [] : id));
   return (await activeRegionCounts(ctx, viewerId, others)).slice(0, limit);
 }
 
-/** One query a section, however much the region holds. */
+/** The member's standing decides the sections, which are then read in one statement. */
 export async function readHome(ctx: Context, viewer: Viewer, region: Region): Promise<Sections> {
+  await rollWeeklyGroups(ctx);
   const regionId = region.id;
   const now = ctx.clock.now();
   const today = localDay(now, region.timeZone);
@@ -47,53 +51,28 @@ export async function readHome(ctx: Context, viewer: Viewer, region: Region): Pr
       ? { from: trip.from > today ? trip.from : today, to: trip.to }
       : null;
   const peers = PEERS[standing];
-  const questions = (filters: Partial<QuestionQuery>): Promise<Sections['peerQuestions']> =>
+  const questions = (filters: Partial<QuestionQuery>): Reading<Sections['peerQuestions']> =>
     itemsOf(listQuestions(ctx, viewer, { regionId, limit, ...filters }));
 
-  const listings = (board: 'realEstate' | 'jobs'): Promise<Sections['jobs']> | [] =>
+  const listings = (board: 'realEstate' | 'jobs'): Reading<Sections['jobs']> | [] =>
     standing === 'planning' ? itemsOf(listListings(ctx, viewer, { regionId, board, state: 'active', limit: 2 })) : [];
 
-  const [
-    myMeetups,
-    todayMeetups,
-    upcomingMeetups,
-    unansweredQuestions,
-    peerQuestions,
-    helpfulQuestions,
-    quickPosts,
-    articles,
-    housing,
-    jobs,
-    lounge,
-  ] = await Promise.all([
-    listMyUpcoming(ctx, viewer.id, limit),
-    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', to: today })),
-    itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
-    questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
-    peers ? questions(peers) : [],
-    standing === 'planning' ? questions({ helpful: true }) : [],
-    itemsOf(listQuickPosts(ctx, viewer, { regionId, limit: 4 })),
-    itemsOf(listArticles(ctx, viewer, { regionId, limit: 2 })),
-    listings('realEstate'),
-    listings('jobs'),
-    standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
-  ]);
-
-  return {
+  const sections = await together(ctx, {
     regionId,
     standing,
-    myMeetups,
-    todayMeetups,
-    upcomingMeetups,
+    myMeetups: listMyUpcoming(ctx, viewer.id, limit),
+    todayMeetups: itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', to: today })),
+    upcomingMeetups: itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
     duringTrip: stay !== null,
-    unansweredQuestions,
-    peerQuestions,
-    helpfulQuestions,
-    quickPosts,
-    articles,
-    housing,
-    jobs,
-    lounge,
-    nearbyRegions: upcomingMeetups.length === 0 ? await nearbyRegions(ctx, viewer.id, region) : [],
-  };
+    unansweredQuestions: questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
+    peerQuestions: peers ? questions(peers) : [],
+    helpfulQuestions: standing === 'planning' ? questions({ helpful: true }) : [],
+    quickPosts: itemsOf(listQuickPosts(ctx, viewer, { regionId, limit: 4 })),
+    articles: itemsOf(listArticles(ctx, viewer, { regionId, limit: 2 })),
+    housing: listings('realEstate'),
+    jobs: listings('jobs'),
+    lounge: standing === 'traveller' ? readLounge(ctx, viewer.id, regionId) : null,
+  });
+  const isQuiet = sections.upcomingMeetups.length === 0;
+  return Object.assign(sections, { nearbyRegions: isQuiet ? await nearbyRegions(ctx, viewer.id, region) : [] });
 }

@@ -109,6 +109,5 @@ test('Home makes the same number of queries however much a city holds', async ()
   const few = await countQueries();
   for (let round = 0; round < 6; round += 1) await addContent();
   expect(await countQueries()).toEqual(few);
-  expect(Math.min(...few)).toBeGreaterThan(4);
-  expect(Math.max(...few)).toBeLessThanOrEqual(14);
+  expect(new Set(few)).toEqual(new Set([2]));
 });

@@ -5,8 +5,9 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { matchesSearch, searchValues } from '../../platform/database/search';
-import { keyset, toPage } from '../../platform/paging';
+import { type Reading } from '../../platform/database/reading';
+import { searchValues } from '../../platform/database/search';
+import { isGiven, pagedList, type SearchPass } from '../../platform/lists';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -18,48 +19,40 @@ type Shown = z.input<typeof Listing>;
 const { placeholder } = sql;
 const { authorId: _authorId, searchText: _text, searchPairs: _pairs, ...listingColumns } = getTableColumns(listings);
 const columns = { ...listingColumns, author: memberCard(listings.regionId) };
-const newestFirst = keyset('desc', listings.createdAt, listings.id);
 
 export { listingColumns };
 
-const boardQuery = prepared((db, filters: Record<'region' | 'author' | 'board' | 'state' | 'search', boolean>) =>
-  db
-    .select(columns)
-    .from(listings)
-    .innerJoin(users, eq(users.id, listings.authorId))
-    .where(
-      and(
-        filters.region ? eq(listings.regionId, placeholder('regionId')) : undefined,
-        filters.author ? eq(listings.authorId, placeholder('authorId')) : undefined,
-        filters.board ? eq(listings.board, placeholder('board')) : undefined,
-        filters.state ? eq(listings.state, placeholder('state')) : undefined,
-        filters.search ? matchesSearch(listings) : undefined,
-        newestFirst.after,
-        visibleTo(VIEWER, listings.hidden),
-      ),
-    )
-    .orderBy(...newestFirst.orderBy)
-    .limit(placeholder('limit')),
-);
+type Filters = Record<'region' | 'author' | 'board' | 'state', boolean> & { pass?: SearchPass };
 
-/** With neither a region nor an author, it is the viewer's current region. */
-export async function listListings(
+const board = pagedList((db, filters: Filters) => ({
+  select: db.select(columns).from(listings).innerJoin(users, eq(users.id, listings.authorId)),
+  within: [
+    filters.region && isGiven(listings.regionId, 'regionId'),
+    filters.author && isGiven(listings.authorId, 'authorId'),
+    filters.board && isGiven(listings.board, 'board'),
+  ],
+  where: [filters.state && isGiven(listings.state, 'state'), visibleTo(VIEWER, listings.hidden)],
+  order: ['desc', 'createdAt'],
+  search: { table: listings, pass: filters.pass },
+}));
+
+/** With neither a region nor an author, it is the viewer's current region. `q` counts only with a `pass`. */
+export function listListings(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof listingRoutes.list>['query'],
-): Promise<Page<Shown>> {
-  const { authorId, board, state, q, regionId = authorId ? undefined : viewer.currentRegionId } = query;
-  const filters = { region: !!regionId, author: !!authorId, board: !!board, state: !!state, search: !!q };
-  const rows = await boardQuery(ctx, filters).execute({
+  pass?: SearchPass,
+): Reading<Page<Shown>> {
+  const { authorId, state, q, regionId = authorId ? undefined : viewer.currentRegionId } = query;
+  const values = {
     viewerId: viewer.id,
     regionId: regionId && regionOf(regionId).id,
     authorId,
-    board,
+    board: query.board,
     state,
-    ...(q && searchValues(q)),
-    ...newestFirst.values(query),
-  });
-  return toPage(rows, query.limit, (row) => row.createdAt);
+  };
+  const filters = { region: !!regionId, author: !!authorId, board: !!query.board, state: !!state, pass };
+  return board(ctx, query, Object.assign(values, pass && searchValues(q, regionId)), filters);
 }
 
 const listingQuery = prepared((db) =>

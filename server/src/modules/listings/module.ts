@@ -3,6 +3,7 @@ import { formatPrice } from '@hanin/contract/prices';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
+import { searchInPasses } from '../../platform/lists';
 import { handle, type Module } from '../../platform/module';
 import { found } from '../../platform/refusal';
 import { announceListingChange, createListing, deleteListing, removeListings, updateListing } from './editing';
@@ -31,7 +32,9 @@ const listingContent: ContentKind = {
 export const listingsModule: Module = {
   name: 'listings',
   routes: [
-    handle(listingRoutes.list, ({ ctx, viewer, query }) => listListings(ctx, viewer, query)),
+    handle(listingRoutes.list, ({ ctx, viewer, query }) =>
+      searchInPasses(query.q, (pass) => listListings(ctx, viewer, query, pass)),
+    ),
     handle(listingRoutes.detail, async ({ ctx, viewer, params }) =>
       found(await findListing(ctx, viewer.id, params.id)),
     ),

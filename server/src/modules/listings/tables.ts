@@ -2,6 +2,7 @@ import { BOARDS, DEAL_TYPES, LISTING_STATES } from '@hanin/contract/listings';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { searchColumns, searchIndex } from '../../platform/database/search';
 import { users } from '../members/tables';
 
 export const listings = pgTable(
@@ -22,15 +23,14 @@ export const listings = pgTable(
     dealType: text({ enum: DEAL_TYPES }),
     state: text({ enum: LISTING_STATES }).notNull().default('active'),
     hidden: boolean().notNull().default(false),
-    searchText: text().notNull(),
-    searchPairs: text().array().notNull(),
+    ...searchColumns,
     createdAt: instant().notNull(),
   },
   (table) => [
     index('listings_by_board').on(table.regionId, table.board, table.createdAt, table.id),
     index('listings_by_region').on(table.regionId, table.createdAt, table.id),
     index('listings_by_author').on(table.authorId, table.createdAt, table.id),
-    index('listings_search').using('gin', table.searchPairs),
+    searchIndex('listings_search', table),
     check('listings_board', oneOf(table.board, BOARDS)),
     check('listings_state', oneOf(table.state, LISTING_STATES)),
     check('listings_deal_type', oneOf(table.dealType, DEAL_TYPES)),

@@ -5,9 +5,9 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { oneOf } from '../../platform/database/columns';
 import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { type Reading } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
 import { found, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -18,43 +18,24 @@ import { articles } from './tables';
 const { placeholder } = sql;
 const { authorId: _authorId, bodyMarkdown, ...ownColumns } = getTableColumns(articles);
 const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
-const newestFirst = {
-  published: keyset('desc', articles.publishedAt, articles.id),
-  draft: keyset('desc', articles.updatedAt, articles.id),
-};
 
-const shelfQuery = prepared((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) =>
-  db
-    .select(cardColumns)
-    .from(articles)
-    .innerJoin(users, eq(users.id, articles.authorId))
-    .where(
-      and(
-        byRegion ? eq(articles.regionId, placeholder('regionId')) : undefined,
-        // A literal, which lets the planner use the state's partial index.
-        oneOf(articles.state, [state]),
-        newestFirst[state].after,
-        visibleTo(VIEWER),
-      ),
-    )
-    .orderBy(...newestFirst[state].orderBy)
-    .limit(placeholder('limit')),
-);
+const shelf = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
+  select: db.select(cardColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),
+  within: [byRegion && isGiven(articles.regionId, 'regionId'), eq(articles.state, state)],
+  where: [visibleTo(VIEWER)],
+  order: ['desc', state === 'published' ? 'publishedAt' : 'updatedAt'],
+}));
 
 /** Without a region, it is the published articles of the viewer's current one, or the drafts of all. */
-export async function listArticles(
+export function listArticles(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof articleRoutes.list>['query'],
-): Promise<Page<z.input<typeof ArticleCard>>> {
+): Reading<Page<z.input<typeof ArticleCard>>> {
   const { state = 'published', regionId = state === 'draft' ? undefined : viewer.currentRegionId } = query;
   if (state === 'draft' && viewer.role !== 'editor') throw new Refusal(commonErrors.forbidden);
-  const rows = await shelfQuery(ctx, { state, byRegion: !!regionId }).execute({
-    viewerId: viewer.id,
-    regionId: regionId && regionOf(regionId).id,
-    ...newestFirst[state].values(query),
-  });
-  return toPage(rows, query.limit, (row) => (state === 'published' && row.publishedAt) || row.updatedAt);
+  const values = { viewerId: viewer.id, regionId: regionId && regionOf(regionId).id };
+  return shelf(ctx, query, values, { state, byRegion: !!regionId });
 }
 
 const articleQuery = prepared((db) =>

@@ -7,6 +7,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
+import { inOrder } from '../../platform/database/in-order';
 import { prepared } from '../../platform/database/prepared';
 import { found, Refusal } from '../../platform/refusal';
 import { standingOf } from '../members/cards';
@@ -53,18 +54,12 @@ export function join(ctx: Context, userId: string, request: z.output<typeof Join
         ? 'pending'
         : 'approved';
     const id = own?.id ?? request.id ?? randomUUID();
-    const attendance = await moveAttendance(ctx, meetup, own?.state, {
-      id,
-      userId,
-      state,
-      note: request.note || null,
-      joinedAt: ctx.clock.now(),
-    });
-    if (state !== 'waitlisted')
-      await tell(ctx, meetup, [meetup.hostId], state === 'pending' ? NEWS.requested : NEWS.joined, {
-        actorId: userId,
-        path: '/attendees',
-      });
+    const next = { id, userId, state, note: request.note || null, joinedAt: ctx.clock.now() } as const;
+    const news = state === 'pending' ? NEWS.requested : NEWS.joined;
+    const [attendance] = await inOrder([
+      moveAttendance(ctx, meetup, own?.state, next),
+      state !== 'waitlisted' && tell(ctx, meetup, [meetup.hostId], news, { actorId: userId, path: '/attendees' }),
+    ]);
     refreshScreens(ctx, [meetup.hostId, userId, ...involved]);
     return attendance;
   }).catch((error: unknown) => {

@@ -2,7 +2,7 @@ import type { MeetupDetail } from '@hanin/contract/meetups';
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { reading, together } from '../../platform/database/reading';
 import { found } from '../../platform/refusal';
 import { memberCard, standingOf } from '../members/cards';
 import { blocks, users } from '../members/tables';
@@ -15,7 +15,7 @@ import { attendances, meetups, OPEN_STATES, sessions } from './tables';
 const MEETUP = sql.placeholder('id');
 const SESSIONS_SHOWN = 12;
 
-export const meetupQuery = prepared((db) =>
+export const meetupQuery = reading((db) =>
   db
     .select({
       ...cardColumns,
@@ -39,7 +39,7 @@ export const meetupQuery = prepared((db) =>
     ),
 );
 
-const peopleQuery = prepared((db) =>
+const peopleQuery = reading((db) =>
   db
     .select({
       ...memberCard(meetups.regionId),
@@ -56,15 +56,13 @@ const peopleQuery = prepared((db) =>
     .orderBy(attendances.joinedAt, attendances.id),
 );
 
-const sessionsQuery = prepared((db) =>
+const sessionsQuery = reading((db) =>
   db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(desc(sessions.startAt)).limit(SESSIONS_SHOWN),
 );
 
 export type Detail = z.input<typeof MeetupDetail>;
 
-type RowOf<Query extends (ctx: Context) => { execute(): Promise<unknown[]> }> = Awaited<
-  ReturnType<ReturnType<Query>['execute']>
->[number];
+type RowOf<Query extends (...args: never[]) => PromiseLike<unknown[]>> = Awaited<ReturnType<Query>>[number];
 
 export function toDetail(
   now: Date,
@@ -81,7 +79,8 @@ export function toDetail(
   const shown = (state: string): typeof people => inState(state).filter(({ isVisible }) => isVisible);
 
   return Object.assign(meetup, {
-    place: isIn ? { name: meetup.placeName, lat: meetup.lat, lng: meetup.lng } : null,
+    // A host who closed their account left no place behind.
+    place: isIn && meetup.placeName ? { name: meetup.placeName, lat: meetup.lat, lng: meetup.lng } : null,
     chatId: isIn ? meetup.chatId : null,
     attendees: shown('approved').map((person) => Object.assign(person, { skipping: isIn && person.skipping })),
     sessions: schedule,
@@ -100,10 +99,11 @@ export function toDetail(
 
 export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<Detail> {
   await rollWeeklyGroups(ctx);
-  const [[row], people, schedule] = await Promise.all([
-    meetupQuery(ctx).execute({ viewerId, id }),
-    peopleQuery(ctx).execute({ viewerId, id }),
-    sessionsQuery(ctx).execute({ id }),
-  ]);
-  return toDetail(ctx.clock.now(), viewerId, found(row), people, schedule.reverse());
+  const values = { viewerId, id };
+  const { meetup, people, schedule } = await together(ctx, {
+    meetup: meetupQuery(ctx, values),
+    people: peopleQuery(ctx, values),
+    schedule: sessionsQuery(ctx, values),
+  });
+  return toDetail(ctx.clock.now(), viewerId, found(meetup[0]), people, schedule.reverse());
 }

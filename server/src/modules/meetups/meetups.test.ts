@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceRoutes } from '@hanin/contract/attendances';
-import { chatRoutes } from '@hanin/contract/chat';
+import { chatEvents, chatRoutes } from '@hanin/contract/chat';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { metresBetween } from '@hanin/contract/regions';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { hostMeetup, joinMeetup, PLACE } from '../../testing/meetups';
+import { inboxTexts } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 import { areaAround } from './area';
 
@@ -76,6 +77,25 @@ test('repeating a create gives the first meetup and one room', async () => {
   expect(new Set(results.map(({ chatId }) => chatId)).size).toBe(1);
   expect((await member.call(chatRoutes.rooms, { query: {} })).items).toHaveLength(1);
   await expect(hostMeetup(host, { id })).rejects.toMatchObject({ code: 'id_taken' });
+});
+
+test('a join that fails at its last step stores nothing and tells no one', async () => {
+  const [owner, first, second] = [await server.member(), await server.member(), await server.member()];
+  const meetup = await hostMeetup(owner);
+  const { id } = await joinMeetup(first, meetup);
+  const socket = await owner.connect();
+  const heard = [];
+  socket.raw.onAny((name) => heard.push(name));
+  await expect(second.call(attendanceRoutes.join, { body: { meetupId: meetup.id, id } })).rejects.toMatchObject({
+    code: 'id_taken',
+  });
+
+  await socket.emit(chatEvents.exit, { roomId: meetup.chatId });
+  expect(heard).toEqual([]);
+  expect(await inboxTexts(owner)).toHaveLength(1);
+  expect((await second.call(chatRoutes.rooms, { query: {} })).items).toEqual([]);
+  expect((await owner.call(meetupRoutes.detail, { params: meetup })).spotsLeft).toBe(2);
+  socket.raw.close();
 });
 
 test('no payload gives the place to a stranger, an applicant or a removed member', async () => {

@@ -10,19 +10,24 @@ import { readMeetup } from './detail';
 import { updateMeetup } from './editing';
 import { cancelMeetup, cancelSession, handOver, pinNotice } from './hosting';
 import { endRequestsBetween } from './lapses';
-import { listMine, listMyUpcoming, listUpcoming } from './lists';
+import { listMine, listMyUpcoming } from './lists';
 import { eraseMember, exportMember, withdrawMember } from './membership';
 import { serveSharePages } from './share-page';
-import { endDueSessions, sendReminders } from './sweeps';
+import { endDueSessions, rollWeeklyGroups, sendReminders } from './sweeps';
+import { findUpcoming } from './upcoming';
 
 const done = (): typeof DONE => DONE;
 
 export const meetupsModule: Module = {
   name: 'meetups',
   routes: [
-    handle(meetupRoutes.list, ({ ctx, viewer, query }) => listUpcoming(ctx, viewer, query)),
-    handle(meetupRoutes.mine, ({ ctx, viewer, query }) => listMine(ctx, viewer.id, query)),
+    handle(meetupRoutes.list, ({ ctx, viewer, query }) => findUpcoming(ctx, viewer, query)),
+    handle(meetupRoutes.mine, async ({ ctx, viewer, query }) => {
+      await rollWeeklyGroups(ctx);
+      return listMine(ctx, viewer.id, query);
+    }),
     handle(meetupRoutes.schedule, async ({ ctx, viewer }) => {
+      await rollWeeklyGroups(ctx);
       const cards = await listMyUpcoming(ctx, viewer.id, PAGE_SIZE.max);
       return {
         items: cards.map(({ sessionId, id, title, startAt, timeZone }) => ({

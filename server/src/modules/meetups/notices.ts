@@ -1,5 +1,5 @@
 import type { AttendanceState } from '@hanin/contract/attendances';
-import { fill, type Localized, type Slots } from '@hanin/contract/language';
+import { fill, type Localized } from '@hanin/contract/language';
 import { wallClock } from '@hanin/contract/time';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
@@ -35,10 +35,11 @@ export const NEWS = {
   reminder: { ko: '{when}에 시작해요', en: 'Starts on {when}' },
 } satisfies Record<string, Localized>;
 
-function whenOf(meetup: Meetup): Slots {
+function dated(news: Localized, meetup: Meetup): Localized {
+  if (!news.en.includes('{when}')) return news;
   const local = wallClock(meetup.startAt, regionOf(meetup.regionId).timeZone);
   const [month, day, time] = [Number(local.slice(5, 7)), Number(local.slice(8, 10)), local.slice(11)];
-  return { when: { ko: `${month}월 ${day}일 ${time}`, en: `${local.slice(0, 10)} at ${time}` } };
+  return fill(news, { when: { ko: `${month}월 ${day}일 ${time}`, en: `${local.slice(0, 10)} at ${time}` } });
 }
 
 interface Telling {
@@ -56,13 +57,13 @@ export async function tell(
   { actorId, kind = 'meetup', path = '' }: Telling = {},
 ): Promise<void> {
   if (to.length === 0) return;
-  const { ko, en } = fill(news, whenOf(meetup));
+  const { ko, en } = dated(news, meetup);
   await notify(ctx, {
     to,
     kind,
     actorId,
     link: `/meetups/${meetup.id}${path}`,
-    text: { ko: `「{title}」 ${ko}`, en: `“{title}”: ${en}` },
+    text: { ko: `‘{title}’ ${ko}`, en: `“{title}”: ${en}` },
     slots: { title: meetup.title },
   });
 }
@@ -81,7 +82,7 @@ export async function attendeesOf(ctx: Context, meetup: Meetup, { goingOnly = fa
 
 /** A system line in the chat, and a notification to each attendee. */
 export async function tellGroup(ctx: Context, meetup: Meetup, news: Localized): Promise<void> {
-  await postSystemLine(ctx, meetup.chatId, fill(news, whenOf(meetup)));
+  await postSystemLine(ctx, meetup.chatId, dated(news, meetup));
   await tell(ctx, meetup, await attendeesOf(ctx, meetup), news);
 }
 

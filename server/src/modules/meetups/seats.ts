@@ -2,6 +2,7 @@ import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendan
 import type { Standing } from '@hanin/contract/members';
 import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { inOrder } from '../../platform/database/in-order';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
@@ -76,8 +77,9 @@ export async function moveAttendance(
   if (state === 'approved' && from !== 'approved') {
     if (!hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
     meetup.seatsTaken += 1;
-    await enterGroup(ctx, meetup.chatId, userId, NEWS.joined);
-  } else if (from === 'approved' && state !== 'approved') {
+    return (await inOrder([enterGroup(ctx, meetup.chatId, userId, NEWS.joined), save(ctx, meetup, next)]))[1];
+  }
+  if (from === 'approved' && state !== 'approved') {
     meetup.seatsTaken -= 1;
     await removeFromGroup(ctx, meetup.chatId, userId);
     await postSystemLine(ctx, meetup.chatId, NEWS.left, userId);

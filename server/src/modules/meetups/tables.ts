@@ -4,6 +4,7 @@ import { STANDINGS } from '@hanin/contract/members';
 import { sql } from 'drizzle-orm';
 import { boolean, check, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { searchColumns, searchIndex } from '../../platform/database/search';
 import { rooms } from '../chat/tables';
 import { users } from '../members/tables';
 
@@ -38,8 +39,7 @@ export const meetups = pgTable(
     audiences: text({ enum: STANDINGS }).array().notNull(),
     joinQuestion: text(),
     photoUrls: text().array().notNull(),
-    searchText: text().notNull(),
-    searchPairs: text().array().notNull(),
+    ...searchColumns,
     capacity: integer().notNull(),
     /** The host and the approved attendees. Only `seats.ts` changes it. */
     seatsTaken: integer().notNull().default(1),
@@ -58,10 +58,7 @@ export const meetups = pgTable(
     index('meetups_due')
       .on(table.endAt)
       .where(sql`${table.phase} = 'active'`),
-    index('meetups_search')
-      .using('gin', table.searchPairs)
-      .with({ fastupdate: false })
-      .where(sql`${table.phase} = 'active'`),
+    searchIndex('meetups_search', table).where(sql`${table.phase} = 'active'`),
     check('meetups_weekday', sql`(${table.type} = 'recurring') = (${table.weekday} is not null)`),
     index('meetups_by_host').on(table.hostId, table.startAt),
     check('meetups_seats', sql`${table.seatsTaken} between 1 and ${table.capacity}`),

@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
+import { reading, type Reading } from '../../platform/database/reading';
 import { found } from '../../platform/refusal';
 import { accountStateAt } from './account-state';
 import { standingIn, trustCard } from './cards';
@@ -26,17 +27,21 @@ const profileColumns = {
 
 const arrivedAfter = (ctx: Context): Date => later(ctx.clock.now(), -HOME_RULE.newInTownFor);
 
-const profileQuery = prepared((db) =>
-  db
-    .select(profileColumns)
-    .from(users)
-    .leftJoin(whereabouts, eq(whereabouts.userId, users.id))
-    .where(and(eq(users.id, sql.placeholder('id')), ne(users.accountState, 'deleted'), visibleTo(VIEWER))),
+const isReachable = and(eq(users.id, sql.placeholder('id')), ne(users.accountState, 'deleted'), visibleTo(VIEWER));
+
+const profileQuery = reading((db) =>
+  db.select(profileColumns).from(users).leftJoin(whereabouts, eq(whereabouts.userId, users.id)).where(isReachable),
 );
 
-export async function readProfile(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof Profile>> {
-  const [profile] = await profileQuery(ctx).execute({ viewerId, id, arrivedAfter: arrivedAfter(ctx) });
-  return found(profile);
+export function readProfile(ctx: Context, viewerId: string, id: string): Reading<z.input<typeof Profile>> {
+  return profileQuery(ctx, { viewerId, id, arrivedAfter: arrivedAfter(ctx) }).map(([profile]) => found(profile));
+}
+
+const reachableQuery = reading((db) => db.select({ id: users.id }).from(users).where(isReachable));
+
+/** Refuses as `readProfile` does, for lists that are part of a profile. */
+export function requireProfile(ctx: Context, viewerId: string, id: string): Reading<unknown> {
+  return reachableQuery(ctx, { viewerId, id }).map(([member]) => found(member));
 }
 
 const meQuery = prepared((db) =>
@@ -72,7 +77,7 @@ export async function readMe(ctx: Context, viewerId: string): Promise<z.input<ty
   });
 }
 
-const stayQuery = prepared((db) =>
+const stayQuery = reading((db) =>
   db
     .select({ standing: standingIn(sql.placeholder('regionId')), trip: whereabouts.trip })
     .from(users)
@@ -86,6 +91,6 @@ export async function readStay(
   viewerId: string,
   regionId: string,
 ): Promise<Pick<Me, 'standing' | 'trip'>> {
-  const { standing, trip } = found((await stayQuery(ctx).execute({ viewerId, regionId }))[0]);
+  const { standing, trip } = found((await stayQuery(ctx, { viewerId, regionId }))[0]);
   return { standing, trip: trip?.regionId === regionId ? trip : null };
 }

@@ -49,7 +49,7 @@ export const users = pgTable(
   (table) => [
     uniqueIndex('users_email').on(table.email),
     uniqueIndex('users_nickname').on(table.nicknameKey),
-    index('users_by_current_region').on(table.currentRegionId),
+    index('users_by_current_region').on(table.currentRegionId, table.id),
     index('users_suspended')
       .on(table.suspendedUntil)
       .where(sql`${table.accountState} = 'suspended'`),
@@ -89,6 +89,7 @@ export const blocks = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index('blocks_latest').on(table.blockerId, table.createdAt, table.blockedId),
     index('blocks_by_blocked').on(table.blockedId, table.blockerId),
     check('blocks_not_self', sql`${table.blockerId} <> ${table.blockedId}`),
   ],

@@ -12,6 +12,7 @@ import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { uploadPhoto } from '../../testing/photos';
 import { askQuestion } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
+import { moderationLog } from './tables';
 
 const server = await serverForFile();
 const moderator = await server.member({ role: 'moderator' });
@@ -77,4 +78,11 @@ test('a ban takes the member out of lounges, and their photo off direct chats', 
   await decide(await caseOn('post', await quickPost(scammer)), 'ban');
   expect((await other.rooms()).items[0].peer).toMatchObject({ id: scammer.id, photoUrl: null });
   expect((await other.call(homeRoutes.read, { query: {} })).lounge.memberCount).toBe(0);
+});
+
+test('the database refuses to change or delete a logged decision', async () => {
+  await decide(await caseOn('post', await quickPost(await server.member())), 'hide');
+  const { db } = server.ctx;
+  for (const change of [db.update(moderationLog).set({ note: '고침' }), db.delete(moderationLog)])
+    await expect(change).rejects.toMatchObject({ cause: { message: 'moderation_log is append-only' } });
 });

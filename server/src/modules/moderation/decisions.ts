@@ -2,13 +2,14 @@ import { moderationErrors, TRANSITIONS, type Decision } from '@hanin/contract/mo
 import type { Page } from '@hanin/contract/route';
 import { SAFETY_LIMITS, safetyErrors, SANCTIONS, type Sanction } from '@hanin/contract/safety';
 import { DAY } from '@hanin/contract/time';
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
 import { only } from '../../platform/database/rows';
-import { keyset, toPage } from '../../platform/paging';
+import { isGiven, pagedList } from '../../platform/lists';
+import { mapPage, type Paging } from '../../platform/paging';
 import { found, Refusal } from '../../platform/refusal';
 import { releasePhotos } from '../media/photos';
 import { enforceOnAccount, enforceOnItem, lockOn } from './enforcement';
@@ -86,24 +87,19 @@ export function appeal(ctx: Context, userId: string, id: string, text: string): 
 }
 
 type SanctionRow = z.input<typeof Sanction>;
-const newestFirst = keyset('desc', cases.decidedAt, cases.id);
 
-export async function listSanctions(
-  ctx: Context,
-  userId: string,
-  query: { cursor?: string; limit: number },
-): Promise<Page<SanctionRow>> {
-  const rows = await ctx.db
-    .select()
-    .from(cases)
-    .where(and(eq(cases.authorId, userId), isNotNull(cases.action), newestFirst.after))
-    .orderBy(...newestFirst.orderBy)
-    .limit(sql.placeholder('limit'))
-    .execute(newestFirst.values(query));
-  const sanctions = rows.map(
+const sanctions = pagedList((db) => ({
+  select: db.select().from(cases),
+  within: [isGiven(cases.authorId, 'viewerId')],
+  where: [isNotNull(cases.action)],
+  order: ['desc', 'decidedAt'],
+}));
+
+export async function listSanctions(ctx: Context, viewerId: string, paging: Paging): Promise<Page<SanctionRow>> {
+  return mapPage(
+    await sanctions(ctx, paging, { viewerId }),
     (row) => ({ ...row, state: row.state === 'actioned' ? 'standing' : row.state }) as SanctionRow,
   );
-  return toPage(sanctions, query.limit, (row) => row.decidedAt);
 }
 
 export function purgeEvidence(ctx: Context): Promise<void> {

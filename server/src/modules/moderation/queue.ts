@@ -3,9 +3,9 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
-import { keyset, toPage } from '../../platform/paging';
+import { pagedList } from '../../platform/lists';
+import { mapPage } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 import { signPhotoUrl } from '../media/photos';
 import { blocks, users } from '../members/tables';
@@ -20,51 +20,45 @@ const PAST_CASES_SHOWN = 20;
 const isWaiting = sql`${cases.state} in ('open', 'appealed')`;
 const IN_QUEUE: Record<Queue, SQL> = {
   waiting: isWaiting,
-  appeals: sql`${isWaiting} and ${cases.state} = 'appealed'`,
+  appeals: eq(cases.state, 'appealed'),
   closed: sql`not ${isWaiting}`,
 };
-const gravestFirst = keyset('asc', cases.rank, cases.id);
-const newestFirst = keyset('desc', cases.queuedAt, cases.id);
 /** A moderator who could read a case about themselves would learn who reported them. */
 const notAboutViewer = ne(cases.authorId, VIEWER);
 
-const queueQuery = prepared(
-  (db, { queue, reason, targetType }: { queue: Queue; reason: boolean; targetType: boolean }) => {
-    const order = queue === 'closed' ? newestFirst : gravestFirst;
-    return db
-      .select()
-      .from(cases)
-      .where(
-        and(
-          IN_QUEUE[queue],
-          notAboutViewer,
-          reason ? eq(cases.reason, placeholder('reason')) : undefined,
-          targetType ? eq(cases.targetType, placeholder('targetType')) : undefined,
-          order.after,
-        ),
-      )
-      .orderBy(...order.orderBy)
-      .limit(placeholder('limit'));
-  },
-);
+type Filed = Pick<typeof reports.$inferSelect, 'id' | 'reason' | 'detail' | 'snapshot'> & { createdAt: Date | string };
 
-const reportsQuery = prepared((db) =>
-  db
-    .select()
-    .from(reports)
-    .where(sql`${reports.caseId} = any(${placeholder('ids')}::uuid[])`)
-    .orderBy(reports.createdAt),
-);
+/** The nesting keeps table names, which Drizzle drops from a select's outer level. */
+const filedReports = sql<Filed[] | null>`(${sql`select json_agg(filed) from (
+  select id, reason, detail, snapshot, created_at as "createdAt" from ${reports}
+  where ${reports.caseId} = ${cases.id} order by created_at) filed`})`;
 
-function toEvidence(
-  ctx: Context,
-  { id, reason, detail, snapshot, createdAt }: typeof reports.$inferSelect,
-): z.input<typeof CaseReport> {
+const {
+  authorId: _author,
+  suspendedUntil: _until,
+  decidedAt: _decided,
+  purgeAt: _purge,
+  ...caseColumns
+} = getTableColumns(cases);
+
+const queueList = pagedList((db, filters: { queue: Queue; reason: boolean; targetType: boolean }) => ({
+  select: db.select({ ...caseColumns, filed: filedReports }).from(cases),
+  within: [filters.queue !== 'closed' && isWaiting],
+  where: [
+    IN_QUEUE[filters.queue],
+    notAboutViewer,
+    filters.reason && eq(cases.reason, placeholder('reason')),
+    filters.targetType && eq(cases.targetType, placeholder('targetType')),
+  ],
+  order: filters.queue === 'closed' ? ['desc', 'queuedAt'] : ['asc', 'rank'],
+}));
+
+function toEvidence(ctx: Context, { id, reason, detail, snapshot, createdAt }: Filed): z.input<typeof CaseReport> {
   return {
     id,
     reason,
     detail,
-    createdAt,
+    createdAt: new Date(createdAt),
     snapshot: snapshot?.text ?? null,
     authorNickname: snapshot?.nickname ?? null,
     photoUrls: snapshot?.photoUrls.map((url) => signPhotoUrl(ctx, url)) ?? [],
@@ -82,23 +76,10 @@ export async function listCases(
   query: ParsedInput<typeof moderationRoutes.queue>['query'],
 ): Promise<Page<z.input<typeof Case>>> {
   const { queue, reason, targetType } = query;
-  const isClosed = queue === 'closed';
-  const rows = await queueQuery(ctx, { queue, reason: !!reason, targetType: !!targetType }).execute({
-    viewerId,
-    reason,
-    targetType,
-    ...(isClosed ? newestFirst : gravestFirst).values(query),
-  });
-  const { items, nextCursor } = toPage(rows, query.limit, (row) => (isClosed ? row.queuedAt : row.rank));
-  const filed = await reportsQuery(ctx).execute({ ids: items.map(({ id }) => id) });
-  return {
-    items: items.map((item) =>
-      Object.assign(item, {
-        reports: filed.filter(({ caseId }) => caseId === item.id).map((report) => toEvidence(ctx, report)),
-      }),
-    ),
-    nextCursor,
-  };
+  const filters = { queue, reason: !!reason, targetType: !!targetType };
+  return mapPage(await queueList(ctx, query, { viewerId, reason, targetType }, filters), (item) =>
+    Object.assign(item, { reports: item.filed?.map((report) => toEvidence(ctx, report)) ?? [] }),
+  );
 }
 
 /** How many of this reporter's reports, on any item, ended in one of the states. */

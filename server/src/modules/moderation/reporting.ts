@@ -11,9 +11,10 @@ import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
-import { prepared } from '../../platform/database/prepared';
+import { type Reading } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
-import { keyset, toPage } from '../../platform/paging';
+import { pagedList } from '../../platform/lists';
+import { type Paging } from '../../platform/paging';
 import { found, Refusal } from '../../platform/refusal';
 import { recentConversation } from '../chat/evidence';
 import { holdPhotos } from '../media/photos';
@@ -169,26 +170,12 @@ export function fileReport(ctx: Context, viewer: Viewer, report: NewReport): Pro
     });
 }
 
-const newestFirst = keyset('desc', reports.createdAt, reports.id);
+const myReports = pagedList((db) => ({
+  select: db.select(reportColumns).from(reports).innerJoin(cases, eq(cases.id, reports.caseId)),
+  within: [eq(reports.reporterId, VIEWER)],
+  order: ['desc', 'createdAt'],
+}));
 
-const myReportsQuery = prepared((db) =>
-  db
-    .select(reportColumns)
-    .from(reports)
-    .innerJoin(cases, eq(cases.id, reports.caseId))
-    .where(and(eq(reports.reporterId, VIEWER), newestFirst.after))
-    .orderBy(...newestFirst.orderBy)
-    .limit(sql.placeholder('limit')),
-);
-
-export async function listMyReports(
-  ctx: Context,
-  viewerId: string,
-  query: { cursor?: string; limit: number },
-): Promise<Page<ReportRow>> {
-  return toPage(
-    await myReportsQuery(ctx).execute({ viewerId, ...newestFirst.values(query) }),
-    query.limit,
-    (row) => row.createdAt,
-  );
+export function listMyReports(ctx: Context, viewerId: string, paging: Paging): Reading<Page<ReportRow>> {
+  return myReports(ctx, paging, { viewerId });
 }

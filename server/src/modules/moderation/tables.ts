@@ -72,7 +72,7 @@ export const reports = pgTable(
   ],
 );
 
-/** Append-only. */
+/** Append-only: a trigger refuses any update or delete. */
 export const moderationLog = pgTable(
   'moderation_log',
   {

@@ -1,30 +1,53 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { perServer, type Context } from '../../platform/context';
+import { reading } from '../../platform/database/reading';
+import { FIRST_ID, LIMIT } from '../../platform/paging';
+import { users } from '../members/tables';
 import { deliver } from './delivery';
-import { notificationBatches, type StoredNotice } from './tables';
+import { regionNotices, type StoredNotice } from './tables';
 
 const BATCH_SIZE = 250;
+/** A region of up to this many members is served in the caller's own transaction. */
+const DELIVERED_AT_ONCE = 100;
 
-const workerOf = perServer(() => ({ pass: Promise.resolve() }));
+const membersQuery = reading((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.currentRegionId, sql.placeholder('regionId')), gt(users.id, sql.placeholder('after'))))
+    .orderBy(users.id)
+    .limit(LIMIT),
+);
+
+async function membersIn(ctx: Context, regionId: string, after: string, limit: number): Promise<string[]> {
+  return (await membersQuery(ctx, { regionId, after, limit })).map(({ id }) => id);
+}
 
 function deliverNextBatch(ctx: Context): Promise<boolean> {
   return ctx.transaction(async () => {
-    const [batch] = await ctx.db
+    const [waiting] = await ctx.db
       .select()
-      .from(notificationBatches)
-      .orderBy(notificationBatches.createdAt)
+      .from(regionNotices)
+      .orderBy(regionNotices.createdAt)
       .limit(1)
       .for('update', { skipLocked: true });
-    if (!batch) return false;
-    const { batchId, userIds, ...notice } = batch;
-    await ctx.db.delete(notificationBatches).where(eq(notificationBatches.batchId, batchId));
+    if (!waiting) return false;
+    const { regionId, deliveredThrough, ...notice } = waiting;
+    const userIds = await membersIn(ctx, regionId, deliveredThrough, BATCH_SIZE);
+    const last = userIds[BATCH_SIZE - 1];
+    const row = eq(regionNotices.id, notice.id);
+    await (last
+      ? ctx.db.update(regionNotices).set({ deliveredThrough: last }).where(row)
+      : ctx.db.delete(regionNotices).where(row));
     await deliver(ctx, notice, userIds);
     return true;
   });
 }
 
-/** Also a sweep, so that batches left by a stopped process still go out. It uses one connection at a time. */
+const workerOf = perServer(() => ({ pass: Promise.resolve() }));
+
+/** Also a sweep, so that what a stopped process left still goes out. It uses one connection at a time. */
 export function deliverBatches(ctx: Context): Promise<void> {
   const worker = workerOf(ctx);
   const pass = worker.pass.then(async () => {
@@ -35,14 +58,10 @@ export function deliverBatches(ctx: Context): Promise<void> {
   return worker.pass;
 }
 
-/** Notes who the recipients are now, in one statement. Delivery starts after the commit, and nobody waits for it. */
-export async function queueBatches(ctx: Context, notice: StoredNotice, recipients: SQL): Promise<void> {
-  const { id, kind, wording, link, actorId, once, about, createdAt } = notice;
-  await ctx.db.insert(notificationBatches).select(
-    sql`select gen_random_uuid(), array_agg(user_id), ${id}::uuid, ${kind}::text, ${JSON.stringify(wording)}::text::jsonb,
-        ${link}::text, ${actorId}::uuid, ${once}::text, ${about}::text, ${createdAt}::timestamptz
-      from (select user_id, row_number() over () as place from (${recipients}) as recipients (user_id)) as numbered
-      group by place / ${BATCH_SIZE}::int`,
-  );
+/** A large region is served after the commit, and nobody waits for it. */
+export async function deliverToRegion(ctx: Context, notice: StoredNotice, regionId: string): Promise<void> {
+  const userIds = await membersIn(ctx, regionId, FIRST_ID, DELIVERED_AT_ONCE + 1);
+  if (userIds.length <= DELIVERED_AT_ONCE) return deliver(ctx, notice, userIds);
+  await ctx.db.insert(regionNotices).values({ ...notice, regionId, deliveredThrough: FIRST_ID });
   ctx.afterCommit(() => void deliverBatches(ctx));
 }

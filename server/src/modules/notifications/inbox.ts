@@ -1,25 +1,27 @@
 import type { Language } from '@hanin/contract/language';
 import { NOTIFICATION_LIMITS, type InboxItem } from '@hanin/contract/notifications';
 import type { Page } from '@hanin/contract/route';
-import { and, count, eq, inArray, isNull, lt, not, or, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, lt, not, or } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
+import { type Reading } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
-import { keyset, toPage } from '../../platform/paging';
+import { isGiven, pagedList } from '../../platform/lists';
+import { mapPage, type Paging } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { notifications } from './tables';
 import { worded } from './wording';
 
-const newestFirst = keyset('desc', notifications.createdAt, notifications.id);
 const byActor = eq(users.id, notifications.actorId);
 /** A later block or ban also takes back what was already delivered. */
-const shown = and(eq(notifications.userId, VIEWER), or(isNull(notifications.actorId), visibleTo(VIEWER)));
+const shown = or(isNull(notifications.actorId), visibleTo(VIEWER));
+const isOwn = isGiven(notifications.userId, 'viewerId');
 
-const inboxQuery = prepared((db) =>
-  db
+const inbox = pagedList((db) => ({
+  select: db
     .select({
       id: notifications.id,
       kind: notifications.kind,
@@ -30,21 +32,21 @@ const inboxQuery = prepared((db) =>
       actorName: users.nickname,
     })
     .from(notifications)
-    .leftJoin(users, byActor)
-    .where(and(shown, newestFirst.after))
-    .orderBy(...newestFirst.orderBy)
-    .limit(sql.placeholder('limit')),
-);
+    .leftJoin(users, byActor),
+  within: [isOwn],
+  where: [shown],
+  order: ['desc', 'createdAt'],
+}));
 
-export async function listInbox(
+export function listInbox(
   ctx: Context,
   viewerId: string,
   language: Language,
-  query: { cursor?: string; limit: number },
-): Promise<Page<z.input<typeof InboxItem>>> {
-  const rows = await inboxQuery(ctx).execute({ viewerId, ...newestFirst.values(query) });
-  const items = rows.map((row) => Object.assign(row, { text: worded(row.wording, row.actorName)[language] }));
-  return toPage(items, query.limit, (item) => item.createdAt);
+  paging: Paging,
+): Reading<Page<z.input<typeof InboxItem>>> {
+  return inbox(ctx, paging, { viewerId }).map((page) =>
+    mapPage(page, (row) => Object.assign(row, { text: worded(row.wording, row.actorName)[language] })),
+  );
 }
 
 const unreadQuery = prepared((db) =>
@@ -53,7 +55,7 @@ const unreadQuery = prepared((db) =>
       .select({ id: notifications.id })
       .from(notifications)
       .leftJoin(users, byActor)
-      .where(and(shown, not(notifications.read)))
+      .where(and(isOwn, shown, not(notifications.read)))
       .limit(NOTIFICATION_LIMITS.unreadCounted)
       .as('unread'),
   ),

@@ -1,7 +1,7 @@
 import { memberRoutes } from '@hanin/contract/members';
 import { notificationEvent, notificationRoutes } from '@hanin/contract/notifications';
 import { DAY } from '@hanin/contract/time';
-import { count, eq, sql } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { callerFor } from '../../api-client';
 import { inboxOf } from '../../testing/notifications';
@@ -9,7 +9,7 @@ import { serverForFile } from '../../testing/suite';
 import type { TestMember } from '../../testing/test-server';
 import { blocks, users } from '../members/tables';
 import { notify, retractNotifications, type Notice } from './notify';
-import { notificationBatches, notifications } from './tables';
+import { notifications, regionNotices } from './tables';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -31,7 +31,7 @@ const stored = async (about: string) =>
 async function crowd(regionId: string, size: number) {
   const row = { language: 'ko', status: 'resident', homeRegionId: regionId, currentRegionId: regionId } as const;
   await ctx.db.insert(users).values(Array.from({ length: size }, () => ({ ...row, createdAt: ctx.clock.now() })));
-  return sql`select ${users.id} from ${users} where ${users.currentRegionId} = ${regionId}`;
+  return { regionId };
 }
 
 test('a notice is stored, sent live, and names its actor as they are called when it is read', async () => {
@@ -125,13 +125,13 @@ test('a large region is served after the commit, each member once', async () => 
   await server.advance(0);
   expect(await stored('post:big')).toBe(1201);
   expect(await socket.received(notificationEvent)).toHaveLength(1);
-  expect(await ctx.db.select().from(notificationBatches)).toEqual([]);
+  expect(await ctx.db.select().from(regionNotices)).toEqual([]);
   socket.raw.close();
 });
 
 test('a retraction removes what was delivered and what still waits', async () => {
   const member = await server.member();
-  await send(sql`select ${member.id}::uuid`, { about: 'post:gone' });
+  await send([member], { about: 'post:gone' });
   expect(await unread(member)).toBe(1);
   await send(await crowd('kr-seoul', 900), { about: 'post:gone' });
   await retractNotifications(ctx, 'post:gone');

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Localized, Slots } from '@hanin/contract/language';
 import type { NotificationKind } from '@hanin/contract/notifications';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { deliver } from './delivery';
-import { queueBatches } from './fan-out';
-import { notificationBatches, notifications, type StoredNotice } from './tables';
-
-/** Up to this many recipients are served in the caller's own transaction. */
-const DELIVERED_AT_ONCE = 100;
+import { deliverToRegion } from './fan-out';
+import { notifications, regionNotices, type StoredNotice } from './tables';
 
 export interface Notice {
-  /** Member ids, or a select of them for a crowd of any size. */
-  to: readonly string[] | SQL;
+  /** Member ids, or everyone whose current region this is. */
+  to: readonly string[] | { regionId: string };
   kind: NotificationKind;
   /** `{name}` is the actor's nickname at the time of reading. Never put a nickname or a place in it. */
   text: Localized;
@@ -42,23 +39,13 @@ export async function notify(ctx: Context, input: Notice): Promise<void> {
     about,
     createdAt,
   };
-  if (!('getSQL' in to)) return deliver(ctx, notice, to);
-
-  const { rows } = await ctx.db.execute<{ id: string }>(
-    sql`select id from (${to}) as recipients (id) limit ${DELIVERED_AT_ONCE + 1}`,
-  );
-  if (rows.length > DELIVERED_AT_ONCE) return queueBatches(ctx, notice, to);
-  return deliver(
-    ctx,
-    notice,
-    rows.map(({ id }) => id),
-  );
+  return 'regionId' in to ? deliverToRegion(ctx, notice, to.regionId) : deliver(ctx, notice, to);
 }
 
 /** Removes every notice about an item that was hidden or deleted, delivered or not. */
 export async function retractNotifications(ctx: Context, about: string): Promise<void> {
-  // Batches first: this waits for one that is being delivered, whose rows the next statement then sees.
-  await ctx.db.delete(notificationBatches).where(eq(notificationBatches.about, about));
+  // This waits for a batch that is being delivered, whose rows the next statement then sees.
+  await ctx.db.delete(regionNotices).where(eq(regionNotices.about, about));
   const removed = await ctx.db
     .delete(notifications)
     .where(eq(notifications.about, about))

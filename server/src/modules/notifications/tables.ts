@@ -2,7 +2,7 @@ import type { Localized, Slots } from '@hanin/contract/language';
 import { NOTIFICATION_KINDS, OPTIONAL_KINDS } from '@hanin/contract/notifications';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { instant, oneOf } from '../../platform/database/columns';
 import { users } from '../members/tables';
 
 export interface Wording {
@@ -48,12 +48,12 @@ export const notifications = pgTable(
 );
 export type StoredNotice = Omit<typeof notifications.$inferSelect, 'userId' | 'read'>;
 
-/** A notice to many members, waiting to be delivered a batch at a time. */
-export const notificationBatches = pgTable('notification_batches', {
-  batchId: idColumn(),
-  userIds: uuid().array().notNull(),
-  ...noticeColumns,
-});
+/** A notice on its way to a region's members, a batch at a time in the order of their ids. */
+export const regionNotices = pgTable(
+  'region_notices',
+  { ...noticeColumns, regionId: text().notNull(), deliveredThrough: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.id] })],
+);
 
 /** A row switches one kind off. */
 export const mutedKinds = pgTable(

@@ -5,7 +5,8 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { type Reading } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
 import { found } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -18,42 +19,27 @@ type Post = z.input<typeof QuickPost>;
 const { placeholder } = sql;
 const { authorId: _authorId, ...ownColumns } = getTableColumns(quickPosts);
 const columns = { ...ownColumns, author: memberCard(quickPosts.regionId) };
-const pinnedThenNewest = keyset('desc', quickPosts.rankAt, quickPosts.id);
 const isLive = gt(quickPosts.expiresAt, placeholder('now'));
 
-const feedQuery = prepared((db, filters: { region: boolean; author: boolean }) =>
-  db
-    .select(columns)
-    .from(quickPosts)
-    .innerJoin(users, eq(users.id, quickPosts.authorId))
-    .where(
-      and(
-        filters.region ? eq(quickPosts.regionId, placeholder('regionId')) : undefined,
-        filters.author ? eq(quickPosts.authorId, placeholder('authorId')) : undefined,
-        isLive,
-        pinnedThenNewest.after,
-        visibleTo(VIEWER, quickPosts.hidden),
-      ),
-    )
-    .orderBy(...pinnedThenNewest.orderBy)
-    .limit(placeholder('limit')),
-);
+const feed = pagedList((db, filters: { region: boolean; author: boolean }) => ({
+  select: db.select(columns).from(quickPosts).innerJoin(users, eq(users.id, quickPosts.authorId)),
+  within: [
+    filters.region && isGiven(quickPosts.regionId, 'regionId'),
+    filters.author && isGiven(quickPosts.authorId, 'authorId'),
+  ],
+  where: [isLive, visibleTo(VIEWER, quickPosts.hidden)],
+  order: ['desc', 'rankAt'],
+}));
 
 /** With neither a region nor an author, it is the viewer's current region. */
-export async function listQuickPosts(
+export function listQuickPosts(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof postRoutes.list>['query'],
-): Promise<Page<Post>> {
+): Reading<Page<Post>> {
   const { authorId, regionId = authorId ? undefined : viewer.currentRegionId } = query;
-  const rows = await feedQuery(ctx, { region: !!regionId, author: !!authorId }).execute({
-    viewerId: viewer.id,
-    regionId: regionId && regionOf(regionId).id,
-    authorId,
-    now: ctx.clock.now(),
-    ...pinnedThenNewest.values(query),
-  });
-  return toPage(rows, query.limit, (row) => row.rankAt);
+  const values = { viewerId: viewer.id, regionId: regionId && regionOf(regionId).id, authorId, now: ctx.clock.now() };
+  return feed(ctx, query, values, { region: !!regionId, author: !!authorId });
 }
 
 const postQuery = prepared((db) =>

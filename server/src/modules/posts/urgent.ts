@@ -1,11 +1,11 @@
 import type { Localized } from '@hanin/contract/language';
 import { POST_LIMITS, postErrors } from '@hanin/contract/posts';
 import { excerpt } from '@hanin/contract/text';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
-import { users } from '../members/tables';
+import { lockMember } from '../members/whereabouts';
 import { notify, retractNotifications } from '../notifications/notify';
 import { urgentUses, type quickPosts } from './tables';
 
@@ -15,7 +15,7 @@ const aboutPost = (id: string): string => `post:${id}`;
 /** Call in the post's transaction. The lock on the member's row makes simultaneous posts count one another. */
 export async function spendUrgentUse(ctx: Context, userId: string): Promise<void> {
   const { count, within } = POST_LIMITS.urgent;
-  await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  await lockMember(ctx, userId);
   const now = ctx.clock.now();
   const used = await ctx.db.$count(urgentUses, and(eq(urgentUses.userId, userId), gt(urgentUses.countsUntil, now)));
   if (used >= count) throw new Refusal(postErrors.urgent_limit, { field: 'urgent', slots: { count } });
@@ -31,7 +31,7 @@ export function alertRegion(
   post: Pick<typeof quickPosts.$inferSelect, 'id' | 'authorId' | 'regionId' | 'text'>,
 ): Promise<void> {
   return notify(ctx, {
-    to: sql`select ${users.id} from ${users} where ${users.currentRegionId} = ${post.regionId}`,
+    to: { regionId: post.regionId },
     kind: 'urgent',
     text: ALERT,
     slots: { text: excerpt(post.text, 80) },

@@ -1,7 +1,7 @@
 import { profileRoutes } from '@hanin/contract/profiles';
+import { together } from '../../platform/database/reading';
 import { handle, type Module } from '../../platform/module';
-import { toPage } from '../../platform/paging';
-import { readProfile } from '../members/queries';
+import { requireProfile } from '../members/queries';
 import { writtenPosts } from './posts';
 import { hostedSessions, joinedSessions } from './sessions';
 
@@ -10,11 +10,10 @@ const SOURCES = { hosted: hostedSessions, joined: joinedSessions, posts: written
 export const profilesModule: Module = {
   name: 'profiles',
   routes: [
-    handle(profileRoutes.activity, async ({ ctx, viewer, params, query: { kind, ...paging } }) => {
-      // Whoever may not see the profile gets the same answer here.
-      await readProfile(ctx, viewer.id, params.id);
-      const rows = await SOURCES[kind](ctx, { viewerId: viewer.id, memberId: params.id, ...paging });
-      return toPage(rows, paging.limit, (row) => row.at);
+    handle(profileRoutes.activity, async ({ ctx, viewer, params, query }) => {
+      const profile = requireProfile(ctx, viewer.id, params.id);
+      const page = SOURCES[query.kind](ctx, query, { viewerId: viewer.id, memberId: params.id });
+      return (await together(ctx, { profile, page })).page;
     }),
   ],
 };

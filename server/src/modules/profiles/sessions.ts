@@ -1,9 +1,11 @@
 import type { Activity } from '@hanin/contract/profiles';
-import { and, eq, not, sql } from 'drizzle-orm';
+import type { Page } from '@hanin/contract/route';
+import { eq, not, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
-import { keyset } from '../../platform/paging';
+import { type Reading } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
+import { type Paging } from '../../platform/paging';
 import { meetups } from '../meetups/tables';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -11,16 +13,11 @@ import { participations, pastSessions } from '../trust/tables';
 
 export type ActivityRow = z.input<typeof Activity>;
 
-export interface ActivityQuery {
-  viewerId: string;
-  memberId: string;
-  cursor?: string;
-  limit: number;
-}
-
-const MEMBER = sql.placeholder('memberId');
-const hostedOrder = keyset('desc', pastSessions.endedAt, pastSessions.id);
-const joinedOrder = keyset('desc', participations.endedAt, participations.sessionId);
+export type ActivityList = (
+  ctx: Context,
+  paging: Paging,
+  people: { viewerId: string; memberId: string },
+) => Reading<Page<ActivityRow>>;
 
 const meetupLink = sql<string>`'/meetups/' || ${meetups.id}`;
 const columns = {
@@ -31,21 +28,23 @@ const columns = {
   at: pastSessions.endedAt,
 };
 
-const hostedQuery = prepared((db) =>
-  db
+export const hostedSessions: ActivityList = pagedList((db) => ({
+  select: db
     .select({ ...columns, link: meetupLink })
     .from(pastSessions)
     .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId))
-    .innerJoin(users, eq(users.id, pastSessions.hostId))
-    .where(and(eq(pastSessions.hostId, MEMBER), visibleTo(VIEWER, meetups.hidden), hostedOrder.after))
-    .orderBy(...hostedOrder.orderBy)
-    .limit(sql.placeholder('limit')),
-);
+    .innerJoin(users, eq(users.id, pastSessions.hostId)),
+  within: [isGiven(pastSessions.hostId, 'memberId')],
+  where: [visibleTo(VIEWER, meetups.hidden)],
+  order: ['desc', 'at'],
+}));
 
-const joinedQuery = prepared((db) =>
-  db
+export const joinedSessions: ActivityList = pagedList((db) => ({
+  select: db
     .select({
       ...columns,
+      id: participations.sessionId,
+      at: participations.endedAt,
       // A group that still meets would tell where the member will be next.
       link: sql<
         string | null
@@ -54,23 +53,8 @@ const joinedQuery = prepared((db) =>
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId))
-    .innerJoin(users, eq(users.id, pastSessions.hostId))
-    .where(
-      and(
-        eq(participations.userId, MEMBER),
-        not(participations.noShow),
-        visibleTo(VIEWER, meetups.hidden),
-        joinedOrder.after,
-      ),
-    )
-    .orderBy(...joinedOrder.orderBy)
-    .limit(sql.placeholder('limit')),
-);
-
-export function hostedSessions(ctx: Context, query: ActivityQuery): Promise<ActivityRow[]> {
-  return hostedQuery(ctx).execute({ ...query, ...hostedOrder.values(query) });
-}
-
-export function joinedSessions(ctx: Context, query: ActivityQuery): Promise<ActivityRow[]> {
-  return joinedQuery(ctx).execute({ ...query, ...joinedOrder.values(query) });
-}
+    .innerJoin(users, eq(users.id, pastSessions.hostId)),
+  within: [isGiven(participations.userId, 'memberId')],
+  where: [not(participations.noShow), visibleTo(VIEWER, meetups.hidden)],
+  order: ['desc', 'at'],
+}));

@@ -3,12 +3,12 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { reading, together } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { readQuestion } from './lists';
+import { requireQuestion } from './lists';
 import { answers, questions } from './tables';
 
 type Shown = z.input<typeof Answer>;
@@ -19,7 +19,6 @@ const isResident = sql<boolean>`${answers.standing} = 'resident'`;
 const rank = sql`case when ${helpful} then 0 when ${questions.audience} = 'residents' and ${isResident} then 1 else 2 end`;
 /** Each rank counts as a century later, so that the usual time cursor pages through all three. */
 const sortAt = sql`(${answers.createdAt} + ${rank} * interval '876000 hours')`.mapWith(answers.createdAt);
-const inOrder = keyset('asc', sortAt, answers.id);
 
 const answerColumns = {
   id: answers.id,
@@ -34,33 +33,37 @@ const answerColumns = {
 };
 
 const isShown = visibleTo(VIEWER, answers.hidden);
-const WANTED = {
-  page: and(eq(answers.questionId, placeholder('questionId')), isShown, inOrder.after),
-  one: and(eq(answers.id, placeholder('id')), or(eq(answers.authorId, VIEWER), isShown)),
-};
 
-const answersQuery = prepared((db, wanted: keyof typeof WANTED) =>
-  db
+const answerList = pagedList((db) => ({
+  select: db
     .select(answerColumns)
     .from(answers)
     .innerJoin(questions, eq(questions.id, answers.questionId))
-    .innerJoin(users, eq(users.id, answers.authorId))
-    .where(WANTED[wanted])
-    .orderBy(...inOrder.orderBy)
-    .limit(placeholder('limit')),
-);
+    .innerJoin(users, eq(users.id, answers.authorId)),
+  within: [isGiven(answers.questionId, 'questionId')],
+  where: [isShown],
+  order: ['asc', 'sortAt'],
+}));
 
 export async function listAnswers(
   ctx: Context,
   viewerId: string,
   query: ParsedInput<typeof answerRoutes.list>['query'],
 ): Promise<Page<Shown>> {
-  const { questionId, limit } = query;
-  await readQuestion(ctx, viewerId, questionId);
-  const rows = await answersQuery(ctx, 'page').execute({ viewerId, questionId, ...inOrder.values(query) });
-  return toPage(rows, limit, (row) => row.sortAt);
+  const { questionId } = query;
+  const question = requireQuestion(ctx, viewerId, questionId);
+  return (await together(ctx, { question, page: answerList(ctx, query, { viewerId, questionId }) })).page;
 }
 
+const answerQuery = reading((db) =>
+  db
+    .select(answerColumns)
+    .from(answers)
+    .innerJoin(questions, eq(questions.id, answers.questionId))
+    .innerJoin(users, eq(users.id, answers.authorId))
+    .where(and(eq(answers.id, placeholder('id')), or(eq(answers.authorId, VIEWER), isShown))),
+);
+
 export async function findAnswer(ctx: Context, viewerId: string, id: string): Promise<Shown | undefined> {
-  return (await answersQuery(ctx, 'one').execute({ viewerId, id, limit: 1 }))[0];
+  return (await answerQuery(ctx, { viewerId, id }))[0];
 }

@@ -3,12 +3,13 @@ import { commonErrors } from '@hanin/contract/errors';
 import { questionErrors, type NewAnswer } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { insertOnce } from '../../platform/database/insert-once';
 import { found, Refusal } from '../../platform/refusal';
 import { standingOf } from '../members/cards';
 import { retractNotifications } from '../notifications/notify';
-import { setHelpfulAnswer } from '../trust/records';
 import { findAnswer } from './answer-lists';
-import { lockQuestion, ownedBy, requireRetry } from './authorship';
+import { lockQuestion, ownedBy } from './authorship';
+import { creditHelpfulAnswer } from './guides';
 import { readQuestion } from './lists';
 import { announceQuestion, NEWS, tell } from './notices';
 import { answers, questions, type Question } from './tables';
@@ -22,22 +23,9 @@ export function answer(
   return ctx.transaction(async () => {
     await lockQuestion(ctx, questionId);
     const question = await readQuestion(ctx, authorId, questionId);
-    const [created] = await ctx.db
-      .insert(answers)
-      .values({
-        id,
-        questionId,
-        authorId,
-        body,
-        standing: standingOf(authorId, question.regionId),
-        createdAt: ctx.clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning({ id: answers.id });
-    if (!created) {
-      await requireRetry(ctx, answers, id, authorId);
+    const standing = standingOf(authorId, question.regionId);
+    if (!(await insertOnce(ctx, answers, { id, questionId, authorId, body, standing, createdAt: ctx.clock.now() })))
       return id;
-    }
     await tell(ctx, question, {
       to: [question.author.id],
       text: NEWS.answered,
@@ -67,7 +55,7 @@ export function deleteAnswer(ctx: Context, userId: string, id: string): Promise<
   return ctx.transaction(async () => {
     const { question } = ownedBy(userId, await lockAnswer(ctx, id));
     await ctx.db.delete(answers).where(eq(answers.id, id));
-    if (question.helpfulAnswerId === id) await setHelpfulAnswer(ctx, question.id, null);
+    if (question.helpfulAnswerId === id) await creditHelpfulAnswer(ctx, question.id, null);
     await retractNotifications(ctx, `answer:${id}`);
     announceQuestion(ctx, [userId, question.authorId]);
   });
@@ -79,7 +67,7 @@ export async function setAnswerHidden(ctx: Context, id: string, hidden: boolean)
   if (!locked) return;
   const { authorId, question } = locked;
   await ctx.db.update(answers).set({ hidden }).where(eq(answers.id, id));
-  if (question.helpfulAnswerId === id) await setHelpfulAnswer(ctx, question.id, hidden ? null : authorId);
+  if (question.helpfulAnswerId === id) await creditHelpfulAnswer(ctx, question.id, hidden ? null : authorId);
   if (hidden) await retractNotifications(ctx, `answer:${id}`);
   announceQuestion(ctx, [authorId, question.authorId]);
 }
@@ -91,7 +79,7 @@ export function markHelpful(ctx: Context, userId: string, questionId: string, an
     if (chosen && chosen.questionId !== questionId) throw new Refusal(commonErrors.not_found);
     if (chosen?.author.id === userId) throw new Refusal(questionErrors.own_answer);
     await ctx.db.update(questions).set({ helpfulAnswerId: answerId }).where(eq(questions.id, questionId));
-    await setHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
+    await creditHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
     if (chosen) {
       await tell(ctx, question, {
         to: [chosen.author.id],

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { NewQuestion, QuestionChanges } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';
+import { dropCards } from '../chat/retraction';
 import { attachPhotos, releasePhotos } from '../media/photos';
 import { standingOf } from '../members/cards';
 import { retractNotifications } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
-import { setHelpfulAnswer } from '../trust/records';
-import { lockQuestion, ownedBy, requireRetry } from './authorship';
-import { tellGuides } from './guides';
+import { lockQuestion, ownedBy } from './authorship';
+import { creditHelpfulAnswer, tellGuides } from './guides';
 import { announceQuestion, retractAnswerNotices } from './notices';
 import { questions } from './tables';
 
@@ -18,24 +19,10 @@ export function ask(ctx: Context, authorId: string, input: NewQuestion): Promise
   const { id = randomUUID(), regionId, title, body, photoUrl } = input;
   regionOf(regionId);
   return ctx.transaction(async () => {
-    const [question] = await ctx.db
-      .insert(questions)
-      .values({
-        ...input,
-        ...searchFields(title, body),
-        id,
-        authorId,
-        standing: standingOf(authorId, regionId),
-        createdAt: ctx.clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning();
-    if (!question) {
-      await requireRetry(ctx, questions, id, authorId);
-      return id;
-    }
+    const written = { id, authorId, standing: standingOf(authorId, regionId), createdAt: ctx.clock.now() };
+    if (!(await insertOnce(ctx, questions, { ...input, ...searchFields(title, body), ...written }))) return id;
     if (photoUrl) await attachPhotos(ctx, authorId, { kind: 'question', id }, [photoUrl]);
-    if (question.audience === 'residents') await tellGuides(ctx, question);
+    if (input.audience === 'residents') await tellGuides(ctx, { ...input, ...written });
     announceQuestion(ctx, [authorId]);
     return id;
   });
@@ -60,8 +47,9 @@ export function deleteQuestion(ctx: Context, userId: string, id: string): Promis
     const { helpfulAnswerId } = ownedBy(userId, await lockQuestion(ctx, id));
     await retractNotifications(ctx, `question:${id}`);
     await retractAnswerNotices(ctx, id);
+    await dropCards(ctx, [`/questions/${id}`]);
     await ctx.db.delete(questions).where(eq(questions.id, id));
-    if (helpfulAnswerId) await setHelpfulAnswer(ctx, id, null);
+    if (helpfulAnswerId) await creditHelpfulAnswer(ctx, id, null);
     await releasePhotos(ctx, { kind: 'question', id });
     announceQuestion(ctx, [userId]);
   });

@@ -1,45 +1,61 @@
 import { GUIDE_NOTICES, TOPICS, type Guide, type guideRoutes, type Topic } from '@hanin/contract/questions';
-import { PAGE_SIZE, type ParsedInput } from '@hanin/contract/route';
-import { and, desc, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Page, ParsedInput } from '@hanin/contract/route';
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { type Reading } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { lockMember } from '../members/whereabouts';
 import { regionOf } from '../regions/catalogue';
+import { setHelpfulAnswer } from '../trust/records';
+import { tally } from '../trust/scores';
 import { helpfulAnswers } from '../trust/tables';
 import { NEWS, tell } from './notices';
 import { guides, type Question } from './tables';
 
 const { placeholder } = sql;
 const coversTopic = (topic: SQLWrapper | Topic): SQL => sql`${topic} = any(${guides.topics})`;
-const helpfulCount = sql<number>`(select count(*)::int from ${helpfulAnswers} where ${helpfulAnswers.userId} = ${guides.userId})`;
+const helpfulCountOf = (userId: string): SQL<number> => tally(helpfulAnswers, eq(helpfulAnswers.userId, userId));
 
-const guidesQuery = prepared((db, byTopic: boolean) =>
-  db
-    .select({ ...memberCard(guides.regionId), topics: guides.topics, helpfulCount })
+const guideList = pagedList((db, byTopic: boolean) => ({
+  select: db
+    .select({
+      ...memberCard(guides.regionId),
+      id: guides.userId,
+      topics: guides.topics,
+      helpfulCount: guides.helpfulCount,
+    })
     .from(guides)
-    .innerJoin(users, eq(users.id, guides.userId))
-    .where(
-      and(
-        eq(guides.regionId, placeholder('regionId')),
-        byTopic ? coversTopic(placeholder('topic')) : sql`cardinality(${guides.topics}) > 0`,
-        visibleTo(VIEWER, users.hidden),
-      ),
-    )
-    .orderBy(desc(helpfulCount), users.createdAt)
-    .limit(PAGE_SIZE.max),
-);
+    .innerJoin(users, eq(users.id, guides.userId)),
+  within: [isGiven(guides.regionId, 'regionId')],
+  where: [
+    byTopic ? coversTopic(placeholder('topic')) : sql`cardinality(${guides.topics}) > 0`,
+    visibleTo(VIEWER, users.hidden),
+  ],
+  order: ['desc', 'helpfulCount'],
+}));
 
 export function listGuides(
   ctx: Context,
   viewer: Viewer,
-  { regionId = viewer.currentRegionId, topic }: ParsedInput<typeof guideRoutes.list>['query'],
-): Promise<Guide[]> {
-  return guidesQuery(ctx, !!topic).execute({ viewerId: viewer.id, regionId: regionOf(regionId).id, topic });
+  query: ParsedInput<typeof guideRoutes.list>['query'],
+): Reading<Page<Guide>> {
+  const { regionId = viewer.currentRegionId, topic } = query;
+  return guideList(ctx, query, { viewerId: viewer.id, regionId: regionOf(regionId).id, topic }, !!topic);
+}
+
+/** Moves a question's helpful mark to a member, or takes it back with null. Scores and the guide list follow. */
+export async function creditHelpfulAnswer(ctx: Context, questionId: string, userId: string | null): Promise<void> {
+  // In the order in which `tellGuides` locks them.
+  for (const id of (await setHelpfulAnswer(ctx, questionId, userId)).sort())
+    await ctx.db
+      .update(guides)
+      .set({ helpfulCount: helpfulCountOf(id) })
+      .where(eq(guides.userId, id));
 }
 
 export async function readGuideTopics(ctx: Context, userId: string): Promise<Topic[]> {
@@ -53,7 +69,7 @@ export function saveGuideTopics(ctx: Context, userId: string, chosen: Topic[]): 
     const offer = { regionId: homeRegionId, topics: TOPICS.filter((topic) => chosen.includes(topic)) };
     await ctx.db
       .insert(guides)
-      .values({ userId, ...offer })
+      .values({ userId, ...offer, helpfulCount: helpfulCountOf(userId) })
       .onConflictDoUpdate({ target: guides.userId, set: offer });
     ctx.live.refresh([userId], ['guides']);
     return offer.topics;
@@ -68,11 +84,14 @@ export async function endOfferElsewhere(ctx: Context, userId: string, homeRegion
     .where(and(eq(guides.userId, userId), ne(guides.regionId, homeRegionId)));
 }
 
-export async function tellGuides(ctx: Context, question: Question): Promise<void> {
+export async function tellGuides(
+  ctx: Context,
+  question: Pick<Question, 'id' | 'authorId' | 'regionId' | 'topic' | 'title'>,
+): Promise<void> {
   const now = ctx.clock.now();
   const max = sql.raw(String(GUIDE_NOTICES.max));
-  // Locking in one order makes questions asked at the same moment take turns at each guide's allowance.
-  const due = ctx.db
+  const hasAllowance = sql`coalesce(${guides.notifiedAt}[${max}] <= ${later(now, -GUIDE_NOTICES.withinMs)}, true)`;
+  const longestUnasked = ctx.db
     .select({ id: guides.userId })
     .from(guides)
     .innerJoin(users, eq(users.id, guides.userId))
@@ -82,15 +101,22 @@ export async function tellGuides(ctx: Context, question: Question): Promise<void
         coversTopic(question.topic),
         ne(guides.userId, question.authorId),
         visibleTo(question.authorId),
-        sql`coalesce(${guides.notifiedAt}[${max}] <= ${later(now, -GUIDE_NOTICES.withinMs)}, true)`,
+        hasAllowance,
       ),
     )
+    .orderBy(sql`${guides.notifiedAt}[1] nulls first`)
+    .limit(GUIDE_NOTICES.guidesEach);
+  // Locking in one order makes questions asked at the same moment take turns at each guide's allowance.
+  const due = ctx.db
+    .select({ id: guides.userId })
+    .from(guides)
+    .where(and(sql`${guides.userId} = any(array${longestUnasked})`, hasAllowance))
     .orderBy(guides.userId)
-    .for('no key update', { of: guides });
+    .for('no key update');
   const told = await ctx.db
     .update(guides)
     .set({ notifiedAt: sql`(${now}::timestamptz || ${guides.notifiedAt})[1:${max}]` })
-    .where(inArray(guides.userId, due))
+    .where(sql`${guides.userId} = any(array${due})`)
     .returning({ id: guides.userId });
   const to = told.map(({ id }) => id);
   await tell(ctx, question, { to, text: NEWS.asked, actorId: question.authorId, about: `question:${question.id}` });

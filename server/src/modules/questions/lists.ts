@@ -1,13 +1,13 @@
 import type { QuestionCard, questionRoutes } from '@hanin/contract/questions';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { excerpt, foldText } from '@hanin/contract/text';
-import { and, desc, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { excerpt } from '@hanin/contract/text';
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
-import { matchesSearch, pairsOf, searchValues } from '../../platform/database/search';
-import { keyset, toPage } from '../../platform/paging';
+import { reading, type Reading } from '../../platform/database/reading';
+import { searchValues } from '../../platform/database/search';
+import { isGiven, pagedList, type SearchPass } from '../../platform/lists';
 import { found } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -18,7 +18,7 @@ import { answers, questions } from './tables';
 export type Card = z.input<typeof QuestionCard>;
 
 const { placeholder } = sql;
-const newestFirst = keyset('desc', questions.createdAt, questions.id);
+
 const EXCERPT_LENGTH = 80;
 
 /** Inside this subquery, `users` is the answer's author. */
@@ -29,7 +29,7 @@ function fromShownAnswers(condition?: SQL): SQL {
 
 const fromHelpfulAnswer = fromShownAnswers(and(eq(answers.id, questions.helpfulAnswerId), sql`${answers.body} <> ''`));
 
-const cardColumns = {
+export const cardColumns = {
   id: questions.id,
   regionId: questions.regionId,
   audience: questions.audience,
@@ -52,91 +52,64 @@ const cardColumns = {
   editedAt: questions.editedAt,
 };
 
-const isListed = and(
-  eq(questions.regionId, placeholder('regionId')),
-  sql`${questions.title} <> ''`,
-  visibleTo(VIEWER, questions.hidden),
-);
+export const inRegion = isGiven(questions.regionId, 'regionId');
+export const isListed = and(sql`${questions.title} <> ''`, visibleTo(VIEWER, questions.hidden));
 
 const FILTERS = {
   audience: eq(questions.audience, placeholder('audience')),
   topic: eq(questions.topic, placeholder('topic')),
   askedAs: eq(questions.standing, placeholder('askedAs')),
-  // An asker's own follow-up is no answer.
-  unanswered: sql`not exists (select ${fromShownAnswers(ne(answers.authorId, questions.authorId))})`,
-  helpful: sql`${questions.helpfulAnswerId} is not null and exists (select ${fromHelpfulAnswer})`,
-  q: matchesSearch(questions),
+  // An asker's own follow-up is no answer. The offset keeps PostgreSQL from reading all answers first.
+  unanswered: sql`not exists (select ${fromShownAnswers(ne(answers.authorId, questions.authorId))} offset 0)`,
+  helpful: sql`${questions.helpfulAnswerId} is not null and exists (select ${fromHelpfulAnswer} offset 0)`,
+
   byOthers: ne(questions.authorId, VIEWER),
-  since: gt(questions.createdAt, placeholder('since')),
+  since: sql`${questions.createdAt} > (select ${placeholder('since')}::timestamptz)`,
 } satisfies Record<string, SQL>;
 
 type Filter = keyof typeof FILTERS;
 
-const listQuery = prepared((db, filters: Filter[]) =>
-  db
-    .select(cardColumns)
-    .from(questions)
-    .innerJoin(users, eq(users.id, questions.authorId))
-    .where(and(isListed, ...filters.map((name) => FILTERS[name]), newestFirst.after))
-    .orderBy(...newestFirst.orderBy)
-    .limit(placeholder('limit')),
-);
+const questionList = pagedList((db, { filters, pass }: { filters: Filter[]; pass?: SearchPass }) => ({
+  select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
+  within: [inRegion, filters.includes('since') && FILTERS.since],
+  where: [...filters.map((name) => FILTERS[name]), isListed],
+  order: ['desc', 'createdAt'],
+  search: { table: questions, pass },
+}));
 
 export type QuestionQuery = ParsedInput<typeof questionRoutes.list>['query'] & { byOthers?: boolean; since?: Date };
 
-export async function listQuestions(ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
-  const regionId = regionOf(query.regionId ?? viewer.currentRegionId).id;
-  const filters = (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]);
-  const rows = await listQuery(ctx, filters).execute(
-    Object.assign({}, query, { viewerId: viewer.id, regionId }, newestFirst.values(query), searchValues(query.q ?? '')),
-  );
-  return toPage(rows, query.limit, (row) => row.createdAt);
-}
-
-const questionQuery = prepared((db) =>
-  db
-    .select(cardColumns)
-    .from(questions)
-    .innerJoin(users, eq(users.id, questions.authorId))
-    .where(
-      and(eq(questions.id, placeholder('id')), or(eq(questions.authorId, VIEWER), visibleTo(VIEWER, questions.hidden))),
-    ),
-);
-
-export async function readQuestion(ctx: Context, viewerId: string, id: string): Promise<Card> {
-  return found((await questionQuery(ctx).execute({ viewerId, id }))[0]);
-}
-
-/** Words that nearly every question has, and that say nothing of its subject. */
-const FILLER =
-  /어떻게|어디\S*|\S?(나요|까요|가요|세요|어요|해요|니다)|[?!.,]|\b(how|what|where|which|is|are|there|can|do|does|an?|the|to|in|for|of|any)\b/gi;
-const SIMILAR = { count: 3, share: 0.3 };
-
-const PAIRS = sql`${placeholder('pairs')}::text[]`;
-/** The first line of the search text is the title. */
-const sharedPairs = sql`(select count(*) from unnest(${PAIRS}) as pair where strpos(split_part(${questions.searchText}, chr(10), 1), pair) > 0)`;
-
-const similarQuery = prepared((db) =>
-  db
-    .select(cardColumns)
-    .from(questions)
-    .innerJoin(users, eq(users.id, questions.authorId))
-    .where(and(isListed, sql`${questions.searchPairs} && ${PAIRS}`, sql`${sharedPairs} >= ${placeholder('enough')}`))
-    .orderBy(desc(sharedPairs), desc(questions.createdAt))
-    .limit(SIMILAR.count),
-);
-
-export function listSimilar(
+/** `q` counts only with a `pass`. */
+export function listQuestions(
   ctx: Context,
   viewer: Viewer,
-  query: ParsedInput<typeof questionRoutes.similar>['query'],
-): Promise<Card[]> {
-  const words = query.title.replace(FILLER, ' ').split(' ');
-  const pairs = [...new Set(words.flatMap((word) => pairsOf(foldText(word))))];
-  return similarQuery(ctx).execute({
-    viewerId: viewer.id,
-    regionId: regionOf(query.regionId ?? viewer.currentRegionId).id,
-    pairs,
-    enough: Math.ceil(pairs.length * SIMILAR.share),
-  });
+  query: QuestionQuery,
+  pass?: SearchPass,
+): Reading<Page<Card>> {
+  const regionId = regionOf(query.regionId ?? viewer.currentRegionId).id;
+  const filters = (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]);
+  const values = Object.assign({}, query, { viewerId: viewer.id, regionId }, pass && searchValues(query.q, regionId));
+  return questionList(ctx, query, values, { filters, pass });
+}
+
+const isReadable = and(
+  eq(questions.id, placeholder('id')),
+  or(eq(questions.authorId, VIEWER), visibleTo(VIEWER, questions.hidden)),
+);
+
+const questionQuery = reading((db) =>
+  db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
+);
+
+export function readQuestion(ctx: Context, viewerId: string, id: string): Reading<Card> {
+  return questionQuery(ctx, { viewerId, id }).map(([question]) => found(question));
+}
+
+const readableQuery = reading((db) =>
+  db.select({ id: questions.id }).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
+);
+
+/** Refuses as `readQuestion` does. */
+export function requireQuestion(ctx: Context, viewerId: string, id: string): Reading<unknown> {
+  return readableQuery(ctx, { viewerId, id }).map(([question]) => found(question));
 }

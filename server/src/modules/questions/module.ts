@@ -1,5 +1,6 @@
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import { DONE } from '@hanin/contract/route';
+import { searchInPasses } from '../../platform/lists';
 import { handle, type Module } from '../../platform/module';
 import { found } from '../../platform/refusal';
 import { findAnswer, listAnswers } from './answer-lists';
@@ -7,13 +8,16 @@ import { answer, deleteAnswer, editAnswer, markHelpful } from './answering';
 import { ask, deleteQuestion, editQuestion } from './asking';
 import { answerContent, questionContent } from './content';
 import { endOfferElsewhere, listGuides, readGuideTopics, saveGuideTopics } from './guides';
-import { listQuestions, listSimilar, readQuestion } from './lists';
+import { listQuestions, readQuestion } from './lists';
 import { eraseWritings, exportWritings } from './member-data';
+import { listSimilar } from './similar';
 
 export const questionsModule: Module = {
   name: 'questions',
   routes: [
-    handle(questionRoutes.list, ({ ctx, viewer, query }) => listQuestions(ctx, viewer, query)),
+    handle(questionRoutes.list, ({ ctx, viewer, query }) =>
+      searchInPasses(query.q, (pass) => listQuestions(ctx, viewer, query, pass)),
+    ),
     handle(questionRoutes.similar, async ({ ctx, viewer, query }) => ({
       items: await listSimilar(ctx, viewer, query),
       nextCursor: null,
@@ -42,10 +46,7 @@ export const questionsModule: Module = {
       return found(await findAnswer(ctx, viewer.id, params.id));
     }),
     handle(answerRoutes.remove, ({ ctx, viewer, params }) => deleteAnswer(ctx, viewer.id, params.id).then(() => DONE)),
-    handle(guideRoutes.list, async ({ ctx, viewer, query }) => ({
-      items: await listGuides(ctx, viewer, query),
-      nextCursor: null,
-    })),
+    handle(guideRoutes.list, ({ ctx, viewer, query }) => listGuides(ctx, viewer, query)),
     handle(guideRoutes.mine, async ({ ctx, viewer }) => ({ topics: await readGuideTopics(ctx, viewer.id) })),
     handle(guideRoutes.save, async ({ ctx, viewer, body }) => ({
       topics: await saveGuideTopics(ctx, viewer.id, body.topics),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { memberRoutes } from '@hanin/contract/members';
-import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
+import { answerRoutes, GUIDE_NOTICES, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
 import { inboxTexts } from '../../testing/notifications';
@@ -204,6 +204,26 @@ test('guides are listed by helpful answers, hear of three questions a day, and s
 
   await quiet.call(memberRoutes.update, { body: { homeRegionId: 'fr-paris' } });
   expect(await listed()).toEqual([[helper.id, 1]]);
+});
+
+test('in a city of many guides, the list pages and each question goes to those asked longest ago', async () => {
+  const regionId = 'jp-tokyo';
+  const asker = await planner(regionId);
+  const locals = await Promise.all(Array.from({ length: 32 }, () => server.member({ homeRegionId: regionId })));
+  for (const local of locals) await local.call(guideRoutes.save, { body: { topics: ['visa'] } });
+  const told = async () => (await Promise.all(locals.map(inboxTexts))).map((texts) => texts.length);
+  const question = await askQuestion(asker, { regionId });
+  expect((await told()).filter(Boolean)).toHaveLength(GUIDE_NOTICES.guidesEach);
+  await askQuestion(asker, { regionId });
+  expect(await told()).not.toContain(0);
+
+  await markHelpful(asker, await answerQuestion(locals[3], question));
+  await markHelpful(asker, await answerQuestion(locals[7], question));
+  const first = await asker.call(guideRoutes.list, { query: {} });
+  const second = await asker.call(guideRoutes.list, { query: { cursor: first.nextCursor } });
+  const listed = [...first.items, ...second.items];
+  expect(listed.map(({ id }) => id).sort()).toEqual(locals.map(({ id }) => id).sort());
+  expect(listed.slice(0, 2)).toMatchObject([{ id: locals[7].id, helpfulCount: 1 }, { helpfulCount: 0 }]);
 });
 
 test("erasing a member's words keeps others' answers and scores", async () => {

@@ -1,8 +1,9 @@
 import { STANDINGS } from '@hanin/contract/members';
 import { QUESTION_AUDIENCES, TOPICS } from '@hanin/contract/questions';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { searchColumns, searchIndex } from '../../platform/database/search';
 import { users } from '../members/tables';
 
 const writingColumns = {
@@ -30,8 +31,7 @@ export const questions = pgTable(
     title: text().notNull(),
     photoUrl: text(),
     helpfulAnswerId: uuid().references((): AnyPgColumn => answers.id, { onDelete: 'set null' }),
-    searchText: text().notNull(),
-    searchPairs: text().array().notNull(),
+    ...searchColumns,
   },
   (table) => [
     index('questions_by_region').on(table.regionId, table.createdAt, table.id),
@@ -39,7 +39,7 @@ export const questions = pgTable(
     index('questions_by_helpful_answer')
       .on(table.helpfulAnswerId)
       .where(sql`${table.helpfulAnswerId} is not null`),
-    index('questions_search').using('gin', table.searchPairs),
+    searchIndex('questions_search', table),
     check('questions_audience', oneOf(table.audience, QUESTION_AUDIENCES)),
     check('questions_topic', oneOf(table.topic, TOPICS)),
     check('questions_standing', oneOf(table.standing, STANDINGS)),
@@ -71,8 +71,13 @@ export const guides = pgTable(
       .references(() => users.id),
     regionId: text().notNull(),
     topics: text({ enum: TOPICS }).array().notNull(),
+    /** A copy of the member's count of helpful answers, by which the list is ordered. */
+    helpfulCount: integer().notNull().default(0),
     /** When the latest few notices were sent, newest first. */
     notifiedAt: instant().array().notNull().default([]),
   },
-  (table) => [index('guides_by_region').on(table.regionId)],
+  (table) => [
+    index('guides_most_helpful').on(table.regionId, table.helpfulCount, table.userId),
+    index('guides_longest_unasked').on(table.regionId, sql`(${table.notifiedAt}[1]) nulls first`),
+  ],
 );

@@ -2,15 +2,16 @@ import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
 import type { Page } from '@hanin/contract/route';
 import { trustErrors, type NewRating, type Review } from '@hanin/contract/trust';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { ContentKind } from '../../platform/content';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
-import { keyset, toPage } from '../../platform/paging';
+import { together } from '../../platform/database/reading';
+import { isGiven, pagedList } from '../../platform/lists';
+import { type Paging } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
-import { readProfile } from '../members/queries';
+import { requireProfile } from '../members/queries';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { notify } from '../notifications/notify';
@@ -18,7 +19,7 @@ import { recomputeScores } from './scores';
 import { findOwnSession, isOpen } from './sessions';
 import { pastSessions, ratings } from './tables';
 
-const RATED: Localized = { ko: '‘{title}’ 모임에 새 평가가 달렸어요.', en: '“{title}” got a new rating.' };
+const RATED: Localized = { ko: '‘{title}’ 모임에 새 평가가 달렸어요', en: '“{title}” got a new rating' };
 
 type Rating = typeof ratings.$inferSelect;
 
@@ -55,10 +56,8 @@ export function rateHost(ctx: Context, raterId: string, input: NewRating): Promi
   });
 }
 
-const newestFirst = keyset('desc', ratings.createdAt, ratings.id);
-
-const reviewsQuery = prepared((db) =>
-  db
+const reviews = pagedList((db) => ({
+  select: db
     .select({
       id: ratings.id,
       stars: ratings.stars,
@@ -68,28 +67,20 @@ const reviewsQuery = prepared((db) =>
     })
     .from(ratings)
     .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))
-    .innerJoin(users, eq(users.id, ratings.raterId))
-    .where(
-      and(
-        eq(ratings.hostId, sql.placeholder('hostId')),
-        isNotNull(ratings.comment),
-        visibleTo(VIEWER, ratings.hidden),
-        newestFirst.after,
-      ),
-    )
-    .orderBy(...newestFirst.orderBy)
-    .limit(sql.placeholder('limit')),
-);
+    .innerJoin(users, eq(users.id, ratings.raterId)),
+  within: [isGiven(ratings.hostId, 'hostId')],
+  where: [isNotNull(ratings.comment), visibleTo(VIEWER, ratings.hidden)],
+  order: ['desc', 'createdAt'],
+}));
 
 export async function listReviews(
   ctx: Context,
   viewerId: string,
-  { hostId = viewerId, ...query }: { hostId?: string; cursor?: string; limit: number },
+  query: Paging & { hostId?: string },
 ): Promise<Page<z.input<typeof Review>>> {
-  // Reviews are part of the profile: whoever may not see that gets the same answer.
-  await readProfile(ctx, viewerId, hostId);
-  const rows = await reviewsQuery(ctx).execute({ viewerId, hostId, ...newestFirst.values(query) });
-  return toPage(rows, query.limit, (row) => row.createdAt);
+  const { hostId = viewerId } = query;
+  const profile = requireProfile(ctx, viewerId, hostId);
+  return (await together(ctx, { profile, page: reviews(ctx, query, { viewerId, hostId }) })).page;
 }
 
 export const ratingContent: ContentKind = {

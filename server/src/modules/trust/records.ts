@@ -34,8 +34,8 @@ export function recordSessionEnd(ctx: Context, { sessionId, attendeeIds, ...sess
   });
 }
 
-/** Moves a question's one helpful mark to a member, or takes it back with null. */
-export function setHelpfulAnswer(ctx: Context, questionId: string, userId: string | null): Promise<void> {
+/** Moves a question's one helpful mark to a member, or takes it back with null. Returns whose counts changed. */
+export function setHelpfulAnswer(ctx: Context, questionId: string, userId: string | null): Promise<string[]> {
   return ctx.transaction(async () => {
     // The empty update locks the row and tells who had the mark.
     const before = only(
@@ -45,12 +45,11 @@ export function setHelpfulAnswer(ctx: Context, questionId: string, userId: strin
         .onConflictDoUpdate({ target: helpfulAnswers.questionId, set: { questionId } })
         .returning(),
     );
-    if (before.userId === userId) return;
+    if (before.userId === userId) return [];
     await ctx.db.update(helpfulAnswers).set({ userId }).where(eq(helpfulAnswers.questionId, questionId));
-    await recomputeScores(
-      ctx,
-      [before.userId, userId].filter((id) => id !== null),
-    );
+    const changed = [before.userId, userId].filter((id) => id !== null);
+    await recomputeScores(ctx, changed);
+    return changed;
   });
 }
 

@@ -1,27 +1,38 @@
 import { perServer, type Context } from '../context';
 import type { Db } from './database';
-import { readRowsQuickly, type ResultShape } from './row-reader';
+import { rowReader, type ResultShape } from './row-reader';
 
 let statements = 0;
 
+export const newStatementName = (): string => `s${(statements += 1)}`;
+
+/** Makes a value once for each server and shape. */
+export function perShape<Value, Shape>(make: (db: Db, shape: Shape) => Value): (ctx: Context, shape: Shape) => Value {
+  const valuesOf = perServer(() => new Map<string, Value>());
+  return (ctx, shape) => {
+    const byShape = valuesOf(ctx);
+    const key = JSON.stringify(shape) ?? '';
+    let value = byShape.get(key);
+    if (!value) byShape.set(key, (value = make(ctx.db, shape)));
+    return value;
+  };
+}
+
 /**
- * A query that is built and planned once, for paths that run often. Values come in as
- * `sql.placeholder`s. A query with optional filters takes a `shape` that says which are present;
- * each shape becomes its own statement.
+ * A statement that is built and planned once, for paths that run often. Values come in as
+ * `sql.placeholder`s. A statement with optional filters takes a `shape` that says which are present;
+ * each shape becomes its own statement. Lists use `reading` instead.
  */
 export function prepared<Statement, Shape = void>(
   build: (db: Db, shape: Shape) => { prepare(name: string): Statement },
 ): (ctx: Context, shape: Shape) => Statement {
-  const statementsOf = perServer(() => new Map<string, Statement>());
-  return (ctx, shape) => {
-    const byShape = statementsOf(ctx);
-    const key = JSON.stringify(shape) ?? '';
-    let statement = byShape.get(key);
-    if (!statement) {
-      statement = build(ctx.db, shape).prepare(`s${(statements += 1)}`);
-      readRowsQuickly(statement as ResultShape);
-      byShape.set(key, statement);
+  return perShape((db, shape) => {
+    const statement = build(db, shape).prepare(newStatementName());
+    const result = statement as ResultShape;
+    if (result.fields) {
+      const read = rowReader(result, (index) => index);
+      result.customResultMapper = (rows) => rows.map(read);
     }
     return statement;
-  };
+  });
 }

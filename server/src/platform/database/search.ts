@@ -1,11 +1,19 @@
 import { foldText } from '@hanin/contract/text';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { index, text, type IndexBuilder, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
-// Trigram indexes cannot serve two-syllable words such as 등산. A searchable table instead has
-// `searchText: text()` and `searchPairs: text().array()`, with a GIN index on the second.
+// Trigram indexes cannot serve two-syllable words such as 등산, so a row stores its pairs of characters.
 
-function wordsOf(text: string): string[] {
-  return text.split(/\s+/).map(foldText).filter(Boolean);
+export const searchColumns = { searchText: text().notNull(), searchPairs: text().array().notNull() };
+
+type SearchColumns = Record<'id' | 'regionId' | keyof typeof searchColumns, PgColumn>;
+export type Searchable = PgTable & SearchColumns;
+
+/** The region counts as one more pair, so that a word costs nothing for being common elsewhere. */
+export const searchKeys = (table: SearchColumns): SQL => sql`(${table.searchPairs} || ${table.regionId})`;
+
+export function searchIndex(name: string, table: SearchColumns): IndexBuilder {
+  return index(name).using('gin', searchKeys(table)).with({ fastupdate: false });
 }
 
 /** Every two neighbouring characters of a folded text, once each. */
@@ -20,15 +28,21 @@ export function searchFields(...texts: string[]): { searchText: string; searchPa
   return { searchText: folded.join('\n'), searchPairs: [...new Set(folded.flatMap(pairsOf))] };
 }
 
-/** Rows that hold every word of the query. It takes `searchValues` as placeholders. */
-export function matchesSearch(table: { searchText: SQLWrapper; searchPairs: SQLWrapper }): SQL {
-  return sql`(${table.searchPairs} @> ${sql.placeholder('searchPairs')}::text[] and ${table.searchText} like all (${sql.placeholder('searchPatterns')}::text[]))`;
+/** The row holds every word of `searchValues`. */
+export function hasWords(table: Searchable): SQL {
+  return sql`${table.searchText} like all (${sql.placeholder('searchPatterns')}::text[])`;
 }
 
-export function searchValues(query: string): { searchPairs: string[]; searchPatterns: string[] } {
-  const words = wordsOf(query);
+/** The same rows as `hasWords`, found through the search index. */
+export function inSearchIndex(table: Searchable, indexedIf?: SQL): SQL {
+  const hasKeys = sql`${searchKeys(table)} @> (select ${sql.placeholder('searchKeys')}::text[])`;
+  return sql`${table.id} = any(array(select ${table.id} from ${table} where ${and(hasKeys, indexedIf, hasWords(table))}))`;
+}
+
+export function searchValues(query = '', regionId?: string): { searchKeys: string[]; searchPatterns: string[] } {
+  const words = query.split(/\s+/).map(foldText).filter(Boolean);
   return {
-    searchPairs: words.flatMap(pairsOf),
+    searchKeys: words.flatMap(pairsOf).concat(regionId ?? []),
     searchPatterns: words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
   };
 }
