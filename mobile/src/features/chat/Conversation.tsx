@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import { BottomBar, Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { Text } from '@/components/Text';
 import { confirmBlock } from '@/features/blocks/block';
 import { MeetingPoint } from '@/features/meetups/MeetingPoint';
@@ -124,7 +124,7 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
         onMenu={(message) =>
           openMessageMenu(message, myId, () => setReplyTo({ roomId: message.roomId, seq: message.seq }))
         }
-        empty={isNew ? <EmptyState icon="chatbubble-ellipses-outline" title={t('empty')} hint={hint} /> : undefined}
+        empty={isNew ? <Blank icon="chatbubble-ellipses-outline" title={t('empty')} hint={hint} /> : undefined}
       />
     </Screen>
   );

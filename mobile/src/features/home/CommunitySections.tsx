@@ -4,7 +4,7 @@ import { excerpt } from '@hanin/contract/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/Stack';
-import { Notice } from '@/components/Tag';
+import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
 import { ListingTile } from '@/features/listings/ListingTile';
 import { ArticleTile } from '@/features/magazine/ArticleTile';
@@ -15,7 +15,7 @@ import { useNow } from '@/lib/useNow';
 import { Preview } from './Preview';
 import { homeStrings } from './strings';
 
-const URGENT_LENGTH = 60;
+const URGENT_LENGTH = 40;
 
 /** A saved copy of Home can outlive its posts. */
 function useLivePosts(home: Home, urgent: boolean): QuickPost[] {

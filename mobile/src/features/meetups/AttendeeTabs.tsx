@@ -2,7 +2,7 @@ import { attendanceRoutes } from '@hanin/contract/attendances';
 import type { MeetupDetail } from '@hanin/contract/meetups';
 import { useState, type ReactElement } from 'react';
 import { Segments } from '@/components/Segments';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -56,7 +56,7 @@ export function AttendeeTabs({ meetup }: { meetup: MeetupDetail }): ReactElement
       <PagedList
         query={attendees}
         renderItem={(attendee) => <AttendeeTile attendee={attendee} meetup={meetup} />}
-        empty={<EmptyState icon="people-outline" title={t(`${state}Empty`)} {...invitation} />}
+        empty={<Blank icon="people-outline" title={t(`${state}Empty`)} {...invitation} />}
       />
     </>
   );

@@ -127,7 +127,7 @@ export function AttendeeTile({ attendee, meetup }: Props): ReactElement {
       {!!attendee.note && (
         <Column>
           {!!meetup.joinQuestion && (
-            <Text as="detail" tone="muted">
+            <Text as="detail" tone="muted" numberOfLines={2}>
               {meetup.joinQuestion}
             </Text>
           )}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
-import { PhotoStrip } from '@/features/media/Photo';
+import { PhotoStrip } from '@/features/media/PhotoStrip';
 import { useNameOf } from '@/features/members/strings';
 import { useSafetyNames } from '@/features/safety/strings';
 import { useDates } from '@/i18n/dates';

@@ -4,10 +4,10 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/form/Input';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
-import { Notice } from '@/components/Tag';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { roughPosition } from '@/services/location';
 import { useNamer, useRegions } from './regions';
@@ -86,7 +86,7 @@ export function RegionSheet({ title, value, first = [], barred, onPick, onClose 
               initialNumToRender={14}
               windowSize={5}
               keyboardShouldPersistTaps="handled"
-              ListEmptyComponent={<EmptyState icon="search-outline" title={t('none')} hint={t('noneHint')} />}
+              ListEmptyComponent={<Blank icon="search-outline" title={t('none')} hint={t('noneHint')} />}
               renderItem={({ item }) => (
                 <ListRow
                   label={named(item).name}

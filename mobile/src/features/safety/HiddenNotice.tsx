@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/Tag';
+import { Notice } from '@/components/Notice';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({

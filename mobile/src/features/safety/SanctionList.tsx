@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextSheet } from '@/components/form/TextSheet';
 import { Row } from '@/components/layout/Stack';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -83,7 +83,7 @@ export function SanctionList(): ReactElement {
         />
       }
       renderItem={(sanction) => <SanctionTile sanction={sanction} />}
-      empty={<EmptyState icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
+      empty={<Blank icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
     />
   );
 }

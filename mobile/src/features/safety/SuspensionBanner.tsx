@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Notice } from '@/components/Tag';
+import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
 import { MeContext } from '@/features/members/me';
 import { useDates } from '@/i18n/dates';

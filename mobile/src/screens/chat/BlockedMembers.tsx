@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
 import { toast } from '@/components/overlays/store';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Text } from '@/components/Text';
 import { announceBlock } from '@/features/blocks/block-changes';
@@ -65,7 +65,7 @@ export function BlockedMembers(): ReactElement {
       <PagedList
         query={usePagedApi(blockRoutes.list, { query: {} })}
         renderItem={(member) => <BlockedRow member={member} />}
-        empty={<EmptyState icon="ban-outline" title={t('empty')} hint={t('emptyHint')} />}
+        empty={<Blank icon="ban-outline" title={t('empty')} hint={t('emptyHint')} />}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { FirstMessageRow, useAwaitedPeers } from '@/features/chat/FirstMessages';
 import { RoomRow } from '@/features/chat/RoomRow';
@@ -24,7 +24,7 @@ export function Chats(): ReactElement {
   const tMeetup = useStrings(meetupStrings);
   const awaited = useAwaitedPeers();
   const empty = (
-    <EmptyState
+    <Blank
       icon="chatbubbles-outline"
       title={t('empty')}
       hint={t('emptyHint')}

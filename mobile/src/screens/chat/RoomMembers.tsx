@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
 import { MenuButton } from '@/components/overlays/MenuButton';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -58,7 +58,7 @@ export function RoomMembers(): ReactElement {
     <Screen header={<TopBar title={useStrings(chatStrings)('members')} />}>
       <PagedList
         query={usePagedApi(chatRoutes.members, { params: { id }, query: { limit: 50 } })}
-        empty={<EmptyState icon="people-outline" title={t('empty')} />}
+        empty={<Blank icon="people-outline" title={t('empty')} />}
         renderItem={(member) => (
           <MemberLine
             member={member}

@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
-import { useSearch } from '@/components/form/useSearch';
+import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Text } from '@/components/Text';
 import { FilterBar, type Filters } from '@/features/meetups/FilterBar';
@@ -43,14 +43,14 @@ export function Meetups(): ReactElement {
   const regionId = useMe().currentRegionId;
   const region = useRegion(regionId);
   const [filters, setFilters] = useState<Filters>({});
-  const { q, ...search } = useSearch(t('searchHint'));
+  const { q, ...search } = useHeaderSearch(t('searchHint'));
   const meetups = usePagedApi(meetupRoutes.list, { query: { regionId, q, ...filters } });
   useRefetchOnReturn(meetups);
 
   const isFiltered = Object.values(filters).some(Boolean);
   const isNarrowed = isFiltered || !!q;
   const empty = (
-    <EmptyState
+    <Blank
       icon="people-outline"
       title={t(isNarrowed ? 'noMatch' : 'empty')}
       hint={t(isNarrowed ? 'noMatchHint' : 'emptyHint')}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Segments } from '@/components/Segments';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { MeetupTile } from '@/features/meetups/MeetupTile';
 import { meetupStrings } from '@/features/meetups/strings';
@@ -36,9 +36,7 @@ export function MyMeetups(): ReactElement {
       <PagedList
         query={meetups}
         renderItem={(meetup) => <MeetupTile meetup={meetup} />}
-        empty={
-          <EmptyState icon="people-outline" title={t(`${role}Empty`)} action={role === 'hosting' ? create : browse} />
-        }
+        empty={<Blank icon="people-outline" title={t(`${role}Empty`)} action={role === 'hosting' ? create : browse} />}
       />
     </Screen>
   );

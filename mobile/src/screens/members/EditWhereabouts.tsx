@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Notice } from '@/components/Tag';
+import { Notice } from '@/components/Notice';
 import { WhereaboutsFields } from '@/features/auth/WhereaboutsFields';
 import { adoptMe } from '@/features/members/adopt-me';
 import { useMe } from '@/features/members/me';

@@ -9,7 +9,7 @@ import { Chip, ChipStrip } from '@/components/Chip';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Segments } from '@/components/Segments';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Text } from '@/components/Text';
 import { CaseHeading } from '@/features/moderation/CaseHeading';
@@ -66,7 +66,7 @@ export function ModerationQueue(): ReactElement {
       </ChipStrip>
       <PagedList
         query={cases}
-        empty={<EmptyState icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
+        empty={<Blank icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
         renderItem={(item) => (
           <Card onPress={() => router.push(`/moderation/${item.id}`)}>
             <CaseHeading item={item} />

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -35,7 +35,7 @@ export function MyReports(): ReactElement {
     <Screen header={<TopBar title={t('title')} />}>
       <PagedList
         query={usePagedApi(safetyRoutes.myReports, { query: {} })}
-        empty={<EmptyState icon="flag-outline" title={t('empty')} hint={t('emptyHint')} />}
+        empty={<Blank icon="flag-outline" title={t('empty')} hint={t('emptyHint')} />}
         renderItem={({ targetType, reason, state, createdAt }) => (
           <Card>
             <Row>

@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { toast } from '@/components/overlays/store';
-import { EmptyState } from '@/components/state/EmptyState';
+import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
 import { SessionHeading } from '@/features/trust/SessionHeading';
 import { StarsField } from '@/features/trust/Stars';
@@ -76,7 +76,7 @@ export function RateHost(): ReactElement {
     <Screen header={<TopBar modal title={t('title')} />}>
       <Loaded query={query}>
         {({ stars }) => (
-          <EmptyState
+          <Blank
             icon="star-outline"
             title={trustErrors[stars === null ? 'rating_closed' : 'already_rated'][language]}
             action={{ label: common('back'), onPress: goBack }}
