@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../platform/context';
 import { WEB_APP_DIR } from '../../platform/paths';
 import { PUBLIC_READ_RATE } from '../../platform/rate-limit';
+import { found } from '../../platform/refusal';
 import { users } from '../members/tables';
 import { visibleTo } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
@@ -43,9 +44,9 @@ export async function previewTags(ctx: Context, id: string): Promise<string | un
 export function serveSharePages(http: FastifyInstance, ctx: Context): void {
   http.get<{ Params: { id: string } }>('/meetups/:id', { schema: { hide: true } }, async ({ ip, params }, reply) => {
     await ctx.limiter.consume(PUBLIC_READ_RATE, ip);
-    const tags = await previewTags(ctx, params.id);
-    if (!tags) return reply.callNotFound();
-    const page = await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8');
+    const tags = (await previewTags(ctx, params.id)) ?? '';
+    // `npm run phone` serves without a web build.
+    const page = found(await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8').catch(() => null));
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
