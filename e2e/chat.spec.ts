@@ -305,6 +305,15 @@ test.describe('a long room', () => {
     });
   }
 
+  test('shows the new-messages line between two messages taller than the screen', async ({ server, open }) => {
+    const [me, other] = [await chatter(server), await chatter(server)];
+    const { roomId } = await me.say({ toUserId: other.id }, '질문\n'.repeat(60));
+    await other.say({ roomId }, '대답\n'.repeat(60));
+    const page = await open(me, `/rooms/${roomId}`);
+    await expect(text(page, '여기부터 새 메시지')).toBeInViewport();
+    await snap(page, 'unread-tall');
+  });
+
   test('that the device already holds opens at its new messages too', async ({ server, open }) => {
     const { page, other, roomId } = await longRoom({ server, open });
     await button(page, '뒤로').click();

@@ -1,9 +1,15 @@
 import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
 import { hostMeetup, joinMeetup, PLACE } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 import { fromMenu, placeMap } from './support/meetups';
 import { signUpAsResident } from './support/onboarding';
+
+async function calendarLines(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), fromMenu(page, '캘린더에 추가')]);
+  return (await readFile(await download.path(), 'utf8')).split('\r\n');
+}
 
 test('search, "has spots" and "for me" narrow the list', async ({ server, open }) => {
   const host = await server.member({ nickname: '도윤' });
@@ -61,17 +67,14 @@ test('a shared link has a preview without the place or people, and survives sign
   await signUpAsResident(page, 'new@example.com', '새내기');
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await expect(button(page, '참가하기')).toBeVisible();
+  await expect(page).toHaveURL(link);
 });
 
 test('the calendar file keeps the title as text, and has the place only for an attendee', async ({ server, open }) => {
   const meetup = await hostMeetup(await server.member(), { title: '러닝; 그리고 커피, 빵', durationMin: 90 });
   const page = await open(await server.member(), `/meetups/${meetup.id}`);
-  async function calendarLines() {
-    const [download] = await Promise.all([page.waitForEvent('download'), fromMenu(page, '캘린더에 추가')]);
-    return (await readFile(await download.path(), 'utf8')).split('\r\n');
-  }
 
-  const asStranger = await calendarLines();
+  const asStranger = await calendarLines(page);
   expect(asStranger).toEqual(
     expect.arrayContaining(['SUMMARY:러닝\\; 그리고 커피\\, 빵', 'DTSTART:20270109T180000Z', 'DURATION:PT90M']),
   );
@@ -80,7 +83,15 @@ test('the calendar file keeps the title as text, and has the place only for an a
   await expect(field(page, '메시지 보내기')).toBeVisible();
   await button(page, '뒤로').click();
   await expect(button(page, '채팅 열기')).toBeVisible();
-  expect(await calendarLines()).toContain(`LOCATION:${PLACE.placeName}`);
+  expect(await calendarLines(page)).toContain(`LOCATION:${PLACE.placeName}`);
+});
+
+test("a weekly group's calendar entry repeats on its region's clock", async ({ server, open }) => {
+  const meetup = await hostMeetup(await server.member(), { type: 'recurring' });
+  const page = await open(await server.member(), `/meetups/${meetup.id}`, { timezoneId: 'Asia/Seoul' });
+  expect(await calendarLines(page)).toEqual(
+    expect.arrayContaining(['RRULE:FREQ=WEEKLY', 'DTSTART;TZID=Europe/Berlin:20270109T190000']),
+  );
 });
 
 test('a tap on a map that is partly off screen drops the pin under the finger', async ({ server, open }) => {

@@ -75,6 +75,11 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
   const isEmpty = useStore(client.outbox.store, (entries) => rows.length === 0 && !entries.some(isFor(roomId, peerId)));
   if (isEmpty && empty) return empty;
 
+  // While seeking, this keeps a little of what was read in view above the first unread message.
+  const headroom = (
+    <View style={styles.headroom}>{isLoading && <ActivityIndicator aria-label={tCommon('loading')} />}</View>
+  );
+
   function seek(): void {
     if (!opening.isSeeking) return;
     list.current?.scrollToOffset({ offset: PAST_THE_END, animated: false });
@@ -106,9 +111,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
           />
         )}
         ListHeaderComponent={<Unsent roomId={roomId} peerId={peerId} onAdded={() => heldAt !== undefined && jump()} />}
-        ListFooterComponent={
-          isLoading ? <ActivityIndicator aria-label={tCommon('loading')} style={styles.loading} /> : null
-        }
+        ListFooterComponent={isLoading || opening.isSeeking ? headroom : null}
         initialNumToRender={Math.max(FIRST_ROWS, opening.span ?? 0)}
         windowSize={5}
         scrollEventThrottle={50}
@@ -134,7 +137,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
-  loading: { padding: space.section },
+  headroom: { height: 2 * space.section, justifyContent: 'center' },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.md },
   jump: {
     position: 'absolute',

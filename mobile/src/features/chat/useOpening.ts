@@ -7,7 +7,7 @@ import type { Timeline } from './timeline';
 const MOST_UNREAD = 200;
 
 interface Opening {
-  /** How many rows, from the latest, reach back to the first unread message and one before it. */
+  /** How many rows, from the latest, reach back to the first unread message. */
   span: number | undefined;
   /** Until this is false, the list holds only those rows, so that its far end is the place to open at. */
   isSeeking: boolean;
@@ -34,6 +34,6 @@ export function useOpening(
   }, [timelines, roomId, isShort, oldest]);
 
   const index = isCaughtUp && !isShort ? rows.findIndex(({ isFirstUnread }) => isFirstUnread) : -1;
-  const span = settled ? settled.span : index < 0 ? undefined : index + 2;
+  const span = settled ? settled.span : index < 0 ? undefined : index + 1;
   return { span, isSeeking: !settled && span !== undefined, settle: () => setSettled(settled ?? { span }) };
 }

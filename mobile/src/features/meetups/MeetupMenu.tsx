@@ -64,6 +64,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
         onPress: () =>
           void addToCalendar({
             ...meetup,
+            weekly: meetup.type === 'recurring',
             location: meetup.place?.name,
             url,
           }).catch(() => toast(t('noCalendar'))),

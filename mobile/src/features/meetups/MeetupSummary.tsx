@@ -11,6 +11,7 @@ import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useKindOf } from './kind';
+import { isRunning } from './state';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
@@ -28,6 +29,7 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
   const dates = useDates();
   const region = useRegion(meetup.regionId);
   const { place, capacity } = meetup;
+  const isLocked = !meetup.chatId && isRunning(meetup);
   const there = wallClock(meetup.startAt, meetup.timeZone);
   const here = wallClock(meetup.startAt, DEVICE_ZONE);
   const ownTime = here.slice(0, 10) === there.slice(0, 10) ? dates.time(here) : dates.dayTime(here);
@@ -72,12 +74,14 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
       {region && (
         <PlaceMap label={t(place ? 'place' : 'area')} city={region} area={meetup.area} pin={place ?? undefined} />
       )}
-      <Row>
-        <Icon name={place ? 'location' : 'lock-closed-outline'} size={16} tone={place ? 'accent' : 'muted'} />
-        <Text fill selectable as={place ? 'label' : 'detail'} tone={place ? 'text' : 'muted'}>
-          {place?.name ?? t('locked')}
-        </Text>
-      </Row>
+      {(place || isLocked) && (
+        <Row>
+          <Icon name={place ? 'location' : 'lock-closed-outline'} size={16} tone={place ? 'accent' : 'muted'} />
+          <Text fill selectable as={place ? 'label' : 'detail'} tone={place ? 'text' : 'muted'}>
+            {place?.name ?? t('locked')}
+          </Text>
+        </Row>
+      )}
     </Column>
   );
 }

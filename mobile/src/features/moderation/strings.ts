@@ -11,7 +11,7 @@ export const moderationStrings = defineStrings({
   reversed: ['되돌림', 'Reversed'],
   dismiss: ['기각', 'Dismiss'],
   hide: ['내용 숨기기', 'Hide content'],
-  suspend: ['7일 정지', 'Suspend 7 days'],
+  suspend: ['7일 정지', 'Suspend'],
   ban: ['영구 정지', 'Ban'],
   uphold: ['조치 유지', 'Uphold'],
   reverse: ['되돌리기', 'Reverse'],

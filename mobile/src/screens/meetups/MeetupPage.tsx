@@ -2,19 +2,15 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
-import { Section } from '@/components/layout/Section';
 import { Divider } from '@/components/layout/Stack';
 import { TopBar } from '@/components/layout/TopBar';
 import { Notice } from '@/components/Notice';
 import { Loaded, shownData } from '@/components/state/Loaded';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { PhotoStrip } from '@/features/media/PhotoStrip';
 import { JoinBar } from '@/features/meetups/JoinBar';
 import { MeetupMenu } from '@/features/meetups/MeetupMenu';
+import { MeetupParticulars } from '@/features/meetups/MeetupParticulars';
 import { MeetupSummary } from '@/features/meetups/MeetupSummary';
-import { Sessions } from '@/features/meetups/Sessions';
-import { meetupStrings } from '@/features/meetups/strings';
 import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
 import { AfterSession } from '@/features/trust/AfterSession';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -22,7 +18,6 @@ import { useApi } from '@/lib/queries';
 
 const strings = defineStrings({
   host: ['호스트', 'Host'],
-  attendees: ['함께하는 사람', 'Who is coming'],
   underReview: [
     '신고로 숨겨진 모임이에요. 목록에 나오지 않고 새 참가자도 받지 않아요.',
     'This meetup was hidden after reports. It is off the lists and takes no one new.',
@@ -33,7 +28,6 @@ const strings = defineStrings({
 
 export function MeetupPage(): ReactElement {
   const t = useStrings(strings);
-  const tMeetup = useStrings(meetupStrings);
   const summaryOf = useTrustSummary();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(meetupRoutes.detail, { params: { id } });
@@ -67,20 +61,7 @@ export function MeetupPage(): ReactElement {
               }
             />
             <Divider />
-            {!!meetup.description && <Text selectable>{meetup.description}</Text>}
-            <PhotoStrip urls={meetup.photoUrls} />
-            {meetup.type === 'recurring' && <Sessions meetup={meetup} />}
-            {meetup.attendees.length > 0 && (
-              <Section title={t('attendees')}>
-                {meetup.attendees.map((member) => (
-                  <MemberLine
-                    key={member.id}
-                    member={member}
-                    end={member.skipping && <Tag label={tMeetup('skipping')} />}
-                  />
-                ))}
-              </Section>
-            )}
+            <MeetupParticulars meetup={meetup} />
           </Body>
         )}
       </Loaded>
