@@ -31,7 +31,7 @@ const WHO: [RegExp, Member][] = [
   [/^moderation/, 'moderator'],
   [/^articles($|.*(new|edit)$)/, 'editor'],
   [/^questions.*edit$|^whereabouts/, 'planner'],
-  [/rate$/, 'traveller'],
+  [/rate$|^users/, 'traveller'],
 ];
 
 const NEEDS_NO_ANSWER =

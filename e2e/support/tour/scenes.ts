@@ -38,6 +38,6 @@ export async function emptyScene(server: TestServer): Promise<Scene> {
     moderator: await server.member({ nickname: '도윤', role: 'moderator' }),
   };
   const gone = ['meetups', 'sessions', 'rooms', 'questions', 'listings', 'articles', 'quick-posts', 'moderation'];
-  const ids = { ...Object.fromEntries(gone.map((kind) => [kind, randomUUID()])), users: cast.traveller.id };
+  const ids = { ...Object.fromEntries(gone.map((kind) => [kind, randomUUID()])), users: cast.resident.id };
   return { cast, ids, stranger: cast.traveller.id };
 }

@@ -30,5 +30,3 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
 });
-
-export { Notice } from './Notice';

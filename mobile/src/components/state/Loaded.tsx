@@ -28,12 +28,12 @@ function retry(query: Query<unknown>): void {
 }
 
 /** Why a query has nothing to show: it is loading, offline, failed or refused. */
-export function Waiting({ query }: { query: Query<unknown> }): ReactElement {
+export function Waiting({ query, bare }: { query: Query<unknown>; bare?: boolean }): ReactElement {
   const t = useStrings(commonStrings);
   const { error, isPaused } = query;
   if (isWithheld(error))
     return <Blank icon="eye-off-outline" title={messageOf(error)} action={{ label: t('back'), onPress: goBack }} />;
-  if (!error && !isPaused) return <Skeleton />;
+  if (!error && !isPaused) return <Skeleton bare={bare} />;
   return (
     <Blank
       icon={!error || error instanceof NetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}

@@ -58,17 +58,10 @@ export function PagedList<Item extends { id: string }>({
   const footer = query.isFetchNextPageError ? (
     <Button kind="quiet" label={t('retry')} onPress={() => void query.fetchNextPage()} />
   ) : query.isFetchingNextPage ? (
-    <View style={styles.edgeToEdge}>
-      <Skeleton cards={1} />
-    </View>
+    <Skeleton bare cards={1} />
   ) : null;
 
   const items = itemsOf({ query, keep });
-  const waiting = (
-    <View style={styles.edgeToEdge}>
-      <Waiting query={query} />
-    </View>
-  );
   return (
     <VirtualList
       data={items ?? []}
@@ -77,7 +70,7 @@ export function PagedList<Item extends { id: string }>({
         <View style={!flush && styles.spaced}>{renderItem(item, items?.[index - 1])}</View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={items ? empty : waiting}
+      ListEmptyComponent={items ? empty : <Waiting bare query={query} />}
       ListFooterComponent={footer}
       contentContainerStyle={[styles.content, flush && styles.flush]}
       keyboardShouldPersistTaps="handled"
@@ -96,6 +89,5 @@ const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the floating button.
   content: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: 88 },
   flush: { paddingTop: space.xs },
-  edgeToEdge: { marginHorizontal: -space.gutter },
   spaced: { paddingBottom: space.md },
 });

@@ -5,11 +5,12 @@ import { useStrings } from '@/i18n/strings';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
-export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
+/** `bare` is for a place that already keeps the gutter. */
+export function Skeleton({ cards = 3, bare }: { cards?: number; bare?: boolean }): ReactElement {
   const styles = useStyles();
   const t = useStrings(commonStrings);
   return (
-    <View role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <View role="progressbar" aria-label={t('loading')} style={[styles.list, !bare && styles.padded]}>
       {Array.from({ length: cards }, (_, index) => (
         <View key={index} style={styles.card}>
           {(['30%', '80%', '55%'] as const).map((width) => (
@@ -22,7 +23,8 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  list: { padding: space.gutter, gap: space.md },
+  list: { paddingTop: space.sm, gap: space.md },
+  padded: { paddingTop: space.gutter, paddingHorizontal: space.gutter },
   card: { padding: space.lg, gap: space.md, borderRadius: radius.card, borderWidth: 1, borderColor: palette.hairline },
   line: { height: 14, borderRadius: radius.pill, backgroundColor: palette.sunken },
 }));

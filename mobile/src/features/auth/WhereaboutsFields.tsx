@@ -10,7 +10,7 @@ import { RegionField } from '@/features/regions/RegionField';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
-  status: ['지금 나는', 'Right now I am'],
+  status: ['현재 상태', 'Right now I am'],
   resident: ['살고 있는 도시에서 이웃을 만나요.', 'Meet your neighbours in the city where you live.'],
   traveller: ['여행하는 동안 함께할 사람과 현지 정보를 찾아요.', 'Find company and local advice for your trip.'],
   planning: ['이주할 도시에 먼저 사는 사람들에게 물어봐요.', 'Ask those who already live where you are moving.'],

@@ -20,7 +20,7 @@ const Rendered = lazy(() =>
 
 export function MarkdownText({ source }: Props): ReactElement {
   return (
-    <Suspense fallback={<Skeleton cards={1} />}>
+    <Suspense fallback={<Skeleton bare cards={1} />}>
       <Rendered source={source} />
     </Suspense>
   );

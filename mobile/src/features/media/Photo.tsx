@@ -36,6 +36,3 @@ export function Photo({ url, thumbnail, label = '', style, ...rest }: Props): Re
     />
   );
 }
-
-export { PhotoStrip } from './PhotoStrip';
-export { PhotoViewer } from './PhotoViewer';

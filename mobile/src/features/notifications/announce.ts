@@ -4,7 +4,7 @@ import { pushService } from '@/services/push';
 import type { Push } from '@/services/push-types';
 import { queryClient } from '@/services/query-client';
 
-export const SETTINGS_KEY = keyOf(notificationRoutes.settings, {});
+const SETTINGS_KEY = keyOf(notificationRoutes.settings, {});
 
 /** Raises an alert that does not come through the inbox, unless the member has switched its kind off. */
 export async function announce(kind: OptionalKind, push: Push): Promise<void> {

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
-import { Loaded } from '@/components/state/Loaded';
+import { shownData, Waiting } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { ReviewTile } from '@/features/trust/ReviewTile';
 import { commonStrings } from '@/i18n/common';
@@ -34,6 +34,7 @@ export function LatestActivity({ userId, first }: { userId: string; first: Activ
   const t = useStrings(profileStrings);
   const [kind, setKind] = useState(first);
   const query = useApi(profileRoutes.activity, { params: { id: userId }, query: { kind, limit: PREVIEWED } });
+  const items = shownData(query)?.items;
   const more = {
     label: useStrings(commonStrings)('more'),
     onPress: () => router.push(`/users/${userId}/activity?kind=${kind}`),
@@ -45,16 +46,16 @@ export function LatestActivity({ userId, first }: { userId: string; first: Activ
           <Chip key={each} label={t(each)} selected={each === kind} onPress={() => setKind(each)} />
         ))}
       </ChipGroup>
-      <Loaded query={query}>
-        {({ items }) => (
-          <Column>
-            {items.length === 0 && <Text tone="muted">{t('noActivity')}</Text>}
-            {items.map((activity) => (
-              <ActivityRow key={activity.id} activity={activity} />
-            ))}
-          </Column>
-        )}
-      </Loaded>
+      {items ? (
+        <Column>
+          {items.length === 0 && <Text tone="muted">{t('noActivity')}</Text>}
+          {items.map((activity) => (
+            <ActivityRow key={activity.id} activity={activity} />
+          ))}
+        </Column>
+      ) : (
+        <Waiting bare query={query} />
+      )}
       <Text as="caption" tone="muted">
         {t('pastOnly')}
       </Text>

@@ -1,1 +1,0 @@
-export { useHeaderSearch as useSearch } from './useHeaderSearch';

@@ -1,1 +1,0 @@
-export { Blank as EmptyState } from './Blank';
