@@ -7,6 +7,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../platform/database/database';
 import { adoptPglite } from '../platform/database/embedded';
+import { keepingPlans } from '../platform/database/embedded-statements';
 import { MIGRATIONS_DIR } from '../platform/paths';
 
 /** Set by `scripts/with-postgres.sh`. Without it, tests run on the embedded database. */
@@ -29,10 +30,13 @@ export async function openFromTemplate(log: Logger): Promise<Database> {
   hash.update(readFileSync(join(MIGRATIONS_DIR, 'meta/_journal.json')));
   const template = join(tmpdir(), `hanin-template-${hash.digest('hex').slice(0, 16)}.tar`);
   if (existsSync(template))
-    return adoptPglite(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }), log);
+    return adoptPglite(
+      await keepingPlans(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) })),
+      log,
+    );
 
   const client = await PGlite.create();
-  const database = await adoptPglite(client, log);
+  const database = await adoptPglite(await keepingPlans(client), log);
   const draft = `${template}.${randomUUID()}`;
   writeFileSync(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
   renameSync(draft, template);

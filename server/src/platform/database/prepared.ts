@@ -2,9 +2,14 @@ import { perServer, type Context } from '../context';
 import type { Db } from './database';
 import { rowReader, type ResultShape } from './row-reader';
 
-let statements = 0;
+/** The name of each statement whose plan is kept, by its text. */
+export const statementNames = new Map<string, string>();
 
-export const newStatementName = (): string => `s${(statements += 1)}`;
+export function nameStatement(text: string): string {
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
 
 /** Makes a value once for each server and shape. */
 export function perShape<Value, Shape>(make: (db: Db, shape: Shape) => Value): (ctx: Context, shape: Shape) => Value {
@@ -24,10 +29,11 @@ export function perShape<Value, Shape>(make: (db: Db, shape: Shape) => Value): (
  * each shape becomes its own statement. Lists use `reading` instead.
  */
 export function prepared<Statement, Shape = void>(
-  build: (db: Db, shape: Shape) => { prepare(name: string): Statement },
+  build: (db: Db, shape: Shape) => { prepare(name: string): Statement; toSQL(): { sql: string } },
 ): (ctx: Context, shape: Shape) => Statement {
   return perShape((db, shape) => {
-    const statement = build(db, shape).prepare(newStatementName());
+    const query = build(db, shape);
+    const statement = query.prepare(nameStatement(query.toSQL().sql));
     const result = statement as ResultShape;
     if (result.fields) {
       const read = rowReader(result, (index) => index);

@@ -1,7 +1,7 @@
 import { sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from './database';
-import { newStatementName, perShape } from './prepared';
+import { nameStatement, perShape } from './prepared';
 import { rowReader, type ResultShape } from './row-reader';
 
 // The driver's cost lies in each statement, column and cell. So a select's rows come back as one JSON value,
@@ -16,7 +16,7 @@ export interface Select<Row> extends SQLWrapper {
 
 /** A select as a subquery that gives a JSON array. */
 interface Subquery {
-  id: string;
+  id: number;
   /** Its placeholders, each once. */
   names: string[];
   /** Its text, with parameters numbered on from those before it. */
@@ -29,6 +29,8 @@ interface Part {
   values: Values;
 }
 
+let subqueries = 0;
+
 function toSubquery(db: Db, select: Select<unknown>): Subquery {
   const shape = select.prepare('') as ResultShape;
   const cellName = (index: number): string => `c${index}`;
@@ -38,7 +40,7 @@ function toSubquery(db: Db, select: Select<unknown>): Subquery {
   const used = (query.params as Placeholder[]).map(({ name }) => name);
   const names = [...new Set(used)];
   return {
-    id: newStatementName(),
+    id: (subqueries += 1),
     names,
     textAfter: (parameters) =>
       query.sql.replace(
@@ -60,12 +62,8 @@ function combine(db: Db, parts: Part[]): Statement {
     subquery.names.forEach(() => params.push(sql.placeholder(String(params.length))));
     return `${text} as "${place}"`;
   });
-  return db._.session.prepareQuery(
-    { sql: `select ${columns.join(', ')}`, params },
-    undefined,
-    newStatementName(),
-    false,
-  );
+  const text = `select ${columns.join(', ')}`;
+  return db._.session.prepareQuery({ sql: text, params }, undefined, nameStatement(text), false);
 }
 
 function valuesOf({ subquery, values }: Part): unknown[] {
