@@ -3,8 +3,9 @@ import { and, sql, type Column, type Placeholder, type SQL, type SQLWrapper } fr
 import type { Context } from './context';
 import type { Db } from './database/database';
 import { perShape } from './database/prepared';
-import { reading, type Reading, type Select, type Values } from './database/reading';
+import { reading, type Reading, type Values } from './database/reading';
 import { hasWords, inSearchIndex, type Searchable } from './database/search';
+import type { Select } from './database/statement-parts';
 import { keyset, LIMIT, toPage, type Order, type Paging } from './paging';
 
 // A list must walk its index in order and stop at a full page. PostgreSQL does that, on one kept plan for the

@@ -7,8 +7,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
-import { inOrder } from '../../platform/database/in-order';
-import { prepared } from '../../platform/database/prepared';
+import { reading } from '../../platform/database/reading';
 import { found, Refusal } from '../../platform/refusal';
 import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
@@ -21,7 +20,7 @@ import { attendances, meetups, OPEN_STATES, sessions, type Attendance } from './
 
 const ofMeetup = eq(attendances.meetupId, meetups.id);
 
-const joinerQuery = prepared((db) =>
+const joinerQuery = reading((db) =>
   db
     .select({
       own: attendances,
@@ -40,7 +39,7 @@ const joinerQuery = prepared((db) =>
 export function join(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {
   return withMeetupLock(ctx, request.meetupId, async (meetup) => {
     const { own, standing, involved, promised } = found(
-      (await joinerQuery(ctx).execute({ id: meetup.id, viewerId: userId }))[0],
+      (await joinerQuery(ctx, { id: meetup.id, viewerId: userId }))[0],
     );
     if (own?.state === 'pending' || own?.state === 'approved' || own?.state === 'waitlisted') return own;
     if (own?.state === 'declined' || own?.state === 'removed') throw new Refusal(attendanceErrors.not_welcome);
@@ -56,10 +55,9 @@ export function join(ctx: Context, userId: string, request: z.output<typeof Join
     const id = own?.id ?? request.id ?? randomUUID();
     const next = { id, userId, state, note: request.note || null, joinedAt: ctx.clock.now() } as const;
     const news = state === 'pending' ? NEWS.requested : NEWS.joined;
-    const [attendance] = await inOrder([
-      moveAttendance(ctx, meetup, own?.state, next),
-      state !== 'waitlisted' && tell(ctx, meetup, [meetup.hostId], news, { actorId: userId, path: '/attendees' }),
-    ]);
+    const hosts = state === 'waitlisted' ? [] : [meetup.hostId];
+    const notice = tell(ctx, meetup, hosts, news, { actorId: userId, path: '/attendees' });
+    const attendance = await moveAttendance(ctx, meetup, own?.state, next, notice);
     refreshScreens(ctx, [meetup.hostId, userId, ...involved]);
     return attendance;
   }).catch((error: unknown) => {
@@ -96,10 +94,10 @@ export async function takeStep(ctx: Context, viewerId: string, id: string, step:
     else if (attendance.userId !== viewerId) throw new Refusal(commonErrors.forbidden);
     if (attendance.state === to) return attendance;
     if (!from.includes(attendance.state)) throw new Refusal(attendanceErrors.attendance_changed);
-    if (to === 'approved') found((await joinerQuery(ctx).execute({ id: meetup.id, viewerId: attendance.userId }))[0]);
+    if (to === 'approved') found((await joinerQuery(ctx, { id: meetup.id, viewerId: attendance.userId }))[0]);
 
-    const moved = await moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to });
-    if (news) await tell(ctx, meetup, [attendance.userId], news);
+    const notice = news && tell(ctx, meetup, [attendance.userId], news);
+    const moved = await moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to }, notice);
     await fillSeats(ctx, meetup);
     await announceMeetupChange(ctx, meetup, [attendance.userId]);
     return moved;

@@ -3,11 +3,11 @@ import { commonErrors } from '@hanin/contract/errors';
 import type { NewMeetup } from '@hanin/contract/meetups';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { together, writing } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
 import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
-import { groupOpeningSteps } from '../chat/group-entry';
+import { enterGroup } from '../chat/group-entry';
 import { attachPhotos } from '../media/photos';
 import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -19,8 +19,8 @@ import { meetups, sessions, type Meetup } from './tables';
 
 const { placeholder } = sql;
 
-/** Stores the meetup, its first session and its chat in one statement, and gives the host's card. */
-const storeQuery = prepared((db) => {
+/** Stores the meetup and its first session, and gives the host's card. */
+const storeQuery = writing((db) => {
   const everyColumn = Object.fromEntries(
     Object.keys(getTableColumns(meetups)).map((name) => [name, sql`${placeholder(name)}`]),
   );
@@ -30,15 +30,13 @@ const storeQuery = prepared((db) => {
     startAt: placeholder('startAt'),
     remindAt: sql`${placeholder('remindAt')}`,
   });
-  return db
-    .with(
-      ...groupOpeningSteps(db, NEWS.opened),
-      db.$with('new_meetup').as(db.insert(meetups).values(everyColumn as unknown as Meetup)),
-      db.$with('first_session').as(session),
-    )
-    .select(trustCard(placeholder('regionId')))
-    .from(users)
-    .where(eq(users.id, placeholder('hostId')));
+  return {
+    steps: { new_meetup: db.insert(meetups).values(everyColumn as unknown as Meetup), first_session: session },
+    select: db
+      .select(trustCard(placeholder('regionId')))
+      .from(users)
+      .where(eq(users.id, placeholder('hostId'))),
+  };
 });
 
 async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<Detail> {
@@ -59,19 +57,18 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
   });
   const sessionId = randomUUID();
   const remindAt = nextReminder(now, startAt);
-  const values = Object.assign(
-    { sessionId, remindAt, roomId: meetup.chatId, meetupId: id, userId: hostId, now },
-    meetup,
-  );
+  const opening = { meetupId: id, title: meetup.title, regionId: meetup.regionId };
+  const writes = together(ctx, {
+    chat: enterGroup(ctx, { roomId: meetup.chatId, userId: hostId, line: NEWS.opened, opening }),
+    host: storeQuery(ctx, Object.assign({ sessionId, remindAt }, meetup)).map(only),
+  });
 
-  const host = only(
-    await (photoUrls.length === 0
-      ? storeQuery(ctx).execute(values)
-      : ctx.transaction(async () => {
-          await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
-          return storeQuery(ctx).execute(values);
-        })),
-  );
+  const { host } = await (photoUrls.length === 0
+    ? writes
+    : ctx.transaction(async () => {
+        await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
+        return writes;
+      }));
   refreshScreens(ctx, [hostId]);
   const row = Object.assign(meetup, { host, standing: host.standing, underReview: false, own: null });
   return toDetail(now, hostId, row, [], [{ id: sessionId, startAt, state: 'scheduled' }]);

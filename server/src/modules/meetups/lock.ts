@@ -1,13 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { reading } from '../../platform/database/reading';
 import { found } from '../../platform/refusal';
 import { announceMeetupChange } from './notices';
 import { catchUp } from './schedule';
 import { requireHost, requireRunning } from './state';
 import { meetups, type Meetup } from './tables';
 
-const lockQuery = prepared((db) =>
+const lockQuery = reading((db) =>
   db
     .select()
     .from(meetups)
@@ -25,7 +25,7 @@ export function withMeetupLock<Result>(
   work: (meetup: Meetup) => Promise<Result>,
 ): Promise<Result> {
   return ctx.transaction(async () => {
-    const meetup = found((await lockQuery(ctx).execute({ id }))[0]);
+    const meetup = found((await lockQuery(ctx, { id }))[0]);
     await catchUp(ctx, meetup);
     return work(meetup);
   });

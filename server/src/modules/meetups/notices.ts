@@ -4,6 +4,7 @@ import { wallClock } from '@hanin/contract/time';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
+import type { Reading } from '../../platform/database/reading';
 import { postSystemLine } from '../chat/posting';
 import { notify } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
@@ -49,16 +50,15 @@ interface Telling {
   path?: string;
 }
 
-export async function tell(
+export function tell(
   ctx: Context,
   meetup: Meetup,
   to: string[],
   news: Localized,
   { actorId, kind = 'meetup', path = '' }: Telling = {},
-): Promise<void> {
-  if (to.length === 0) return;
+): Reading<unknown> {
   const { ko, en } = dated(news, meetup);
-  await notify(ctx, {
+  return notify(ctx, {
     to,
     kind,
     actorId,

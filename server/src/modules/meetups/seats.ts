@@ -2,8 +2,7 @@ import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendan
 import type { Standing } from '@hanin/contract/members';
 import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { inOrder } from '../../platform/database/in-order';
-import { prepared } from '../../platform/database/prepared';
+import { together, writing, type Reading } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { enterGroup } from '../chat/group-entry';
@@ -36,7 +35,7 @@ export function needsApproval(
 type Next = Pick<Attendance, 'id' | 'userId' | 'state' | 'note' | 'joinedAt'>;
 
 /** Stores the attendance together with the meetup's count of seats. */
-const saveQuery = prepared((db) => {
+const saveQuery = writing((db) => {
   const seatsTaken = sql`${placeholder('seatsTaken')}::int`;
   const counted = db
     .update(meetups)
@@ -48,43 +47,54 @@ const saveQuery = prepared((db) => {
     joinedAt: sql`${placeholder('joinedAt')}`,
     promoted: sql`${placeholder('promoted')}`,
   };
-  return db
-    .with(db.$with('counted').as(counted))
+  const saved = db
     .insert(attendances)
     .values({ id: placeholder('id'), meetupId: placeholder('meetupId'), userId: placeholder('userId'), ...changing })
     .onConflictDoUpdate({ target: [attendances.meetupId, attendances.userId], set: { ...changing, skipping: false } })
     .returning();
+  return {
+    steps: { counted, saved },
+    select: db
+      .with(db.$with('attendances', {}).as(sql`table saved`))
+      .select()
+      .from(attendances),
+  };
 });
 
-async function save(
+function save(
   ctx: Context,
   meetup: Meetup,
   { id, userId, state, note, joinedAt }: Next,
   promoted = false,
-): Promise<Attendance> {
+): Reading<Attendance> {
   const { id: meetupId, seatsTaken } = meetup;
-  return only(await saveQuery(ctx).execute({ id, meetupId, seatsTaken, userId, state, note, joinedAt, promoted }));
+  return saveQuery(ctx, { id, meetupId, seatsTaken, userId, state, note, joinedAt, promoted }).map(only);
 }
 
-/** Changes an attendance, so that seats and chat membership always follow it. */
+/** Changes an attendance, so that seats and chat membership always follow it. `notice` is stored in the same statement. */
 export async function moveAttendance(
   ctx: Context,
   meetup: Meetup,
   from: AttendanceState | undefined,
   next: Next,
+  notice?: Reading<unknown>,
 ): Promise<Attendance> {
   const { userId, state } = next;
-  if (state === 'approved' && from !== 'approved') {
+  const isEntering = state === 'approved' && from !== 'approved';
+  if (isEntering) {
     if (!hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
     meetup.seatsTaken += 1;
-    return (await inOrder([enterGroup(ctx, meetup.chatId, userId, NEWS.joined), save(ctx, meetup, next)]))[1];
-  }
-  if (from === 'approved' && state !== 'approved') {
+  } else if (from === 'approved' && state !== 'approved') {
     meetup.seatsTaken -= 1;
     await removeFromGroup(ctx, meetup.chatId, userId);
     await postSystemLine(ctx, meetup.chatId, NEWS.left, userId);
   }
-  return save(ctx, meetup, next, from === 'waitlisted' && state === 'pending');
+  const { attendance } = await together(ctx, {
+    entry: isEntering && enterGroup(ctx, { roomId: meetup.chatId, userId, line: NEWS.joined }),
+    attendance: save(ctx, meetup, next, from === 'waitlisted' && state === 'pending'),
+    notice,
+  });
+  return attendance;
 }
 
 /** The host and an attendee trade places. Both keep their seat and the chat. */

@@ -1,7 +1,8 @@
 import { notificationEvent } from '@hanin/contract/notifications';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { together, writing, type Reading } from '../../platform/database/reading';
+import { only } from '../../platform/database/rows';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
 import { mutedKinds, notifications, type StoredNotice } from './tables';
@@ -11,18 +12,18 @@ const { placeholder } = sql;
 const ACTOR = sql`${placeholder('actorId')}::uuid`;
 const KIND = sql`${placeholder('kind')}::text`;
 
-/** The nesting keeps table names, which Drizzle drops from the outer level of what a statement returns. */
+/** The nesting keeps table names, which Drizzle drops from the outer level of a select. */
 const ofActor = (column: SQLWrapper): SQL => sql`(${sql`select ${column} from ${users} where ${users.id} = ${ACTOR}`})`;
 
-const storeQuery = prepared((db) =>
-  db
+const storeQuery = writing((db) => {
+  const stored = db
     .insert(notifications)
     .select(
       sql`select ${users.id}, ${placeholder('id')}::uuid, ${KIND}, ${placeholder('wording')}::text::jsonb,
           ${placeholder('link')}::text, ${ACTOR}, ${placeholder('once')}::text, ${placeholder('about')}::text,
           ${placeholder('createdAt')}::timestamptz, false
         from ${users}
-        where ${users.id} = any(${placeholder('userIds')}::uuid[])
+        where ${users.id} = any((select ${placeholder('userIds')}::uuid[])::uuid[])
           and ${users.accountState} <> 'deleted'
           and ${users.id} is distinct from ${ACTOR}
           and ${notBlocked(ACTOR, users.id)}
@@ -31,19 +32,20 @@ const storeQuery = prepared((db) =>
         order by ${users.id}`,
     )
     .onConflictDoNothing()
-    .returning({ userId: notifications.userId, actorName: sql<string | null>`${ofActor(users.nickname)}` }),
-);
+    .returning({ userId: notifications.userId });
+  const told = {
+    userIds: sql<string[]>`array(table notified)`,
+    actorName: sql<string | null>`${ofActor(users.nickname)}`,
+  };
+  return { steps: { notified: stored }, select: db.select(told).from(sql`(select) once`) };
+});
 
 /** Stores the notice for those of the members who should get it, and sends it to their devices. */
-export async function deliver(ctx: Context, notice: StoredNotice, userIds: readonly string[]): Promise<void> {
-  if (userIds.length === 0) return;
+export function deliver(ctx: Context, notice: StoredNotice, userIds: readonly string[]): Reading<unknown> {
+  if (userIds.length === 0) return together(ctx, {});
   const { id, kind, link, wording } = notice;
-  const stored = await storeQuery(ctx).execute(
-    Object.assign({ userIds }, notice, { wording: JSON.stringify(wording) }),
-  );
-  ctx.live.send(
-    stored.map(({ userId }) => userId),
-    notificationEvent,
-    { id, kind, link, text: worded(wording, stored[0]?.actorName ?? null) },
-  );
+  return storeQuery(ctx, Object.assign({ userIds }, notice, { wording: JSON.stringify(wording) })).map((rows) => {
+    const told = only(rows);
+    ctx.live.send(told.userIds, notificationEvent, { id, kind, link, text: worded(wording, told.actorName) });
+  });
 }

@@ -61,7 +61,7 @@ export function deliverBatches(ctx: Context): Promise<void> {
 /** A large region is served after the commit, and nobody waits for it. */
 export async function deliverToRegion(ctx: Context, notice: StoredNotice, regionId: string): Promise<void> {
   const userIds = await membersIn(ctx, regionId, FIRST_ID, DELIVERED_AT_ONCE + 1);
-  if (userIds.length <= DELIVERED_AT_ONCE) return deliver(ctx, notice, userIds);
+  if (userIds.length <= DELIVERED_AT_ONCE) return void (await deliver(ctx, notice, userIds));
   await ctx.db.insert(regionNotices).values({ ...notice, regionId, deliveredThrough: FIRST_ID });
   ctx.afterCommit(() => void deliverBatches(ctx));
 }

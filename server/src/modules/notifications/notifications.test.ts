@@ -8,20 +8,21 @@ import { inboxOf } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 import type { TestMember } from '../../testing/test-server';
 import { blocks, users } from '../members/tables';
-import { notify, retractNotifications, type Notice } from './notify';
+import { notify, notifyRegion, retractNotifications, type Notice } from './notify';
 import { notifications, regionNotices } from './tables';
 
 const server = await serverForFile();
 const { ctx } = server;
 
-const send = (to: TestMember[] | Notice['to'], fields: Partial<Notice> = {}) =>
-  notify(ctx, {
-    to: Array.isArray(to) ? to.map((member) => member.id) : (to as Notice['to']),
-    kind: 'meetup',
-    text: { ko: '{name} 님이 신청했어요', en: '{name} asked to join' },
-    link: '/meetups',
-    ...fields,
-  });
+const usual = {
+  kind: 'meetup',
+  text: { ko: '{name} 님이 신청했어요', en: '{name} asked to join' },
+  link: '/meetups',
+} as const;
+const send = async (to: TestMember[] | { regionId: string }, fields: Partial<Notice> = {}) =>
+  Array.isArray(to)
+    ? notify(ctx, { to: to.map((member) => member.id), ...usual, ...fields })
+    : notifyRegion(ctx, to.regionId, { ...usual, ...fields });
 const unread = async (member: TestMember) => (await member.call(notificationRoutes.unread)).count;
 const block = (blocker: TestMember, blocked: TestMember) =>
   ctx.db.insert(blocks).values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: ctx.clock.now() });

@@ -3,13 +3,13 @@ import type { Localized, Slots } from '@hanin/contract/language';
 import type { NotificationKind } from '@hanin/contract/notifications';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import type { Reading } from '../../platform/database/reading';
 import { deliver } from './delivery';
 import { deliverToRegion } from './fan-out';
 import { notifications, regionNotices, type StoredNotice } from './tables';
 
 export interface Notice {
-  /** Member ids, or everyone whose current region this is. */
-  to: readonly string[] | { regionId: string };
+  to: readonly string[];
   kind: NotificationKind;
   /** `{name}` is the actor's nickname at the time of reading. Never put a nickname or a place in it. */
   text: Localized;
@@ -25,21 +25,19 @@ export interface Notice {
   about?: string;
 }
 
+function toStored(ctx: Context, notice: Omit<Notice, 'to'>): StoredNotice {
+  const { kind, text, slots, link, actorId = null, once = null, about = null } = notice;
+  return { id: randomUUID(), kind, wording: { text, slots }, link, actorId, once, about, createdAt: ctx.clock.now() };
+}
+
 /** Joins the caller's transaction: nothing is stored or sent unless that commits. */
-export async function notify(ctx: Context, input: Notice): Promise<void> {
-  const { to, kind, text, slots, link, actorId = null, once = null, about = null } = input;
-  const createdAt = ctx.clock.now();
-  const notice: StoredNotice = {
-    id: randomUUID(),
-    kind,
-    wording: { text, slots },
-    link,
-    actorId,
-    once,
-    about,
-    createdAt,
-  };
-  return 'regionId' in to ? deliverToRegion(ctx, notice, to.regionId) : deliver(ctx, notice, to);
+export function notify(ctx: Context, notice: Notice): Reading<unknown> {
+  return deliver(ctx, toStored(ctx, notice), notice.to);
+}
+
+/** As `notify`, to everyone whose current region this is. */
+export function notifyRegion(ctx: Context, regionId: string, notice: Omit<Notice, 'to'>): Promise<void> {
+  return deliverToRegion(ctx, toStored(ctx, notice), regionId);
 }
 
 /** Removes every notice about an item that was hidden or deleted, delivered or not. */

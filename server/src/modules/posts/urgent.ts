@@ -6,7 +6,7 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { lockMember } from '../members/whereabouts';
-import { notify, retractNotifications } from '../notifications/notify';
+import { notifyRegion, retractNotifications } from '../notifications/notify';
 import { urgentUses, type quickPosts } from './tables';
 
 const ALERT: Localized = { ko: '긴급 소식: {text}', en: 'Urgent: {text}' };
@@ -30,8 +30,7 @@ export function alertRegion(
   ctx: Context,
   post: Pick<typeof quickPosts.$inferSelect, 'id' | 'authorId' | 'regionId' | 'text'>,
 ): Promise<void> {
-  return notify(ctx, {
-    to: { regionId: post.regionId },
+  return notifyRegion(ctx, post.regionId, {
     kind: 'urgent',
     text: ALERT,
     slots: { text: excerpt(post.text, 80) },

@@ -16,12 +16,12 @@ export const NEWS = {
   },
 } satisfies Record<string, Localized>;
 
-export function tell(
+export async function tell(
   ctx: Context,
   question: Pick<Question, 'id' | 'title'>,
   notice: Pick<Notice, 'to' | 'text' | 'actorId' | 'about' | 'once'>,
 ): Promise<void> {
-  return notify(ctx, {
+  await notify(ctx, {
     ...notice,
     kind: 'question',
     slots: { title: excerpt(question.title, TITLE_LENGTH) },

@@ -1,99 +1,49 @@
-import { sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
-import type { Context } from '../context';
+import { perServer, type Context } from '../context';
 import type { Db } from './database';
-import { nameStatement, perShape } from './prepared';
-import { rowReader, type ResultShape } from './row-reader';
-
-// The driver's cost lies in each statement, column and cell. So a select's rows come back as one JSON value,
-// and several selects share one statement.
+import { perShape } from './prepared';
+import { combine, toPart, type Select, type Statement, type StatementPart, type Steps } from './statement-parts';
 
 export type Values = Record<string, unknown>;
 
-export interface Select<Row> extends SQLWrapper {
-  _: { result: Row[] };
-  prepare(name: string): unknown;
-}
-
-/** A select as a subquery that gives a JSON array. */
-interface Subquery {
-  id: number;
-  /** Its placeholders, each once. */
-  names: string[];
-  /** Its text, with parameters numbered on from those before it. */
-  textAfter(parameters: number): string;
-  readRow(cells: unknown): unknown;
-}
-
-interface Part {
-  subquery: Subquery;
+interface Call {
+  part: StatementPart;
   values: Values;
 }
 
-let subqueries = 0;
-
-function toSubquery(db: Db, select: Select<unknown>): Subquery {
-  const shape = select.prepare('') as ResultShape;
-  const cellName = (index: number): string => `c${index}`;
-  const cells = sql.raw(shape.fields?.map((_, index) => cellName(index)).join() ?? '');
-  // With constants written in, a kept plan can use partial indexes.
-  const query = db.execute(sql`(select json_agg(found) from ${select} found(${cells}))`.inlineParams()).getQuery();
-  const used = (query.params as Placeholder[]).map(({ name }) => name);
-  const names = [...new Set(used)];
-  return {
-    id: (subqueries += 1),
-    names,
-    textAfter: (parameters) =>
-      query.sql.replace(
-        /\$(\d+)/g,
-        (_, place: string) => `$${parameters + names.indexOf(used[Number(place) - 1] ?? '') + 1}`,
-      ),
-    readRow: rowReader(shape, cellName),
-  };
-}
-
-type Statement = { execute(values: Values): Promise<unknown> };
-
-const statementsOf = perShape(() => new Map<string, Statement>());
-
-function combine(db: Db, parts: Part[]): Statement {
-  const params: Placeholder[] = [];
-  const columns = parts.map(({ subquery }, place) => {
-    const text = subquery.textAfter(params.length);
-    subquery.names.forEach(() => params.push(sql.placeholder(String(params.length))));
-    return `${text} as "${place}"`;
-  });
-  const text = `select ${columns.join(', ')}`;
-  return db._.session.prepareQuery({ sql: text, params }, undefined, nameStatement(text), false);
-}
-
-function valuesOf({ subquery, values }: Part): unknown[] {
-  return subquery.names.map((name) => {
+function valuesOf({ part, values }: Call): unknown[] {
+  return part.names.map((name) => {
     if (!(name in values)) throw new Error(`No value for the placeholder "${name}"`);
     return values[name];
   });
 }
 
-/** What one or more selects will give. Like a Drizzle query, it runs when it is awaited. */
+const statementsOf = perServer(() => new Map<string, Statement>());
+
+/** What one statement will give. Like a Drizzle query, it runs each time that it is awaited. */
 export class Reading<Result> implements PromiseLike<Result> {
   constructor(
     private readonly ctx: Context,
-    readonly parts: Part[],
-    /** `next` gives the rows of each part in turn. */
+    readonly calls: Call[],
+    /** `next` gives the rows of each call in turn. */
     readonly finish: (next: () => unknown[]) => Result,
   ) {}
 
   map<Changed>(change: (result: Result) => Changed): Reading<Changed> {
-    return new Reading(this.ctx, this.parts, (next) => change(this.finish(next)));
+    return new Reading(this.ctx, this.calls, (next) => change(this.finish(next)));
   }
 
-  async run(): Promise<Result> {
-    const { ctx, parts } = this;
-    const statements = statementsOf(ctx, undefined);
-    const key = parts.map(({ subquery }) => subquery.id).join();
+  private statement(): Statement {
+    const statements = statementsOf(this.ctx);
+    const parts = this.calls.map(({ part }) => part);
+    const key = parts.map(({ id }) => id).join();
     let statement = statements.get(key);
-    if (!statement) statements.set(key, (statement = combine(ctx.db, parts)));
-    const { rows } = (await statement.execute(parts.flatMap(valuesOf) as never)) as { rows: [(unknown[] | null)[]] };
-    const found = parts.map(({ subquery }, place) => rows[0][place]?.map(subquery.readRow) ?? []);
+    if (!statement) statements.set(key, (statement = combine(this.ctx.db, parts)));
+    return statement;
+  }
+
+  private async run(): Promise<Result> {
+    const columns = this.calls.length > 0 ? await this.statement()(this.calls.flatMap(valuesOf)) : [];
+    const found = this.calls.map(({ part }, place) => columns[place]?.map(part.readRow) ?? []);
     return this.finish(() => found.shift() ?? []);
   }
 
@@ -105,21 +55,33 @@ export class Reading<Result> implements PromiseLike<Result> {
   }
 }
 
-/** A select that takes no lock, built once for each `shape`. It takes its values as `sql.placeholder`s. */
-export function reading<Row, Shape = void>(
-  build: (db: Db, shape: Shape) => Select<Row>,
-): (ctx: Context, values: Values, shape: Shape) => Reading<Row[]> {
-  const subqueryOf = perShape((db, shape: Shape) => toSubquery(db, build(db, shape)));
-  return (ctx, values, shape) =>
-    new Reading(ctx, [{ subquery: subqueryOf(ctx, shape), values }], (next) => next() as Row[]);
+type Reader<Row, Shape> = (ctx: Context, values: Values, shape: Shape) => Reading<Row[]>;
+
+/**
+ * Writes, and a select of what they give. It is built once for each `shape`, and takes its values as
+ * `sql.placeholder`s. No part of a statement sees the others' writes in the tables.
+ */
+export function writing<Row, Shape = void>(
+  build: (db: Db, shape: Shape) => { steps?: Steps; select: Select<Row> },
+): Reader<Row, Shape> {
+  const partOf = perShape((db, shape: Shape) => {
+    const { steps, select } = build(db, shape);
+    return toPart(db, select, steps);
+  });
+  return (ctx, values, shape) => new Reading(ctx, [{ part: partOf(ctx, shape), values }], (next) => next() as Row[]);
+}
+
+/** As `writing`, for a select alone. */
+export function reading<Row, Shape = void>(build: (db: Db, shape: Shape) => Select<Row>): Reader<Row, Shape> {
+  return writing((db, shape) => ({ select: build(db, shape) }));
 }
 
 type Results<Named> = { [Name in keyof Named]: Awaited<Named[Name]> };
 
 /** Several readings as one statement, so on one snapshot of the data. Any other value passes through. */
 export function together<Named extends Record<string, unknown>>(ctx: Context, named: Named): Reading<Results<Named>> {
-  const parts = Object.values(named).flatMap((each) => (each instanceof Reading ? each.parts : []));
-  return new Reading(ctx, parts, (next) => {
+  const calls = Object.values(named).flatMap((each) => (each instanceof Reading ? each.calls : []));
+  return new Reading(ctx, calls, (next) => {
     const results: Values = {};
     for (const [name, each] of Object.entries(named))
       results[name] = each instanceof Reading ? each.finish(next) : each;
