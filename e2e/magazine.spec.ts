@@ -52,7 +52,7 @@ test('an editor drafts, previews and publishes, and only then can members read i
   await expect(text(reader, '다른 사이트 사진')).toBeVisible();
   await expect(button(reader, '사진').locator('img[src*="/media/"]')).toHaveCount(2);
   await snap(reader, 'article');
-  await reader.emulateMedia({ colorScheme: 'dark' });
   await button(reader, '사진').last().scrollIntoViewIfNeeded();
+  await reader.emulateMedia({ colorScheme: 'dark' });
   await snap(reader, 'article-dark');
 });
