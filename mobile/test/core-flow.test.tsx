@@ -45,6 +45,7 @@ test('a host creates a meetup, approves a request and chats, through the native 
 test('a planner who picks another city is asked once the list has closed', async () => {
   const planner = await sampleMember('planner');
   await launchApp(planner.token);
+  await screen.findByText('도착했어요');
   await press('도시 바꾸기: 베를린');
   await type('도시 검색', '파리');
   fireEvent.press((await screen.findAllByText('파리'))[0]);
