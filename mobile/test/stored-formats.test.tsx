@@ -7,38 +7,50 @@ import { Composer } from '@/features/chat/Composer';
 import { Outbox } from '@/features/chat/outbox';
 import { useSchemaForm } from '@/lib/forms';
 import { memberStorage, openMemberStorage } from '@/services/member-storage';
-import sample from './stored-formats.json';
+import captured from './stored-formats.captured.json';
+import handWritten from './stored-formats.json';
 
-// The sample is what version 1.0.0 keeps on a device. If a format changes, go on reading this one too.
-beforeAll(async () => {
-  await AsyncStorage.multiSet(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]));
-  await openMemberStorage('11111111-1111-4111-8111-111111111111');
-});
+// The samples are what version 1.0.0 keeps on a device. If a format changes, go on reading these too.
+describe.each([
+  ['captured from the app while offline', captured, []],
+  ['written by hand, with a refusal', handWritten, [{ text: '보내지 못한 예시예요' }]],
+])('a sample %s', (_name, sample, refused) => {
+  const [, userId, , roomId] = Object.keys(sample)
+    .find((key) => key.includes('/chat-draft/'))
+    .split('/');
+  beforeAll(async () => {
+    await AsyncStorage.multiSet(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]));
+    await openMemberStorage(userId);
+  });
 
-test('a stored outbox sends its waiting messages in order, and keeps the refused one', async () => {
-  const sent = [];
-  const transport = {
-    isConnected: () => true,
-    upload: async () => '/media/uploaded.jpg',
-    emit: async (_event, payload) => ({ message: Outgoing.parse(payload) }),
-  };
-  const outbox = new Outbox({ transport, storage: memberStorage, retryMs: 60_000 }, (message) => sent.push(message));
-  outbox.resume();
-  await waitFor(() => expect(outbox.store.getState()).toMatchObject([{ text: '보내지 못한 예시예요' }]));
-  expect(sent).toMatchObject([{ text: '예시 메시지예요', replyToSeq: 3 }, { photoUrl: '/media/uploaded.jpg' }]);
-});
+  test('a stored outbox sends its waiting messages in order, and keeps what was refused', async () => {
+    const sent = [];
+    const transport = {
+      isConnected: () => true,
+      upload: async () => '/media/uploaded.jpg',
+      emit: async (_event, payload) => ({ message: Outgoing.parse(payload) }),
+    };
+    const outbox = new Outbox({ transport, storage: memberStorage, retryMs: 60_000 }, (message) => sent.push(message));
+    outbox.resume();
+    await waitFor(() => expect(outbox.store.getState()).toMatchObject(refused));
+    expect(sent).toMatchObject([{ text: '예시 메시지예요', replyToSeq: 3 }, { photoUrl: '/media/uploaded.jpg' }]);
+  });
 
-test('a stored form draft fills its form, and is still valid', () => {
-  const { result } = renderHook(() => useSchemaForm(NewMeetup, {}, 'meetup'));
-  expect(NewMeetup.parse(result.current.getValues()).title).toBe('예시 모임 초안');
-});
+  test('a stored form draft fills its form, and is still valid', () => {
+    const { result } = renderHook(() => useSchemaForm(NewMeetup, {}, 'meetup'));
+    expect(NewMeetup.parse(result.current.getValues()).title).toBe('예시 모임 초안');
+  });
 
-test('a stored chat draft is in the composer', async () => {
-  const metrics = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 0, left: 0, right: 0, bottom: 0 } };
-  render(
-    <SafeAreaProvider initialMetrics={metrics}>
-      <Composer draftId="22222222-2222-4222-8222-222222222222" onSend={jest.fn()} onType={jest.fn()} />
-    </SafeAreaProvider>,
-  );
-  expect(await screen.findByDisplayValue('쓰다 만 예시')).toBeTruthy();
+  test('a stored chat draft is in the composer', async () => {
+    const metrics = {
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+      insets: { top: 0, left: 0, right: 0, bottom: 0 },
+    };
+    render(
+      <SafeAreaProvider initialMetrics={metrics}>
+        <Composer draftId={roomId} onSend={jest.fn()} onType={jest.fn()} />
+      </SafeAreaProvider>,
+    );
+    expect(await screen.findByDisplayValue('쓰다 만 예시')).toBeTruthy();
+  });
 });
