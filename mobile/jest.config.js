@@ -1,6 +1,6 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY = ['uuid', 'es-hangul', 'markdown-it-cjk-friendly', 'get-east-asian-width'];
+const ESM_ONLY = ['uuid', 'markdown-it-cjk-friendly', 'get-east-asian-width'];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -1,9 +1,11 @@
 import { topicOf, type Page, type Route, type RouteInput, type RouteOutput } from '@hanin/contract/route';
 import {
+  focusManager,
   useInfiniteQuery,
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryFunctionContext,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -13,8 +15,19 @@ import { toast } from '@/components/overlays/store';
 import { api, messageOf } from '@/services/api';
 import { feelSuccess } from '@/services/haptics';
 import { refreshTopics } from '@/services/query-client';
+import { afterFrame } from './after-frame';
 
 const call = api as (route: Route, input: object) => Promise<never>;
+
+/** A screen that has a saved copy draws it first, and asks for the fresh one straight after. */
+async function load(
+  route: Route,
+  input: object,
+  context: Pick<QueryFunctionContext, 'client' | 'queryKey'>,
+): Promise<never> {
+  if (context.client.getQueryData(context.queryKey) !== undefined && focusManager.isFocused()) await afterFrame();
+  return call(route, input);
+}
 
 /** A key starts with the route's topic, which is what the server names when something changes. */
 export function keyOf<R extends Route>(route: R, input: RouteInput<R>): readonly unknown[] {
@@ -29,7 +42,11 @@ export function useApi<R extends Route>(
   input: RouteInput<R>,
   options?: Options<RouteOutput<R>>,
 ): UseQueryResult<RouteOutput<R>> {
-  return useQuery<RouteOutput<R>>({ queryKey: keyOf(route, input), queryFn: () => call(route, input), ...options });
+  return useQuery<RouteOutput<R>>({
+    queryKey: keyOf(route, input),
+    queryFn: (context) => load(route, input, context),
+    ...options,
+  });
 }
 
 export type PagesQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;
@@ -42,8 +59,12 @@ export function usePagedApi<R extends Route & { query: object }>(
 ): PagesQuery<RouteOutput<R>> {
   return useInfiniteQuery({
     queryKey: [...keyOf(route, input), 'pages'],
-    queryFn: ({ pageParam }): Promise<RouteOutput<R>> =>
-      call(route, { ...input, query: { ...(input as { query: object }).query, cursor: pageParam } }),
+    queryFn: ({ pageParam, client, queryKey }): Promise<RouteOutput<R>> =>
+      load(
+        route,
+        { ...input, query: { ...(input as { query: object }).query, cursor: pageParam } },
+        { client, queryKey },
+      ),
     initialPageParam: '',
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     ...options,

@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { LanguageSync } from '@/features/settings/LanguageSync';
 import { restoreLanguage } from '@/i18n/language';
 import { watchConnectivity } from '@/services/connectivity';
@@ -13,7 +14,7 @@ import { persistOptions, queryClient } from '@/services/query-client';
 import { followOtherTabs, restoreSession, useIsSignedIn } from '@/services/session';
 import { useFontsReady } from '@/theme/fonts';
 import { DARK } from '@/theme/palette';
-import { usePalette } from '@/theme/styles';
+import { PaletteContext, paletteFor } from '@/theme/styles';
 import { PlatformProviders } from './Providers';
 
 void SplashScreen.preventAutoHideAsync();
@@ -22,7 +23,7 @@ followOtherTabs();
 
 /** Holds the splash screen until the sign-in, language and font are ready. */
 export function AppFrame(): ReactElement | null {
-  const palette = usePalette();
+  const palette = paletteFor(useColorScheme());
   const isSignedIn = useIsSignedIn();
   const [isRestored, setRestored] = useState(false);
   const isReady = useFontsReady() && isRestored;
@@ -40,14 +41,17 @@ export function AppFrame(): ReactElement | null {
 
   const base = palette === DARK ? DarkTheme : DefaultTheme;
   return (
-    <PlatformProviders>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
-          <StatusBar style="auto" />
-          {isSignedIn && <LanguageSync />}
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-        </ThemeProvider>
-      </PersistQueryClientProvider>
-    </PlatformProviders>
+    <PaletteContext value={palette}>
+      {' '}
+      <PlatformProviders>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
+            <StatusBar style="auto" />
+            {isSignedIn && <LanguageSync />}
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          </ThemeProvider>
+        </PersistQueryClientProvider>
+      </PlatformProviders>
+    </PaletteContext>
   );
 }

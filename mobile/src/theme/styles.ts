@@ -1,8 +1,14 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, StyleSheet, type ColorSchemeName } from 'react-native';
 import { DARK, LIGHT, type Palette } from './palette';
 
+export const paletteFor = (scheme: ColorSchemeName | null | undefined): Palette => (scheme === 'dark' ? DARK : LIGHT);
+
+/** The app's frame follows the system's scheme once, which spares every text and icon a listener of its own. */
+export const PaletteContext = createContext(paletteFor(Appearance.getColorScheme()));
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return use(PaletteContext);
 }
 
 /** A hook that gives a style sheet for the system's light or dark scheme. */

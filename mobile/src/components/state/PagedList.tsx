@@ -29,16 +29,13 @@ export function itemsOf<Item>({ query, keep }: Pick<PagedListProps<Item>, 'query
 }
 
 /** A list says only once that its end is near. If a refetch is under way then, the next page follows it. */
-function useNextPage({
-  data,
-  hasNextPage,
-  isFetching,
-  isFetchNextPageError,
-  fetchNextPage,
-}: PagesQuery<unknown>): () => void {
+function useNextPage(query: PagesQuery<unknown>): () => void {
+  const { data, hasNextPage, isFetchNextPageError, fetchNextPage } = query;
   const pages = data?.pages.length;
   const [pagesAtEnd, setPagesAtEnd] = useState<number>();
-  const isDue = pagesAtEnd === pages && hasNextPage && !isFetching && !isFetchNextPageError;
+  // Reading `isFetching` subscribes to it, and every refetch would then draw all the rows again, twice.
+  const isDue =
+    pages !== undefined && pagesAtEnd === pages && hasNextPage && !query.isFetching && !isFetchNextPageError;
   useEffect(() => void (isDue && fetchNextPage()), [isDue, fetchNextPage]);
   return () => setPagesAtEnd(pages);
 }
