@@ -39,3 +39,9 @@ BEGIN
 	RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;
 END $$;--> statement-breakpoint
 CREATE TRIGGER "moderation_log_append_only" BEFORE UPDATE OR DELETE ON "moderation_log" FOR EACH ROW EXECUTE FUNCTION "refuse_change"();
+--> statement-breakpoint
+DROP INDEX "meetups_by_host";--> statement-breakpoint
+CREATE INDEX "cases_waiting_by_type" ON "cases" USING btree ("target_type","rank","id") WHERE "cases"."state" in ('open', 'appealed');--> statement-breakpoint
+CREATE INDEX "cases_waiting_by_reason" ON "cases" USING btree ("reason","rank","id") WHERE "cases"."state" in ('open', 'appealed');--> statement-breakpoint
+CREATE INDEX "cases_appealed" ON "cases" USING btree ("rank","id") WHERE "cases"."state" = 'appealed';--> statement-breakpoint
+CREATE INDEX "meetups_by_host" ON "meetups" USING btree ("host_id","start_at","id");

@@ -60,7 +60,7 @@ export const meetups = pgTable(
       .where(sql`${table.phase} = 'active'`),
     searchIndex('meetups_search', table).where(sql`${table.phase} = 'active'`),
     check('meetups_weekday', sql`(${table.type} = 'recurring') = (${table.weekday} is not null)`),
-    index('meetups_by_host').on(table.hostId, table.startAt),
+    index('meetups_by_host').on(table.hostId, table.startAt, table.id),
     check('meetups_seats', sql`${table.seatsTaken} between 1 and ${table.capacity}`),
     check('meetups_type', oneOf(table.type, MEETUP_TYPES)),
     check('meetups_category', oneOf(table.category, CATEGORIES)),

@@ -1,27 +1,25 @@
 import type { Case, CaseFile, CaseReport, moderationRoutes, QUEUES } from '@hanin/contract/moderation';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database/rows';
-import { pagedList } from '../../platform/lists';
+import { isGiven, pagedList } from '../../platform/lists';
 import { mapPage } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 import { signPhotoUrl } from '../media/photos';
 import { blocks, users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
 import { STANDING } from './enforcement';
-import { cases, moderationLog, reports } from './tables';
+import { cases, moderationLog, reports, waits } from './tables';
 
 type Queue = (typeof QUEUES)[number];
 
-const { placeholder } = sql;
 const PAST_CASES_SHOWN = 20;
-const isWaiting = sql`${cases.state} in ('open', 'appealed')`;
 const IN_QUEUE: Record<Queue, SQL> = {
-  waiting: isWaiting,
+  waiting: waits(cases.state),
   appeals: eq(cases.state, 'appealed'),
-  closed: sql`not ${isWaiting}`,
+  closed: not(waits(cases.state)),
 };
 /** A moderator who could read a case about themselves would learn who reported them. */
 const notAboutViewer = ne(cases.authorId, VIEWER);
@@ -43,13 +41,12 @@ const {
 
 const queueList = pagedList((db, filters: { queue: Queue; reason: boolean; targetType: boolean }) => ({
   select: db.select({ ...caseColumns, filed: filedReports }).from(cases),
-  within: [filters.queue !== 'closed' && isWaiting],
-  where: [
+  within: [
     IN_QUEUE[filters.queue],
-    notAboutViewer,
-    filters.reason && eq(cases.reason, placeholder('reason')),
-    filters.targetType && eq(cases.targetType, placeholder('targetType')),
+    filters.reason && isGiven(cases.reason, 'reason'),
+    filters.targetType && isGiven(cases.targetType, 'targetType'),
   ],
+  where: [notAboutViewer],
   order: filters.queue === 'closed' ? ['desc', 'queuedAt'] : ['asc', 'rank'],
 }));
 

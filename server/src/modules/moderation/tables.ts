@@ -1,10 +1,12 @@
 import { CASE_ACTIONS, CASE_STATES, WORD_KINDS } from '@hanin/contract/moderation';
 import { REPORT_REASONS, SANCTIONS } from '@hanin/contract/safety';
 import { TARGET_TYPES, type Snapshot } from '@hanin/contract/targets';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
 import { users } from '../members/tables';
+
+export const waits = (state: SQLWrapper): SQL => sql`${state} in ('open', 'appealed')`;
 
 /** One reported item. Whether it is hidden, and its author's account state, both follow from these rows. */
 export const cases = pgTable(
@@ -35,9 +37,12 @@ export const cases = pgTable(
       .where(sql`${table.state} = 'open'`),
     index('cases_by_target').on(table.targetId),
     index('cases_by_author').on(table.authorId, table.queuedAt),
-    index('cases_waiting')
+    index('cases_waiting').on(table.rank, table.id).where(waits(table.state)),
+    index('cases_waiting_by_type').on(table.targetType, table.rank, table.id).where(waits(table.state)),
+    index('cases_waiting_by_reason').on(table.reason, table.rank, table.id).where(waits(table.state)),
+    index('cases_appealed')
       .on(table.rank, table.id)
-      .where(sql`${table.state} in ('open', 'appealed')`),
+      .where(sql`${table.state} = 'appealed'`),
     index('cases_by_time').on(table.queuedAt, table.id),
     index('cases_to_purge')
       .on(table.purgeAt)

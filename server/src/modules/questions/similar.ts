@@ -27,7 +27,7 @@ const PAIRS = sql`(select ${placeholder('pairs')}::text[])::text[]`;
  */
 const candidates = sql`array(
   (select ${questions.id} from ${questions} where ${inRegion} order by ${questions.createdAt} desc limit (select ${CANDIDATES.newest}))
-  union
+  union all
   select probed.id from generate_series(1, cardinality(${PAIRS})) first, (values (0), (1)) more(count), lateral (
     with matching as materialized (select ${questions.id} from ${questions}
       where ${searchKeys(questions)} @> ((${PAIRS})[first : first + more.count] || ${placeholder('regionId')}::text))

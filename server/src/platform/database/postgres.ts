@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { MIGRATIONS_DIR } from '../paths';
 import { OperatorError } from '../settings';
 import { createDatabase, type Database } from './database';
-import { PLANNER_SETTINGS } from './planner';
+import { TUNE_PLANNER } from './planner';
 
 const MIGRATION_LOCK = 0x68616e69;
 
@@ -13,14 +13,17 @@ export function createPool(url: string, max: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max,
-    options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    onConnect(client) {
+      // A connection that drops with no listener would crash the process.
+      client.on('error', (error) => log.warn({ error }, 'database connection lost'));
+      return client.query(TUNE_PLANNER);
+    },
     pipeline: true,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
-  // A connection that drops with no listener would crash the process.
-  pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'database connection lost')));
+
   pool.on('error', () => undefined);
   return pool;
 }
