@@ -49,8 +49,8 @@ export const commonErrors = defineErrors({
   malformed: { status: 422, ko: '요청을 읽을 수 없어요.', en: 'The request could not be read.' },
   rate_limited: {
     status: 429,
-    ko: '요청이 너무 많아요. {seconds}초 뒤에 다시 시도해 주세요.',
-    en: 'Too many requests. Try again in {seconds} seconds.',
+    ko: '요청이 너무 많아요. {when}에 다시 시도해 주세요.',
+    en: 'Too many requests. Try again {when}.',
   },
   internal: {
     status: 500,

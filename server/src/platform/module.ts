@@ -1,7 +1,7 @@
 import type { ClientEvent } from '@hanin/contract/events';
 import type { Language } from '@hanin/contract/language';
 import type { ProfileChanges } from '@hanin/contract/members';
-import type { ParsedInput, Route } from '@hanin/contract/route';
+import { DONE, type ParsedInput, type Route } from '@hanin/contract/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Socket } from 'socket.io';
 import type * as z from 'zod';
@@ -32,6 +32,9 @@ export function handle<R extends Route>(
 ): RouteHandler {
   return { route, run, ...options };
 }
+
+/** For `.then`, in a route that answers with `Done`. */
+export const done = (): typeof DONE => DONE;
 
 export interface EventCall<E extends ClientEvent> {
   ctx: Context;

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
+import type { Localized } from '@hanin/contract/language';
 import { getTableName } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -34,6 +35,13 @@ export interface RateLimiter {
   /** Counts one use, and refuses with 429 past the rule's limit. */
   consume(rule: RateRule, key: string): Promise<void>;
   close(): Promise<void>;
+}
+
+const RELATIVE = { ko: new Intl.RelativeTimeFormat('ko'), en: new Intl.RelativeTimeFormat('en') };
+
+function after(seconds: number): Localized {
+  const wait = seconds < 90 ? ([seconds, 'second'] as const) : ([Math.ceil(seconds / 60), 'minute'] as const);
+  return { ko: RELATIVE.ko.format(wait[0], wait[1]), en: RELATIVE.en.format(wait[0], wait[1]) };
 }
 
 type Tally = [rule: RateRule, key: string, uses: number];
@@ -86,7 +94,8 @@ export function createRateLimiter(settings: Settings, cluster: Cluster, log: Log
         await limiterOf(rule).consume(isStored(rule) ? createHash('sha256').update(key).digest('base64url') : key);
       } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
-        throw new Refusal(commonErrors.rate_limited, { slots: { seconds: Math.ceil(outcome.msBeforeNext / 1000) } });
+        const seconds = Math.ceil(outcome.msBeforeNext / 1000);
+        throw new Refusal(commonErrors.rate_limited, { slots: { seconds, when: after(seconds) } });
       }
       if (cluster.peerCount() > 0 && !isStored(rule)) tally(rule, key);
     },

@@ -1,7 +1,7 @@
 import { blockRoutes } from '@hanin/contract/blocks';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
-import { handle, type Module } from '../../platform/module';
+import { done, handle, type Module } from '../../platform/module';
 import { blocks } from '../members/tables';
 import { block, listBlocked, unblock } from './blocking';
 
@@ -16,7 +16,7 @@ export const blocksModule: Module = {
         return DONE;
       }),
     ),
-    handle(blockRoutes.unblock, ({ ctx, viewer, params }) => unblock(ctx, viewer.id, params.userId).then(() => DONE)),
+    handle(blockRoutes.unblock, ({ ctx, viewer, params }) => unblock(ctx, viewer.id, params.userId).then(done)),
   ],
   // Blocks against the member stay, so that their old messages do not return to those who blocked them.
   async erase(ctx, userId) {

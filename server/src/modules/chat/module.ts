@@ -1,7 +1,6 @@
 import { chatEvents, chatRoutes } from '@hanin/contract/chat';
 import { say } from '@hanin/contract/language';
-import { DONE } from '@hanin/contract/route';
-import { handle, onEvent, type Module } from '../../platform/module';
+import { done, handle, onEvent, type Module } from '../../platform/module';
 import { eraseChats, exportChats } from './account';
 import { findDirectRoom, readSettings, saveSettings } from './direct';
 import { messageContent } from './evidence';
@@ -12,8 +11,6 @@ import { hideRoom, leaveLounge, setMuted } from './room-actions';
 import { listMembers, readRoom } from './room-detail';
 import { listRooms } from './room-list';
 import { markRead, signalTyping } from './signals';
-
-const done = (): typeof DONE => DONE;
 
 export const chatModule: Module = {
   name: 'chat',

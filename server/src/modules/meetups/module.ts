@@ -1,7 +1,7 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { DONE, PAGE_SIZE } from '@hanin/contract/route';
-import { handle, type Module } from '../../platform/module';
+import { PAGE_SIZE } from '@hanin/contract/route';
+import { done, handle, type Module } from '../../platform/module';
 import { join, skipSession, STEPS, takeStep, type Step } from './attendance';
 import { listAttendees, listHostedSeats } from './attendee-lists';
 import { meetupContent } from './content';
@@ -15,8 +15,6 @@ import { eraseMember, exportMember, withdrawMember } from './membership';
 import { serveSharePages } from './share-page';
 import { endDueSessions, rollWeeklyGroups, sendReminders } from './sweeps';
 import { findUpcoming } from './upcoming';
-
-const done = (): typeof DONE => DONE;
 
 export const meetupsModule: Module = {
   name: 'meetups',

@@ -1,9 +1,9 @@
 import { moderationRoutes } from '@hanin/contract/moderation';
-import { DONE, PAGE_SIZE } from '@hanin/contract/route';
+import { PAGE_SIZE } from '@hanin/contract/route';
 import { safetyRoutes } from '@hanin/contract/safety';
 import { and, eq, ne } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
-import { handle, type Module } from '../../platform/module';
+import { done, handle, type Module } from '../../platform/module';
 import { announceMemberChange } from '../members/account-state';
 import { users } from '../members/tables';
 import { appeal, decide, listSanctions, purgeEvidence } from './decisions';
@@ -12,8 +12,6 @@ import { listCases, readCase } from './queue';
 import { describeSubject, fileReport, listMyReports } from './reporting';
 import { reports } from './tables';
 import { addStarterWords, addWord, checkPublicText, listWords, removeWord } from './word-filter';
-
-const done = (): typeof DONE => DONE;
 
 const userContent: ContentKind = {
   type: 'user',

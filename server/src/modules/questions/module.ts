@@ -1,7 +1,6 @@
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
-import { DONE } from '@hanin/contract/route';
 import { searchInPasses } from '../../platform/lists';
-import { handle, type Module } from '../../platform/module';
+import { done, handle, type Module } from '../../platform/module';
 import { found } from '../../platform/refusal';
 import { findAnswer, listAnswers } from './answer-lists';
 import { answer, deleteAnswer, editAnswer, markHelpful } from './answering';
@@ -30,9 +29,7 @@ export const questionsModule: Module = {
       await editQuestion(ctx, viewer.id, params.id, body);
       return readQuestion(ctx, viewer.id, params.id);
     }),
-    handle(questionRoutes.remove, ({ ctx, viewer, params }) =>
-      deleteQuestion(ctx, viewer.id, params.id).then(() => DONE),
-    ),
+    handle(questionRoutes.remove, ({ ctx, viewer, params }) => deleteQuestion(ctx, viewer.id, params.id).then(done)),
     handle(questionRoutes.markHelpful, async ({ ctx, viewer, params, body }) => {
       await markHelpful(ctx, viewer.id, params.id, body.answerId);
       return readQuestion(ctx, viewer.id, params.id);
@@ -45,7 +42,7 @@ export const questionsModule: Module = {
       await editAnswer(ctx, viewer.id, params.id, body.body);
       return found(await findAnswer(ctx, viewer.id, params.id));
     }),
-    handle(answerRoutes.remove, ({ ctx, viewer, params }) => deleteAnswer(ctx, viewer.id, params.id).then(() => DONE)),
+    handle(answerRoutes.remove, ({ ctx, viewer, params }) => deleteAnswer(ctx, viewer.id, params.id).then(done)),
     handle(guideRoutes.list, ({ ctx, viewer, query }) => listGuides(ctx, viewer, query)),
     handle(guideRoutes.mine, async ({ ctx, viewer }) => ({ topics: await readGuideTopics(ctx, viewer.id) })),
     handle(guideRoutes.save, async ({ ctx, viewer, body }) => ({

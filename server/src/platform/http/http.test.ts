@@ -35,7 +35,7 @@ test('50 people on one network sign up, while guessing at one account is slowed'
   const [target] = await Promise.all(Array.from({ length: 50 }, () => server.member()));
   const guess = () => server.call(authRoutes.signIn, { body: { email: target.email, password: 'guess' } });
   for (let attempt = 0; attempt < 10; attempt += 1) await expect(guess()).rejects.toMatchObject({ status: 401 });
-  await expect(guess()).rejects.toMatchObject({ status: 429 });
+  await expect(guess()).rejects.toMatchObject({ status: 429, message: expect.stringContaining('10분 후에') });
 });
 
 test('the OpenAPI document lists every route', async () => {
