@@ -46,7 +46,8 @@ export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapP
     created.on('click', ({ latlng }) => pick(latlng));
     created.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && pick(created.getCenter()));
     setMap(created);
-    return () => void created.remove();
+    // After a resize Leaflet reports a move on a timer, which outlives the map.
+    return () => void created.off('moveend').remove();
   }, [lat, lng, name, movable, palette]);
 
   useEffect(() => {
