@@ -36,7 +36,7 @@ export function prepared<Statement, Shape = void>(
     const statement = query.prepare(nameStatement(query.toSQL().sql));
     const result = statement as ResultShape;
     if (result.fields) {
-      const read = rowReader(result, (index) => index);
+      const read = rowReader(result);
       result.customResultMapper = (rows) => rows.map(read);
     }
     return statement;

@@ -37,9 +37,9 @@ function markOfAbsence(slots: Slot[], joined: ResultShape['joinsNotNullableMap']
  */
 export function rowReader(
   { fields = [], joinsNotNullableMap }: ResultShape,
-  cellName: (index: number) => string | number,
+  
 ): (cells: unknown) => unknown {
-  const cell = (index: number): string => `cells[${JSON.stringify(cellName(index))}]`;
+  const cell = (index: number): string => `cells[${index}]`;
 
   function source(slots: Slot[], depth: number): string {
     const [{ path, index }] = slots as [Slot];

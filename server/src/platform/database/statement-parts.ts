@@ -43,14 +43,14 @@ export function toPart(db: Db, select: Select<unknown>, steps: Steps = {}): Stat
   }
 
   const shape = select.prepare('') as ResultShape;
-  const cellName = (index: number): string => `c${index}`;
-  const cells = sql.raw(shape.fields?.map((_, index) => cellName(index)).join() ?? '');
+  
+  const cells = sql.raw(shape.fields?.map((_, index) => `c${index}`).join() ?? '');
   return {
     id: (parts += 1),
     steps: Object.entries(steps).map(([name, step]) => render(sql`${sql.identifier(name)} as (${step.getSQL()})`)),
-    select: render(sql`(select json_agg(found) from ${select} found(${cells}))`),
+    select: render(sql`(select json_agg(json_build_array(${cells})) from ${select} found(${cells}))`),
     names,
-    readRow: rowReader(shape, cellName),
+    readRow: rowReader(shape),
   };
 }
 
