@@ -1,8 +1,8 @@
 import { chatErrors, UNREAD_CAP, type Room, type RoomPage } from '@hanin/contract/chat';
-import { and, eq, gt, isNull, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { reading, together } from '../../platform/database/reading';
+import { reading, together, writing } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
 import { keyset, LIMIT, toPage, type Paging } from '../../platform/paging';
 import { found } from '../../platform/refusal';
@@ -29,13 +29,15 @@ const isUnread = and(isNull(messages.system), ne(messages.senderId, VIEWER));
 const unread = sql<number>`(select count(*)::int from (
   select ${fromLatest(2 * UNREAD_CAP, roomMembers.readSeq, isUnread)} order by ${messages.seq} limit ${UNREAD_CAP}) as unread)`;
 
-const isListed = and(isOpenTo(VIEWER), not(roomMembers.tucked));
-const order = keyset('desc', rooms.lastMessageAt, rooms.id);
+/** The member's rooms, read once for both the page and the badge. */
+const listed = sql`select ${rooms.id}, ${rooms.lastMessageAt}, ${rooms.lastSeq} > ${roomMembers.readSeq} as has_news
+  from ${roomMembers} join ${rooms} on ${rooms.id} = ${roomMembers.roomId}
+  where ${and(isOpenTo(VIEWER), not(roomMembers.tucked))}`;
+const order = keyset('desc', sql`listed.last_message_at`, sql`listed.id`);
 
 /** The page is chosen first, so that the work for each room does not grow with the number of rooms. */
 const pageOfRooms = sql`array(
-  select ${rooms.id} from ${roomMembers} join ${rooms} on ${rooms.id} = ${roomMembers.roomId}
-  where ${and(isListed, order.after)} order by ${sql.join(order.orderBy, sql`, `)} limit ${LIMIT})`;
+  select id from listed where ${order.after} order by ${sql.join(order.orderBy, sql`, `)} limit ${LIMIT})`;
 
 const roomsQuery = reading((db, one: boolean) =>
   db
@@ -63,16 +65,17 @@ const roomsQuery = reading((db, one: boolean) =>
     .innerJoin(roomMembers, and(eq(roomMembers.roomId, rooms.id), isOpenTo(VIEWER)))
     .leftJoin(users, eq(users.id, roomMembers.peerId))
     .where(one ? eq(rooms.id, ROOM) : sql`${rooms.id} = any(${pageOfRooms})`)
-    .orderBy(...order.orderBy),
+    .orderBy(desc(rooms.lastMessageAt), desc(rooms.id)),
 );
 
-const totalUnreadQuery = reading((db) =>
-  db
+const totalUnreadQuery = writing((db) => ({
+  steps: { listed },
+  select: db
     .select({ total: sql<number>`coalesce(sum(${unread}), 0)::int` })
-    .from(roomMembers)
-    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
-    .where(and(isListed, gt(rooms.lastSeq, roomMembers.readSeq))),
-);
+    .from(rooms)
+    .innerJoin(roomMembers, and(eq(roomMembers.roomId, rooms.id), eq(roomMembers.userId, VIEWER)))
+    .where(sql`${rooms.id} = any(array(select id from listed where has_news))`),
+}));
 
 const messagesByIdQuery = reading((db) =>
   db

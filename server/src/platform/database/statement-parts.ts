@@ -11,7 +11,7 @@ export interface Select<Row> extends SQLWrapper {
   prepare(name: string): unknown;
 }
 
-/** Inserts and updates by name. A later one, and the select, can read what an earlier one returns under that name. */
+/** Queries by name, writes among them. The rest of the statement can read what one returns under that name. */
 export type Steps = Record<string, SQLWrapper>;
 
 /** SQL whose parameters are numbered on from those of the parts before it. */
@@ -43,7 +43,7 @@ export function toPart(db: Db, select: Select<unknown>, steps: Steps = {}): Stat
   }
 
   const shape = select.prepare('') as ResultShape;
-  
+
   const cells = sql.raw(shape.fields?.map((_, index) => `c${index}`).join() ?? '');
   return {
     id: (parts += 1),
