@@ -31,9 +31,9 @@ export function countCharacters(value: string): number {
 /** The start of a text on one line, never cut inside a character. */
 export function excerpt(value: string, max: number): string {
   const line = value.replace(/\s+/g, ' ');
-if (line.length <= max) return line;
-const kept: string[] = [];
-for (const character of splitGraphemes(line)) {
+  if (line.length <= max) return line;
+  const kept: string[] = [];
+  for (const character of splitGraphemes(line)) {
     if (kept.length === max) return `${kept.join('')}…`;
     kept.push(character);
   }

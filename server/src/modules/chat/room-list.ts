@@ -83,7 +83,7 @@ const messagesByIdQuery = reading((db) =>
     .from(messages)
     .innerJoin(rooms, eq(rooms.id, messages.roomId))
     .leftJoin(users, eq(users.id, messages.senderId))
-    .where(sql`${messages.id} = any(${sql.placeholder('ids')}::uuid[])`),
+    .where(sql`${messages.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`),
 );
 
 async function withLastMessages<Row extends { lastMessageId: string | null }>(

@@ -1,8 +1,6 @@
 import { mediaErrors, mediaRoutes, PHOTO_LIMITS } from '@hanin/contract/media';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { LRUCache } from 'lru-cache';
-import pLimit, { type LimitFunction } from 'p-limit';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
 import { found, Refusal } from '../../platform/refusal';
@@ -14,9 +12,6 @@ import { photos } from './tables';
 const UPLOAD_RATE: RateRule = { name: 'upload', points: 200, seconds: 3600 };
 /** Per address, with room for 50 people who scroll through photos on one café network. */
 const DOWNLOAD_RATE: RateRule = { name: 'photo', points: 6000, seconds: 30 };
-
-/** A member's photos are encoded one at a time, so that no one can take every core. */
-const turns = new LRUCache<string, LimitFunction>({ max: 10_000, memoMethod: () => pLimit(1) });
 
 async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   const limits = { fileSize: PHOTO_LIMITS.uploadBytes, files: 1, parts: 10 };
@@ -33,10 +28,7 @@ export const mediaModule: Module = {
   routes: [
     handle(
       mediaRoutes.upload,
-      async ({ ctx, viewer, request }) => {
-        const bytes = await uploadedBytes(request);
-        return { url: await turns.memo(viewer.id)(() => storePhoto(ctx, viewer.id, bytes)) };
-      },
+      async ({ ctx, viewer, request }) => ({ url: await storePhoto(ctx, viewer.id, await uploadedBytes(request)) }),
       { rate: UPLOAD_RATE },
     ),
   ],

@@ -1,12 +1,9 @@
-const lastInLine = new Map<string, Promise<unknown>>();
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
+
+const lines = new LRUCache<string, LimitFunction>({ max: 10_000, memoMethod: () => pLimit(1) });
 
 /** Runs `work` once all earlier work under the same key has ended. */
-export async function inTurn<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
-  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work);
-  lastInLine.set(key, turn);
-  try {
-    return await turn;
-  } finally {
-    if (lastInLine.get(key) === turn) lastInLine.delete(key);
-  }
+export function inTurn<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+  return lines.memo(key)(work);
 }

@@ -1,8 +1,8 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blocks, users } from './tables';
 
-/** The placeholder under which prepared queries take the viewer's id. */
-export const VIEWER = sql.placeholder('viewerId');
+/** The `viewerId` placeholder. Hidden from the planner, which would otherwise plan again for each member. */
+export const VIEWER = sql`(select ${sql.placeholder('viewerId')}::uuid)`;
 
 /** Neither member has blocked the other. */
 export function notBlocked(viewerId: SQLWrapper | string, otherId: SQLWrapper): SQL {

@@ -35,10 +35,7 @@ function markOfAbsence(slots: Slot[], joined: ResultShape['joinsNotNullableMap']
  * again for every row; this writes one function for the statement, from its column names alone. It leans
  * on Drizzle's internals, so a test compares the two.
  */
-export function rowReader(
-  { fields = [], joinsNotNullableMap }: ResultShape,
-  
-): (cells: unknown) => unknown {
+export function rowReader({ fields = [], joinsNotNullableMap }: ResultShape): (cells: unknown) => unknown {
   const cell = (index: number): string => `cells[${index}]`;
 
   function source(slots: Slot[], depth: number): string {

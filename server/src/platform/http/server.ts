@@ -54,7 +54,7 @@ export function createHttpServer(settings: Settings, log: Logger): FastifyInstan
   http.setErrorHandler(sendError);
   http.setValidatorCompiler(() => () => true);
   // As bytes at once. Text would be measured for compression, measured again for its length, and then encoded.
-http.setSerializerCompiler(() => (data) => Buffer.from(JSON.stringify(data)) as unknown as string);
+  http.setSerializerCompiler(() => (data) => Buffer.from(JSON.stringify(data)) as unknown as string);
 
   // Many clients name JSON as the type of every POST, with or without a body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
