@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { endAllSignIns } from '../auth/sign-ins';
+import { isBanned } from '../members/account-state';
 import { users } from '../members/tables';
 
 /** Typed over every column but two, so that a new column of `users` has to be given its blank here. */
@@ -33,8 +34,7 @@ export function closeAccount(ctx: Context, userId: string, choices: { eraseText:
     // First, so that a second request waits here for these rows.
     await endAllSignIns(ctx, userId);
     // What a ban hid would show again as a deleted user's, so it goes whatever the member chose.
-    const [user] = await ctx.db.select({ accountState: users.accountState }).from(users).where(eq(users.id, userId));
-    const eraseText = choices.eraseText || user?.accountState === 'banned';
+    const eraseText = choices.eraseText || (await isBanned(ctx, userId));
     for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
     for (const module of ctx.modules) await module.erase?.(ctx, userId, { eraseText });
     await ctx.db.update(users).set(BLANK_MEMBER).where(eq(users.id, userId));

@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { perServer, type Context } from '../../platform/context';
 import { loadSecret } from '../../platform/secrets';
-import { users } from '../members/tables';
+import { isBanned } from '../members/account-state';
 import { barredIdentities } from './tables';
 
 export const barringKey = perServer((ctx) => loadSecret(ctx, 'barred-identities'));
@@ -15,7 +15,7 @@ async function hashOf(ctx: Context, identity: string): Promise<string> {
 
 /** On account closure. Until then the banned account itself holds the identity, and an appeal can lift the ban. */
 export async function barIfBanned(ctx: Context, userId: string, identity: string): Promise<void> {
-  if ((await ctx.db.$count(users, and(eq(users.id, userId), eq(users.accountState, 'banned')))) === 0) return;
+  if (!(await isBanned(ctx, userId))) return;
   await ctx.db
     .insert(barredIdentities)
     .values({ hash: await hashOf(ctx, identity) })

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
 import { removeFromGroup, setNotice, unpinNoticesBy } from '../chat/groups';
 import { photos } from '../media/tables';
-import { users } from '../members/tables';
+import { isBanned } from '../members/account-state';
 import { callOff } from './hosting';
 import { leaveIfStill } from './lapses';
 import { withMeetupLock } from './lock';
@@ -39,10 +39,9 @@ export async function eraseMember(ctx: Context, userId: string): Promise<void> {
     select from ${photos} where ${photos.ownerId} = ${userId} and strpos(url, ${photos.id}::text) > 0))`;
   await ctx.db.update(meetups).set({ photoUrls: othersPhotos }).where(inArray(meetups.id, attended));
   await ctx.db.delete(attendances).where(eq(attendances.userId, userId));
-  const wasBanned = (await ctx.db.$count(users, and(eq(users.id, userId), eq(users.accountState, 'banned')))) > 0;
   const blank = {
     // What the ban hid stays hidden.
-    ...(wasBanned && { hidden: true }),
+    ...((await isBanned(ctx, userId)) && { hidden: true }),
     description: '',
     placeName: '',
     lat: 0,

@@ -1,5 +1,7 @@
 import type { AccountState } from '@hanin/contract/members';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { users } from './tables';
 
 export const MEMBER_CHANGED = 'member-changed';
 
@@ -9,6 +11,10 @@ export function accountStateAt(
   { accountState, suspendedUntil }: { accountState: AccountState; suspendedUntil: Date | null },
 ): AccountState {
   return accountState === 'suspended' && suspendedUntil && suspendedUntil <= now ? 'active' : accountState;
+}
+
+export async function isBanned(ctx: Context, userId: string): Promise<boolean> {
+  return (await ctx.db.$count(users, and(eq(users.id, userId), eq(users.accountState, 'banned')))) > 0;
 }
 
 /** Call after changing a member's state, role, region or sign-ins: every process and device drops its copy. */
