@@ -1,6 +1,7 @@
 import type { Snapshot, TargetType } from '@hanin/contract/targets';
 import type { Viewer } from './access';
 import type { Context } from './context';
+import { found } from './refusal';
 
 /** How a module's items take part in moderation. */
 export interface ContentKind {
@@ -14,4 +15,8 @@ export interface ContentKind {
   card?(ctx: Context, viewer: Viewer, id: string): Promise<{ title: string; link: string } | null>;
   /** Runs in the transaction of the decision. The item may be gone by then. */
   setHidden(ctx: Context, id: string, hidden: boolean): Promise<void>;
+}
+
+export function kindOf(ctx: Context, type: TargetType): ContentKind {
+  return found(ctx.modules.flatMap((module) => module.content ?? []).find((kind) => kind.type === type));
 }

@@ -4,6 +4,7 @@ import { chatErrors, type Outgoing, type Subject, type SubjectCard } from '@hani
 import type { Localized } from '@hanin/contract/language';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
+import { kindOf } from '../../platform/content';
 import { perServer, type Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
 import { found, Refusal } from '../../platform/refusal';
@@ -30,8 +31,7 @@ function draftOf({ id, sender, outgoing: { clientId, text, photoUrl, replyToSeq 
 
 /** A subject that has gone since the message was written costs it only the card. */
 async function cardOf(ctx: Context, sender: Viewer, { type, id }: Subject): Promise<SubjectCard | null> {
-  const kind = ctx.modules.flatMap((module) => module.content ?? []).find((each) => each.type === type);
-  const card = await kind?.card?.(ctx, sender, id);
+  const card = await kindOf(ctx, type).card?.(ctx, sender, id);
   return card ? { type, title: card.title, link: card.link } : null;
 }
 

@@ -1,9 +1,7 @@
 import type { CaseState } from '@hanin/contract/moderation';
-import type { TargetType } from '@hanin/contract/targets';
 import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
-import type { ContentKind } from '../../platform/content';
+import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/refusal';
 import { signIns } from '../auth/tables';
 import { setPhotosTakenDown } from '../media/photos';
 import { announceMemberChange } from '../members/account-state';
@@ -14,10 +12,6 @@ export type Target = Pick<CaseRow, 'targetType' | 'targetId'>;
 
 /** The states in which a sanction is in force. */
 export const STANDING: CaseState[] = ['actioned', 'appealed', 'upheld'];
-
-export function kindOf(ctx: Context, type: TargetType): ContentKind {
-  return found(ctx.modules.flatMap((module) => module.content ?? []).find((kind) => kind.type === type));
-}
 
 /** Orders the reports and decisions on one item, or on one author, until the transaction ends. */
 export async function lockOn(ctx: Context, key: string): Promise<void> {

@@ -9,6 +9,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
+import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
 import { type Reading } from '../../platform/database/reading';
@@ -20,7 +21,7 @@ import { recentConversation } from '../chat/evidence';
 import { holdPhotos } from '../media/photos';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { enforceOnItem, isHidden, kindOf, lockOn, ofTarget, type Target } from './enforcement';
+import { enforceOnItem, isHidden, lockOn, ofTarget, type Target } from './enforcement';
 import { refreshQueue, tellAuthor } from './notices';
 import { cases, reports, type CaseRow } from './tables';
 
