@@ -6,7 +6,7 @@ import { Refusal } from '../../platform/refusal';
 import { enrol } from '../members/enrolment';
 import { users } from '../members/tables';
 import { barIfBanned, barringKey, isBarred } from './barring';
-import { hashPassword, memberWithPassword } from './passwords';
+import { hashPassword, signInWithPassword } from './passwords';
 import { GUESS_RATE, SIGN_IN_RATE, SIGN_UP_RATE } from './rates';
 import { endAllSignIns, endExpiredSignIns, endSignIns, renewSignIn, startSignIn } from './sign-ins';
 import { signIns } from './tables';
@@ -33,7 +33,7 @@ export const authModule: Module = {
       authRoutes.signIn,
       async ({ ctx, body, request }) => {
         await ctx.limiter.consume(GUESS_RATE, `${request.ip} ${body.email}`);
-        return startSignIn(ctx, await memberWithPassword(ctx, body.email, body.password));
+        return signInWithPassword(ctx, body.email, body.password);
       },
       { rate: SIGN_IN_RATE },
     ),

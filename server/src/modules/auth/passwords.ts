@@ -1,10 +1,13 @@
-import { authErrors } from '@hanin/contract/auth';
+import { authErrors, type SignedIn } from '@hanin/contract/auth';
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
+import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { RateRule } from '../../platform/rate-limit';
 import { Refusal } from '../../platform/refusal';
 import { users } from '../members/tables';
+import { lockMember } from '../members/whereabouts';
+import { startSignIn } from './sign-ins';
 
 const CONFIRM_RATE: RateRule = { name: 'confirm-password', points: 10, seconds: 600 };
 
@@ -13,14 +16,25 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** An unknown address costs a hash too, so that timing does not tell who has an account. */
-export async function memberWithPassword(ctx: Context, email: string, password: string): Promise<string> {
+export async function signInWithPassword(
+  ctx: Context,
+  email: string,
+  password: string,
+): Promise<z.input<typeof SignedIn>> {
   const [user] = await ctx.db
     .select({ id: users.id, passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email));
   if (!user?.passwordHash) await hashPassword(password);
-  else if (await verify(user.passwordHash, password)) return user.id;
-  throw new Refusal(authErrors.wrong_credentials);
+  if (!user?.passwordHash || !(await verify(user.passwordHash, password)))
+    throw new Refusal(authErrors.wrong_credentials);
+
+  return ctx.transaction(async () => {
+    // A new password or a deletion that came during the check wins. A later one waits here, and ends this sign-in.
+    if ((await lockMember(ctx, user.id)).passwordHash !== user.passwordHash)
+      throw new Refusal(authErrors.wrong_credentials);
+    return startSignIn(ctx, user.id);
+  });
 }
 
 /** Asks a signed-in member for their password again. Returns false if the account has none. */

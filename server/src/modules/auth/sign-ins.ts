@@ -27,6 +27,11 @@ export async function renewSignIn(ctx: Context, signInId: string): Promise<Answe
   return answer(ctx, await ctx.db.update(signIns).set({ expiresAt }).where(eq(signIns.id, signInId)).returning());
 }
 
+/** For slow work, during which the sign-in that asked for it may have ended. */
+export async function requireSignIn(ctx: Context, signInId: string): Promise<void> {
+  found((await ctx.db.select().from(signIns).where(eq(signIns.id, signInId)))[0], commonErrors.unauthenticated);
+}
+
 /** Ends the matching sign-ins, their tokens and their sockets. */
 export async function endSignIns(ctx: Context, which: SQL): Promise<void> {
   const ended = await ctx.db.delete(signIns).where(which).returning();

@@ -14,7 +14,7 @@ export function homeLockedUntil(now: Date, homeChangedAt: Date | null): Date | n
   return until && until > now ? until : null;
 }
 
-/** Orders one member's changes of region, so that two at once cannot both pass the home rule. */
+/** Holds the member's row until the transaction ends, so that two changes at once cannot both pass a rule. */
 export async function lockMember(ctx: Context, userId: string): Promise<typeof users.$inferSelect> {
   return only(await ctx.db.select().from(users).where(eq(users.id, userId)).for('no key update'));
 }

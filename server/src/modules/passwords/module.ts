@@ -16,7 +16,7 @@ export const passwordsModule: Module = {
   routes: [
     handle(passwordRoutes.change, async ({ ctx, viewer, body }) => {
       if (!(await confirmPassword(ctx, viewer.id, body.password))) throw new Refusal(passwordErrors.no_password);
-      return changePassword(ctx, viewer.id, body.newPassword);
+      return changePassword(ctx, viewer, body.newPassword);
     }),
     handle(
       passwordRoutes.forgot,

@@ -2,13 +2,15 @@ import type { SignedIn } from '@hanin/contract/auth';
 import { passwordErrors, RESET_LIFETIME } from '@hanin/contract/passwords';
 import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import type * as z from 'zod';
+import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { digestOf, newCode } from '../auth/one-time-codes';
 import { hashPassword } from '../auth/passwords';
-import { endAllSignIns, startSignIn } from '../auth/sign-ins';
+import { endAllSignIns, requireSignIn, startSignIn } from '../auth/sign-ins';
 import { users } from '../members/tables';
+import { lockMember } from '../members/whereabouts';
 import { passwordResets } from './tables';
 
 type Answer = z.input<typeof SignedIn>;
@@ -42,8 +44,14 @@ function replaceHash(ctx: Context, userId: string, passwordHash: string): Promis
   });
 }
 
-export async function changePassword(ctx: Context, userId: string, password: string): Promise<Answer> {
-  return replaceHash(ctx, userId, await hashPassword(password));
+export async function changePassword(ctx: Context, viewer: Viewer, password: string): Promise<Answer> {
+  const passwordHash = await hashPassword(password);
+  return ctx.transaction(async () => {
+    // A reset that came while the old password was being checked has ended this sign-in, and wins.
+    await lockMember(ctx, viewer.id);
+    await requireSignIn(ctx, viewer.signInId);
+    return replaceHash(ctx, viewer.id, passwordHash);
+  });
 }
 
 export async function resetPassword(ctx: Context, token: string, password: string): Promise<Answer> {
