@@ -103,9 +103,9 @@ export function registerSockets(
   io.on('connection', (socket) => {
     const { id, signInId } = socket.data as Viewer;
     void socket.join([memberChannel(id), signInChannel(signInId)]);
-    // A sign-out between `admit` and the join above found no socket to close. The sign-out wins.
+    // A sign-out or a ban between `admit` and the join above found no socket to close, so it is closed here.
     authenticator.viewerOf(signInId, false).then(
-      (viewer) => viewer ?? socket.disconnect(true),
+      (viewer) => (!viewer || viewer.accountState === 'banned') && socket.disconnect(true),
       () => socket.conn.close(),
     );
 
