@@ -7,6 +7,7 @@ import { healthRoutes } from '@hanin/contract/health';
 import { memberRoutes } from '@hanin/contract/members';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../testing/free-port';
+import { startMockProvider } from '../../testing/sign-in-provider';
 import { serverForFile } from '../../testing/suite';
 import { startTestServer } from '../../testing/test-server';
 import { READ_RATE } from '../rate-limit';
@@ -38,6 +39,25 @@ test("reads have a rate limit, which is each member's own", async () => {
   for (let read = 0; read < READ_RATE.points * 0.02; read += 1) await greedy.call(memberRoutes.me);
   await expect(greedy.call(memberRoutes.me)).rejects.toMatchObject({ status: 429 });
   expect((await other.call(memberRoutes.me)).id).toBe(other.id);
+});
+
+test.each([
+  ["a meetup's share page", 'GET', `/meetups/${randomUUID()}`],
+  ["a sign-in provider's redirect", 'GET', '/api/social/kakao/callback?state=unknown'],
+  ["a sign-in provider's form post", 'POST', '/api/social/kakao/callback'],
+] as const)('%s has a rate limit for each address', async (_name, method, url) => {
+  const provider = await startMockProvider();
+  onTestFinished(() => provider.mock.stop());
+  const strict = await startTestServer({
+    environment: { RATE_LIMIT_SCALE: '0.0001', ...provider.settingsAs('KAKAO') },
+  });
+  onTestFinished(() => strict.close());
+  const from = (remoteAddress: string) => strict.http.inject({ method, url, remoteAddress });
+
+  const { statusCode } = await from('127.0.0.2');
+  expect(statusCode).not.toBe(429);
+  expect(await from('127.0.0.2')).toMatchObject({ statusCode: 429, headers: { 'retry-after': expect.anything() } });
+  expect(await from('127.0.0.3')).toMatchObject({ statusCode });
 });
 
 test('a large answer is compressed, and a small one is not', async () => {
