@@ -158,3 +158,12 @@ test("a traveller leaves the lounge when the trip's last day ends there, and one
     trip: null,
   });
 });
+
+test('the dates of a trip that was ended early do not end a later visit to its lounge', async () => {
+  const member = await traveller({ trip });
+  await enter(member);
+  await member.call(audienceRoutes.endTrip);
+  await enter(member);
+  await server.advance(7 * DAY);
+  expect(await roomsOf(member)).toHaveLength(1);
+});

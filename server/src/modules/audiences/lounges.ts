@@ -71,7 +71,7 @@ export function enterLounge(ctx: Context, userId: string, regionId: string): Pro
     // Coming back after the trip is a new visit, which the old dates must not end.
     if (trip && daySpan(trip.to, timeZone).until <= ctx.clock.now())
       await ctx.db.delete(departures).where(departureOf(userId, regionId));
-    else if (trip) await planDeparture(ctx, userId, regionId);
+    else await planDeparture(ctx, userId, regionId);
     const roomId = await roomOf(ctx, regionId);
     await addToGroup(ctx, roomId, userId, { muted: true });
     ctx.live.refresh([userId], ['home']);
