@@ -11,7 +11,7 @@ import { readStay } from '../members/queries';
 import { VIEWER } from '../members/visibility';
 import { lockMember } from '../members/whereabouts';
 import { regionOf } from '../regions/catalogue';
-import { daySpan } from '../regions/wall-clock';
+import { endOfDay } from '../regions/wall-clock';
 import { departures, lounges } from './tables';
 
 const loungeQuery = reading((db) =>
@@ -58,7 +58,7 @@ export async function planDeparture(ctx: Context, userId: string, regionId: stri
   if (trip)
     await ctx.db
       .insert(departures)
-      .values({ userId, regionId, leaveAt: daySpan(trip.to, regionOf(regionId).timeZone).until });
+      .values({ userId, regionId, leaveAt: endOfDay(trip.to, regionOf(regionId).timeZone) });
 }
 
 /** Returns the room's id. */
@@ -69,7 +69,7 @@ export function enterLounge(ctx: Context, userId: string, regionId: string): Pro
     const { standing, trip } = await readStay(ctx, userId, regionId);
     if (standing !== 'traveller') throw new Refusal(audienceErrors.travellers_only);
     // Coming back after the trip is a new visit, which the old dates must not end.
-    if (trip && daySpan(trip.to, timeZone).until <= ctx.clock.now())
+    if (trip && endOfDay(trip.to, timeZone) <= ctx.clock.now())
       await ctx.db.delete(departures).where(departureOf(userId, regionId));
     else await planDeparture(ctx, userId, regionId);
     const roomId = await roomOf(ctx, regionId);

@@ -13,7 +13,7 @@ export function momentOf(local: string, timeZone: string): Date {
   return new Date(moment);
 }
 
-/** A calendar day in a zone, from its first moment up to the next day's. */
-export function daySpan(day: string, timeZone: string): { from: Date; until: Date } {
-  return { from: momentOf(day, timeZone), until: momentOf(addDays(day, 1), timeZone) };
+/** The moment that a calendar day ends in a zone, which is the next day's first. */
+export function endOfDay(day: string, timeZone: string): Date {
+  return momentOf(addDays(day, 1), timeZone);
 }
