@@ -1,6 +1,6 @@
 import { postRoutes } from '@hanin/contract/posts';
 import { DONE } from '@hanin/contract/route';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
 import { handle, type Module } from '../../platform/module';
 import { listQuickPosts, readQuickPost } from './lists';
@@ -11,7 +11,10 @@ import { forgetOldUrgentUses, retractAlert } from './urgent';
 const postContent: ContentKind = {
   type: 'post',
   async snapshot(ctx, _reporter, id) {
-    const [post] = await ctx.db.select().from(quickPosts).where(eq(quickPosts.id, id));
+    const [post] = await ctx.db
+      .select()
+      .from(quickPosts)
+      .where(and(eq(quickPosts.id, id), gt(quickPosts.expiresAt, ctx.clock.now())));
     return post ? { authorId: post.authorId, text: post.text, photoUrls: post.photoUrl ? [post.photoUrl] : [] } : null;
   },
   async setHidden(ctx, id, hidden) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { memberRoutes } from '@hanin/contract/members';
 import { postRoutes } from '@hanin/contract/posts';
+import { safetyRoutes } from '@hanin/contract/safety';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { beforeEach, expect, test } from 'vitest';
 import { quickPost } from '../../testing/community';
@@ -134,4 +135,12 @@ test("closing an account removes its posts and their words from others' inboxes"
   expect(await postsModule.exportData(ctx, author.id)).toMatchObject({ quickPosts: [{ id }] });
   await ctx.transaction(() => postsModule.erase(ctx, author.id, { eraseText: false }));
   expect([await feedOf(reader), await inboxOf(reader)]).toEqual([[], []]);
+});
+
+test('the report form does not quote an expired post that the sweep has yet to delete', async () => {
+  const [post, reader] = [await quickPost(await server.member()), await server.member()];
+  const subject = () => reader.call(safetyRoutes.subject, { query: { targetType: 'post', targetId: post.id } });
+  expect((await subject()).excerpt).toBe(post.text);
+  server.setTime(post.expiresAt);
+  await expect(subject()).rejects.toMatchObject({ status: 404 });
 });
