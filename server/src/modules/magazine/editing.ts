@@ -41,14 +41,18 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
   if (changes.regionId) regionOf(changes.regionId);
   const now = ctx.clock.now();
   return ctx.transaction(async () => {
-    const { publishedAt } = await readArticle(ctx, editor, id);
+    await ctx.db.select({ id: articles.id }).from(articles).where(eq(articles.id, id)).for('no key update');
+    const { publishedAt, coverUrl, bodyMarkdown } = await readArticle(ctx, editor, id);
     const isFirstPublication = changes.state === 'published' && !publishedAt;
-    const [article] = await ctx.db
+    const [row] = await ctx.db
       .update(articles)
       .set({ ...changes, updatedAt: now, publishedAt: isFirstPublication ? now : undefined })
       .where(eq(articles.id, id))
       .returning();
-    await keepPhotos(ctx, editor.id, id, found(article));
+    const article = found(row);
+    // A photo goes with the account of the editor who added it, and its absence must not stop other changes.
+    if (article.coverUrl !== coverUrl || article.bodyMarkdown !== bodyMarkdown)
+      await keepPhotos(ctx, editor.id, id, article);
     announceChange(ctx, editor.id);
   });
 }

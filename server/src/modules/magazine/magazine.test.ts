@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@hanin/contract/account';
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { beforeEach, expect, test } from 'vitest';
 import { writeArticle } from '../../testing/community';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
+import { TEST_PASSWORD } from '../../testing/test-server';
 import { magazineModule } from './module';
 import { articles } from './tables';
 
@@ -77,4 +79,11 @@ test('a repeated id makes one article, which goes with its author’s account', 
   expect(await magazineModule.exportData(ctx, editor.id)).toMatchObject({ articles: [{ id }] });
   await ctx.transaction(() => magazineModule.erase(ctx, editor.id, { eraseText: false }));
   expect(await idsOf(reader)).toEqual([]);
+});
+
+test('an article can be taken back after the editor who gave it a photo has left', async () => {
+  const [article, leaver] = [await writeArticle(editor), await server.member({ role: 'editor' })];
+  const { coverUrl, bodyMarkdown } = await edit(article, { coverUrl: await uploadPhoto(server, leaver) }, leaver);
+  await leaver.call(accountRoutes.close, { body: { password: TEST_PASSWORD } });
+  expect(await edit(article, { coverUrl, bodyMarkdown, state: 'draft' })).toMatchObject({ state: 'draft' });
 });
