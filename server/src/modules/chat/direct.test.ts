@@ -185,6 +185,17 @@ describe('a block', () => {
     expect([await a.heard(), await a.socket.received(chatEvents.typing)]).toEqual([['전', '전에도'], []]);
   });
 
+  test("takes the blocker's deleted message off the other's screen, and tells the blocker of none", async () => {
+    const [a, b] = await pair();
+    const address = await a.say({ toUserId: b.id }, '우리 집 주소예요');
+    const reply = await b.say({ toUserId: a.id }, '지금 갈게요');
+    await block(a, b);
+    await a.call(chatRoutes.deleteMessage, { params: address });
+    await b.call(chatRoutes.deleteMessage, { params: reply });
+    const changed = async ({ socket }) => (await socket.received(chatEvents.changed)).map(({ id }) => id);
+    expect([await changed(a), await changed(b)]).toEqual([[address.id], [address.id, reply.id]]);
+  });
+
   test('leaves no empty room from a chat that was started during it', async () => {
     const [a, b] = await pair();
     await block(a, b);

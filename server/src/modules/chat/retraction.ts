@@ -1,11 +1,12 @@
 import { chatErrors, chatEvents, DELETE_WITHIN_MS } from '@hanin/contract/chat';
-import { and, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/refusal';
 import { releasePhotos } from '../media/photos';
+import { isBanned } from '../members/account-state';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
-import { lockRoom } from './membership';
+import { isOpenTo, lockRoom } from './membership';
 import { findMessage, notWithheldFrom, type MessageRow } from './message-rows';
 import { messages, roomMembers, rooms } from './tables';
 
@@ -33,13 +34,23 @@ async function change(
     .update(messages)
     .set({ ...values, changedAtSeq: lastSeq })
     .where(and(eq(messages.id, id), ne(messages.state, 'deleted')));
+  const message = found(await findMessage(ctx, eq(messages.id, id)));
+  if (message.state === 'shown' && message.senderId && (await isBanned(ctx, message.senderId))) return message;
+
+  // A direct room keeps its history for a blocked member, so they hear of changes to it too.
+  const isInOpenDirectRoom = and(isNotNull(roomMembers.peerId), isOpenTo(users.id));
   const readers = await ctx.db
     .select({ id: users.id })
     .from(messages)
     .innerJoin(roomMembers, and(eq(roomMembers.roomId, messages.roomId), lt(roomMembers.joinedSeq, messages.seq)))
     .innerJoin(users, and(eq(users.id, roomMembers.userId), ne(users.accountState, 'banned')))
-    .where(and(eq(messages.id, id), notWithheldFrom(users.id), notBlocked(messages.senderId, users.id)));
-  const message = found(await findMessage(ctx, eq(messages.id, id)));
+    .where(
+      and(
+        eq(messages.id, id),
+        notWithheldFrom(users.id),
+        or(notBlocked(messages.senderId, users.id), isInOpenDirectRoom),
+      ),
+    );
   ctx.live.send(
     readers.map((reader) => reader.id),
     chatEvents.changed,
