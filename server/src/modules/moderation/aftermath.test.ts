@@ -1,5 +1,6 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { audienceRoutes } from '@hanin/contract/audiences';
+import { chatEvents } from '@hanin/contract/chat';
 import { homeRoutes } from '@hanin/contract/home';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { memberRoutes } from '@hanin/contract/members';
@@ -9,8 +10,9 @@ import { expect, test } from 'vitest';
 import { chatter } from '../../testing/chat';
 import { postListing, quickPost } from '../../testing/community';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { inboxOf } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
-import { askQuestion } from '../../testing/questions';
+import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
 import { moderationLog } from './tables';
 
@@ -78,6 +80,25 @@ test('a ban takes the member out of lounges, and their photo off direct chats', 
   await decide(await caseOn('post', await quickPost(scammer)), 'ban');
   expect((await other.rooms()).items[0].peer).toMatchObject({ id: scammer.id, photoUrl: null });
   expect((await other.call(homeRoutes.read, { query: {} })).lounge.memberCount).toBe(0);
+});
+
+test('a helpful mark sends no one the title of a hidden question', async () => {
+  const [asker, answerer] = [await server.member(), await server.member()];
+  const question = await askQuestion(asker);
+  const answer = await answerQuestion(answerer, question);
+  await decide(await caseOn('question', question), 'hide');
+  await markHelpful(asker, answer);
+  expect(await inboxOf(answerer)).toEqual([]);
+});
+
+test("dismissing a leftover report does not send a banned member's message again", async () => {
+  const [sender, reader] = [await chatter(server), await chatter(server)];
+  const { id: targetId } = await sender.say({ toUserId: reader.id }, '이 계좌로 먼저 보내세요');
+  await reader.call(safetyRoutes.report, { body: { targetType: 'message', targetId, reason: 'scam' } });
+  await decide(await caseOn('user', sender), 'ban');
+  const { items } = await moderator.call(moderationRoutes.queue, { query: { targetType: 'message' } });
+  await decide(items[0], 'dismiss');
+  expect(await reader.socket.received(chatEvents.changed)).toEqual([]);
 });
 
 test('the database refuses to change or delete a logged decision', async () => {

@@ -80,7 +80,8 @@ export function markHelpful(ctx: Context, userId: string, questionId: string, an
     if (chosen?.author.id === userId) throw new Refusal(questionErrors.own_answer);
     await ctx.db.update(questions).set({ helpfulAnswerId: answerId }).where(eq(questions.id, questionId));
     await creditHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
-    if (chosen) {
+    // The notice quotes the title.
+    if (chosen && !question.hidden) {
       await tell(ctx, question, {
         to: [chosen.author.id],
         text: NEWS.helpful,
