@@ -99,6 +99,7 @@ export const trustErrors = defineErrors({
     en: 'Only its attendees can rate a session, and only once it has ended.',
   },
   already_rated: { status: 409, ko: '이미 평가한 모임이에요.', en: 'You have already rated this session.' },
+  host_gone: { status: 409, ko: '호스트가 탈퇴해서 평가할 수 없어요.', en: 'The host has deleted their account.' },
   rating_closed: {
     status: 422,
     ko: '평가는 모임이 끝나고 7일 동안만 할 수 있어요.',

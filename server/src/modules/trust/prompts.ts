@@ -9,7 +9,7 @@ import { prepared } from '../../platform/database/prepared';
 import { VIEWER } from '../members/visibility';
 import { notify } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
-import { isOpen } from './sessions';
+import { isHostPresent, isOpen } from './sessions';
 import { participations, pastSessions, ratings, type PastSessionRow } from './tables';
 
 const RATE: Localized = {
@@ -38,6 +38,7 @@ const unratedQuery = prepared((db, oneMeetup: boolean) =>
         eq(participations.userId, VIEWER),
         gt(participations.endedAt, placeholder('since')),
         isNull(ratings.id),
+        isHostPresent,
         // Whoever opens the meetup's own page may rate at once.
         oneMeetup ? ofMeetup : lte(participations.endedAt, placeholder('promptedBy')),
       ),
@@ -85,8 +86,9 @@ async function prompt(ctx: Context, session: PastSessionRow): Promise<void> {
   const guests = await ctx.db
     .select({ userId: participations.userId, stars: ratings.stars })
     .from(participations)
+    .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .leftJoin(ratings, theirRating)
-    .where(eq(participations.sessionId, session.id));
+    .where(and(eq(participations.sessionId, session.id), isHostPresent));
   const notice = { kind: 'meetup', slots: { title: session.title } } as const;
   const unrated = guests.filter(({ stars }) => stars === null).map(({ userId }) => userId);
   if (isOpen(ctx, 'rating', session))

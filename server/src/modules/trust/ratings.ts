@@ -39,6 +39,7 @@ export function rateHost(ctx: Context, raterId: string, input: NewRating): Promi
   return ctx.transaction(async () => {
     const own = await findOwnSession(ctx, raterId, input.sessionId);
     if (!own || own.session.hostId === raterId) throw new Refusal(trustErrors.not_ratable);
+    if (!own.hasHost) throw new Refusal(trustErrors.host_gone);
     if (own.stars !== null) return earlierRating(ctx, raterId, input);
     if (!isOpen(ctx, 'rating', own.session)) throw new Refusal(trustErrors.rating_closed);
 

@@ -30,9 +30,12 @@ export function isOpen(ctx: Context, window: Window, { endedAt }: { endedAt: Dat
   return ctx.clock.now() < later(endedAt, TRUST_WINDOWS[window]);
 }
 
+/** For a query on `pastSessions`. A closed account takes its ratings along, and gets no new ones. */
+export const isHostPresent = sql<boolean>`(${sql`select ${users.accountState} <> 'deleted' from ${users} where ${users.id} = ${pastSessions.hostId}`})`;
+
 const ownSessionQuery = prepared((db) =>
   db
-    .select({ session: pastSessions, stars: ratings.stars })
+    .select({ session: pastSessions, stars: ratings.stars, hasHost: isHostPresent })
     .from(pastSessions)
     .leftJoin(participations, and(eq(participations.sessionId, pastSessions.id), eq(participations.userId, VIEWER)))
     .leftJoin(ratings, and(eq(ratings.sessionId, pastSessions.id), eq(ratings.raterId, VIEWER)))
@@ -49,7 +52,7 @@ export async function findOwnSession(
   ctx: Context,
   viewerId: string,
   id: string,
-): Promise<{ session: PastSessionRow; stars: number | null } | undefined> {
+): Promise<{ session: PastSessionRow; stars: number | null; hasHost: boolean } | undefined> {
   return (await ownSessionQuery(ctx).execute({ viewerId, id }))[0];
 }
 
@@ -67,13 +70,13 @@ const attendeesQuery = prepared((db) =>
 );
 
 export async function readSession(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof PastSession>> {
-  const { session, stars } = found(await findOwnSession(ctx, viewerId, id));
+  const { session, stars, hasHost } = found(await findOwnSession(ctx, viewerId, id));
   const isHost = session.hostId === viewerId;
   return {
     ...session,
     timeZone: regionOf(session.regionId).timeZone,
     stars,
-    canRate: !isHost && stars === null && isOpen(ctx, 'rating', session),
+    canRate: !isHost && hasHost && stars === null && isOpen(ctx, 'rating', session),
     canMarkNoShows: isHost && isOpen(ctx, 'noShow', session),
     attendees: isHost ? await attendeesQuery(ctx).execute({ id }) : [],
   };

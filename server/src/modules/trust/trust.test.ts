@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@hanin/contract/account';
 import { memberRoutes } from '@hanin/contract/members';
 import { DAY, HOUR, MINUTE } from '@hanin/contract/time';
 import { trustRoutes } from '@hanin/contract/trust';
@@ -7,7 +8,7 @@ import { expect, test } from 'vitest';
 import { later } from '../../platform/clock';
 import { inboxOf } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
-import type { TestMember } from '../../testing/test-server';
+import { TEST_PASSWORD, type TestMember } from '../../testing/test-server';
 import { endSession } from '../../testing/trust';
 import { blocks, users } from '../members/tables';
 import { eraseTrust } from './member-data';
@@ -172,4 +173,17 @@ test('ratings and marks that arrive together are all counted, each once', async 
   await Promise.all(guests.map((guest) => setHelpfulAnswer(ctx, question, guest.id)));
   const scores = await Promise.all(guests.map(async (guest) => (await me(guest)).participationScore));
   expect(scores.filter((score) => score !== -5)).toEqual([-3]);
+});
+
+test('nobody is asked to rate a host who has deleted the account, or can', async () => {
+  const [host, rater, other] = await trio();
+  const id = await endSession(server, host, [rater, other]);
+  await rate(rater, id, 2);
+  await host.call(accountRoutes.close, { body: { password: TEST_PASSWORD } });
+  await server.advance(3 * HOUR);
+  for (const guest of [rater, other]) {
+    expect([await prompts(guest), await inboxOf(guest)]).toEqual([[], []]);
+    expect(await guest.call(trustRoutes.session, { params: { id } })).toMatchObject({ canRate: false });
+    await expect(rate(guest, id, 1, { comment: '다시 써요' })).rejects.toMatchObject({ code: 'host_gone' });
+  }
 });
