@@ -15,7 +15,7 @@ import { attendances, meetups, OPEN_STATES, sessions } from './tables';
 const MEETUP = sql.placeholder('id');
 const SESSIONS_SHOWN = 12;
 
-export const meetupQuery = reading((db) =>
+const meetupQuery = reading((db) =>
   db
     .select({
       ...cardColumns,

@@ -18,7 +18,7 @@ export function nextReminder(now: Date, startAt: Date): Date | null {
   return REMINDER_LEADS.map((lead) => later(startAt, -lead)).find((at) => at > now) ?? null;
 }
 
-export function firstDayOn(weekday: number, from: string): string {
+function firstDayOn(weekday: number, from: string): string {
   return addDays(from, (weekday - weekdayOf(from) + 7) % 7);
 }
 

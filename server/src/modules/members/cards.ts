@@ -12,7 +12,7 @@ export function standingIn(regionId: RegionRef): SQL<Standing> {
     else 'traveller' end`;
 }
 
-export const shownPhotoUrl = sql<
+const shownPhotoUrl = sql<
   string | null
 >`case when not ${users.hidden} and ${users.accountState} <> 'banned' then ${users.photoUrl} end`;
 
