@@ -63,7 +63,7 @@ export function decide(
     await ctx.db
       .insert(moderationLog)
       .values({ caseId: id, moderatorId, action, reason, note: note || null, createdAt: now });
-    // A ban silences notifications, so those go first.
+    // A ban closes the member's sockets, so the news of it goes first.
     await announce(ctx, item, after);
     await enforceOnItem(ctx, after);
     if (after.action) await enforceOnAccount(ctx, after.authorId);
