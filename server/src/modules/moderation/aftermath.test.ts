@@ -2,6 +2,7 @@ import { attendanceRoutes } from '@hanin/contract/attendances';
 import { audienceRoutes } from '@hanin/contract/audiences';
 import { chatEvents } from '@hanin/contract/chat';
 import { homeRoutes } from '@hanin/contract/home';
+import { listingRoutes } from '@hanin/contract/listings';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { memberRoutes } from '@hanin/contract/members';
 import { moderationRoutes } from '@hanin/contract/moderation';
@@ -99,6 +100,16 @@ test("dismissing a leftover report does not send a banned member's message again
   const { items } = await moderator.call(moderationRoutes.queue, { query: { targetType: 'message' } });
   await decide(items[0], 'dismiss');
   expect(await reader.socket.received(chatEvents.changed)).toEqual([]);
+});
+
+test('an item that reports hid, and that is deleted and posted again under its id, goes at the next report', async () => {
+  const [author, reader] = [await server.member(), await server.member()];
+  const params = await postListing(author);
+  await caseOn('listing', params);
+  await author.call(listingRoutes.remove, { params });
+  await postListing(author, { id: params.id });
+  await reader.call(safetyRoutes.report, { body: { targetType: 'listing', targetId: params.id, reason: 'scam' } });
+  await expect(reader.call(listingRoutes.detail, { params })).rejects.toMatchObject({ status: 404 });
 });
 
 test('the database refuses to change or delete a logged decision', async () => {

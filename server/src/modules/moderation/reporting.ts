@@ -104,10 +104,11 @@ async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport
 }
 
 async function hideIfEnough(ctx: Context, item: CaseRow): Promise<void> {
+  // Its author may have deleted it and posted again under the same id.
+  if (item.autoHidden) return enforceOnItem(ctx, item);
   if (
-    item.autoHidden ||
     (await ctx.db.$count(reports, and(eq(reports.caseId, item.id), eq(reports.counts, true)))) <
-      SAFETY_LIMITS.reportsToHide
+    SAFETY_LIMITS.reportsToHide
   )
     return;
   await ctx.db.update(cases).set({ autoHidden: true }).where(eq(cases.id, item.id));
