@@ -1,11 +1,10 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { addDays, localDay } from '@hanin/contract/time';
 import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { device } from 'expo-notifications';
 import { signOut } from '@/features/auth/session';
-import { launchApp, sampleMember } from './app';
+import { launchApp, newMeetup, sampleMember } from './app';
 
 const about = (requests, meetup) => requests.filter(({ content }) => content.data.link === `/meetups/${meetup.id}`);
 const expectReminders = (meetup, count: number) =>
@@ -17,21 +16,7 @@ test('reminders follow joining, leaving, a cancellation and signing out, and a t
   await screen.findByLabelText('프로필 수정');
 
   async function joinNewMeetup() {
-    const meetup = await host.call(meetupRoutes.create, {
-      body: {
-        type: 'oneOff',
-        category: 'food',
-        title: '미리 알림을 받을 저녁',
-        regionId: 'de-berlin',
-        startLocal: `${addDays(localDay(Date.now(), 'UTC'), 3)}T19:00`,
-        durationMin: 60,
-        capacity: 4,
-        autoAccept: true,
-        placeName: '역 앞',
-        lat: 52.5,
-        lng: 13.4,
-      },
-    });
+    const meetup = await newMeetup(host);
     const seat = await guest.call(attendanceRoutes.join, { body: { meetupId: meetup.id } });
     await expectReminders(meetup, 2);
     return { id: meetup.id, seat };
