@@ -42,7 +42,6 @@ export function AppFrame(): ReactElement | null {
   const base = palette === DARK ? DarkTheme : DefaultTheme;
   return (
     <PaletteContext value={palette}>
-      {' '}
       <PlatformProviders>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
