@@ -12,12 +12,17 @@ import { currentSession, endSession } from './session';
 
 const RETRY_MS = 2000;
 
+let sentToken: string | undefined;
+
 /** The one connection, which feeds every room and every live screen. */
 export const socket = io(SERVER_URL, {
   autoConnect: false,
   // WebSocket alone needs no sticky routing between servers.
   transports: ['websocket'],
-  auth: (send) => send({ token: currentSession()?.token, language: currentLanguage() }),
+  auth(send) {
+    sentToken = currentSession()?.token;
+    send({ token: sentToken, language: currentLanguage() });
+  },
 });
 
 /** Returns the function that stops listening. */
@@ -49,7 +54,9 @@ export function stayConnected(): () => void {
     void refreshEverything();
   }
   function onConnectError(error: Error & { data?: ErrorDetail }): void {
-    if (error.data?.code === commonErrors.unauthenticated.code) void endSession();
+    // Another tab may have changed the password, and handed over the new token since.
+    if (error.data?.code === commonErrors.unauthenticated.code && sentToken === currentSession()?.token)
+      void endSession();
     else retryIfGivenUp();
   }
   function onDisconnect(reason: string): void {
