@@ -11,10 +11,11 @@ import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { messageOf } from '@/services/api';
 import { addToCalendar } from '@/services/calendar';
 import { shareLink } from '@/services/share';
 import { linkTo } from './link';
-import { NoticeSheet } from './NoticeSheet';
+import { currentNotice, NoticeSheet } from './NoticeSheet';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
@@ -42,7 +43,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const tCommon = useStrings(commonStrings);
   const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
-  const [isPinning, setPinning] = useState(false);
+  const [editedNotice, setEditedNotice] = useState<string>();
   const options = { refresh: ['meetups', 'home'], onDone: () => toast(t('cancelled')) };
   const cancelAll = useAction(meetupRoutes.cancel, options);
   const cancelSession = useAction(meetupRoutes.cancelSession, options);
@@ -70,7 +71,11 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
           }).catch(() => toast(t('noCalendar'))),
       },
       hosting && editItem(() => router.push(`/meetups/${id}/edit`)),
-      hosting && { label: tMeetup('notice'), icon: 'megaphone-outline', onPress: () => setPinning(true) },
+      hosting && {
+        label: tMeetup('notice'),
+        icon: 'megaphone-outline',
+        onPress: () => void currentNotice(meetup).then(setEditedNotice, (error: unknown) => toast(messageOf(error))),
+      },
       hosting &&
         meetup.type === 'recurring' && {
           label: t('cancelSession'),
@@ -101,7 +106,9 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
     <>
       <IconButton icon="share-outline" label={tMeetup('share')} onPress={() => void shareLink(meetup.title, url)} />
       {(coming || !viewer.isHost) && <IconButton icon="ellipsis-horizontal" label={tCommon('menu')} onPress={open} />}
-      {isPinning && <NoticeSheet meetup={meetup} onClose={() => setPinning(false)} />}
+      {editedNotice !== undefined && (
+        <NoticeSheet meetup={meetup} notice={editedNotice} onClose={() => setEditedNotice(undefined)} />
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { TextSheet } from '@/components/form/TextSheet';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useApi } from '@/lib/queries';
 import { api } from '@/services/api';
 import { meetupStrings } from './strings';
 
@@ -16,13 +15,22 @@ const strings = defineStrings({
   ],
 });
 
+/** Asks the server, since saving over an old copy would undo a later change. */
+export async function currentNotice({ chatId }: MeetupDetail): Promise<string> {
+  return (await api(chatRoutes.room, { params: { id: chatId ?? '' } })).notice ?? '';
+}
+
+interface Props {
+  meetup: MeetupDetail;
+  notice: string;
+  onClose: () => void;
+}
+
 /** Edits the notice that the host pins in the chat. */
-export function NoticeSheet({ meetup, onClose }: { meetup: MeetupDetail; onClose: () => void }): ReactElement | null {
+export function NoticeSheet({ meetup, notice, onClose }: Props): ReactElement {
   const t = useStrings(strings);
   const title = useStrings(meetupStrings)('notice');
   const save = useStrings(commonStrings)('save');
-  const room = useApi(chatRoutes.room, { params: { id: meetup.chatId ?? '' } }).data;
-  if (!room) return null;
   const submit = (text: string): Promise<unknown> =>
     api(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text } });
   return (
@@ -31,7 +39,7 @@ export function NoticeSheet({ meetup, onClose }: { meetup: MeetupDetail; onClose
       label={t('label')}
       hint={t('hint')}
       limit={MEETUP_LIMITS.notice}
-      initial={room.notice ?? ''}
+      initial={notice}
       draftKey={`notice/${meetup.id}`}
       submitLabel={save}
       submit={submit}
