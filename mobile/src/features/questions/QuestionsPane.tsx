@@ -69,7 +69,10 @@ export function QuestionsPane({ q, initial = {} }: { q?: string; initial?: Quest
           )
         }
         empty={{ icon: 'help-circle-outline', title: t(isFiltered ? 'noMatch' : 'empty'), hint: t('emptyHint') }}
-        create={{ label: tQuestion('ask'), href: '/questions/new' }}
+        create={{
+          label: tQuestion('ask'),
+          href: { pathname: '/questions/new', params: { audience: filters.audience } },
+        }}
         renderItem={(question) => <QuestionRow question={question} />}
       />
     </Column>

@@ -44,7 +44,7 @@ export function Meetups(): ReactElement {
   const region = useRegion(regionId);
   const [filters, setFilters] = useState<Filters>({});
   const { q, ...search } = useHeaderSearch(t('searchHint'));
-  const meetups = usePagedApi(meetupRoutes.list, { query: { regionId, q, ...filters } });
+  const meetups = usePagedApi(meetupRoutes.list, { query: { regionId, q, ...filters } }, { meta: { persist: !q } });
   useRefetchOnReturn(meetups);
 
   const isFiltered = Object.values(filters).some(Boolean);
