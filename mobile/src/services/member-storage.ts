@@ -11,6 +11,8 @@ export interface MemberStorage {
   remove(key: string): Promise<void>;
 }
 
+const prefixOf = (userId: string): string => `${NAMESPACE}${userId}/`;
+
 let owner: string | null = null;
 const values = new Map<string, string>();
 
@@ -32,9 +34,19 @@ export const memberStorage: MemberStorage = {
   },
 };
 
+/** For work that can outlast a sign-in, such as an upload. Its writes never reach the next member's data. */
+export function storageOf(userId: string): MemberStorage {
+  const isOpen = (): boolean => owner === prefixOf(userId);
+  return {
+    ...memberStorage,
+    set: async (key, value) => (isOpen() ? memberStorage.set(key, value) : undefined),
+    remove: async (key) => (isOpen() ? memberStorage.remove(key) : undefined),
+  };
+}
+
 /** Loads one member's data and wipes everyone else's. With null, it wipes all. */
 export async function openMemberStorage(userId: string | null): Promise<void> {
-  const prefix = userId && `${NAMESPACE}${userId}/`;
+  const prefix = userId && prefixOf(userId);
   owner = prefix;
   values.clear();
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(NAMESPACE));

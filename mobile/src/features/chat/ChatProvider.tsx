@@ -5,7 +5,7 @@ import { toast } from '@/components/overlays/store';
 import { announceBlock, onBlockChange } from '@/features/blocks/block-changes';
 import { useMe } from '@/features/members/me';
 import { defineStrings, stringsNow } from '@/i18n/strings';
-import { memberStorage } from '@/services/member-storage';
+import { storageOf } from '@/services/member-storage';
 import { onServerEvent } from '@/services/socket';
 import { alertAbout } from './alerts';
 import { ChatClient } from './chat-client';
@@ -47,7 +47,7 @@ function run(client: ChatClient, userId: string): () => void {
 export function ChatProvider({ children }: { children: ReactNode }): ReactElement {
   const { id } = useMe();
   const [client] = useState(
-    () => new ChatClient(id, { transport: socketTransport, storage: memberStorage, retryMs: RETRY_MS }),
+    () => new ChatClient(id, { transport: socketTransport, storage: storageOf(id), retryMs: RETRY_MS }),
   );
   useEffect(() => run(client, id), [client, id]);
   return <ChatContext value={client}>{children}</ChatContext>;
