@@ -1,7 +1,9 @@
 import { authRoutes, type SignedIn } from '@hanin/contract/auth';
 import { memberRoutes } from '@hanin/contract/members';
 import { passwordRoutes, type PasswordChange } from '@hanin/contract/passwords';
+import { Image } from 'expo-image';
 import type * as z from 'zod';
+import { dropForgottenPhotos } from '@/features/media/photos';
 import { keyOf } from '@/lib/queries';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
@@ -14,16 +16,22 @@ export async function enter({ token, user }: SignedIn): Promise<void> {
   await adoptToken(token);
 }
 
-/** Leaves nothing of the member on the device, whether or not the server can be told. */
+/** Ends the sign-in, and wipes the member's data and photos from the device. */
+export async function forgetMember(): Promise<void> {
+  await endSession({ forget: true });
+  await Promise.allSettled([dropForgottenPhotos(), Image.clearDiskCache()]);
+}
+
+/** Signs this device out, whether or not the server can be told. */
 export async function signOut(): Promise<void> {
   api(authRoutes.signOut).catch(() => undefined);
-  await endSession({ forget: true });
+  await forgetMember();
 }
 
 /** Fails if the server cannot be told, since the other devices would then stay signed in. */
 export async function signOutEverywhere(): Promise<void> {
   await api(authRoutes.signOutEverywhere);
-  await endSession({ forget: true });
+  await forgetMember();
 }
 
 /** The old token ends with the old password. The socket waits, or its refusal would sign this device out. */

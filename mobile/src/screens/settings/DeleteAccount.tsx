@@ -9,13 +9,13 @@ import { TopBar } from '@/components/layout/TopBar';
 import { confirm, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { PasswordField } from '@/features/auth/PasswordField';
+import { forgetMember } from '@/features/auth/session';
 import { useMe } from '@/features/members/me';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { api } from '@/services/api';
-import { endSession } from '@/services/session';
 
 const strings = defineStrings({
   goes: ['지워지는 것', 'What goes'],
@@ -50,7 +50,7 @@ export function DeleteAccount(): ReactElement {
   const submit = useSubmit(form, async (body) => {
     if (!(await confirm({ title: t('sure'), message: t('final'), confirmLabel: t('confirm'), danger: true }))) return;
     await api(accountRoutes.close, { body });
-    await endSession({ forget: true });
+    await forgetMember();
     toast(t('done'));
   });
 
