@@ -6,6 +6,7 @@ import { Waiting } from '@/components/state/Loaded';
 import { MeContext } from '@/features/members/me';
 import { SuspensionBanner } from '@/features/safety/SuspensionBanner';
 import { useApi } from '@/lib/queries';
+import { pushService } from '@/services/push';
 import { useIsSignedIn } from '@/services/session';
 import { goToDestination, useDestination } from './destination';
 import { MemberServices } from './MemberServices';
@@ -16,8 +17,10 @@ const BANNED_SCREENS = ['settings/decisions', 'settings/delete-account'];
 
 function MemberStack(): ReactElement {
   const me = useApi(memberRoutes.me, {});
-  const canBrowse = me.data !== undefined && me.data.accountState !== 'banned';
+  const isBanned = me.data?.accountState === 'banned';
+  const canBrowse = me.data !== undefined && !isBanned;
   useEffect(() => (canBrowse ? goToDestination() : undefined), [canBrowse]);
+  useEffect(() => void (isBanned && pushService.clear()), [isBanned]);
   if (!me.data) {
     return (
       <Screen>
@@ -25,7 +28,7 @@ function MemberStack(): ReactElement {
       </Screen>
     );
   }
-  if (me.data.accountState === 'banned') {
+  if (isBanned) {
     return (
       <MeContext value={me.data}>
         <Stack

@@ -5,7 +5,6 @@ import { stringsNow } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { pushService } from '@/services/push';
 import { refreshTopics } from '@/services/query-client';
-import { currentSession } from '@/services/session';
 import { onServerEvent } from '@/services/socket';
 import { openNotification } from './open';
 import { kindStrings } from './strings';
@@ -26,11 +25,10 @@ function listen(): () => void {
   return () => {
     stopEvents();
     stopTaps();
-    if (!currentSession()) void pushService.clear();
   };
 }
 
-/** Raises the server's notifications on the device, follows taps on them, and withdraws all at sign-out. */
+/** Raises the server's notifications on the device, and follows taps on them. */
 export function useLiveNotifications(): void {
   // Keeps the settings loaded for `announce`.
   useApi(notificationRoutes.settings, {});

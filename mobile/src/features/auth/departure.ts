@@ -1,0 +1,12 @@
+import { closePopup } from '@/components/overlays/store';
+import { pushService } from '@/services/push';
+import { useSessionState } from '@/services/session';
+
+/** Alerts and the open menu outlive their screens, so they are withdrawn however a sign-in ends. */
+export function watchDepartures(): void {
+  useSessionState.subscribe(({ session }, before) => {
+    if (!before.session || before.session.userId === session?.userId) return;
+    closePopup();
+    void pushService.clear();
+  });
+}
