@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '@/services/connectivity';
-import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
+import { corner, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -57,18 +57,18 @@ export function Button({
 const useStyles = themedStyles((palette) => ({
   base: {
     minHeight: TOUCH_TARGET + 2,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
-    borderRadius: radius.control,
+    gap: spacing.sm,
+    borderRadius: corner.small,
   },
   primary: { backgroundColor: palette.accent },
   outline: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card },
-  danger: { backgroundColor: palette.dangerSoft },
-  quiet: { paddingHorizontal: space.sm },
+  danger: { backgroundColor: palette.dangerFill },
+  quiet: { paddingHorizontal: spacing.sm },
   fill: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Touchable } from './Touchable';
 
@@ -17,9 +17,9 @@ export function Card({ onPress, children }: { onPress?: () => void; children: Re
 
 const useStyles = themedStyles((palette) => ({
   card: {
-    padding: space.lg,
-    gap: space.sm,
-    borderRadius: radius.card,
+    padding: spacing.lg,
+    gap: spacing.sm,
+    borderRadius: corner.large,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,

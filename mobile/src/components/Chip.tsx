@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { feelSelection } from '@/services/haptics';
-import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
+import { corner, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -64,19 +64,19 @@ const useStyles = themedStyles((palette) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: spacing.xs,
     paddingHorizontal: 14,
     paddingVertical: 6,
-    borderRadius: radius.pill,
+    borderRadius: corner.round,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  selected: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
+  selected: { borderColor: palette.accent, backgroundColor: palette.accentFill },
   label: { flexShrink: 1, fontSize: 14, lineHeight: 21 },
   selectedLabel: { fontWeight: '700' },
   strip: { flexGrow: 0, flexShrink: 0 },
-  first: { marginTop: space.sm },
-  stripContent: { paddingHorizontal: space.gutter, gap: space.sm },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  first: { marginTop: spacing.sm },
+  stripContent: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

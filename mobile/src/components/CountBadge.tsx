@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ const useStyles = themedStyles((palette) => ({
     minWidth: 18,
     paddingHorizontal: 5,
     alignItems: 'center',
-    borderRadius: radius.pill,
+    borderRadius: corner.round,
     backgroundColor: palette.danger,
   },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useIsOnline } from '@/services/connectivity';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -17,13 +17,13 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
 const useStyles = themedStyles((palette) => ({
   button: {
     position: 'absolute',
-    right: space.gutter,
-    bottom: space.lg,
+    right: spacing.gutter,
+    bottom: spacing.lg,
     width: 56,
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    borderRadius: corner.round,
     backgroundColor: palette.accentStrong,
     boxShadow: '0 6px 14px rgba(0, 0, 0, 0.2)',
   },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function IconDisc({ name, size = 36, danger }: Props): ReactElement {
-  const backgroundColor = usePalette()[danger ? 'dangerSoft' : 'accentSoft'];
+  const backgroundColor = usePalette()[danger ? 'dangerFill' : 'accentFill'];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <Icon name={name} size={Math.round(size / 2)} tone={danger ? 'danger' : 'accent'} />
@@ -20,5 +20,5 @@ export function IconDisc({ name, size = 36, danger }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },
 });

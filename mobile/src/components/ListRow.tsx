@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { themedStyles } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
@@ -57,10 +57,10 @@ export function ListRow({ label, onPress, detail, icon, disc, tone, chosen, end,
 const useStyles = themedStyles((palette) => ({
   row: {
     minHeight: 52,
-    paddingVertical: space.sm,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: spacing.md,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

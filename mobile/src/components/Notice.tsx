@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { TINTS, type Tint } from '@/theme/tints';
 import { Icon, type IconName } from './Icon';
@@ -16,11 +16,11 @@ export function Notice({
   icon?: IconName;
   tint?: Tint;
 }): ReactElement {
-  const [ink, fill] = TINTS[tint];
+  const [tone, fill] = TINTS[tint];
   return (
     <View style={[styles.notice, { backgroundColor: usePalette()[fill] }]}>
-      <Icon name={icon} size={16} tone={ink} />
-      <Text as="detail" tone={ink} fill>
+      <Icon name={icon} size={16} tone={tone} />
+      <Text as="detail" tone={tone} fill>
         {text}
       </Text>
     </View>
@@ -31,8 +31,8 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.control,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: corner.small,
   },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { feelSelection } from '@/services/haptics';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,11 +46,11 @@ export function Segments<Value extends string>({ values, value, labelOf, onChang
 
 const useStyles = themedStyles((palette) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: space.gutter, gap: space.sm },
+  content: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
   tab: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,

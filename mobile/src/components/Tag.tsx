@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { TINTS, type Tint } from '@/theme/tints';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export function Tag({ label, icon, tint = 'grey' }: { label: string; icon?: IconName; tint?: Tint }): ReactElement {
-  const [ink, fill] = TINTS[tint];
+  const [tone, fill] = TINTS[tint];
   return (
     <View style={[styles.tag, { backgroundColor: usePalette()[fill] }]}>
-      {icon && <Icon name={icon} size={12} tone={ink} />}
-      <Text as="caption" tone={ink} style={styles.label}>
+      {icon && <Icon name={icon} size={12} tone={tone} />}
+      <Text as="caption" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -24,9 +24,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 1,
-    borderRadius: radius.pill,
+    borderRadius: corner.round,
   },
   label: { flexShrink: 1 },
 });

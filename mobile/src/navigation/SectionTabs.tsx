@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useTotalUnread } from '@/features/chat/rooms';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { feelSelection } from '@/services/haptics';
-import { READING_WIDTH, space } from '@/theme/metrics';
+import { READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { sceneLayout } from './scenes';
 
@@ -86,7 +86,7 @@ export function SectionTabs(): ReactElement {
 const useStyles = themedStyles((palette) => ({
   bar: { borderTopWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: space.sm, gap: 2 },
+  tab: { flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: spacing.sm, gap: 2 },
   label: { fontSize: 11, letterSpacing: -0.2 },
   line: { position: 'absolute', top: -1, width: 42, height: 2, backgroundColor: palette.accent },
   badge: { position: 'absolute', top: 4, left: '55%' },

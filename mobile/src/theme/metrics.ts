@@ -1,7 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, section: 32 } as const;
-export const radius = { control: 10, card: 16, pill: 999 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, block: 32 } as const;
+export const corner = { small: 10, large: 16, round: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const READING_WIDTH = 520;
 

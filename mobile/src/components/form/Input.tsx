@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/styles';
 
 export function Input({
@@ -21,9 +21,9 @@ export function Input({
 export const useControlStyles = themedStyles((palette) => ({
   box: {
     minHeight: 48,
-    paddingHorizontal: space.md,
-    paddingVertical: space.md,
-    borderRadius: radius.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: corner.small,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.card,

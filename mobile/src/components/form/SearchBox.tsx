@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { Input } from './Input';
 import { useSettled } from './useSettled';
 
@@ -33,4 +33,4 @@ export function SearchBox({
   );
 }
 
-const styles = StyleSheet.create({ box: { marginHorizontal: space.gutter, marginTop: space.md } });
+const styles = StyleSheet.create({ box: { marginHorizontal: spacing.gutter, marginTop: spacing.md } });

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { Bound } from '@/lib/forms';
 import { feelSelection } from '@/services/haptics';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Stack';
 import { Text } from '../Text';
@@ -58,5 +58,5 @@ export function ToggleField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

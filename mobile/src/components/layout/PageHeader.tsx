@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Text } from '../Text';
 import { Column, Row } from './Stack';
@@ -38,9 +38,9 @@ const useStyles = themedStyles((palette) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: space.gutter,
-    paddingTop: space.lg,
-    paddingBottom: space.md,
+    marginHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READING_WIDTH, space } from '@/theme/metrics';
+import { READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Overlays } from '../overlays/Overlays';
 import { OfflineBanner } from '../state/OfflineBanner';
@@ -62,11 +62,11 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   column: { flex: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
   content: { flex: 1 },
-  body: { flexGrow: 1, padding: space.gutter, paddingBottom: space.section, gap: space.lg },
+  body: { flexGrow: 1, padding: spacing.gutter, paddingBottom: spacing.block, gap: spacing.lg },
   bottomBar: {
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
-    gap: space.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    gap: spacing.sm,
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 
 interface Props extends ViewProps {
-  gap?: keyof typeof space;
+  gap?: keyof typeof spacing;
   /** Take the rest of the parent. */
   fill?: boolean;
   /** Keep the page gutter on both sides. */
@@ -12,7 +12,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, fill, inset, style, ...rest }: Props): ReactElement {
-  return <View style={[gap && { gap: space[gap] }, fill && styles.fill, inset && styles.inset, style]} {...rest} />;
+  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, inset && styles.inset, style]} {...rest} />;
 }
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: Props & { wrap?: boolean }): ReactElement {
@@ -25,7 +25,7 @@ export function Divider(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap', rowGap: space.xs },
+  wrap: { flexWrap: 'wrap', rowGap: spacing.xs },
   fill: { flex: 1, minWidth: 0 },
-  inset: { paddingHorizontal: space.gutter },
+  inset: { paddingHorizontal: spacing.gutter },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { goBack } from '@/navigation/go-back';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -42,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

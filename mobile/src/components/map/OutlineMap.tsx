@@ -79,7 +79,7 @@ export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapP
       ref={container}
       role={movable ? 'application' : 'img'}
       aria-label={label}
-      style={{ height: '100%', background: palette.skySoft, cursor: movable ? 'crosshair' : 'default' }}
+      style={{ height: '100%', background: palette.skyFill, cursor: movable ? 'crosshair' : 'default' }}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, type LatLng } from 'react-native-maps';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { Toggle } from '../form/Toggle';
 import { MAP_HEIGHT, type PlaceMapProps } from './types';
@@ -70,4 +70,4 @@ export function PlaceMap({ label, city, area, pin, onPick }: PlaceMapProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ frame: { borderRadius: radius.card, overflow: 'hidden' } });
+const styles = StyleSheet.create({ frame: { borderRadius: corner.large, overflow: 'hidden' } });

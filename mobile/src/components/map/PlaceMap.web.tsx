@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAfterFirstFrame } from '@/lib/useAfterFirstFrame';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { MAP_HEIGHT, type PlaceMapProps } from './types';
 
@@ -14,7 +14,7 @@ export function PlaceMap(props: PlaceMapProps): ReactElement {
   const height = props.onPick ? MAP_HEIGHT.picking : MAP_HEIGHT.shown;
   const isPageDrawn = useAfterFirstFrame();
   return (
-    <View style={{ height, borderRadius: radius.card, overflow: 'hidden', backgroundColor: usePalette().warm }}>
+    <View style={{ height, borderRadius: corner.large, overflow: 'hidden', backgroundColor: usePalette().warm }}>
       <Suspense>{isPageDrawn && <OutlineMap {...props} />}</Suspense>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Button } from '../Button';
 import { Column, Row } from '../layout/Stack';
@@ -61,12 +61,12 @@ export function Overlays(): ReactElement {
 const useStyles = themedStyles((palette) => ({
   toast: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    bottom: space.lg,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.control,
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: corner.small,
     backgroundColor: palette.text,
     pointerEvents: 'none',
   },

@@ -3,7 +3,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { radius, READING_WIDTH, space } from '@/theme/metrics';
+import { corner, READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { IconButton } from '../IconButton';
 import { AboveKeyboard } from '../layout/Keyboard';
@@ -41,12 +41,12 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
       onRequestClose={onClose}
     >
       <AboveKeyboard>
-        <View style={[styles.scrim, { paddingTop: insets.top + space.section }]}>
+        <View style={[styles.scrim, { paddingTop: insets.top + spacing.block }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <DragToClose
             handle={handle}
             onClose={onClose}
-            style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + space.lg }]}
+            style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {children}
           </DragToClose>
@@ -62,12 +62,12 @@ const useStyles = themedStyles((palette) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: READING_WIDTH,
-    paddingHorizontal: space.gutter,
-    gap: space.sm,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
+    paddingHorizontal: spacing.gutter,
+    gap: spacing.sm,
+    borderTopLeftRadius: corner.large,
+    borderTopRightRadius: corner.large,
     backgroundColor: palette.page,
   },
   tall: { flex: 1 },
-  handle: { flexDirection: 'row', alignItems: 'center', paddingTop: space.md, marginRight: -10 },
+  handle: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, marginRight: -10 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { Button, type ButtonProps } from '../Button';
 import type { IconName } from '../Icon';
 import { IconDisc } from '../IconDisc';
@@ -40,7 +40,7 @@ export function Blank({ icon, title, hint, action }: BlankProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { alignItems: 'center', padding: space.section, gap: space.xs },
-  disc: { marginBottom: space.sm },
-  action: { marginTop: space.md, maxWidth: '100%' },
+  box: { alignItems: 'center', padding: spacing.block, gap: spacing.xs },
+  disc: { marginBottom: spacing.sm },
+  action: { marginTop: spacing.md, maxWidth: '100%' },
 });

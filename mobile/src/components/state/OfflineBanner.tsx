@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useIsOnline } from '@/services/connectivity';
 import { useIsSignedIn } from '@/services/session';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { Column } from '../layout/Stack';
 import { Notice } from '../Notice';
 
@@ -28,4 +28,4 @@ export function OfflineBanner({ isForm }: { isForm?: boolean }): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ banner: { paddingTop: spacing.sm } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import type { PagesQuery } from '@/lib/queries';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { Button } from '../Button';
 import { shownData, Waiting } from './Loaded';
 import { Skeleton } from './Skeleton';
@@ -84,7 +84,7 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the floating button.
-  content: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: 88 },
-  flush: { paddingTop: space.xs },
-  spaced: { paddingBottom: space.md },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: 88 },
+  flush: { paddingTop: spacing.xs },
+  spaced: { paddingBottom: spacing.md },
 });

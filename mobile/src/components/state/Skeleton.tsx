@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 /** `bare` is for a place that already keeps the gutter. */
@@ -23,8 +23,14 @@ export function Skeleton({ cards = 3, bare }: { cards?: number; bare?: boolean }
 }
 
 const useStyles = themedStyles((palette) => ({
-  list: { paddingTop: space.sm, gap: space.md },
-  padded: { paddingTop: space.gutter, paddingHorizontal: space.gutter },
-  card: { padding: space.lg, gap: space.md, borderRadius: radius.card, borderWidth: 1, borderColor: palette.hairline },
-  line: { height: 14, borderRadius: radius.pill, backgroundColor: palette.sunken },
+  list: { paddingTop: spacing.sm, gap: spacing.md },
+  padded: { paddingTop: spacing.gutter, paddingHorizontal: spacing.gutter },
+  card: {
+    padding: spacing.lg,
+    gap: spacing.md,
+    borderRadius: corner.large,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  line: { height: 14, borderRadius: corner.round, backgroundColor: palette.sunken },
 }));

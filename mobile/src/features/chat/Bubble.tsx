@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { Photo } from '@/features/media/Photo';
 import { PhotoViewer } from '@/features/media/PhotoViewer';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { hasLink, LinkedText } from './LinkedText';
 import { Quote } from './Quote';
@@ -99,23 +99,23 @@ export function Bubble({ text, photoUrl, replyTo, isOwn, isGuarded, isGone, asid
 const useStyles = themedStyles((palette) => ({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   ownLine: { flexDirection: 'row-reverse' },
-  parts: { flexShrink: 1, maxWidth: '78%', gap: space.xs, alignItems: 'flex-start' },
+  parts: { flexShrink: 1, maxWidth: '78%', gap: spacing.xs, alignItems: 'flex-start' },
   ownParts: { alignItems: 'flex-end' },
   bubble: {
     maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: corner.large,
     backgroundColor: palette.warm,
   },
   own: { backgroundColor: palette.accent },
   gone: { backgroundColor: palette.sunken },
-  photo: { width: 184, height: 184, borderRadius: radius.card },
+  photo: { width: 184, height: 184, borderRadius: corner.large },
   cover: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    padding: space.sm,
+    gap: spacing.xs,
+    padding: spacing.sm,
     backgroundColor: palette.sunken,
   },
 }));

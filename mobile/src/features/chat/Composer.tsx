@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { pickPhotos } from '@/features/media/pick-photos';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { memberStorage } from '@/services/member-storage';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { useFitToText, useSendOnEnter } from './composer-field';
 import type { Written } from './outbox';
@@ -106,15 +106,15 @@ export function Composer({ draftId, replyTo, onCancelReply, onType, onSend }: Pr
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { padding: space.sm, borderTopWidth: 1, borderColor: palette.hairline },
-  reply: { paddingLeft: space.md, paddingBottom: space.xs },
-  counter: { alignSelf: 'flex-end', paddingRight: space.md },
-  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  frame: { padding: spacing.sm, borderTopWidth: 1, borderColor: palette.hairline },
+  reply: { paddingLeft: spacing.md, paddingBottom: spacing.xs },
+  counter: { alignSelf: 'flex-end', paddingRight: spacing.md },
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   input: {
     flex: 1,
     minHeight: TOUCH_TARGET,
     maxHeight: 132,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 11,
     lineHeight: 22,
     borderWidth: 0,

@@ -15,7 +15,7 @@ import { useNameOf } from '@/features/members/strings';
 import { openReport } from '@/features/safety/report';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { useChatClient } from './ChatProvider';
 import { Composer } from './Composer';
 import { openMessageMenu } from './message-menu';
@@ -131,6 +131,6 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  stranger: { paddingHorizontal: space.lg, paddingTop: space.md },
-  typing: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  stranger: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  typing: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -10,7 +10,7 @@ import { commonStrings } from '@/i18n/common';
 import { DEVICE_ZONE } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useIsOnline } from '@/services/connectivity';
-import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
+import { corner, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
 import { toRows, type MessageRowModel, type UnreadRange } from './message-rows';
@@ -137,18 +137,18 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
-  headroom: { height: 2 * space.section, justifyContent: 'center' },
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.md },
+  headroom: { height: 2 * spacing.block, justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   jump: {
     position: 'absolute',
-    right: space.lg,
-    bottom: space.md,
+    right: spacing.lg,
+    bottom: spacing.md,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.md,
+    paddingHorizontal: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    borderRadius: radius.pill,
+    gap: spacing.xs,
+    borderRadius: corner.round,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.card,

@@ -10,7 +10,7 @@ import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Bubble } from './Bubble';
 import type { MessageRowModel } from './message-rows';
@@ -141,9 +141,9 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', gap: space.sm, paddingTop: 6 },
-  runStart: { paddingTop: space.md },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingTop: 6 },
+  runStart: { paddingTop: spacing.md },
   gutter: { width: AVATAR },
-  divider: { paddingTop: space.md },
+  divider: { paddingTop: spacing.md },
   rule: { flex: 1, height: 1, backgroundColor: palette.accent },
 }));

@@ -8,7 +8,7 @@ import { useNameOf } from '@/features/members/strings';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
@@ -46,4 +46,4 @@ export function Quote({ roomId, seq, tone }: { roomId: string; seq: number; tone
   );
 }
 
-const styles = StyleSheet.create({ quote: { borderLeftWidth: 2, paddingLeft: space.sm, marginVertical: 2 } });
+const styles = StyleSheet.create({ quote: { borderLeftWidth: 2, paddingLeft: spacing.sm, marginVertical: 2 } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 interface Props {
@@ -38,11 +38,11 @@ const useStyles = themedStyles((palette) => ({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },
-  tinted: { backgroundColor: palette.accentSoft },
+  tinted: { backgroundColor: palette.accentFill },
 }));

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { openRoomMenu } from './room-menu';
 import { useRoomTitle } from './wording';
 
@@ -50,6 +50,6 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: TOUCH_TARGET, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm - 2 },
+  title: { minHeight: TOUCH_TARGET, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 2 },
   name: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
 import { isFor } from './outbox';
@@ -45,7 +45,7 @@ export function RoomRow({ room, href }: { room: RowRoom; href: Href }): ReactEle
       {peer ? (
         <Avatar member={peer} size={FACE} />
       ) : (
-        <View style={[styles.face, { backgroundColor: isLounge ? palette.skySoft : palette.warm }]}>
+        <View style={[styles.face, { backgroundColor: isLounge ? palette.skyFill : palette.warm }]}>
           <Icon name={isLounge ? 'airplane-outline' : 'people-outline'} size={22} tone={isLounge ? 'sky' : 'amber'} />
         </View>
       )}
@@ -86,7 +86,7 @@ export function RoomRow({ room, href }: { room: RowRoom; href: Href }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  face: { width: FACE, height: FACE, borderRadius: radius.card, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  face: { width: FACE, height: FACE, borderRadius: corner.large, alignItems: 'center', justifyContent: 'center' },
   title: { flexShrink: 1 },
 });

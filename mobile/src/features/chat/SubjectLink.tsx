@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 const strings = defineStrings({
@@ -36,9 +36,9 @@ const useStyles = themedStyles((palette) => ({
   about: {
     alignSelf: 'flex-start',
     maxWidth: '78%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: corner.small,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,

@@ -6,7 +6,7 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { Bubble } from './Bubble';
 import { useChatClient } from './ChatProvider';
 import { isFor, type OutboxEntry } from './outbox';
@@ -66,4 +66,7 @@ export function Unsent({ roomId, peerId, onAdded }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: 6 }, refusal: { alignItems: 'flex-end', paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  row: { paddingTop: 6 },
+  refusal: { alignItems: 'flex-end', paddingTop: spacing.xs },
+});

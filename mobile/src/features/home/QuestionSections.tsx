@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { QuestionRow } from '@/features/questions/QuestionRow';
 import { questionStrings } from '@/features/questions/strings';
 import { useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { Arrival } from './PlannerPrompts';
 import { Preview, without } from './Preview';
 import { homeStrings } from './strings';
@@ -47,7 +47,7 @@ export function MovingAdvice({ home }: { home: Home }): ReactElement {
   return (
     <Section title={t('moving')} action={{ label: t('byTopic'), onPress: () => browse({ helpful: 'true' }) }}>
       <Column>
-        <View style={{ marginHorizontal: -space.gutter }}>
+        <View style={{ marginHorizontal: -spacing.gutter }}>
           <ChipStrip>
             {TOPICS.map((topic) => (
               <Chip key={topic} label={tQuestion(topic)} onPress={() => browse({ helpful: 'true', topic })} />

@@ -12,7 +12,7 @@ import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 
 const strings = defineStrings({
   edit: ['내 상태 바꾸기', 'Change your status'],
@@ -48,6 +48,6 @@ export function WhereaboutsLine(): ReactElement {
 
 const styles = StyleSheet.create({
   // The target reaches into the header's padding, so the line keeps its place.
-  line: { maxWidth: '100%', minHeight: TOUCH_TARGET, paddingTop: space.xs, marginBottom: -space.md },
+  line: { maxWidth: '100%', minHeight: TOUCH_TARGET, paddingTop: spacing.xs, marginBottom: -spacing.md },
   facts: { flexShrink: 1 },
 });

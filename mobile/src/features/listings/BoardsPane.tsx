@@ -9,7 +9,7 @@ import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { useBoard } from './board';
 import { ListingTile } from './ListingTile';
 import { listingStrings } from './strings';
@@ -64,4 +64,4 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ warning: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ warning: { paddingBottom: spacing.md } });

@@ -9,7 +9,7 @@ import { Photo } from '@/features/media/Photo';
 import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { rememberListing } from './cache';
 import { ListingTerms } from './ListingTerms';
 
@@ -41,4 +41,4 @@ export function ListingTile({ listing }: { listing: Listing }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: 80, height: 80, borderRadius: radius.control } });
+const styles = StyleSheet.create({ cover: { width: 80, height: 80, borderRadius: corner.small } });

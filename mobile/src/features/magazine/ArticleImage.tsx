@@ -5,7 +5,7 @@ import { Photo } from '@/features/media/Photo';
 import { PhotoViewer } from '@/features/media/PhotoViewer';
 import { photoStrings } from '@/features/media/strings';
 import { useStrings } from '@/i18n/strings';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 
 /** A photo at the page's width and in its own shape. A tap opens the viewer. */
 export function ArticleImage({ url, label }: { url: string; label?: string }): ReactElement {
@@ -26,4 +26,4 @@ export function ArticleImage({ url, label }: { url: string; label?: string }): R
   );
 }
 
-const styles = StyleSheet.create({ frame: { width: '100%', overflow: 'hidden', borderRadius: radius.control } });
+const styles = StyleSheet.create({ frame: { width: '100%', overflow: 'hidden', borderRadius: corner.small } });

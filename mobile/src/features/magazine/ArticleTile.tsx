@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/layout/Stack';
 import { Photo } from '@/features/media/Photo';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { ArticleHeading } from './ArticleHeading';
 
 export function ArticleTile({ article }: { article: ArticleCard }): ReactElement {
@@ -19,4 +19,4 @@ export function ArticleTile({ article }: { article: ArticleCard }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: 96, height: 80, borderRadius: radius.control } });
+const styles = StyleSheet.create({ cover: { width: 96, height: 80, borderRadius: corner.small } });

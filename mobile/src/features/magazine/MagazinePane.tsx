@@ -8,7 +8,7 @@ import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { ArticleTile } from './ArticleTile';
 import { magazineStrings } from './strings';
 
@@ -44,4 +44,4 @@ export function MagazinePane(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ desk: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ desk: { paddingBottom: spacing.md } });

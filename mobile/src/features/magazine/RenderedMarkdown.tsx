@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import Markdown, { MarkdownIt, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { Text } from '@/components/Text';
-import { PHONE_TEXT_LAYOUT, radius, space, textRoles } from '@/theme/metrics';
+import { corner, PHONE_TEXT_LAYOUT, spacing, textRoles } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { ArticleImage } from './ArticleImage';
 
@@ -57,8 +57,8 @@ const useStyles = themedStyles((palette) => {
   return {
     body: { fontSize: 16, lineHeight: 27, color: palette.text },
     textgroup: PHONE_TEXT_LAYOUT,
-    paragraph: { marginTop: space.sm, marginBottom: space.sm },
-    heading: { marginTop: space.lg },
+    paragraph: { marginTop: spacing.sm, marginBottom: spacing.sm },
+    heading: { marginTop: spacing.lg },
     heading1: textRoles.headline,
     heading2: textRoles.title,
     heading3: textRoles.heading,
@@ -68,16 +68,16 @@ const useStyles = themedStyles((palette) => {
     link: { color: palette.accent },
     blockquote: {
       marginLeft: 0,
-      marginVertical: space.sm,
-      paddingHorizontal: space.lg,
+      marginVertical: spacing.sm,
+      paddingHorizontal: spacing.lg,
       borderColor: palette.accent,
       backgroundColor: palette.sunken,
     },
-    hr: { marginVertical: space.lg, backgroundColor: palette.hairline },
+    hr: { marginVertical: spacing.lg, backgroundColor: palette.hairline },
     code_inline: { ...code, padding: 2 },
-    code_block: { ...code, borderRadius: radius.control },
-    fence: { ...code, borderRadius: radius.control },
-    table: { marginVertical: space.sm, borderColor: palette.outline },
+    code_block: { ...code, borderRadius: corner.small },
+    fence: { ...code, borderRadius: corner.small },
+    table: { marginVertical: spacing.sm, borderColor: palette.outline },
     tr: { borderColor: palette.hairline },
     th: { fontWeight: '700' },
   };

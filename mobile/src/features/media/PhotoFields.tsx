@@ -13,7 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
 import type { Bound } from '@/lib/forms';
 import { isRefusal, messageOf } from '@/services/api';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Photo } from './Photo';
 import { HELD, uploadPhoto } from './photos';
@@ -156,7 +156,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radius.control,
+    borderRadius: corner.small,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.card,
@@ -175,7 +175,7 @@ const useStyles = themedStyles((palette) => ({
     left: 11,
     width: 22,
     height: 22,
-    borderRadius: radius.pill,
+    borderRadius: corner.round,
     backgroundColor: palette.card,
   },
 }));

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { photoStrings } from './strings';
@@ -37,7 +37,7 @@ export function PhotoStrip({ urls, small }: { urls: string[]; small?: boolean })
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: space.sm },
-  wide: { aspectRatio: 3 / 2, borderRadius: radius.control },
-  tile: { width: 208, height: 156, borderRadius: radius.control },
+  strip: { gap: spacing.sm },
+  wide: { aspectRatio: 3 / 2, borderRadius: corner.small },
+  tile: { width: 208, height: 156, borderRadius: corner.small },
 });

@@ -13,7 +13,7 @@ import { StandingTag } from '@/features/members/StandingTag';
 import { memberStrings, useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { useKindOf } from './kind';
 import { meetupStrings } from './strings';
 import { useStartOf } from './when';
@@ -77,5 +77,5 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
-  cover: { width: 56, height: 56, marginTop: space.xs, borderRadius: radius.control },
+  cover: { width: 56, height: 56, marginTop: spacing.xs, borderRadius: corner.small },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Photo } from '@/features/media/Photo';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 export function Avatar({
@@ -41,7 +41,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: palette.accentSoft,
+    borderRadius: corner.round,
+    backgroundColor: palette.accentFill,
   },
 }));

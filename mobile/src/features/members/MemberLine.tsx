@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { Avatar } from './Avatar';
 import { StandingTag } from './StandingTag';
 import { memberStrings, useNameOf } from './strings';
@@ -68,5 +68,5 @@ export function MemberLine({ member, detail, end, plain }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  link: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  link: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
   hasDates: ['여행 날짜가 정해졌어요', 'I know my dates'],
@@ -99,5 +99,5 @@ export function MoveMonthField(): ReactElement {
 
 const styles = StyleSheet.create({
   days: { alignItems: 'flex-start' },
-  edgeToEdge: { marginHorizontal: -space.gutter },
+  edgeToEdge: { marginHorizontal: -spacing.gutter },
 });

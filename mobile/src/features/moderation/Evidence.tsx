@@ -9,7 +9,7 @@ import { useNameOf } from '@/features/members/strings';
 import { useSafetyNames } from '@/features/safety/strings';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { moderationStrings } from './strings';
 
@@ -57,6 +57,6 @@ export function Evidence({ report }: { report: CaseFile['reports'][number] }): R
 }
 
 const useStyles = themedStyles((palette) => ({
-  line: { padding: space.sm, borderRadius: radius.control, backgroundColor: palette.sunken },
-  reported: { backgroundColor: palette.dangerSoft },
+  line: { padding: spacing.sm, borderRadius: corner.small, backgroundColor: palette.sunken },
+  reported: { backgroundColor: palette.dangerFill },
 }));

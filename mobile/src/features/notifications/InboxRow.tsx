@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { openNotification } from './open';
 import { kindStrings } from './strings';
@@ -50,10 +50,10 @@ export function InboxRow({ item }: { item: InboxItem }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: 'row',
-    gap: space.md,
-    paddingVertical: space.md,
+    gap: spacing.md,
+    paddingVertical: spacing.md,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },
-  dot: { width: 8, height: 8, marginTop: space.sm, borderRadius: radius.pill, backgroundColor: palette.accent },
+  dot: { width: 8, height: 8, marginTop: spacing.sm, borderRadius: corner.round, backgroundColor: palette.accent },
 }));

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 const ICONS: Record<Activity['type'], IconName> = {
@@ -47,8 +47,8 @@ const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

@@ -13,7 +13,7 @@ import { safetyItems } from '@/features/safety/report';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { questionStrings } from './strings';
 import { useWrittenWhen } from './written-when';
@@ -89,6 +89,6 @@ export function AnswerRow({ answer, question, onEdit }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: palette.hairline },
-  actions: { marginLeft: -space.sm, marginVertical: -space.sm },
+  row: { paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: palette.hairline },
+  actions: { marginLeft: -spacing.sm, marginVertical: -spacing.sm },
 }));

@@ -11,7 +11,7 @@ import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { questionStrings } from './strings';
 
@@ -59,7 +59,7 @@ export function QuestionRow({ question }: { question: QuestionCard }): ReactElem
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { paddingVertical: space.md, gap: space.xs, borderBottomWidth: 1, borderColor: palette.hairline },
-  photo: { width: 48, height: 48, borderRadius: radius.control },
-  helpful: { marginTop: space.xs, padding: space.md, borderRadius: radius.control, backgroundColor: palette.sunken },
+  row: { paddingVertical: spacing.md, gap: spacing.xs, borderBottomWidth: 1, borderColor: palette.hairline },
+  photo: { width: 48, height: 48, borderRadius: corner.small },
+  helpful: { marginTop: spacing.xs, padding: spacing.md, borderRadius: corner.small, backgroundColor: palette.sunken },
 }));

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { useRegion } from './regions';
 import { RegionSheet } from './DeferredRegionSheet';
 import { useSwitchRegion } from './switching';
@@ -41,6 +41,6 @@ export function RegionSwitcher(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { MeContext } from '@/features/members/me';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
   suspended: [
@@ -27,4 +27,4 @@ export function SuspensionBanner(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: space.gutter, paddingTop: space.sm } });
+const styles = StyleSheet.create({ banner: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm } });

@@ -6,7 +6,7 @@ import { Section } from '@/components/layout/Section';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 const strings = defineStrings({
@@ -66,6 +66,6 @@ export function Badges({ earned, record }: { earned: string[]; record?: TrustRec
 }
 
 const useStyles = themedStyles((palette) => ({
-  disc: { padding: space.sm + 2, borderRadius: radius.pill, backgroundColor: palette.sunken },
+  disc: { padding: spacing.sm + 2, borderRadius: corner.round, backgroundColor: palette.sunken },
   earned: { backgroundColor: palette.accent },
 }));

@@ -8,7 +8,7 @@ import { Column, Divider, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 
 const strings = defineStrings({
   participation: ['참여 점수', 'Participation'],
@@ -81,11 +81,11 @@ export function ScoreBoard({ profile, record }: { profile: Profile; record?: Tru
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-start', marginBottom: space.xs },
+  figures: { alignItems: 'flex-start', marginBottom: spacing.xs },
   how: {
     minHeight: TOUCH_TARGET,
-    marginTop: -space.sm,
-    marginBottom: -space.md,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
 import type { Bound } from '@/lib/forms';
 import { feelSelection } from '@/services/haptics';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { trustStrings } from './strings';
 
 function Star({ lit, size }: { lit: boolean; size: number }): ReactElement {
@@ -55,4 +55,4 @@ export function StarsField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 2 }, target: { padding: space.xs + 2 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 2 }, target: { padding: spacing.xs + 2 } });

@@ -11,7 +11,7 @@ import { authStrings } from '@/features/auth/strings';
 import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { radius } from '@/theme/metrics';
+import { corner } from '@/theme/metrics';
 import appIcon from '../../../assets/images/icon.png';
 
 const strings = defineStrings({
@@ -66,6 +66,6 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  icon: { width: 44, height: 44, borderRadius: radius.control },
+  icon: { width: 44, height: 44, borderRadius: corner.small },
   middle: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0 },
 });

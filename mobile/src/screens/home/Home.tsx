@@ -18,7 +18,7 @@ import { RegionSwitcher } from '@/features/regions/RegionSwitcher';
 import { AfterSession } from '@/features/trust/AfterSession';
 import { useApi } from '@/lib/queries';
 import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 /** Each audience's front page, top to bottom. A section with nothing to show draws nothing. */
 const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
@@ -95,4 +95,6 @@ export function Home(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ page: { padding: space.gutter, paddingBottom: space.section, gap: space.gutter } });
+const styles = StyleSheet.create({
+  page: { padding: spacing.gutter, paddingBottom: spacing.block, gap: spacing.gutter },
+});

@@ -12,7 +12,7 @@ import { InboxRow } from '@/features/notifications/InboxRow';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi, usePagedApi } from '@/lib/queries';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
   title: ['알림', 'Notifications'],
@@ -62,5 +62,5 @@ export function Inbox(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readAll: { alignItems: 'flex-end', paddingHorizontal: space.md, marginBottom: -space.sm, zIndex: 1 },
+  readAll: { alignItems: 'flex-end', paddingHorizontal: spacing.md, marginBottom: -spacing.sm, zIndex: 1 },
 });

@@ -30,7 +30,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi, usePagedApi } from '@/lib/queries';
 import { api } from '@/services/api';
 import { refreshTopics } from '@/services/query-client';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
   answer: ['답변하기', 'Answer'],
@@ -46,7 +46,7 @@ function Asked({ question }: { question: QuestionCard }): ReactElement {
   const tQuestion = useStrings(questionStrings);
   const region = useRegion(question.regionId);
   return (
-    <Column gap="md" style={{ paddingTop: space.md }}>
+    <Column gap="md" style={{ paddingTop: spacing.md }}>
       {question.underReview && <HiddenNotice />}
       <Column>
         <Text as="kicker" tone="accent">

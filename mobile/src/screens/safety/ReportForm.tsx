@@ -22,7 +22,7 @@ import { useApi } from '@/lib/queries';
 import { goBack } from '@/navigation/go-back';
 import { api } from '@/services/api';
 import { refreshEverything } from '@/services/query-client';
-import { radius, space } from '@/theme/metrics';
+import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
 const strings = defineStrings({
@@ -103,5 +103,5 @@ export function ReportForm(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  subject: { padding: space.md, borderRadius: radius.control, backgroundColor: palette.sunken },
+  subject: { padding: spacing.md, borderRadius: corner.small, backgroundColor: palette.sunken },
 }));

@@ -16,7 +16,7 @@ import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
 import { useIsOnline } from '@/services/connectivity';
-import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 
 const strings = defineStrings({
   title: ['불참 표시', 'No-shows'],
@@ -77,5 +77,5 @@ export function NoShows(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  box: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
