@@ -6,7 +6,7 @@ import { type Form } from '@/lib/forms';
 import { feelSuccess } from '@/services/haptics';
 import { Button } from '../Button';
 import { Body, BottomBar, Screen } from '../layout/Screen';
-import { TopBar } from '../layout/TopBar';
+import { TitleBar } from '../layout/TitleBar';
 import { clearToast, confirm, toast } from '../overlays/store';
 import { useSubmit } from './useSubmit';
 
@@ -66,7 +66,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
     </BottomBar>
   );
   return (
-    <Screen isForm header={<TopBar modal title={title} />} footer={footer}>
+    <Screen isForm header={<TitleBar modal title={title} />} footer={footer}>
       <Body>{children}</Body>
     </Screen>
   );

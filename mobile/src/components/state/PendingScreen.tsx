@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../layout/Screen';
-import { TopBar } from '../layout/TopBar';
+import { TitleBar } from '../layout/TitleBar';
 import { Waiting, type Query } from './Loaded';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 /** Stands in for a screen that cannot be drawn without the query's data. */
 export function PendingScreen({ query, ...bar }: Props): ReactElement {
   return (
-    <Screen header={<TopBar {...bar} />}>
+    <Screen header={<TitleBar {...bar} />}>
       <Waiting query={query} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Waiting, type Query } from '@/components/state/Loaded';
 import { Unsent } from './Unsent';
 
@@ -12,7 +12,7 @@ export function ClosedRoom({
   ...room
 }: ComponentProps<typeof Unsent> & { query: Query<unknown> }): ReactElement {
   return (
-    <Screen header={<TopBar />}>
+    <Screen header={<TitleBar />}>
       <ScrollView>
         <Waiting query={query} />
         <Column inset>

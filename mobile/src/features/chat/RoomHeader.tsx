@@ -4,7 +4,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { StandingTag } from '@/features/members/StandingTag';
@@ -24,7 +24,7 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
       ? `/meetups/${room.meetupId}`
       : `/rooms/${room?.id}/members`;
   return (
-    <TopBar
+    <TitleBar
       title={
         <Touchable
           role="link"

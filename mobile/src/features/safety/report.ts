@@ -8,14 +8,14 @@ import { currentSession } from '@/services/session';
 
 const strings = defineStrings({ block: ['{name} 님 차단', 'Block {name}'] });
 
-export interface ReportTarget {
+export interface Reported {
   targetType: TargetType;
   targetId: string;
   /** When a member is reported from a chat, whose recent messages then go along. */
   roomId?: string;
 }
 
-export function openReport({ targetType, targetId, roomId }: ReportTarget): void {
+export function openReport({ targetType, targetId, roomId }: Reported): void {
   router.push({ pathname: '/report', params: { targetType, targetId, ...(roomId && { roomId }) } });
 }
 
@@ -23,7 +23,7 @@ export function openReport({ targetType, targetId, roomId }: ReportTarget): void
 export function safetyItems({
   author,
   ...target
-}: ReportTarget & { author: { id: string; nickname: string | null } }): MenuItem[] {
+}: Reported & { author: { id: string; nickname: string | null } }): MenuItem[] {
   if (author.id === currentSession()?.userId) return [];
   const t = stringsNow(strings);
   const report: MenuItem = {

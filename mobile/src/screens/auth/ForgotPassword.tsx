@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
@@ -55,7 +55,7 @@ export function ForgotPassword(): ReactElement {
   const noMail = passwordErrors.mail_unavailable[useLanguage()];
   const support = { label: useStrings(policyStrings)('support'), onPress: () => openPolicy('support') };
   return (
-    <Screen header={<TopBar title={useStrings(authStrings)('resetPassword')} />}>
+    <Screen header={<TitleBar title={useStrings(authStrings)('resetPassword')} />}>
       <Loaded query={config}>
         {({ sendsMail }) =>
           sendsMail ? <RequestForm /> : <Blank icon="mail-outline" title={noMail} action={support} />

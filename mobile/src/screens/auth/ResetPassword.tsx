@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { toast } from '@/components/overlays/store';
 import { Blank } from '@/components/state/Blank';
@@ -43,7 +43,7 @@ export function ResetPassword(): ReactElement {
   });
 
   return (
-    <Screen header={<TopBar title={tAuth('resetPassword')} />}>
+    <Screen header={<TitleBar title={tAuth('resetPassword')} />}>
       {token === expiredToken ? (
         <Blank
           icon="time-outline"

@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { ProviderButtons } from '@/features/auth/ProviderButtons';
 import { enter } from '@/features/auth/session';
@@ -22,7 +22,7 @@ export function SignIn(): ReactElement {
   const submit = useSubmit(form, (body) => api(authRoutes.signIn, { body }).then(enter));
 
   return (
-    <Screen header={<TopBar title={t('signIn')} />}>
+    <Screen header={<TitleBar title={t('signIn')} />}>
       <Body>
         <TextField
           control={control}

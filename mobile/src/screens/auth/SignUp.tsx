@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/auth/EnrolmentFields';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { enter } from '@/features/auth/session';
@@ -61,7 +61,7 @@ export function SignUp(): ReactElement {
   return (
     <Screen
       header={
-        <TopBar
+        <TitleBar
           title={`${tAuth('signUp')} ${isFirst ? 1 : 2}/2`}
           onBack={isFirst ? goBack : () => setStep('account')}
         />

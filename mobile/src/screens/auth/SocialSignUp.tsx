@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/auth/EnrolmentFields';
 import { enterSocially } from '@/features/auth/social';
 import { authStrings } from '@/features/auth/strings';
@@ -28,7 +28,7 @@ export function SocialSignUp({ proof, onBack }: { proof: SocialProof; onBack: ()
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar title={t('signUp')} onBack={onBack} />} footer={footer}>
+    <Screen header={<TitleBar title={t('signUp')} onBack={onBack} />} footer={footer}>
       <Body>
         <FormProvider {...form}>
           <ConsentFields />

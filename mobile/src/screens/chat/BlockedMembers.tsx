@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { toast } from '@/components/overlays/store';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
@@ -61,7 +61,7 @@ function BlockedRow({ member }: { member: BlockedMember }): ReactElement {
 export function BlockedMembers(): ReactElement {
   const t = useStrings(strings);
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TitleBar title={t('title')} />}>
       <PagedList
         query={usePagedApi(blockRoutes.list, { query: {} })}
         renderItem={(member) => <BlockedRow member={member} />}

@@ -2,7 +2,7 @@ import { CHAT_POLICIES, chatRoutes } from '@hanin/contract/chat';
 import type { ReactElement } from 'react';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
@@ -26,7 +26,7 @@ export function MessageSettings(): ReactElement {
   const query = useApi(chatRoutes.settings, {});
   const saving = useAction(chatRoutes.saveSettings);
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TitleBar title={t('title')} />}>
       <Loaded query={query}>
         {(saved) => (
           <Body>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
@@ -55,7 +55,7 @@ export function RoomMembers(): ReactElement {
   const me = useMe();
   const { room } = useRoom(id);
   return (
-    <Screen header={<TopBar title={useStrings(chatStrings)('members')} />}>
+    <Screen header={<TitleBar title={useStrings(chatStrings)('members')} />}>
       <PagedList
         query={usePagedApi(chatRoutes.members, { params: { id }, query: { limit: 50 } })}
         empty={<Blank icon="people-outline" title={t('empty')} />}

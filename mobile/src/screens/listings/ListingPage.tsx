@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
@@ -111,7 +111,7 @@ export function ListingPage(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar actions={shown && <ListingMenu listing={shown} />} />} footer={footer}>
+    <Screen header={<TitleBar actions={shown && <ListingMenu listing={shown} />} />} footer={footer}>
       <Loaded query={query}>{(listing) => <Details listing={listing} />}</Loaded>
     </Screen>
   );

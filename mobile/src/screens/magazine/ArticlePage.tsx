@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider, Row } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
@@ -54,7 +54,7 @@ export function ArticlePage(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar actions={menu} />} footer={footer}>
+    <Screen header={<TitleBar actions={menu} />} footer={footer}>
       <Loaded query={query}>{(article) => <Story article={article} />}</Loaded>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { ARTICLE_STATES, articleRoutes, type ArticleState } from '@hanin/contrac
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
 import { CommunityList } from '@/components/state/CommunityList';
 import { ArticleTile } from '@/features/magazine/ArticleTile';
@@ -27,7 +27,7 @@ function Shelves(): ReactElement {
   const [state, setState] = useState<ArticleState>('draft');
   const isDrafts = state === 'draft';
   return (
-    <Screen header={<TopBar title={tMagazine('editor')} />}>
+    <Screen header={<TitleBar title={tMagazine('editor')} />}>
       <Segments values={ARTICLE_STATES} value={state} labelOf={(each) => t(each, { city })} onChange={setState} />
       <CommunityList
         query={usePagedApi(articleRoutes.list, { query: { state, regionId: isDrafts ? undefined : currentRegionId } })}

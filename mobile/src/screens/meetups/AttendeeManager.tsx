@@ -2,7 +2,7 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Loaded } from '@/components/state/Loaded';
 import { Skeleton } from '@/components/state/Skeleton';
 import { AttendeeTabs } from '@/features/meetups/AttendeeTabs';
@@ -19,7 +19,7 @@ export function AttendeeManager(): ReactElement {
   // A notification of a request leads here, and the saved copy would not yet count that request.
   const isCurrent = query.isFetchedAfterMount || !query.isFetching;
   return (
-    <Screen header={<TopBar title={title} actions={query.data && <MeetupMenu meetup={query.data} />} />}>
+    <Screen header={<TitleBar title={title} actions={query.data && <MeetupMenu meetup={query.data} />} />}>
       <Loaded query={query}>
         {(meetup) =>
           !isCurrent ? <Skeleton /> : meetup.viewer.isHost ? <AttendeeTabs meetup={meetup} /> : <HostOnly />

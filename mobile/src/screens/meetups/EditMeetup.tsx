@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Loaded } from '@/components/state/Loaded';
 import { useIsUploading } from '@/features/media/PhotoFields';
 import { HostOnly } from '@/features/meetups/HostOnly';
@@ -53,7 +53,7 @@ export function EditMeetup(): ReactElement {
   const query = useApi(meetupRoutes.detail, { params: { id } });
   if (query.data?.viewer.isHost) return <EditForm meetup={query.data} />;
   return (
-    <Screen header={<TopBar modal />}>
+    <Screen header={<TitleBar modal />}>
       <Loaded query={query}>{() => <HostOnly />}</Loaded>
     </Screen>
   );

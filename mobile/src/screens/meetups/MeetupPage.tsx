@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
@@ -40,7 +40,7 @@ export function MeetupPage(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar actions={actions} />} footer={footer}>
+    <Screen header={<TitleBar actions={actions} />} footer={footer}>
       <Loaded query={query}>
         {(meetup) => (
           <Body>

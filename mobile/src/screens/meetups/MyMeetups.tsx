@@ -2,7 +2,7 @@ import { meetupRoutes, MY_MEETUP_ROLES, type MyMeetupRole } from '@hanin/contrac
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
@@ -31,7 +31,7 @@ export function MyMeetups(): ReactElement {
   const create = { label: tMeetup('create'), needsServer: true, onPress: () => router.push('/meetups/new') };
   const browse = { label: tMeetup('browse'), onPress: () => router.dismissTo('/meetups') };
   return (
-    <Screen header={<TopBar title={tMeetup('mine')} />}>
+    <Screen header={<TitleBar title={tMeetup('mine')} />}>
       <Segments values={MY_MEETUP_ROLES} value={role} onChange={setChosen} labelOf={t} />
       <PagedList
         query={meetups}

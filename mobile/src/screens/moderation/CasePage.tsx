@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/state/Loaded';
@@ -34,7 +34,7 @@ export function CasePage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(moderationRoutes.file, { params: { id } }, { meta: { persist: false } });
   return (
-    <Screen header={<TopBar title={tModeration('title')} />} footer={query.data && <CaseActions item={query.data} />}>
+    <Screen header={<TitleBar title={tModeration('title')} />} footer={query.data && <CaseActions item={query.data} />}>
       <Loaded query={query}>
         {(item) => (
           <Body>

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
@@ -42,7 +42,7 @@ export function ModerationQueue(): ReactElement {
 
   const words = <Button kind="quiet" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />;
   return (
-    <Screen header={<TopBar title={tModeration('title')} actions={words} />}>
+    <Screen header={<TitleBar title={tModeration('title')} actions={words} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
       <ChipStrip>
         {REPORT_REASONS.map((each) => (

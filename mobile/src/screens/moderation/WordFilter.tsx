@@ -4,7 +4,7 @@ import { Chip, ChipGroup } from '@/components/Chip';
 import { TextSheet } from '@/components/form/TextSheet';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { confirm } from '@/components/overlays/store';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
@@ -38,7 +38,7 @@ export function WordFilter(): ReactElement {
     );
 
   return (
-    <Screen header={<TopBar title={useStrings(moderationStrings)('words')} />}>
+    <Screen header={<TitleBar title={useStrings(moderationStrings)('words')} />}>
       <Loaded query={words}>
         {({ items }) => (
           <Body>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { InboxRow } from '@/features/notifications/InboxRow';
@@ -38,7 +38,7 @@ export function Inbox(): ReactElement {
     />
   );
   return (
-    <Screen header={<TopBar title={t('title')} actions={settings} />}>
+    <Screen header={<TitleBar title={t('title')} actions={settings} />}>
       {hasUnread && (
         <View style={styles.readAll}>
           <Button kind="quiet" needsServer label={t('readAll')} onPress={() => markRead.mutate({ body: {} })} />

@@ -2,7 +2,7 @@ import { notificationRoutes, OPTIONAL_KINDS, type OptionalKind } from '@hanin/co
 import type { ReactElement } from 'react';
 import { Toggle } from '@/components/form/Toggle';
 import { Body, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/state/Loaded';
 import { PermissionCard } from '@/features/notifications/PermissionCard';
@@ -50,7 +50,7 @@ export function NotificationSettings(): ReactElement {
   const t = useStrings(strings);
   const query = useApi(notificationRoutes.settings, {});
   return (
-    <Screen header={<TopBar title={useStrings(settingsStrings)('notifications')} />}>
+    <Screen header={<TitleBar title={useStrings(settingsStrings)('notifications')} />}>
       <Loaded query={query}>
         {(settings) => (
           <Body>

@@ -2,7 +2,7 @@ import { isLive, postRoutes } from '@hanin/contract/posts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { QuickPostTile } from '@/features/posts/QuickPostTile';
@@ -20,7 +20,7 @@ export function QuickPostPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(postRoutes.detail, { params: { id } });
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TitleBar title={t('title')} />}>
       <Loaded query={query}>
         {(post) => (
           <Body>

@@ -2,7 +2,7 @@ import { ACTIVITY_KINDS, profileRoutes } from '@hanin/contract/profiles';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
@@ -16,7 +16,7 @@ export function ActivityHistory(): ReactElement {
   const params = useLocalSearchParams<{ id: string; kind?: string }>();
   const kind = ACTIVITY_KINDS.find((each) => each === params.kind) ?? 'hosted';
   return (
-    <Screen header={<TopBar title={t('activity')} />}>
+    <Screen header={<TitleBar title={t('activity')} />}>
       <Segments
         values={ACTIVITY_KINDS}
         value={kind}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { openDirectChat } from '@/features/chat/open-direct';
@@ -47,7 +47,7 @@ export function MemberProfile(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar title={t('profile')} actions={menu} />} footer={footer}>
+    <Screen header={<TitleBar title={t('profile')} actions={menu} />} footer={footer}>
       <Loaded query={query}>
         {(shown) => (
           <Body>

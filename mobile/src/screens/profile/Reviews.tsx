@@ -2,7 +2,7 @@ import { trustRoutes } from '@hanin/contract/trust';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { profileStrings } from '@/features/profiles/strings';
@@ -14,7 +14,7 @@ export function Reviews(): ReactElement {
   const t = useStrings(profileStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen header={<TopBar title={t('reviews')} />}>
+    <Screen header={<TitleBar title={t('reviews')} />}>
       <PagedList
         query={usePagedApi(trustRoutes.reviews, { query: { hostId: id } })}
         renderItem={(review) => <ReviewTile review={review} />}

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
@@ -37,7 +37,7 @@ export function Guides(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar title={tQuestion('guides')} />} footer={footer}>
+    <Screen header={<TitleBar title={tQuestion('guides')} />} footer={footer}>
       <TopicChips first value={topic} onChange={setTopic} />
       <PagedList
         query={guides}

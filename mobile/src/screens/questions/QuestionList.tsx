@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { QuestionsPane } from '@/features/questions/QuestionsPane';
 import { questionStrings } from '@/features/questions/strings';
 import { useStrings } from '@/i18n/strings';
@@ -21,7 +21,7 @@ export function QuestionList(): ReactElement {
   const t = useStrings(questionStrings);
   const { q, button, box } = useHeaderSearch(t('searchHint'));
   return (
-    <Screen header={<TopBar title={t('questions')} actions={button} />}>
+    <Screen header={<TitleBar title={t('questions')} actions={button} />}>
       {box}
       <QuestionsPane q={q} initial={LinkedFilters.safeParse(useLocalSearchParams()).data} />
     </Screen>

@@ -12,7 +12,7 @@ import { Button } from '@/components/Button';
 import { TextSheet } from '@/components/form/TextSheet';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { PagedList } from '@/components/state/PagedList';
@@ -96,7 +96,7 @@ export function QuestionPage(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar actions={question && <QuestionMenu question={question} />} />} footer={footer}>
+    <Screen header={<TitleBar actions={question && <QuestionMenu question={question} />} />} footer={footer}>
       <Loaded query={query}>
         {(shown) => (
           <PagedList

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { BottomBar, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { signOut } from '@/features/auth/session';
 import { useMe } from '@/features/members/me';
 import { SanctionList } from '@/features/safety/SanctionList';
@@ -29,7 +29,7 @@ export function Decisions(): ReactElement {
   );
   return (
     <Screen
-      header={isBanned ? <PageHeader title={t('banned')} /> : <TopBar title={title} />}
+      header={isBanned ? <PageHeader title={t('banned')} /> : <TitleBar title={title} />}
       footer={isBanned && exits}
     >
       <SanctionList />

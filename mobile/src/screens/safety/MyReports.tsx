@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
@@ -32,7 +32,7 @@ export function MyReports(): ReactElement {
   const dates = useDates();
   const { reasonName, targetName } = useSafetyNames();
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TitleBar title={t('title')} />}>
       <PagedList
         query={usePagedApi(safetyRoutes.myReports, { query: {} })}
         empty={<Blank icon="flag-outline" title={t('empty')} hint={t('emptyHint')} />}

@@ -5,7 +5,7 @@ import { ToggleField } from '@/components/form/Toggle';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { confirm, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { PasswordField } from '@/features/auth/PasswordField';
@@ -60,7 +60,7 @@ export function DeleteAccount(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TopBar title={title} />} footer={footer}>
+    <Screen header={<TitleBar title={title} />} footer={footer}>
       <Body>
         {(['goes', 'meetups', 'stays'] as const).map((topic) => (
           <Column key={topic} gap="xs">

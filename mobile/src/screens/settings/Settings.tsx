@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { IconName } from '@/components/Icon';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { ListRow } from '@/components/ListRow';
 import { openMenu, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
@@ -71,7 +71,7 @@ export function Settings(): ReactElement {
   }
 
   return (
-    <Screen header={<TopBar title={tSettings('settings')} />}>
+    <Screen header={<TitleBar title={tSettings('settings')} />}>
       <Body>
         <Group title={t('general')}>
           <LinkRow href="/settings/language" icon="language-outline" label={tSettings('language')} detail={language} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Body, Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
@@ -60,7 +60,7 @@ export function NoShows(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(trustRoutes.session, { params: { id } });
   return (
-    <Screen header={<TopBar title={t('title')} />}>
+    <Screen header={<TitleBar title={t('title')} />}>
       <Loaded query={query}>
         {(session) => (
           <Body>

@@ -5,7 +5,7 @@ import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TitleBar } from '@/components/layout/TitleBar';
 import { toast } from '@/components/overlays/store';
 import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
@@ -73,7 +73,7 @@ export function RateHost(): ReactElement {
   if (query.data && (query.data.canRate || isSent))
     return <RatingForm session={query.data} onSend={() => setSent(true)} />;
   return (
-    <Screen header={<TopBar modal title={t('title')} />}>
+    <Screen header={<TitleBar modal title={t('title')} />}>
       <Loaded query={query}>
         {({ stars }) => (
           <Blank

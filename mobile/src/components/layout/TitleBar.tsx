@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The header of a pushed screen or a form. */
-export function TopBar({ title, modal, onBack = goBack, actions }: Props): ReactElement {
+export function TitleBar({ title, modal, onBack = goBack, actions }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings(commonStrings);
   return (
