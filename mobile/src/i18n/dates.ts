@@ -20,7 +20,7 @@ const strings = defineStrings({
 export const DEVICE_ZONE = getCalendars()[0]?.timeZone ?? 'UTC';
 
 /** `local` is a wall-clock string: `2027-01-09` or `2027-01-09T10:00`. See `wallClock` in the contract. */
-export interface Dates {
+interface Dates {
   /** 오전 10:00 */
   time(local: string): string;
   /** 1월 9일 (토) */

@@ -7,7 +7,7 @@ import { create } from 'zustand';
 
 const STORAGE_KEY = 'language';
 
-export type LanguageChoice = Language | 'device';
+type LanguageChoice = Language | 'device';
 
 export const i18n = createInstance();
 void i18n.init({

@@ -4,8 +4,8 @@ import { currentLanguage, i18n, useLanguage } from './language';
 /** Korean, English, and the English for a `count` of one where that differs. `{name}` marks a slot. */
 type Entry = readonly [ko: string, en: string, enForOne?: string];
 
-export type Translate<Key extends string> = (key: Key, slots?: Record<string, string | number>) => string;
-export type Strings<Key extends string> = Record<Language, Translate<Key>>;
+type Translate<Key extends string> = (key: Key, slots?: Record<string, string | number>) => string;
+type Strings<Key extends string> = Record<Language, Translate<Key>>;
 
 let tables = 0;
 

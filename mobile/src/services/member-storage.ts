@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const NAMESPACE = 'member/';
 
 /** What the device keeps for the signed-in member: drafts, the outbox, recent chat. Reads are immediate. */
-export interface MemberStorage {
+interface MemberStorage {
   get<Value>(key: string): Value | undefined;
   /** Every value whose key starts with the prefix. */
   list<Value>(prefix: string): Value[];

@@ -4,7 +4,7 @@ import { openMemberStorage } from './member-storage';
 import { clearQueries, queryClient } from './query-client';
 import { loadToken, onTokenChangedElsewhere, saveToken } from './token-store';
 
-export interface Session {
+interface Session {
   token: string;
   userId: string;
   expiresAt: number;

@@ -4,7 +4,7 @@ import type { Query } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { queryClient } from '@/services/query-client';
 
-export interface BlockChange {
+interface BlockChange {
   userId: string;
   blocked: boolean;
 }

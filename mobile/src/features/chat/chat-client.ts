@@ -12,7 +12,7 @@ interface ReadMark {
 }
 
 /** What is known only while the app runs. */
-export interface Presence {
+interface Presence {
   /** By room, then member: the read marks that have come since the app started. */
   reads: Record<string, Record<string, number> | undefined>;
   typing: Record<string, boolean | undefined>;

@@ -22,7 +22,7 @@ export interface UnreadRange {
   through: number;
 }
 
-export interface RowSetting {
+interface RowSetting {
   readerId: string;
   timeZone: string;
   readers: Reader[];

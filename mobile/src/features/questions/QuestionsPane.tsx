@@ -21,10 +21,7 @@ const strings = defineStrings({
   emptyHint: ['궁금한 것을 이곳에 사는 분들에게 물어보세요.', 'Ask your own, and those who live here can answer.'],
 });
 
-export type QuestionFilters = Omit<
-  ParsedInput<typeof questionRoutes.list>['query'],
-  'regionId' | 'q' | 'cursor' | 'limit'
->;
+type QuestionFilters = Omit<ParsedInput<typeof questionRoutes.list>['query'], 'regionId' | 'q' | 'cursor' | 'limit'>;
 
 /** The current region's questions with their filters. */
 export function QuestionsPane({ q, initial = {} }: { q?: string; initial?: QuestionFilters }): ReactElement {

@@ -8,7 +8,7 @@ import { currentSession } from '@/services/session';
 
 const strings = defineStrings({ block: ['{name} 님 차단', 'Block {name}'] });
 
-export interface Reported {
+interface Reported {
   targetType: TargetType;
   targetId: string;
   /** When a member is reported from a chat, whose recent messages then go along. */
