@@ -1,6 +1,7 @@
 import { CATEGORIES, MEETUP_TYPES, type Category, type MeetupType } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { Chip, ChipStrip } from '@/components/Chip';
+import { FilterChips } from '@/components/FilterChips';
 import { Segments } from '@/components/Segments';
 import { useMe } from '@/features/members/me';
 import { memberStrings } from '@/features/members/strings';
@@ -43,14 +44,12 @@ export function FilterBar({ value, onChange }: { value: Filters; onChange: (filt
       />
       <ChipStrip>
         {region && <DateFilter timeZone={region.timeZone} value={value.date} onChange={(date) => set({ date })} />}
-        {CATEGORIES.map((each) => (
-          <Chip
-            key={each}
-            label={tMeetup(each)}
-            selected={each === value.category}
-            onPress={() => set({ category: each === value.category ? undefined : each })}
-          />
-        ))}
+        <FilterChips
+          values={CATEGORIES}
+          value={value.category}
+          labelOf={tMeetup}
+          onChange={(category) => set({ category })}
+        />
         {(['hasSpots', 'forMe'] as const).map((flag) => (
           <Chip
             key={flag}

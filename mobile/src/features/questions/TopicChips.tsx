@@ -1,6 +1,7 @@
 import { TOPICS, type Topic } from '@hanin/contract/questions';
 import type { ReactElement } from 'react';
-import { Chip, ChipStrip } from '@/components/Chip';
+import { ChipStrip } from '@/components/Chip';
+import { FilterChips } from '@/components/FilterChips';
 import { useStrings } from '@/i18n/strings';
 import { questionStrings } from './strings';
 
@@ -15,14 +16,7 @@ export function TopicChips({ value, onChange, first }: Props): ReactElement {
   const t = useStrings(questionStrings);
   return (
     <ChipStrip first={first}>
-      {TOPICS.map((topic) => (
-        <Chip
-          key={topic}
-          label={t(topic)}
-          selected={topic === value}
-          onPress={() => onChange(topic === value ? undefined : topic)}
-        />
-      ))}
+      <FilterChips values={TOPICS} value={value} labelOf={t} onChange={onChange} />
     </ChipStrip>
   );
 }

@@ -5,7 +5,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip, ChipStrip } from '@/components/Chip';
+import { ChipStrip } from '@/components/Chip';
+import { FilterChips } from '@/components/FilterChips';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
@@ -45,24 +46,10 @@ export function ModerationQueue(): ReactElement {
     <Screen header={<TitleBar title={tModeration('title')} actions={words} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
       <ChipStrip>
-        {REPORT_REASONS.map((each) => (
-          <Chip
-            key={each}
-            label={reasonName(each)}
-            selected={each === reason}
-            onPress={() => setReason(each === reason ? undefined : each)}
-          />
-        ))}
+        <FilterChips values={REPORT_REASONS} value={reason} labelOf={reasonName} onChange={setReason} />
       </ChipStrip>
       <ChipStrip>
-        {TARGET_TYPES.map((each) => (
-          <Chip
-            key={each}
-            label={targetName(each)}
-            selected={each === targetType}
-            onPress={() => setTargetType(each === targetType ? undefined : each)}
-          />
-        ))}
+        <FilterChips values={TARGET_TYPES} value={targetType} labelOf={targetName} onChange={setTargetType} />
       </ChipStrip>
       <PagedList
         query={cases}
