@@ -9,5 +9,6 @@ export const settingsStrings = defineStrings({
   en: ['English', 'English'],
   changePassword: ['비밀번호 변경', 'Change password'],
   download: ['내 데이터 내려받기', 'Download my data'],
+  signOut: ['로그아웃', 'Sign out'],
   deleteAccount: ['계정 삭제', 'Delete account'],
 });

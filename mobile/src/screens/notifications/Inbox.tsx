@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
+import { meetupStrings } from '@/features/meetups/strings';
 import { InboxRow } from '@/features/notifications/InboxRow';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -22,11 +23,11 @@ const strings = defineStrings({
     '모임과 질문의 새 소식이 여기에 모여요.',
     'Join a meetup or ask a question, and news of it gathers here.',
   ],
-  browse: ['모임 둘러보기', 'Browse meetups'],
 });
 
 export function Inbox(): ReactElement {
   const t = useStrings(strings);
+  const tMeetup = useStrings(meetupStrings);
   const inbox = usePagedApi(notificationRoutes.list, { query: {} });
   const hasUnread = !!useApi(notificationRoutes.unread, {}).data?.count;
   const markRead = useAction(notificationRoutes.markRead);
@@ -53,7 +54,7 @@ export function Inbox(): ReactElement {
             icon="notifications-outline"
             title={t('empty')}
             hint={t('emptyHint')}
-            action={{ label: t('browse'), onPress: () => router.dismissTo('/meetups') }}
+            action={{ label: tMeetup('browse'), onPress: () => router.dismissTo('/meetups') }}
           />
         }
       />

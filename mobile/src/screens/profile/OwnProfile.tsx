@@ -8,22 +8,20 @@ import { Body, Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { magazineStrings } from '@/features/magazine/strings';
+import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
+import { moderationStrings } from '@/features/moderation/strings';
 import { Bell } from '@/features/notifications/Bell';
 import { ProfileCard } from '@/features/profiles/ProfileCard';
 import { profileStrings } from '@/features/profiles/strings';
 import { TrustPicture } from '@/features/profiles/TrustPicture';
 import { settingsStrings } from '@/features/settings/strings';
-import { defineStrings, useStrings } from '@/i18n/strings';
+import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 
-const strings = defineStrings({
-  meetups: ['내 모임', 'My meetups'],
-  moderator: ['신고 검토', 'Moderation Queue'],
-});
-
 export function OwnProfile(): ReactElement {
-  const t = useStrings(strings);
+  const tMeetup = useStrings(meetupStrings);
+  const tModeration = useStrings(moderationStrings);
   const tProfile = useStrings(profileStrings);
   const tMagazine = useStrings(magazineStrings);
   const tSettings = useStrings(settingsStrings);
@@ -42,10 +40,14 @@ export function OwnProfile(): ReactElement {
         <ProfileCard profile={me} />
         <Row>
           <Button fill kind="outline" label={tProfile('edit')} onPress={() => router.push('/profile/edit')} />
-          <Button fill kind="outline" label={t('meetups')} onPress={() => router.push('/meetups/mine')} />
+          <Button fill kind="outline" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} />
         </Row>
         {role === 'moderator' && (
-          <Button icon="shield-checkmark-outline" label={t('moderator')} onPress={() => router.push('/moderation')} />
+          <Button
+            icon="shield-checkmark-outline"
+            label={tModeration('title')}
+            onPress={() => router.push('/moderation')}
+          />
         )}
         {role === 'editor' && (
           <Button icon="create-outline" label={tMagazine('editor')} onPress={() => router.push('/articles')} />

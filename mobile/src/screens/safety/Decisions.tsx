@@ -8,23 +8,27 @@ import { signOut } from '@/features/auth/session';
 import { useMe } from '@/features/members/me';
 import { SanctionList } from '@/features/safety/SanctionList';
 import { safetyStrings } from '@/features/safety/strings';
+import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
   banned: ['이용이 영구 정지됐어요', 'Your account is banned'],
-  deleteAccount: ['계정 삭제', 'Delete account'],
-  signOut: ['로그아웃', 'Sign out'],
 });
 
 /** For a banned member, this is the whole app. */
 export function Decisions(): ReactElement {
   const t = useStrings(strings);
+  const tSettings = useStrings(settingsStrings);
   const title = useStrings(safetyStrings)('decisions');
   const isBanned = useMe().accountState === 'banned';
   const exits = (
     <BottomBar>
-      <Button kind="outline" label={t('signOut')} onPress={() => void signOut()} />
-      <Button kind="danger" label={t('deleteAccount')} onPress={() => router.push('/settings/delete-account')} />
+      <Button kind="outline" label={tSettings('signOut')} onPress={() => void signOut()} />
+      <Button
+        kind="danger"
+        label={tSettings('deleteAccount')}
+        onPress={() => router.push('/settings/delete-account')}
+      />
     </BottomBar>
   );
   return (

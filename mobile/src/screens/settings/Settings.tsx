@@ -26,7 +26,6 @@ const strings = defineStrings({
   reports: ['내 신고', 'My reports'],
   decisions: ['운영 조치와 이의 신청', 'Decisions and appeals'],
   account: ['계정', 'Account'],
-  signOut: ['로그아웃', 'Sign out'],
   here: ['이 기기에서 로그아웃', 'Sign out on this device'],
   everywhere: ['모든 기기에서 로그아웃', 'Sign out everywhere'],
   help: ['도움말과 정책', 'Help and policies'],
@@ -66,7 +65,7 @@ export function Settings(): ReactElement {
           onPress: () => void signOutEverywhere().catch((error: unknown) => toast(messageOf(error))),
         },
       ],
-      t('signOut'),
+      tSettings('signOut'),
     );
   }
 
@@ -99,7 +98,7 @@ export function Settings(): ReactElement {
             <LinkRow href="/settings/password/edit" icon="key-outline" label={tSettings('changePassword')} />
           )}
           <DownloadRow />
-          <ListRow disc icon="log-out-outline" label={t('signOut')} end={null} onPress={offerSignOut} />
+          <ListRow disc icon="log-out-outline" label={tSettings('signOut')} end={null} onPress={offerSignOut} />
           <ListRow
             disc
             icon="trash-outline"
