@@ -1,5 +1,5 @@
 import type { Page } from '@hanin/contract/route';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
@@ -28,16 +28,12 @@ export function itemsOf<Item>({ query, keep }: Pick<PagedListProps<Item>, 'query
   return shownData(query)?.pages.flatMap((page) => (keep ? page.items.filter(keep) : page.items));
 }
 
-/** A list says only once that its end is near. If a refetch is under way then, the next page follows it. */
-function useNextPage(query: PagesQuery<unknown>): () => void {
-  const { data, hasNextPage, isFetchNextPageError, fetchNextPage } = query;
-  const pages = data?.pages.length;
-  const [pagesAtEnd, setPagesAtEnd] = useState<number>();
-  // Reading `isFetching` subscribes to it, and every refetch would then draw all the rows again, twice.
-  const isDue =
-    pages !== undefined && pagesAtEnd === pages && hasNextPage && !query.isFetching && !isFetchNextPageError;
-  useEffect(() => void (isDue && fetchNextPage()), [isDue, fetchNextPage]);
-  return () => setPagesAtEnd(pages);
+/** A list says only once that its end is near. If a refetch is under way then, or cuts in, the next page follows it. */
+async function readNextPage(query: PagesQuery<unknown>): Promise<void> {
+  const pages = query.data?.pages.length;
+  let latest = query;
+  while (latest.hasNextPage && !latest.isFetchNextPageError && latest.data?.pages.length === pages)
+    latest = await query.fetchNextPage({ cancelRefetch: false });
 }
 
 /** Every list: paging, pull to refresh, and the loading, empty and failed states. */
@@ -51,7 +47,6 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const t = useStrings(commonStrings);
   const [isPulled, setPulled] = useState(false);
-  const onEndReached = useNextPage(query);
   const footer = query.isFetchNextPageError ? (
     <Button kind="quiet" label={t('retry')} onPress={() => void query.fetchNextPage()} />
   ) : query.isFetchingNextPage ? (
@@ -71,9 +66,9 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={footer}
       contentContainerStyle={[styles.content, flush && styles.flush]}
       keyboardShouldPersistTaps="handled"
-      onEndReached={onEndReached}
+      onEndReached={() => void readNextPage(query)}
       onEndReachedThreshold={1}
-      refreshing={isPulled && !query.isPaused}
+      refreshing={!query.isPaused && isPulled}
       onRefresh={() => {
         setPulled(true);
         void query.refetch().finally(() => setPulled(false));
