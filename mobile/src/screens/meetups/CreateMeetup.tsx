@@ -12,6 +12,7 @@ import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
 import { useRegion, useRegions, type NamedRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { createOnce } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
 import { api } from '@/services/api';
@@ -45,6 +46,14 @@ function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
   };
 }
 
+function create(body: NewMeetup): Promise<MeetupDetail> {
+  return createOnce(
+    body,
+    () => api(meetupRoutes.create, { body }),
+    ({ id }) => api(meetupRoutes.update, { params: { id }, body }),
+  );
+}
+
 function open(meetup: MeetupDetail): void {
   queryClient.setQueryData(keyOf(meetupRoutes.detail, { params: { id: meetup.id } }), meetup);
   void refreshTopics(['meetups', 'home']);
@@ -60,7 +69,7 @@ function CreateForm({ region }: { region: NamedRegion }): ReactElement {
       form={form}
       disabled={useIsUploading()}
       submitLabel={useStrings(strings)('submit')}
-      submit={(body) => api(meetupRoutes.create, { body })}
+      submit={create}
       onDone={open}
     >
       <MeetupFields control={form.control} isNew />

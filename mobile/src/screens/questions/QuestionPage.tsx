@@ -85,8 +85,11 @@ export function QuestionPage(): ReactElement {
   const [writing, setWriting] = useState<Pick<Answer, 'id'> & Partial<Answer>>();
 
   async function save(body: string): Promise<void> {
-    if (writing?.body) await api(answerRoutes.update, { params: { id: writing.id }, body: { body } });
-    else await api(answerRoutes.create, { body: { id: writing?.id, questionId: id, body } });
+    const stored = writing?.body
+      ? writing
+      : await api(answerRoutes.create, { body: { id: writing?.id, questionId: id, body } });
+    // Also after a repeat, which gives the first version of an answer.
+    if (stored.body !== body) await api(answerRoutes.update, { params: { id: stored.id }, body: { body } });
     void refreshTopics(['answers', 'questions', 'home']);
   }
 
