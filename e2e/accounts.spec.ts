@@ -79,6 +79,21 @@ test('signing out everywhere reaches another device, and a second tab follows', 
   await expect(tab(secondTab, '모임')).toBeVisible();
 });
 
+test('signing out asks first when a draft would go', async ({ server, open }) => {
+  const page = await open(await server.member(), '/quick-posts/new');
+  await field(page, '내용').fill('쓰다 만 소식');
+  await page.goto('/settings');
+  for (const answer of ['취소', '로그아웃']) {
+    await button(page, '로그아웃').click();
+    await button(page, '이 기기에서 로그아웃').click();
+    await expect(text(page, '아직 보내지 않은 내용이 있어요')).toBeVisible();
+    await snap(page, 'sign-out-unsent');
+    await button(page.getByRole('dialog'), answer).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await expect(welcome(page)).toBeVisible();
+});
+
 test('settings switch the language, download my data and change the password', async ({ server, open }) => {
   const member = await server.member({ email: 'minji@example.com' });
   const meetup = await hostMeetup(member);
@@ -163,4 +178,6 @@ withMail('a mailed link sets a new password, once', async ({ server, mail, open 
     await expect(outcome).toBeVisible();
   }
   await snap(page, 'reset-expired');
+  await button(page, '새 링크 받기').click();
+  await expect(button(page, '링크 받기')).toBeVisible();
 });

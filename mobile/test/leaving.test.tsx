@@ -16,6 +16,13 @@ jest.mock('@/features/media/held-photos', () => ({
   heldUri: async (key) => key,
   dropHeld: async (shouldDrop) => void (mockHeld = mockHeld.filter((key) => !shouldDrop(key))),
 }));
+let mockCache = new Set();
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'cache' },
+  Directory: function (_parent, name) {
+    return { exists: mockCache.has(name), delete: () => mockCache.delete(name) };
+  },
+}));
 jest.mock('@/features/media/pick-photos', () => ({ pickPhotos: async () => ['held:photo'] }));
 
 afterEach(() => endSession({ forget: true }));
@@ -36,9 +43,11 @@ test('signing out removes the photos that the member picked or saw', async () =>
   await launchApp((await newMember()).token, '/profile');
   await screen.findByLabelText('프로필 수정');
   mockHeld = ['photo'];
+  mockCache = new Set(['exports', 'ImagePicker', 'fonts']);
 
   await act(signOut);
   expect(mockHeld).toEqual([]);
+  expect([...mockCache]).toEqual(['fonts']);
   expect(clearDiskCache).toHaveBeenCalled();
 });
 

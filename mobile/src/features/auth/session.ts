@@ -7,6 +7,7 @@ import { dropForgottenPhotos } from '@/features/media/photos';
 import { keyOf } from '@/lib/queries';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
+import { clearScratchFiles } from '@/services/scratch-files';
 import { adoptToken, endSession } from '@/services/session';
 import { socket } from '@/services/socket';
 
@@ -19,7 +20,7 @@ export async function enter({ token, user }: SignedIn): Promise<void> {
 /** Ends the sign-in, and wipes the member's data and photos from the device. */
 export async function forgetMember(): Promise<void> {
   await endSession({ forget: true });
-  await Promise.allSettled([dropForgottenPhotos(), Image.clearDiskCache()]);
+  await Promise.allSettled([dropForgottenPhotos(), Image.clearDiskCache(), clearScratchFiles()]);
 }
 
 /** Signs this device out, whether or not the server can be told. */

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { openMenu, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { signOut, signOutEverywhere } from '@/features/auth/session';
+import { maySignOut } from '@/features/auth/unsent';
 import { useMe } from '@/features/members/me';
 import { questionStrings } from '@/features/questions/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
@@ -48,6 +49,10 @@ function LinkRow({ href, ...row }: { href: Href; icon: IconName; label: string; 
   return <ListRow disc {...row} onPress={() => router.push(href)} />;
 }
 
+async function leaveBy(way: () => Promise<void>): Promise<void> {
+  if (await maySignOut()) await way().catch((error: unknown) => toast(messageOf(error)));
+}
+
 export function Settings(): ReactElement {
   const t = useStrings(strings);
   const tSettings = useStrings(settingsStrings);
@@ -58,12 +63,8 @@ export function Settings(): ReactElement {
   function offerSignOut(): void {
     openMenu(
       [
-        { label: t('here'), icon: 'phone-portrait-outline', onPress: () => void signOut() },
-        {
-          label: t('everywhere'),
-          icon: 'globe-outline',
-          onPress: () => void signOutEverywhere().catch((error: unknown) => toast(messageOf(error))),
-        },
+        { label: t('here'), icon: 'phone-portrait-outline', onPress: () => void leaveBy(signOut) },
+        { label: t('everywhere'), icon: 'globe-outline', onPress: () => void leaveBy(signOutEverywhere) },
       ],
       tSettings('signOut'),
     );
