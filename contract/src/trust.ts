@@ -82,6 +82,8 @@ export const SessionPrompt = SessionSummary.extend({ task: z.enum(['rate', 'noSh
 export type SessionPrompt = z.output<typeof SessionPrompt>;
 
 export const PastSession = SessionSummary.extend({
+  /** False once the host has deleted their account. */
+  hasHost: z.boolean(),
   /** What the viewer may do now. */
   canRate: z.boolean(),
   canMarkNoShows: z.boolean(),

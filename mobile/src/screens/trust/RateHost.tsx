@@ -75,10 +75,10 @@ export function RateHost(): ReactElement {
   return (
     <Screen header={<TitleBar modal title={t('title')} />}>
       <Loaded query={query}>
-        {({ stars }) => (
+        {({ stars, hasHost }) => (
           <Blank
             icon="star-outline"
-            title={trustErrors[stars === null ? 'rating_closed' : 'already_rated'][language]}
+            title={trustErrors[stars !== null ? 'already_rated' : hasHost ? 'rating_closed' : 'host_gone'][language]}
             action={{ label: common('back'), onPress: goBack }}
           />
         )}

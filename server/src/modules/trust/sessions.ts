@@ -76,6 +76,7 @@ export async function readSession(ctx: Context, viewerId: string, id: string): P
     ...session,
     timeZone: regionOf(session.regionId).timeZone,
     stars,
+    hasHost,
     canRate: !isHost && hasHost && stars === null && isOpen(ctx, 'rating', session),
     canMarkNoShows: isHost && isOpen(ctx, 'noShow', session),
     attendees: isHost ? await attendeesQuery(ctx).execute({ id }) : [],
