@@ -6,7 +6,7 @@ export type CallArguments<R extends Route> =
   object extends RouteInput<R> ? [input?: RouteInput<R>] : [input: RouteInput<R>];
 
 /** The server's refusal, with its message in the caller's language. */
-export class ApiError extends Error {
+export class ServerRefusal extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;
 

@@ -1,4 +1,4 @@
-import { ApiError, requestFor, type CallArguments } from '@hanin/contract/client';
+import { ServerRefusal, requestFor, type CallArguments } from '@hanin/contract/client';
 import type { ErrorDetail } from '@hanin/contract/errors';
 import type { Route, RouteOutput } from '@hanin/contract/route';
 
@@ -10,7 +10,7 @@ export function callerFor(url: string, token?: string, language = 'ko'): Caller 
     const { path, ...options } = requestFor(route, input, { token, language });
     const response = await fetch(url + path, options);
     const body: unknown = await response.json();
-    if (!response.ok) throw new ApiError(response.status, (body as { error: ErrorDetail }).error);
+    if (!response.ok) throw new ServerRefusal(response.status, (body as { error: ErrorDetail }).error);
     return body as RouteOutput<typeof route>;
   };
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import { issueWording } from '@hanin/contract/validation';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
@@ -78,7 +78,7 @@ export function showFailure<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'setError'>,
   error: unknown,
 ): void {
-  const fields = error instanceof ApiError ? Object.entries(error.fields) : [];
+  const fields = error instanceof ServerRefusal ? Object.entries(error.fields) : [];
   for (const [name, message] of fields) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
   toast(messageOf(error));
 }

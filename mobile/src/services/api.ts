@@ -1,4 +1,4 @@
-import { ApiError, requestFor, type CallArguments } from '@hanin/contract/client';
+import { ServerRefusal, requestFor, type CallArguments } from '@hanin/contract/client';
 import { commonErrors, ErrorBody, type ErrorKind } from '@hanin/contract/errors';
 import type { Route, RouteOutput } from '@hanin/contract/route';
 import { commonStrings } from '@/i18n/common';
@@ -24,7 +24,7 @@ export function failureOf(status: number, body: unknown, sentToken: string | und
   reportReachable(detail !== undefined || status < 500);
   if (!detail) return new NetworkError('unreachable');
   if (detail.code === commonErrors.unauthenticated.code && sentToken === currentSession()?.token) void endSession();
-  return new ApiError(status, detail);
+  return new ServerRefusal(status, detail);
 }
 
 export async function api<R extends Route>(route: R, ...[input]: CallArguments<R>): Promise<RouteOutput<R>> {
@@ -49,11 +49,11 @@ export async function api<R extends Route>(route: R, ...[input]: CallArguments<R
 }
 
 export function isRefusal(error: unknown, kind: ErrorKind): boolean {
-  return error instanceof ApiError && error.code === kind.code;
+  return error instanceof ServerRefusal && error.code === kind.code;
 }
 
 /** What to tell the member about a failure. */
 export function messageOf(error: unknown): string {
-  if (error instanceof ApiError) return Object.values(error.fields)[0] ?? error.message;
+  if (error instanceof ServerRefusal) return Object.values(error.fields)[0] ?? error.message;
   return error instanceof NetworkError ? error.message : stringsNow(commonStrings)('failed');
 }

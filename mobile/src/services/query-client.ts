@@ -1,4 +1,4 @@
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import { DAY } from '@hanin/contract/time';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
@@ -12,7 +12,7 @@ export const queryClient = new QueryClient({
     queries: {
       gcTime: KEEP_FOR,
       // A refusal will not change, and a timeout has used up the reader's patience.
-      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+      retry: (failures, error) => failures < 1 && error instanceof ServerRefusal && error.status >= 500,
     },
     // A write fails at once when offline. Only chat queues.
     mutations: { networkMode: 'always' },
@@ -31,7 +31,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 };
 
 export function isWithheld(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+  return error instanceof ServerRefusal && (error.status === 403 || error.status === 404);
 }
 
 /** Refetches what is on screen under these topics, and marks the rest out of date. */

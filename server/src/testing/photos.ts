@@ -1,4 +1,4 @@
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import type { ErrorDetail } from '@hanin/contract/errors';
 import sharp, { type Sharp } from 'sharp';
 
@@ -21,6 +21,6 @@ export async function uploadPhoto(
     headers: { authorization: `Bearer ${member.token}` },
   });
   const result = (await response.json()) as { url: string; error: ErrorDetail };
-  if (!response.ok) throw new ApiError(response.status, result.error);
+  if (!response.ok) throw new ServerRefusal(response.status, result.error);
   return result.url;
 }

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { attendanceRoutes } from '@hanin/contract/attendances';
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { expect, test } from 'vitest';
 import { joinMeetup } from '../../src/testing/meetups';
@@ -38,7 +38,7 @@ test.concurrent.for(['embedded', 'PostgreSQL'])(
       await eventually(() => expect(joined[before]?.ids.length).toBeGreaterThan(0));
       await setTimeout((kill * 7) % 50);
       await server.kill();
-      expect(await joining).not.toBeInstanceOf(ApiError);
+      expect(await joining).not.toBeInstanceOf(ServerRefusal);
       await server.start();
     }
 

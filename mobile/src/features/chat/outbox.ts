@@ -1,5 +1,5 @@
 import { chatEvents, type Message, type Outgoing } from '@hanin/contract/chat';
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import { commonErrors } from '@hanin/contract/errors';
 import { createStore } from 'zustand/vanilla';
 import type { ChatDevice } from './transport';
@@ -100,7 +100,7 @@ export class Outbox {
     if (localPhoto && !outgoing.photoUrl)
       return this.update(outgoing.clientId, { photoUrl: await transport.upload(localPhoto) });
     const ack = await transport.emit(chatEvents.send, outgoing);
-    if ('error' in ack) throw new ApiError(0, ack.error);
+    if ('error' in ack) throw new ServerRefusal(0, ack.error);
     this.onStored(ack.message);
     this.discard(outgoing.clientId);
   }
@@ -116,7 +116,7 @@ export class Outbox {
       try {
         await this.advance(entry);
       } catch (error) {
-        if (!(error instanceof ApiError) || PASSING_ERRORS.includes(error.code)) {
+        if (!(error instanceof ServerRefusal) || PASSING_ERRORS.includes(error.code)) {
           this.retryTimer = setTimeout(() => void this.flush(), this.device.retryMs);
           break;
         }

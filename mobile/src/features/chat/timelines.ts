@@ -1,5 +1,5 @@
 import type { Message } from '@hanin/contract/chat';
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import { createStore } from 'zustand/vanilla';
 import {
   advanced,
@@ -152,7 +152,7 @@ export class Timelines {
       try {
         await this.fetch(roomId, need, pages < CATCH_UP_PAGES ? 'next' : 'latest');
       } catch (error) {
-        if (error instanceof ApiError && error.status === 404) this.forget(roomId);
+        if (error instanceof ServerRefusal && error.status === 404) this.forget(roomId);
         else {
           this.note(roomId, need);
           this.retryLater();

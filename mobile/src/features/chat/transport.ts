@@ -9,7 +9,7 @@ export interface ChatTransport {
   on<E extends ServerEvent>(event: E, listener: (payload: z.output<E['payload']>) => void): () => void;
   /** Rejects when there is no answer, in which case the server may or may not have acted. */
   emit<E extends ClientEvent>(event: E, payload: z.input<E['payload']>): Promise<Ack<E>>;
-  /** This and `upload` reject with an `ApiError` when the server refuses. */
+  /** This and `upload` reject with an `ServerRefusal` when the server refuses. */
   fetchMessages(roomId: string, range: { after?: number; before?: number; limit: number }): Promise<MessagePage>;
   upload(localUri: string): Promise<string>;
 }

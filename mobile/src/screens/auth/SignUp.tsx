@@ -1,5 +1,5 @@
 import { authErrors, authRoutes, SignUp as SignUpBody } from '@hanin/contract/auth';
-import { ApiError } from '@hanin/contract/client';
+import { ServerRefusal } from '@hanin/contract/client';
 import { BirthDate, isAdult } from '@hanin/contract/identity';
 import { localDay } from '@hanin/contract/time';
 import { usePreventRemove } from '@react-navigation/native';
@@ -43,7 +43,7 @@ export function SignUp(): ReactElement {
 
   const submit = useSubmit(form, (body) =>
     api(authRoutes.signUp, { body }).then(enter, (error: unknown) => {
-      if (error instanceof ApiError && ACCOUNT_FIELDS.some((name) => name in error.fields)) setStep('account');
+      if (error instanceof ServerRefusal && ACCOUNT_FIELDS.some((name) => name in error.fields)) setStep('account');
       throw error;
     }),
   );
