@@ -78,6 +78,8 @@ export interface Module {
   profileChanged?(ctx: Context, userId: string, changes: z.output<typeof ProfileChanges>): Promise<void>;
   /** Runs in the transaction that stores a block, after it is stored. */
   blocked?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
+  /** Runs in the transaction that suspends a member. */
+  suspended?(ctx: Context, userId: string): Promise<void>;
   /** A member was banned or is closing the account: end what others count on them for. Runs in a transaction. */
   withdraw?(ctx: Context, userId: string): Promise<void>;
   /** After `withdraw`, on account closure, in the same transaction. `eraseText` also blanks messages and answers. */

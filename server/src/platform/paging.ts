@@ -30,7 +30,9 @@ export interface Keyset {
   values(paging: Paging): { cursorAt: string; cursorId: string; limit: number };
 }
 
-function parseCursor(cursor: string): { at: number; id: string } {
+export const cursorOf = (at: unknown, id: string): string => `${Number(at)}_${id}`;
+
+export function parseCursor(cursor: string): { at: number; id: string } {
   const [at = '', id = ''] = cursor.split('_');
   if (!/^\d+$/.test(at) || Number(at) > LAST_MOMENT || !Id.safeParse(id).success)
     throw new Refusal(commonErrors.invalid, { field: 'cursor' });
@@ -64,7 +66,7 @@ function cutPage<Row extends { id: string }>(
   hasMore: boolean,
 ): Page<Row> {
   const last = hasMore ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), nextCursor: last ? `${Number(last[field])}_${last.id}` : null };
+  return { items: rows.slice(0, limit), nextCursor: last ? cursorOf(last[field], last.id) : null };
 }
 
 export function toPage<Row extends { id: string }>(rows: Row[], limit: number, field: keyof Row): Page<Row> {

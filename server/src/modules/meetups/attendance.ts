@@ -1,69 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { attendanceErrors, type AttendanceState, type JoinRequest } from '@hanin/contract/attendances';
+import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendances';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
 import { meetupErrors } from '@hanin/contract/meetups';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import type * as z from 'zod';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { violates } from '../../platform/database/failures';
-import { reading } from '../../platform/database/reading';
 import { found, Refusal } from '../../platform/refusal';
-import { standingOf } from '../members/cards';
-import { users } from '../members/tables';
-import { VIEWER, visibleTo } from '../members/visibility';
+import { joinerQuery } from './joining';
 import { withMeetupLock } from './lock';
-import { announceMeetupChange, NEWS, refreshScreens, tell } from './notices';
-import { fillSeats, hasFreeSeat, moveAttendance, needsApproval } from './seats';
-import { requireHost, requireNotStarted, requireRunning } from './state';
-import { attendances, meetups, OPEN_STATES, sessions, type Attendance } from './tables';
-
-const ofMeetup = eq(attendances.meetupId, meetups.id);
-
-const joinerQuery = reading((db) =>
-  db
-    .select({
-      own: attendances,
-      standing: standingOf(VIEWER, meetups.regionId),
-      involved: sql<
-        string[]
-      >`array(select ${attendances.userId}::text from ${attendances} where ${ofMeetup} and ${inArray(attendances.state, OPEN_STATES)})`,
-      promised: sql<number>`(select count(*)::int from ${attendances} where ${ofMeetup} and ${attendances.promoted})`,
-    })
-    .from(meetups)
-    .innerJoin(users, eq(users.id, meetups.hostId))
-    .leftJoin(attendances, and(ofMeetup, eq(attendances.userId, VIEWER)))
-    .where(and(eq(meetups.id, sql.placeholder('id')), visibleTo(VIEWER, meetups.hidden))),
-);
-
-export function join(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {
-  return withMeetupLock(ctx, request.meetupId, async (meetup) => {
-    const { own, standing, involved, promised } = found(
-      (await joinerQuery(ctx, { id: meetup.id, viewerId: userId }))[0],
-    );
-    if (own?.state === 'pending' || own?.state === 'approved' || own?.state === 'waitlisted') return own;
-    if (own?.state === 'declined' || own?.state === 'removed') throw new Refusal(attendanceErrors.not_welcome);
-    if (meetup.hostId === userId) throw new Refusal(attendanceErrors.attendance_changed);
-    requireRunning(meetup);
-    if (!hasFreeSeat(meetup) && !request.waitlist) throw new Refusal(attendanceErrors.meetup_full);
-
-    const state = !hasFreeSeat(meetup)
-      ? 'waitlisted'
-      : needsApproval(meetup, standing, promised)
-        ? 'pending'
-        : 'approved';
-    const id = own?.id ?? request.id ?? randomUUID();
-    const next = { id, userId, state, note: request.note || null, joinedAt: ctx.clock.now() } as const;
-    const news = state === 'pending' ? NEWS.requested : NEWS.joined;
-    const hosts = state === 'waitlisted' ? [] : [meetup.hostId];
-    const notice = tell(ctx, meetup, hosts, news, { actorId: userId, path: '/attendees' });
-    const attendance = await moveAttendance(ctx, meetup, own?.state, next, notice);
-    refreshScreens(ctx, [meetup.hostId, userId, ...involved]);
-    return attendance;
-  }).catch((error: unknown) => {
-    throw violates(error, 'attendances_pkey') ? new Refusal(commonErrors.id_taken) : error;
-  });
-}
+import { announceMeetupChange, NEWS, tell } from './notices';
+import { fillSeats, moveAttendance } from './seats';
+import { requireHost, requireNotStarted } from './state';
+import { attendances, OPEN_STATES, sessions, type Attendance } from './tables';
 
 interface Transition {
   by: 'host' | 'member';

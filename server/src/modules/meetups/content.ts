@@ -14,7 +14,7 @@ export const meetupContent: ContentKind = {
     const [meetup] = await ctx.db.select().from(meetups).where(eq(meetups.id, id));
     if (!meetup) return null;
     return {
-      authorId: meetup.hostId,
+      authorId: meetup.writerId ?? meetup.hostId,
       text: [meetup.title, meetup.description, meetup.joinQuestion].filter(Boolean).join('\n\n'),
       photoUrls: meetup.photoUrls,
     };
@@ -29,6 +29,9 @@ export const meetupContent: ContentKind = {
   },
   setHidden: (ctx, id, hidden) =>
     withMeetupLock(ctx, id, async (meetup) => {
+      // Closing a banned host's account hid it for good.
+      if (!hidden && (await ctx.db.$count(users, and(eq(users.id, meetup.hostId), eq(users.accountState, 'deleted')))))
+        return;
       meetup.hidden = hidden;
       await ctx.db.update(meetups).set({ hidden }).where(eq(meetups.id, id));
       await fillSeats(ctx, meetup);

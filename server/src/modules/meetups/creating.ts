@@ -47,6 +47,7 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
   const meetup: Meetup = Object.assign({}, input, timing, searchFields(input.title, input.description), {
     id,
     hostId,
+    writerId: null,
     chatId: randomUUID(),
     createdAt: now,
     endAt: endOf({ startAt, durationMin }),

@@ -45,6 +45,7 @@ export function updateMeetup(ctx: Context, viewerId: string, id: string, changes
 
     Object.assign(meetup, plain, timing);
     Object.assign(meetup, searchFields(meetup.title, meetup.description), {
+      writerId: null,
       endAt: endOf(meetup),
       joinQuestion: meetup.joinQuestion || null,
     });

@@ -2,6 +2,7 @@ import { and, eq, inArray, not, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { notBlocked } from '../members/visibility';
 import { takeStep } from './attendance';
+import { holdJoins } from './joining';
 import { withMeetupLock } from './lock';
 import { attendances, meetups, type Attendance } from './tables';
 
@@ -27,8 +28,21 @@ export function endRequestsBetween(ctx: Context, oneId: string, otherId: string)
   return endBlockedRequests(ctx, or(asks(oneId, otherId), asks(otherId, oneId)));
 }
 
+/** Ends the member's attendances in these states, as if they had left. */
+export async function leaveAll(ctx: Context, userId: string, inStates: SQL): Promise<void> {
+  await holdJoins(ctx, userId);
+  const own = and(eq(attendances.userId, userId), inStates);
+  for (const attendance of await ctx.db.select().from(attendances).where(own).orderBy(attendances.meetupId))
+    await leaveIfStill(ctx, attendance, own);
+}
+
+/** A suspended member may not join, so no request of theirs stays to be approved or moved up. */
+export function endRequestsOf(ctx: Context, userId: string): Promise<void> {
+  return leaveAll(ctx, userId, isRequest);
+}
+
 /** The attendance may have changed before the lock was taken, or by it, since taking it can end the meetup. */
-export function leaveIfStill(
+function leaveIfStill(
   ctx: Context,
   { id, meetupId, userId }: Pick<Attendance, 'id' | 'meetupId' | 'userId'>,
   condition: SQL | undefined,

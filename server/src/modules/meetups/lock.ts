@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { reading } from '../../platform/database/reading';
+import { reading, type Reading } from '../../platform/database/reading';
 import { found } from '../../platform/refusal';
 import { announceMeetupChange } from './notices';
 import { catchUp } from './schedule';
@@ -15,6 +15,10 @@ const lockQuery = reading((db) =>
     .for('no key update'),
 );
 
+export function lockRow(ctx: Context, id: string): Reading<Meetup> {
+  return lockQuery(ctx, { id }).map(([meetup]) => found(meetup));
+}
+
 /**
  * Every change to a meetup or its attendances runs under this lock, taken before the room's.
  * Sessions that are over end first, so that a late sweep cannot change who attended them.
@@ -25,7 +29,7 @@ export function withMeetupLock<Result>(
   work: (meetup: Meetup) => Promise<Result>,
 ): Promise<Result> {
   return ctx.transaction(async () => {
-    const meetup = found((await lockQuery(ctx, { id }))[0]);
+    const meetup = await lockRow(ctx, id);
     await catchUp(ctx, meetup);
     return work(meetup);
   });

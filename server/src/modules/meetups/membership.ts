@@ -5,15 +5,13 @@ import { removeFromGroup, setNotice, unpinNoticesBy } from '../chat/groups';
 import { photos } from '../media/tables';
 import { isBanned } from '../members/account-state';
 import { callOff } from './hosting';
-import { leaveIfStill } from './lapses';
+import { leaveAll } from './lapses';
 import { withMeetupLock } from './lock';
 import { attendances, meetups, OPEN_STATES } from './tables';
 
 /** Frees the member's seats and cancels what they host. */
 export async function withdrawMember(ctx: Context, userId: string): Promise<void> {
-  const isOpen = and(eq(attendances.userId, userId), inArray(attendances.state, OPEN_STATES));
-  const joined = await ctx.db.select().from(attendances).where(isOpen).orderBy(attendances.meetupId);
-  for (const attendance of joined) await leaveIfStill(ctx, attendance, isOpen);
+  await leaveAll(ctx, userId, inArray(attendances.state, OPEN_STATES));
 
   const hosted = await ctx.db
     .select({ id: meetups.id })

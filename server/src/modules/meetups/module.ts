@@ -2,14 +2,15 @@ import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { PAGE_SIZE } from '@hanin/contract/route';
 import { done, handle, type Module } from '../../platform/module';
-import { join, skipSession, STEPS, takeStep, type Step } from './attendance';
+import { skipSession, STEPS, takeStep, type Step } from './attendance';
 import { listAttendees, listHostedSeats } from './attendee-lists';
 import { meetupContent } from './content';
 import { createMeetup } from './creating';
 import { readMeetup } from './detail';
 import { updateMeetup } from './editing';
 import { cancelMeetup, cancelSession, handOver, pinNotice } from './hosting';
-import { endRequestsBetween } from './lapses';
+import { join } from './joining';
+import { endRequestsBetween, endRequestsOf } from './lapses';
 import { listMine, listMyUpcoming } from './lists';
 import { eraseMember, exportMember, withdrawMember } from './membership';
 import { serveSharePages } from './share-page';
@@ -57,7 +58,7 @@ export const meetupsModule: Module = {
     handle(meetupRoutes.skipSession, ({ ctx, viewer, params, body }) =>
       skipSession(ctx, viewer.id, params.id, body.skipping).then(done),
     ),
-    handle(attendanceRoutes.join, ({ ctx, viewer, body }) => join(ctx, viewer.id, body)),
+    handle(attendanceRoutes.join, ({ ctx, viewer, body }) => join(ctx, viewer, body)),
     handle(attendanceRoutes.list, ({ ctx, viewer, query }) => listAttendees(ctx, viewer.id, query)),
     handle(attendanceRoutes.hosted, async ({ ctx, viewer, query }) => ({
       items: await listHostedSeats(ctx, viewer.id, query.userId),
@@ -71,6 +72,7 @@ export const meetupsModule: Module = {
   sweeps: [endDueSessions, sendReminders],
   content: [meetupContent],
   blocked: endRequestsBetween,
+  suspended: endRequestsOf,
   withdraw: withdrawMember,
   erase: eraseMember,
   exportData: exportMember,

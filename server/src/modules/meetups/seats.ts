@@ -107,8 +107,9 @@ export async function swapHost(ctx: Context, meetup: Meetup, successor: Attendan
     note: null,
     joinedAt: ctx.clock.now(),
   });
-  meetup.hostId = successor.userId;
-  await ctx.db.update(meetups).set({ hostId: meetup.hostId }).where(eq(meetups.id, meetup.id));
+  const change = { hostId: successor.userId, writerId: meetup.writerId ?? meetup.hostId };
+  Object.assign(meetup, change);
+  await ctx.db.update(meetups).set(change).where(eq(meetups.id, meetup.id));
 }
 
 /** Moves the waitlist up into free seats. Call it after anything that may have freed one. */

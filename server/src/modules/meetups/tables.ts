@@ -1,7 +1,7 @@
 import { ATTENDANCE_STATES } from '@hanin/contract/attendances';
 import { CATEGORIES, MEETUP_TYPES, SESSION_STATES } from '@hanin/contract/meetups';
 import { STANDINGS } from '@hanin/contract/members';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
 import { searchColumns, searchIndex } from '../../platform/database/search';
@@ -11,6 +11,15 @@ import { users } from '../members/tables';
 /** "Full" is not stored: it follows from the seats. */
 const PHASES = ['active', 'cancelled', 'ended'] as const;
 
+/** The Sunday that starts the week in which `inModelWeek` places every weekly group. */
+export const MODEL_SUNDAY = '1970-01-04';
+
+/** A weekly group's day and hour as one value, which orders groups as they meet in any week. */
+export function inModelWeek({ weekday, localTime }: Record<'weekday' | 'localTime', SQLWrapper>): SQL {
+  const [hour, minute] = [sql`left(${localTime}, 2)::int`, sql`right(${localTime}, 2)::int`];
+  return sql`timezone('UTC', '${sql.raw(MODEL_SUNDAY)}'::date + ${weekday} + make_time(${hour}, ${minute}, 0))`;
+}
+
 export const meetups = pgTable(
   'meetups',
   {
@@ -18,6 +27,8 @@ export const meetups = pgTable(
     hostId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The former host who wrote its text, from a handover until the next edit. */
+    writerId: uuid(),
     chatId: uuid()
       .notNull()
       .references(() => rooms.id),
@@ -53,7 +64,7 @@ export const meetups = pgTable(
       .on(table.regionId, table.startAt, table.id)
       .where(sql`${table.phase} = 'active'`),
     index('meetups_weekly')
-      .on(table.regionId, table.weekday, table.startAt, table.id)
+      .on(table.regionId, inModelWeek(table), table.id)
       .where(sql`${table.phase} = 'active' and ${table.weekday} is not null`),
     index('meetups_due')
       .on(table.endAt)

@@ -1,7 +1,8 @@
 import { chatRoutes } from '@hanin/contract/chat';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { memberRoutes } from '@hanin/contract/members';
-import { DAY, HOUR } from '@hanin/contract/time';
+import { addDays, DAY, HOUR } from '@hanin/contract/time';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
@@ -116,4 +117,40 @@ test('handing over keeps both in their seats', async () => {
     viewer: { isHost: false, attendance: 'approved' },
   });
   await expect(host.call(meetupRoutes.cancel, { params: { id: meetup.id } })).rejects.toMatchObject({ status: 403 });
+});
+
+test('any range of days pages through weekly groups and one-offs in order of time', async () => {
+  const regionId = 'us-new-york';
+  const at = (day, time) => ({ regionId, startLocal: `${addDays('2027-01-06', day)}T${time}` });
+  const all = [];
+  for (const [place, time] of ['19:00', '07:30', '19:00'].entries()) {
+    for (let day = place; day < 9; day += 1) all.push(await weekly(at(day, time)));
+    for (let day = place; day < 24; day += 4) all.push(await hostMeetup(host, at(day, time)));
+  }
+  const numbers = [fc.nat(18), fc.option(fc.nat(9), { nil: undefined }), fc.integer({ min: 1, max: 7 })] as const;
+
+  await fc.assert(
+    fc.asyncProperty(...numbers, fc.boolean(), async (offset, more, limit, searching) => {
+      const from = addDays('2027-01-06', offset);
+      const to = more === undefined ? undefined : addDays(from, more);
+      const start = Date.parse(`${from}T00:00-05:00`);
+      const expected = all.flatMap(({ id, type, startAt }) => {
+        let time = Date.parse(startAt);
+        while (type === 'recurring' && time < start) time += 7 * DAY;
+        const isInRange = time >= start && (more === undefined || time < start + (more + 1) * DAY);
+        return isInRange ? `${new Date(time).toISOString()} ${id}` : [];
+      });
+
+      const found = [];
+      let cursor;
+      do {
+        const query = { regionId, from, to, limit, cursor, q: searching ? '달려요' : undefined };
+        const page = await host.call(meetupRoutes.list, { query });
+        found.push(...page.items.filter((item) => item.host.id === host.id));
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      expect(found.map(({ startAt, id }) => `${startAt} ${id}`)).toEqual(expected.sort());
+    }),
+    { seed: 7, numRuns: 25 },
+  );
 });

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+import { accountRoutes } from '@hanin/contract/account';
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { audienceRoutes } from '@hanin/contract/audiences';
 import { chatEvents } from '@hanin/contract/chat';
@@ -15,6 +17,7 @@ import { inboxOf } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
+import { TEST_PASSWORD } from '../../testing/test-server';
 import { moderationLog } from './tables';
 
 const server = await serverForFile();
@@ -117,4 +120,55 @@ test('the database refuses to change or delete a logged decision', async () => {
   const { db } = server.ctx;
   for (const change of [db.update(moderationLog).set({ note: '고침' }), db.delete(moderationLog)])
     await expect(change).rejects.toMatchObject({ cause: { message: 'moderation_log is append-only' } });
+});
+
+test('a suspension ends open requests, so that a freed seat goes to the next in line', async () => {
+  const [host, seated, first, second] = await Promise.all([1, 2, 3, 4].map(() => server.member()));
+  const params = await hostMeetup(host, { capacity: 2 });
+  const seat = await joinMeetup(seated, params);
+  for (const member of [first, second])
+    await member.call(attendanceRoutes.join, { body: { meetupId: params.id, waitlist: true } });
+  await decide(await caseOn('user', first), 'suspend');
+  await seated.call(attendanceRoutes.leave, { params: seat });
+  expect(await first.call(meetupRoutes.detail, { params })).toMatchObject({ place: null, chatId: null });
+  expect((await second.call(meetupRoutes.detail, { params })).viewer.attendance).toBe('approved');
+});
+
+test('no join that overlaps a ban keeps its seat', async () => {
+  const [host, spammer] = [await server.member(), await server.member()];
+  const meetups = await Promise.all(Array.from({ length: 40 }, () => hostMeetup(host)));
+  const item = await caseOn('user', spammer);
+  const joins = meetups.map((meetup, place) => setTimeout(place * 2).then(() => joinMeetup(spammer, meetup)));
+  await Promise.all([decide(item, 'ban'), Promise.allSettled(joins)]);
+  const after = await Promise.all(meetups.map((params) => host.call(meetupRoutes.detail, { params })));
+  expect(after.filter(({ spotsLeft }) => spotsLeft < 3)).toEqual([]);
+});
+
+test("a former host answers for a meetup's text until the new host edits it", async () => {
+  const [host, heir] = [await server.member(), await server.member()];
+  const params = await hostMeetup(host);
+  await joinMeetup(heir, params);
+  await host.call(meetupRoutes.handOver, { params, body: { userId: heir.id } });
+  const report = ({ call }) =>
+    call(safetyRoutes.report, { body: { targetType: 'meetup', targetId: params.id, reason: 'scam' } });
+  await report(reporters[0]);
+  await heir.call(meetupRoutes.update, { params, body: { description: '회비는 먼저 보내세요' } });
+  for (const reporter of reporters.slice(1)) await report(reporter);
+
+  const { items } = await moderator.call(moderationRoutes.queue, { query: { targetType: 'meetup' } });
+  const authors = items
+    .filter(({ targetId }) => targetId === params.id)
+    .map(async ({ id }) => (await moderator.call(moderationRoutes.file, { params: { id } })).author.id);
+  expect(await Promise.all(authors)).toEqual([host.id, heir.id]);
+  await expect(reporters[0].call(meetupRoutes.detail, { params })).rejects.toMatchObject({ status: 404 });
+});
+
+test("dismissing a leftover report does not bring back a banned and deleted host's meetup", async () => {
+  const host = await server.member();
+  const params = await hostMeetup(host);
+  const leftover = await caseOn('meetup', params);
+  await decide(await caseOn('user', host), 'ban');
+  await host.call(accountRoutes.close, { body: { password: TEST_PASSWORD } });
+  await decide(leftover, 'dismiss');
+  await expect(reporters[0].call(meetupRoutes.detail, { params })).rejects.toMatchObject({ status: 404 });
 });

@@ -1,7 +1,8 @@
 import type { CaseState } from '@hanin/contract/moderation';
-import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne } from 'drizzle-orm';
 import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
+import { lockOn } from '../../platform/database/locks';
 import { signIns } from '../auth/tables';
 import { setPhotosTakenDown } from '../media/photos';
 import { announceMemberChange } from '../members/account-state';
@@ -12,11 +13,6 @@ export type Target = Pick<CaseRow, 'targetType' | 'targetId'>;
 
 /** The states in which a sanction is in force. */
 export const STANDING: CaseState[] = ['actioned', 'appealed', 'upheld'];
-
-/** Orders the reports and decisions on one item, or on one author, until the transaction ends. */
-export async function lockOn(ctx: Context, key: string): Promise<void> {
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-}
 
 export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof and> =>
   and(eq(cases.targetId, targetId), eq(cases.targetType, targetType));
@@ -61,6 +57,7 @@ export async function enforceOnAccount(ctx: Context, userId: string): Promise<vo
 
   // Meetups are locked before members everywhere, so the withdrawal comes before the update.
   if (accountState === 'banned') for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
+  if (accountState === 'suspended') for (const module of ctx.modules) await module.suspended?.(ctx, userId);
   await ctx.db
     .update(users)
     .set({ accountState, suspendedUntil: accountState === 'suspended' ? until : null })

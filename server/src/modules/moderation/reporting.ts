@@ -5,13 +5,14 @@ import { SAFETY_LIMITS, safetyErrors, type NewReport, type Report, type ReportRe
 import type { Snapshot } from '@hanin/contract/targets';
 import { excerpt } from '@hanin/contract/text';
 import { DAY } from '@hanin/contract/time';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
+import { lockOn } from '../../platform/database/locks';
 import { type Reading } from '../../platform/database/reading';
 import { only } from '../../platform/database/rows';
 import { pagedList } from '../../platform/lists';
@@ -21,7 +22,7 @@ import { recentConversation } from '../chat/evidence';
 import { holdPhotos } from '../media/photos';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { enforceOnItem, isHidden, lockOn, ofTarget, type Target } from './enforcement';
+import { enforceOnItem, isHidden, ofTarget, type Target } from './enforcement';
 import { refreshQueue, tellAuthor } from './notices';
 import { cases, reports, type CaseRow } from './tables';
 
@@ -80,11 +81,12 @@ export async function describeSubject(
   return { authorId, nickname, excerpt: isVisible && !(await isHidden(ctx, target)) ? excerpt(text, 80) : null };
 }
 
+/** An item that has changed hands gets a second case, so that each member answers for their own text. */
 async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport, authorId: string): Promise<CaseRow> {
   const [open] = await ctx.db
     .select()
     .from(cases)
-    .where(and(ofTarget({ targetType, targetId }), eq(cases.state, 'open')));
+    .where(and(ofTarget({ targetType, targetId }), eq(cases.authorId, authorId), eq(cases.state, 'open')));
   if (open && TIERS[open.reason] <= TIERS[reason]) return open;
   if (open)
     return only(
@@ -106,11 +108,12 @@ async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport
 async function hideIfEnough(ctx: Context, item: CaseRow): Promise<void> {
   // Its author may have deleted it and posted again under the same id.
   if (item.autoHidden) return enforceOnItem(ctx, item);
-  if (
-    (await ctx.db.$count(reports, and(eq(reports.caseId, item.id), eq(reports.counts, true)))) <
-    SAFETY_LIMITS.reportsToHide
-  )
-    return;
+  const open = ctx.db
+    .select({ id: cases.id })
+    .from(cases)
+    .where(and(ofTarget(item), eq(cases.state, 'open')));
+  const counting = await ctx.db.$count(reports, and(inArray(reports.caseId, open), eq(reports.counts, true)));
+  if (counting < SAFETY_LIMITS.reportsToHide) return;
   await ctx.db.update(cases).set({ autoHidden: true }).where(eq(cases.id, item.id));
   await enforceOnItem(ctx, item);
   await tellAuthor(ctx, item, 'review');

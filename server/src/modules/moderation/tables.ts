@@ -33,7 +33,7 @@ export const cases = pgTable(
   },
   (table) => [
     uniqueIndex('cases_one_open')
-      .on(table.targetType, table.targetId)
+      .on(table.targetType, table.targetId, table.authorId)
       .where(sql`${table.state} = 'open'`),
     index('cases_by_target').on(table.targetId),
     index('cases_by_author').on(table.authorId, table.queuedAt),

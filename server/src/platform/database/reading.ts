@@ -41,7 +41,7 @@ export class Reading<Result> implements PromiseLike<Result> {
     return statement;
   }
 
-  private async run(): Promise<Result> {
+  async run(): Promise<Result> {
     const columns = this.calls.length > 0 ? await this.statement()(this.calls.flatMap(valuesOf)) : [];
     const found = this.calls.map(({ part }, place) => columns[place]?.map(part.readRow) ?? []);
     return this.finish(() => found.shift() ?? []);
@@ -87,4 +87,9 @@ export function together<Named extends Record<string, unknown>>(ctx: Context, na
       results[name] = each instanceof Reading ? each.finish(next) : each;
     return results as Results<Named>;
   });
+}
+
+/** Two statements of a transaction in one round trip. The second starts once the first has its locks, and reads afresh. */
+export function inOrder<First, Second>(first: Reading<First>, second: Reading<Second>): Promise<[First, Second]> {
+  return Promise.all([first.run(), second.run()]);
 }

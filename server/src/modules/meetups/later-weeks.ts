@@ -1,0 +1,38 @@
+import { addDays, DAY, wallClock, weekdayOf } from '@hanin/contract/time';
+import { later } from '../../platform/clock';
+import { cursorOf, parseCursor, type Paging } from '../../platform/paging';
+import { endOfDay } from '../regions/wall-clock';
+import { MODEL_SUNDAY } from './tables';
+
+/** A coming session began a day ago at most, so the one after it is further off than this. */
+const NO_LATER_SESSION_FOR = 5 * DAY;
+
+/** A stretch of the model week, from `startAt` or the cursor up to `until`. */
+type Span = Pick<Paging, 'cursor' | 'startAt'> & { until: Date };
+
+const modelled = (day: string, time = '00:00'): Date => new Date(`${addDays(MODEL_SUNDAY, weekdayOf(day))}T${time}Z`);
+
+/** What a page still has to read of a range's first seven days: two spans if they pass a Saturday night. */
+export function laterWeekSpans(
+  now: Date,
+  timeZone: string,
+  { from, to, cursor }: { from: string; to?: string; cursor?: string },
+): Span[] {
+  const last = cursor ? parseCursor(cursor) : undefined;
+  const [lastDay = '', lastTime] = last ? wallClock(last.at, timeZone).split('T') : [];
+  const days = [0, 1, 2, 3, 4, 5, 6]
+    .map((offset) => addDays(from, offset))
+    .filter(
+      (day) => day >= lastDay && (!to || day <= to) && endOfDay(day, timeZone) > later(now, NO_LATER_SESSION_FOR),
+    );
+
+  const spans: Span[] = [];
+  for (const day of days) {
+    const until = later(modelled(day), DAY);
+    const open = weekdayOf(day) > 0 && spans.at(-1);
+    if (open) open.until = until;
+    else if (last && day === lastDay) spans.push({ cursor: cursorOf(modelled(day, lastTime), last.id), until });
+    else spans.push({ startAt: modelled(day), until });
+  }
+  return spans;
+}
