@@ -1,6 +1,7 @@
 import { commonErrors } from '@hanin/contract/errors';
 import { Id, type Page } from '@hanin/contract/route';
 import { asc, Column, desc, is, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { only } from './database/rows';
 import { Refusal } from './refusal';
 
 export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
@@ -79,6 +80,7 @@ export function mergePages<Row extends { id: string }>(
   limit: number,
   [direction, field]: Order<Row>,
 ): Page<Row> {
+  if (pages.length === 1) return only(pages);
   const sign = direction === 'asc' ? 1 : -1;
   const rows = pages
     .flatMap(({ items }) => items)

@@ -53,8 +53,10 @@ export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCom
   }
 
   function emit({ userIds, name, wire }: Delivery): void {
+    const { rooms } = io.of('/').adapter;
+    const present = userIds.map(memberChannel).filter((channel) => rooms.has(channel));
     // socket.io reads an empty list of channels as "everyone".
-    if (userIds.length > 0) io.local.to(userIds.map(memberChannel)).emit(name, wire);
+    if (present.length > 0) io.local.to(present).emit(name, wire);
   }
 
   const deliver = everywhere<Delivery>('deliver', (delivery) => {
