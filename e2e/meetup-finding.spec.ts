@@ -111,3 +111,8 @@ test('a tap on a map that is partly off screen drops the pin under the finger', 
   expect(await map.boundingBox()).toEqual(before);
   expect(Math.hypot(pin.x + pin.width / 2 - tap.x, pin.y + pin.height / 2 - tap.y)).toBeLessThan(3);
 });
+
+test('on a desktop every category shows without scrolling sideways', async ({ server, open }) => {
+  const page = await open(await server.member(), '/meetups', { viewport: { width: 1280, height: 800 } });
+  await expect(choice(page, '여행')).toBeInViewport({ ratio: 1 });
+});

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { feelSelection } from '@/services/haptics';
-import { corner, spacing, TOUCH_TARGET } from '@/theme/metrics';
+import { corner, READING_WIDTH, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -42,6 +42,10 @@ export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
 /** Chips that scroll sideways from edge to edge. `first` keeps them off the line above. */
 export function ChipStrip({ first, children }: { first?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  // On a large screen the strip would be cut off in mid-page, and a mouse cannot scroll sideways.
+  if (Math.min(width, height) > READING_WIDTH)
+    return <View style={[styles.group, styles.wrapped, first && styles.first]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -78,5 +82,6 @@ const useStyles = themedStyles((palette) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   first: { marginTop: spacing.sm },
   stripContent: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
+  wrapped: { paddingHorizontal: spacing.gutter },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));
