@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { chatEvents } from '@hanin/contract/chat';
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { safetyRoutes } from '@hanin/contract/safety';
-import { hostMeetup } from '../server/src/testing/meetups';
+import { chatter } from '../server/src/testing/chat';
+import { hostMeetup, joinMeetup } from '../server/src/testing/meetups';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 
 test('a message is reported with a block; its sender is suspended, appeals and is restored', async ({
@@ -113,4 +114,23 @@ test('a ban takes over an open app, leaving only the decision, the appeal and th
   await expect(button(page, '이의 신청')).toBeVisible();
   await expect(button(page, '계정 삭제')).toBeVisible();
   await snap(page, 'banned');
+});
+
+test("a ban takes the member's messages off a room that is open", async ({ server, open }) => {
+  const [host, harasser, moderator] = [
+    await server.member(),
+    await chatter(server),
+    await server.member({ role: 'moderator' }),
+  ];
+  const meetup = await hostMeetup(host);
+  await joinMeetup(harasser, meetup);
+  await harasser.say({ roomId: meetup.chatId! }, '불쾌한 말');
+  const page = await open(host, `/rooms/${meetup.chatId}`);
+  await expect(text(page, '불쾌한 말')).toBeVisible();
+
+  await host.call(safetyRoutes.report, { body: { targetType: 'user', targetId: harasser.id, reason: 'harassment' } });
+  const [params] = (await moderator.call(moderationRoutes.queue, { query: {} })).items;
+  await moderator.call(moderationRoutes.decide, { params, body: { action: 'ban', reason: 'harassment' } });
+  await expect(text(page, '불쾌한 말')).toBeHidden();
+  await expect(text(page, '모임을 열었어요')).toBeVisible();
 });

@@ -242,6 +242,8 @@ export const chatEvents = {
   changed: serverEvent({ name: 'message:changed', payload: Message }),
   wasRead: serverEvent({ name: 'read', payload: ReadMark.extend({ userId: z.string() }) }),
   typing: serverEvent({ name: 'typing', payload: InRoom }),
+  /** Many of the room's messages may have changed, so its latest page has to be fetched again. */
+  outdated: serverEvent({ name: 'room:outdated', payload: InRoom }),
   /** You are no longer in this room. */
   closed: serverEvent({ name: 'room:closed', payload: InRoom }),
 };

@@ -46,6 +46,7 @@ export class ChatClient {
       transport.onConnect(() => this.resume()),
       transport.on(chatEvents.arrived, (message) => this.receive(message)),
       transport.on(chatEvents.changed, (message) => this.timelines.change(message)),
+      transport.on(chatEvents.outdated, ({ roomId }) => this.timelines.outdate(roomId)),
       transport.on(chatEvents.closed, ({ roomId }) => this.timelines.forget(roomId)),
       transport.on(chatEvents.typing, ({ roomId }) => this.setTyping(roomId, true)),
       transport.on(chatEvents.wasRead, ({ roomId, userId, seq }) =>

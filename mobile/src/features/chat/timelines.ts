@@ -85,6 +85,12 @@ export class Timelines {
     if (known) this.put(withChanges(known, [message]));
   }
 
+  /** A room on screen reloads, and any other loses its saved copy. */
+  outdate(roomId: string): void {
+    if (this.opened.includes(roomId) || this.fetching.has(roomId)) this.request(roomId, 'latest');
+    else this.forget(roomId);
+  }
+
   async loadOlder(roomId: string): Promise<void> {
     const before = this.get(roomId)?.messages[0]?.seq;
     if (!this.get(roomId)?.hasOlder || this.fetchingOlder.has(roomId)) return;

@@ -1,4 +1,5 @@
-import { and, eq, isNotNull, isNull, ne, not, or, sql } from 'drizzle-orm';
+import { chatEvents } from '@hanin/contract/chat';
+import { and, eq, inArray, isNotNull, isNull, ne, not, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { releasePhotos } from '../media/photos';
 import { readSettings } from './direct';
@@ -8,6 +9,18 @@ import { chatSettings, messages, pastStays, roomMembers, rooms } from './tables'
 
 const writtenBy = (userId: string): ReturnType<typeof and> =>
   and(eq(messages.senderId, userId), isNull(messages.system));
+
+/** A ban or a closure changes all of a member's messages at once, also on screens that are showing them. */
+export async function outdateRoomsOf(ctx: Context, userId: string): Promise<void> {
+  const written = ctx.db.select({ id: messages.roomId }).from(messages).where(writtenBy(userId));
+  const readers = await ctx.db
+    .select({ roomId: roomMembers.roomId, userIds: sql<string[]>`array_agg(${roomMembers.userId}::text)` })
+    .from(roomMembers)
+    .where(and(inArray(roomMembers.roomId, written), ne(roomMembers.userId, userId), not(roomMembers.tucked)))
+    .groupBy(roomMembers.roomId);
+  for (const { roomId, userIds } of readers) ctx.live.send(userIds, chatEvents.outdated, { roomId });
+  ctx.live.refresh([...new Set(readers.flatMap(({ userIds }) => userIds))], ['rooms']);
+}
 
 /** Messages stay for those who got them, from a "deleted user", unless the member asked to erase them. */
 export async function eraseChats(ctx: Context, userId: string, { eraseText }: { eraseText: boolean }): Promise<void> {

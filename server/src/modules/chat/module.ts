@@ -1,7 +1,7 @@
 import { chatEvents, chatRoutes } from '@hanin/contract/chat';
 import { say } from '@hanin/contract/language';
 import { done, handle, onEvent, type Module } from '../../platform/module';
-import { eraseChats, exportChats } from './account';
+import { eraseChats, exportChats, outdateRoomsOf } from './account';
 import { findDirectRoom, readSettings, saveSettings } from './direct';
 import { messageContent } from './evidence';
 import { readMessages } from './history';
@@ -43,6 +43,7 @@ export const chatModule: Module = {
     onEvent(chatEvents.exit, done),
   ],
   content: [messageContent],
+  withdraw: outdateRoomsOf,
   erase: eraseChats,
   exportData: exportChats,
 };
