@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
 import { removeFromGroup, setNotice, unpinNoticesBy } from '../chat/groups';
