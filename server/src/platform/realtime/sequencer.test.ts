@@ -34,3 +34,10 @@ test('a lost event holds the next for a second, and is still delivered if it tur
   add(4);
   expect(delivered).toEqual([1, 3, 2, 4]);
 });
+
+test('however many events were lost, none waits longer than a second', () => {
+  const arrived = Array.from({ length: 100 }, (_, index) => 1 + index * 2);
+  const { delivered } = feed(arrived);
+  vi.advanceTimersByTime(1000);
+  expect(delivered).toEqual(arrived);
+});

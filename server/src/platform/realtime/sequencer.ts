@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-/** Past this, an event is taken for lost, and apps fetch it when they see the gap. */
+/** No event is held longer. Those still missing before it are taken for lost, and apps fetch them on seeing the gap. */
 const GAP_WAIT_MS = 1000;
 /** For the first event seen in a stream, where there is no telling whether an earlier one is on its way. */
 const FIRST_WAIT_MS = 200;
@@ -14,7 +14,6 @@ export interface Position {
 interface Stream {
   next?: number;
   held: Map<number, () => void>;
-  timer?: NodeJS.Timeout;
 }
 
 export interface Sequencer {
@@ -32,16 +31,18 @@ export function createSequencer(): Sequencer {
       stream.held.get(stream.next)?.();
       stream.held.delete(stream.next);
     }
-    clearTimeout(stream.timer);
-    stream.timer = undefined;
-    if (stream.held.size > 0) wait(stream);
   }
 
-  function wait(stream: Stream): void {
-    stream.timer ??= setTimeout(
-      () => release(stream, Math.min(...stream.held.keys())),
-      stream.next === undefined ? FIRST_WAIT_MS : GAP_WAIT_MS,
-    ).unref();
+  function releaseLowest(stream: Stream): void {
+    release(stream, Math.min(...stream.held.keys()));
+  }
+
+  function hold(stream: Stream, seq: number): void {
+    if (stream.next === undefined && stream.held.size === 1)
+      setTimeout(() => stream.next === undefined && releaseLowest(stream), FIRST_WAIT_MS).unref();
+    setTimeout(() => {
+      while (stream.held.has(seq)) releaseLowest(stream);
+    }, GAP_WAIT_MS).unref();
   }
 
   return {
@@ -52,7 +53,7 @@ export function createSequencer(): Sequencer {
       if (stream.next !== undefined && seq < stream.next) return deliver();
       stream.held.set(seq, deliver);
       if (seq === (stream.next ?? 1)) release(stream, seq);
-      else wait(stream);
+      else hold(stream, seq);
     },
   };
 }
