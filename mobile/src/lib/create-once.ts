@@ -1,4 +1,5 @@
-import { NetworkError } from '@/services/api';
+import type { Route, RouteInput, RouteOutput } from '@hanin/contract/route';
+import { api, NetworkError } from '@/services/api';
 import { memberStorage } from '@/services/member-storage';
 
 /**
@@ -21,4 +22,17 @@ export async function createOnce<Item>(
   const item = unanswered.some((earlier) => earlier !== version) ? await amend(created) : created;
   await memberStorage.remove(key);
   return item;
+}
+
+/** `createOnce` for a kind of item whose update takes the fields of its create, and answers alike. */
+export function createEditable<Create extends Route>(
+  { create, update }: { create: Create; update: Route },
+  body: RouteInput<Create> extends { body: infer Body } ? Body & { id?: string } : never,
+): Promise<RouteOutput<Create>> {
+  const call = api as (route: Route, input: object) => Promise<RouteOutput<Create> & { id: string }>;
+  return createOnce(
+    body,
+    () => call(create, { body }),
+    ({ id }) => call(update, { params: { id }, body }),
+  );
 }

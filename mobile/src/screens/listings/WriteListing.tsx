@@ -11,21 +11,12 @@ import { useIsUploading } from '@/features/media/PhotoFields';
 import { useMe } from '@/features/members/me';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { createOnce } from '@/lib/create-once';
+import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
-import { api } from '@/services/api';
 
 const strings = defineStrings({ title: ['{board} 글쓰기', 'Post in {board}'] });
 
 const BLANK = { title: '', body: '', payText: '', price: '', currency: null, dealType: 'rent' } as const;
-
-function create(body: NewListing): Promise<Listing> {
-  return createOnce(
-    body,
-    () => api(listingRoutes.create, { body }),
-    ({ id }) => api(listingRoutes.update, { params: { id }, body }),
-  );
-}
 
 function open(listing: Listing): void {
   adoptListing(listing);
@@ -44,7 +35,7 @@ export function WriteListing(): ReactElement {
       form={form}
       submitLabel={useStrings(commonStrings)('post')}
       disabled={useIsUploading()}
-      submit={create}
+      submit={(body) => createEditable(listingRoutes, body)}
       onDone={open}
     >
       <ListingFields control={form.control} board={board} />

@@ -1,4 +1,4 @@
-import { articleRoutes, type Article, type NewArticle } from '@hanin/contract/magazine';
+import { articleRoutes } from '@hanin/contract/magazine';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -6,16 +6,7 @@ import { ArticleForm } from '@/features/magazine/ArticleForm';
 import { magazineStrings } from '@/features/magazine/strings';
 import { useMe } from '@/features/members/me';
 import { useStrings } from '@/i18n/strings';
-import { createOnce } from '@/lib/create-once';
-import { api } from '@/services/api';
-
-function create(body: NewArticle): Promise<Article> {
-  return createOnce(
-    body,
-    () => api(articleRoutes.create, { body }),
-    ({ id }) => api(articleRoutes.update, { params: { id }, body }),
-  );
-}
+import { createEditable } from '@/lib/create-once';
 
 export function WriteArticle(): ReactElement {
   const t = useStrings(magazineStrings);
@@ -27,7 +18,7 @@ export function WriteArticle(): ReactElement {
       title={t('write')}
       defaults={{ id, regionId: currentRegionId, title: '', bodyMarkdown: '', coverUrl: null, state: 'draft' }}
       draftKey="article"
-      submit={create}
+      submit={(body) => createEditable(articleRoutes, body)}
       onDone={(article) => router.replace(`/articles/${article.id}`)}
     />
   );

@@ -12,10 +12,9 @@ import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
 import { useRegion, useRegions, type NamedRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { createOnce } from '@/lib/create-once';
+import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
-import { api } from '@/services/api';
 import { queryClient, refreshTopics } from '@/services/query-client';
 
 const strings = defineStrings({ submit: ['모임 열기', 'Create meetup'] });
@@ -46,14 +45,6 @@ function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
   };
 }
 
-function create(body: NewMeetup): Promise<MeetupDetail> {
-  return createOnce(
-    body,
-    () => api(meetupRoutes.create, { body }),
-    ({ id }) => api(meetupRoutes.update, { params: { id }, body }),
-  );
-}
-
 function open(meetup: MeetupDetail): void {
   queryClient.setQueryData(keyOf(meetupRoutes.detail, { params: { id: meetup.id } }), meetup);
   void refreshTopics(['meetups', 'home']);
@@ -69,7 +60,7 @@ function CreateForm({ region }: { region: NamedRegion }): ReactElement {
       form={form}
       disabled={useIsUploading()}
       submitLabel={useStrings(strings)('submit')}
-      submit={create}
+      submit={(body) => createEditable(meetupRoutes, body)}
       onDone={open}
     >
       <MeetupFields control={form.control} isNew />

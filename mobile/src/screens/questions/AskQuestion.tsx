@@ -1,4 +1,4 @@
-import { questionRoutes, type NewQuestion, type QuestionCard } from '@hanin/contract/questions';
+import { questionRoutes } from '@hanin/contract/questions';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -6,18 +6,9 @@ import { useMe } from '@/features/members/me';
 import { QuestionForm } from '@/features/questions/QuestionForm';
 import { questionStrings } from '@/features/questions/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { createOnce } from '@/lib/create-once';
-import { api } from '@/services/api';
+import { createEditable } from '@/lib/create-once';
 
 const strings = defineStrings({ submit: ['질문 올리기', 'Post question'] });
-
-function create(body: NewQuestion): Promise<QuestionCard> {
-  return createOnce(
-    body,
-    () => api(questionRoutes.create, { body }),
-    ({ id }) => api(questionRoutes.update, { params: { id }, body }),
-  );
-}
 
 export function AskQuestion(): ReactElement {
   const regionId = useMe().currentRegionId;
@@ -38,7 +29,7 @@ export function AskQuestion(): ReactElement {
         photoUrl: null,
       }}
       draftKey={`question/${regionId}`}
-      submit={create}
+      submit={(body) => createEditable(questionRoutes, body)}
       onDone={(question) => router.replace(`/questions/${question.id}`)}
     />
   );
