@@ -96,8 +96,8 @@ export async function createApp({
   };
 
   try {
-    // Its settings are checked now, and not at the first upload.
-    filesOf(ctx);
+    // The photo store is checked now, and not at the first upload.
+    await filesOf(ctx).check?.(log);
     for (const module of MODULES) await module.start?.(ctx);
     const authenticator = createAuthenticator(ctx);
     closeSockets = registerSockets(io, ctx, authenticator, metrics);

@@ -76,6 +76,14 @@ test('a wrong key is a failure, not a missing photo', async () => {
   await expect(store.put('a.jpg', Buffer.from('a'))).rejects.toThrow('403');
 });
 
+test('a missing bucket, a wrong key or an address without a bucket stops the start', async () => {
+  const bucket = await newBucket('checked');
+  const startWith = (settings) => serverOn({ ...bucket, ...settings });
+  await expect(startWith({ S3_URL: `${bucket.S3_URL}-typo` })).rejects.toThrow('Create the bucket');
+  await expect(startWith({ S3_SECRET_ACCESS_KEY: 'wrong' })).rejects.toThrow('S3_SECRET_ACCESS_KEY');
+  await expect(startWith({ S3_URL: new URL(bucket.S3_URL).origin })).rejects.toThrow('not the address of a bucket');
+});
+
 test('photos go to the bucket, and a backup moves them to another', async () => {
   const bucket = await newBucket('photos');
   const server = await serverOn(bucket);

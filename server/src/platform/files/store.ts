@@ -9,6 +9,8 @@ export interface FileStore {
   get(key: string): Promise<Buffer | null>;
   remove(key: string): Promise<void>;
   keys(): Promise<string[]>;
+  /** Runs at start, and throws an `OperatorError` if the store's settings are wrong. */
+  check?(log: Context['log']): Promise<void>;
 }
 
 export function openFileStore({ settings, environment }: Pick<Context, 'settings' | 'environment'>): FileStore {
