@@ -1,6 +1,8 @@
-import type { Language } from '@hanin/contract/language';
+import { LANGUAGES, type Language } from '@hanin/contract/language';
+import Negotiator from 'negotiator';
 
-/** The first of our languages that an Accept-Language header names; Korean if it names neither. */
+/** The one of our languages that an Accept-Language header prefers. It is Korean if the header names neither. */
 export function languageOf(header: unknown): Language {
-  return typeof header === 'string' && /(?:^|,)\s*(ko|en)\b/i.exec(header)?.[1]?.toLowerCase() === 'en' ? 'en' : 'ko';
+  const headers = { 'accept-language': typeof header === 'string' ? header : undefined };
+  return new Negotiator({ headers }).language([...LANGUAGES]) === 'en' ? 'en' : 'ko';
 }
