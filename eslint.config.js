@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 
 /** A server module may import those in earlier rows, and none in its own or a later one. */
 const SERVER_LAYERS = [
-  ['health', 'regions'],
+  ['app-links', 'health', 'regions'],
   ['members'],
   ['auth', 'notifications', 'media'],
   ['trust'],

@@ -1,4 +1,5 @@
 import { accountModule } from './modules/account/module';
+import { appLinksModule } from './modules/app-links/module';
 import { audiencesModule } from './modules/audiences/module';
 import { authModule } from './modules/auth/module';
 import { blocksModule } from './modules/blocks/module';
@@ -24,6 +25,7 @@ import type { Module } from './platform/module';
 
 export const MODULES: readonly Module[] = [
   accountModule,
+  appLinksModule,
   audiencesModule,
   authModule,
   blocksModule,
