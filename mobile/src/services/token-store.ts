@@ -1,15 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 const KEY = 'token';
-/** iOS may start the app while the phone is locked. The token also stays out of a backup's restore to another phone. */
+/** The background check reads the token while the phone is locked. A backup never carries it to another phone. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export function loadToken(): Promise<string | null> {
-  return SecureStore.getItemAsync(KEY);
+const SIGNED_IN_HERE = 'signed-in-here';
+/** Version 1.0.0 wrote no marker, but it always stored its offline cache under this key. */
+const OFFLINE_CACHE = 'queries';
+
+/** iOS keeps the keychain when an app is deleted, but not the app's files. A token without them is a leftover. */
+async function isLeftFromEarlierInstall(): Promise<boolean> {
+  const keys = await AsyncStorage.getAllKeys();
+  return !keys.includes(SIGNED_IN_HERE) && !keys.includes(OFFLINE_CACHE);
 }
 
-export function saveToken(token: string | null): Promise<void> {
-  return token ? SecureStore.setItemAsync(KEY, token, OPTIONS) : SecureStore.deleteItemAsync(KEY);
+export async function loadToken(): Promise<string | null> {
+  const token = await SecureStore.getItemAsync(KEY);
+  if (!token || !(await isLeftFromEarlierInstall())) return token;
+  await saveToken(null);
+  return null;
+}
+
+export async function saveToken(token: string | null): Promise<void> {
+  if (!token) return SecureStore.deleteItemAsync(KEY);
+  await AsyncStorage.setItem(SIGNED_IN_HERE, 'yes');
+  await SecureStore.setItemAsync(KEY, token, OPTIONS);
 }
 
 /** A phone runs one copy of the app, so nothing else changes the token. */
