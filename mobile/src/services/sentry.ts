@@ -1,5 +1,10 @@
-import { captureException, init, setUser, type ErrorEvent } from '@sentry/react-native';
+import { captureException, close, init, setUser, type ErrorEvent } from '@sentry/react-native';
 import { useSessionState } from './session';
+
+export interface Reporter {
+  send(error: unknown): void;
+  stop(): Promise<void>;
+}
 
 /** An error's own wording can quote a message, and the page's address can hold a reset token. */
 function withoutText({ message, logentry, extra, request, breadcrumbs, ...event }: ErrorEvent): ErrorEvent {
@@ -7,8 +12,8 @@ function withoutText({ message, logentry, extra, request, breadcrumbs, ...event 
   return { ...event, exception: { values } };
 }
 
-/** Reports carry the member's id, the error's type and its stack. Returns the function that sends one. */
-export function connectSentry(dsn: string): (error: unknown) => void {
+/** Reports carry the member's id, the error's type and its stack. */
+export function connectSentry(dsn: string): Reporter {
   init({
     dsn,
     sendDefaultPii: false,
@@ -22,6 +27,12 @@ export function connectSentry(dsn: string): (error: unknown) => void {
     setUser(session && { id: session.userId });
   };
   identify();
-  useSessionState.subscribe(identify);
-  return captureException;
+  const stopIdentifying = useSessionState.subscribe(identify);
+  return {
+    send: captureException,
+    stop() {
+      stopIdentifying();
+      return close();
+    },
+  };
 }
