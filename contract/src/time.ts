@@ -28,6 +28,29 @@ export const LocalDateTime = z
     NO_SUCH_DATE,
   );
 
+/** Zones of our regions that an older phone may not know, each with an older name that keeps the same time. */
+const EQUIVALENT_ZONES: Readonly<Record<string, string>> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
+function isKnownZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The name under which this device knows a zone. Undefined, which stands for the device's own zone, if it has none. */
+export function knownZone(timeZone: string): string | undefined {
+  return [timeZone, EQUIVALENT_ZONES[timeZone]].find((name) => name && isKnownZone(name));
+}
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** The wall clock of a zone at a moment, as `2027-07-10T19:00`. */
@@ -37,7 +60,7 @@ export function wallClock(at: number | string | Date, timeZone: string): string 
     // Numeric en-US parts are the ones that every engine, Hermes on iOS included, splits alike.
     const two = '2-digit';
     format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: knownZone(timeZone),
       hour12: false,
       year: 'numeric',
       month: two,

@@ -10,6 +10,8 @@ export interface DateInputProps {
   label: string;
   /** `2027-01-09` or `19:00`, with no zone. Empty when nothing is chosen. */
   value: string;
+  /** The region's zone. While nothing is chosen, a phone's picker opens on the day and time there. */
+  timeZone?: string;
   onChange: (value: string) => void;
 }
 

@@ -1,7 +1,9 @@
+import { wallClock } from '@hanin/contract/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { commonStrings } from '@/i18n/common';
+import { DEVICE_ZONE } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '../Button';
@@ -9,7 +11,7 @@ import { Sheet } from '../overlays/Sheet';
 import { Touchable } from '../Touchable';
 import { DateFace, wallClockOf, type DateInputProps } from './DateFace';
 
-export function DateInput({ mode, label, value, onChange }: DateInputProps): ReactElement {
+export function DateInput({ mode, label, value, timeZone = DEVICE_ZONE, onChange }: DateInputProps): ReactElement {
   const t = useStrings(commonStrings);
   const language = useLanguage();
   const [picked, setPicked] = useState<Date | null>(null);
@@ -18,7 +20,7 @@ export function DateInput({ mode, label, value, onChange }: DateInputProps): Rea
 
   // The picker runs in UTC, so that the phone's own zone and daylight saving cannot shift the choice.
   function open(): void {
-    const start = value ? new Date(`${wallClockOf({ mode, value })}Z`) : new Date();
+    const start = new Date(`${value ? wallClockOf({ mode, value }) : wallClock(new Date(), timeZone)}Z`);
     if (Platform.OS !== 'android') return setPicked(start);
     DateTimePickerAndroid.open({
       mode,

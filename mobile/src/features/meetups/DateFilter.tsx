@@ -54,6 +54,7 @@ export function DateFilter({ timeZone, value, onChange }: Props): ReactElement {
               mode="date"
               label={t('other')}
               value={value ?? ''}
+              timeZone={timeZone}
               onChange={(day) => onChange(day || undefined)}
             />
           </Labelled>

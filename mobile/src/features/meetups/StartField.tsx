@@ -66,13 +66,14 @@ export function StartField({ control, region }: Props): ReactElement {
       >
         <Row>
           <Column fill>
-            <DateInput mode="date" label={t('date')} value={day} onChange={setDay} />
+            <DateInput mode="date" label={t('date')} value={day} timeZone={region?.timeZone} onChange={setDay} />
           </Column>
           <Column fill>
             <DateInput
               mode="time"
               label={t('time')}
               value={time}
+              timeZone={region?.timeZone}
               onChange={(next) => field.onChange(`${day}T${next}`)}
             />
           </Column>
