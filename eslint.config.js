@@ -11,7 +11,7 @@ const SERVER_LAYERS = [
   ['trust'],
   ['chat'],
   ['meetups', 'questions', 'posts', 'listings', 'magazine'],
-  ['audiences', 'blocks', 'profiles', 'social', 'passwords', 'policies'],
+  ['audiences', 'blocks', 'profiles', 'social', 'passwords', 'policies', 'support'],
   ['moderation', 'home', 'account'],
 ];
 

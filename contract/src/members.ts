@@ -58,6 +58,7 @@ export type Profile = z.output<typeof Profile>;
 /** The profile with the fields that only its owner gets. */
 export const Me = Profile.extend({
   email: z.string().nullable(),
+  emailConfirmed: z.boolean(),
   birthDate: z.string(),
   language: z.enum(LANGUAGES),
   hasPassword: z.boolean(),

@@ -8,6 +8,8 @@ import { users } from '../members/tables';
 const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
   accountState: 'deleted',
   email: null,
+  emailConfirmed: false,
+  formerEmail: null,
   passwordHash: null,
   birthDate: null,
   nickname: null,

@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant } from '../../platform/database/columns';
 import { users } from '../members/tables';
 
@@ -17,3 +17,17 @@ export const signIns = pgTable(
 
 /** Keyed hashes of the emails and social identities of banned members who then deleted their account. */
 export const barredIdentities = pgTable('barred_identities', { hash: text().primaryKey() });
+
+/** The latest code mailed for each requester. */
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    /** A member's id, or the address itself for someone who has no account yet. */
+    requester: text().primaryKey(),
+    email: text().notNull(),
+    digest: text().notNull(),
+    tries: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('email_codes_by_expiry').on(table.expiresAt)],
+);

@@ -51,6 +51,7 @@ const meQuery = prepared((db) =>
       photoUrl: users.photoUrl,
       bio: users.bio,
       email: users.email,
+      emailConfirmed: users.emailConfirmed,
       birthDate: sql<string>`${users.birthDate}::text`,
       language: users.language,
       hasPassword: sql<boolean>`${users.passwordHash} is not null`,

@@ -23,6 +23,10 @@ export const users = pgTable(
   {
     id: idColumn(),
     email: text(),
+    /** The member typed a code that was mailed to `email`. */
+    emailConfirmed: boolean().notNull().default(false),
+    /** An unconfirmed address that its true owner took. It still signs this account in, until it has a new one. */
+    formerEmail: text(),
     passwordHash: text(),
     birthDate: date(),
     nickname: text(),
@@ -48,6 +52,9 @@ export const users = pgTable(
   },
   (table) => [
     uniqueIndex('users_email').on(table.email),
+    index('users_by_former_email')
+      .on(table.formerEmail)
+      .where(sql`${table.formerEmail} is not null`),
     uniqueIndex('users_nickname').on(table.nicknameKey),
     index('users_by_current_region').on(table.currentRegionId, table.id),
     index('users_suspended')

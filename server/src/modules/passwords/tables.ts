@@ -9,6 +9,8 @@ export const passwordResets = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The address that the link was mailed to. Null for a link that the operator printed. */
+    sentTo: text(),
     expiresAt: instant().notNull(),
   },
   (table) => [index('password_resets_by_user').on(table.userId)],

@@ -1,5 +1,5 @@
 import { PROVIDERS, RETURN_TARGETS } from '@hanin/contract/social';
-import { check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../../platform/database/columns';
 import { users } from '../members/tables';
 
@@ -17,6 +17,8 @@ export const socialIdentities = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The latest sign-in. A notification that the provider issued before it is out of date. */
+    signedInAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.provider, table.subject] }),
@@ -43,3 +45,18 @@ export const socialCodes = pgTable('social_codes', {
   challenge: text().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** Identities of deleted accounts whose provider has yet to be told. */
+export const socialUnlinks = pgTable(
+  'social_unlinks',
+  {
+    ...identityColumns,
+    tries: integer().notNull().default(0),
+    nextTryAt: instant().notNull(),
+    giveUpAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.provider, table.subject] }),
+    index('social_unlinks_due').on(table.nextTryAt),
+  ],
+);
