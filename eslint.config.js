@@ -25,7 +25,7 @@ const forbidImports = (regex, message) => ({ 'no-restricted-imports': ['error', 
 const HERMES = 'Hermes lacks this.';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'mobile/{ios,android}', 'mobile/expo-env.d.ts', 'data', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'mobile/{ios,android}', 'data', 'test-results']),
   { files: ['mobile/**'], extends: [expo] },
   {
     // The compiler checks what these rules do, and much faster.
@@ -65,7 +65,7 @@ export default defineConfig(
     rules: forbidImports('^node:|^@hanin/|^\\.\\./', 'The contract does no I/O and imports no other workspace.'),
   },
   {
-    files: ['mobile/{app,src}/**'],
+    files: ['mobile/src/**'],
     ignores: TESTS,
     rules: forbidImports('@hanin/server|/server/|^node:', 'The app and the server share only the contract.'),
   },
@@ -93,7 +93,7 @@ export default defineConfig(
     })),
   ),
   {
-    files: ['mobile/{app,src}/**', 'contract/**'],
+    files: ['mobile/src/**', 'contract/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-properties': [

@@ -5,7 +5,7 @@ import type { Language } from '@hanin/contract/language';
 import type { Locator, Page } from '@playwright/test';
 import type { TestServer } from '../server/src/testing/test-server';
 import { button, expect, test, text } from './support/fixtures';
-import { stopsIn, type Stop } from './support/tour';
+import { stopsFor, type Stop } from './support/tour';
 import { enlargeText, inspect, wear, type Look } from './support/tour/inspect';
 import { longestScene } from './support/tour/longest';
 import { emptyScene, sampleScene, type Scene } from './support/tour/scenes';
@@ -106,7 +106,7 @@ for (const { title, scene: setUp, visit, always } of TOURS) {
       test.setTimeout(SCREENSHOT_DIR ? 0 : 900_000);
       const { locale, look, letters } = READERS[language];
       const scene = await setUp(server, letters);
-      const stops = stopsIn('mobile/app', scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
+      const stops = stopsFor(scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
 
       for (const as of new Set(stops.map((stop) => stop.as))) {
         const page = await open(as && scene.cast[as], 'about:blank', { locale, serviceWorkers: 'block' });

@@ -70,7 +70,6 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'ko', name: NAME.ko, favicon: './assets/images/favicon.png' },
   plugins: [
-    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
@@ -99,7 +98,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/images/notification.png', color: FOREST }],
     ['react-native-maps', { androidGoogleMapsApiKey: APP_GOOGLE_MAPS_KEY }],
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: { reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(APP_GOOGLE_MAPS_KEY) },
 };
 

@@ -9,12 +9,6 @@ config.transformer.minifierConfig.output.ascii_only = false;
 const UNUSED = [
   // zod's own translations, its compiler, and its converters to and from other formats.
   { from: /\/zod\//, name: /\/(locales\/index|compile|(de)?serialize|(to-|from-)?json-schema(-\w+)?)\.c?js$/ },
-  // The router loads react-native-web's whole index. The app's own imports go around it, to each component.
-  {
-    from: /\/react-native-web\/dist\/index\.js$/,
-    name: /\/(\w+List|Touchable\w*|Button|CheckBox|Picker|ProgressBar|Switch|PanResponder|YellowBox)$/,
-  },
-  { from: /\/react-native-web\/.*\/Animated\.js$/, name: /\/Animated\w+List$/ },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -52,7 +52,9 @@ function precompress(folder) {
 
 /** @returns {Promise<void>} */
 export function buildWeb() {
-  const inputs = ['app', 'src', 'assets', 'public', 'app.config.ts', 'metro.config.js'].map((name) => `mobile/${name}`);
+  const inputs = ['index.ts', 'src', 'assets', 'public', 'app.config.ts', 'metro.config.js'].map(
+    (name) => `mobile/${name}`,
+  );
   const settings = JSON.stringify(
     Object.entries(process.env)
       .filter(([name]) => /^(EXPO_PUBLIC|APP)_/.test(name))

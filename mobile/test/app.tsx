@@ -4,13 +4,13 @@ import { authRoutes } from '@hanin/contract/auth';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { addDays, localDay } from '@hanin/contract/time';
 import { beforeEach, jest } from '@jest/globals';
-import { act, configure } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
-// Loaded before the router's helper fakes the timers, which the socket would otherwise keep.
-import '@/services/socket';
+import { act, configure, render } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { addressOf } from '@/navigation/addresses';
+import { currentTarget, openLink } from '@/navigation/navigate';
 import { SERVER_URL } from '@/services/server-url';
 import { saveToken } from '@/services/token-store';
+import { App } from '@/shell/App';
 
 configure({ asyncUtilTimeout: 20_000 });
 // A real server updates screens when it likes, outside any act().
@@ -66,10 +66,11 @@ export const newMeetup = (host) =>
 /** Renders the whole app, with the token in the phone's keychain. */
 export async function launchApp(token: string | null, initialUrl = '/') {
   await saveToken(token);
-  const app = renderRouter('./app', { initialUrl });
-  // The router's helper fakes the timers, and real sockets need real ones.
-  jest.useRealTimers();
-  return app;
+  jest.mocked(getLinkingURL).mockReturnValue(`hanin:/${initialUrl}`);
+  return render(<App />);
 }
 
-export const visit = (href: string) => act(async () => router.push(href));
+export const visit = (href: string) => act(async () => openLink(href));
+
+/** The address of the screen in front. */
+export const currentAddress = () => addressOf(currentTarget());

@@ -5,14 +5,14 @@ import { memberRoutes } from '@hanin/contract/members';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { launchApp, sampleMember } from './app';
+import { currentAddress, launchApp, sampleMember } from './app';
 
 const press = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a host creates a meetup, approves a request and chats, through the native twins', async () => {
   const [host, guest] = [await sampleMember('resident'), await sampleMember('planner')];
-  const app = await launchApp(host.token, '/meetups');
+  await launchApp(host.token, '/meetups');
 
   await press('모임 만들기');
   await type('제목', `${Platform.OS}에서 여는 저녁 번개`);
@@ -25,7 +25,7 @@ test('a host creates a meetup, approves a request and chats, through the native 
     });
   await press('모임 열기');
   await screen.findByText('역 앞 국밥집');
-  const id = app.getPathname().split('/').at(-1);
+  const id = currentAddress().split('/').at(-1);
 
   await press('참가자 관리');
   await guest.call(attendanceRoutes.join, { body: { meetupId: id } });

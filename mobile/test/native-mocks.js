@@ -33,3 +33,15 @@ jest.mock('expo/src/environment/ExpoGo', () => ({
   isRunningInExpoGo: () => false,
   getExpoGoProjectConfig: () => null,
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(() => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
+// Only Metro has `require.context`.
+jest.mock('@/screens/files', () => {
+  const folder = require('node:path').dirname(require.resolve('@/screens/files'));
+  const files = require('node:fs').readdirSync(folder, { recursive: true });
+  const keys = () => files.map((file) => `./${file.replaceAll('\\', '/')}`);
+  return { screenFiles: Object.assign((file) => require(`${folder}/${file}`), { keys }) };
+});

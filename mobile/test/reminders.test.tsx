@@ -4,7 +4,7 @@ import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { device } from 'expo-notifications';
 import { signOut } from '@/features/auth/session';
-import { launchApp, newMeetup, sampleMember } from './app';
+import { currentAddress, launchApp, newMeetup, sampleMember } from './app';
 
 const about = (requests, meetup) => requests.filter(({ content }) => content.data.link === `/meetups/${meetup.id}`);
 const expectReminders = (meetup, count: number) =>
@@ -12,7 +12,7 @@ const expectReminders = (meetup, count: number) =>
 
 test('reminders follow joining, leaving, a cancellation and signing out, and a tap opens the meetup', async () => {
   const [host, guest] = [await sampleMember('resident'), await sampleMember('traveller')];
-  const app = await launchApp(guest.token, '/profile');
+  await launchApp(guest.token, '/profile');
   await screen.findByLabelText('프로필 수정');
 
   async function joinNewMeetup() {
@@ -31,7 +31,7 @@ test('reminders follow joining, leaving, a cancellation and signing out, and a t
 
   await waitFor(() => expect(about(device.shown, cancelled)).toHaveLength(1));
   await act(async () => device.tap(about(device.shown, cancelled)[0]));
-  expect(app.getPathname()).toBe(`/meetups/${cancelled.id}`);
+  expect(currentAddress()).toBe(`/meetups/${cancelled.id}`);
 
   await act(signOut);
   await waitFor(() => expect([device.scheduled, device.shown]).toEqual([[], []]));

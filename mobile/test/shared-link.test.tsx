@@ -1,12 +1,12 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, sampleMember } from './app';
+import { currentAddress, launchApp, sampleMember } from './app';
 
 test('a link opened while signed out leads to its meetup after sign-in, with Home behind it', async () => {
   const { user, call } = await sampleMember('resident');
   const [meetup] = (await call(meetupRoutes.list, { query: { regionId: user.currentRegionId } })).items;
-  const app = await launchApp(null, `/meetups/${meetup.id}`);
+  await launchApp(null, `/meetups/${meetup.id}`);
 
   fireEvent.press(await screen.findByLabelText('로그인'));
   fireEvent.changeText(await screen.findByLabelText('이메일'), 'resident@sample.example');
@@ -14,7 +14,7 @@ test('a link opened while signed out leads to its meetup after sign-in, with Hom
   fireEvent.press(screen.getByRole('button', { name: '로그인' }));
 
   await screen.findByRole('heading', { name: meetup.title });
-  expect(app.getPathnameWithParams()).toBe(`/meetups/${meetup.id}`);
+  expect(currentAddress()).toBe(`/meetups/${meetup.id}`);
   fireEvent.press(screen.getByLabelText('뒤로'));
-  await waitFor(() => expect(app.getPathname()).toBe('/'));
+  await waitFor(() => expect(currentAddress()).toBe('/'));
 });

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import { chatRoutes } from '@hanin/contract/chat';
 import { listingRoutes } from '@hanin/contract/listings';
 import { articleRoutes } from '@hanin/contract/magazine';
@@ -6,6 +5,7 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { postRoutes } from '@hanin/contract/posts';
 import { questionRoutes } from '@hanin/contract/questions';
+import { SCREENS, type ScreenEntry } from '../../../mobile/src/navigation/screens';
 import type { Caller } from '../../../server/src/api-client';
 
 export type Member = 'resident' | 'traveller' | 'planner' | 'editor' | 'moderator';
@@ -18,7 +18,7 @@ export interface Items {
 }
 
 export interface Stop {
-  /** The route file's path, such as `meetups/[id]/edit`. */
+  /** The screen's path, such as `meetups/[id]/edit`. */
   name: string;
   href: string;
   /** Who opens it, or null when signed out. */
@@ -35,7 +35,7 @@ const WHO: [RegExp, Member][] = [
 ];
 
 const NEEDS_NO_ANSWER =
-  /new$|^(\+not-found|welcome|sign-|social|reset-password|report|profile\/edit|whereabouts|settings($|\/(language|password|delete)))/;
+  /new$|^(not-found|welcome|sign-|social|reset-password|report|profile\/edit|whereabouts|settings($|\/(language|password|delete)))/;
 
 export async function findItems(resident: Caller, moderator: Caller): Promise<Items> {
   const first = ({ items }: { items: { id: string }[] }): string => items[0].id;
@@ -55,18 +55,16 @@ export async function findItems(resident: Caller, moderator: Caller): Promise<It
   return { ids, stranger: group.attendees[0].id };
 }
 
-/** A stop for every route file of the app, and for the screens that share a route. */
-export function stopsIn(appDir: string, { ids, stranger }: Items): Stop[] {
-  const files = readdirSync(appDir, { recursive: true, encoding: 'utf8' }).filter(
-    (file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'),
-  );
-  const routes = files.sort().map((file): Omit<Stop, 'loads'> => {
-    const name = file.replace(/\([a-z]+\)\/|\.tsx$/g, '').replace(/\/?index$/, '');
+/** A stop for every screen of the app, and for the other faces of some. */
+export function stopsFor({ ids, stranger }: Items): Stop[] {
+  const routes = Object.values<ScreenEntry>(SCREENS).map((screen): Omit<Stop, 'loads'> => {
+    const name = screen.path.slice(1).replace(/:(\w+)/g, '[$1]');
+    const needsSignIn = screen.openTo !== 'visitors' && screen.openTo !== 'anyone';
     const path = name.replace('[id]', () => ids[name.split('/')[0]]).replace('[userId]', stranger);
-    if (path.includes('undefined')) throw new Error(`The tour has no item for ${file}`);
+    if (path.includes('undefined')) throw new Error(`The tour has no item for ${screen.path}`);
     return {
       name: name || 'home',
-      as: file.startsWith('(member)') ? (WHO.find(([pattern]) => pattern.test(name))?.[1] ?? 'resident') : null,
+      as: needsSignIn ? (WHO.find(([pattern]) => pattern.test(name))?.[1] ?? 'resident') : null,
       href: `/${path}${name === 'report' ? `?targetType=user&targetId=${stranger}` : ''}`,
     };
   });
@@ -82,6 +80,6 @@ export function stopsIn(appDir: string, { ids, stranger }: Items): Stop[] {
 }
 
 /** The stops on a server with the sample content. */
-export async function tourOf(appDir: string, callAs: (member: Member) => Promise<Caller>): Promise<Stop[]> {
-  return stopsIn(appDir, await findItems(await callAs('resident'), await callAs('moderator')));
+export async function tourOf(callAs: (member: Member) => Promise<Caller>): Promise<Stop[]> {
+  return stopsFor(await findItems(await callAs('resident'), await callAs('moderator')));
 }

@@ -1,12 +1,10 @@
-import { router, type Href } from 'expo-router';
-import { create } from 'zustand';
+let destination: string | null = null;
 
-/** Where a signed-out visitor was heading, such as a shared meetup. Signing in or up leads there. */
-export const useDestination = create<{ href: Href | null }>(() => ({ href: null }));
+/** The address that a signed-out visitor was heading for, such as a shared meetup. Signing in or up leads there. */
+export function readDestination(): string | null {
+  return destination;
+}
 
-/** Opens it over Home, so that there is somewhere to go back to. */
-export function goToDestination(): void {
-  const { href } = useDestination.getState();
-  useDestination.setState({ href: null });
-  if (href && href !== '/') router.navigate(href);
+export function saveDestination(address: string | null): void {
+  destination = address;
 }

@@ -1,5 +1,5 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { Blank } from '@/components/state/Blank';
 import { commonStrings } from '@/i18n/common';
@@ -14,7 +14,7 @@ const strings = defineStrings({
 });
 
 /** Stands in for the whole app, providers included, after a screen throws. */
-export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
+export function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const t = useStrings(strings);
   const styles = useStyles();
   useEffect(() => reportCrash(error), [error]);
@@ -22,8 +22,7 @@ export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
   async function startOver(): Promise<void> {
     // A saved copy that the screen cannot draw would crash it again at every start.
     await clearQueries();
-    await retry();
-    router.replace('/');
+    resetErrorBoundary();
   }
 
   return (

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { Blank } from '@/components/state/Blank';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { backTo } from '@/navigation/navigate';
 
 const strings = defineStrings({
   title: ['없는 페이지예요', 'There is no such page'],
@@ -18,7 +18,7 @@ export function NotFound(): ReactElement {
         icon="compass-outline"
         title={t('title')}
         hint={t('hint')}
-        action={{ label: useStrings(commonStrings)('toStart'), onPress: () => router.replace('/') }}
+        action={{ label: useStrings(commonStrings)('toStart'), onPress: () => backTo('Home') }}
       />
     </Screen>
   );

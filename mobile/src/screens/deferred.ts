@@ -1,55 +1,14 @@
-// Every screen but the first ones, Welcome and Home. The web loads these in a second download.
+// The web app loads this file, and all that only it imports, in a second download.
+import type { ComponentType } from 'react';
+import type { ScreenName } from '@/navigation/types';
+import { screenFiles } from './files';
+
 export { RegionSheet } from '@/features/regions/RegionSheet';
-export { ForgotPassword } from './auth/ForgotPassword';
-export { ResetPassword } from './auth/ResetPassword';
-export { SignIn } from './auth/SignIn';
-export { SignUp } from './auth/SignUp';
-export { SocialReturn } from './auth/SocialReturn';
-export { BlockedMembers } from './chat/BlockedMembers';
-export { ChatRoom } from './chat/ChatRoom';
-export { Chats } from './chat/Chats';
-export { DirectRoom } from './chat/DirectRoom';
-export { MessageSettings } from './chat/MessageSettings';
-export { RoomMembers } from './chat/RoomMembers';
-export { Community } from './community/Community';
-export { EditListing } from './listings/EditListing';
-export { ListingPage } from './listings/ListingPage';
-export { WriteListing } from './listings/WriteListing';
-export { ArticlePage } from './magazine/ArticlePage';
-export { EditArticle } from './magazine/EditArticle';
-export { MagazineEditor } from './magazine/MagazineEditor';
-export { WriteArticle } from './magazine/WriteArticle';
-export { AttendeeManager } from './meetups/AttendeeManager';
-export { CreateMeetup } from './meetups/CreateMeetup';
-export { EditMeetup } from './meetups/EditMeetup';
-export { MeetupPage } from './meetups/MeetupPage';
-export { Meetups } from './meetups/Meetups';
-export { MyMeetups } from './meetups/MyMeetups';
-export { EditWhereabouts } from './members/EditWhereabouts';
-export { CasePage } from './moderation/CasePage';
-export { ModerationQueue } from './moderation/ModerationQueue';
-export { WordFilter } from './moderation/WordFilter';
-export { Inbox } from './notifications/Inbox';
-export { NotificationSettings } from './notifications/NotificationSettings';
-export { QuickPostPage } from './posts/QuickPostPage';
-export { WriteQuickPost } from './posts/WriteQuickPost';
-export { ActivityHistory } from './profile/ActivityHistory';
-export { EditProfile } from './profile/EditProfile';
-export { MemberProfile } from './profile/MemberProfile';
-export { OwnProfile } from './profile/OwnProfile';
-export { Reviews } from './profile/Reviews';
-export { AskQuestion } from './questions/AskQuestion';
-export { EditQuestion } from './questions/EditQuestion';
-export { GuideSettings } from './questions/GuideSettings';
-export { Guides } from './questions/Guides';
-export { QuestionList } from './questions/QuestionList';
-export { QuestionPage } from './questions/QuestionPage';
-export { Decisions } from './safety/Decisions';
-export { MyReports } from './safety/MyReports';
-export { ReportForm } from './safety/ReportForm';
-export { ChangePassword } from './settings/ChangePassword';
-export { DeleteAccount } from './settings/DeleteAccount';
-export { LanguageSettings } from './settings/LanguageSettings';
-export { Settings } from './settings/Settings';
-export { NoShows } from './trust/NoShows';
-export { RateHost } from './trust/RateHost';
+
+/** The component with the screen's name, from the file with that name. */
+export function componentOf(name: ScreenName): ComponentType {
+  const file = screenFiles.keys().find((path) => path.endsWith(`/${name}.tsx`));
+  const component = file && screenFiles<Record<string, ComponentType>>(file)[name];
+  if (!component) throw new Error(`No ${name}.tsx under screens/ exports ${name}.`);
+  return component;
+}

@@ -1,9 +1,9 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
-import * as Calendar from 'expo-calendar';
+import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { addToCalendar } from './calendar';
 
-jest.mock('expo-calendar', () => ({
+jest.mock('expo-calendar/legacy', () => ({
   Frequency: { WEEKLY: 'weekly' },
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),

@@ -1,10 +1,8 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { visitProviderPage } from './provider-page';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -16,17 +14,14 @@ const PAGE = 'https://provider.example/authorize';
 const browser = jest.mocked(openAuthSessionAsync);
 beforeEach(() => void jest.clearAllMocks());
 
-test('the return screen is opened once: by this call on iOS, and by the link itself on Android', async () => {
+test('the return screen is opened once: by the caller on iOS, and by the link itself on Android', async () => {
   browser.mockResolvedValue({ type: 'success', url: 'hanin://social?code=a-b_c' });
-  await visitProviderPage(PAGE);
+  const link = await visitProviderPage(PAGE);
   expect(browser).toHaveBeenCalledWith(PAGE, 'hanin://social');
-  expect(jest.mocked(router.push).mock.calls).toEqual(
-    Platform.OS === 'ios' ? [[{ pathname: '/social', params: { code: 'a-b_c' } }]] : [],
-  );
+  expect(link).toBe(Platform.OS === 'ios' ? 'hanin://social?code=a-b_c' : null);
 });
 
 test('closing the browser leaves the member where they were', async () => {
   browser.mockResolvedValue({ type: 'cancel' } as never);
-  await visitProviderPage(PAGE);
-  expect(router.push).not.toHaveBeenCalled();
+  expect(await visitProviderPage(PAGE)).toBeNull();
 });

@@ -6,6 +6,6 @@ import { EXPORTS_FOLDER } from './scratch-files';
 export async function saveFile(name: string, mimeType: string, text: string): Promise<void> {
   const file = new File(Paths.cache, EXPORTS_FOLDER, name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+  await file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

@@ -1,5 +1,12 @@
 import { createContext, use } from 'react';
-import { Appearance, StyleSheet, type ColorSchemeName } from 'react-native';
+import {
+  Appearance,
+  StyleSheet,
+  type ColorSchemeName,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { DARK, LIGHT, type Palette } from './palette';
 
 export const paletteFor = (scheme: ColorSchemeName | null | undefined): Palette => (scheme === 'dark' ? DARK : LIGHT);
@@ -12,7 +19,7 @@ export function usePalette(): Palette {
 }
 
 /** A hook that gives a style sheet for the system's light or dark scheme. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   describe: (palette: Palette) => Styles,
 ): () => Styles {
   const light = StyleSheet.create(describe(LIGHT));

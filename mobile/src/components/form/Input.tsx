@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { corner, spacing } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/styles';
 
@@ -7,7 +7,7 @@ export function Input({
   invalid,
   style,
   ...rest
-}: TextInputProps & { invalid?: boolean; ref?: Ref<TextInput> }): ReactElement {
+}: TextInputProps & { invalid?: boolean; ref?: Ref<TextInputInstance> }): ReactElement {
   const styles = useControlStyles();
   return (
     <TextInput

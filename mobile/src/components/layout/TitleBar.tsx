@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { IconButton } from '../IconButton';

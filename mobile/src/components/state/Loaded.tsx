@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 import { messageOf, NetworkError } from '@/services/api';
 import { isWithheld, queryClient } from '@/services/query-client';
 import { Blank } from './Blank';

@@ -1,4 +1,5 @@
 import { closePopup } from '@/components/overlays/store';
+import { keepPublicScreen } from '@/navigation/navigate';
 import { pushService } from '@/services/push';
 import { useSessionState } from '@/services/session';
 
@@ -6,6 +7,7 @@ import { useSessionState } from '@/services/session';
 export function watchDepartures(): void {
   useSessionState.subscribe(({ session }, before) => {
     if (!before.session || before.session.userId === session?.userId) return;
+    if (!session) keepPublicScreen();
     closePopup();
     void pushService.clear();
   });

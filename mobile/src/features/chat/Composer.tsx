@@ -1,7 +1,7 @@
 import { MESSAGE_LIMIT } from '@hanin/contract/chat';
 import { cleanText, countCharacters, withoutInvisible } from '@hanin/contract/text';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { View, type TextInputInstance } from 'react-native';
 import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout/Stack';
@@ -41,7 +41,7 @@ const isSendable = (text: string): boolean =>
 export function Composer({ draftId, replyTo, onCancelReply, onType, onSend }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
-  const input = useRef<TextInput>(null);
+  const input = useRef<TextInputInstance>(null);
   const draftKey = `chat-draft/${draftId}`;
   const [text, setText] = useState(() => memberStorage.get<string>(draftKey) ?? '');
   const count = countCharacters(text);

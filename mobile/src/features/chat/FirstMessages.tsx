@@ -22,5 +22,5 @@ export function FirstMessageRow({ userId }: { userId: string }): ReactElement | 
   const { data, isPending } = useApi(chatRoutes.roomWith, { params: { userId } });
   if (isPending) return null;
   const peer = data?.peer ?? { id: userId, nickname: null, photoUrl: null, standing: 'traveller' };
-  return <RoomRow room={{ kind: 'direct', title: '', regionId: null, peer }} href={`/rooms/with/${userId}`} />;
+  return <RoomRow room={{ kind: 'direct', title: '', regionId: null, peer }} to={['DirectRoom', { userId }]} />;
 }

@@ -111,7 +111,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
           />
         )}
         ListHeaderComponent={<Unsent roomId={roomId} peerId={peerId} onAdded={() => heldAt !== undefined && jump()} />}
-        ListFooterComponent={isLoading || opening.isSeeking ? headroom : null}
+        ListFooterComponent={isLoading || opening.isSeeking ? headroom : undefined}
         initialNumToRender={Math.max(FIRST_ROWS, opening.span ?? 0)}
         windowSize={5}
         scrollEventThrottle={50}

@@ -1,5 +1,4 @@
 import type { Message } from '@hanin/contract/chat';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
@@ -10,6 +9,7 @@ import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Bubble } from './Bubble';
@@ -76,7 +76,7 @@ function Sent({
               aria-label={t('profile', { name })}
               hitSlop={6}
               disabled={!sender?.nickname}
-              onPress={() => router.push(`/users/${sender?.id}`)}
+              onPress={() => sender && push('MemberProfile', { id: sender.id })}
             >
               <Avatar member={sender} size={AVATAR} />
             </Touchable>

@@ -1,6 +1,5 @@
 import type { Room } from '@hanin/contract/chat';
 import type { MemberCard } from '@hanin/contract/members';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +9,8 @@ import { Touchable } from '@/components/Touchable';
 import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
+import type { Target } from '@/navigation/types';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { openRoomMenu } from './room-menu';
 import { useRoomTitle } from './wording';
@@ -18,18 +19,18 @@ import { useRoomTitle } from './wording';
 export function RoomHeader({ room, peer }: { room: Room | undefined; peer: MemberCard | null }): ReactElement {
   const t = useStrings(commonStrings);
   const title = useRoomTitle(room ?? { kind: 'direct', title: '', regionId: null, peer });
-  const link: Href = peer
-    ? `/users/${peer.id}`
+  const link: Target | undefined = peer
+    ? ['MemberProfile', { id: peer.id }]
     : room?.meetupId
-      ? `/meetups/${room.meetupId}`
-      : `/rooms/${room?.id}/members`;
+      ? ['MeetupPage', { id: room.meetupId }]
+      : room && ['RoomMembers', { id: room.id }];
   return (
     <TitleBar
       title={
         <Touchable
           role="link"
           disabled={peer?.nickname === null}
-          onPress={() => router.navigate(link)}
+          onPress={() => link && push(...link)}
           style={styles.title}
         >
           <Text as="heading" numberOfLines={1} style={styles.name}>

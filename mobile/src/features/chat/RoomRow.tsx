@@ -1,6 +1,5 @@
 import type { Room } from '@hanin/contract/chat';
 import { excerpt } from '@hanin/contract/text';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -14,6 +13,8 @@ import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
+import type { Target } from '@/navigation/types';
 import { corner, spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
@@ -28,7 +29,7 @@ const PREVIEW_LENGTH = 80;
 type RowRoom = Pick<Room, 'kind' | 'title' | 'regionId' | 'peer'> & Partial<Room>;
 
 /** A message that has not gone out stands in for the last one. */
-export function RoomRow({ room, href }: { room: RowRoom; href: Href }): ReactElement {
+export function RoomRow({ room, to }: { room: RowRoom; to: Target }): ReactElement {
   const t = useStrings(chatStrings);
   const language = useLanguage();
   const palette = usePalette();
@@ -41,7 +42,7 @@ export function RoomRow({ room, href }: { room: RowRoom; href: Href }): ReactEle
   const activeAt = lastMessage?.createdAt ?? room.lastMessageAt;
   const isLounge = room.kind === 'lounge';
   return (
-    <Touchable role="link" onPress={() => router.push(href)} style={styles.row}>
+    <Touchable role="link" onPress={() => push(...to)} style={styles.row}>
       {peer ? (
         <Avatar member={peer} size={FACE} />
       ) : (

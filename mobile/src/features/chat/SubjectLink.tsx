@@ -1,9 +1,9 @@
 import type { SubjectCard } from '@hanin/contract/chat';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { openLink } from '@/navigation/navigate';
 import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
@@ -17,11 +17,7 @@ const strings = defineStrings({
 export function SubjectLink({ card, isOwn }: { card: SubjectCard; isOwn: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      role="link"
-      onPress={() => router.push(card.link as Href)}
-      style={[styles.about, isOwn && styles.ownAbout]}
-    >
+    <Touchable role="link" onPress={() => openLink(card.link)} style={[styles.about, isOwn && styles.ownAbout]}>
       <Text as="kicker" tone="accent">
         {useStrings(strings)(card.type)}
       </Text>

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useLayoutEffect, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInputInstance } from 'react-native';
 
 /** Enter sends and Shift+Enter makes a new line. One Enter in the middle of a Hangul syllable sends it whole. */
-export function useSendOnEnter(input: RefObject<TextInput | null>, send: (text: string) => void): void {
+export function useSendOnEnter(input: RefObject<TextInputInstance | null>, send: (text: string) => void): void {
   const onSend = useEffectEvent(send);
 
   useEffect(() => {
@@ -40,6 +40,6 @@ function fit(field: HTMLTextAreaElement): void {
 }
 
 /** A textarea is two rows high unless told otherwise, and does not grow. */
-export function useFitToText(input: RefObject<TextInput | null>, text: string): void {
+export function useFitToText(input: RefObject<TextInputInstance | null>, text: string): void {
   useLayoutEffect(() => fit(input.current as unknown as HTMLTextAreaElement), [input, text]);
 }

@@ -1,11 +1,11 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { chatRoutes, type Room } from '@hanin/contract/chat';
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { router } from 'expo-router';
 import { confirm, openMenu, toast } from '@/components/overlays/store';
 import { confirmLeaving } from '@/features/meetups/leaving';
 import { openReport, safetyItems } from '@/features/safety/report';
 import { defineStrings, stringsNow } from '@/i18n/strings';
+import { backTo, push } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { attempt } from './attempt';
 import { chatStrings } from './wording';
@@ -26,7 +26,7 @@ const strings = defineStrings({
   reportMember: ['회원 신고·차단', 'Report or block a member'],
 });
 
-const toChats = (): void => router.dismissTo('/chats');
+const toChats = (): void => backTo('Chats');
 
 async function leaveLounge(id: string): Promise<void> {
   const t = stringsNow(strings);
@@ -48,7 +48,7 @@ export function openRoomMenu(room: Room): void {
   const t = stringsNow(strings);
   const { id, muted, peer, meetupId } = room;
   const params = { id };
-  const showMembers = (): void => router.push(`/rooms/${id}/members`);
+  const showMembers = (): void => push('RoomMembers', { id });
   openMenu([
     !peer && { label: stringsNow(chatStrings)('members'), icon: 'people-outline', onPress: showMembers },
     {

@@ -1,7 +1,6 @@
 import type { Home } from '@hanin/contract/home';
 import { isLive, type QuickPost } from '@hanin/contract/posts';
 import { excerpt } from '@hanin/contract/text';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
@@ -12,6 +11,7 @@ import { QuickPostTile } from '@/features/posts/QuickPostTile';
 import { postStrings } from '@/features/posts/strings';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { Preview } from './Preview';
 import { homeStrings } from './strings';
 
@@ -30,7 +30,7 @@ export function UrgentPosts({ home }: { home: Home }): ReactElement | null {
   return (
     <Column gap="sm">
       {posts.map(({ id, text }) => (
-        <Touchable key={id} role="link" onPress={() => router.push(`/quick-posts/${id}`)}>
+        <Touchable key={id} role="link" onPress={() => push('QuickPostPage', { id })}>
           <Notice tint="red" icon="alert-circle" text={`${tPost('urgent')} · ${excerpt(text, URGENT_LENGTH)}`} />
         </Touchable>
       ))}
@@ -41,7 +41,7 @@ export function UrgentPosts({ home }: { home: Home }): ReactElement | null {
 export function NewPosts({ home }: { home: Home }): ReactElement {
   const posts = useLivePosts(home, false);
   return (
-    <Preview title={useStrings(homeStrings)('posts')} more="/community?pane=posts">
+    <Preview title={useStrings(homeStrings)('posts')} more={['Community', { pane: 'posts' }]}>
       {posts.map((post) => (
         <QuickPostTile key={post.id} post={post} />
       ))}
@@ -51,7 +51,7 @@ export function NewPosts({ home }: { home: Home }): ReactElement {
 
 export function Articles({ home }: { home: Home }): ReactElement {
   return (
-    <Preview title={useStrings(homeStrings)('magazine')} more="/community?pane=magazine">
+    <Preview title={useStrings(homeStrings)('magazine')} more={['Community', { pane: 'magazine' }]}>
       {home.articles.map((article) => (
         <ArticleTile key={article.id} article={article} />
       ))}
@@ -65,10 +65,10 @@ export function HousingAndJobs({ home }: { home: Home }): ReactElement {
     listings.map((listing) => <ListingTile key={listing.id} listing={listing} />);
   return (
     <>
-      <Preview title={t('housing')} more="/community?pane=boards&board=realEstate">
+      <Preview title={t('housing')} more={['Community', { pane: 'boards', board: 'realEstate' }]}>
         {tiles(home.housing)}
       </Preview>
-      <Preview title={t('jobs')} more="/community?pane=boards&board=jobs">
+      <Preview title={t('jobs')} more={['Community', { pane: 'boards', board: 'jobs' }]}>
         {tiles(home.jobs)}
       </Preview>
     </>

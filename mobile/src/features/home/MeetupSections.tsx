@@ -1,7 +1,6 @@
 import type { Home } from '@hanin/contract/home';
 import type { MeetupCard } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
-import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
@@ -13,6 +12,7 @@ import { useRegion, useRegionFinder } from '@/features/regions/regions';
 import { useSwitchRegion } from '@/features/regions/switching';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
+import type { Target } from '@/navigation/types';
 import { Preview, without } from './Preview';
 import { homeStrings } from './strings';
 
@@ -34,10 +34,10 @@ interface Props {
   title: string;
   meetups: MeetupCard[];
   home: Home;
-  more?: Href;
+  more?: Target;
 }
 
-function MeetupSection({ title, meetups, home, more = '/meetups' }: Props): ReactElement {
+function MeetupSection({ title, meetups, home, more = ['Meetups'] }: Props): ReactElement {
   return (
     <Preview title={title} more={more}>
       {meetups.map((meetup) => (
@@ -56,7 +56,7 @@ export function MyMeetups({ home }: { home: Home }): ReactElement {
       home={home}
       title={useStrings(homeStrings)('myMeetups')}
       meetups={home.myMeetups}
-      more="/meetups/mine"
+      more={['MyMeetups']}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { audienceRoutes } from '@hanin/contract/audiences';
 import type { Home } from '@hanin/contract/home';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -12,6 +11,7 @@ import { useRegion } from '@/features/regions/regions';
 import { destinationOf, useSwitchRegion } from '@/features/regions/switching';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { PromptCard } from './PromptCard';
 
 const strings = defineStrings({
@@ -36,7 +36,7 @@ export function FirstQuestion({ home }: { home: Home }): ReactElement | null {
   if (home.helpfulQuestions.length > 0) return null;
   return (
     <PromptCard title={t('ask', { city })} hint={t('askHint')}>
-      <Button needsServer label={tQuestion('ask')} onPress={() => router.push('/questions/new')} />
+      <Button needsServer label={tQuestion('ask')} onPress={() => push('AskQuestion')} />
     </PromptCard>
   );
 }

@@ -1,14 +1,15 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
+import type { Target } from '@/navigation/types';
 
 interface Props {
   title: string;
   /** The whole list. */
-  more: Href;
+  more: Target;
   /** Rows with hairlines sit flush; cards keep a gap. */
   flush?: boolean;
   children: ReactElement[];
@@ -19,7 +20,7 @@ export function Preview({ title, more, flush, children }: Props): ReactElement |
   const t = useStrings(commonStrings);
   if (children.length === 0) return null;
   return (
-    <Section title={title} action={{ label: t('more'), onPress: () => router.navigate(more) }}>
+    <Section title={title} action={{ label: t('more'), onPress: () => push(...more) }}>
       {flush ? <Column>{children}</Column> : children}
     </Section>
   );

@@ -1,5 +1,4 @@
 import type { Home } from '@hanin/contract/home';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/layout/Stack';
@@ -8,6 +7,7 @@ import { meetupStrings } from '@/features/meetups/strings';
 import { questionStrings } from '@/features/questions/strings';
 import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { PromptCard } from './PromptCard';
 
 const strings = defineStrings({
@@ -29,14 +29,8 @@ export function FirstStep({ home }: { home: Home }): ReactElement | null {
   return (
     <PromptCard title={home.duringTrip ? t('quietTrip') : t('quiet', city)} hint={t('quietHint')}>
       <Row>
-        <Button fill needsServer label={tMeetup('create')} onPress={() => router.push('/meetups/new')} />
-        <Button
-          fill
-          needsServer
-          kind="outline"
-          label={tQuestion('ask')}
-          onPress={() => router.push('/questions/new')}
-        />
+        <Button fill needsServer label={tMeetup('create')} onPress={() => push('CreateMeetup')} />
+        <Button fill needsServer kind="outline" label={tQuestion('ask')} onPress={() => push('AskQuestion')} />
       </Row>
     </PromptCard>
   );
@@ -48,7 +42,7 @@ export function GuideInvitation(): ReactElement {
       icon="hand-left-outline"
       label={useStrings(questionStrings)('beGuide')}
       detail={useStrings(strings)('guideHint')}
-      onPress={() => router.push('/settings/guide')}
+      onPress={() => push('GuideSettings')}
     />
   );
 }

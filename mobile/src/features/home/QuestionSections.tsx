@@ -1,6 +1,5 @@
 import type { Home } from '@hanin/contract/home';
 import { TOPICS, type QuestionCard } from '@hanin/contract/questions';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipStrip } from '@/components/Chip';
@@ -10,18 +9,24 @@ import { ListRow } from '@/components/ListRow';
 import { QuestionRow } from '@/features/questions/QuestionRow';
 import { questionStrings } from '@/features/questions/strings';
 import { useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
+import type { ParamsOf } from '@/navigation/types';
 import { spacing } from '@/theme/metrics';
 import { Arrival } from './PlannerPrompts';
 import { Preview, without } from './Preview';
 import { homeStrings } from './strings';
 
-const browse = (params: Record<string, string>): void => router.push({ pathname: '/questions', params });
+const browse = (params: ParamsOf<'QuestionList'>): void => push('QuestionList', params);
 const rows = (questions: QuestionCard[]): ReactElement[] =>
   questions.map((question) => <QuestionRow key={question.id} question={question} />);
 
 export function WaitingQuestions({ home }: { home: Home }): ReactElement {
   return (
-    <Preview flush title={useStrings(homeStrings)('waiting')} more="/questions?audience=residents&unanswered=true">
+    <Preview
+      flush
+      title={useStrings(homeStrings)('waiting')}
+      more={['QuestionList', { audience: 'residents', unanswered: 'true' }]}
+    >
       {rows(without(home.unansweredQuestions, home.peerQuestions))}
     </Preview>
   );
@@ -33,7 +38,7 @@ export function PeerQuestions({ home }: { home: Home }): ReactElement {
     <Preview
       flush
       title={useStrings(homeStrings)(isPlanner ? 'planners' : 'travellers')}
-      more={isPlanner ? '/questions?askedAs=planning' : '/questions?audience=travellers'}
+      more={['QuestionList', isPlanner ? { askedAs: 'planning' } : { audience: 'travellers' }]}
     >
       {rows(without(home.peerQuestions, home.helpfulQuestions))}
     </Preview>
@@ -55,7 +60,7 @@ export function MovingAdvice({ home }: { home: Home }): ReactElement {
           </ChipStrip>
         </View>
         {rows(home.helpfulQuestions)}
-        <ListRow icon="people-outline" label={tQuestion('guides')} onPress={() => router.push('/guides')} />
+        <ListRow icon="people-outline" label={tQuestion('guides')} onPress={() => push('Guides')} />
         <Arrival home={home} />
       </Column>
     </Section>

@@ -1,7 +1,6 @@
 import { audienceRoutes } from '@hanin/contract/audiences';
 import type { Home } from '@hanin/contract/home';
 import { localDay } from '@hanin/contract/time';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/layout/Stack';
@@ -12,6 +11,7 @@ import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { PromptCard } from './PromptCard';
 
 const strings = defineStrings({
@@ -44,7 +44,7 @@ export function TripOver(): ReactElement | null {
 export function TravellerLinks({ home: { lounge, regionId } }: { home: Home }): ReactElement | null {
   const t = useStrings(strings);
   const { trip } = useMe();
-  const open = ({ roomId }: { roomId: string }): void => router.push(`/rooms/${roomId}`);
+  const open = ({ roomId }: { roomId: string }): void => push('ChatRoom', { id: roomId });
   const enter = useAction(audienceRoutes.enterLounge, { refresh: ['home', 'rooms'], onDone: open });
   if (!lounge) return null;
   const { roomId, memberCount: count } = lounge;
@@ -62,7 +62,7 @@ export function TravellerLinks({ home: { lounge, regionId } }: { home: Home }): 
           icon="calendar-outline"
           label={t('addDates')}
           detail={t('addDatesHint')}
-          onPress={() => router.push('/whereabouts/edit?as=traveller')}
+          onPress={() => push('EditWhereabouts', { as: 'traveller' })}
         />
       )}
     </Column>

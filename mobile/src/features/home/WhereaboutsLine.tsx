@@ -1,5 +1,4 @@
 import { wallClock } from '@hanin/contract/time';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Stack';
@@ -12,6 +11,7 @@ import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 
 const strings = defineStrings({
@@ -35,7 +35,7 @@ export function WhereaboutsLine(): ReactElement {
     there !== wallClock(now, DEVICE_ZONE) && t('local', { time: dates.time(there) }),
   ];
   return (
-    <Touchable accessibilityHint={t('edit')} onPress={() => router.push('/whereabouts/edit')} style={styles.line}>
+    <Touchable accessibilityHint={t('edit')} onPress={() => push('EditWhereabouts')} style={styles.line}>
       <Row gap="xs">
         <StandingTag standing={standing} />
         <Text as="detail" tone="muted" style={styles.facts}>

@@ -1,5 +1,4 @@
 import { BOARDS, listingRoutes } from '@hanin/contract/listings';
-import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipStrip } from '@/components/Chip';
@@ -9,6 +8,8 @@ import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
+import { useSetParams } from '@/navigation/params';
 import { spacing } from '@/theme/metrics';
 import { useBoard } from './board';
 import { ListingTile } from './ListingTile';
@@ -25,6 +26,7 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
   const t = useStrings(strings);
   const tListing = useStrings(listingStrings);
   const board = useBoard();
+  const setParams = useSetParams<'Community'>();
   const listings = usePagedApi(
     listingRoutes.list,
     { query: { regionId: useMe().currentRegionId, board, q } },
@@ -44,7 +46,7 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
             key={each}
             label={tListing(each)}
             selected={each === board}
-            onPress={() => router.setParams({ board: each })}
+            onPress={() => setParams({ board: each })}
           />
         ))}
       </ChipStrip>
@@ -57,7 +59,7 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
           title: t(q ? 'noMatch' : 'empty'),
           hint: t(q ? 'noMatchHint' : 'emptyHint'),
         }}
-        create={{ label: tListing('write'), href: `/listings/new?board=${board}` }}
+        create={{ label: tListing('write'), onPress: () => push('WriteListing', { board }) }}
         renderItem={(listing) => <ListingTile listing={listing} />}
       />
     </>

@@ -1,5 +1,4 @@
 import type { Listing } from '@hanin/contract/listings';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
@@ -9,6 +8,7 @@ import { Photo } from '@/features/media/Photo';
 import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { corner } from '@/theme/metrics';
 import { rememberListing } from './cache';
 import { ListingTerms } from './ListingTerms';
@@ -20,7 +20,7 @@ export function ListingTile({ listing }: { listing: Listing }): ReactElement {
 
   function open(): void {
     rememberListing(listing);
-    router.push(`/listings/${listing.id}`);
+    push('ListingPage', { id: listing.id });
   }
 
   return (

@@ -1,16 +1,16 @@
 import type { ArticleCard } from '@hanin/contract/magazine';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/layout/Stack';
 import { Photo } from '@/features/media/Photo';
+import { push } from '@/navigation/navigate';
 import { corner } from '@/theme/metrics';
 import { ArticleHeading } from './ArticleHeading';
 
 export function ArticleTile({ article }: { article: ArticleCard }): ReactElement {
   return (
-    <Card onPress={() => router.push(`/articles/${article.id}`)}>
+    <Card onPress={() => push('ArticlePage', { id: article.id })}>
       <Row gap="md">
         <ArticleHeading article={article} on="tile" />
         {article.coverUrl !== null && <Photo url={article.coverUrl} thumbnail style={styles.cover} />}

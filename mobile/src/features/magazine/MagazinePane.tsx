@@ -1,5 +1,4 @@
 import { articleRoutes } from '@hanin/contract/magazine';
-import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Stack';
@@ -8,6 +7,7 @@ import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { spacing } from '@/theme/metrics';
 import { ArticleTile } from './ArticleTile';
 import { magazineStrings } from './strings';
@@ -29,7 +29,7 @@ export function MagazinePane(): ReactElement {
         icon="create-outline"
         label={tMagazine('editor')}
         detail={t('editorHint')}
-        onPress={() => router.push('/articles')}
+        onPress={() => push('MagazineEditor')}
       />
     </Column>
   );
@@ -38,7 +38,7 @@ export function MagazinePane(): ReactElement {
       query={usePagedApi(articleRoutes.list, { query: { state: 'published', regionId: currentRegionId } })}
       header={isEditor ? desk : undefined}
       empty={{ icon: 'book-outline', title: tMagazine('none'), hint: isEditor ? undefined : t('readerHint') }}
-      create={isEditor ? { label: tMagazine('write'), href: '/articles/new' } : undefined}
+      create={isEditor ? { label: tMagazine('write'), onPress: () => push('WriteArticle') } : undefined}
       renderItem={(article) => <ArticleTile article={article} />}
     />
   );

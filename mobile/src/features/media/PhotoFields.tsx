@@ -162,7 +162,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   cover: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.card,

@@ -10,7 +10,7 @@ export async function byteSize(uri: string): Promise<number> {
 
 export async function holdFile(key: string, uri: string): Promise<void> {
   folder().create({ idempotent: true });
-  new File(uri).move(fileOf(key));
+  await new File(uri).move(fileOf(key));
 }
 
 export async function heldUri(key: string): Promise<string> {

@@ -10,7 +10,7 @@ import { MemberLine } from '@/features/members/MemberLine';
 import { memberStrings, useNameOf } from '@/features/members/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 import { isRunning } from './state';
 
 const strings = defineStrings({

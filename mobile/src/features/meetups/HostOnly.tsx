@@ -4,7 +4,7 @@ import { Blank } from '@/components/state/Blank';
 import { commonStrings } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 
 /** For a link to a host's screen that was passed on, or that outlived a hand-over. */
 export function HostOnly(): ReactElement {

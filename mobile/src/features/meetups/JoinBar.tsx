@@ -1,12 +1,12 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import type { MeetupDetail } from '@hanin/contract/meetups';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { JoinButtons } from './JoinButtons';
 import { confirmLeaving } from './leaving';
 import { isRunning } from './state';
@@ -48,7 +48,7 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
     return (
       <Row>
         {viewer.isHost ? (
-          <Button fill kind="outline" label={manageLabel} onPress={() => router.push(`/meetups/${id}/attendees`)} />
+          <Button fill kind="outline" label={manageLabel} onPress={() => push('AttendeeManager', { id })} />
         ) : (
           isRunning(meetup) && (
             <Button
@@ -60,7 +60,7 @@ export function JoinBar({ meetup }: { meetup: MeetupDetail }): ReactElement {
             />
           )
         )}
-        <Button fill label={t('openChat')} onPress={() => router.push(`/rooms/${chatId}`)} />
+        <Button fill label={t('openChat')} onPress={() => push('ChatRoom', { id: chatId })} />
       </Row>
     );
   }

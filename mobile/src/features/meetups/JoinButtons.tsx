@@ -1,6 +1,5 @@
 import { attendanceRoutes, JOIN_NOTE_LIMIT } from '@hanin/contract/attendances';
 import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { TextSheet } from '@/components/form/TextSheet';
@@ -8,6 +7,7 @@ import { Row } from '@/components/layout/Stack';
 import { confirm, toast } from '@/components/overlays/store';
 import { defineStrings, stringsNow, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { meetupStrings } from './strings';
 
@@ -30,7 +30,7 @@ const strings = defineStrings({
 async function enterChat(id: string): Promise<void> {
   const meetup = await api(meetupRoutes.detail, { params: { id } }).catch(() => null);
   if (!meetup?.chatId) return;
-  router.push(`/rooms/${meetup.chatId}`);
+  push('ChatRoom', { id: meetup.chatId });
   toast(stringsNow(strings)('joined'));
 }
 

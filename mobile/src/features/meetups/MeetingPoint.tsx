@@ -1,10 +1,10 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { shownData } from '@/components/state/Loaded';
 import { RoomBar } from '@/features/chat/RoomBar';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { meetupStrings } from './strings';
 import { useStartOf } from './when';
 
@@ -24,7 +24,7 @@ export function MeetingPoint({ meetupId }: { meetupId: string }): ReactElement {
       role="link"
       icon="calendar-outline"
       text={facts.filter(Boolean).join(' · ')}
-      onPress={() => router.navigate(`/meetups/${meetupId}`)}
+      onPress={() => push('MeetupPage', { id: meetupId })}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { editItem } from '@/components/overlays/menu-items';
@@ -11,6 +10,7 @@ import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { messageOf } from '@/services/api';
 import { addToCalendar } from '@/services/calendar';
 import { shareLink } from '@/services/share';
@@ -70,7 +70,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
             url,
           }).catch(() => toast(t('noCalendar'))),
       },
-      hosting && editItem(() => router.push(`/meetups/${id}/edit`)),
+      hosting && editItem(() => push('EditMeetup', { id })),
       hosting && {
         label: tMeetup('notice'),
         icon: 'megaphone-outline',

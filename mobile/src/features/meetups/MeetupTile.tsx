@@ -1,7 +1,6 @@
 import type { MeetupCard } from '@hanin/contract/meetups';
 import { STANDINGS } from '@hanin/contract/members';
 import { wallClock } from '@hanin/contract/time';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
@@ -13,6 +12,7 @@ import { StandingTag } from '@/features/members/StandingTag';
 import { memberStrings, useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { corner, spacing } from '@/theme/metrics';
 import { useKindOf } from './kind';
 import { meetupStrings } from './strings';
@@ -37,7 +37,7 @@ export function MeetupTile({ meetup, underDay }: { meetup: MeetupCard; underDay?
   ];
 
   return (
-    <Card onPress={() => router.push(`/meetups/${meetup.id}`)}>
+    <Card onPress={() => push('MeetupPage', { id: meetup.id })}>
       <Column>
         <Row>
           <Text as="kicker" tone="accent" fill>

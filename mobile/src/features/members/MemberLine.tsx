@@ -1,11 +1,11 @@
 import type { MemberCard, TrustCard } from '@hanin/contract/members';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { Avatar } from './Avatar';
 import { StandingTag } from './StandingTag';
@@ -58,7 +58,7 @@ export function MemberLine({ member, detail, end, plain }: Props): ReactElement 
       {plain || isDeleted ? (
         identity
       ) : (
-        <Touchable role="link" style={styles.link} onPress={() => router.push(`/users/${member.id}`)}>
+        <Touchable role="link" style={styles.link} onPress={() => push('MemberProfile', { id: member.id })}>
           {identity}
         </Touchable>
       )}

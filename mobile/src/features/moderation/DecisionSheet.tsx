@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 import { api, messageOf } from '@/services/api';
 import { refreshTopics } from '@/services/query-client';
 import { moderationStrings } from './strings';

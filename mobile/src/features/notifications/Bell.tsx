@@ -1,11 +1,11 @@
 import { notificationRoutes } from '@hanin/contract/notifications';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CountBadge } from '@/components/CountBadge';
 import { IconButton } from '@/components/IconButton';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   inbox: ['알림', 'Notifications'],
@@ -19,7 +19,7 @@ export function Bell(): ReactElement {
     <IconButton
       icon="notifications-outline"
       label={count > 0 ? t('unread', { count }) : t('inbox')}
-      onPress={() => router.push('/notifications')}
+      onPress={() => push('Inbox')}
     >
       <CountBadge count={count} style={styles.count} />
     </IconButton>

@@ -5,6 +5,7 @@ import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { QuickPostTile } from './QuickPostTile';
 import { postStrings } from './strings';
 
@@ -21,7 +22,7 @@ export function QuickPostsPane(): ReactElement {
       query={usePagedApi(postRoutes.list, { query: { regionId: useMe().currentRegionId } })}
       keep={(post) => isLive(post, now)}
       empty={{ icon: 'megaphone-outline', title: t('empty'), hint: t('emptyHint') }}
-      create={{ label: useStrings(postStrings)('write'), href: '/quick-posts/new' }}
+      create={{ label: useStrings(postStrings)('write'), onPress: () => push('WriteQuickPost') }}
       renderItem={(post) => <QuickPostTile post={post} />}
     />
   );

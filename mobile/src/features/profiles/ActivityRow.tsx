@@ -1,6 +1,5 @@
 import type { Activity } from '@hanin/contract/profiles';
 import { wallClock } from '@hanin/contract/time';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
@@ -9,6 +8,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
+import { openLink } from '@/navigation/navigate';
 import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 
@@ -36,7 +36,7 @@ export function ActivityRow({ activity: { type, title, regionId, at, link } }: {
   );
   if (!link) return <View style={row}>{content}</View>;
   return (
-    <Touchable role="link" style={row} onPress={() => router.push(link as Href)}>
+    <Touchable role="link" style={row} onPress={() => openLink(link)}>
       {content}
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Touchable>

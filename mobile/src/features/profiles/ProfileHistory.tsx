@@ -1,6 +1,5 @@
 import { ACTIVITY_KINDS, profileRoutes, type ActivityKind } from '@hanin/contract/profiles';
 import { trustRoutes } from '@hanin/contract/trust';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Section } from '@/components/layout/Section';
@@ -11,6 +10,7 @@ import { ReviewTile } from '@/features/trust/ReviewTile';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { ActivityRow } from './ActivityRow';
 import { profileStrings } from './strings';
 
@@ -18,7 +18,7 @@ const PREVIEWED = 3;
 
 export function LatestReviews({ userId }: { userId: string }): ReactElement | null {
   const t = useStrings(profileStrings);
-  const more = { label: useStrings(commonStrings)('more'), onPress: () => router.push(`/users/${userId}/reviews`) };
+  const more = { label: useStrings(commonStrings)('more'), onPress: () => push('Reviews', { id: userId }) };
   const page = useApi(trustRoutes.reviews, { query: { hostId: userId, limit: PREVIEWED } }).data;
   if (!page?.items.length) return null;
   return (
@@ -37,7 +37,7 @@ export function LatestActivity({ userId, first }: { userId: string; first: Activ
   const items = shownData(query)?.items;
   const more = {
     label: useStrings(commonStrings)('more'),
-    onPress: () => router.push(`/users/${userId}/activity?kind=${kind}`),
+    onPress: () => push('ActivityHistory', { id: userId, kind }),
   };
   return (
     <Section title={t('activity')} action={query.data?.nextCursor ? more : undefined}>

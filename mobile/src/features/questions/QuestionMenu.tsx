@@ -1,5 +1,4 @@
 import { questionRoutes, type QuestionCard } from '@hanin/contract/questions';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
@@ -7,7 +6,7 @@ import { useMe } from '@/features/members/me';
 import { safetyItems } from '@/features/safety/report';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack, push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   title: ['질문을 삭제할까요?', 'Delete your question?'],
@@ -21,7 +20,7 @@ export function QuestionMenu({ question: { id, author } }: { question: QuestionC
   return (
     <MenuButton
       items={[
-        isMine && editItem(() => router.push(`/questions/${id}/edit`)),
+        isMine && editItem(() => push('EditQuestion', { id })),
         isMine && deleteItem(() => remove.mutate({ params: { id } }), { title: t('title'), message: t('effect') }),
         ...safetyItems({ targetType: 'question', targetId: id, author }),
       ]}

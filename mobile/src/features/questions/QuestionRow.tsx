@@ -1,5 +1,4 @@
 import type { QuestionCard } from '@hanin/contract/questions';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
@@ -11,6 +10,7 @@ import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { questionStrings } from './strings';
@@ -22,7 +22,7 @@ export function QuestionRow({ question }: { question: QuestionCard }): ReactElem
   const age = useDates().ago(question.createdAt, useNow());
   const { author, helpful, photoUrl } = question;
   return (
-    <Touchable role="link" onPress={() => router.push(`/questions/${question.id}`)} style={styles.row}>
+    <Touchable role="link" onPress={() => push('QuestionPage', { id: question.id })} style={styles.row}>
       <Row gap="md">
         <Column fill>
           <Text as="kicker" tone="accent">

@@ -1,6 +1,5 @@
 import { QUESTION_AUDIENCES, questionRoutes } from '@hanin/contract/questions';
 import type { ParsedInput } from '@hanin/contract/route';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { Column } from '@/components/layout/Stack';
@@ -9,6 +8,7 @@ import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 import { QuestionRow } from './QuestionRow';
 import { questionStrings } from './strings';
 import { TopicChips } from './TopicChips';
@@ -62,13 +62,13 @@ export function QuestionsPane({ q, initial = {} }: { q?: string; initial?: Quest
         query={questions}
         header={
           isFiltered ? undefined : (
-            <ListRow disc icon="people-outline" label={tQuestion('guides')} onPress={() => router.push('/guides')} />
+            <ListRow disc icon="people-outline" label={tQuestion('guides')} onPress={() => push('Guides')} />
           )
         }
         empty={{ icon: 'help-circle-outline', title: t(isFiltered ? 'noMatch' : 'empty'), hint: t('emptyHint') }}
         create={{
           label: tQuestion('ask'),
-          href: { pathname: '/questions/new', params: { audience: filters.audience } },
+          onPress: () => push('AskQuestion', { audience: filters.audience }),
         }}
         renderItem={(question) => <QuestionRow question={question} />}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Waiting } from '@/components/state/Loaded';
-import { useDeferredCode } from '@/navigation/deferred.web';
+import { useDeferredCode } from '@/navigation/deferred-code.web';
 import type { RegionSheetProps } from './RegionSheet';
 
 /** For Home, which is in the first download. The sheet's list and location code come with the second. */

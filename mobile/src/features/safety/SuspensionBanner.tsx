@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/Notice';
@@ -6,6 +5,7 @@ import { Touchable } from '@/components/Touchable';
 import { MeContext } from '@/features/members/me';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
@@ -21,7 +21,7 @@ export function SuspensionBanner(): ReactElement | null {
   const until = use(MeContext)?.suspendedUntil;
   if (!until) return null;
   return (
-    <Touchable role="link" onPress={() => router.navigate('/settings/decisions')} style={styles.banner}>
+    <Touchable role="link" onPress={() => push('Decisions')} style={styles.banner}>
       <Notice tint="red" icon="alert-circle-outline" text={t('suspended', { when: dates.moment(until) })} />
     </Touchable>
   );

@@ -1,9 +1,9 @@
 import type { TargetType } from '@hanin/contract/targets';
-import { router } from 'expo-router';
 import type { MenuItem } from '@/components/overlays/store';
 import { confirmBlock } from '@/features/blocks/block';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, stringsNow } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { currentSession } from '@/services/session';
 
 const strings = defineStrings({ block: ['{name} 님 차단', 'Block {name}'] });
@@ -16,7 +16,7 @@ interface Reported {
 }
 
 export function openReport({ targetType, targetId, roomId }: Reported): void {
-  router.push({ pathname: '/report', params: { targetType, targetId, ...(roomId && { roomId }) } });
+  push('ReportForm', { targetType, targetId, roomId });
 }
 
 /** Report and Block, for the menu of anything that another member wrote. */

@@ -1,6 +1,5 @@
 import { wallClock } from '@hanin/contract/time';
 import { trustRoutes, type SessionPrompt } from '@hanin/contract/trust';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -10,6 +9,7 @@ import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
+import { push } from '@/navigation/navigate';
 import { memberStorage } from '@/services/member-storage';
 import { trustStrings } from './strings';
 
@@ -47,7 +47,7 @@ function PromptCard({ prompt, onDismiss }: { prompt: SessionPrompt; onDismiss?: 
         <Button
           fill
           label={useStrings(trustStrings)(task)}
-          onPress={() => router.push(task === 'rate' ? `/sessions/${id}/rate` : `/sessions/${id}/no-shows`)}
+          onPress={() => push(task === 'rate' ? 'RateHost' : 'NoShows', { id })}
         />
       </Row>
     </Card>

@@ -1,5 +1,4 @@
 import { PasswordReset, passwordErrors, passwordRoutes } from '@hanin/contract/passwords';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { useSubmit } from '@/components/form/useSubmit';
@@ -15,6 +14,8 @@ import { commonStrings } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
+import { hideLinkFragment, useLinkFragment } from '@/navigation/incoming-links';
+import { backTo, replace } from '@/navigation/navigate';
 import { api, isRefusal } from '@/services/api';
 
 const strings = defineStrings({ again: ['새 링크 받기', 'Get a new link'] });
@@ -26,20 +27,22 @@ export function ResetPassword(): ReactElement {
   const tAuth = useStrings(authStrings);
   const tCommon = useStrings(commonStrings);
   const language = useLanguage();
-  const { '#': token = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const token = useLinkFragment();
   const [expiredToken, setExpiredToken] = useState('');
   const form = useSchemaForm(Fields, { newPassword: '' });
   const { control } = form;
 
   const submit = useSubmit(form, async ({ newPassword }) => {
     try {
-      await enter(await api(passwordRoutes.reset, { body: { token, newPassword } }));
+      const signedIn = await api(passwordRoutes.reset, { body: { token, newPassword } });
+      hideLinkFragment();
+      await enter(signedIn);
     } catch (error) {
       if (isRefusal(error, passwordErrors.reset_expired)) return setExpiredToken(token);
       throw error;
     }
     toast(tAuth('passwordChanged'));
-    router.replace('/');
+    backTo('Home');
   });
 
   return (
@@ -48,7 +51,7 @@ export function ResetPassword(): ReactElement {
         <Blank
           icon="time-outline"
           title={passwordErrors.reset_expired[language]}
-          action={{ label: t('again'), onPress: () => router.replace('/forgot-password') }}
+          action={{ label: t('again'), onPress: () => replace('ForgotPassword') }}
         />
       ) : (
         <Body>

@@ -1,5 +1,4 @@
 import { authRoutes, SignIn as Credentials } from '@hanin/contract/auth';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -13,6 +12,7 @@ import { enter } from '@/features/auth/session';
 import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
+import { push, replace } from '@/navigation/navigate';
 import { api } from '@/services/api';
 
 export function SignIn(): ReactElement {
@@ -35,10 +35,10 @@ export function SignIn(): ReactElement {
         />
         <PasswordField control={control} name="password" onSubmitEditing={submit.onPress} />
         <Button label={t('signIn')} {...submit} />
-        <Button kind="quiet" label={t('forgotPassword')} onPress={() => router.push('/forgot-password')} />
+        <Button kind="quiet" label={t('forgotPassword')} onPress={() => push('ForgotPassword')} />
         <ProviderButtons />
         <Divider />
-        <Button kind="outline" label={t('newHere')} onPress={() => router.replace('/sign-up')} />
+        <Button kind="outline" label={t('newHere')} onPress={() => replace('SignUp')} />
       </Body>
     </Screen>
   );

@@ -18,7 +18,7 @@ import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 import { api } from '@/services/api';
 
 const ACCOUNT_FIELDS = ['email', 'password', 'birthDate', 'acceptTerms'] as const;

@@ -1,5 +1,4 @@
 import { socialErrors, socialRoutes, type SocialProof } from '@hanin/contract/social';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { Blank } from '@/components/state/Blank';
@@ -8,6 +7,8 @@ import { enterSocially, resumeSocialSignIn } from '@/features/auth/social';
 import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { backTo } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 import { api, messageOf } from '@/services/api';
 import { SocialSignUp } from './SocialSignUp';
 
@@ -16,7 +17,7 @@ interface Outcome {
   failure?: string;
 }
 
-const startOver = (): void => router.dismissTo('/welcome');
+const startOver = (): void => backTo('Welcome');
 
 async function settle(code: string | undefined, error: string | undefined): Promise<Outcome> {
   const proof = await resumeSocialSignIn(code);
@@ -33,7 +34,7 @@ async function settle(code: string | undefined, error: string | undefined): Prom
 /** Where the browser lands after a provider's page. */
 export function SocialReturn(): ReactElement {
   const t = useStrings(commonStrings);
-  const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
+  const { code, error } = useParams<'SocialReturn'>();
   const [{ newcomer, failure }, setOutcome] = useState<Outcome>({});
   useEffect(() => {
     settle(code, error).then(setOutcome, (cause: unknown) => setOutcome({ failure: messageOf(cause) }));

@@ -1,5 +1,4 @@
 import { STANDINGS } from '@hanin/contract/members';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { authStrings } from '@/features/auth/strings';
 import { StandingTag } from '@/features/members/StandingTag';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 import { corner } from '@/theme/metrics';
 import appIcon from '../../../assets/images/icon.png';
 
@@ -27,8 +27,8 @@ export function Welcome(): ReactElement {
   const t = useStrings(strings);
   const footer = (
     <BottomBar>
-      <Button label={t('start')} onPress={() => router.push('/sign-up')} />
-      <Button kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => router.push('/sign-in')} />
+      <Button label={t('start')} onPress={() => push('SignUp')} />
+      <Button kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => push('SignIn')} />
       <Text as="caption" tone="muted" center>
         {t('adults')}
       </Text>

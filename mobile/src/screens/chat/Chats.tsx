@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
@@ -9,6 +8,7 @@ import { RoomRow } from '@/features/chat/RoomRow';
 import { useRooms } from '@/features/chat/rooms';
 import { meetupStrings } from '@/features/meetups/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   title: ['채팅', 'Chats'],
@@ -28,7 +28,7 @@ export function Chats(): ReactElement {
       icon="chatbubbles-outline"
       title={t('empty')}
       hint={t('emptyHint')}
-      action={{ label: tMeetup('browse'), onPress: () => router.navigate('/meetups') }}
+      action={{ label: tMeetup('browse'), onPress: () => push('Meetups') }}
     />
   );
   return (
@@ -43,7 +43,7 @@ export function Chats(): ReactElement {
             ))}
           </>
         }
-        renderItem={(room) => <RoomRow room={room} href={`/rooms/${room.id}`} />}
+        renderItem={(room) => <RoomRow room={room} to={['ChatRoom', { id: room.id }]} />}
         empty={awaited.length > 0 ? <></> : empty}
       />
     </Screen>

@@ -1,5 +1,4 @@
 import { chatRoutes, Subject } from '@hanin/contract/chat';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useChatClient } from '@/features/chat/ChatProvider';
@@ -10,11 +9,12 @@ import { useRooms } from '@/features/chat/rooms';
 import { useExitOnBlock } from '@/features/chat/useExitOnBlock';
 import { useRoom } from '@/features/chat/useRoom';
 import { useApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 import { isWithheld } from '@/services/query-client';
 
 /** The room with a member. It becomes the real room in place, so that the first message keeps the keyboard up. */
 export function DirectRoom(): ReactElement {
-  const { userId, ...subject } = useLocalSearchParams<{ userId: string; type?: string; id?: string }>();
+  const { userId, ...subject } = useParams<'DirectRoom'>();
   const lookup = useApi(chatRoutes.roomWith, { params: { userId } });
   const listed = roomIn(useRooms().data?.pages, ({ peer }) => peer?.id === userId);
   const made = useStore(useChatClient().presence, ({ directRooms }) => directRooms[userId]);

@@ -1,6 +1,5 @@
 import { chatRoutes } from '@hanin/contract/chat';
 import type { MemberCard } from '@hanin/contract/members';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
@@ -19,6 +18,7 @@ import { useNameOf } from '@/features/members/strings';
 import { safetyItems } from '@/features/safety/report';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
   message: ['{name} 님에게 메시지', 'Message {name}'],
@@ -50,7 +50,7 @@ function Actions({ member, room }: { member: MemberCard; room: ShownRoom | undef
 }
 
 export function RoomMembers(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'RoomMembers'>();
   const t = useStrings(strings);
   const me = useMe();
   const { room } = useRoom(id);

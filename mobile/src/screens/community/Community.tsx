@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
@@ -13,6 +12,7 @@ import { QuestionsPane } from '@/features/questions/QuestionsPane';
 import { questionStrings } from '@/features/questions/strings';
 import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useParams, useSetParams } from '@/navigation/params';
 
 const strings = defineStrings({
   title: ['커뮤니티', 'Community'],
@@ -34,7 +34,8 @@ const NAMES = Object.keys(PANES) as (keyof typeof PANES)[];
 export function Community(): ReactElement {
   const t = useStrings(strings);
   const region = useRegion(useMe().currentRegionId);
-  const params = useLocalSearchParams<{ pane?: string }>();
+  const params = useParams<'Community'>();
+  const setParams = useSetParams<'Community'>();
   const name = NAMES.find((each) => each === params.pane) ?? 'questions';
   const Pane = PANES[name];
   const tQuestion = useStrings(questionStrings);
@@ -47,7 +48,7 @@ export function Community(): ReactElement {
   );
   return (
     <Screen header={<PageHeader title={t('title')} below={city} actions={isSearchable && search.button} />}>
-      <Segments values={NAMES} value={name} labelOf={t} onChange={(pane) => router.setParams({ pane })} />
+      <Segments values={NAMES} value={name} labelOf={t} onChange={(pane) => setParams({ pane })} />
       {isSearchable && search.box}
       <Pane q={search.q} />
     </Screen>

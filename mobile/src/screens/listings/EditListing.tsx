@@ -1,5 +1,4 @@
 import { listingRoutes, NewListing, type Listing } from '@hanin/contract/listings';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PendingScreen } from '@/components/state/PendingScreen';
@@ -10,7 +9,8 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 
 const strings = defineStrings({ title: ['글 수정', 'Edit listing'] });
@@ -42,7 +42,7 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
 }
 
 export function EditListing(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'EditListing'>();
   const query = useApi(listingRoutes.detail, { params: { id } });
   const title = useStrings(strings)('title');
   return query.data ? <EditForm listing={query.data} /> : <PendingScreen modal title={title} query={query} />;

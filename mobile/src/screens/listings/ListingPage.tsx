@@ -1,5 +1,4 @@
 import { listingRoutes, type Listing } from '@hanin/contract/listings';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
@@ -24,7 +23,8 @@ import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
-import { goBack } from '@/navigation/go-back';
+import { goBack, push } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
   messageSeller: ['판매자에게 메시지', 'Message seller'],
@@ -45,7 +45,7 @@ function ListingMenu({ listing: { id, author } }: Props): ReactElement {
   return (
     <MenuButton
       items={[
-        isOwn && editItem(() => router.push(`/listings/${id}/edit`)),
+        isOwn && editItem(() => push('EditListing', { id })),
         isOwn && deleteItem(() => remove.mutate({ params: { id } })),
         ...safetyItems({ targetType: 'listing', targetId: id, author }),
       ]}
@@ -102,7 +102,7 @@ function Details({ listing }: Props): ReactElement {
 }
 
 export function ListingPage(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'ListingPage'>();
   const query = useApi(listingRoutes.detail, { params: { id } });
   const shown = shownData(query);
   const footer = shown && (

@@ -1,5 +1,4 @@
 import { listingRoutes, NewListing, type Listing } from '@hanin/contract/listings';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -13,6 +12,7 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
+import { replace } from '@/navigation/navigate';
 
 const strings = defineStrings({ title: ['{board} 글쓰기', 'Post in {board}'] });
 
@@ -20,7 +20,7 @@ const BLANK = { title: '', body: '', payText: '', price: '', currency: null, dea
 
 function open(listing: Listing): void {
   adoptListing(listing);
-  router.replace(`/listings/${listing.id}`);
+  replace('ListingPage', { id: listing.id });
 }
 
 export function WriteListing(): ReactElement {

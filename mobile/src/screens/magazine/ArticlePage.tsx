@@ -1,5 +1,4 @@
 import { articleRoutes, type Article } from '@hanin/contract/magazine';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
@@ -16,7 +15,8 @@ import { useMe } from '@/features/members/me';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack, push } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 function Story({ article }: { article: Article }): ReactElement {
   return (
@@ -31,13 +31,13 @@ function Story({ article }: { article: Article }): ReactElement {
 export function ArticlePage(): ReactElement {
   const t = useStrings(magazineStrings);
   const tCommon = useStrings(commonStrings);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'ArticlePage'>();
   const query = useApi(articleRoutes.detail, { params: { id } });
   const update = useAction(articleRoutes.update, { refresh: ['home'] });
   const remove = useAction(articleRoutes.remove, { refresh: ['home'], onDone: goBack });
   const editable = useMe().role === 'editor' ? shownData(query) : undefined;
 
-  const edit = (): void => router.push(`/articles/${id}/edit`);
+  const edit = (): void => push('EditArticle', { id });
   const menu = editable && <MenuButton items={[editItem(edit), deleteItem(() => remove.mutate({ params: { id } }))]} />;
   const footer = editable?.state === 'draft' && (
     <BottomBar>

@@ -1,5 +1,4 @@
 import { ARTICLE_STATES, articleRoutes, type ArticleState } from '@hanin/contract/magazine';
-import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -11,6 +10,8 @@ import { useMe } from '@/features/members/me';
 import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
+import { Redirect } from '@/navigation/Redirect';
 
 const strings = defineStrings({
   draft: ['임시저장', 'Drafts'],
@@ -36,7 +37,7 @@ function Shelves(): ReactElement {
             ? { icon: 'create-outline', title: t('noDrafts'), hint: t('draftHint') }
             : { icon: 'book-outline', title: tMagazine('none') }
         }
-        create={{ label: tMagazine('write'), href: '/articles/new' }}
+        create={{ label: tMagazine('write'), onPress: () => push('WriteArticle') }}
         renderItem={(article) => <ArticleTile article={article} />}
       />
     </Screen>
@@ -45,5 +46,5 @@ function Shelves(): ReactElement {
 
 /** An editor's desk: the drafts of every city, and what is published in the current one. */
 export function MagazineEditor(): ReactElement {
-  return useMe().role === 'editor' ? <Shelves /> : <Redirect href="/community?pane=magazine" />;
+  return useMe().role === 'editor' ? <Shelves /> : <Redirect to={['Community', { pane: 'magazine' }]} />;
 }

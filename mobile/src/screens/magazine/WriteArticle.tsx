@@ -1,5 +1,4 @@
 import { articleRoutes } from '@hanin/contract/magazine';
-import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { ArticleForm } from '@/features/magazine/ArticleForm';
@@ -7,19 +6,21 @@ import { magazineStrings } from '@/features/magazine/strings';
 import { useMe } from '@/features/members/me';
 import { useStrings } from '@/i18n/strings';
 import { createEditable } from '@/lib/create-once';
+import { replace } from '@/navigation/navigate';
+import { Redirect } from '@/navigation/Redirect';
 
 export function WriteArticle(): ReactElement {
   const t = useStrings(magazineStrings);
   const { role, currentRegionId } = useMe();
   const [id] = useState(() => uuid());
-  if (role !== 'editor') return <Redirect href="/community?pane=magazine" />;
+  if (role !== 'editor') return <Redirect to={['Community', { pane: 'magazine' }]} />;
   return (
     <ArticleForm
       title={t('write')}
       defaults={{ id, regionId: currentRegionId, title: '', bodyMarkdown: '', coverUrl: null, state: 'draft' }}
       draftKey="article"
       submit={(body) => createEditable(articleRoutes, body)}
-      onDone={(article) => router.replace(`/articles/${article.id}`)}
+      onDone={(article) => replace('ArticlePage', { id: article.id })}
     />
   );
 }

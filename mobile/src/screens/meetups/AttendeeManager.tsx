@@ -1,5 +1,4 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -11,10 +10,11 @@ import { MeetupMenu } from '@/features/meetups/MeetupMenu';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 
 export function AttendeeManager(): ReactElement {
   const title = useStrings(meetupStrings)('manage');
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'AttendeeManager'>();
   const query = useApi(meetupRoutes.detail, { params: { id } });
   // A notification of a request leads here, and the saved copy would not yet count that request.
   const isCurrent = query.isFetchedAfterMount || !query.isFetching;

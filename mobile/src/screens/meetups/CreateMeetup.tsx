@@ -1,7 +1,6 @@
 import { meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
 import { STANDINGS } from '@hanin/contract/members';
 import { HOUR, wallClock } from '@hanin/contract/time';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -15,6 +14,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
+import { replace } from '@/navigation/navigate';
 import { queryClient, refreshTopics } from '@/services/query-client';
 
 const strings = defineStrings({ submit: ['모임 열기', 'Create meetup'] });
@@ -48,7 +48,7 @@ function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
 function open(meetup: MeetupDetail): void {
   queryClient.setQueryData(keyOf(meetupRoutes.detail, { params: { id: meetup.id } }), meetup);
   void refreshTopics(['meetups', 'home']);
-  router.replace(`/meetups/${meetup.id}`);
+  replace('MeetupPage', { id: meetup.id });
 }
 
 function CreateForm({ region }: { region: NamedRegion }): ReactElement {

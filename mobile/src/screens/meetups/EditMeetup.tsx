@@ -1,6 +1,5 @@
 import { meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -13,7 +12,8 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 
 const strings = defineStrings({ title: ['모임 수정', 'Edit meetup'] });
@@ -49,7 +49,7 @@ function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
 }
 
 export function EditMeetup(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'EditMeetup'>();
   const query = useApi(meetupRoutes.detail, { params: { id } });
   if (query.data?.viewer.isHost) return <EditForm meetup={query.data} />;
   return (

@@ -1,5 +1,4 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
@@ -15,6 +14,7 @@ import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
 import { AfterSession } from '@/features/trust/AfterSession';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
   host: ['호스트', 'Host'],
@@ -29,7 +29,7 @@ const strings = defineStrings({
 export function MeetupPage(): ReactElement {
   const t = useStrings(strings);
   const summaryOf = useTrustSummary();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'MeetupPage'>();
   const query = useApi(meetupRoutes.detail, { params: { id } });
   const shown = shownData(query);
 

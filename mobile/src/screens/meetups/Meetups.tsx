@@ -1,6 +1,5 @@
 import { meetupRoutes, type MeetupCard } from '@hanin/contract/meetups';
 import { localDay } from '@hanin/contract/time';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
@@ -21,6 +20,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
 import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
+import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   title: ['모임', 'Meetups'],
@@ -33,7 +33,7 @@ const strings = defineStrings({
 });
 
 const dayOf = (meetup: MeetupCard): string => localDay(meetup.startAt, meetup.timeZone);
-const create = (): void => router.push('/meetups/new');
+const create = (): void => push('CreateMeetup');
 
 export function Meetups(): ReactElement {
   const t = useStrings(strings);
@@ -67,7 +67,7 @@ export function Meetups(): ReactElement {
       }
       actions={
         <>
-          <Button kind="quiet" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} />
+          <Button kind="quiet" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
           {search.button}
         </>
       }

@@ -1,5 +1,4 @@
 import { meetupRoutes, MY_MEETUP_ROLES, type MyMeetupRole } from '@hanin/contract/meetups';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -10,6 +9,7 @@ import { MeetupTile } from '@/features/meetups/MeetupTile';
 import { meetupStrings } from '@/features/meetups/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { backTo, push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   hosting: ['내가 연 모임', 'Hosting'],
@@ -28,8 +28,8 @@ export function MyMeetups(): ReactElement {
   const hosting = usePagedApi(meetupRoutes.mine, { query: { role: 'hosting' } });
   const role = chosen ?? (hosting.data?.pages[0]?.items.length === 0 ? 'joined' : 'hosting');
   const meetups = usePagedApi(meetupRoutes.mine, { query: { role } });
-  const create = { label: tMeetup('create'), needsServer: true, onPress: () => router.push('/meetups/new') };
-  const browse = { label: tMeetup('browse'), onPress: () => router.dismissTo('/meetups') };
+  const create = { label: tMeetup('create'), needsServer: true, onPress: () => push('CreateMeetup') };
+  const browse = { label: tMeetup('browse'), onPress: () => backTo('Meetups') };
   return (
     <Screen header={<TitleBar title={tMeetup('mine')} />}>
       <Segments values={MY_MEETUP_ROLES} value={role} onChange={setChosen} labelOf={t} />

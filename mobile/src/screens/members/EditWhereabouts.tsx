@@ -1,5 +1,4 @@
 import { memberRoutes, Whereabouts } from '@hanin/contract/members';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -11,7 +10,8 @@ import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 
 const strings = defineStrings({
@@ -23,7 +23,7 @@ const strings = defineStrings({
 export function EditWhereabouts(): ReactElement {
   const t = useStrings(strings);
   const dates = useDates();
-  const { as } = useLocalSearchParams<{ as?: string }>();
+  const { as } = useParams<'EditWhereabouts'>();
   const { status, homeRegionId, currentRegionId, trip, moveMonth, homeLockedUntil } = useMe();
   const form = useSchemaForm(Whereabouts, {
     status: as === 'traveller' ? as : status,

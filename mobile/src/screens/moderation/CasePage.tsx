@@ -1,5 +1,4 @@
 import { moderationRoutes } from '@hanin/contract/moderation';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -17,6 +16,8 @@ import { useSafetyNames } from '@/features/safety/strings';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
   author: ['작성자', 'Author'],
@@ -31,7 +32,7 @@ export function CasePage(): ReactElement {
   const { reasonName, targetName } = useSafetyNames();
   const nameOf = useNameOf();
   const dates = useDates();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'CasePage'>();
   const query = useApi(moderationRoutes.file, { params: { id } }, { meta: { persist: false } });
   return (
     <Screen header={<TitleBar title={tModeration('title')} />} footer={query.data && <CaseActions item={query.data} />}>
@@ -49,7 +50,7 @@ export function CasePage(): ReactElement {
                 icon="person-outline"
                 label={item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null)}
                 detail={t('background', { count: item.author.blockedBy, past: item.pastCases.length })}
-                onPress={() => router.push(`/users/${item.author.id}`)}
+                onPress={() => push('MemberProfile', { id: item.author.id })}
               />
               {item.pastCases.map((past) => (
                 <ListRow
@@ -62,7 +63,7 @@ export function CasePage(): ReactElement {
                   ]
                     .filter(Boolean)
                     .join(' · ')}
-                  onPress={() => router.push(`/moderation/${past.id}`)}
+                  onPress={() => push('CasePage', { id: past.id })}
                 />
               ))}
             </Section>

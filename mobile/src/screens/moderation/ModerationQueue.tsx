@@ -1,7 +1,6 @@
 import { moderationRoutes, QUEUES } from '@hanin/contract/moderation';
 import { REPORT_REASONS, type ReportReason } from '@hanin/contract/safety';
 import { TARGET_TYPES, type TargetType } from '@hanin/contract/targets';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -18,6 +17,7 @@ import { moderationStrings } from '@/features/moderation/strings';
 import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   waiting: ['대기 중', 'Waiting'],
@@ -41,7 +41,7 @@ export function ModerationQueue(): ReactElement {
     { meta: { persist: false } },
   );
 
-  const words = <Button kind="quiet" label={tModeration('words')} onPress={() => router.push('/moderation/words')} />;
+  const words = <Button kind="quiet" label={tModeration('words')} onPress={() => push('WordFilter')} />;
   return (
     <Screen header={<TitleBar title={tModeration('title')} actions={words} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
@@ -55,7 +55,7 @@ export function ModerationQueue(): ReactElement {
         query={cases}
         empty={<Blank icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
         renderItem={(item) => (
-          <Card onPress={() => router.push(`/moderation/${item.id}`)}>
+          <Card onPress={() => push('CasePage', { id: item.id })}>
             <CaseHeading item={item} />
             <Text numberOfLines={3}>{item.reports[0]?.snapshot ?? tModeration('purged')}</Text>
           </Card>

@@ -1,5 +1,4 @@
 import { notificationRoutes } from '@hanin/contract/notifications';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { InboxRow } from '@/features/notifications/InboxRow';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi, usePagedApi } from '@/lib/queries';
+import { backTo, push } from '@/navigation/navigate';
 import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
@@ -35,7 +35,7 @@ export function Inbox(): ReactElement {
     <IconButton
       icon="settings-outline"
       label={useStrings(settingsStrings)('notifications')}
-      onPress={() => router.push('/settings/notifications')}
+      onPress={() => push('NotificationSettings')}
     />
   );
   return (
@@ -54,7 +54,7 @@ export function Inbox(): ReactElement {
             icon="notifications-outline"
             title={t('empty')}
             hint={t('emptyHint')}
-            action={{ label: tMeetup('browse'), onPress: () => router.dismissTo('/meetups') }}
+            action={{ label: tMeetup('browse'), onPress: () => backTo('Meetups') }}
           />
         }
       />

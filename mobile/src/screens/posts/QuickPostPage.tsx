@@ -1,5 +1,4 @@
 import { isLive, postRoutes } from '@hanin/contract/posts';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -11,13 +10,14 @@ import { HiddenNotice } from '@/features/safety/HiddenNotice';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 /** Where an urgent alert or a link leads. */
 export function QuickPostPage(): ReactElement {
   const t = useStrings(postStrings);
   const now = useNow();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'QuickPostPage'>();
   const query = useApi(postRoutes.detail, { params: { id } });
   return (
     <Screen header={<TitleBar title={t('title')} />}>

@@ -1,5 +1,4 @@
 import { NewQuickPost, POST_LIMITS, postRoutes, type QuickPost } from '@hanin/contract/posts';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -14,6 +13,7 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { createOnce } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
+import { backTo } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { refreshTopics } from '@/services/query-client';
 
@@ -39,7 +39,7 @@ function create(body: NewQuickPost): Promise<QuickPost> {
 
 function showFeed(): void {
   void refreshTopics(['quick-posts', 'home', 'users']);
-  router.dismissTo('/community?pane=posts');
+  backTo('Community', { pane: 'posts' });
 }
 
 export function WriteQuickPost(): ReactElement {

@@ -1,6 +1,5 @@
 import { NICKNAME_LIMIT } from '@hanin/contract/identity';
 import { BIO_LIMIT, memberRoutes, ProfileChanges } from '@hanin/contract/members';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
@@ -11,7 +10,7 @@ import { profileStrings } from '@/features/profiles/strings';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/navigation/go-back';
+import { goBack, push } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { refreshTopics } from '@/services/query-client';
 
@@ -54,7 +53,7 @@ export function EditProfile(): ReactElement {
         icon="location-outline"
         label={t('whereabouts')}
         detail={t('whereaboutsHint')}
-        onPress={() => router.push('/whereabouts/edit')}
+        onPress={() => push('EditWhereabouts')}
       />
     </FormScreen>
   );

@@ -1,5 +1,4 @@
 import { memberRoutes, type Profile } from '@hanin/contract/members';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
@@ -16,6 +15,8 @@ import { openReport, safetyItems } from '@/features/safety/report';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 function ContactBar({ profile: { id } }: { profile: Profile }): ReactElement {
   const t = useStrings(commonStrings);
@@ -29,7 +30,7 @@ function ContactBar({ profile: { id } }: { profile: Profile }): ReactElement {
 
 export function MemberProfile(): ReactElement {
   const t = useStrings(profileStrings);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'MemberProfile'>();
   const isOwn = useMe().id === id;
   const query = useApi(memberRoutes.profile, { params: { id } });
   const profile = shownData(query);
@@ -40,7 +41,7 @@ export function MemberProfile(): ReactElement {
   const footer = profile && (
     <BottomBar>
       {isOwn ? (
-        <Button kind="outline" label={t('edit')} onPress={() => router.push('/profile/edit')} />
+        <Button kind="outline" label={t('edit')} onPress={() => push('EditProfile')} />
       ) : (
         <ContactBar profile={profile} />
       )}

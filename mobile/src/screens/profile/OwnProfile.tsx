@@ -1,5 +1,4 @@
 import { trustRoutes } from '@hanin/contract/trust';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -18,6 +17,7 @@ import { TrustPicture } from '@/features/profiles/TrustPicture';
 import { settingsStrings } from '@/features/settings/strings';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 
 export function OwnProfile(): ReactElement {
   const tMeetup = useStrings(meetupStrings);
@@ -31,7 +31,7 @@ export function OwnProfile(): ReactElement {
   const actions = (
     <>
       <Bell />
-      <IconButton icon="settings-outline" label={tSettings('settings')} onPress={() => router.push('/settings')} />
+      <IconButton icon="settings-outline" label={tSettings('settings')} onPress={() => push('Settings')} />
     </>
   );
   return (
@@ -39,18 +39,18 @@ export function OwnProfile(): ReactElement {
       <Body>
         <ProfileCard profile={me} />
         <Row>
-          <Button fill kind="outline" label={tProfile('edit')} onPress={() => router.push('/profile/edit')} />
-          <Button fill kind="outline" label={tMeetup('mine')} onPress={() => router.push('/meetups/mine')} />
+          <Button fill kind="outline" label={tProfile('edit')} onPress={() => push('EditProfile')} />
+          <Button fill kind="outline" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
         </Row>
         {role === 'moderator' && (
           <Button
             icon="shield-checkmark-outline"
             label={tModeration('title')}
-            onPress={() => router.push('/moderation')}
+            onPress={() => push('ModerationQueue')}
           />
         )}
         {role === 'editor' && (
-          <Button icon="create-outline" label={tMagazine('editor')} onPress={() => router.push('/articles')} />
+          <Button icon="create-outline" label={tMagazine('editor')} onPress={() => push('MagazineEditor')} />
         )}
         <TrustPicture profile={me} record={record} />
         <Column>
@@ -58,7 +58,7 @@ export function OwnProfile(): ReactElement {
             icon="trash-outline"
             tone="danger"
             label={tSettings('deleteAccount')}
-            onPress={() => router.push('/settings/delete-account')}
+            onPress={() => push('DeleteAccount')}
           />
         </Column>
       </Body>

@@ -1,5 +1,4 @@
 import { trustRoutes } from '@hanin/contract/trust';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -9,10 +8,11 @@ import { profileStrings } from '@/features/profiles/strings';
 import { ReviewTile } from '@/features/trust/ReviewTile';
 import { useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 
 export function Reviews(): ReactElement {
   const t = useStrings(profileStrings);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'Reviews'>();
   return (
     <Screen header={<TitleBar title={t('reviews')} />}>
       <PagedList

@@ -1,5 +1,4 @@
 import { questionRoutes } from '@hanin/contract/questions';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useMe } from '@/features/members/me';
@@ -7,12 +6,14 @@ import { QuestionForm } from '@/features/questions/QuestionForm';
 import { questionStrings } from '@/features/questions/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { createEditable } from '@/lib/create-once';
+import { replace } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({ submit: ['질문 올리기', 'Post question'] });
 
 export function AskQuestion(): ReactElement {
   const regionId = useMe().currentRegionId;
-  const { audience } = useLocalSearchParams<{ audience?: string }>();
+  const { audience } = useParams<'AskQuestion'>();
   const [id] = useState(() => uuid());
   return (
     <QuestionForm
@@ -30,7 +31,7 @@ export function AskQuestion(): ReactElement {
       }}
       draftKey={`question/${regionId}`}
       submit={(body) => createEditable(questionRoutes, body)}
-      onDone={(question) => router.replace(`/questions/${question.id}`)}
+      onDone={(question) => replace('QuestionPage', { id: question.id })}
     />
   );
 }

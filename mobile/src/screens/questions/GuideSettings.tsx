@@ -11,7 +11,7 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf, useApi } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { queryClient, refreshTopics } from '@/services/query-client';
 

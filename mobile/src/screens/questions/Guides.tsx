@@ -1,5 +1,4 @@
 import { guideRoutes, type Topic } from '@hanin/contract/questions';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -17,6 +16,7 @@ import { TopicChips } from '@/features/questions/TopicChips';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
+import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   helpfulCount: ['도움이 된 답변 {count}개', '{count} helpful answers', '1 helpful answer'],
@@ -33,7 +33,7 @@ export function Guides(): ReactElement {
   const guides = usePagedApi(guideRoutes.list, { query: { regionId: me.currentRegionId, topic } });
   const footer = me.standing === 'resident' && (
     <BottomBar>
-      <Button kind="outline" label={tQuestion('beGuide')} onPress={() => router.push('/settings/guide')} />
+      <Button kind="outline" label={tQuestion('beGuide')} onPress={() => push('GuideSettings')} />
     </BottomBar>
   );
   return (
@@ -46,7 +46,7 @@ export function Guides(): ReactElement {
             icon="people-outline"
             title={t('empty')}
             hint={t('emptyHint')}
-            action={{ label: tQuestion('ask'), needsServer: true, onPress: () => router.push('/questions/new') }}
+            action={{ label: tQuestion('ask'), needsServer: true, onPress: () => push('AskQuestion') }}
           />
         }
         renderItem={(guide) => (

@@ -1,5 +1,4 @@
 import { questionRoutes } from '@hanin/contract/questions';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { Screen } from '@/components/layout/Screen';
@@ -7,6 +6,7 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { QuestionsPane } from '@/features/questions/QuestionsPane';
 import { questionStrings } from '@/features/questions/strings';
 import { useStrings } from '@/i18n/strings';
+import { useParams } from '@/navigation/params';
 
 const LinkedFilters = questionRoutes.list.query.pick({
   audience: true,
@@ -23,7 +23,7 @@ export function QuestionList(): ReactElement {
   return (
     <Screen header={<TitleBar title={t('questions')} actions={button} />}>
       {box}
-      <QuestionsPane q={q} initial={LinkedFilters.safeParse(useLocalSearchParams()).data} />
+      <QuestionsPane q={q} initial={LinkedFilters.safeParse(useParams<'QuestionList'>()).data} />
     </Screen>
   );
 }

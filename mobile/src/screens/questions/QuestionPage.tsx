@@ -5,7 +5,6 @@ import {
   type Answer,
   type QuestionCard,
 } from '@hanin/contract/questions';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { Button } from '@/components/Button';
@@ -28,6 +27,7 @@ import { HiddenNotice } from '@/features/safety/HiddenNotice';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi, usePagedApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 import { refreshTopics } from '@/services/query-client';
 import { spacing } from '@/theme/metrics';
@@ -77,7 +77,7 @@ function Asked({ question }: { question: QuestionCard }): ReactElement {
 export function QuestionPage(): ReactElement {
   const t = useStrings(strings);
   const tCommon = useStrings(commonStrings);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'QuestionPage'>();
   const query = useApi(questionRoutes.detail, { params: { id } });
   const answers = usePagedApi(answerRoutes.list, { query: { questionId: id } });
   const question = shownData(query);

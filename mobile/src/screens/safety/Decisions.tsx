@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { PageHeader } from '@/components/layout/PageHeader';
@@ -10,6 +9,7 @@ import { SanctionList } from '@/features/safety/SanctionList';
 import { safetyStrings } from '@/features/safety/strings';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
   banned: ['이용이 영구 정지됐어요', 'Your account is banned'],
@@ -24,11 +24,7 @@ export function Decisions(): ReactElement {
   const exits = (
     <BottomBar>
       <Button kind="outline" label={tSettings('signOut')} onPress={() => void signOut()} />
-      <Button
-        kind="danger"
-        label={tSettings('deleteAccount')}
-        onPress={() => router.push('/settings/delete-account')}
-      />
+      <Button kind="danger" label={tSettings('deleteAccount')} onPress={() => push('DeleteAccount')} />
     </BottomBar>
   );
   return (

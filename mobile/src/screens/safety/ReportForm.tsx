@@ -1,6 +1,4 @@
 import { NewReport, REPORT_REASONS, SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
-import type { TargetType } from '@hanin/contract/targets';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -19,7 +17,8 @@ import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 import { refreshEverything } from '@/services/query-client';
 import { corner, spacing } from '@/theme/metrics';
@@ -49,11 +48,7 @@ export function ReportForm(): ReactElement {
   const t = useStrings(strings);
   const nameOf = useNameOf();
   const { reasonName, targetName } = useSafetyNames();
-  const { targetType, targetId, roomId } = useLocalSearchParams<{
-    targetType: TargetType;
-    targetId: string;
-    roomId?: string;
-  }>();
+  const { targetType, targetId, roomId } = useParams<'ReportForm'>();
   const subject = useApi(safetyRoutes.subject, { query: { targetType, targetId } }, { meta: { persist: false } }).data;
   const form = useSchemaForm(NewReport, { targetType, targetId, roomId, detail: '' });
   const reason = useController({ control: form.control, name: 'reason' });

@@ -10,7 +10,7 @@ import { settingsStrings } from '@/features/settings/strings';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
 
 const strings = defineStrings({ current: ['지금 비밀번호', 'Current password'] });
 

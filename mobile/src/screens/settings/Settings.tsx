@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import type { IconName } from '@/components/Icon';
 import { Body, Screen } from '@/components/layout/Screen';
@@ -16,6 +15,8 @@ import { DownloadRow } from '@/features/settings/DownloadRow';
 import { settingsStrings } from '@/features/settings/strings';
 import { useLanguageState } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { push } from '@/navigation/navigate';
+import type { Target } from '@/navigation/types';
 import { messageOf } from '@/services/api';
 
 const strings = defineStrings({
@@ -45,8 +46,8 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
   );
 }
 
-function LinkRow({ href, ...row }: { href: Href; icon: IconName; label: string; detail?: string }): ReactElement {
-  return <ListRow disc {...row} onPress={() => router.push(href)} />;
+function LinkRow({ to, ...row }: { to: Target; icon: IconName; label: string; detail?: string }): ReactElement {
+  return <ListRow disc {...row} onPress={() => push(...to)} />;
 }
 
 async function leaveBy(way: () => Promise<void>): Promise<void> {
@@ -74,20 +75,20 @@ export function Settings(): ReactElement {
     <Screen header={<TitleBar title={tSettings('settings')} />}>
       <Body>
         <Group title={t('general')}>
-          <LinkRow href="/settings/language" icon="language-outline" label={tSettings('language')} detail={language} />
-          <LinkRow href="/settings/notifications" icon="notifications-outline" label={tSettings('notifications')} />
+          <LinkRow to={['LanguageSettings']} icon="language-outline" label={tSettings('language')} detail={language} />
+          <LinkRow to={['NotificationSettings']} icon="notifications-outline" label={tSettings('notifications')} />
           <LinkRow
-            href="/settings/guide"
+            to={['GuideSettings']}
             icon="help-circle-outline"
             label={useStrings(questionStrings)('beGuide')}
             detail={t('guideHint')}
           />
         </Group>
         <Group title={t('safety')}>
-          <LinkRow href="/settings/messages" icon="chatbubble-outline" label={t('messages')} />
-          <LinkRow href="/settings/blocked" icon="ban-outline" label={t('blocked')} />
-          <LinkRow href="/settings/reports" icon="flag-outline" label={t('reports')} />
-          <LinkRow href="/settings/decisions" icon="shield-outline" label={t('decisions')} />
+          <LinkRow to={['MessageSettings']} icon="chatbubble-outline" label={t('messages')} />
+          <LinkRow to={['BlockedMembers']} icon="ban-outline" label={t('blocked')} />
+          <LinkRow to={['MyReports']} icon="flag-outline" label={t('reports')} />
+          <LinkRow to={['Decisions']} icon="shield-outline" label={t('decisions')} />
         </Group>
         <Group title={t('account')}>
           {!!email && (
@@ -95,9 +96,7 @@ export function Settings(): ReactElement {
               {email}
             </Text>
           )}
-          {hasPassword && (
-            <LinkRow href="/settings/password/edit" icon="key-outline" label={tSettings('changePassword')} />
-          )}
+          {hasPassword && <LinkRow to={['ChangePassword']} icon="key-outline" label={tSettings('changePassword')} />}
           <DownloadRow />
           <ListRow disc icon="log-out-outline" label={tSettings('signOut')} end={null} onPress={offerSignOut} />
           <ListRow
@@ -105,7 +104,7 @@ export function Settings(): ReactElement {
             icon="trash-outline"
             tone="danger"
             label={tSettings('deleteAccount')}
-            onPress={() => router.push('/settings/delete-account')}
+            onPress={() => push('DeleteAccount')}
           />
         </Group>
         <Group title={t('help')}>

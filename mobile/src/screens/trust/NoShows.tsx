@@ -1,5 +1,4 @@
 import { POINTS, trustErrors, trustRoutes, type PastSession } from '@hanin/contract/trust';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -15,6 +14,7 @@ import { SessionHeading } from '@/features/trust/SessionHeading';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
+import { useParams } from '@/navigation/params';
 import { useIsOnline } from '@/services/connectivity';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 
@@ -57,7 +57,7 @@ function AttendeeRow({ session, attendee: { member, noShow } }: Props): ReactEle
 export function NoShows(): ReactElement {
   const t = useStrings(strings);
   const closed = trustErrors.no_shows_closed[useLanguage()];
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'NoShows'>();
   const query = useApi(trustRoutes.session, { params: { id } });
   return (
     <Screen header={<TitleBar title={t('title')} />}>

@@ -1,5 +1,4 @@
 import { NewRating, RATING_COMMENT_LIMIT, trustErrors, trustRoutes, type PastSession } from '@hanin/contract/trust';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -16,7 +15,8 @@ import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
-import { goBack } from '@/navigation/go-back';
+import { goBack } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 
 const strings = defineStrings({
@@ -66,7 +66,7 @@ export function RateHost(): ReactElement {
   const t = useStrings(strings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'RateHost'>();
   const query = useApi(trustRoutes.session, { params: { id } });
   // The session refreshes as rated before the form has closed.
   const [isSent, setSent] = useState(false);

@@ -1,1 +1,0 @@
-export { SectionTabs as default } from '@/navigation/SectionTabs';

@@ -1,3 +1,0 @@
-import { deferred } from '@/navigation/deferred';
-
-export default deferred('Inbox');

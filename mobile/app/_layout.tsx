@@ -1,2 +1,0 @@
-export { AppFrame as default } from '@/navigation/AppFrame';
-export { Crashed as ErrorBoundary } from '@/screens/Crashed';

@@ -1,7 +1,0 @@
-import { router } from 'expo-router';
-
-/** A screen opened by a link has nothing behind it, so it goes to the first tab. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}

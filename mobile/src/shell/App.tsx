@@ -1,0 +1,22 @@
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { followIncomingLinks } from '@/navigation/incoming-links';
+import { openLink } from '@/navigation/navigate';
+import { Crashed } from '@/screens/Crashed';
+import { AppFrame } from './AppFrame';
+
+/** A browser reports its safe area only after the first frame, which would otherwise be empty. */
+const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
+export function App(): ReactElement {
+  // This is outside the error boundary, so starting over after a crash does not reopen the link that caused it.
+  useEffect(() => followIncomingLinks(openLink), []);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
+      <ErrorBoundary FallbackComponent={Crashed}>
+        <AppFrame />
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,62 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use, useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { FIRST_SCREEN, mayOpen, type Viewer } from '@/navigation/access';
+import {
+  LINKING_CONFIG,
+  STACK_SCREENS,
+  stackFor,
+  TABS_ROUTE,
+  targetOf,
+  type StackParams,
+} from '@/navigation/addresses';
+import { navigationRef, postponedTarget, startNavigating } from '@/navigation/navigate';
+import { SCREENS } from '@/navigation/screens';
+import { DARK } from '@/theme/palette';
+import { PaletteContext } from '@/theme/styles';
+import { presentationOf, sceneLayout } from './scenes';
+import { componentOf } from './screen-components';
+import { SectionTabs } from './SectionTabs';
+
+const Stack = createNativeStackNavigator();
+
+/** Keeps a browser's address bar and history in step with the stack. A phone's links arrive through `openLink`. */
+function linkingFor(viewer: Viewer): LinkingOptions<StackParams> {
+  return {
+    enabled: Platform.OS === 'web',
+    prefixes: [],
+    config: LINKING_CONFIG,
+    getStateFromPath: (path) => stackFor(viewer, targetOf(path)),
+  };
+}
+
+/** One stack of all the screens that the viewer may open. It is mounted afresh for each viewer. */
+export function Navigator({ viewer }: { viewer: Viewer }): ReactElement {
+  const palette = use(PaletteContext);
+  const [initialState] = useState(() => stackFor(viewer, postponedTarget() ?? [FIRST_SCREEN[viewer]]));
+  useEffect(() => startNavigating(viewer), [viewer]);
+
+  const theme = palette === DARK ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      linking={linkingFor(viewer)}
+      documentTitle={{ enabled: false }}
+      theme={{ ...theme, colors: { ...theme.colors, background: palette.page } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={sceneLayout}>
+        {viewer === 'member' && <Stack.Screen name={TABS_ROUTE} component={SectionTabs} />}
+        {STACK_SCREENS.filter((name) => mayOpen(viewer, name)).map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={() => componentOf(name)}
+            options={presentationOf(SCREENS[name].kind)}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import { createElement, type ComponentType } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { Waiting } from '@/components/state/Loaded';
+import { useDeferredCode } from '@/navigation/deferred-code.web';
+import type { ScreenName } from '@/navigation/types';
+import { Welcome } from '@/screens/auth/Welcome';
+import { Home } from '@/screens/home/Home';
+
+/** Starts with the screens that are in the first download. */
+const components: Partial<Record<ScreenName, ComponentType>> = { Home, Welcome };
+
+/** Every other screen shows a placeholder until the second download has arrived. */
+export function componentOf(name: ScreenName): ComponentType {
+  return (components[name] ??= function DeferredScreen() {
+    const code = useDeferredCode();
+    if (code.data) return createElement(code.data.componentOf(name));
+    return (
+      <Screen>
+        <Waiting query={code} />
+      </Screen>
+    );
+  });
+}
