@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 
 /** A server module may import those in earlier rows, and none in its own or a later one. */
 const SERVER_LAYERS = [
-  ['app-links', 'health', 'regions'],
+  ['app-links', 'covers', 'health', 'regions'],
   ['members'],
   ['auth', 'notifications', 'media'],
   ['trust'],
@@ -63,6 +63,11 @@ export default defineConfig(
     files: ['contract/**'],
     ignores: TESTS,
     rules: forbidImports('^node:|^@hanin/|^\\.\\./', 'The contract does no I/O and imports no other workspace.'),
+  },
+  {
+    files: ['contract/src/*/*.ts'],
+    ignores: TESTS,
+    rules: forbidImports('^node:|^@hanin/|^(\\.\\./){2}', 'The contract does no I/O and imports no other workspace.'),
   },
   {
     files: ['mobile/src/**'],

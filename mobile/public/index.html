@@ -44,6 +44,14 @@
       [role='link']:focus-visible {
         outline-offset: 3px;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          /* Not zero, because a dialog waits for the end of its animation. */
+          animation-duration: 1ms !important;
+          transition-duration: 0s !important;
+          scroll-behavior: auto !important;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121714;

@@ -7,7 +7,7 @@ importScripts('/build-files.js');
 const { version, files } = self.BUILD;
 const CACHE = `app-${version}`;
 const SHELL = '/index.html';
-const SERVER_PAGES = /^\/(api|media|policies|socket\.io|\.well-known)\//;
+const SERVER_PAGES = /^\/(api|covers|media|policies|socket\.io|\.well-known)\//;
 const PATIENCE_MS = 4000;
 
 self.addEventListener('install', (event) => {

@@ -4,6 +4,7 @@ import { audiencesModule } from './modules/audiences/module';
 import { authModule } from './modules/auth/module';
 import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
+import { coversModule } from './modules/covers/module';
 import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
 import { listingsModule } from './modules/listings/module';
@@ -30,6 +31,7 @@ export const MODULES: readonly Module[] = [
   authModule,
   blocksModule,
   chatModule,
+  coversModule,
   healthModule,
   homeModule,
   listingsModule,

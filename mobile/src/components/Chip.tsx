@@ -17,7 +17,7 @@ interface Props {
 
 export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
   const styles = useStyles();
-  const tone = selected ? 'accentStrong' : 'muted';
+  const tone = selected ? 'onAccent' : 'text';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -64,24 +64,25 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: corner.round,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  selected: { borderColor: palette.accent, backgroundColor: palette.accentFill },
-  label: { flexShrink: 1, fontSize: 14, lineHeight: 21 },
+  selected: { borderColor: palette.accentStrong, backgroundColor: palette.accentStrong },
+  label: { flexShrink: 1, fontSize: 13, lineHeight: 20 },
   selectedLabel: { fontWeight: '700' },
   strip: { flexGrow: 0, flexShrink: 0 },
   first: { marginTop: spacing.sm },
-  stripContent: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
+  stripContent: { paddingHorizontal: spacing.gutter, gap: 6 },
   wrapped: { paddingHorizontal: spacing.gutter },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 }));

@@ -1,9 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET } from '@/theme/metrics';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { corner, TOUCH_TARGET } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
+import { themedStyles } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** True inside a bar that lies over a picture, where an icon needs a disc behind it to be seen. */
+export const OverPictureContext = createContext(false);
 
 interface Props {
   icon: IconName;
@@ -17,14 +21,30 @@ interface Props {
 }
 
 export function IconButton({ icon, label, onPress, tone, size = 24, disabled, children }: Props): ReactElement {
+  const styles = useStyles();
+  const hasDisc = use(OverPictureContext);
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.target}>
-      <Icon name={icon} size={size} tone={tone} />
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      feedback={hasDisc ? 'dim' : 'wash'}
+      style={styles.target}
+    >
+      {hasDisc && <View style={styles.disc} />}
+      <Icon name={icon} size={hasDisc ? 20 : size} tone={tone} />
       {children}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-});
+const useStyles = themedStyles((palette) => ({
+  target: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+  },
+  disc: { position: 'absolute', width: 38, height: 38, borderRadius: corner.round, backgroundColor: palette.card },
+}));

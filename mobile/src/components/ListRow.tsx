@@ -38,6 +38,7 @@ export function ListRow({ label, onPress, detail, icon, disc, tone, chosen, end,
       aria-checked={chosen}
       onPress={() => onPress()}
       disabled={disabled}
+      feedback="row"
       style={styles.row}
     >
       {icon && (disc ? <IconDisc name={icon} danger={tone === 'danger'} /> : <Icon name={icon} tone={tone} />)}

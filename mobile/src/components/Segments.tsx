@@ -28,6 +28,7 @@ export function Segments<Value extends string>({ values, value, labelOf, onChang
         <Touchable
           key={each}
           role="tab"
+          feedback="wash"
           aria-selected={each === value}
           style={[styles.tab, each === value && styles.active]}
           onPress={() => {

@@ -1,21 +1,47 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '@/theme/styles';
 import { keyPressFor } from './key-press';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /**
+   * How it answers a press or a mouse. `dim` suits anything with a fill or a picture. `wash` tints a control that
+   * has no fill, and `row` does the same a little way into the gutter.
+   */
+  feedback?: 'dim' | 'wash' | 'row';
 }
 
-/** The base of everything that can be tapped: a button to assistive tools, dimmed when pressed or disabled. */
-export function Touchable({ style, role = 'button', ...rest }: Props): ReactElement {
+/** The base of everything that can be tapped: a button to assistive tools, with pressed, hover and disabled states. */
+export function Touchable({ style, role = 'button', feedback = 'dim', ...rest }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <Pressable
       role={role}
       {...keyPressFor(role)}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        style,
+        hovered && styles[`${feedback}Hovered`],
+        pressed && styles[`${feedback}Pressed`],
+        rest.disabled && styles.disabled,
+      ]}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });
+/** Shadows widen the tint without moving anything. */
+const rowTint = (color: string): ViewStyle => ({
+  backgroundColor: color,
+  boxShadow: `-8px 0 0 ${color}, 8px 0 0 ${color}`,
+});
+
+const useStyles = themedStyles((palette) => ({
+  dimHovered: { filter: 'brightness(0.95)' },
+  dimPressed: { opacity: 0.6 },
+  washHovered: { backgroundColor: palette.hovered },
+  washPressed: { backgroundColor: palette.pressed },
+  rowHovered: rowTint(palette.hovered),
+  rowPressed: rowTint(palette.pressed),
+  disabled: { opacity: 0.45 },
+}));

@@ -31,6 +31,8 @@ interface Dates {
   longDay(local: string): string;
   /** 2027년 1월 */
   month(local: string): string;
+  /** 1월 */
+  shortMonth(local: string): string;
   /** 토요일 */
   weekday(local: string): string;
   /** 오늘, 내일 or 어제 in that zone, if it is one of them. */
@@ -60,6 +62,7 @@ function createDates(language: Language): Dates {
     moment: (instant) => dates.dayTime(wallClock(instant, DEVICE_ZONE)),
     longDay: dateAs({ month: 'long', day: 'numeric', weekday: 'long' }),
     month: dateAs({ year: 'numeric', month: 'long' }),
+    shortMonth: dateAs({ month: 'short' }),
     weekday: dateAs({ weekday: 'long' }),
     time(local) {
       const hour = Number(local.slice(11, 13));

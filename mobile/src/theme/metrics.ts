@@ -4,6 +4,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, block: 32 } a
 export const corner = { small: 10, large: 16, round: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const READING_WIDTH = 520;
+/** The side of the square picture at the start of a row. */
+export const THUMBNAIL = 92;
 
 export const TITLE_FONT = 'Hahmlet';
 const fontFamily = Platform.select({ web: `${TITLE_FONT}, system-ui, sans-serif`, default: TITLE_FONT });
@@ -18,6 +20,7 @@ export const textRoles = {
   page: { fontFamily, fontSize: 27, lineHeight: 38, letterSpacing: -0.6 },
   headline: { fontFamily, fontSize: 23, lineHeight: 33, letterSpacing: -0.5 },
   title: { fontFamily, fontSize: 18, lineHeight: 27, letterSpacing: -0.3 },
+  rowTitle: { fontFamily, fontSize: 16, lineHeight: 24, letterSpacing: -0.3 },
   heading: { fontSize: 17, lineHeight: 25, fontWeight: '700' },
   label: { fontSize: 15, lineHeight: 23, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 23 },

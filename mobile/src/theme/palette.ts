@@ -17,6 +17,8 @@ export const LIGHT = {
   skyFill: '#E3EFF5',
   amber: '#7A4E12',
   amberFill: '#F8ECD6',
+  hovered: 'rgba(23, 33, 27, 0.04)',
+  pressed: 'rgba(23, 33, 27, 0.09)',
   scrim: 'rgba(10, 14, 11, 0.45)',
 };
 
@@ -42,5 +44,7 @@ export const DARK: Palette = {
   skyFill: '#182D39',
   amber: '#E9C487',
   amberFill: '#352A15',
+  hovered: 'rgba(236, 234, 226, 0.06)',
+  pressed: 'rgba(236, 234, 226, 0.12)',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

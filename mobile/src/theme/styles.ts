@@ -1,3 +1,4 @@
+import type { Scheme } from '@hanin/contract/drawings/inks';
 import { createContext, use } from 'react';
 import {
   Appearance,
@@ -16,6 +17,10 @@ export const PaletteContext = createContext(paletteFor(Appearance.getColorScheme
 
 export function usePalette(): Palette {
   return use(PaletteContext);
+}
+
+export function useScheme(): Scheme {
+  return usePalette() === DARK ? 'dark' : 'light';
 }
 
 /** A hook that gives a style sheet for the system's light or dark scheme. */

@@ -1,30 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/metrics';
-import { themedStyles } from '@/theme/styles';
 import { Text } from '../Text';
 import { Column, Row } from './Stack';
 
 interface Props {
   /** A string, or a control such as the region switcher. */
   title: ReactNode;
+  /** Small words after the title, such as the city. */
+  beside?: ReactNode;
   below?: ReactNode;
   actions?: ReactNode;
 }
 
 /** The large header of a tab. */
-export function PageHeader({ title, below, actions }: Props): ReactElement {
-  const styles = useStyles();
+export function PageHeader({ title, beside, below, actions }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <Column fill style={styles.words}>
-        {typeof title === 'string' ? (
-          <Text as="page" tone="accentStrong" role="heading">
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
+        <Row wrap style={styles.title}>
+          {typeof title === 'string' ? (
+            <Text as="page" tone="accentStrong" role="heading">
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {typeof beside === 'string' ? (
+            <Text as="detail" tone="muted">
+              {beside}
+            </Text>
+          ) : (
+            beside
+          )}
+        </Row>
         {below}
       </Column>
       <Row gap="xs" style={styles.actions}>
@@ -34,16 +43,15 @@ export function PageHeader({ title, below, actions }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
   words: { alignItems: 'flex-start' },
+  title: { maxWidth: '100%', alignItems: 'baseline' },
   actions: { marginRight: -10 },
-}));
+});

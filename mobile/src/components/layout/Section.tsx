@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Column, Row } from './Stack';
@@ -9,15 +9,19 @@ interface Props {
   title: string;
   /** The section's one action, such as "더 보기". */
   action?: { label: string; onPress: () => void };
-  children: ReactNode;
+  /** Follows the title, as in "신청 2". */
+  count?: number | string;
+  /** For rows on hairlines, which need no gap between them. */
+  flush?: boolean;
+  children?: ReactNode;
 }
 
-export function Section({ title, action, children }: Props): ReactElement {
+export function Section({ title, action, count, flush, children }: Props): ReactElement {
   return (
-    <Column gap="sm">
+    <Column gap={flush ? undefined : 'sm'}>
       <Row>
         <Text as="title" role="heading" aria-level={2} fill>
-          {title}
+          {count === undefined ? title : `${title} ${count}`}
         </Text>
         {action && (
           <Touchable aria-label={`${title} ${action.label}`} onPress={() => action.onPress()} style={styles.action}>
@@ -32,7 +36,17 @@ export function Section({ title, action, children }: Props): ReactElement {
   );
 }
 
+/** The small heading over one day's rows in a list. */
+export function DayHeading({ label }: { label: string }): ReactElement {
+  return (
+    <Text as="kicker" tone="muted" role="heading" aria-level={2} style={styles.day}>
+      {label}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
+  day: { paddingTop: spacing.md },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

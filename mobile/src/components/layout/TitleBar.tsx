@@ -5,7 +5,7 @@ import { useStrings } from '@/i18n/strings';
 import { goBack } from '@/navigation/navigate';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
-import { IconButton } from '../IconButton';
+import { IconButton, OverPictureContext } from '../IconButton';
 import { Text } from '../Text';
 
 interface Props {
@@ -14,26 +14,30 @@ interface Props {
   modal?: boolean;
   onBack?: () => void;
   actions?: ReactNode;
+  /** Clear, with each button on a disc, for lying over a picture. */
+  overPicture?: boolean;
 }
 
 /** The header of a pushed screen or a form. */
-export function TitleBar({ title, modal, onBack = goBack, actions }: Props): ReactElement {
+export function TitleBar({ title, modal, onBack = goBack, actions, overPicture = false }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings(commonStrings);
   return (
-    <View style={styles.bar}>
-      <IconButton icon={modal ? 'close' : 'chevron-back'} label={t(modal ? 'close' : 'back')} onPress={onBack} />
-      <View style={styles.title}>
-        {typeof title === 'string' ? (
-          <Text as="heading" role="heading" numberOfLines={1}>
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
+    <OverPictureContext value={overPicture}>
+      <View style={[styles.bar, overPicture && styles.clear]}>
+        <IconButton icon={modal ? 'close' : 'chevron-back'} label={t(modal ? 'close' : 'back')} onPress={onBack} />
+        <View style={styles.title}>
+          {typeof title === 'string' ? (
+            <Text as="heading" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        <View style={styles.actions}>{actions}</View>
       </View>
-      <View style={styles.actions}>{actions}</View>
-    </View>
+    </OverPictureContext>
   );
 }
 
@@ -45,7 +49,9 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
+    backgroundColor: palette.page,
   },
+  clear: { borderColor: 'transparent', backgroundColor: 'transparent' },
   title: { flex: 1, minWidth: 0, flexDirection: 'row', justifyContent: 'center' },
   actions: { minWidth: TOUCH_TARGET, flexDirection: 'row', justifyContent: 'flex-end' },
 }));

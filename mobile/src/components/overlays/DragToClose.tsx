@@ -1,25 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
-const CLOSE_DISTANCE = 90;
-
-export interface DragToCloseProps {
-  /** The part that can be dragged. The rest is left free to scroll. */
-  handle: ReactElement;
-  onClose: () => void;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
+import { CLOSE_DISTANCE, type DragToCloseProps } from './dragging';
 
 export function DragToClose({ handle, onClose, style, children }: DragToCloseProps): ReactElement {
   const offset = useSharedValue(0);
   const follow = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const drag = Gesture.Pan()
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > CLOSE_DISTANCE ? scheduleOnRN(onClose) : offset.set(withTiming(0))));
+    .onEnd(({ translationY }) => {
+      // It slides back either way, since a sheet with typed text asks before it closes.
+      offset.set(withTiming(0));
+      if (translationY > CLOSE_DISTANCE) scheduleOnRN(onClose);
+    });
 
   return (
     <Animated.View style={[style, follow]}>

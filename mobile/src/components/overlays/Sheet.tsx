@@ -7,6 +7,7 @@ import { corner, READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { IconButton } from '../IconButton';
 import { AboveKeyboard } from '../layout/Keyboard';
+import { useIsWide } from '../layout/useIsWide';
 import { Text } from '../Text';
 import { DragToClose } from './DragToClose';
 
@@ -18,13 +19,15 @@ interface Props {
   children: ReactNode;
 }
 
-/** A panel that rises from the bottom. It is open for as long as it is rendered. */
+/** A panel that rises from the bottom, or a dialog in a wide window. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const t = useStrings(commonStrings);
+  const isWide = useIsWide();
   const handle = (
     <View collapsable={false} style={styles.handle}>
+      {!isWide && <View style={styles.grip} />}
       <Text as="heading" role="heading" fill>
         {title}
       </Text>
@@ -41,15 +44,22 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
       onRequestClose={onClose}
     >
       <AboveKeyboard>
-        <View style={[styles.scrim, { paddingTop: insets.top + spacing.block }]}>
+        <View style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + spacing.block }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <DragToClose
-            handle={handle}
-            onClose={onClose}
-            style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {children}
-          </DragToClose>
+          {isWide ? (
+            <View style={[styles.panel, styles.dialog, tall && styles.tall]}>
+              {handle}
+              {children}
+            </View>
+          ) : (
+            <DragToClose
+              handle={handle}
+              onClose={onClose}
+              style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              {children}
+            </DragToClose>
+          )}
         </View>
       </AboveKeyboard>
     </Modal>
@@ -67,6 +77,25 @@ const useStyles = themedStyles((palette) => ({
     borderTopLeftRadius: corner.large,
     borderTopRightRadius: corner.large,
     backgroundColor: palette.page,
+  },
+  centred: { justifyContent: 'center', paddingBottom: spacing.block },
+  dialog: {
+    maxWidth: 460,
+    maxHeight: 680,
+    paddingBottom: spacing.gutter,
+    borderRadius: corner.large,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  grip: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -23,
+    borderRadius: corner.round,
+    backgroundColor: palette.outline,
   },
   tall: { flex: 1 },
   handle: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, marginRight: -10 },

@@ -6,7 +6,7 @@ import { goBack } from '@/navigation/navigate';
 import { messageOf, NetworkError } from '@/services/api';
 import { isWithheld, queryClient } from '@/services/query-client';
 import { Blank } from './Blank';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 
 export interface Query<Data> extends Pick<UseQueryResult<Data>, 'error' | 'isPaused'> {
   data: Data | undefined;
@@ -27,13 +27,19 @@ function retry(query: Query<unknown>): void {
   );
 }
 
+interface WaitingProps {
+  query: Query<unknown>;
+  bare?: boolean;
+  skeleton?: SkeletonShape;
+}
+
 /** Why a query has nothing to show: it is loading, offline, failed or refused. */
-export function Waiting({ query, bare }: { query: Query<unknown>; bare?: boolean }): ReactElement {
+export function Waiting({ query, bare, skeleton }: WaitingProps): ReactElement {
   const t = useStrings(commonStrings);
   const { error, isPaused } = query;
   if (isWithheld(error))
     return <Blank icon="eye-off-outline" title={messageOf(error)} action={{ label: t('back'), onPress: goBack }} />;
-  if (!error && !isPaused) return <Skeleton bare={bare} />;
+  if (!error && !isPaused) return <Skeleton bare={bare} shape={skeleton} />;
   return (
     <Blank
       icon={!error || error instanceof NetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}
@@ -46,11 +52,13 @@ export function Waiting({ query, bare }: { query: Query<unknown>; bare?: boolean
 /** Renders a query's data, or why there is none. */
 export function Loaded<Data>({
   query,
+  skeleton,
   children,
 }: {
   query: Query<Data>;
+  skeleton?: SkeletonShape;
   children: (data: Data) => ReactNode;
 }): ReactNode {
   const data = shownData(query);
-  return data === undefined ? <Waiting query={query} /> : children(data);
+  return data === undefined ? <Waiting query={query} skeleton={skeleton} /> : children(data);
 }

@@ -7,7 +7,7 @@ import type { PagesQuery } from '@/lib/queries';
 import { spacing } from '@/theme/metrics';
 import { Button } from '../Button';
 import { shownData, Waiting } from './Loaded';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 import { VirtualList } from './VirtualList';
 
 export interface PagedListProps<Item> {
@@ -21,6 +21,8 @@ export interface PagedListProps<Item> {
   keep?: (item: Item) => boolean;
   /** Rows with hairlines sit flush; cards keep a gap. */
   flush?: boolean;
+  /** The shape of the rows, shown while they load. */
+  skeleton?: SkeletonShape;
 }
 
 /** Undefined until there is an answer to show. */
@@ -44,13 +46,14 @@ export function PagedList<Item extends { id: string }>({
   header,
   keep,
   flush,
+  skeleton,
 }: PagedListProps<Item>): ReactElement {
   const t = useStrings(commonStrings);
   const [isPulled, setPulled] = useState(false);
   const footer = query.isFetchNextPageError ? (
     <Button kind="quiet" label={t('retry')} onPress={() => void query.fetchNextPage()} />
   ) : query.isFetchingNextPage ? (
-    <Skeleton bare cards={1} />
+    <Skeleton bare cards={1} shape={skeleton} />
   ) : null;
 
   const items = itemsOf({ query, keep });
@@ -62,7 +65,7 @@ export function PagedList<Item extends { id: string }>({
         <View style={!flush && styles.spaced}>{renderItem(item, items?.[index - 1])}</View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={items ? empty : <Waiting bare query={query} />}
+      ListEmptyComponent={items ? empty : <Waiting bare query={query} skeleton={skeleton} />}
       ListFooterComponent={footer}
       contentContainerStyle={[styles.content, flush && styles.flush]}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { coverPngPath } from '@hanin/contract/drawings/covers';
 import { Id } from '@hanin/contract/route';
 import { wallClock } from '@hanin/contract/time';
 import { and, eq } from 'drizzle-orm';
@@ -20,7 +21,7 @@ const NOBODY = '00000000-0000-0000-0000-000000000000';
 export async function previewTags(ctx: Context, id: string): Promise<string | undefined> {
   if (!Id.safeParse(id).success) return undefined;
   const [meetup] = await ctx.db
-    .select({ title: meetups.title, regionId: meetups.regionId, startAt: meetups.startAt })
+    .select({ title: meetups.title, category: meetups.category, regionId: meetups.regionId, startAt: meetups.startAt })
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
     .where(and(eq(meetups.id, id), visibleTo(NOBODY, meetups.hidden)));
@@ -31,7 +32,7 @@ export async function previewTags(ctx: Context, id: string): Promise<string | un
     title: meetup.title,
     description: `${cityKo} · ${wallClock(meetup.startAt, timeZone).replace('T', ' ')}`,
     url: `${ctx.publicUrl}/meetups/${id}`,
-    image: `${ctx.publicUrl}/share.png`,
+    image: ctx.publicUrl + coverPngPath(meetup.category, id),
   };
   return (
     Object.entries(tags)
