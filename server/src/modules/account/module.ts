@@ -8,6 +8,7 @@ import type { RateRule } from '../../platform/rate-limit';
 import { confirmPassword } from '../auth/passwords';
 import { readMe } from '../members/queries';
 import { providersOf } from '../social/providers';
+import { registerAppleEvents } from './apple-events';
 import { closeAccount } from './closure';
 
 const DOWNLOAD_RATE: RateRule = { name: 'download', points: 10, seconds: 3600 };
@@ -38,4 +39,5 @@ export const accountModule: Module = {
       return DONE;
     }),
   ],
+  pages: registerAppleEvents,
 };

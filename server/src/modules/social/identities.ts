@@ -9,8 +9,9 @@ import { barIfBanned, isBarred } from '../auth/barring';
 import { digestOf } from '../auth/one-time-codes';
 import { startSignIn } from '../auth/sign-ins';
 import { enrol } from '../members/enrolment';
-import { logProviderFailure, revoke, type Identity } from './openid';
+import type { Identity } from './openid';
 import { socialCodes, socialIdentities } from './tables';
+import { dropUnlink, queueUnlink } from './unlinking';
 
 type Answer = z.input<typeof SignedIn>;
 
@@ -36,7 +37,7 @@ export function signInWithCode(ctx: Context, proof: SocialProof): Promise<Answer
     const code = found(row, socialErrors.social_expired);
     const [known] = await ctx.db
       .update(socialIdentities)
-      .set({ refreshToken: code.refreshToken })
+      .set({ refreshToken: code.refreshToken ?? undefined, signedInAt: ctx.clock.now() })
       .where(and(eq(socialIdentities.provider, code.provider), eq(socialIdentities.subject, code.subject)))
       .returning();
     if (!known) return refuseBarred(ctx, code).then(() => null);
@@ -53,10 +54,12 @@ export function signUpWithCode(ctx: Context, body: z.output<typeof SocialSignUp>
     const userId = await enrol(ctx, body, { email: null, passwordHash: null }, language);
     const [linked] = await ctx.db
       .insert(socialIdentities)
-      .values({ provider, subject, refreshToken, userId })
+      .values({ provider, subject, refreshToken, userId, signedInAt: ctx.clock.now() })
       .onConflictDoNothing()
       .returning();
     await refuseBarred(ctx, found(linked, socialErrors.social_expired));
+    // An unlink that still waits from this person's earlier account would now cut off the new one.
+    await dropUnlink(ctx, { provider, subject, refreshToken });
     return startSignIn(ctx, userId);
   });
 }
@@ -64,11 +67,7 @@ export function signUpWithCode(ctx: Context, body: z.output<typeof SocialSignUp>
 export async function eraseIdentities(ctx: Context, userId: string): Promise<void> {
   for (const identity of await ctx.db.delete(socialIdentities).where(eq(socialIdentities.userId, userId)).returning()) {
     await barIfBanned(ctx, userId, nameOf(identity));
-    const { provider, refreshToken } = identity;
-    if (!refreshToken) continue;
-    ctx.afterCommit(() => {
-      revoke(ctx, provider, refreshToken).catch((error: unknown) => logProviderFailure(ctx, provider, error));
-    });
+    await queueUnlink(ctx, identity);
   }
 }
 

@@ -3,10 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../platform/context';
 import { handle, type Module } from '../../platform/module';
 import { SIGN_IN_RATE, SIGN_UP_RATE } from '../auth/rates';
+import { dropAbandonedAttempts, finishAttempt, startAttempt } from './attempts';
 import { eraseIdentities, exportIdentities, signInWithCode, signUpWithCode } from './identities';
 import { callbackPath } from './openid';
-import { appSchemeOf, providersOf } from './providers';
-import { dropAbandonedVisits, finishVisit, startVisit } from './visits';
+import { appSchemeOf, kakaoAdminOf, providersOf } from './providers';
+import { sendDueUnlinks } from './unlinking';
 
 /** A provider sends the browser back with its answer in the query or, as Apple does, in a form. */
 function registerCallbacks(http: FastifyInstance, ctx: Context): void {
@@ -22,7 +23,7 @@ function registerCallbacks(http: FastifyInstance, ctx: Context): void {
       async handler({ body, ip, url }, reply) {
         await ctx.limiter.consume(SIGN_IN_RATE, ip);
         const answer = new URLSearchParams(typeof body === 'string' ? body : new URL(url, ctx.publicUrl).search);
-        return reply.header('cache-control', 'no-store').redirect(await finishVisit(ctx, provider, answer), 303);
+        return reply.header('cache-control', 'no-store').redirect(await finishAttempt(ctx, provider, answer), 303);
       },
     });
   }
@@ -33,9 +34,12 @@ export const socialModule: Module = {
   start(ctx) {
     providersOf(ctx);
     appSchemeOf(ctx);
+    kakaoAdminOf(ctx);
   },
   routes: [
-    handle(socialRoutes.start, async ({ ctx, body }) => ({ url: await startVisit(ctx, body) }), { rate: SIGN_IN_RATE }),
+    handle(socialRoutes.start, async ({ ctx, body }) => ({ url: await startAttempt(ctx, body) }), {
+      rate: SIGN_IN_RATE,
+    }),
     handle(socialRoutes.signIn, async ({ ctx, body }) => ({ signedIn: await signInWithCode(ctx, body) }), {
       rate: SIGN_IN_RATE,
     }),
@@ -46,7 +50,7 @@ export const socialModule: Module = {
   async pages(http, ctx) {
     await http.register(async (scope) => registerCallbacks(scope, ctx));
   },
-  sweeps: [dropAbandonedVisits],
+  sweeps: [dropAbandonedAttempts, sendDueUnlinks],
   erase: eraseIdentities,
   exportData: exportIdentities,
 };

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { socialErrors, type Provider } from '@hanin/contract/social';
 import { base64url, decodeJwt } from 'jose';
 import * as openid from 'openid-client';
@@ -5,7 +6,7 @@ import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { providersOf, type ProviderSettings } from './providers';
 
-const TIMEOUT_SECONDS = 10;
+export const TIMEOUT_SECONDS = 10;
 
 /** What ties the provider's answer to our request. */
 export interface Checks {
@@ -22,7 +23,10 @@ export interface Identity {
 
 export const callbackPath = (provider: Provider): string => `/api/social/${provider}/callback`;
 
-async function connect(ctx: Context, provider: Provider): Promise<ProviderSettings & { client: openid.Configuration }> {
+export async function connect(
+  ctx: Context,
+  provider: Provider,
+): Promise<ProviderSettings & { client: openid.Configuration }> {
   const settings = found(providersOf(ctx).get(provider), socialErrors.provider_unavailable);
   const issuer = new URL(settings.issuer);
   const client = await openid.discovery(issuer, settings.clientId, await settings.clientSecret(), undefined, {
@@ -34,7 +38,9 @@ async function connect(ctx: Context, provider: Provider): Promise<ProviderSettin
 
 export async function providerPage(ctx: Context, provider: Provider): Promise<{ url: string; checks: Checks }> {
   const { client, parameters } = await connect(ctx, provider);
-  const [state, nonce] = [openid.randomState(), openid.randomNonce()];
+  const state = openid.randomState();
+  // Naver drops a trailing `A` from the nonce. The library's base64 can end in one, and lower-case hex cannot.
+  const nonce = randomBytes(32).toString('hex');
   const pkceVerifier = client.serverMetadata().supportsPKCE() ? openid.randomPKCECodeVerifier() : null;
   const url = openid.buildAuthorizationUrl(client, {
     ...parameters,
@@ -84,9 +90,24 @@ export async function identify(
   return { provider, subject: found(tokens.claims()).sub, refreshToken };
 }
 
-export async function revoke(ctx: Context, provider: Provider, refreshToken: string): Promise<void> {
-  const { client } = await connect(ctx, provider);
-  await openid.tokenRevocation(client, refreshToken, { token_type_hint: 'refresh_token' });
+async function revocationClient(ctx: Context, provider: Provider): Promise<openid.Configuration> {
+  const { client, issuer, clientId, clientSecret, revocationPath } = await connect(ctx, provider);
+  if (!revocationPath) return client;
+  const endpoint = new URL(revocationPath, issuer);
+  const revoker = new openid.Configuration(
+    { issuer, revocation_endpoint: endpoint.href },
+    clientId,
+    await clientSecret(),
+  );
+  revoker.timeout = TIMEOUT_SECONDS;
+  if (endpoint.protocol === 'http:') openid.allowInsecureRequests(revoker);
+  return revoker;
+}
+
+export async function revokeToken(ctx: Context, provider: Provider, refreshToken: string): Promise<void> {
+  await openid.tokenRevocation(await revocationClient(ctx, provider), refreshToken, {
+    token_type_hint: 'refresh_token',
+  });
 }
 
 /** The library's errors carry the provider's whole answer, tokens included, so only their codes are logged. */

@@ -9,16 +9,26 @@ interface Traits {
   issuer: string;
   /** Added to the request for the provider's page. */
   parameters: Record<string, string>;
+  /** Its token endpoint wants `state` again. */
   repeatsState?: boolean;
   /** Its ID tokens may name the issuer without `https://`. */
   omitsScheme?: boolean;
+  /** It unlinks a person when their refresh token is revoked, so we keep that token. */
   revokesOnDeletion?: boolean;
+  /** Where it revokes tokens, if its discovery document does not say. */
+  revocationPath?: string;
 }
 
 /** Only the provider's id for the person is stored. Google alone wants a second scope beside `openid`. */
 const TRAITS: Record<Provider, Traits> = {
   kakao: { issuer: 'https://kauth.kakao.com', parameters: { scope: 'openid' } },
-  naver: { issuer: 'https://nid.naver.com', parameters: { scope: 'openid' }, repeatsState: true },
+  naver: {
+    issuer: 'https://nid.naver.com',
+    parameters: { scope: 'openid' },
+    repeatsState: true,
+    revokesOnDeletion: true,
+    revocationPath: '/oauth2.0/revoke',
+  },
   google: { issuer: 'https://accounts.google.com', parameters: { scope: 'openid email' }, omitsScheme: true },
   apple: {
     issuer: 'https://appleid.apple.com',
@@ -87,6 +97,21 @@ export const providersOf = perServer((ctx) => {
   }
   return configured;
 });
+
+/** How to call Kakao's admin API. A replaced issuer serves that API too, so that a trial never reaches Kakao itself. */
+export const kakaoAdminOf = perServer((ctx): { apiUrl: string; key: string } | null => {
+  const issuer = providersOf(ctx).get('kakao')?.issuer;
+  if (!issuer) return null;
+  const key = readOne(ctx.environment, 'KAKAO_ADMIN_KEY', z.string().optional());
+  if (key) return { key, apiUrl: new URL(issuer).origin === TRAITS.kakao.issuer ? 'https://kapi.kakao.com' : issuer };
+  ctx.log.warn('Set KAKAO_ADMIN_KEY. Kakao requires that deleted accounts are unlinked, and they wait for that key.');
+  return null;
+});
+
+/** Apple addresses a notification to the Services ID, or to the app that the Services ID is grouped under. */
+export const appleAudiencesOf = perServer((ctx) =>
+  ['APPLE_CLIENT_ID', 'APPLE_BUNDLE_ID'].flatMap((name) => readOne(ctx.environment, name, z.string().optional()) ?? []),
+);
 
 const Scheme = z
   .string()

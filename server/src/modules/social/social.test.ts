@@ -1,6 +1,6 @@
-import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@hanin/contract/account';
-import { socialRoutes, type Provider, type SocialProof } from '@hanin/contract/social';
+import { socialRoutes } from '@hanin/contract/social';
 import { HOUR } from '@hanin/contract/time';
 import { eq } from 'drizzle-orm';
 import { jwtVerify } from 'jose';
@@ -9,47 +9,17 @@ import { callerFor } from '../../api-client';
 import { grantRole } from '../../commands/grant';
 import { printResetLink } from '../../commands/reset-link';
 import { startMockProvider } from '../../testing/sign-in-provider';
+import { follow, socialSteps } from '../../testing/social';
 import { serverForFile } from '../../testing/suite';
-import { signUpFields, startTestServer } from '../../testing/test-server';
+import { startTestServer } from '../../testing/test-server';
 import { users } from '../members/tables';
-import { socialCodes, socialVisits } from './tables';
+import { socialCodes, socialAttempts } from './tables';
 
 const provider = await startMockProvider();
 afterAll(() => provider.mock.stop());
-const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-const server = await serverForFile({
-  environment: {
-    ...provider.settingsAs('KAKAO'),
-    ...provider.settingsAs('NAVER'),
-    ...provider.settingsAs('GOOGLE'),
-    ...provider.settingsAs('APPLE'),
-    APPLE_TEAM_ID: 'TEAM',
-    APPLE_KEY_ID: 'KEY',
-    APPLE_PRIVATE_KEY: appleKey.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString().replaceAll('\n', '\\n'),
-  },
-});
+const server = await serverForFile({ environment: provider.settingsAs('KAKAO', 'NAVER', 'GOOGLE', 'APPLE') });
 
-async function follow(url: string | URL, init?: RequestInit) {
-  return new URL((await fetch(url, { ...init, redirect: 'manual' })).headers.get('location')!);
-}
-
-/** As far as the provider's redirect back to our server. */
-async function visit(name: Provider = 'kakao', returnTo: 'web' | 'phone' = 'web') {
-  const verifier = randomUUID() + randomUUID();
-  const challenge = createHash('sha256').update(verifier).digest('hex');
-  const { url } = await server.call(socialRoutes.start, { body: { provider: name, returnTo, challenge } });
-  return { verifier, page: new URL(url), callback: await follow(url) };
-}
-
-async function proofFor(claims: { sub: string; email?: string; iss?: string }, name?: Provider): Promise<SocialProof> {
-  provider.vouchFor(claims);
-  const { verifier, callback } = await visit(name);
-  return { verifier, code: (await follow(callback)).searchParams.get('code')! };
-}
-
-const signUp = (proof: SocialProof, fields = {}) =>
-  server.call(socialRoutes.signUp, { body: { ...signUpFields(fields), ...proof } });
-const signIn = async (body: SocialProof) => (await server.call(socialRoutes.signIn, { body })).signedIn;
+const { openProviderPage, proofFor, signUp, signIn } = socialSteps(server, provider);
 const nextTokenRequest = () =>
   new Promise<Record<string, string>>((resolve) =>
     provider.mock.service.once('beforeResponse', (_response, request) => resolve(request.body)),
@@ -69,7 +39,7 @@ test('a half-configured provider stops the start with a clear message', async ()
   await expect(startTestServer({ environment: { KAKAO_CLIENT_ID: 'id' } })).rejects.toThrow('KAKAO_CLIENT_SECRET');
 });
 
-test('no account exists until the age check passes, and the next visit signs in', async () => {
+test('no account exists until the age check passes, and the next attempt signs in', async () => {
   const before = await server.ctx.db.$count(users);
   const proof = await proofFor({ sub: 'first' });
   expect(await signIn(proof)).toBeNull();
@@ -89,11 +59,11 @@ test('a code needs its verifier, works once and expires', async () => {
   expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
 
   const late = await proofFor({ sub: 'once' });
-  await visit();
+  await openProviderPage();
   server.setTime(server.ctx.clock.now().getTime() + HOUR);
   await expect(signIn(late)).rejects.toMatchObject({ code: 'social_expired' });
   await server.advance(0);
-  expect([await server.ctx.db.$count(socialCodes), await server.ctx.db.$count(socialVisits)]).toEqual([0, 0]);
+  expect([await server.ctx.db.$count(socialCodes), await server.ctx.db.$count(socialAttempts)]).toEqual([0, 0]);
 });
 
 test('two sign-ups at once for one identity make one account', async () => {
@@ -112,37 +82,49 @@ test('accounts are keyed on provider and subject, never on email', async () => {
 
 test('the browser returns only to our own app, with a code and nothing else', async () => {
   provider.vouchFor({ sub: 'returning' });
-  const [web, phone] = [await visit(), await visit('kakao', 'phone')];
+  const [web, phone] = [await openProviderPage(), await openProviderPage('kakao', 'phone')];
   expect(web.page.searchParams.get('code_challenge_method')).toBe('S256');
   expect((await follow(web.callback)).href).toMatch(new RegExp(`^${server.url}/social\\?code=[\\w-]{43}$`));
   expect((await follow(phone.callback)).href).toMatch(/^hanin:\/\/social\?code=[\w-]{43}$/);
-  await expect(visit('kakao', 'https://example.org' as never)).rejects.toMatchObject({ status: 422 });
+  await expect(openProviderPage('kakao', 'https://example.org' as never)).rejects.toMatchObject({ status: 422 });
 });
 
 test('a repeated, unknown, declined or mismatched answer gives no code', async () => {
-  const { callback } = await visit();
+  const { callback } = await openProviderPage();
   await follow(callback);
   expect((await follow(callback)).search).toBe('?error=failed');
   callback.searchParams.set('state', '\0');
   expect((await follow(callback)).search).toBe('?error=failed');
 
-  const declined = (await visit()).callback;
+  const declined = (await openProviderPage()).callback;
   declined.searchParams.set('error', 'access_denied');
   expect((await follow(declined)).search).toBe('?error=declined');
 
   for (const claim of ['nonce', 'aud', 'iss']) {
     provider.vouchFor({ sub: 'someone', [claim]: 'another' });
-    expect((await follow((await visit()).callback)).search).toBe('?error=failed');
+    expect((await follow((await openProviderPage()).callback)).search).toBe('?error=failed');
   }
   expect(server.logs.join()).not.toContain('eyJ');
+});
+
+test('Naver, which drops a trailing A from the nonce, signs everyone in', async () => {
+  const dropA = ({ payload }) => void (payload.nonce &&= payload.nonce.replace(/A$/, ''));
+  provider.mock.service.on('beforeTokenSigning', dropA);
+  onTestFinished(() => void provider.mock.service.off('beforeTokenSigning', dropA));
+  provider.vouchFor({ sub: 'naver-person' });
+  const { page, callback } = await openProviderPage('naver');
+  expect(page.searchParams.get('nonce')).toMatch(/^[0-9a-f]{64}$/);
+  const request = nextTokenRequest();
+  expect((await follow(callback)).searchParams.has('code')).toBe(true);
+  expect((await request).state).toBe(page.searchParams.get('state'));
 });
 
 test('Google alone may name itself without its scheme', async () => {
   const iss = new URL(provider.mock.issuer.url!).host;
   const { user } = await signUp(await proofFor({ sub: 'either' }, 'google'));
   expect((await signIn(await proofFor({ sub: 'either', iss }, 'google')))?.user.id).toBe(user.id);
-  expect((await proofFor({ sub: 'either', iss: 'example.org' }, 'google')).code).toBeNull();
-  expect((await proofFor({ sub: 'either', iss }, 'kakao')).code).toBeNull();
+  expect((await proofFor({ sub: 'either', iss: 'example.org' }, 'google')).code).toBe('');
+  expect((await proofFor({ sub: 'either', iss }, 'kakao')).code).toBe('');
 });
 
 test('the operator names a member who has no address by their nickname', async () => {
@@ -157,11 +139,11 @@ test('the operator names a member who has no address by their nickname', async (
 
 test('Apple answers by form post, takes a signed secret and is told of a deletion', async () => {
   provider.vouchFor({ sub: 'apple-person' });
-  const { verifier, page, callback } = await visit('apple');
+  const { verifier, page, callback } = await openProviderPage('apple');
   expect(page.searchParams.get('response_mode')).toBe('form_post');
   const request = nextTokenRequest();
   const landing = await follow(server.url + callback.pathname, { method: 'POST', body: callback.searchParams });
-  const secret = await jwtVerify((await request).client_secret, appleKey.publicKey, {
+  const secret = await jwtVerify((await request).client_secret, provider.appleClientKey, {
     currentDate: server.ctx.clock.now(),
   });
   expect(secret.payload).toMatchObject({ iss: 'TEAM', sub: 'APPLE-client', aud: 'https://appleid.apple.com' });
@@ -170,6 +152,7 @@ test('Apple answers by form post, takes a signed secret and is told of a deletio
   let revocations = 0;
   provider.mock.service.on('beforeRevoke', () => (revocations += 1));
   await callerFor(server.url, token)(accountRoutes.close, { body: {} });
+  await server.advance(0);
   await expect.poll(() => revocations).toBe(1);
   expect(await signIn(await proofFor({ sub: 'apple-person' }, 'apple'))).toBeNull();
 });

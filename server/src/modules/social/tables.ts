@@ -28,7 +28,7 @@ export const socialIdentities = pgTable(
 );
 
 /** Someone is at the provider's page. It is kept here because Apple's return by form post brings no cookie. */
-export const socialVisits = pgTable('social_visits', {
+export const socialAttempts = pgTable('social_visits', {
   state: text().primaryKey(),
   provider: text({ enum: PROVIDERS }).notNull(),
   returnTo: text({ enum: RETURN_TARGETS }).notNull(),

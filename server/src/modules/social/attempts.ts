@@ -8,49 +8,50 @@ import { Refusal } from '../../platform/refusal';
 import { newCode } from '../auth/one-time-codes';
 import { identify, logProviderFailure, providerPage } from './openid';
 import { appSchemeOf } from './providers';
-import { socialCodes, socialVisits } from './tables';
+import { socialCodes, socialAttempts } from './tables';
 
 /** For each of the two steps: the provider's page, and then our sign-up form. */
 const STEP_LIFETIME = 20 * MINUTE;
 const DECLINED = ['access_denied', 'user_cancelled_authorize'];
 
-export async function startVisit(ctx: Context, start: z.output<typeof SocialStart>): Promise<string> {
+export async function startAttempt(ctx: Context, start: z.output<typeof SocialStart>): Promise<string> {
   const { url, checks } = await providerPage(ctx, start.provider).catch((error: unknown) => {
     logProviderFailure(ctx, start.provider, error);
     throw new Refusal(socialErrors.provider_unavailable);
   });
-  await ctx.db.insert(socialVisits).values({ ...start, ...checks, expiresAt: later(ctx.clock.now(), STEP_LIFETIME) });
+  await ctx.db.insert(socialAttempts).values({ ...start, ...checks, expiresAt: later(ctx.clock.now(), STEP_LIFETIME) });
   return url;
 }
 
 /** Takes the provider's answer, once, and returns the address in our own app to which the browser goes next. */
-export async function finishVisit(ctx: Context, provider: Provider, answer: URLSearchParams): Promise<string> {
-  const [visit] = await ctx.db
-    .delete(socialVisits)
+export async function finishAttempt(ctx: Context, provider: Provider, answer: URLSearchParams): Promise<string> {
+  const [attempt] = await ctx.db
+    .delete(socialAttempts)
     .where(
       and(
-        eq(socialVisits.state, encodeURIComponent(answer.get('state') ?? '')),
-        eq(socialVisits.provider, provider),
-        gt(socialVisits.expiresAt, ctx.clock.now()),
+        eq(socialAttempts.state, encodeURIComponent(answer.get('state') ?? '')),
+        eq(socialAttempts.provider, provider),
+        gt(socialAttempts.expiresAt, ctx.clock.now()),
       ),
     )
     .returning();
-  const screen = (visit?.returnTo === 'phone' ? `${appSchemeOf(ctx)}://` : `${ctx.publicUrl}/`) + SOCIAL_RETURN_SCREEN;
-  if (!visit) return `${screen}?error=failed`;
+  const screen =
+    (attempt?.returnTo === 'phone' ? `${appSchemeOf(ctx)}://` : `${ctx.publicUrl}/`) + SOCIAL_RETURN_SCREEN;
+  if (!attempt) return `${screen}?error=failed`;
   if (DECLINED.includes(answer.get('error') ?? '')) return `${screen}?error=declined`;
 
-  const identity = await identify(ctx, provider, answer, visit).catch((error: unknown) =>
+  const identity = await identify(ctx, provider, answer, attempt).catch((error: unknown) =>
     logProviderFailure(ctx, provider, error),
   );
   if (!identity) return `${screen}?error=failed`;
   const { code, digest } = newCode();
   await ctx.db
     .insert(socialCodes)
-    .values({ ...identity, digest, challenge: visit.challenge, expiresAt: later(ctx.clock.now(), STEP_LIFETIME) });
+    .values({ ...identity, digest, challenge: attempt.challenge, expiresAt: later(ctx.clock.now(), STEP_LIFETIME) });
   return `${screen}?code=${code}`;
 }
 
-export async function dropAbandonedVisits(ctx: Context): Promise<void> {
-  await ctx.db.delete(socialVisits).where(lte(socialVisits.expiresAt, ctx.clock.now()));
+export async function dropAbandonedAttempts(ctx: Context): Promise<void> {
+  await ctx.db.delete(socialAttempts).where(lte(socialAttempts.expiresAt, ctx.clock.now()));
   await ctx.db.delete(socialCodes).where(lte(socialCodes.expiresAt, ctx.clock.now()));
 }
