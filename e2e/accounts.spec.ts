@@ -3,7 +3,7 @@ import { authRoutes } from '@hanin/contract/auth';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { memberRoutes } from '@hanin/contract/members';
 import type { Page } from '@playwright/test';
-import { startMailServer, type MailServer } from '../server/src/testing/mail-server';
+import { confirmEmail, startMailServer, type MailServer } from '../server/src/testing/mail-server';
 import { hostMeetup, joinMeetup, PLACE } from '../server/src/testing/meetups';
 import { TEST_PASSWORD } from '../server/src/testing/test-server';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
@@ -163,16 +163,18 @@ const withMail = test.extend<{ mail: MailServer }>({
 });
 
 withMail('a mailed link sets a new password, once', async ({ server, mail, open }) => {
-  const { email } = await server.member();
+  const member = await server.member();
+  const { email } = member;
+  await confirmEmail(mail, member);
   const page = await open(null, '/forgot-password');
   await field(page, '이메일').fill(email);
   await button(page, '링크 받기').click();
   await expect(text(page, '곧 링크가 도착해요')).toBeVisible();
   await snap(page, 'forgot-password');
-  await expect.poll(() => mail.inbox).toHaveLength(1);
+  const resetMail = await mail.nextTo(email);
 
   for (const outcome of [tab(page, '모임'), text(page, '만료되었거나 이미 쓴 링크예요')]) {
-    await page.goto(/http\S+/.exec(mail.inbox[0].text)![0]);
+    await page.goto(/http\S+/.exec(resetMail.text)![0]);
     await field(page, '새 비밀번호').fill('battery staple');
     await button(page, '저장').click();
     await expect(outcome).toBeVisible();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors';
-import { BirthDate, Email, NewPassword, Nickname, Password } from './identity';
+import { BirthDate, Email, EmailCode, NewPassword, Nickname, Password } from './identity';
 import { Me, Whereabouts } from './members';
 import { Done, route } from './route';
 import { DAY } from './time';
@@ -18,7 +18,12 @@ export const Enrolment = Whereabouts.extend({
 });
 export type Enrolment = z.output<typeof Enrolment>;
 
-export const SignUp = Enrolment.extend({ email: Email, password: NewPassword });
+export const SignUp = Enrolment.extend({
+  email: Email,
+  password: NewPassword,
+  /** From `POST /auth/claim-email`, when another account holds the address without having confirmed it. */
+  emailCode: EmailCode.optional(),
+});
 export const SignIn = z.object({ email: Email, password: Password });
 
 export const SignedIn = z.object({ token: z.string(), user: Me });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Localized } from './language';
 import { cleanText, foldText, text, withoutInvisible } from './text';
 import { isCalendarDate } from './time';
 import { problem } from './validation';
@@ -22,13 +23,58 @@ export const Nickname = z
     }),
   );
 
+/** Undoes what keyboards and address books add: width, case, spaces beside `@` and dots, and `Name <…>`. */
+function cleanEmail(typed: string): string {
+  const plain = withoutInvisible(typed).normalize('NFKC').toLowerCase().replaceAll('。', '.').trim();
+  const address = /^[^<>@]*<([^<>]*)>$/.exec(plain)?.[1] ?? plain;
+  return address
+    .replace(/^mailto:/, '')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([@.]) ?/g, '$1')
+    .replace(/[.,;]$/, '')
+    .trim();
+}
+
+/** Where the meant address is uncertain, the message names the cause and nothing is guessed. */
+function emailMistake(address: string): Localized {
+  if (/[\u1100-\u11ff가-힣]/.test(address)) {
+    return {
+      ko: '한글이 들어 있어요. 영문 자판으로 써 주세요.',
+      en: 'It has Hangul in it. Switch to the Latin keyboard.',
+    };
+  }
+  if (address.includes(',')) {
+    return {
+      ko: '쉼표(,)가 들어 있어요. 마침표(.)를 쓰려던 건 아닌가요?',
+      en: 'It has a comma in it. Did you mean a dot?',
+    };
+  }
+  if (address.includes(' '))
+    return { ko: '주소 중간에 띄어쓰기가 있어요.', en: 'There is a space inside the address.' };
+  return { ko: 'name@example.com 형식으로 써 주세요.', en: 'Write it like name@example.com.' };
+}
+
 export const Email = z
   .string()
-  .max(254)
-  .overwrite((value) => withoutInvisible(value).normalize('NFKC').trim().toLowerCase())
+  .max(254, { abort: true })
+  .overwrite(cleanEmail)
+  .superRefine((address, context) => {
+    if (!z.regexes.email.test(address)) context.addIssue({ code: 'custom', ...problem(emailMistake(address)) });
+  });
+
+export const EMAIL_CODE_DIGITS = 6;
+
+/** The code in a confirmation mail, however it is spaced. */
+export const EmailCode = z
+  .string()
+  .max(40)
+  .overwrite((value) => foldText(value).replaceAll('-', ''))
   .refine(
-    (value) => z.regexes.email.test(value),
-    problem({ ko: 'name@example.com 형식으로 써 주세요.', en: 'Write it like name@example.com.' }),
+    (value) => value.length === EMAIL_CODE_DIGITS && /^\d+$/.test(value),
+    problem(
+      { ko: '메일에 적힌 숫자 {digits}자리를 써 주세요.', en: 'Type the {digits} digits from the mail.' },
+      { digits: EMAIL_CODE_DIGITS },
+    ),
   );
 
 /** A password as typed at sign-in. Keyboards differ in how they compose Hangul. */

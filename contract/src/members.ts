@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors';
-import { Nickname } from './identity';
+import { Email, Nickname } from './identity';
 import { LANGUAGES } from './language';
 import { RegionId } from './regions';
 import { IdParams, route } from './route';
@@ -107,6 +107,11 @@ export const ProfileChanges = Whereabouts.extend({
 
 export const memberErrors = defineErrors({
   nickname_taken: { status: 409, ko: '이미 사용 중인 닉네임이에요.', en: 'That nickname is taken.' },
+  email_needs_password: {
+    status: 422,
+    ko: '이메일은 설정에서 비밀번호를 확인한 뒤에 바꿀 수 있어요. (PUT /me/email)',
+    en: 'An email is changed in Settings, with your password (PUT /me/email).',
+  },
   home_locked: {
     status: 422,
     ko: '사는 도시는 30일에 한 번만 바꿀 수 있어요. {days}일 뒤에 다시 바꿀 수 있어요.',
@@ -121,7 +126,8 @@ export const memberRoutes = {
     path: '/me',
     access: 'read',
     summary: 'Change your profile. While suspended, only the current region and language',
-    body: ProfileChanges,
+    // `email` is read only to refuse a different one, which would otherwise be dropped without a word.
+    body: ProfileChanges.extend({ email: Email.nullish() }),
     publicText: ['nickname', 'bio'],
     response: Me,
   }),

@@ -17,11 +17,6 @@ export const passwordErrors = defineErrors({
     ko: '소셜 로그인으로 가입한 계정에는 비밀번호가 없어요.',
     en: 'An account made with a social sign-in has no password.',
   },
-  mail_unavailable: {
-    status: 409,
-    ko: '지금은 메일을 보낼 수 없어요. 운영진에게 재설정 링크를 요청해 주세요.',
-    en: 'This community sends no mail. Please ask its staff for a reset link.',
-  },
   reset_expired: {
     status: 422,
     ko: '만료되었거나 이미 쓴 링크예요. 새 링크를 받아 주세요.',
@@ -42,7 +37,7 @@ export const passwordRoutes = {
     method: 'POST',
     path: '/passwords/forgot',
     access: 'public',
-    summary: 'Mail a reset link. The reply is the same whether or not the address has an account',
+    summary: 'Mail a reset link if the address is confirmed. The reply is the same for any address',
     body: ResetRequest,
     response: Done,
   }),

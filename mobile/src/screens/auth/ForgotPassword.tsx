@@ -1,4 +1,5 @@
-import { passwordErrors, passwordRoutes, ResetRequest } from '@hanin/contract/passwords';
+import { emailErrors } from '@hanin/contract/emails';
+import { passwordRoutes, ResetRequest } from '@hanin/contract/passwords';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -52,7 +53,7 @@ function RequestForm(): ReactElement {
 
 export function ForgotPassword(): ReactElement {
   const config = useServerConfig();
-  const noMail = passwordErrors.mail_unavailable[useLanguage()];
+  const noMail = emailErrors.mail_unavailable[useLanguage()];
   const support = { label: useStrings(policyStrings)('support'), onPress: () => openPolicy('support') };
   return (
     <Screen header={<TitleBar title={useStrings(authStrings)('resetPassword')} />}>

@@ -1,14 +1,16 @@
-import { authErrors, authRoutes } from '@hanin/contract/auth';
+import { authRoutes } from '@hanin/contract/auth';
+import { emailRoutes } from '@hanin/contract/emails';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
-import { Refusal } from '../../platform/refusal';
-import { enrol } from '../members/enrolment';
 import { users } from '../members/tables';
-import { barIfBanned, barringKey, isBarred } from './barring';
-import { hashPassword, signInWithPassword } from './passwords';
-import { GUESS_RATE, SIGN_IN_RATE, SIGN_UP_RATE } from './rates';
-import { endAllSignIns, endExpiredSignIns, endSignIns, renewSignIn, startSignIn } from './sign-ins';
+import { barIfBanned, barringKey } from './barring';
+import { changeAddress, confirmAddress, readEmailStatus, sendClaimCode, sendCodeAgain } from './email-addresses';
+import { dropExpiredCodes, forgetCode } from './email-codes';
+import { requirePassword, signInWithPassword } from './passwords';
+import { CLAIM_RATE, GUESS_RATE, SIGN_IN_RATE, SIGN_UP_RATE } from './rates';
+import { endAllSignIns, endExpiredSignIns, endSignIns, renewSignIn } from './sign-ins';
+import { signUpWithEmail } from './sign-up';
 import { signIns } from './tables';
 import { signingKey } from './tokens';
 
@@ -16,19 +18,9 @@ export const authModule: Module = {
   name: 'auth',
   start: async (ctx) => void (await Promise.all([signingKey(ctx), barringKey(ctx)])),
   routes: [
-    handle(
-      authRoutes.signUp,
-      async ({ ctx, body, language }) => {
-        const credentials = { email: body.email, passwordHash: await hashPassword(body.password) };
-        return ctx.transaction(async () => {
-          const userId = await enrol(ctx, body, credentials, language);
-          // Checked after the insert, which waits for a deletion that is freeing this address.
-          if (await isBarred(ctx, body.email)) throw new Refusal(authErrors.email_taken, { field: 'email' });
-          return startSignIn(ctx, userId);
-        });
-      },
-      { rate: SIGN_UP_RATE },
-    ),
+    handle(authRoutes.signUp, ({ ctx, body, language }) => signUpWithEmail(ctx, body, language), {
+      rate: SIGN_UP_RATE,
+    }),
     handle(
       authRoutes.signIn,
       async ({ ctx, body, request }) => {
@@ -46,10 +38,33 @@ export const authModule: Module = {
       await endAllSignIns(ctx, viewer.id);
       return DONE;
     }),
+    handle(emailRoutes.status, ({ ctx, viewer }) => readEmailStatus(ctx, viewer.id)),
+    handle(emailRoutes.change, async ({ ctx, viewer, body, language }) => {
+      await requirePassword(ctx, viewer.id, body.password);
+      await changeAddress(ctx, viewer, body.email, language);
+      return readEmailStatus(ctx, viewer.id);
+    }),
+    handle(emailRoutes.sendCode, async ({ ctx, viewer, language }) => {
+      await sendCodeAgain(ctx, viewer.id, language);
+      return readEmailStatus(ctx, viewer.id);
+    }),
+    handle(emailRoutes.confirm, async ({ ctx, viewer, body }) => {
+      await confirmAddress(ctx, viewer, body.code);
+      return readEmailStatus(ctx, viewer.id);
+    }),
+    handle(
+      emailRoutes.claim,
+      async ({ ctx, body, language }) => {
+        await sendClaimCode(ctx, body.email, language);
+        return DONE;
+      },
+      { rate: CLAIM_RATE },
+    ),
   ],
-  sweeps: [endExpiredSignIns],
+  sweeps: [endExpiredSignIns, dropExpiredCodes],
   async erase(ctx, userId) {
     const [user] = await ctx.db.select({ email: users.email }).from(users).where(eq(users.id, userId));
     if (user?.email) await barIfBanned(ctx, userId, user.email);
+    await forgetCode(ctx, userId);
   },
 };

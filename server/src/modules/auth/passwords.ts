@@ -1,6 +1,7 @@
 import { authErrors, type SignedIn } from '@hanin/contract/auth';
+import { passwordErrors } from '@hanin/contract/passwords';
 import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { eq, isNull, or } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { RateRule } from '../../platform/rate-limit';
@@ -10,25 +11,37 @@ import { lockMember } from '../members/whereabouts';
 import { startSignIn } from './sign-ins';
 
 const CONFIRM_RATE: RateRule = { name: 'confirm-password', points: 10, seconds: 600 };
+/** Bounds the hashing that one sign-in can cause. */
+const MOST_ACCOUNTS_TRIED = 10;
 
 export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-/** An unknown address costs a hash too, so that timing does not tell who has an account. */
+/** The account that holds the address is tried first, and then those that lost it to its true owner. */
+async function accountWith(
+  ctx: Context,
+  email: string,
+  password: string,
+): Promise<{ id: string; passwordHash: string | null }> {
+  const candidates = await ctx.db
+    .select({ id: users.id, passwordHash: users.passwordHash })
+    .from(users)
+    .where(or(eq(users.email, email), eq(users.formerEmail, email)))
+    .orderBy(isNull(users.email), users.createdAt)
+    .limit(MOST_ACCOUNTS_TRIED);
+  // An unknown address costs a hash too, so that timing does not tell who has an account.
+  if (candidates.length === 0) await hashPassword(password);
+  for (const user of candidates) if (user.passwordHash && (await verify(user.passwordHash, password))) return user;
+  throw new Refusal(authErrors.wrong_credentials);
+}
+
 export async function signInWithPassword(
   ctx: Context,
   email: string,
   password: string,
 ): Promise<z.input<typeof SignedIn>> {
-  const [user] = await ctx.db
-    .select({ id: users.id, passwordHash: users.passwordHash })
-    .from(users)
-    .where(eq(users.email, email));
-  if (!user?.passwordHash) await hashPassword(password);
-  if (!user?.passwordHash || !(await verify(user.passwordHash, password)))
-    throw new Refusal(authErrors.wrong_credentials);
-
+  const user = await accountWith(ctx, email, password);
   return ctx.transaction(async () => {
     // A new password or a deletion that came during the check wins. A later one waits here, and ends this sign-in.
     if ((await lockMember(ctx, user.id)).passwordHash !== user.passwordHash)
@@ -44,4 +57,9 @@ export async function confirmPassword(ctx: Context, userId: string, password: st
   await ctx.limiter.consume(CONFIRM_RATE, userId);
   if (password && (await verify(user.passwordHash, password))) return true;
   throw new Refusal(authErrors.wrong_password, { field: 'password' });
+}
+
+/** As `confirmPassword`, for what a social account cannot do. */
+export async function requirePassword(ctx: Context, userId: string, password: string): Promise<void> {
+  if (!(await confirmPassword(ctx, userId, password))) throw new Refusal(passwordErrors.no_password);
 }

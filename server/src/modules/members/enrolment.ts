@@ -14,6 +14,7 @@ import { recordWhereabouts } from './whereabouts';
 
 interface Credentials {
   email: string | null;
+  emailConfirmed?: boolean;
   passwordHash: string | null;
 }
 

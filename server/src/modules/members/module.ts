@@ -1,6 +1,7 @@
-import { memberRoutes } from '@hanin/contract/members';
+import { memberErrors, memberRoutes } from '@hanin/contract/members';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
+import { Refusal } from '../../platform/refusal';
 import { updateProfile } from './profile';
 import { readMe, readProfile } from './queries';
 import { whereabouts } from './tables';
@@ -9,8 +10,11 @@ export const membersModule: Module = {
   name: 'members',
   routes: [
     handle(memberRoutes.me, ({ ctx, viewer }) => readMe(ctx, viewer.id)),
-    handle(memberRoutes.update, async ({ ctx, viewer, body }) => {
-      await updateProfile(ctx, viewer, body);
+    handle(memberRoutes.update, async ({ ctx, viewer, body: { email, ...changes } }) => {
+      if (email !== undefined && email !== (await readMe(ctx, viewer.id)).email) {
+        throw new Refusal(memberErrors.email_needs_password, { field: 'email' });
+      }
+      await updateProfile(ctx, viewer, changes);
       return readMe(ctx, viewer.id);
     }),
     handle(memberRoutes.profile, ({ ctx, viewer, params }) => readProfile(ctx, viewer.id, params.id)),

@@ -1,10 +1,9 @@
-import { passwordErrors, passwordRoutes } from '@hanin/contract/passwords';
+import { passwordRoutes } from '@hanin/contract/passwords';
 import { DONE } from '@hanin/contract/route';
 import { mailerOf } from '../../platform/mail';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
-import { Refusal } from '../../platform/refusal';
-import { confirmPassword } from '../auth/passwords';
+import { requirePassword } from '../auth/passwords';
 import { mailResetLink } from './reset-mail';
 import { changePassword, dropExpiredResets, forgetResets, resetPassword } from './resets';
 
@@ -15,7 +14,7 @@ export const passwordsModule: Module = {
   start: (ctx) => void mailerOf(ctx),
   routes: [
     handle(passwordRoutes.change, async ({ ctx, viewer, body }) => {
-      if (!(await confirmPassword(ctx, viewer.id, body.password))) throw new Refusal(passwordErrors.no_password);
+      await requirePassword(ctx, viewer.id, body.password);
       return changePassword(ctx, viewer, body.newPassword);
     }),
     handle(

@@ -4,9 +4,10 @@ import { passwordRoutes, RESET_LIFETIME } from '@hanin/contract/passwords';
 import { afterAll, describe, expect, test } from 'vitest';
 import { callerFor } from '../../api-client';
 import { printResetLink } from '../../commands/reset-link';
-import { startMailServer } from '../../testing/mail-server';
+import { confirmEmail, startMailServer } from '../../testing/mail-server';
 import { serverForFile } from '../../testing/suite';
 import { TEST_PASSWORD } from '../../testing/test-server';
+import { users } from '../members/tables';
 
 const mail = await startMailServer();
 afterAll(() => mail.close());
@@ -37,12 +38,15 @@ test('a change needs the old password, and ends every token, socket and reset li
 
 test('a mailed link works once, and the reply is the same for an unknown address', async () => {
   const member = await server.member();
+  await confirmEmail(mail, member);
   const ask = (email: string) => server.call(passwordRoutes.forgot, { body: { email } });
   expect(await ask('nobody@example.com')).toEqual(await ask(` ${member.email.toUpperCase()} `));
-  await expect.poll(() => mail.inbox).toMatchObject([{ to: [member.email], subject: '비밀번호 재설정 링크예요' }]);
+  const { subject, text } = await mail.nextTo(member.email);
+  expect(subject).toBe('비밀번호 재설정 링크예요');
+  expect(mail.inbox.flatMap(({ to }) => to)).not.toContain('nobody@example.com');
 
-  const token = tokenIn(mail.inbox[0]!.text);
-  expect(mail.inbox[0]!.text).toContain(`${server.url}/reset-password#`);
+  const token = tokenIn(text);
+  expect(text).toContain(`${server.url}/reset-password#`);
   const tries = await Promise.allSettled([reset(token), reset(token)]);
   expect(tries.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   await expect(member.call(memberRoutes.me)).rejects.toMatchObject({ status: 401 });
@@ -70,8 +74,10 @@ describe('with a mail server that offers no TLS', async () => {
 
   test('nothing is sent, and neither the reply nor the log gives the member away', async () => {
     const { email } = await strict.member();
+    await strict.ctx.db.update(users).set({ emailConfirmed: true });
     expect(await strict.call(passwordRoutes.forgot, { body: { email } })).toEqual({ ok: true });
-    await expect.poll(() => strict.logs.join()).toContain('reset mail not sent');
+    // One failure for the confirmation code, and one for the link.
+    await expect.poll(() => strict.logs.filter((line) => line.includes('mail not sent'))).toHaveLength(2);
     expect(strict.logs.join()).not.toContain(email);
     expect(mail.inbox.flatMap(({ to }) => to)).not.toContain(email);
   });

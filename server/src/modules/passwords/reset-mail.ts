@@ -1,10 +1,13 @@
+import { emailErrors } from '@hanin/contract/emails';
 import { say, type Language, type Localized } from '@hanin/contract/language';
-import { passwordErrors, RESET_LIFETIME } from '@hanin/contract/passwords';
+import { RESET_LIFETIME } from '@hanin/contract/passwords';
 import { MINUTE } from '@hanin/contract/time';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { mailerOf } from '../../platform/mail';
 import type { RateRule } from '../../platform/rate-limit';
-import { found } from '../../platform/refusal';
+import { Refusal } from '../../platform/refusal';
+import { users } from '../members/tables';
 import { createResetLink } from './resets';
 
 /** Counted for every address, known or not, so that a refusal tells nothing either. */
@@ -16,18 +19,21 @@ const BODY: Localized = {
   en: 'Choose a new password at this link. It works once, for {minutes} minutes.\n\n{link}\n\nIf you did not ask for it, you can ignore this mail.',
 };
 
+/** An unconfirmed address may be a stranger's, so it gets nothing. */
+async function mailIfConfirmed(ctx: Context, email: string, language: Language): Promise<void> {
+  const [user] = await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.email, email), eq(users.emailConfirmed, true)));
+  if (!user) return;
+  const link = await createResetLink(ctx, user.id, email);
+  const text = say(BODY, language, { link, minutes: RESET_LIFETIME / MINUTE });
+  await mailerOf(ctx)?.({ to: email, subject: SUBJECT[language], text });
+}
+
 /** Returns before the address is looked up, so that not even the reply's timing tells who has an account. */
 export async function mailResetLink(ctx: Context, email: string, language: Language): Promise<void> {
-  const send = found(mailerOf(ctx), passwordErrors.mail_unavailable);
+  if (!mailerOf(ctx)) throw new Refusal(emailErrors.mail_unavailable);
   await ctx.limiter.consume(MAILBOX_RATE, email);
-  createResetLink(ctx, email)
-    .then((link) => {
-      if (!link) return undefined;
-      const text = say(BODY, language, { link, minutes: RESET_LIFETIME / MINUTE });
-      return send({ to: email, subject: SUBJECT[language], text });
-    })
-    // A mail server's own words can quote the address.
-    .catch(({ code, responseCode }: { code?: string; responseCode?: number }) =>
-      ctx.log.warn({ code, responseCode }, 'reset mail not sent'),
-    );
+  mailIfConfirmed(ctx, email, language).catch((error: unknown) => ctx.log.warn({ error }, 'reset link not made'));
 }

@@ -5,7 +5,8 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/refusal';
+import { found, Refusal } from '../../platform/refusal';
+import { forgetCode } from '../auth/email-codes';
 import { digestOf, newCode } from '../auth/one-time-codes';
 import { hashPassword } from '../auth/passwords';
 import { endAllSignIns, requireSignIn, startSignIn } from '../auth/sign-ins';
@@ -15,14 +16,12 @@ import { passwordResets } from './tables';
 
 type Answer = z.input<typeof SignedIn>;
 
-/** Null if no member has the address. The token is in the fragment, which reaches no proxy's log. */
-export async function createResetLink(ctx: Context, email: string): Promise<string | null> {
-  const [user] = await ctx.db.select({ id: users.id }).from(users).where(eq(users.email, email));
-  if (!user) return null;
+/** The token is in the link's fragment, which reaches no proxy's log. */
+export async function createResetLink(ctx: Context, userId: string, sentTo?: string): Promise<string> {
   const { code, digest } = newCode();
   await ctx.db
     .insert(passwordResets)
-    .values({ digest, userId: user.id, expiresAt: later(ctx.clock.now(), RESET_LIFETIME) });
+    .values({ digest, userId, sentTo, expiresAt: later(ctx.clock.now(), RESET_LIFETIME) });
   return `${ctx.publicUrl}/reset-password#${code}`;
 }
 
@@ -30,7 +29,7 @@ export async function forgetResets(ctx: Context, userId: string): Promise<void> 
   await ctx.db.delete(passwordResets).where(eq(passwordResets.userId, userId));
 }
 
-/** Whoever held the old password, a token or a reset link is shut out. */
+/** Whoever held the old password, a token or a reset link is shut out, and a change of address that they began ends. */
 function replaceHash(ctx: Context, userId: string, passwordHash: string): Promise<Answer> {
   return ctx.transaction(async () => {
     const [user] = await ctx.db
@@ -39,6 +38,7 @@ function replaceHash(ctx: Context, userId: string, passwordHash: string): Promis
       .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')))
       .returning({ id: users.id });
     await forgetResets(ctx, found(user).id);
+    await forgetCode(ctx, userId);
     await endAllSignIns(ctx, userId);
     return startSignIn(ctx, userId);
   });
@@ -60,7 +60,13 @@ export async function resetPassword(ctx: Context, token: string, password: strin
     .delete(passwordResets)
     .where(and(eq(passwordResets.digest, digestOf(token)), gt(passwordResets.expiresAt, ctx.clock.now())))
     .returning();
-  return replaceHash(ctx, found(reset, passwordErrors.reset_expired).userId, passwordHash);
+  if (!reset) throw new Refusal(passwordErrors.reset_expired);
+  return ctx.transaction(async () => {
+    const { email } = await lockMember(ctx, reset.userId);
+    // A link in a mailbox that the member has since moved away from no longer opens the account.
+    if (reset.sentTo && reset.sentTo !== email) throw new Refusal(passwordErrors.reset_expired);
+    return replaceHash(ctx, reset.userId, passwordHash);
+  });
 }
 
 export async function dropExpiredResets(ctx: Context): Promise<void> {

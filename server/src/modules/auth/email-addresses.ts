@@ -1,0 +1,107 @@
+import { authErrors } from '@hanin/contract/auth';
+import { emailErrors, type EmailStatus } from '@hanin/contract/emails';
+import type { Language } from '@hanin/contract/language';
+import { and, eq, ne, not, sql } from 'drizzle-orm';
+import type { Viewer } from '../../platform/access';
+import type { Context } from '../../platform/context';
+import { violates } from '../../platform/database/failures';
+import { mailerOf } from '../../platform/mail';
+import { Refusal } from '../../platform/refusal';
+import { announceMemberChange } from '../members/account-state';
+import { users } from '../members/tables';
+import { isBarred } from './barring';
+import { addressAwaitingCode, checkCode, forgetCode, sendCode } from './email-codes';
+import { requireSignIn } from './sign-ins';
+
+/** A suspended or banned account keeps its address, or its member could use it to start afresh. */
+const canLoseAddress = sql`(not ${users.emailConfirmed} and ${users.accountState} = 'active')`;
+
+const addressTaken = (): Refusal => new Refusal(authErrors.email_taken, { field: 'email' });
+
+/** The address of a banned member who deleted their account is refused like any that is taken. */
+export async function refuseBarredAddress(ctx: Context, email: string): Promise<void> {
+  if (await isBarred(ctx, email)) throw addressTaken();
+}
+
+/** Refuses an address that not even its mailbox's owner could take, before a code is sent in vain. */
+async function requireClaimable(ctx: Context, email: string): Promise<void> {
+  if ((await ctx.db.$count(users, and(eq(users.email, email), not(canLoseAddress)))) > 0) throw addressTaken();
+  await refuseBarredAddress(ctx, email);
+}
+
+/** Frees an address for someone who has proved that it is theirs, if its present account never confirmed it. */
+export async function releaseAddress(ctx: Context, email: string, claimantId?: string): Promise<void> {
+  const released = await ctx.db
+    .update(users)
+    .set({ email: null, formerEmail: email })
+    .where(and(eq(users.email, email), canLoseAddress, claimantId ? ne(users.id, claimantId) : undefined))
+    .returning({ id: users.id });
+  for (const { id } of released) {
+    if ((await addressAwaitingCode(ctx, id)) === email) await forgetCode(ctx, id);
+    announceMemberChange(ctx, id);
+  }
+}
+
+function storeAddress(
+  ctx: Context,
+  viewer: Viewer,
+  email: string,
+  { confirmed }: { confirmed: boolean },
+): Promise<void> {
+  return ctx.transaction(async () => {
+    if (confirmed) await releaseAddress(ctx, email, viewer.id);
+    await ctx.db
+      .update(users)
+      .set({ email, emailConfirmed: confirmed, formerEmail: null })
+      .where(eq(users.id, viewer.id))
+      .catch((error: unknown) => {
+        throw violates(error, 'users_email') ? addressTaken() : error;
+      });
+    // A password reset or a deletion that got to the member's row first has ended this sign-in, and wins.
+    await requireSignIn(ctx, viewer.signInId);
+    await refuseBarredAddress(ctx, email);
+    await forgetCode(ctx, viewer.id);
+    announceMemberChange(ctx, viewer.id);
+  });
+}
+
+export async function readEmailStatus(ctx: Context, userId: string): Promise<EmailStatus> {
+  const [user] = await ctx.db
+    .select({ email: users.email, confirmed: users.emailConfirmed })
+    .from(users)
+    .where(eq(users.id, userId));
+  return { email: null, confirmed: false, ...user, codeSentTo: await addressAwaitingCode(ctx, userId) };
+}
+
+/**
+ * With mail, the present address stays until the new one is confirmed, so that a typo loses nothing.
+ * Naming the present address calls off a change that is waiting.
+ */
+export async function changeAddress(ctx: Context, viewer: Viewer, email: string, language: Language): Promise<void> {
+  const present = await readEmailStatus(ctx, viewer.id);
+  if (email === present.email) {
+    if (present.codeSentTo !== email) await forgetCode(ctx, viewer.id);
+  } else if (mailerOf(ctx)) {
+    await requireClaimable(ctx, email);
+    await sendCode(ctx, { requester: viewer.id, email, language });
+  } else {
+    await storeAddress(ctx, viewer, email, { confirmed: false });
+  }
+}
+
+export async function sendCodeAgain(ctx: Context, userId: string, language: Language): Promise<void> {
+  const status = await readEmailStatus(ctx, userId);
+  const email = status.codeSentTo ?? (status.confirmed ? null : status.email);
+  if (!email) throw new Refusal(emailErrors.nothing_to_confirm);
+  await sendCode(ctx, { requester: userId, email, language });
+}
+
+export async function confirmAddress(ctx: Context, viewer: Viewer, code: string): Promise<void> {
+  await storeAddress(ctx, viewer, await checkCode(ctx, viewer.id, code, 'code'), { confirmed: true });
+}
+
+/** For someone who wants to sign up, and finds their address on another's account. */
+export async function sendClaimCode(ctx: Context, email: string, language: Language): Promise<void> {
+  await requireClaimable(ctx, email);
+  await sendCode(ctx, { requester: email, email, language });
+}
