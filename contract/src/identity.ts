@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Localized } from './language';
-import { cleanText, foldText, text, withoutInvisible } from './text';
-import { isCalendarDate } from './time';
+import { foldText, text, withoutInvisible } from './text';
+import { LocalDate } from './time';
 import { problem } from './validation';
 
 export const ADULT_AGE = 18;
@@ -85,23 +85,7 @@ export const NewPassword = Password.refine(
   problem({ ko: '{min}자 이상으로 만들어 주세요.', en: 'Use at least {min} characters.' }, PASSWORD_LIMIT),
 );
 
-const YEAR_FIRST = /^(\d{4})(?:(\d\d)(\d\d)|\s*[-./년 ]\s*(\d\d?)\s*[-./월 ]\s*(\d\d?)\s*[.일]?)$/;
-
-/** Reads 19650301, 1965.3.1, 1965-03-01 and 1965년 3월 1일 alike. Other orders are ambiguous. */
-export const BirthDate = z
-  .string()
-  .max(40)
-  .overwrite((value) => {
-    const [, year, ...rest] = YEAR_FIRST.exec(cleanText(value).normalize('NFKC')) ?? [];
-    return year ? [year, ...rest.filter(Boolean).map((part) => part.padStart(2, '0'))].join('-') : value;
-  })
-  .refine(
-    isCalendarDate,
-    problem({
-      ko: '네 자리 연도, 월, 일 순서로 실제 날짜를 써 주세요. 예: 19950301',
-      en: 'Write a real date as four-digit year, month, day, like 19950301.',
-    }),
-  );
+export const BirthDate = LocalDate;
 
 /** Both arguments are `YYYY-MM-DD`. Someone born on 29 February comes of age on 1 March. */
 export function isAdult(birthDate: string, today: string): boolean {

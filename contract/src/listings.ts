@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { defineErrors } from './errors';
 import { PhotoUrl } from './media';
 import { MemberCard } from './members';
+import { MAX_PRICE_LENGTH } from './prices';
 import { RegionId } from './regions';
 import { Done, Id, IdParams, pageOf, paging, retryId, route } from './route';
 import { text } from './text';
@@ -25,7 +26,7 @@ export const LISTING_LIMITS = {
 const Terms = z.object({
   payText: text(LISTING_LIMITS.payText).nullish(),
   /** A number, or the text that was typed; see `readPrice`. */
-  price: z.union([z.number(), z.string().max(40)]).nullish(),
+  price: z.union([z.number(), z.string().max(MAX_PRICE_LENGTH)]).nullish(),
   /** ISO 4217. The region's unless given. */
   currency: z.string().length(3).toUpperCase().nullish(),
   dealType: z.enum(DEAL_TYPES).nullish(),
@@ -70,11 +71,8 @@ export type Listing = z.output<typeof Listing>;
 
 export const listingErrors = defineErrors({
   price_required: { status: 422, ko: '가격을 적어 주세요.', en: 'Please give a price.' },
-  price_unreadable: {
-    status: 422,
-    ko: '이 통화의 금액으로 읽을 수 없어요. 1,200처럼 숫자로 적어 주세요.',
-    en: 'That is not an amount in this currency. Write a number such as 1,200.',
-  },
+  price_unreadable: { status: 422, ko: '{reason}', en: '{reason}' },
+  currency_mismatch: { status: 422, ko: '{reason}', en: '{reason}' },
   unknown_currency: { status: 422, ko: '알 수 없는 통화예요.', en: 'That is not a currency we know.' },
   deal_type_required: { status: 422, ko: '임대인지 매매인지 골라 주세요.', en: 'Choose rent or sale.' },
 });

@@ -15,11 +15,11 @@ test.each([
   ['INR', '12,34,567', '₹1,234,567.00'],
   ['USD', '0', '$0.00'],
 ])('%s %s reads as %s', (currency, typed, shown) => {
-  expect(formatPrice(readPrice(typed, currency), currency)).toBe(shown);
+  expect(formatPrice(readPrice(typed, currency).amount, currency)).toBe(shown);
 });
 
 test('a dinar has three decimals', () => {
-  expect([readPrice('1.200', 'KWD'), readPrice('1,200', 'KWD')]).toEqual([1.2, 1200]);
+  expect([readPrice('1.200', 'KWD').amount, readPrice('1,200', 'KWD').amount]).toEqual([1.2, 1200]);
 });
 
 test.each([
@@ -34,7 +34,7 @@ test.each([
   ['KRW', '1,000,000,000,000'],
   ['USD', 0.1 + 0.2],
 ])('%s %s is refused, never rounded or guessed', (currency, typed) => {
-  expect(readPrice(typed, currency)).toBeNull();
+  expect(readPrice(typed, currency).amount).toBeNull();
 });
 
 test('any amount reads back exactly, in the way that each country writes it', () => {
@@ -49,9 +49,106 @@ test('any amount reads back exactly, in the way that each country writes it', ()
         const amount = Number(`${minor}e-${decimals}`);
         const written = amount.toLocaleString(locale, { minimumFractionDigits: decimals });
         for (const typed of [written, String(amount), formatPrice(amount, currency)])
-          expect(readPrice(typed, currency)).toBe(amount);
+          expect(readPrice(typed, currency).amount).toBe(amount);
       },
     ),
     { seed: 7, numRuns: 2000 },
+  );
+});
+
+test.each([
+  ['KRW', '3만5천', 35_000],
+  ['KRW', '만원', 10_000],
+  ['KRW', '3억 5천만', 350_000_000],
+  ['KRW', '1억 2,500만 원', 125_000_000],
+  ['KRW', '오만원', 50_000],
+  ['KRW', '십이만 삼천 오백 원', 123_500],
+  ['KRW', '만오천원'.normalize('NFD'), 15_000],
+  ['KRW', '3만 500', 30_500],
+  ['KRW', '1.125억', 112_500_000],
+  ['KRW', '\\5,000', 5000],
+  ['EUR', '무료 나눔', 0],
+  ['EUR', 'Free', 0],
+  ['EUR', '12,- €', 12],
+  ['THB', '500바트', 500],
+  ['THB', '500 บาท', 500],
+  ['JPY', '3万5千円', 35_000],
+  ['VND', '500k', 500_000],
+  ['VND', '500.000đ', 500_000],
+  ['CAD', '100불', 100],
+  ['AUD', '$100', 100],
+  ['MXN', '$100', 100],
+  ['TWD', '5만 대만 달러', 50_000],
+  ['USD', 'US $ 100', 100],
+  ['USD', '$.50', 0.5],
+  ['INR', 'Rs. 500', 500],
+  ['DKK', '500 kr.', 500],
+  ['EGP', '500파운드', 500],
+  ['PLN', '1 200 ZŁ', 1200],
+])('%s %s is %d', (currency, typed, amount) => {
+  expect(readPrice(typed, currency)).toEqual({ amount });
+});
+
+test.each([
+  ['EUR', '5만원', ['KRW']],
+  ['EUR', '₩50,000', ['KRW']],
+  ['EUR', '￦５００', ['KRW']],
+  ['CAD', 'US$100', ['USD']],
+  ['USD', '호주 달러 100', ['AUD']],
+  ['KRW', '12.50 euros', ['EUR']],
+  ['EUR', '¥500', ['JPY', 'CNY']],
+  ['EUR', '$100', ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'TWD']],
+])('with %s chosen, %s names %j', (currency, typed, namedCurrencies) => {
+  expect(readPrice(typed, currency)).toMatchObject({ amount: null, namedCurrencies });
+});
+
+test.each([
+  ['1억 5천', 'two different amounts'],
+  ['3만5', 'two different amounts'],
+  ['10 20', 'one amount'],
+  ['3만~5만', 'one amount'],
+  ['1000/50', 'one amount'],
+  ['-€5', 'below zero'],
+  ['$5 유로', 'two currencies'],
+  ['12.3456', 'at most 2 decimals'],
+  ['99999억', 'too large'],
+  ['이삼만', 'not an amount'],
+  ['3만 5만', 'not an amount'],
+  ['5 비트코인', 'not an amount'],
+  ['50¢', 'not an amount'],
+])('the refusal of %s says "%s"', (typed, cause) => {
+  expect(readPrice(typed, 'EUR')).toMatchObject({ reason: { en: expect.stringContaining(cause) } });
+});
+
+const anyCurrency = fc.constantFrom(...Intl.supportedValuesOf('currency'));
+
+test('any amount that we display reads back as itself', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 999_999_999_999 }), anyCurrency, (minor, currency) => {
+      const amount = Number(`${minor}e-${decimalsOf(currency)}`);
+      for (const shown of [formatPrice(amount, currency), String(amount)])
+        expect(readPrice(shown, currency)).toEqual({ amount });
+    }),
+    { seed: 7, numRuns: 3000 },
+  );
+});
+
+test('text with the mark of another currency is never read in this one', () => {
+  const display = fc.constantFrom('symbol', 'code', 'name');
+  const chosen = fc.constantFrom('EUR', 'THB', 'VND', 'PLN', 'BRL', 'MYR');
+  fc.assert(
+    fc.property(
+      fc.nat(),
+      anyCurrency,
+      chosen,
+      display,
+      fc.constantFrom('ko', 'en', 'de', 'ja', 'th'),
+      (amount, currency, ours, currencyDisplay, locale) => {
+        fc.pre(currency !== ours);
+        const typed = amount.toLocaleString(locale, { style: 'currency', currency, currencyDisplay });
+        expect(readPrice(typed, ours).amount).toBeNull();
+      },
+    ),
+    { seed: 7, numRuns: 3000 },
   );
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { readDate, readDateTime, type DateReading } from './typed-dates';
 import { problem } from './validation';
 
 export const MINUTE = 60_000;
@@ -11,22 +12,30 @@ export const Instant = z
   .transform((date) => date.toISOString())
   .pipe(z.string().meta({ format: 'date-time' }));
 
+/** Whether the text is a real date in exactly the form `2027-07-10`. */
 export function isCalendarDate(value: string): boolean {
-  return /^(19|2\d)\d\d-/.test(value) && z.regexes.date.test(value);
+  return readDate(value) === value;
 }
 
-const NO_SUCH_DATE = problem({ ko: '달력에 없는 날짜나 시간이에요.', en: 'That is not a real date or time.' });
+/** A string that is rewritten in its standard form, or refused with the reason why it could not be read. */
+function typed(read: (text: string) => DateReading): z.ZodString {
+  return z
+    .string()
+    .overwrite((text) => {
+      const reading = read(text);
+      return typeof reading === 'string' ? reading : text;
+    })
+    .superRefine((text, context) => {
+      const reading = read(text);
+      if (typeof reading !== 'string') context.addIssue({ code: 'custom', ...problem(reading) });
+    });
+}
 
-/** `2027-07-10` */
-export const LocalDate = z.string().refine(isCalendarDate, NO_SUCH_DATE);
+/** `2027-07-10`, from any spelling that can mean only that day. */
+export const LocalDate = typed(readDate);
 
 /** `2027-07-10T19:00`, on the wall clock of a region. */
-export const LocalDateTime = z
-  .string()
-  .refine(
-    (value) => isCalendarDate(value.slice(0, 10)) && /^T([01]\d|2[0-3]):[0-5]\d$/.test(value.slice(10)),
-    NO_SUCH_DATE,
-  );
+export const LocalDateTime = typed(readDateTime);
 
 /** Zones of our regions that an older phone may not know, each with an older name that keeps the same time. */
 const EQUIVALENT_ZONES: Readonly<Record<string, string>> = {

@@ -19,10 +19,14 @@ export const listingStrings = defineStrings({
   ],
 });
 
-/** "임대 €1,200.00", a price, or a job's pay. Empty for a job that names none. */
-export function useTermsLine({ board, price, currency, payText, dealType }: Listing): string {
+type ShownTerms = Pick<Listing, 'board' | 'price' | 'currency' | 'payText' | 'dealType'>;
+
+/** Gives a function that words a price or a job's pay, such as "임대 €1,200.00". A job with no pay gives no words. */
+export function useTermsWording(): (terms: ShownTerms) => string {
   const t = useStrings(listingStrings);
-  if (price === null || currency === null) return payText ?? '';
-  if (price === 0 && board === 'secondhand') return t('free');
-  return [dealType && t(dealType), formatPrice(price, currency)].filter(Boolean).join(' ');
+  return ({ board, price, currency, payText, dealType }) => {
+    if (price === null || currency === null) return payText ?? '';
+    if (price === 0 && board === 'secondhand') return t('free');
+    return [board === 'realEstate' && dealType && t(dealType), formatPrice(price, currency)].filter(Boolean).join(' ');
+  };
 }

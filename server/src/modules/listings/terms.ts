@@ -17,6 +17,9 @@ export function termsFor(board: Board, region: Region, given: Terms): Pick<Listi
   if (!CURRENCIES.has(currency)) throw new Refusal(listingErrors.unknown_currency, { field: 'currency' });
   if (given.price == null || given.price === '') throw new Refusal(listingErrors.price_required, { field: 'price' });
   const price = readPrice(given.price, currency);
-  if (price === null) throw new Refusal(listingErrors.price_unreadable, { field: 'price' });
-  return { payText: null, price, currency, dealType: dealType ?? null };
+  if (price.amount === null) {
+    const kind = price.namedCurrencies.length > 0 ? listingErrors.currency_mismatch : listingErrors.price_unreadable;
+    throw new Refusal(kind, { field: 'price', slots: { reason: price.reason } });
+  }
+  return { payText: null, price: price.amount, currency, dealType: dealType ?? null };
 }
