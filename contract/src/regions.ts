@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineErrors } from './errors';
 import { pageOf, route } from './route';
-import { foldText, text } from './text';
+import { text } from './text';
 
 export const RegionId = z
   .string()
@@ -30,9 +30,17 @@ export const Region = z.object({
 });
 export type Region = z.output<typeof Region>;
 
+export const FoundRegion = Region.extend({
+  /** When a search found a town that is not a region: that town, and how far it is from this region's centre. */
+  town: z.object({ name: z.string(), nameKo: z.string().nullable(), distanceKm: z.number() }).optional(),
+});
+export type FoundRegion = z.output<typeof FoundRegion>;
+
 export const regionErrors = defineErrors({
   unknown_region: { status: 422, ko: '목록에 없는 지역이에요.', en: 'That region is not on the list.' },
 });
+
+export const REGION_SEARCH_LIMIT = { max: 60 } as const;
 
 export const regionRoutes = {
   list: route({
@@ -40,62 +48,10 @@ export const regionRoutes = {
     path: '/regions',
     access: 'public',
     summary: 'Every region, or those that match `q`, best first',
-    query: z.object({ q: text({ max: 60 }).optional() }),
-    response: pageOf(Region),
+    query: z.object({ q: text(REGION_SEARCH_LIMIT).optional() }),
+    response: pageOf(FoundRegion),
   }),
 };
-
-function searchKey(name: string): string {
-  // Decomposed Hangul also lets a half-typed syllable (베ㄹ, 벨) match the start of a name.
-  return foldText(name)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.,'’-]/g, '');
-}
-
-/** What is left of decomposed Hangul is its initial consonants: ㅂㄹㄹ for 베를린. */
-const ALL_BUT_INITIALS = /[^\u1100-\u1112]/g;
-
-const keysByRegion = new WeakMap<Region, string[][]>();
-
-/** Names in falling order of weight: the city, its aliases, its country. */
-function keysOf(region: Region): string[][] {
-  let keys = keysByRegion.get(region);
-  if (!keys) {
-    const tiers = [[region.cityKo, region.city], region.aliases, [region.countryNameKo, region.countryName]];
-    keys = tiers.map((names) =>
-      names
-        .map(searchKey)
-        .flatMap((key) => [key, key.replace(ALL_BUT_INITIALS, '')])
-        .filter(Boolean),
-    );
-    keysByRegion.set(region, keys);
-  }
-  return keys;
-}
-
-/** Finds regions by Korean or English name, alias, country or initial consonants. */
-export function searchRegions(regions: readonly Region[], query: string): Region[] {
-  const wanted = searchKey(query);
-  if (wanted === '') return [...regions];
-  const tests = [
-    (key: string): boolean => key === wanted,
-    (key: string): boolean => key.startsWith(wanted),
-    (key: string): boolean => key.includes(wanted),
-  ];
-  const found = new Set<Region>();
-  for (const test of tests) {
-    for (const tier of [0, 1, 2]) {
-      for (const region of regions) if (keysOf(region)[tier]?.some(test)) found.add(region);
-    }
-  }
-  // "독일 베를린" and "Paris France" name a city together with its country.
-  for (const region of regions) {
-    const [cities = [], , countries = []] = keysOf(region);
-    if (cities.some((city) => countries.some((country) => wanted === city + country || wanted === country + city)))
-      found.add(region);
-  }
-  return [...found];
-}
 
 const EARTH_RADIUS_M = 6_371_000;
 

@@ -1,4 +1,4 @@
-import { byDistance, searchRegions, type Region } from '@hanin/contract/regions';
+import { byDistance, type FoundRegion, type Region } from '@hanin/contract/regions';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
@@ -8,13 +8,17 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
+import { Skeleton } from '@/components/state/Skeleton';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { roughPosition } from '@/services/location';
 import { useNamer, useRegions } from './regions';
+import { useRegionSearch } from './useRegionSearch';
 
 const strings = defineStrings({
   search: ['도시 검색', 'Search cities'],
-  placeholder: ['도시나 나라 이름 (뉴욕, LA, ㅂㄹㄹ)', 'City or country'],
+  placeholder: ['도시, 동네, 주, 나라 이름', 'City, town, state or country'],
+  fromTown: ['{town}에서 {km}km', '{km} km from {town}'],
+  unreachable: ['연결되면 작은 도시도 찾을 수 있어요', 'Finding smaller towns needs a connection'],
   locate: ['내 위치로 찾기', 'Use my location'],
   noPosition: [
     '위치를 확인할 수 없어요. 목록에서 직접 골라 주세요.',
@@ -41,13 +45,16 @@ export function RegionSheet({ title, value, first = [], barred, onPick, onClose 
   const named = useNamer();
   const [query, setQuery] = useState('');
   const [locating, setLocating] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const all = regions.data?.items ?? [];
+  const ordered = [...new Set([...first.flatMap((id) => all.filter((region) => region.id === id)), ...all])];
+  const { found, state } = useRegionSearch(ordered, query);
 
   function pick({ id }: Region): void {
     onClose();
     onPick(id);
   }
 
-  async function pickNearest(all: Region[]): Promise<void> {
+  async function pickNearest(): Promise<void> {
     setLocating('busy');
     const position = await roughPosition();
     const nearest = position && byDistance(all, position)[0];
@@ -55,8 +62,21 @@ export function RegionSheet({ title, value, first = [], barred, onPick, onClose 
     else setLocating('failed');
   }
 
-  const listed = (all: Region[]): Region[] =>
-    searchRegions([...new Set([...first.flatMap((id) => all.filter((region) => region.id === id)), ...all])], query);
+  function detailOf(region: FoundRegion): string {
+    if (region.id === barred?.regionId) return barred.reason;
+    const { countryName } = named(region);
+    if (!region.town) return countryName;
+    const { name, nameKo, distanceKm } = region.town;
+    // The town is named in the script in which it was typed.
+    const town = (/[가-힣]/.test(query) && nameKo) || name;
+    return `${countryName} · ${t('fromTown', { town, km: distanceKm })}`;
+  }
+
+  const whenEmpty = {
+    waiting: <Skeleton bare cards={1} />,
+    answered: <Blank icon="search-outline" title={t('none')} hint={t('noneHint')} />,
+    unreachable: <Blank icon="cloud-offline-outline" title={t('unreachable')} hint={t('noneHint')} />,
+  };
 
   return (
     <Sheet tall title={title} onClose={onClose}>
@@ -68,7 +88,7 @@ export function RegionSheet({ title, value, first = [], barred, onPick, onClose 
         onChangeText={setQuery}
       />
       <Loaded query={regions}>
-        {({ items }) => (
+        {() => (
           <>
             {locating === 'failed' ? (
               <Notice text={t('noPosition')} />
@@ -78,19 +98,19 @@ export function RegionSheet({ title, value, first = [], barred, onPick, onClose 
                 icon="locate-outline"
                 label={t('locate')}
                 busy={locating === 'busy'}
-                onPress={() => void pickNearest(items)}
+                onPress={() => void pickNearest()}
               />
             )}
             <FlatList
-              data={listed(items)}
+              data={found}
               initialNumToRender={14}
               windowSize={5}
               keyboardShouldPersistTaps="handled"
-              ListEmptyComponent={<Blank icon="search-outline" title={t('none')} hint={t('noneHint')} />}
+              ListEmptyComponent={whenEmpty[state]}
               renderItem={({ item }) => (
                 <ListRow
                   label={named(item).name}
-                  detail={item.id === barred?.regionId ? barred.reason : named(item).countryName}
+                  detail={detailOf(item)}
                   disabled={item.id === barred?.regionId}
                   chosen={item.id === value}
                   onPress={() => pick(item)}

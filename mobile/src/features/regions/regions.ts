@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLanguage } from '@/i18n/language';
 import { useApi } from '@/lib/queries';
 
-/** The whole list is kept on the device, so that search and "use my location" never leave it. */
+/** The whole list is kept on the device, so that "use my location" never sends a position anywhere. */
 export function useRegions(): UseQueryResult<{ items: Region[] }> {
   return useApi(regionRoutes.list, { query: {} }, { staleTime: DAY, meta: { constant: true } });
 }

@@ -5,7 +5,10 @@ import rows from './regions.json' with { type: 'json' };
 const countriesInEnglish = new Intl.DisplayNames('en', { type: 'region' });
 const countriesInKorean = new Intl.DisplayNames('ko', { type: 'region' });
 
-export const REGIONS: readonly Region[] = rows.map((row) => ({
+/** With the state and population of its main city in GeoNames, which only the city search uses. */
+export type CatalogueRegion = Region & { state: string; population: number };
+
+export const REGIONS: readonly CatalogueRegion[] = rows.map((row) => ({
   ...row,
   countryName: countriesInEnglish.of(row.country) ?? row.country,
   countryNameKo: countriesInKorean.of(row.country) ?? row.country,
