@@ -1,14 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { LinkedText } from '@/components/LinkedText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Photo } from '@/features/media/Photo';
 import { PhotoViewer } from '@/features/media/PhotoViewer';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { findLinks } from '@/lib/links';
 import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
-import { hasLink, LinkedText } from './LinkedText';
 import { Quote } from './Quote';
 import { chatStrings } from './wording';
 
@@ -63,7 +64,7 @@ function SentPhoto({ url, isGuarded, onMenu }: Pick<Props, 'isGuarded' | 'onMenu
 export function Bubble({ text, photoUrl, replyTo, isOwn, isGuarded, isGone, aside, onMenu }: Props): ReactElement {
   const styles = useStyles();
   const tone = isGone ? 'muted' : isOwn ? 'onAccent' : 'text';
-  const isLinked = !!text && !isGuarded && hasLink(text);
+  const isLinked = !!text && !isGuarded && findLinks(text).length > 0;
   const look = [styles.bubble, isOwn && styles.own, isGone && styles.gone];
   const words = (
     <>

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Avatar } from '@/features/members/Avatar';
 import { useNameOf } from '@/features/members/strings';
+import { ScamWarning } from '@/features/safety/ScamWarning';
 import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -14,7 +15,6 @@ import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Bubble } from './Bubble';
 import type { MessageRowModel } from './message-rows';
-import { ScamWarning } from './ScamWarning';
 import { SubjectLink } from './SubjectLink';
 import { wordsOf } from './wording';
 

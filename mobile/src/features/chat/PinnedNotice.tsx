@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { LinkedText } from '@/components/LinkedText';
 import { Sheet } from '@/components/overlays/Sheet';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { LinkedText } from './LinkedText';
 import { RoomBar } from './RoomBar';
 
 const strings = defineStrings({ notice: ['공지', 'Notice'] });
@@ -16,7 +16,7 @@ export function PinnedNotice({ text }: { text: string }): ReactElement {
       {isOpen && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           <ScrollView>
-            <LinkedText text={text} tone="text" />
+            <LinkedText text={text} closeSheet={() => setOpen(false)} />
           </ScrollView>
         </Sheet>
       )}

@@ -1,6 +1,6 @@
 import type { Message, Reader } from '@hanin/contract/chat';
 import { wallClock } from '@hanin/contract/time';
-import { scamsIn, type Scam } from './scam-cues';
+import { scamsIn, type Scam } from '@/features/safety/scam-cues';
 
 /** A message and how it sits among its neighbours. All else is a primitive, so that an unchanged row is not drawn again. */
 export interface MessageRowModel {

@@ -10,22 +10,31 @@ test.each([
   ['**"인용"**은', '"인용"'],
   ['**안멜둥(Anmeldung)**을 해요', '안멜둥(Anmeldung)'],
   ['세금은**(19%)**예요', '(19%)'],
+['**주의:**3일', '주의:'], ['**50%**off', '50%'], ['A**(필수)**B', '(필수)'],
 ])('%s is bold beside a particle', (source, bold) => {
   render(<MarkdownText source={source} />);
   expect(screen.getByText(bold)).toHaveStyle({ fontWeight: 'bold' });
   expect(screen.queryByText(/\*/)).toBeNull();
 });
 
-test('HTML stays text, and only a web address becomes a link', () => {
+test('HTML stays text, and only a web address, phone number or email address becomes a link', () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   render(
     <MarkdownText
-      source={`<b>굵게</b>\n\n[전화](tel:110) <sms:110> [파일](${UPLOAD}) [안내](https://example.com/a)`}
+      source={`<b>굵게</b>\n\n[전화](tel:110) <sms:110> [파일](${UPLOAD}) [안내](https://example.com/a) [메일](mailto:kim@example.com) www.example.com에서`}
     />,
   );
   expect(screen.getByText('<b>굵게</b>')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('link'));
-  expect(openURL.mock.calls).toEqual([['https://example.com/a']]);
+  for (const link of screen.getAllByRole('link')) fireEvent.press(link);
+  expect(openURL.mock.calls.flat()).toEqual(['tel:110', 'https://example.com/a', 'mailto:kim@example.com', 'https://www.example.com']);
+});
+
+test.each([
+  ['2027. 3. 1. 개강', '2027. 3. 1. 개강'], ['- 2027. 3. 1. 개강', '2027. 3. 1. 개강'], ['1. 2027. 3. 1. 개강', '2027. 3. 1. 개강'],
+  ['3. 1.(월) 개강', '3. 1.(월) 개강'], ['1. 3.5유로', '3.5유로'],
+])('%s shows %s in one piece', (source, shown) => {
+  render(<MarkdownText source={source} />);
+  expect(screen.getByText(shown)).toBeOnTheScreen();
 });
 
 test("an upload is drawn, and another site's image is only described", () => {

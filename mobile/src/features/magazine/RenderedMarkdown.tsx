@@ -1,18 +1,14 @@
 import { PHOTO_PATH } from '@hanin/contract/media';
-import cjkFriendly from 'markdown-it-cjk-friendly';
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import Markdown, { MarkdownIt, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import { openOutside, withLinks } from '@/components/LinkedText';
 import { Text } from '@/components/Text';
+import { findLinks } from '@/lib/links';
 import { corner, PHONE_TEXT_LAYOUT, spacing, textRoles } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { ArticleImage } from './ArticleImage';
-
-const WEB_ADDRESS = /^https?:\/\//i;
-
-// The plugin closes emphasis before a Korean particle, as in **"인용"**은.
-const parser = MarkdownIt({ html: false }).use(cjkFriendly);
-parser.validateLink = (url) => WEB_ADDRESS.test(url) || PHOTO_PATH.test(url);
+import { OUTSIDE_ADDRESS, parser } from './markdown-parser';
 
 const heading: RenderFunction = (node, children, _parents, styles) => (
   // The article's title is the first level.
@@ -33,13 +29,19 @@ const rules: RenderRules = {
       </Text>
     ),
   link: ({ key, attributes: { href } }, children) =>
-    WEB_ADDRESS.test(href) ? (
-      <Text key={key} role="link" onPress={() => void Linking.openURL(href)}>
+    OUTSIDE_ADDRESS.test(href) ? (
+      <Text key={key} role="link" onPress={() => openOutside(href)}>
         {children}
       </Text>
     ) : (
       children
     ),
+  // Editors are staff, so their links open without the question that a member's link asks.
+  text: ({ key, content }, _children, parents, _styles, inherited) => (
+    <NativeText key={key} style={inherited}>
+      {parents.some(({ type }) => type === 'link') ? content : withLinks(content, findLinks(content, true), openOutside)}
+    </NativeText>
+  ),
   // A tap on a photo opens the viewer, so a link around one is dropped.
   blocklink: (_node, children) => children,
 };

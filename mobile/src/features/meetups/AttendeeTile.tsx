@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout/Stack';
+import { LinkedText } from '@/components/LinkedText';
 import { confirm, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { MemberLine } from '@/features/members/MemberLine';
@@ -131,7 +132,7 @@ export function AttendeeTile({ attendee, meetup }: Props): ReactElement {
               {meetup.joinQuestion}
             </Text>
           )}
-          <Text>{attendee.note}</Text>
+          <LinkedText text={attendee.note} />
         </Column>
       )}
       <Row>

@@ -1,10 +1,11 @@
 import type { MeetupDetail } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
+import { LinkedText } from '@/components/LinkedText';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
 import { PhotoStrip } from '@/features/media/PhotoStrip';
 import { MemberLine } from '@/features/members/MemberLine';
+import { ScamWarnings } from '@/features/safety/ScamWarning';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAfterFirstFrame } from '@/lib/useAfterFirstFrame';
 import { Sessions } from './Sessions';
@@ -19,7 +20,8 @@ export function MeetupParticulars({ meetup }: { meetup: MeetupDetail }): ReactEl
   if (!useAfterFirstFrame()) return null;
   return (
     <>
-      {!!meetup.description && <Text selectable>{meetup.description}</Text>}
+      {!!meetup.description && <LinkedText selectable text={meetup.description} />}
+<ScamWarnings authorId={meetup.host.id} texts={[meetup.title, meetup.description]} />
       <PhotoStrip urls={meetup.photoUrls} />
       {meetup.type === 'recurring' && <Sessions meetup={meetup} />}
       {meetup.attendees.length > 0 && (

@@ -2,14 +2,15 @@ import { postRoutes, type QuickPost } from '@hanin/contract/posts';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/layout/Stack';
+import { LinkedText } from '@/components/LinkedText';
 import { deleteItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
 import { PhotoStrip } from '@/features/media/PhotoStrip';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { safetyItems } from '@/features/safety/report';
+import { ScamWarnings } from '@/features/safety/ScamWarning';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
@@ -36,7 +37,8 @@ export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?
           <Tag tint="red" icon="alert-circle" label={t('urgent')} />
         </Row>
       )}
-      <Text selectable>{post.text}</Text>
+      <LinkedText selectable text={post.text} />
+<ScamWarnings authorId={author.id} texts={[post.text]} />
       {post.photoUrl !== null && <PhotoStrip small urls={[post.photoUrl]} />}
     </Card>
   );

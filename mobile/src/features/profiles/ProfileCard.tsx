@@ -3,6 +3,7 @@ import { wallClock } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
+import { LinkedText } from '@/components/LinkedText';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/features/members/Avatar';
@@ -52,7 +53,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
           </Row>
         </Column>
       </Row>
-      {!!profile.bio && <Text selectable>{profile.bio}</Text>}
+      {!!profile.bio && <LinkedText selectable text={profile.bio} />}
       <Column gap="xs">
         {current && standing !== 'resident' && (
           <Fact icon={STANDING_LOOKS[standing].icon} text={t(standing, { city: current.name })} />

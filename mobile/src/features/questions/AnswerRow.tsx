@@ -2,10 +2,10 @@ import { answerRoutes, questionRoutes, type Answer, type QuestionCard } from '@h
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout/Stack';
+import { LinkedText } from '@/components/LinkedText';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
 import { openDirectChat } from '@/features/chat/open-direct';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
@@ -59,9 +59,7 @@ export function AnswerRow({ answer, question, onEdit }: Props): ReactElement {
         detail={useWrittenWhen(answer)}
         end={<MenuButton quiet label={t('menu')} items={menu} />}
       />
-      <Text selectable tone={answer.body ? 'text' : 'muted'}>
-        {answer.body || tQuestion('erased')}
-      </Text>
+      <LinkedText selectable tone={answer.body ? 'text' : 'muted'} text={answer.body || tQuestion('erased')} />
       {!isMine && (
         <Row wrap style={styles.actions}>
           {question.author.id === me.id && (

@@ -1,8 +1,8 @@
 import type { Review } from '@hanin/contract/trust';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
+import { LinkedText } from '@/components/LinkedText';
 import { MenuButton } from '@/components/overlays/MenuButton';
-import { Text } from '@/components/Text';
 import { MemberLine } from '@/features/members/MemberLine';
 import { safetyItems } from '@/features/safety/report';
 import { useDates } from '@/i18n/dates';
@@ -16,7 +16,7 @@ export function ReviewTile({ review: { id, author, stars, comment, createdAt } }
     <Card>
       <MemberLine member={author} detail={useDates().ago(createdAt, useNow())} end={menu} />
       <Stars count={stars} />
-      <Text>{comment}</Text>
+      <LinkedText text={comment ?? ''} />
     </Card>
   );
 }

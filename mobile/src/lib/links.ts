@@ -1,0 +1,57 @@
+import { LinkifyIt } from 'linkify-it';
+
+export interface FoundLink {
+  start: number;
+  end: number;
+  url: string;
+}
+
+/** Without `www.` or a path, only these endings make an address. Otherwise "ok.so" and "readme.md" would be links. */
+const COMMON_ENDINGS = 'com net org edu gov info biz io app shop site xyz berlin kr jp de uk ca au nz fr cn vn sg ch nl eu'.split(' ');
+const PHONE_NUMBER = /^\+?\d[\d.-]*\d/;
+
+const linkifier = new LinkifyIt({ fuzzyLink: true })
+  .tlds([...COMMON_ENDINGS, 'gle', 'link', 'store', 'online', 'blog', 'dev', 'nyc', 'tokyo', 'london'], true)
+  .add('ftp:', null)
+  .add('//', null)
+  .add('tel:', { validate: (text, at) => PHONE_NUMBER.exec(text.slice(at))?.[0].length ?? 0 });
+
+const PARTICLE_AT_END = /(에서[는도]?|입니다|이에요|^으?로|^[을를은는에])$/;
+const blank = (text: string): string => ' '.repeat(text.length);
+
+/**
+ * Korean puts particles straight after an address, so the library cannot tell where it ends. This blanks out the
+ * Hangul that stands beside an address, and keeps the Hangul inside one. Every character keeps its position.
+ */
+function separateFromProse(text: string): string {
+  return text
+    .replace(/[０-９Ａ-Ｚａ-ｚ．／：]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[ㄱ-ㅣ]+|[~^]+(?![\w%])|\p{Extended_Pictographic}/gu, blank)
+    .replace(/[가-힣]+/g, (word: string, at: number, all: string) => {
+      const before = all.slice(Math.max(0, at - 3), at);
+      const after = all.slice(at + word.length, at + word.length + 12);
+      const continues = /^([/&#_+%-]\S|\?\w+=|\.(html?|pdf|jpg|png)\b)/.test(after);
+      if (continues && /\S$/.test(before)) return word;
+      return /([/=#_+-]|_\(|%20)$/.test(before) ? word.replace(PARTICLE_AT_END, blank) : blank(word);
+    });
+}
+
+export function hostOf(url: string): string {
+  return /^https?:\/\/([^/?#]*)/.exec(url)?.[1] ?? '';
+}
+
+/** The web addresses in a text. With `contacts`, also email addresses and `tel:` numbers. */
+export function findLinks(text: string, contacts = false): FoundLink[] {
+  if (!/[.:．][\w/Ａ-ｚ+]/.test(text)) return [];
+  return (linkifier.match(separateFromProse(text)) ?? []).flatMap(({ schema, raw, index, lastIndex, ...match }) => {
+    const written = schema === '' ? `https://${raw}` : match.url;
+    const url = written.replace(/^\w+:(\/\/[^/?#]*)?/, (start) => start.toLowerCase());
+    const link = { start: index, end: lastIndex, url };
+    if (!url.startsWith('http')) return contacts ? link : [];
+    const host = hostOf(url);
+    // A host with a letter of another alphabet may be posing as a known one, as Cyrillic а does in аpple.com.
+    if (/[^\w.:à-ÿ가-힣-]/.test(host)) return [];
+    const isClear = schema !== '' || /^www\.|\//i.test(raw) || COMMON_ENDINGS.some((ending) => host.endsWith(`.${ending}`));
+    return isClear ? link : [];
+  });
+}
