@@ -5,13 +5,33 @@ import { foldForSearch, searchWords } from './search-words';
 const finds = (query, text) => searchWords(query).every((word) => foldForSearch(text).includes(word));
 
 test.each([
-  ['비자를 연장', '비자 연장 서류'], ['베를린에서 집을', '베를린 집 구해요'], ['서울로', '서울 가는 짐'], ['IKEA에서', 'ikea 책상'],
-  ['#맛집', '맛집'], ['#맛집#베를린', '베를린 맛집'], ['"맛집"?', '맛집'], ['맛집🍜', '맛집'], ['비자,연장', '연장할 비자'],
-  ['cafe', 'Café'], ['CAFÉ', 'cafe'], ['strasse', 'Torstraße'], ['pho da nang', 'Phở Đà Nẵng'], ['kpop', 'K-Pop 댄스'],
-  ['🍜', '라멘 🍜'], ['비자를'.normalize('NFD'), '비자'],
+  ['비자를 연장', '비자 연장 서류'],
+  ['베를린에서 집을', '베를린 집 구해요'],
+  ['서울로', '서울 가는 짐'],
+  ['IKEA에서', 'ikea 책상'],
+  ['#맛집', '맛집'],
+  ['#맛집#베를린', '베를린 맛집'],
+  ['"맛집"?', '맛집'],
+  ['맛집🍜', '맛집'],
+  ['비자,연장', '연장할 비자'],
+  ['cafe', 'Café'],
+  ['CAFÉ', 'cafe'],
+  ['strasse', 'Torstraße'],
+  ['pho da nang', 'Phở Đà Nẵng'],
+  ['kpop', 'K-Pop 댄스'],
+  ['🍜', '라멘 🍜'],
+  ['비자를'.normalize('NFD'), '비자'],
 ])('%s finds %s', (query, text) => expect(finds(query, text)).toBe(true));
 
-test.each([['요가', '요리해요'], ['고양이', '고양시'], ['가을', '가방'], ['C++', 'cafe'], ['50만', '50유로'], ['?', '맛집'], ['ガス', 'カス']])('%s does not find %s', (query, text) => expect(finds(query, text)).toBe(false));
+test.each([
+  ['요가', '요리해요'],
+  ['고양이', '고양시'],
+  ['가을', '가방'],
+  ['C++', 'cafe'],
+  ['50만', '50유로'],
+  ['?', '맛집'],
+  ['ガス', 'カス'],
+])('%s does not find %s', (query, text) => expect(finds(query, text)).toBe(false));
 
 test('a text is found by any of its words', () => {
   const word = fc.stringMatching(/^[가-힣a-zA-Zà-öß0-9][가-힣a-zà-ö을를이가에서.,#%!_-]{0,6}$/);

@@ -1,7 +1,8 @@
 import { foldText } from './text';
 
 /** Accents, once they are separated from their letters, and punctuation other than `#`, `%` and `_`. */
-const IGNORED = /[\u0300-\u036f]|[!"&'()*,\-./:;<>?@[\\\]^`{|}~¡«·»¿\u119e\u2010-\u2027\u3001-\u3003\u3008-\u301f\u30fb]/g;
+const IGNORED =
+  /[\u0300-\u036f]|[!"&'()*,\-./:;<>?@[\\\]^`{|}~¡«·»¿\u119e\u2010-\u2027\u3001-\u3003\u3008-\u301f\u30fb]/g;
 /** Latin letters that Unicode does not take apart into a plain letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i' };
 
@@ -55,8 +56,14 @@ const WORD = /\b[a-z](?:\+\+|#)|[\p{L}\p{M}\p{N}]+(?:[-.'’&_][\p{L}\p{M}\p{N}]
  * Words are found inside longer ones, so taking a particle off never loses a result.
  */
 export function searchWords(query: string): string[] {
-  const pieces = query.split(/[\sㆍ]+/).map(foldText).filter(Boolean);
-  const words = pieces.flatMap((piece) => piece.match(WORD) ?? []).map((word) => withoutParticle(foldForSearch(word))).filter(Boolean);
+  const pieces = query
+    .split(/[\sㆍ]+/)
+    .map(foldText)
+    .filter(Boolean);
+  const words = pieces
+    .flatMap((piece) => piece.match(WORD) ?? [])
+    .map((word) => withoutParticle(foldForSearch(word)))
+    .filter(Boolean);
   // A search for nothing but an emoji or a mark looks for just that.
   return [...new Set(words.length > 0 ? words : pieces)];
 }

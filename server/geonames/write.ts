@@ -26,7 +26,23 @@ const lines = table
   .trimEnd()
   .split('\n')
   .flatMap((row) => {
-    const [, name = '', asciiName = '', otherNames = '', lat, lng, , kind = '', country = '', , state = '', , , , people] = row.split('\t');
+    const [
+      ,
+      name = '',
+      asciiName = '',
+      otherNames = '',
+      lat,
+      lng,
+      ,
+      kind = '',
+      country = '',
+      ,
+      state = '',
+      ,
+      ,
+      ,
+      people,
+    ] = row.split('\t');
     if (GONE.includes(kind)) return [];
     const population = Number(people);
     const others = otherNames.split(',');

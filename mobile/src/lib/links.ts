@@ -7,7 +7,8 @@ export interface FoundLink {
 }
 
 /** Without `www.` or a path, only these endings make an address. Otherwise "ok.so" and "readme.md" would be links. */
-const COMMON_ENDINGS = 'com net org edu gov info biz io app shop site xyz berlin kr jp de uk ca au nz fr cn vn sg ch nl eu'.split(' ');
+const COMMON_ENDINGS =
+  'com net org edu gov info biz io app shop site xyz berlin kr jp de uk ca au nz fr cn vn sg ch nl eu'.split(' ');
 const PHONE_NUMBER = /^\+?\d[\d.-]*\d/;
 
 const linkifier = new LinkifyIt({ fuzzyLink: true })
@@ -51,7 +52,8 @@ export function findLinks(text: string, contacts = false): FoundLink[] {
     const host = hostOf(url);
     // A host with a letter of another alphabet may be posing as a known one, as Cyrillic а does in аpple.com.
     if (/[^\w.:à-ÿ가-힣-]/.test(host)) return [];
-    const isClear = schema !== '' || /^www\.|\//i.test(raw) || COMMON_ENDINGS.some((ending) => host.endsWith(`.${ending}`));
+    const isClear =
+      schema !== '' || /^www\.|\//i.test(raw) || COMMON_ENDINGS.some((ending) => host.endsWith(`.${ending}`));
     return isClear ? link : [];
   });
 }

@@ -10,7 +10,9 @@ test.each([
   ['**"인용"**은', '"인용"'],
   ['**안멜둥(Anmeldung)**을 해요', '안멜둥(Anmeldung)'],
   ['세금은**(19%)**예요', '(19%)'],
-['**주의:**3일', '주의:'], ['**50%**off', '50%'], ['A**(필수)**B', '(필수)'],
+  ['**주의:**3일', '주의:'],
+  ['**50%**off', '50%'],
+  ['A**(필수)**B', '(필수)'],
 ])('%s is bold beside a particle', (source, bold) => {
   render(<MarkdownText source={source} />);
   expect(screen.getByText(bold)).toHaveStyle({ fontWeight: 'bold' });
@@ -26,12 +28,20 @@ test('HTML stays text, and only a web address, phone number or email address bec
   );
   expect(screen.getByText('<b>굵게</b>')).toBeOnTheScreen();
   for (const link of screen.getAllByRole('link')) fireEvent.press(link);
-  expect(openURL.mock.calls.flat()).toEqual(['tel:110', 'https://example.com/a', 'mailto:kim@example.com', 'https://www.example.com']);
+  expect(openURL.mock.calls.flat()).toEqual([
+    'tel:110',
+    'https://example.com/a',
+    'mailto:kim@example.com',
+    'https://www.example.com',
+  ]);
 });
 
 test.each([
-  ['2027. 3. 1. 개강', '2027. 3. 1. 개강'], ['- 2027. 3. 1. 개강', '2027. 3. 1. 개강'], ['1. 2027. 3. 1. 개강', '2027. 3. 1. 개강'],
-  ['3. 1.(월) 개강', '3. 1.(월) 개강'], ['1. 3.5유로', '3.5유로'],
+  ['2027. 3. 1. 개강', '2027. 3. 1. 개강'],
+  ['- 2027. 3. 1. 개강', '2027. 3. 1. 개강'],
+  ['1. 2027. 3. 1. 개강', '2027. 3. 1. 개강'],
+  ['3. 1.(월) 개강', '3. 1.(월) 개강'],
+  ['1. 3.5유로', '3.5유로'],
 ])('%s shows %s in one piece', (source, shown) => {
   render(<MarkdownText source={source} />);
   expect(screen.getByText(shown)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { PHOTO_PATH } from '@hanin/contract/media';
 import type { ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
-import Markdown, { MarkdownIt, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { openOutside, withLinks } from '@/components/LinkedText';
 import { Text } from '@/components/Text';
 import { findLinks } from '@/lib/links';
@@ -39,7 +39,9 @@ const rules: RenderRules = {
   // Editors are staff, so their links open without the question that a member's link asks.
   text: ({ key, content }, _children, parents, _styles, inherited) => (
     <NativeText key={key} style={inherited}>
-      {parents.some(({ type }) => type === 'link') ? content : withLinks(content, findLinks(content, true), openOutside)}
+      {parents.some(({ type }) => type === 'link')
+        ? content
+        : withLinks(content, findLinks(content, true), openOutside)}
     </NativeText>
   ),
   // A tap on a photo opens the viewer, so a link around one is dropped.

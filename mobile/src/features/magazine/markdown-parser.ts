@@ -20,7 +20,10 @@ function boldBesidePunctuation(parser: Parser): void {
 /** `2027. 3. 1.` and `3. 1.` are dates, and not numbered lists. A list needs a plain space, so they get a no-break one. */
 function datesAreNotLists(parser: Parser): void {
   parser.core.ruler.before('block', 'dates', (state) => {
-    state.src = state.src.replace(/\b((?:19|20)\d\d\.(?= \d)|\d\d?\.(?= \d\d?(?:\.(?!\d)|\([월화수목금토일]\)))) /g, '$1\u00a0');
+    state.src = state.src.replace(
+      /\b((?:19|20)\d\d\.(?= \d)|\d\d?\.(?= \d\d?(?:\.(?!\d)|\([월화수목금토일]\)))) /g,
+      '$1\u00a0',
+    );
   });
 }
 

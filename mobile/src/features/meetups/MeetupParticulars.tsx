@@ -21,7 +21,7 @@ export function MeetupParticulars({ meetup }: { meetup: MeetupDetail }): ReactEl
   return (
     <>
       {!!meetup.description && <LinkedText selectable text={meetup.description} />}
-<ScamWarnings authorId={meetup.host.id} texts={[meetup.title, meetup.description]} />
+      <ScamWarnings authorId={meetup.host.id} texts={[meetup.title, meetup.description]} />
       <PhotoStrip urls={meetup.photoUrls} />
       {meetup.type === 'recurring' && <Sessions meetup={meetup} />}
       {meetup.attendees.length > 0 && (

@@ -38,7 +38,7 @@ export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?
         </Row>
       )}
       <LinkedText selectable text={post.text} />
-<ScamWarnings authorId={author.id} texts={[post.text]} />
+      <ScamWarnings authorId={author.id} texts={[post.text]} />
       {post.photoUrl !== null && <PhotoStrip small urls={[post.photoUrl]} />}
     </Card>
   );

@@ -14,7 +14,11 @@ interface RegionSearch {
 export function useRegionSearch(regions: Region[], typed: string): RegionSearch {
   const wanted = [...typed.trim()].slice(0, REGION_SEARCH_LIMIT.max).join('');
   const q = useSettled(wanted);
-  const answer = useApi(regionRoutes.list, { query: { q } }, { enabled: q !== '', staleTime: DAY, meta: { persist: false } });
+  const answer = useApi(
+    regionRoutes.list,
+    { query: { q } },
+    { enabled: q !== '', staleTime: DAY, meta: { persist: false } },
+  );
   if (wanted === '') return { found: regions, state: 'answered' };
   if (q === wanted && answer.data) return { found: answer.data.items, state: 'answered' };
 

@@ -19,8 +19,14 @@ const strings = defineStrings({
     '결제 링크로 이끌면 조심하세요. 인증번호는 알려 주지 마세요.',
     'Be wary of payment links. Never share a verification code.',
   ],
-  account: ['계좌로 보낸 돈은 돌려받기 어려워요. 만나기 전에는 송금하지 마세요.', 'A bank transfer is hard to get back. Do not pay before you have met.'],
-  messenger: ['다른 메신저로 옮기자고 하면 조심하세요. 사기에 자주 쓰이는 수법이에요.', 'Be wary when asked to move to another messenger. Scams often start that way.'],
+  account: [
+    '계좌로 보낸 돈은 돌려받기 어려워요. 만나기 전에는 송금하지 마세요.',
+    'A bank transfer is hard to get back. Do not pay before you have met.',
+  ],
+  messenger: [
+    '다른 메신저로 옮기자고 하면 조심하세요. 사기에 자주 쓰이는 수법이에요.',
+    'Be wary when asked to move to another messenger. Scams often start that way.',
+  ],
   officials: [
     '공관이나 수사기관은 채팅으로 돈이나 개인정보를 요구하지 않아요.',
     'Officials never ask for money or personal details by chat.',
@@ -34,9 +40,21 @@ export function ScamWarning({ scam }: { scam: Scam }): ReactElement {
 }
 
 /** Warnings for a listing, meetup or quick post. Its author sees none. */
-export function ScamWarnings({ authorId, texts }: { authorId: string; texts: (string | null | undefined)[] }): ReactElement | null {
+export function ScamWarnings({
+  authorId,
+  texts,
+}: {
+  authorId: string;
+  texts: (string | null | undefined)[];
+}): ReactElement | null {
   if (useMe().id === authorId) return null;
   // A public post that names an embassy is most often news. Posing as one happens in chat.
   const scams = scamsIn(texts.join('\n')).filter((scam) => scam !== 'officials');
-  return <>{scams.slice(0, MAX_WARNINGS).map((scam) => <ScamWarning key={scam} scam={scam} />)}</>;
+  return (
+    <>
+      {scams.slice(0, MAX_WARNINGS).map((scam) => (
+        <ScamWarning key={scam} scam={scam} />
+      ))}
+    </>
+  );
 }

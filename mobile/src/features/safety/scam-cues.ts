@@ -8,7 +8,8 @@ const MESSENGER = '카톡|카카오톡|(?<!온|오프|가이드|데드|인|아�
  */
 const CUES = {
   exchange: /환전|수수료.{0,2}없이/,
-  deposit: /선입금|선송금|(보증금|계약금|예약금).{0,2}먼저|먼저(입금|송금)|열쇠.{0,2}(우편|택배)|(신분증|여권).{0,2}사[진본].{0,4}보내|신분증.{0,2}사진|depositfirst|westernunion/,
+  deposit:
+    /선입금|선송금|(보증금|계약금|예약금).{0,2}먼저|먼저(입금|송금)|열쇠.{0,2}(우편|택배)|(신분증|여권).{0,2}사[진본].{0,4}보내|신분증.{0,2}사진|depositfirst|westernunion/,
   job: /고수익|소개비|항공권.{0,2}제공|영주권.{0,2}보장/,
   parcel: /대리.{0,2}운반|수고비/,
   checkout: /안전결제|인증번호|결제링크|verificationcode/,
@@ -24,10 +25,12 @@ const CUES = {
 
 export type Scam = keyof typeof CUES | 'account';
 
-const BANK_WORD = /계좌|입금|송금|이체|예금주|은행|뱅크|국민|신한|농협|카뱅|토스|우체국|(우리|하나|기업) ?\d|bank|account|acct|routing|bsb|sort code|konto/;
+const BANK_WORD =
+  /계좌|입금|송금|이체|예금주|은행|뱅크|국민|신한|농협|카뱅|토스|우체국|(우리|하나|기업) ?\d|bank|account|acct|routing|bsb|sort code|konto/;
 const IBAN = /\b[a-z]{2}\d\d ?[a-z\d]{4}(?: ?\d){9,26}/;
 const LONG_NUMBER = /\+?\d(?:(?: ?- ?|[ .])?\d){7,}/g;
-const PHONE_OR_DATE = /^\+|^01\d\D*\d{3,4}\D*\d{4}$|^01[5-7]\d\D+\d{7,8}$|^\d{3}\D+\d{3}\D+\d{4}$|^20\d\d\D\d\d?\D\d\d?(\D|$)|^\d\d?\.\d\d?\.20\d\d|(\D000)+$/;
+const PHONE_OR_DATE =
+  /^\+|^01\d\D*\d{3,4}\D*\d{4}$|^01[5-7]\d\D+\d{7,8}$|^\d{3}\D+\d{3}\D+\d{4}$|^20\d\d\D\d\d?\D\d\d?(\D|$)|^\d\d?\.\d\d?\.20\d\d|(\D000)+$/;
 
 function hasAccountNumber(text: string): boolean {
   const plain = withoutInvisible(text).normalize('NFKC').toLowerCase();

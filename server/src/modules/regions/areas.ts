@@ -10,7 +10,9 @@ export interface Area {
   keys: string[];
 }
 
-const inKoreanOrEnglish = new Map(REGIONS.map((region) => [region.country, [region.countryNameKo, region.countryName]]));
+const inKoreanOrEnglish = new Map(
+  REGIONS.map((region) => [region.country, [region.countryNameKo, region.countryName]]),
+);
 
 /** A country's name in its own main language, such as Deutschland or 日本. */
 function localName(country: string): string {

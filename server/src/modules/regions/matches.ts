@@ -20,20 +20,29 @@ const NAMED_REGIONS = REGIONS.map((region) => ({
   initials: [region.cityKo, ...region.aliases, region.countryNameKo].map((name) => placeKey(getChoseong(name))),
 }));
 
-function regionsWith(names: 'keys' | 'aliasKeys' | 'initials', test: (key: string) => boolean, within?: Area): FoundRegion[] {
-  return NAMED_REGIONS.filter((entry) => isIn(entry.region, within) && entry[names].some(test)).map(({ region }) => region);
+function regionsWith(
+  names: 'keys' | 'aliasKeys' | 'initials',
+  test: (key: string) => boolean,
+  within?: Area,
+): FoundRegion[] {
+  return NAMED_REGIONS.filter((entry) => isIn(entry.region, within) && entry[names].some(test)).map(
+    ({ region }) => region,
+  );
 }
 
 function regionsOfTowns(towns: Town[], within?: Area): FoundRegion[] {
-  return towns.filter((town) => isIn(town, within)).slice(0, MAX_TOWNS).flatMap((town) => {
-    const nearest = byDistance(REGIONS, town);
-    const domestic = nearest.find(({ country }) => country === town.country);
-    const region = domestic && metresBetween(domestic, town) <= SAME_REGION_METRES ? domestic : nearest[0];
-    if (!region) return [];
-    const distanceKm = Math.round(metresBetween(region, town) / 1000);
-    // At no distance the town is the region's own city under another name, as Köln is Cologne.
-    return distanceKm === 0 ? region : { ...region, town: { name: town.name, nameKo: town.nameKo, distanceKm } };
-  });
+  return towns
+    .filter((town) => isIn(town, within))
+    .slice(0, MAX_TOWNS)
+    .flatMap((town) => {
+      const nearest = byDistance(REGIONS, town);
+      const domestic = nearest.find(({ country }) => country === town.country);
+      const region = domestic && metresBetween(domestic, town) <= SAME_REGION_METRES ? domestic : nearest[0];
+      if (!region) return [];
+      const distanceKm = Math.round(metresBetween(region, town) / 1000);
+      // At no distance the town is the region's own city under another name, as Köln is Cologne.
+      return distanceKm === 0 ? region : { ...region, town: { name: town.name, nameKo: town.nameKo, distanceKm } };
+    });
 }
 
 /** Largest first. A state that has no region gives those that are nearest to its largest towns. */
@@ -56,16 +65,18 @@ export async function matchesAsSpelled(wanted: string, within?: Area): Promise<F
   const equals = (key: string): boolean => key === wanted;
   const starts = (key: string): boolean => key.startsWith(wanted);
   if (/^[ㄱ-ㅎ]+$/.test(wanted)) {
-    const byCity = NAMED_REGIONS.filter(({ region, initials }) => isIn(region, within) && initials[0] === wanted);
-    return [...byCity.map(({ region }) => region), ...regionsWith('initials', starts, within)];
+    const byCity = NAMED_REGIONS.filter(({ region, initials }) => isIn(region, within) && starts(initials[0] ?? ''));
+    const whole = byCity.filter(({ initials }) => initials[0] === wanted);
+    return [...[...whole, ...byCity].map(({ region }) => region), ...regionsWith('initials', starts, within)];
   }
 
   const cities = regionsWith('keys', equals, within);
   const aliased = regionsWith('aliasKeys', equals, within);
   const begun = regionsWith('keys', starts, within);
   // "Washington" and "LA" mean the city before the state, but "Ontario" means the province before the suburb.
-  const shortNames = aliased.filter((region) => wanted.length <= 3 || begun.includes(region));
-  const inAreas = await regionsOfAreas(areasWith(equals, within));
+  const areas = areasWith(equals, within);
+  const shortNames = wanted.length <= 3 ? aliased : areas[0]?.state ? begun : [];
+  const inAreas = await regionsOfAreas(areas);
   // Somewhere there is a village called Usa, Canada or Paris, which nobody who types that name is looking for.
   const wantsTowns = inAreas.length + cities.length === 0;
   return [
@@ -88,7 +99,8 @@ export async function matchesLoosely(wanted: string, within?: Area): Promise<Fou
   const found = regionsWith('keys', (key) => key.includes(wanted), within);
   const nearTowns: Town[] = [];
   for (let edits = 1; edits <= tolerance && found.length + nearTowns.length === 0; edits += 1) {
-    const isNear = (key: string): boolean => key.length > 3 && Math.abs(key.length - wanted.length) <= edits && distance(key, wanted) === edits;
+    const isNear = (key: string): boolean =>
+      key.length > 3 && Math.abs(key.length - wanted.length) <= edits && distance(key, wanted) === edits;
     found.push(
       ...regionsWith('keys', isNear, within),
       ...(await regionsOfAreas(areasWith(isNear, within))),

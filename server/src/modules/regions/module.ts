@@ -6,6 +6,9 @@ import { searchRegions } from './search';
 export const regionsModule: Module = {
   name: 'regions',
   routes: [
-    handle(regionRoutes.list, async ({ query }) => ({ items: query.q ? await searchRegions(query.q) : [...REGIONS], nextCursor: null })),
+    handle(regionRoutes.list, async ({ query }) => ({
+      items: query.q ? await searchRegions(query.q) : [...REGIONS],
+      nextCursor: null,
+    })),
   ],
 };

@@ -34,15 +34,21 @@ function readingsWithArea(words: string[], within?: Area): Reading[] {
 }
 
 function readingsOf(query: string): Reading[] {
-  const wordsOf = (tidy: (word: string) => string): string[] => query.split(/[\s,]+/).map(tidy).map(placeKey).filter(Boolean);
+  const wordsOf = (tidy: (word: string) => string): string[] =>
+    query
+      .split(/[\s,]+/)
+      .map(tidy)
+      .map(placeKey)
+      .filter(Boolean);
   const withoutKind = (name: string): string => name.replace(KIND_OF_PLACE, '');
   const readings: Reading[] = [
     { wanted: placeKey(query) },
     { wanted: placeKey(withoutKind(query)) },
-    ...readingsWithArea(wordsOf(withoutKind)),
     ...readingsWithArea(wordsOf((word) => word)),
+    ...readingsWithArea(wordsOf(withoutKind)),
   ];
-  const isFirst = (reading: Reading): boolean => readings.find(({ wanted, within }) => wanted === reading.wanted && within === reading.within) === reading;
+  const isFirst = (reading: Reading): boolean =>
+    readings.find(({ wanted, within }) => wanted === reading.wanted && within === reading.within) === reading;
   return readings.filter((reading) => reading.wanted && isFirst(reading)).slice(0, MAX_READINGS);
 }
 

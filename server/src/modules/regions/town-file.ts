@@ -36,5 +36,14 @@ export function townLine({ name, nameKo, country, state, lat, lng, population }:
 
 export function readTownLine(line: string): KeyedTown {
   const [name = '', nameKo, country = '', state = '', lat, lng, population, , keys = ''] = line.split('\t');
-  return { name, nameKo: nameKo || null, country, state, lat: Number(lat), lng: Number(lng), population: Number(population), keys: keys.split('|').slice(1, -1) };
+  return {
+    name,
+    nameKo: nameKo || null,
+    country,
+    state,
+    lat: Number(lat),
+    lng: Number(lng),
+    population: Number(population),
+    keys: keys.split('|').slice(1, -1),
+  };
 }

@@ -43,7 +43,10 @@ function townsWhoseLineHas(text: string, limit: number): Promise<KeyedTown[]> {
   });
 }
 
-export function largestTownsOf({ country, state }: { country: string; state?: string }, limit: number): Promise<Town[]> {
+export function largestTownsOf(
+  { country, state }: { country: string; state?: string },
+  limit: number,
+): Promise<Town[]> {
   return townsWhoseLineHas(`\t${country}\t${state}\t`, limit);
 }
 
