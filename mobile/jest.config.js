@@ -1,10 +1,15 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY = ['uuid', 'markdown-it-cjk-friendly', 'get-east-asian-width'];
+// Expo's own fetch needs its native module. This setting leaves Node's in place, which reaches the real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const ESM_ONLY = ['p-limit', 'yocto-queue', 'uuid', 'markdown-it-cjk-friendly', 'get-east-asian-width'];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironmentOptions: { customExportConditions: ['react-native'], globalsCleanup: 'off' },
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/native-mocks.js', '<rootDir>/test/real-network.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^ws$': require.resolve('ws') },
