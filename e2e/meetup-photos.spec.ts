@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { PHOTO_LIMITS } from '@hanin/contract/media';
+import { meetupRoutes } from '@hanin/contract/meetups';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { plainImage } from '../server/src/testing/photos';
 import { button, expect, field, snap, test, text } from './support/fixtures';
 import { fillMeetup } from './support/meetups';
+import { holdUploads } from './support/photos';
 
 const png = (name: string, buffer: Buffer) => ({ name, mimeType: 'image/png', buffer });
 const SMALL = png('small.png', await plainImage(400, 300).png().toBuffer());
@@ -52,22 +54,29 @@ test('a text file named .png is refused clearly, and costs nothing else', async 
   const page = await open(await server.member(), '/meetups/new');
   await fillMeetup(page, '사진 찍으며 걷기');
   await pick(page, png('notes.png', Buffer.from('사진이 아니에요')), SMALL);
-  await expect(text(page, /사진으로 읽을 수 없는 파일이에요/)).toBeVisible();
-  await expect(text(page, '1 / 5')).toBeVisible();
+  const complaint = text(page, '1번째 사진을 올리지 못했어요 (notes.png). 사진으로 읽을 수 없는 파일이에요');
+  await expect(complaint).toBeVisible();
+  await button(page, '모임 열기').click();
+  await expect(complaint).toHaveCount(2);
   await expect(field(page, '제목')).toHaveValue('사진 찍으며 걷기');
+
+  await button(page, '사진 빼기').first().click();
+  await expect(text(page, '1 / 5')).toBeVisible();
+  await button(page, '모임 열기').click();
+  await expect(button(page, '사진 1 / 1')).toBeVisible();
 });
 
-test('a photo taken out while it uploads stays out', async ({ server, open }) => {
-  const page = await open(await server.member(), '/meetups/new', { serviceWorkers: 'block' });
-  let release: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/api/media', (route) => released.then(() => route.continue()));
+test('a photo taken out while it uploads stays out, and is not waited for', async ({ server, open }) => {
+  const host = await server.member();
+  const page = await open(host, '/meetups/new', { serviceWorkers: 'block' });
+  await fillMeetup(page, '사진 찍으며 걷기');
+  await holdUploads(page);
   await pick(page, SMALL);
+  await button(page, '모임 열기').click();
   await expect(button(page, '모임 열기')).toBeDisabled();
   await button(page, '사진 빼기').click();
-  release();
-  await expect(button(page, '모임 열기')).toBeEnabled();
-  await expect(text(page, '0 / 5')).toBeVisible();
+  await expect(field(page, '제목')).toBeHidden();
+  expect((await host.call(meetupRoutes.list, { query: {} })).items).toMatchObject([{ photoUrls: [] }]);
 });
 
 test('a HEIC photo named .jpg, which the browser cannot read, is uploaded', async ({ server, open }) => {

@@ -86,6 +86,19 @@ test('a slow feed shows skeletons, then offers a retry at 15 seconds', async ({ 
   await expect(text(page, meetup.title)).toBeVisible();
 });
 
+test('a server that hangs brings the banner once a request has timed out', async ({ server, open }) => {
+  const meetup = await hostMeetup(await server.member());
+  const page = await open(await server.member(), '/meetups', { serviceWorkers: 'block' });
+  await expect(text(page, meetup.title)).toBeVisible();
+  await page.route('**/api/**', () => undefined);
+  await text(page, meetup.title).click();
+  await expect(banner(page)).toBeVisible({ timeout: 20_000 });
+
+  await page.unrouteAll();
+  await expect(button(page, '참가하기')).toBeEnabled({ timeout: 20_000 });
+  await expect(banner(page)).toHaveCount(0);
+});
+
 test("the browser's copy of the app holds no answer from the API and no photo", async ({ server, open }) => {
   const member = await server.member();
   const photo = await uploadPhoto(server, member);

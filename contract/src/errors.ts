@@ -44,6 +44,11 @@ export const commonErrors = defineErrors({
     ko: '이미 쓰인 ID예요. 다시 시도해 주세요.',
     en: 'That id is already in use. Please try again.',
   },
+  edit_conflict: {
+    status: 409,
+    ko: '다른 곳에서 먼저 수정됐어요. 바뀐 내용을 확인하고 다시 저장해 주세요.',
+    en: 'This was changed elsewhere. Check what changed, and save again.',
+  },
   too_large: { status: 413, ko: '보낸 내용이 너무 커요.', en: 'What you sent is too large.' },
   invalid: { status: 422, ko: '입력한 내용을 확인해 주세요.', en: 'Please check what you entered.' },
   malformed: { status: 422, ko: '요청을 읽을 수 없어요.', en: 'The request could not be read.' },

@@ -11,3 +11,11 @@ export async function choosePhotos(page: Page, label: string, files?: Buffer[]) 
     await dialog
   ).setFiles(buffers.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })));
 }
+
+/** Keeps the page's uploads waiting until the returned function is called. */
+export async function holdUploads(page: Page) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/api/media', (route) => released.then(() => route.continue()));
+  return release;
+}

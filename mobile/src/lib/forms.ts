@@ -14,11 +14,12 @@ import type * as z from 'zod';
 import { toast } from '@/components/overlays/store';
 import { useLanguage } from '@/i18n/language';
 import { messageOf } from '@/services/api';
-import { memberStorage } from '@/services/member-storage';
+import { Draft } from './drafts';
+import { SubmitStopped } from './form-parts';
 
 export type Form<Input extends FieldValues, Output = Input> = UseFormReturn<Input, unknown, Output> & {
-  /** Forgets the saved draft, and stops saving. */
-  dropDraft(): void;
+  dropDraft: Draft['drop'];
+  replaceDraft: Draft['replace'];
 };
 
 /** What a field component takes to bind to a form. */
@@ -41,36 +42,9 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     resolver: zodResolver(schema, { error: issueWording(language) }),
     defaultValues: defaults,
   });
-  const [draft] = useState(() => createDraft<Input>(draftKey));
-  const { reset, subscribe } = form;
-
-  useEffect(() => {
-    if (draft.saved) reset(draft.saved, { keepDefaultValues: true });
-    return subscribe({
-      formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) => draft.keep(isDirty ? values : undefined),
-    });
-  }, [draft, reset, subscribe]);
-
-  return { ...form, dropDraft: draft.drop };
-}
-
-function createDraft<Values>(draftKey: string | undefined): {
-  saved?: Values;
-  keep(values?: Values): void;
-  drop(): void;
-} {
-  let key = draftKey && `draft/${draftKey}`;
-  const keep = (values?: Values): void =>
-    void (key && (values ? memberStorage.set(key, values) : memberStorage.remove(key)));
-  return {
-    saved: key ? memberStorage.get<Values>(key) : undefined,
-    keep,
-    drop() {
-      keep();
-      key = undefined;
-    },
-  };
+  const [draft] = useState(() => new Draft(draftKey, form as unknown as UseFormReturn, defaults));
+  useEffect(() => draft.start(), [draft]);
+  return { ...form, dropDraft: draft.drop, replaceDraft: draft.replace };
 }
 
 /** Puts a refusal beside the fields that it names, and says it in a toast in case they are off screen. */
@@ -80,5 +54,6 @@ export function showFailure<Values extends FieldValues>(
 ): void {
   const fields = error instanceof ServerRefusal ? Object.entries(error.fields) : [];
   for (const [name, message] of fields) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-  toast(messageOf(error));
+  const message = error instanceof SubmitStopped ? error.message : messageOf(error);
+  if (message) toast(message);
 }

@@ -14,7 +14,7 @@ import {
 import { toast } from '@/components/overlays/store';
 import { api, messageOf } from '@/services/api';
 import { feelSuccess } from '@/services/haptics';
-import { refreshTopics } from '@/services/query-client';
+import { queryClient, refreshTopics } from '@/services/query-client';
 import { afterFrame } from './after-frame';
 
 const call = api as (route: Route, input: object) => Promise<never>;
@@ -47,6 +47,11 @@ export function useApi<R extends Route>(
     queryFn: (context) => load(route, input, context),
     ...options,
   });
+}
+
+/** Asks the server for the current copy, and gives it to the screens that show the same query too. */
+export function fetchFresh<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>> {
+  return queryClient.fetchQuery({ queryKey: keyOf(route, input), queryFn: () => call(route, input), staleTime: 0 });
 }
 
 export type PagesQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;

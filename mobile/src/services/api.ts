@@ -4,7 +4,7 @@ import type { Route, RouteOutput } from '@hanin/contract/route';
 import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';
 import { stringsNow } from '@/i18n/strings';
-import { reportReachable } from './connectivity';
+import { probe, PROBE_TIMEOUT_MS, reportReachable } from './connectivity';
 import { SERVER_URL } from './server-url';
 import { currentSession, endSession } from './session';
 
@@ -32,6 +32,8 @@ export async function api<R extends Route>(route: R, ...[input]: CallArguments<R
   const { path, ...options } = requestFor(route, input, { token, language: currentLanguage() });
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  // The probe tells one slow request from a server that hangs, and has its result by the time this one gives up.
+  const probeTimer = setTimeout(probe, REQUEST_TIMEOUT_MS - PROBE_TIMEOUT_MS);
   let response: Response;
   let body: unknown;
   try {
@@ -42,6 +44,7 @@ export async function api<R extends Route>(route: R, ...[input]: CallArguments<R
     throw new NetworkError(timeout.signal.aborted ? 'timedOut' : 'unreachable');
   } finally {
     clearTimeout(timer);
+    clearTimeout(probeTimer);
   }
   if (!response.ok) throw failureOf(response.status, body, token);
   reportReachable(true);

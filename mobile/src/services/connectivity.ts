@@ -7,19 +7,29 @@ import { onNetworkChange } from './network';
 import { SERVER_URL } from './server-url';
 
 const PROBE_INTERVAL_MS = 3000;
+export const PROBE_TIMEOUT_MS = 10_000;
 
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
+let answersSeen = 0;
 
-async function probe(): Promise<void> {
-  const response = await fetch(SERVER_URL + requestFor(healthRoutes.alive).path).catch(() => null);
-  reportReachable(response?.ok ?? false);
+/** Asks the server's cheapest route whether it answers, and reports the result. */
+export async function probe(): Promise<void> {
+  const answersBefore = answersSeen;
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), PROBE_TIMEOUT_MS);
+  const url = SERVER_URL + requestFor(healthRoutes.alive).path;
+  const response = await fetch(url, { signal: timeout.signal }).catch(() => null);
+  clearTimeout(timer);
+  // A failure says nothing if another request has been answered in the meantime.
+  if (response?.ok || answersSeen === answersBefore) reportReachable(response?.ok ?? false);
 }
 
 /** "Online" means that our server answers. While it does not, it is asked every few seconds. */
 export function reportReachable(reachable: boolean): void {
   clearTimeout(nextProbe);
   onlineManager.setOnline(reachable);
-  if (!reachable) nextProbe = setTimeout(probe, PROBE_INTERVAL_MS);
+  if (reachable) answersSeen += 1;
+  else nextProbe = setTimeout(probe, PROBE_INTERVAL_MS);
 }
 
 export function watchConnectivity(): void {

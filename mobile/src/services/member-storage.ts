@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { watchOtherTabs } from './other-tabs';
 
 const NAMESPACE = 'member/';
 
@@ -33,6 +34,24 @@ export const memberStorage: MemberStorage = {
     if (owner) await AsyncStorage.removeItem(owner + key);
   },
 };
+
+const listeners = new Set<{ key: string; listener: () => void }>();
+
+watchOtherTabs((fullKey, json) => {
+  if (!owner || !fullKey.startsWith(owner)) return;
+  const changed = fullKey.slice(owner.length);
+  if ((values.get(changed) ?? null) === json) return;
+  if (json === null) values.delete(changed);
+  else values.set(changed, json);
+  for (const { key, listener } of listeners) if (key === changed) listener();
+});
+
+/** Calls the listener after another browser tab has set or removed the key. Returns the function that stops it. */
+export function onChangeInOtherTab(key: string, listener: () => void): () => void {
+  const entry = { key, listener };
+  listeners.add(entry);
+  return () => void listeners.delete(entry);
+}
 
 /** For work that can outlast a sign-in, such as an upload. Its writes never reach the next member's data. */
 export function storageOf(userId: string): MemberStorage {

@@ -5,7 +5,7 @@ import { io } from 'socket.io-client';
 import type * as z from 'zod';
 import { currentLanguage } from '@/i18n/language';
 import { REQUEST_TIMEOUT_MS } from './api';
-import { reportReachable } from './connectivity';
+import { probe } from './connectivity';
 import { refreshEverything, refreshTopics } from './query-client';
 import { SERVER_URL } from './server-url';
 import { currentSession, endSession } from './session';
@@ -49,7 +49,7 @@ export function stayConnected(): () => void {
   const retryIfGivenUp = (): void => void (socket.active || (retry = setTimeout(reconnect, RETRY_MS)));
 
   function onConnect(): void {
-    reportReachable(true);
+    if (!onlineManager.isOnline()) void probe();
     // Whatever was announced while there was no connection is lost.
     void refreshEverything();
   }

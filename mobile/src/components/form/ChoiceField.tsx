@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
 import { Chip, ChipGroup } from '../Chip';
 import { Labelled } from './Labelled';
@@ -23,6 +24,12 @@ export function ChoiceField<Values extends FieldValues, Value extends string | n
   multiple,
 }: Props<Value> & Bound<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  useFieldSummary(control, [name], label, (version) =>
+    [version[name] ?? []]
+      .flat()
+      .map((each) => labelOf(each))
+      .join(', '),
+  );
   const chosen: Value[] = multiple ? (field.value ?? []) : [field.value];
   const choose = (value: Value): void =>
     field.onChange(multiple ? values.filter((each) => chosen.includes(each) !== (each === value)) : value);

@@ -3,11 +3,14 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { type Form } from '@/lib/forms';
+import type { Conflicts } from '@/lib/useEditForm';
 import { feelSuccess } from '@/services/haptics';
 import { Button } from '../Button';
 import { Body, BottomBar, Screen } from '../layout/Screen';
 import { TitleBar } from '../layout/TitleBar';
+import { Sheet } from '../overlays/Sheet';
 import { clearToast, confirm, toast } from '../overlays/store';
+import { ConflictList, conflictStrings } from './ConflictList';
 import { useSubmit } from './useSubmit';
 
 const strings = defineStrings({
@@ -19,13 +22,13 @@ const strings = defineStrings({
 
 interface Props<Input extends FieldValues, Output, Result> {
   title: string;
-  form: Form<Input, Output>;
+  form: Form<Input, Output> & Partial<Conflicts>;
   submitLabel: string;
   /** A refusal is shown beside its field, and the draft stays. */
   submit: (values: Output) => Promise<Result>;
   /** Where to go once it is saved. */
   onDone: (result: Result) => void;
-  /** Holds the submit button back, as while a photo uploads. */
+  /** Holds the submit button back. Photo fields need no help here: submitting waits for them. */
   disabled?: boolean;
   children: ReactNode;
 }
@@ -36,6 +39,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
 ): ReactElement {
   const { title, form, submitLabel, submit, onDone, disabled, children } = props;
   const t = useStrings(strings);
+  const tConflict = useStrings(conflictStrings);
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const isSaved = useRef(false);
@@ -68,6 +72,11 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
   return (
     <Screen isForm header={<TitleBar modal title={title} />} footer={footer}>
       <Body>{children}</Body>
+      {!!form.conflicts?.length && (
+        <Sheet title={tConflict('title')} onClose={() => form.dismissConflicts?.()}>
+          <ConflictList conflicts={form.conflicts} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

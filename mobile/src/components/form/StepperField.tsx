@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout/Stack';
@@ -29,6 +30,7 @@ export function StepperField<Values extends FieldValues>({
 }: Props & Bound<Values>): ReactElement {
   const t = useStrings(strings);
   const { field, fieldState } = useController({ control, name });
+  useFieldSummary(control, [name], label, (values) => values[name]);
   const value: number = field.value;
   const step = (by: number): void => field.onChange(Math.min(range.max, Math.max(range.min, value + by)));
   return (

@@ -2,6 +2,7 @@ import { cleanText, countCharacters, type TextLimit } from '@hanin/contract/text
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { Text } from '../Text';
@@ -31,6 +32,7 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  useFieldSummary(control, [name], label, (values) => values[name]);
   const text: string = value ?? '';
   const count = limit ? countCharacters(cleanText(text, limit.multiline ?? false)) : 0;
   const counter = limit && (

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
 import { feelSelection } from '@/services/haptics';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
@@ -8,6 +10,8 @@ import { Icon } from '../Icon';
 import { Column } from '../layout/Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const strings = defineStrings({ on: ['켜짐', 'On'], off: ['꺼짐', 'Off'] });
 
 interface Words {
   label: string;
@@ -54,6 +58,8 @@ export function ToggleField<Values extends FieldValues>({
   ...words
 }: Words & Bound<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const t = useStrings(strings);
+  useFieldSummary(control, [name], words.label, (values) => t(values[name] ? 'on' : 'off'));
   return <Toggle {...words} value={!!field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 

@@ -21,7 +21,7 @@ export interface Question {
 }
 
 type Popup =
-  | { kind: 'menu'; title?: string; items: MenuItem[] }
+  | { kind: 'menu'; title?: string; items: MenuItem[]; onDismiss?: () => void }
   | ({ kind: 'question'; answer: (yes: boolean) => void } & Question);
 
 export const useOverlays = create<{ toast: string | null; popup: Popup | null }>(() => ({ toast: null, popup: null }));
@@ -40,8 +40,8 @@ export function clearToast(): void {
 }
 
 /** The one action sheet. Falsy items are left out, so that a condition can stand in the list. */
-export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string): void {
-  useOverlays.setState({ popup: { kind: 'menu', title, items: items.filter((item) => !!item) } });
+export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string, onDismiss?: () => void): void {
+  useOverlays.setState({ popup: { kind: 'menu', title, items: items.filter((item) => !!item), onDismiss } });
 }
 
 export function confirm(question: Question): Promise<boolean> {
@@ -52,7 +52,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function closePopup(next?: () => void): void {
   const { popup } = useOverlays.getState();
   useOverlays.setState({ popup: null });
-  const proceed = next ?? ((): void => (popup?.kind === 'question' ? popup.answer(false) : undefined));
+  const proceed = next ?? ((): void => (popup?.kind === 'question' ? popup.answer(false) : popup?.onDismiss?.()));
   if (Platform.OS === 'ios') setTimeout(proceed, FADE_MS);
   else proceed();
 }

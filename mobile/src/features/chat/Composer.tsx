@@ -1,6 +1,6 @@
 import { MESSAGE_LIMIT } from '@hanin/contract/chat';
 import { cleanText, countCharacters, withoutInvisible } from '@hanin/contract/text';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type TextInputInstance } from 'react-native';
 import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { pickPhotos } from '@/features/media/pick-photos';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { memberStorage } from '@/services/member-storage';
+import { useTextDraft } from '@/lib/useTextDraft';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { useFitToText, useSendOnEnter } from './composer-field';
@@ -42,13 +42,11 @@ export function Composer({ draftId, replyTo, onCancelReply, onType, onSend }: Pr
   const styles = useStyles();
   const t = useStrings(strings);
   const input = useRef<TextInputInstance>(null);
-  const draftKey = `chat-draft/${draftId}`;
-  const [text, setText] = useState(() => memberStorage.get<string>(draftKey) ?? '');
+  const [text, setText] = useTextDraft(`chat-draft/${draftId}`);
   const count = countCharacters(text);
 
   function write(typed: string): void {
     setText(typed);
-    void (typed ? memberStorage.set(draftKey, typed) : memberStorage.remove(draftKey));
     if (typed) onType();
   }
   function send(typed: string): void {

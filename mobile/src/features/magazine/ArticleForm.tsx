@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { PhotoField } from '@/features/media/PhotoFields';
 import { RegionField } from '@/features/regions/RegionField';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -46,14 +46,7 @@ export function ArticleForm({ title, defaults, draftKey, submit, onDone }: Props
   }
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      submitLabel={submitLabel}
-      disabled={useIsUploading()}
-      submit={submit}
-      onDone={finish}
-    >
+    <FormScreen title={title} form={form} submitLabel={submitLabel} submit={submit} onDone={finish}>
       <TextField control={control} name="title" label={tCommon('title')} limit={ARTICLE_LIMITS.title} />
       <BodyField form={form} />
       <PhotoField control={control} name="coverUrl" label={t('cover')} />

@@ -1,5 +1,4 @@
 import { ARTICLE_LIMITS, type NewArticle } from '@hanin/contract/magazine';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -9,14 +8,14 @@ import { Chip } from '@/components/Chip';
 import { Labelled } from '@/components/form/Labelled';
 import { TextField } from '@/components/form/TextField';
 import { Column, Row } from '@/components/layout/Stack';
-import { toast } from '@/components/overlays/store';
-import { UPLOAD } from '@/features/media/PhotoFields';
-import { uploadPhoto } from '@/features/media/photos';
-import { pickPhotos } from '@/features/media/pick-photos';
+import { isHeld } from '@/features/media/photos';
+import { PhotoTile, UploadFailures } from '@/features/media/PhotoTile';
+import { usePhotoList } from '@/features/media/usePhotoList';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import type { Form } from '@/lib/forms';
-import { messageOf } from '@/services/api';
 import { MarkdownText } from './MarkdownText';
+
+const PHOTOS_AT_ONCE = 10;
 
 const strings = defineStrings({
   body: ['본문', 'Body'],
@@ -36,22 +35,19 @@ export function BodyField({ form }: { form: Form<z.input<typeof NewArticle>, New
   const [isPreview, setPreview] = useState(false);
   const caret = useRef(Infinity);
 
-  const upload = useMutation({
-    ...UPLOAD,
-    mutationFn: (uri: string) => uploadPhoto(uri),
-    onError: (error) => toast(messageOf(error)),
-    onSuccess(url) {
-      const text = form.getValues('bodyMarkdown');
-      const before = `${text.slice(0, caret.current)}\n\n![](${url})\n\n`;
-      form.setValue('bodyMarkdown', before + text.slice(caret.current), { shouldDirty: true });
-      caret.current = before.length;
-    },
-  });
+  const [waiting, setWaiting] = useState<string[]>([]);
 
-  async function addImage(): Promise<void> {
-    const [uri] = await pickPhotos(1);
-    if (uri) upload.mutate(uri);
+  function insert(url: string): void {
+    const text = form.getValues('bodyMarkdown');
+    const before = `${text.slice(0, caret.current)}\n\n![](${url})\n\n`;
+    form.setValue('bodyMarkdown', before + text.slice(caret.current), { shouldDirty: true });
+    caret.current = before.length;
   }
+  // A photo waits under the text until it is uploaded, and then moves into it.
+  const { list, uploads } = usePhotoList(control, waiting, (urls) => {
+    for (const url of urls) if (!isHeld(url)) insert(url);
+    setWaiting(urls.filter(isHeld));
+  });
 
   return (
     <Column gap="sm">
@@ -70,14 +66,27 @@ export function BodyField({ form }: { form: Form<z.input<typeof NewArticle>, New
           style={styles.editor}
         />
       )}
+      {waiting.length > 0 && (
+        <Row wrap>
+          {waiting.map((url, index) => (
+            <PhotoTile
+              key={url}
+              url={url}
+              upload={uploads[url]}
+              onRetry={() => list.upload(url)}
+              onRemove={() => list.remove(index)}
+            />
+          ))}
+        </Row>
+      )}
+      <UploadFailures urls={waiting} uploads={uploads} />
       <Row wrap style={styles.tools}>
         <Button
           kind="quiet"
           icon="image-outline"
           label={t('addImage')}
           needsServer
-          busy={upload.isPending}
-          onPress={addImage}
+          onPress={() => list.pick(PHOTOS_AT_ONCE)}
         />
         <Chip icon="eye-outline" label={t('preview')} selected={isPreview} onPress={() => setPreview(!isPreview)} />
       </Row>

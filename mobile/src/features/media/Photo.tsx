@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SERVER_URL } from '@/services/server-url';
 import { usePalette } from '@/theme/styles';
 import { heldUri } from './held-photos';
-import { HELD } from './photos';
+import { HELD, isHeld, pickedPhotos } from './photos';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' | 'onLoad'> {
   /** A path on the server, or what `pickPhotos` gave. */
@@ -14,17 +14,24 @@ interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' |
   label?: string;
 }
 
+/** Where a held photo can be read: the picked original at first, and the compressed copy once there is one. */
+function useLocalUri(url: string): string | undefined {
+  const [stored, setStored] = useState<{ url: string; uri: string | undefined }>();
+  useEffect(() => {
+    if (!isHeld(url)) return;
+    void Promise.resolve(pickedPhotos.get(url)?.prepared)
+      .then(() => heldUri(url.slice(HELD.length)))
+      .then((uri) => setStored({ url, uri }));
+  }, [url]);
+  return stored?.url === url ? stored.uri : pickedPhotos.get(url)?.source.uri;
+}
+
 export function Photo({ url, thumbnail, label = '', style, ...rest }: Props): ReactElement {
   const palette = usePalette();
-  const [localUri, setLocalUri] = useState<string>();
-  const isHeld = url.startsWith(HELD);
-  useEffect(() => {
-    if (isHeld) void heldUri(url.slice(HELD.length)).then(setLocalUri);
-  }, [isHeld, url]);
-
+  const localUri = useLocalUri(url);
   const path = thumbnail ? thumbnailOf(url) : url;
   // A signature changes daily, and the cached picture outlives it.
-  const source = isHeld ? localUri : { uri: SERVER_URL + path, cacheKey: path.split('?')[0] };
+  const source = isHeld(url) ? localUri : { uri: SERVER_URL + path, cacheKey: path.split('?')[0] };
   return (
     <Image
       source={source}

@@ -1,181 +1,106 @@
-import { mediaErrors } from '@hanin/contract/media';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Labelled } from '@/components/form/Labelled';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/layout/Stack';
-import { toast } from '@/components/overlays/store';
+import { openMenu } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
-import { isRefusal, messageOf } from '@/services/api';
-import { corner } from '@/theme/metrics';
-import { themedStyles } from '@/theme/styles';
+import { corner, spacing } from '@/theme/metrics';
 import { Photo } from './Photo';
-import { HELD, uploadPhoto } from './photos';
-import { pickPhotos } from './pick-photos';
+import { AddPhotoTile, PhotoTile, UploadFailures } from './PhotoTile';
 import { photoStrings } from './strings';
+import { usePhotoList } from './usePhotoList';
 
-/** Uploads run one at a time, and count towards `useIsUploading`. */
-export const UPLOAD = { mutationKey: ['upload'], scope: { id: 'upload' } };
+const listOf = (value: string | string[] | null | undefined): string[] => (value ? [value].flat() : []);
 
-/** For holding a form's submit button back. */
-export function useIsUploading(): boolean {
-  return useIsMutating({ mutationKey: UPLOAD.mutationKey }) > 0;
-}
-
-const UNUSABLE = [mediaErrors.not_a_photo, mediaErrors.photo_too_large];
-
-interface UploadProps {
-  uri: string;
-  onDone: (url: string) => void;
-  /** The server will never take this file, so a retry is no use. */
-  onRefused: () => void;
-}
-
-/** Covers a photo that is still on the device, and uploads it. */
-function Upload({ uri, onDone, onRefused }: UploadProps): ReactElement {
-  const styles = useStyles();
-  const t = useStrings(photoStrings);
-  const [progress, setProgress] = useState(0);
-  const { mutate, isError } = useMutation({
-    ...UPLOAD,
-    mutationFn: () => uploadPhoto(uri, setProgress),
-    onSuccess: (url) => onDone(url),
-    onError(error) {
-      toast(messageOf(error));
-      if (UNUSABLE.some((kind) => isRefusal(error, kind))) onRefused();
-    },
-  });
-  useEffect(() => mutate(), [mutate]);
-
-  return isError ? (
-    <Touchable aria-label={t('retry')} onPress={() => mutate()} style={styles.cover}>
-      <Icon name="refresh" size={24} tone="danger" />
-    </Touchable>
-  ) : (
-    <View role="progressbar" aria-label={t('uploading')} style={styles.cover}>
-      <Text as="kicker">{Math.round(progress * 100)}%</Text>
-    </View>
+function thumbnailsOf(urls: string[]): ReactElement | null {
+  if (urls.length === 0) return null;
+  return (
+    <Row wrap>
+      {urls.map((url) => (
+        <Photo key={url} url={url} thumbnail style={styles.thumbnail} />
+      ))}
+    </Row>
   );
 }
 
-interface PickerProps {
+interface Props<Values extends FieldValues> extends Bound<Values> {
   label: string;
+  hint?: string;
   max: number;
-  urls: string[];
-  error?: string;
-  onChange: (urls: string[]) => void;
 }
 
-/** A photo stays in the form's value as a local URI until it is uploaded, so a draft keeps it. */
-function PhotoPicker({ label, max, urls, error, onChange }: PickerProps): ReactElement {
-  const styles = useStyles();
+function PhotoPicker<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  max,
+  toValue,
+}: Props<Values> & { toValue: (urls: string[]) => unknown }): ReactElement {
   const t = useStrings(photoStrings);
-  // Picking and uploading take time, in which the list may change or a photo be taken out.
-  const latest = useRef(urls);
-  useEffect(() => void (latest.current = urls), [urls]);
-  function change(edit: (current: string[]) => string[]): void {
-    latest.current = edit(latest.current);
-    onChange(latest.current);
+  const { field, fieldState } = useController({ control, name });
+  const urls = listOf(field.value);
+  const { list, uploads } = usePhotoList(control, urls, (changed) => field.onChange(toValue(changed)));
+  useFieldSummary(control, [name], label, (values) => thumbnailsOf(listOf(values[name])));
+
+  function offerMoves(index: number): void {
+    const moveTo = (place: number) => () => list.move(index, place);
+    openMenu(
+      [
+        index > 0 && { label: t('moveFirst'), icon: 'star-outline', onPress: moveTo(0) },
+        index > 1 && { label: t('moveEarlier'), icon: 'arrow-back', onPress: moveTo(index - 1) },
+        index < urls.length - 1 && { label: t('moveLater'), icon: 'arrow-forward', onPress: moveTo(index + 1) },
+      ],
+      t('numbered', { number: index + 1, total: urls.length }),
+    );
   }
-  const add = (picked: string[]): void => change((current) => [...current, ...picked].slice(0, max));
-  const remove = (url: string): void => change((current) => current.filter((each) => each !== url));
+
+  const hasOrder = urls.length > 1;
   const counter = max > 1 && (
     <Text as="caption" tone="muted">
       {urls.length} / {max}
     </Text>
   );
   return (
-    <Labelled label={label} error={error} aside={counter}>
-      <Row wrap>
-        {urls.map((url) => (
-          <View key={url} style={styles.tile}>
-            <Photo url={url} thumbnail label={t('photo')} style={StyleSheet.absoluteFill} />
-            {url.startsWith(HELD) && (
-              <Upload
-                uri={url}
-                onRefused={() => remove(url)}
-                onDone={(uploaded) => change((current) => current.map((each) => (each === url ? uploaded : each)))}
-              />
-            )}
-            <View style={styles.remove}>
-              <View style={styles.disc} />
-              <IconButton icon="close" size={16} label={t('remove')} onPress={() => remove(url)} />
-            </View>
-          </View>
+    <Labelled label={label} hint={hasOrder ? t('orderHint') : hint} error={fieldState.error?.message} aside={counter}>
+      <Row wrap style={styles.tiles}>
+        {urls.map((url, index) => (
+          <PhotoTile
+            key={url}
+            url={url}
+            action={
+              hasOrder
+                ? { label: t('reorder', { number: index + 1 }), onPress: () => offerMoves(index) }
+                : { label: t('replace'), onPress: () => list.pick(max, { replace: true }) }
+            }
+            badge={hasOrder ? String(index + 1) : undefined}
+            upload={uploads[url]}
+            onRetry={() => list.upload(url)}
+            onRemove={() => list.remove(index)}
+          />
         ))}
-        {urls.length < max && (
-          <Touchable
-            aria-label={t('add')}
-            style={styles.tile}
-            onPress={() => void pickPhotos(max - urls.length).then(add)}
-          >
-            <Icon name="camera-outline" size={26} tone="muted" />
-          </Touchable>
-        )}
+        {urls.length < max && <AddPhotoTile onPress={() => list.pick(max)} />}
       </Row>
+      <UploadFailures urls={urls} uploads={uploads} />
     </Labelled>
   );
 }
 
-export function PhotosField<Values extends FieldValues>({
-  control,
-  name,
-  ...rest
-}: Bound<Values> & { label: string; max: number }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return <PhotoPicker {...rest} urls={field.value ?? []} onChange={field.onChange} error={fieldState.error?.message} />;
+/** A field that holds a list of photos. Submitting its form waits for their uploads. */
+export function PhotosField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+  return <PhotoPicker {...props} toValue={(urls) => urls} />;
 }
 
-export function PhotoField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-}: Bound<Values> & { label: string }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <PhotoPicker
-      label={label}
-      max={1}
-      urls={field.value ? [field.value] : []}
-      onChange={([url]) => field.onChange(url ?? null)}
-      error={fieldState.error?.message}
-    />
-  );
+/** A field that holds one photo or null. */
+export function PhotoField<Values extends FieldValues>(props: Omit<Props<Values>, 'max'>): ReactElement {
+  return <PhotoPicker {...props} max={1} toValue={([url]) => url ?? null} />;
 }
 
-const useStyles = themedStyles((palette) => ({
-  tile: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: corner.small,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.card,
-  },
-  cover: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: palette.card,
-    opacity: 0.85,
-  },
-  remove: { position: 'absolute', top: -6, right: -6 },
-  disc: {
-    position: 'absolute',
-    top: 11,
-    left: 11,
-    width: 22,
-    height: 22,
-    borderRadius: corner.round,
-    backgroundColor: palette.card,
-  },
-}));
+const styles = StyleSheet.create({
+  tiles: { rowGap: spacing.sm },
+  thumbnail: { width: 48, height: 48, borderRadius: corner.small },
+});

@@ -1,18 +1,17 @@
 import { PHOTO_LIMITS } from '@hanin/contract/media';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { encodePhoto } from './encode';
 import { byteSize } from './held-photos';
+import type { Band, PhotoSource } from './photo-source';
 
-/** A JPEG of at most 1600 px and under 1 MB. Quality drops first, then size. */
-export async function compressPhoto(uri: string): Promise<string> {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
-  const { width, height } = original;
+/** Gives the URI of a copy of at most 1600 px and under 1 MB. Quality drops first, then size. */
+export async function compressPhoto(source: PhotoSource, band: Band): Promise<string> {
   for (let side: number = PHOTO_LIMITS.side; ; side *= 0.75) {
-    const scale = side / Math.max(width, height);
-    const size = { width: Math.max(1, Math.floor(width * scale)), height: Math.max(1, Math.floor(height * scale)) };
-    const image = scale < 1 ? await ImageManipulator.manipulate(uri).resize(size).renderAsync() : original;
-    for (const compress of [0.8, 0.6]) {
-      const saved = await image.saveAsync({ compress, format: SaveFormat.JPEG });
-      if ((await byteSize(saved.uri)) < PHOTO_LIMITS.compressedBytes) return saved.uri;
+    const scale = Math.min(1, side / Math.max(source.width, band.height));
+    const scaled = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
+    const size = { width: scaled(source.width), height: scaled(band.height) };
+    for (const quality of [0.8, 0.6]) {
+      const uri = await encodePhoto(source, { band, size, quality });
+      if ((await byteSize(uri)) < PHOTO_LIMITS.compressedBytes) return uri;
     }
   }
 }

@@ -1,7 +1,26 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+const FOLDER = 'held-photos';
+
+/**
+ * iOS backs up an app's documents but not its cache, so unsent photos go in the cache there.
+ * On Android the app has no backups, and the documents are the safer place.
+ */
+function folder(): Directory {
+  const inDocuments = new Directory(Paths.document, FOLDER);
+  if (Platform.OS !== 'ios') return inDocuments;
+  const inCache = new Directory(Paths.cache, FOLDER);
+  // Version 1.0.0 kept them in the documents on iOS too.
+  if (inDocuments.exists) {
+    inCache.create({ idempotent: true });
+    for (const file of inDocuments.list()) file.moveSync(new File(inCache, file.name));
+    inDocuments.delete();
+  }
+  return inCache;
+}
 
 // A held photo is named by its key and not by its path, because iOS moves the app's folder on update.
-const folder = (): Directory => new Directory(Paths.document, 'held-photos');
 const fileOf = (key: string): File => new File(folder(), `${key}.jpg`);
 
 export async function byteSize(uri: string): Promise<number> {
@@ -13,13 +32,14 @@ export async function holdFile(key: string, uri: string): Promise<void> {
   await new File(uri).move(fileOf(key));
 }
 
-export async function heldUri(key: string): Promise<string> {
+export async function heldUri(key: string): Promise<string | undefined> {
   return fileOf(key).uri;
 }
 
-/** React Native's FormData takes a file as this description in place of a Blob. */
-export async function heldPart(key: string): Promise<Blob> {
-  return { uri: fileOf(key).uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
+/** Gives nothing if the file is gone. React Native's FormData takes this description in place of a Blob. */
+export async function heldPart(key: string): Promise<Blob | undefined> {
+  const { exists, uri } = fileOf(key);
+  return exists ? ({ uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob) : undefined;
 }
 
 export async function dropHeld(shouldDrop: (key: string) => boolean): Promise<void> {

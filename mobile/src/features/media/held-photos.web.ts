@@ -10,12 +10,13 @@ export async function holdFile(key: string, uri: string): Promise<void> {
   await set(key, await blobAt(uri));
 }
 
-export async function heldPart(key: string): Promise<Blob> {
-  return (await get<Blob>(key)) ?? new Blob();
+export function heldPart(key: string): Promise<Blob | undefined> {
+  return get<Blob>(key);
 }
 
-export async function heldUri(key: string): Promise<string> {
-  return URL.createObjectURL(await heldPart(key));
+export async function heldUri(key: string): Promise<string | undefined> {
+  const blob = await heldPart(key);
+  return blob && URL.createObjectURL(blob);
 }
 
 export async function dropHeld(shouldDrop: (key: string) => boolean): Promise<void> {

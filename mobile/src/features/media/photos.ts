@@ -1,14 +1,35 @@
-import { requestFor } from '@hanin/contract/client';
-import { mediaRoutes } from '@hanin/contract/media';
+import { requestFor, ServerRefusal } from '@hanin/contract/client';
+import { mediaErrors, mediaRoutes } from '@hanin/contract/media';
 import { currentLanguage } from '@/i18n/language';
-import { failureOf, NetworkError, REQUEST_TIMEOUT_MS } from '@/services/api';
+import { stringsNow } from '@/i18n/strings';
+import { failureOf, isRefusal, NetworkError, REQUEST_TIMEOUT_MS } from '@/services/api';
 import { memberStorage } from '@/services/member-storage';
 import { SERVER_URL } from '@/services/server-url';
 import { currentSession } from '@/services/session';
 import { dropHeld, heldPart } from './held-photos';
+import type { PhotoSource } from './photo-source';
+import { photoStrings } from './strings';
 
 /** The scheme of a photo that is still on the device. `Photo` shows these too. */
 export const HELD = 'held:';
+
+export const isHeld = (url: string): boolean => url.startsWith(HELD);
+
+/** The photos picked since the app started, by their held URI. `prepared` resolves once one is compressed and stored. */
+export const pickedPhotos = new Map<string, { source: PhotoSource; prepared: Promise<void> }>();
+
+const UNUSABLE = [mediaErrors.not_a_photo, mediaErrors.photo_too_large, mediaErrors.unknown_photo];
+
+/** Whether an upload failed because of the file itself, so that a retry is no use. */
+export const isUnusable = (error: unknown): boolean => UNUSABLE.some((kind) => isRefusal(error, kind));
+
+async function fileToUpload(localUri: string): Promise<Blob> {
+  await pickedPhotos.get(localUri)?.prepared;
+  const file = await heldPart(localUri.slice(HELD.length));
+  if (file) return file;
+  const { status, code } = mediaErrors.unknown_photo;
+  throw new ServerRefusal(status, { code, message: stringsNow(photoStrings)('missing') });
+}
 
 /** Drops the photos that no draft or outbox entry of the signed-in member names. */
 export function dropForgottenPhotos(): Promise<void> {
@@ -17,14 +38,20 @@ export function dropForgottenPhotos(): Promise<void> {
 }
 
 /** Gives the photo's URL on the server. It gives up after 15 seconds without progress. */
-export async function uploadPhoto(localUri: string, onProgress?: (fraction: number) => void): Promise<string> {
+export async function uploadPhoto(
+  localUri: string,
+  onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
+): Promise<string> {
   const token = currentSession()?.token;
   const { path, method, headers } = requestFor(mediaRoutes.upload, {}, { token, language: currentLanguage() });
   const body = new FormData();
-  body.append('file', await heldPart(localUri.slice(HELD.length)));
+  body.append('file', await fileToUpload(localUri));
+  if (signal?.aborted) throw new Error('The upload was cancelled');
 
   // Unlike fetch, XMLHttpRequest reports the progress of an upload.
   const request = new XMLHttpRequest();
+  signal?.addEventListener('abort', () => request.abort());
   let stall: ReturnType<typeof setTimeout> | undefined;
   const keepWaiting = (): void => {
     clearTimeout(stall);

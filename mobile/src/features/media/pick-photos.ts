@@ -1,42 +1,55 @@
-import { mediaErrors } from '@hanin/contract/media';
-import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
 import { confirm, toast } from '@/components/overlays/store';
-import { currentLanguage } from '@/i18n/language';
 import { stringsNow } from '@/i18n/strings';
+import { chooseSources } from './choose-sources';
 import { compressPhoto } from './compress';
 import { holdFile } from './held-photos';
-import { HELD } from './photos';
+import { planCuts, type CuttingPlan } from './long-pictures';
+import type { Band, PhotoSource } from './photo-source';
+import { HELD, pickedPhotos } from './photos';
 import { photoStrings } from './strings';
 
-async function hasAccess(): Promise<boolean> {
-  if ((await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return true;
-  const t = stringsNow(photoStrings);
-  if (await confirm({ title: t('deniedTitle'), message: t('deniedMessage'), confirmLabel: t('openSettings') }))
-    await Linking.openSettings();
-  return false;
-}
+/** A decoded camera photo takes about 50 MB, so only one is open at a time. */
+const inTurn = pLimit(1);
 
-function sayUnreadable(): undefined {
-  toast(mediaErrors.not_a_photo[currentLanguage()]);
-}
-
-async function hold(uri: string): Promise<string> {
+function prepare(source: PhotoSource, band: Band): string {
   const key = uuid();
-  // Most browsers cannot read HEIC. The server can, so it gets the original and decides.
-  await holdFile(key, await compressPhoto(uri).catch(() => uri));
+  const prepared = inTurn(async () => {
+    // Most browsers cannot read HEIC. The server can, so it gets the original and decides.
+    const uri = source.width > 0 ? await compressPhoto(source, band).catch(() => source.uri) : source.uri;
+    await holdFile(key, uri);
+  });
+  // If the photo could not be stored, its upload finds it missing and tells the member.
+  pickedPhotos.set(HELD + key, { source, prepared: prepared.catch(() => undefined) });
   return HELD + key;
 }
 
-/** Lets the member choose photos, and gives them compressed, as URIs that survive a restart. */
-export async function pickPhotos(max: number): Promise<string[]> {
-  if (!(await hasAccess())) return [];
-  const options = { mediaTypes: 'images', allowsMultipleSelection: max > 1, selectionLimit: max } as const;
-  const assets = (await ImagePicker.launchImageLibraryAsync(options).catch(sayUnreadable))?.assets ?? [];
-  if (assets.length > max) toast(stringsNow(photoStrings)('tooMany', { count: max }));
-  const held: string[] = [];
-  // One at a time, to spare a phone's memory.
-  for (const { uri } of assets.slice(0, max)) await hold(uri).then((key) => held.push(key), sayUnreadable);
-  return held;
+function acceptUnreadable({ source }: CuttingPlan): Promise<boolean> {
+  const t = stringsNow(photoStrings);
+  return confirm({
+    title: t('tooLongTitle'),
+    message: t('tooLongMessage', { name: source.fileName ?? t('photo') }),
+    confirmLabel: t('addAnyway'),
+    cancelLabel: t('leaveOut'),
+  });
+}
+
+/**
+ * Turns pictures into at most `max` held photos, cutting long screenshots into several. Their URIs are
+ * given at once and survive a restart. Compression goes on in the background, and `uploadPhoto` waits for it.
+ */
+export async function preparePhotos(sources: PhotoSource[], max: number): Promise<string[]> {
+  if (sources.length > max) toast(stringsNow(photoStrings)('tooMany', { count: max }));
+  const uris: string[] = [];
+  for (const plan of planCuts(sources.slice(0, max), max)) {
+    if (plan.isReadable || (await acceptUnreadable(plan)))
+      uris.push(...plan.bands.map((band) => prepare(plan.source, band)));
+  }
+  return uris;
+}
+
+/** Lets the member choose or take photos, and prepares them. `onExpected` is called once some may be on their way. */
+export async function pickPhotos(max: number, onExpected?: () => void): Promise<string[]> {
+  return preparePhotos(await chooseSources(max, onExpected), max);
 }

@@ -16,7 +16,7 @@ import { TextField } from '@/components/form/TextField';
 import { useSettled } from '@/components/form/useSettled';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
-import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { PhotoField } from '@/features/media/PhotoFields';
 import { useRegion } from '@/features/regions/regions';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -85,7 +85,7 @@ export function QuestionForm({ defaults, draftKey, suggestSimilar, onDone, ...sc
   }
 
   return (
-    <FormScreen {...screen} form={form} disabled={useIsUploading()} onDone={finish}>
+    <FormScreen {...screen} form={form} onDone={finish}>
       <ChoiceField
         control={control}
         name="audience"

@@ -4,7 +4,6 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PendingScreen } from '@/components/state/PendingScreen';
 import { adoptListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
-import { useIsUploading } from '@/features/media/PhotoFields';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
@@ -32,7 +31,6 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
       title={useStrings(strings)('title')}
       form={form}
       submitLabel={useStrings(commonStrings)('save')}
-      disabled={useIsUploading()}
       submit={(changes) => api(listingRoutes.update, { params: { id }, body: changes })}
       onDone={finish}
     >

@@ -6,7 +6,6 @@ import { useBoard } from '@/features/listings/board';
 import { adoptListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
 import { listingStrings } from '@/features/listings/strings';
-import { useIsUploading } from '@/features/media/PhotoFields';
 import { useMe } from '@/features/members/me';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -34,7 +33,6 @@ export function WriteListing(): ReactElement {
       title={t('title', { board: useStrings(listingStrings)(board) })}
       form={form}
       submitLabel={useStrings(commonStrings)('post')}
-      disabled={useIsUploading()}
       submit={(body) => createEditable(listingRoutes, body)}
       onDone={open}
     >

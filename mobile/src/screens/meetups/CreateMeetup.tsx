@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PendingScreen } from '@/components/state/PendingScreen';
-import { useIsUploading } from '@/features/media/PhotoFields';
 import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
@@ -58,7 +57,6 @@ function CreateForm({ region }: { region: NamedRegion }): ReactElement {
     <FormScreen
       title={useStrings(meetupStrings)('create')}
       form={form}
-      disabled={useIsUploading()}
       submitLabel={useStrings(strings)('submit')}
       submit={(body) => createEditable(meetupRoutes, body)}
       onDone={open}

@@ -5,7 +5,6 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Loaded } from '@/components/state/Loaded';
-import { useIsUploading } from '@/features/media/PhotoFields';
 import { HostOnly } from '@/features/meetups/HostOnly';
 import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
 import { commonStrings } from '@/i18n/common';
@@ -38,7 +37,6 @@ function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
     <FormScreen
       title={useStrings(strings)('title')}
       form={form}
-      disabled={useIsUploading()}
       submitLabel={useStrings(commonStrings)('save')}
       submit={(body) => api(meetupRoutes.update, { params: { id }, body })}
       onDone={goBack}

@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/Toggle';
-import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { PhotoField } from '@/features/media/PhotoFields';
 import { photoStrings } from '@/features/media/strings';
 import { useMe } from '@/features/members/me';
 import { postStrings } from '@/features/posts/strings';
@@ -55,7 +55,6 @@ export function WriteQuickPost(): ReactElement {
       title={tPost('write')}
       form={form}
       submitLabel={useStrings(commonStrings)('post')}
-      disabled={useIsUploading()}
       submit={(values) => create({ ...values, regionId })}
       onDone={showFeed}
     >

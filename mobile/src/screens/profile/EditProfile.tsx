@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { ListRow } from '@/components/ListRow';
-import { PhotoField, useIsUploading } from '@/features/media/PhotoFields';
+import { PhotoField } from '@/features/media/PhotoFields';
 import { useMe } from '@/features/members/me';
 import { profileStrings } from '@/features/profiles/strings';
 import { commonStrings } from '@/i18n/common';
@@ -31,7 +31,6 @@ export function EditProfile(): ReactElement {
       title={useStrings(profileStrings)('edit')}
       form={form}
       submitLabel={tCommon('save')}
-      disabled={useIsUploading()}
       submit={(body) => api(memberRoutes.update, { body })}
       onDone={() => {
         void refreshTopics(['me', 'users']);

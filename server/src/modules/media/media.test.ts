@@ -42,6 +42,14 @@ test('the type is read from the bytes', async () => {
   }
 });
 
+// Both samples are one colour, (200, 70, 50) in Display P3. One carries the profile, and one only names it.
+test.each(['sample-p3-profile.heic', 'sample-p3-named.heic'])('wide colour is converted to sRGB: %s', async (name) => {
+  const url = await uploadPhoto(server, member, readFileSync(new URL(name, import.meta.url)));
+  const { channels } = await sharp(await (await fetch(server.url + url)).arrayBuffer()).stats();
+  for (const [index, expected] of [217, 57, 39].entries())
+    expect(Math.abs(channels[index].mean - expected)).toBeLessThanOrEqual(3);
+});
+
 test('a large photo is scaled down, and a pixel bomb or an oversized file is refused', async () => {
   const url = await uploadPhoto(server, member, await plainImage(4000, 2000).jpeg().toBuffer());
   expect([(await served(url)).width, (await served(thumbnailOf(url))).width]).toEqual([1600, 480]);
