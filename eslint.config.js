@@ -15,13 +15,57 @@ const SERVER_LAYERS = [
   ['moderation', 'home', 'account'],
 ];
 
-const unplaced = readdirSync(new URL('server/src/modules', import.meta.url)).filter(
-  (name) => !SERVER_LAYERS.flat().includes(name),
-);
-if (unplaced.length > 0) throw new Error(`Add these modules to SERVER_LAYERS: ${unplaced.join(', ')}`);
+/** The same rule for the folders of mobile/src. */
+const APP_LAYERS = [
+  ['theme', 'i18n'],
+  ['services'],
+  ['lib'],
+  ['components', 'navigation'],
+  ['features'],
+  ['screens'],
+  ['shell'],
+];
+
+/** The same rule for the folders of mobile/src/features. */
+const FEATURE_LAYERS = [
+  ['media', 'notifications', 'settings', 'blocks'],
+  ['members'],
+  ['regions'],
+  ['safety'],
+  ['trust'],
+  ['meetups', 'questions', 'posts', 'listings', 'magazine'],
+  ['chat'],
+  ['auth', 'profiles', 'moderation'],
+  ['home'],
+];
+
+function requireLayerForEach(folder, layers) {
+  const unplaced = readdirSync(new URL(folder, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && !layers.flat().includes(entry.name))
+    .map((entry) => `${folder}/${entry.name}`);
+  if (unplaced.length > 0) throw new Error(`Give these a layer in eslint.config.js: ${unplaced.join(', ')}`);
+}
+requireLayerForEach('server/src/modules', SERVER_LAYERS);
+requireLayerForEach('mobile/src', APP_LAYERS);
+requireLayerForEach('mobile/src/features', FEATURE_LAYERS);
+
+/** A pattern for the folders that `name` may not import: the rest of its row, and all later rows. */
+function notBelow(name, layers) {
+  const others = layers.slice(layers.findIndex((layer) => layer.includes(name))).flat();
+  return `(${others.filter((other) => other !== name).join('|')})`;
+}
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/test/**'];
 const forbidImports = (regex, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] });
+const SERVER_CODE = '@hanin/server|/server/|^node:';
+const layerRule = (folder, regex) => ({
+  files: [`${folder}/**`],
+  ignores: TESTS,
+  rules: forbidImports(
+    regex,
+    'Imports point down the layers in eslint.config.js, and the app and the server share only the contract.',
+  ),
+});
 const HERMES = 'Hermes lacks this.';
 
 export default defineConfig(
@@ -72,7 +116,7 @@ export default defineConfig(
   {
     files: ['mobile/src/**'],
     ignores: TESTS,
-    rules: forbidImports('@hanin/server|/server/|^node:', 'The app and the server share only the contract.'),
+    rules: forbidImports(SERVER_CODE, 'The app and the server share only the contract.'),
   },
   {
     files: ['server/**'],
@@ -84,18 +128,17 @@ export default defineConfig(
     ignores: TESTS,
     rules: forbidImports('/modules|/mobile/', 'The platform knows no module.'),
   },
-  SERVER_LAYERS.flatMap((layer, level) =>
-    layer.map((name) => ({
-      files: [`server/src/modules/${name}/**`],
-      ignores: TESTS,
-      rules: forbidImports(
-        `^(\\.\\./)+(${SERVER_LAYERS.slice(level)
-          .flat()
-          .filter((other) => other !== name)
-          .join('|')})/|/mobile/`,
-        'Imports point down the layers in eslint.config.js.',
-      ),
-    })),
+  SERVER_LAYERS.flat().map((name) =>
+    layerRule(`server/src/modules/${name}`, `^(\\.\\./)+${notBelow(name, SERVER_LAYERS)}/|/mobile/`),
+  ),
+  APP_LAYERS.flat().map((name) =>
+    layerRule(`mobile/src/${name}`, `^(@/|(\\.\\./)+)${notBelow(name, APP_LAYERS)}/|${SERVER_CODE}`),
+  ),
+  FEATURE_LAYERS.flat().map((name) =>
+    layerRule(
+      `mobile/src/features/${name}`,
+      `^(@/features/|(\\.\\./)+)${notBelow(name, FEATURE_LAYERS)}/|^(@/|(\\.\\./)+)${notBelow('features', APP_LAYERS)}/|${SERVER_CODE}`,
+    ),
   ),
   {
     files: ['mobile/src/**', 'contract/**'],

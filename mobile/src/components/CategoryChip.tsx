@@ -1,7 +1,7 @@
 import type { Category } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { feelSelection } from '@/services/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { corner } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Cover } from './Cover';
@@ -25,7 +25,7 @@ export function CategoryChip({ category, label, selected, onPress }: Props): Rea
       aria-label={label}
       style={styles.target}
       onPress={() => {
-        feelSelection();
+        playSelectionHaptic();
         onPress();
       }}
     >

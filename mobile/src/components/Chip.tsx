@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { feelSelection } from '@/services/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { corner, READING_WIDTH, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
@@ -25,7 +25,7 @@ export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
       aria-label={label}
       style={styles.target}
       onPress={() => {
-        feelSelection();
+        playSelectionHaptic();
         onPress();
       }}
     >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { feelSelection } from '@/services/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Text } from './Text';
@@ -32,7 +32,7 @@ export function Segments<Value extends string>({ values, value, labelOf, onChang
           aria-selected={each === value}
           style={[styles.tab, each === value && styles.active]}
           onPress={() => {
-            feelSelection();
+            playSelectionHaptic();
             onChange(each);
           }}
         >

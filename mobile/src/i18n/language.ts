@@ -1,4 +1,4 @@
-import '@/lib/polyfills';
+import '@/polyfills';
 import type { Language } from '@hanin/contract/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';

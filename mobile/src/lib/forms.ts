@@ -11,7 +11,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { toast } from '@/components/overlays/store';
+import { toast } from '@/services/toast';
 import { useLanguage } from '@/i18n/language';
 import { messageOf } from '@/services/api';
 import { Draft } from './drafts';

@@ -11,11 +11,12 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { toast } from '@/components/overlays/store';
 import { api, messageOf } from '@/services/api';
-import { feelSuccess } from '@/services/haptics';
+import { playSuccessHaptic } from '@/services/haptics';
 import { queryClient, refreshTopics } from '@/services/query-client';
+import { toast } from '@/services/toast';
 import { afterFrame } from './after-frame';
+import { showOptimistically, type CacheChange } from './optimistic';
 
 const call = api as (route: Route, input: object) => Promise<never>;
 
@@ -76,21 +77,51 @@ export function usePagedApi<R extends Route & { query: object }>(
   });
 }
 
+/**
+ * Describes a change to a route's cached answers, for `useAction`'s `optimistic`. It reaches every answer whose input
+ * includes `input`, and every page of a list. `change` may be given an answer that already has the change in it, so
+ * it should set values rather than toggle or add to them.
+ */
+export function changeCached<R extends Route>(
+  route: R,
+  input: Partial<RouteInput<R>>,
+  change: (answer: RouteOutput<R>) => RouteOutput<R>,
+): CacheChange {
+  return {
+    queryKey: keyOf(route, input as RouteInput<R>),
+    apply(data, fullKey) {
+      if (fullKey.at(-1) !== 'pages') return change(data as RouteOutput<R>);
+      const list = data as InfiniteData<RouteOutput<R>>;
+      return { ...list, pages: list.pages.map(change) };
+    },
+  };
+}
+
 interface ActionOptions<R extends Route> {
   /** Topics to refetch afterwards, besides the route's own. */
   refresh?: string[];
+  /** Changes to show at once, each made with `changeCached`. They are rolled back if the write fails. */
+  optimistic?: (input: RouteInput<R>) => CacheChange[];
   onDone?: (result: RouteOutput<R>) => void;
 }
 
 /** A write behind a button. A failure shows as a toast, and either way the screen is brought up to date. */
 export function useAction<R extends Route>(
   route: R,
-  { refresh = [], onDone }: ActionOptions<R> = {},
+  { refresh = [], optimistic, onDone }: ActionOptions<R> = {},
 ): UseMutationResult<RouteOutput<R>, Error, RouteInput<R>> {
   return useMutation<RouteOutput<R>, Error, RouteInput<R>>({
-    mutationFn: (input) => call(route, input),
+    async mutationFn(input) {
+      const finish = showOptimistically(optimistic?.(input) ?? []);
+      const result = await call(route, input).catch((error: unknown) => {
+        finish(false);
+        throw error;
+      });
+      finish(true);
+      return result;
+    },
     onSuccess(result) {
-      feelSuccess();
+      playSuccessHaptic();
       onDone?.(result);
     },
     onError: (error) => toast(messageOf(error)),

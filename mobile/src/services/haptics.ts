@@ -1,9 +1,9 @@
 import * as Haptics from 'expo-haptics';
 
-export function feelSelection(): void {
+export function playSelectionHaptic(): void {
   Haptics.selectionAsync().catch(() => undefined);
 }
 
-export function feelSuccess(): void {
+export function playSuccessHaptic(): void {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => undefined);
 }

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from '@/components/overlays/store';
+import { toast } from '@/services/toast';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 
 const strings = defineStrings({ copied: ['링크를 복사했어요.', 'Link copied.'] });

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GoBackContext } from '@/components/layout/go-back';
 import { followIncomingLinks } from '@/navigation/incoming-links';
-import { openLink } from '@/navigation/navigate';
+import { goBack, openLink } from '@/navigation/navigate';
 import { Crashed } from '@/screens/Crashed';
 import { AppFrame } from './AppFrame';
 
@@ -15,7 +16,9 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
       <ErrorBoundary FallbackComponent={Crashed}>
-        <AppFrame />
+        <GoBackContext value={goBack}>
+          <AppFrame />
+        </GoBackContext>
       </ErrorBoundary>
     </SafeAreaProvider>
   );

@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { watchDepartures } from '@/features/auth/departure';
+import { cleanUpOnSignOut } from '@/features/auth/after-sign-out';
 import { LanguageSync } from '@/features/settings/LanguageSync';
 import { restoreLanguage } from '@/i18n/language';
 import { watchConnectivity } from '@/services/connectivity';
@@ -20,7 +20,7 @@ import { SignedInApp } from './SignedInApp';
 void SplashScreen.preventAutoHideAsync();
 watchConnectivity();
 followOtherTabs();
-watchDepartures();
+cleanUpOnSignOut();
 
 /** Holds the splash screen until the sign-in, language and font are ready. */
 export function AppFrame(): ReactElement | null {

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useTotalUnread } from '@/features/chat/rooms';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { TAB_SCREENS } from '@/navigation/addresses';
-import { feelSelection } from '@/services/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { sceneLayout } from './scenes';
@@ -53,7 +53,7 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
               aria-label={count > 0 ? t('unread', { label: t(name), count }) : t(name)}
               style={styles.tab}
               onPress={() => {
-                feelSelection();
+                playSelectionHaptic();
                 navigation.navigate(name);
               }}
             >

@@ -4,7 +4,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { type Form } from '@/lib/forms';
 import type { Conflicts } from '@/lib/useEditForm';
-import { feelSuccess } from '@/services/haptics';
+import { playSuccessHaptic } from '@/services/haptics';
 import { Button } from '../Button';
 import { Body, BottomBar, Screen } from '../layout/Screen';
 import { TitleBar } from '../layout/TitleBar';
@@ -59,7 +59,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
     const result = await submit(values);
     isSaved.current = true;
     form.dropDraft();
-    feelSuccess();
+    playSuccessHaptic();
     onDone(result);
   }
 

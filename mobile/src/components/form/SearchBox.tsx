@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
 import { StyleSheet } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { spacing } from '@/theme/metrics';
 import { Input } from './Input';
-import { useSettled } from './useSettled';
+
+/** How long typing must pause before it is searched for. */
+export const TYPING_PAUSE_MS = 300;
 
 /** Reports what is typed once the typing pauses, and an empty search when it goes away. */
 export function SearchBox({
@@ -17,7 +20,7 @@ export function SearchBox({
   const t = useStrings(commonStrings);
   const [text, setText] = useState('');
   const search = useEffectEvent(onSearch);
-  const settled = useSettled(text.trim());
+  const [settled] = useDebounce(text.trim(), TYPING_PAUSE_MS);
   useEffect(() => search(settled), [settled]);
   useEffect(() => () => search(''), []);
   return (

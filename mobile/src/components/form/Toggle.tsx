@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
-import { feelSelection } from '@/services/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Stack';
@@ -35,7 +35,7 @@ export function Toggle({ label, hint, value, onChange, error, disabled }: Props)
       disabled={disabled}
       style={styles.row}
       onPress={() => {
-        feelSelection();
+        playSelectionHaptic();
         onChange(!value);
       }}
     >

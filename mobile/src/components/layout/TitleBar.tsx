@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { goBack } from '@/navigation/navigate';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { IconButton, OverPictureContext } from '../IconButton';
 import { Text } from '../Text';
+import { GoBackContext } from './go-back';
 
 interface Props {
   title?: ReactNode;
@@ -19,13 +19,14 @@ interface Props {
 }
 
 /** The header of a pushed screen or a form. */
-export function TitleBar({ title, modal, onBack = goBack, actions, overPicture = false }: Props): ReactElement {
+export function TitleBar({ title, modal, onBack, actions, overPicture = false }: Props): ReactElement {
+  const goBack = use(GoBackContext);
   const styles = useStyles();
   const t = useStrings(commonStrings);
   return (
     <OverPictureContext value={overPicture}>
       <View style={[styles.bar, overPicture && styles.clear]}>
-        <IconButton icon={modal ? 'close' : 'chevron-back'} label={t(modal ? 'close' : 'back')} onPress={onBack} />
+        <IconButton icon={modal ? 'close' : 'chevron-back'} label={t(modal ? 'close' : 'back')} onPress={onBack ?? goBack} />
         <View style={styles.title}>
           {typeof title === 'string' ? (
             <Text as="heading" role="heading" numberOfLines={1}>

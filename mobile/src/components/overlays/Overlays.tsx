@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
+import { useToast } from '@/services/toast';
 import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Button } from '../Button';
@@ -15,7 +16,8 @@ import { closePopup, useOverlays } from './store';
 export function Overlays(): ReactElement {
   const styles = useStyles();
   const t = useStrings(commonStrings);
-  const { toast, popup } = useOverlays();
+  const { popup } = useOverlays();
+  const toast = useToast(({ message }) => message);
   return (
     <>
       {toast !== null && (

@@ -1,8 +1,9 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { IconName } from '../Icon';
 
-const TOAST_MS = 3500;
+export { clearToast, toast } from '@/services/toast';
+
 const FADE_MS = 400;
 
 export interface MenuItem {
@@ -24,20 +25,7 @@ type Popup =
   | { kind: 'menu'; title?: string; items: MenuItem[]; onDismiss?: () => void }
   | ({ kind: 'question'; answer: (yes: boolean) => void } & Question);
 
-export const useOverlays = create<{ toast: string | null; popup: Popup | null }>(() => ({ toast: null, popup: null }));
-
-let toastTimer: ReturnType<typeof setTimeout> | undefined;
-
-export function toast(message: string): void {
-  clearTimeout(toastTimer);
-  useOverlays.setState({ toast: message });
-  AccessibilityInfo.announceForAccessibility(message);
-  toastTimer = setTimeout(clearToast, TOAST_MS);
-}
-
-export function clearToast(): void {
-  useOverlays.setState({ toast: null });
-}
+export const useOverlays = create<{ popup: Popup | null }>(() => ({ popup: null }));
 
 /** The one action sheet. Falsy items are left out, so that a condition can stand in the list. */
 export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string, onDismiss?: () => void): void {

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
-import { goBack } from '@/navigation/navigate';
 import { messageOf, NetworkError } from '@/services/api';
 import { isWithheld, queryClient } from '@/services/query-client';
+import { GoBackContext } from '../layout/go-back';
 import { Blank } from './Blank';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
@@ -36,6 +36,7 @@ interface WaitingProps {
 /** Why a query has nothing to show: it is loading, offline, failed or refused. */
 export function Waiting({ query, bare, skeleton }: WaitingProps): ReactElement {
   const t = useStrings(commonStrings);
+  const goBack = use(GoBackContext);
   const { error, isPaused } = query;
   if (isWithheld(error))
     return <Blank icon="eye-off-outline" title={messageOf(error)} action={{ label: t('back'), onPress: goBack }} />;

@@ -12,7 +12,7 @@ const strings = defineStrings({
 });
 
 /** Asks first if signing out would lose something that the member wrote. */
-export async function maySignOut(): Promise<boolean> {
+export async function confirmSignOut(): Promise<boolean> {
   if (['draft/', 'chat-draft/', 'outbox/'].every((prefix) => memberStorage.list(prefix).length === 0)) return true;
   const t = stringsNow(strings);
   const confirmLabel = stringsNow(settingsStrings)('signOut');

@@ -20,7 +20,7 @@ const canHoldOthers = ({ meta, queryKey }: Query): boolean =>
   meta?.constant !== true && queryKey[0] !== topicOf(memberRoutes.me);
 
 /** Brings the app in line with a block made on any device: every copy that mentions the member is dropped. */
-export function announceBlock(change: BlockChange): void {
+export function applyBlockChange(change: BlockChange): void {
   latest.setState({ change });
   if (change.blocked) {
     void queryClient.resetQueries({

@@ -1,11 +1,11 @@
 import { blockRoutes } from '@hanin/contract/blocks';
 import type { MemberCard } from '@hanin/contract/members';
 import { confirm, toast } from '@/components/overlays/store';
-import { offerRemoval } from '@/features/meetups/offer-removal';
+import { offerRemoval } from './offer-removal';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { api, messageOf } from '@/services/api';
-import { announceBlock } from './block-changes';
+import { applyBlockChange } from './block-changes';
 
 export const blockStrings = defineStrings({
   block: ['차단', 'Block'],
@@ -21,7 +21,7 @@ export const blockStrings = defineStrings({
 /** Blocks without asking. Throws if the server refuses or cannot be reached. */
 export async function blockMember(userId: string): Promise<void> {
   await api(blockRoutes.block, { body: { userId } });
-  announceBlock({ userId, blocked: true });
+  applyBlockChange({ userId, blocked: true });
 }
 
 /** Asks, blocks and says so. */

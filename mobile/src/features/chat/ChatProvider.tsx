@@ -2,7 +2,7 @@ import { blockEvents } from '@hanin/contract/blocks';
 import { chatEvents } from '@hanin/contract/chat';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { toast } from '@/components/overlays/store';
-import { announceBlock, onBlockChange } from '@/features/blocks/block-changes';
+import { applyBlockChange, onBlockChange } from '@/features/blocks/block-changes';
 import { useMe } from '@/features/members/me';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { storageOf } from '@/services/member-storage';
@@ -34,7 +34,7 @@ function run(client: ChatClient, userId: string): () => void {
     }),
     onServerEvent(chatEvents.changed, (message) => patchRooms(messageChanged(message))),
     onServerEvent(chatEvents.wasRead, (mark) => mark.userId === userId && patchRooms(roomRead(mark))),
-    onServerEvent(blockEvents.changed, announceBlock),
+    onServerEvent(blockEvents.changed, applyBlockChange),
     onBlockChange((change) => client.timelines.applyBlock(change)),
     // The member may have left the room by the time that the refusal comes.
     client.outbox.store.subscribe(

@@ -9,7 +9,7 @@ import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Blank } from '@/components/state/Blank';
 import { Text } from '@/components/Text';
 import { confirmBlock } from '@/features/blocks/block';
-import { MeetingPoint } from '@/features/meetups/MeetingPoint';
+import { MeetingPoint } from './MeetingPoint';
 import { useMe } from '@/features/members/me';
 import { useNameOf } from '@/features/members/strings';
 import { openReport } from '@/features/safety/report';

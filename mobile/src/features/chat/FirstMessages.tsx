@@ -9,7 +9,7 @@ import { RoomRow } from './RoomRow';
 import { useRooms } from './rooms';
 
 /** The members whose first message is still in the outbox, latest first. The server lists no room for them yet. */
-export function useAwaitedPeers(): string[] {
+export function usePeersWithoutRoom(): string[] {
   const pages = useRooms().data?.pages;
   const recipients = useStore(
     useChatClient().outbox.store,

@@ -18,8 +18,8 @@ import { MessageRow } from './MessageRow';
 import { isFor } from './outbox';
 import { shownMessages } from './timeline';
 import { Unsent } from './Unsent';
-import { useOpening } from './useOpening';
-import { useReading } from './useReading';
+import { useOpenAtFirstUnread } from './useOpenAtFirstUnread';
+import { useMarkAsRead } from './useMarkAsRead';
 
 /** How far above the end the reader counts as having left it. */
 const AWAY_PX = 80;
@@ -59,7 +59,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
   const [heldAt, setHeldAt] = useState<number>();
   const shown = shownMessages(timeline, me.id, heldAt);
   const waiting = shownMessages(timeline, me.id).length - shown.length;
-  useReading(roomId, heldAt ?? timeline?.throughSeq);
+  useMarkAsRead(roomId, heldAt ?? timeline?.throughSeq);
 
   const jump = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
 
@@ -70,7 +70,7 @@ export function MessageList({ roomId, peerId, readers, unread, isGuarded, onMenu
     unread,
     warnsOfScams: !!peerId,
   }).reverse();
-  const opening = useOpening(timeline, unread, rows);
+  const opening = useOpenAtFirstUnread(timeline, unread, rows);
   const isLoading = useIsOnline() && !!roomId && !timeline;
   const isEmpty = useStore(client.outbox.store, (entries) => rows.length === 0 && !entries.some(isFor(roomId, peerId)));
   if (isEmpty && empty) return empty;

@@ -16,7 +16,7 @@ import { themedStyles } from '@/theme/styles';
 import { Bubble } from './Bubble';
 import type { MessageRowModel } from './message-rows';
 import { SubjectLink } from './SubjectLink';
-import { wordsOf } from './wording';
+import { messageText } from './wording';
 
 const AVATAR = 32;
 
@@ -91,7 +91,7 @@ function Sent({
         )}
         {message.about && <SubjectLink card={message.about} isOwn={isOwn} />}
         <Bubble
-          text={isGone ? wordsOf(message, language) : message.text}
+          text={isGone ? messageText(message, language) : message.text}
           photoUrl={message.photoUrl}
           replyTo={replyToSeq === null ? undefined : { roomId, seq: replyToSeq }}
           isOwn={isOwn}
@@ -131,7 +131,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
       )}
       {message.system ? (
         <Text as="caption" tone="muted" center style={styles.divider}>
-          {wordsOf(message, language)}
+          {messageText(message, language)}
         </Text>
       ) : (
         <Sent {...props} />

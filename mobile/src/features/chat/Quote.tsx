@@ -12,7 +12,7 @@ import { spacing } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
-import { wordsOf } from './wording';
+import { messageText } from './wording';
 
 const strings = defineStrings({
   replyTo: ['{name} 님에게 답장', 'Reply to {name}'],
@@ -40,7 +40,7 @@ export function Quote({ roomId, seq, tone }: { roomId: string; seq: number; tone
         {original ? t('replyTo', { name: nameOf(original.sender) }) : t('reply')}
       </Text>
       <Text as="detail" tone={tone} numberOfLines={1}>
-        {original ? excerpt(wordsOf(original, language), 60) : fetched.isLoading ? '…' : t('unseen')}
+        {original ? excerpt(messageText(original, language), 60) : fetched.isLoading ? '…' : t('unseen')}
       </Text>
     </View>
   );

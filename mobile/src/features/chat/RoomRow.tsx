@@ -20,7 +20,7 @@ import { usePalette } from '@/theme/styles';
 import { useChatClient } from './ChatProvider';
 import { isFor } from './outbox';
 import { SendState } from './SendState';
-import { chatStrings, useRoomTitle, wordsOf } from './wording';
+import { chatStrings, useRoomTitle, messageText } from './wording';
 
 const FACE = 48;
 const PREVIEW_LENGTH = 80;
@@ -38,7 +38,7 @@ export function RoomRow({ room, to }: { room: RowRoom; to: Target }): ReactEleme
   const title = useRoomTitle(room);
   const { id, lastMessage, peer } = room;
   const unsent = useStore(useChatClient().outbox.store, (entries) => entries.filter(isFor(id, peer?.id)).at(-1));
-  const preview = unsent ? (unsent.text ?? t('photo')) : lastMessage ? wordsOf(lastMessage, language) : '';
+  const preview = unsent ? (unsent.text ?? t('photo')) : lastMessage ? messageText(lastMessage, language) : '';
   const activeAt = lastMessage?.createdAt ?? room.lastMessageAt;
   const isLounge = room.kind === 'lounge';
   return (

@@ -4,7 +4,7 @@ import { announce } from '@/features/notifications/announce';
 import { currentLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
 import { listedRoom } from './rooms';
-import { wordsOf } from './wording';
+import { messageText } from './wording';
 
 const PREVIEW_LENGTH = 100;
 
@@ -16,7 +16,7 @@ export async function alertAbout(message: Message): Promise<void> {
   if (!room || room.muted) return;
   await announce('message', {
     title: [sender?.nickname, room.kind === 'group' && room.title].filter(Boolean).join(' · '),
-    body: excerpt(wordsOf(message, currentLanguage()), PREVIEW_LENGTH),
+    body: excerpt(messageText(message, currentLanguage()), PREVIEW_LENGTH),
     link: `/rooms/${roomId}`,
   });
 }

@@ -15,7 +15,7 @@ export const chatStrings = defineStrings({
 });
 
 /** What a message says, for its bubble, a preview or a quote. */
-export function wordsOf({ system, sender, state, text }: Message, language: Language): string {
+export function messageText({ system, sender, state, text }: Message, language: Language): string {
   const t = chatStrings[language];
   if (system) return say(system, language, { name: sender?.nickname ?? commonStrings[language]('deletedUser') });
   return state === 'shown' ? (text ?? t('photo')) : t(state);

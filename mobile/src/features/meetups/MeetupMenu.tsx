@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { editItem } from '@/components/overlays/menu-items';
 import { confirm, openMenu, toast } from '@/components/overlays/store';
-import { openDirectChat } from '@/features/chat/open-direct';
+import { openDirectChat } from '@/features/members/open-direct';
 import { safetyItems } from '@/features/safety/report';
 import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';

@@ -7,7 +7,7 @@ import { LinkedText } from '@/components/LinkedText';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/features/members/Avatar';
-import { ResidenceNote } from '@/features/members/ResidenceNote';
+import { ResidenceNote } from './ResidenceNote';
 import { STANDING_LOOKS, StandingTag } from '@/features/members/StandingTag';
 import { useRegion } from '@/features/regions/regions';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';

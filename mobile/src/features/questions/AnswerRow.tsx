@@ -6,7 +6,7 @@ import { LinkedText } from '@/components/LinkedText';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Tag } from '@/components/Tag';
-import { openDirectChat } from '@/features/chat/open-direct';
+import { openDirectChat } from '@/features/members/open-direct';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { safetyItems } from '@/features/safety/report';

@@ -8,12 +8,13 @@ import {
 } from '@hanin/contract/questions';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useSettled } from '@/components/form/useSettled';
+import { TYPING_PAUSE_MS } from '@/components/form/SearchBox';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { PhotoField } from '@/features/media/PhotoFields';
@@ -40,7 +41,7 @@ const strings = defineStrings({
 
 function SimilarQuestions({ regionId, title }: { regionId: string; title: string }): ReactElement | null {
   const t = useStrings(strings);
-  const settled = useSettled(title);
+  const [settled] = useDebounce(title, TYPING_PAUSE_MS);
   const enabled = NewQuestion.shape.title.safeParse(settled).success;
   const { data } = useApi(
     questionRoutes.similar,

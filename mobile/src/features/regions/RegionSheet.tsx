@@ -11,7 +11,7 @@ import { Loaded } from '@/components/state/Loaded';
 import { Skeleton } from '@/components/state/Skeleton';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { roughPosition } from '@/services/location';
-import { useNamer, useRegions } from './regions';
+import { useLocalizeRegion, useRegions } from './regions';
 import { useRegionSearch } from './useRegionSearch';
 
 const strings = defineStrings({
@@ -42,7 +42,7 @@ export interface RegionSheetProps {
 export function RegionSheet({ title, value, first = [], barred, onPick, onClose }: RegionSheetProps): ReactElement {
   const t = useStrings(strings);
   const regions = useRegions();
-  const named = useNamer();
+  const named = useLocalizeRegion();
   const [query, setQuery] = useState('');
   const [locating, setLocating] = useState<'idle' | 'busy' | 'failed'>('idle');
   const all = regions.data?.items ?? [];

@@ -14,7 +14,7 @@ export interface NamedRegion extends Region {
   name: string;
 }
 
-export function useNamer(): (region: Region) => NamedRegion {
+export function useLocalizeRegion(): (region: Region) => NamedRegion {
   const isKorean = useLanguage() === 'ko';
   return (region) => ({
     ...region,
@@ -25,7 +25,7 @@ export function useNamer(): (region: Region) => NamedRegion {
 
 /** Gives a function that finds a region by its id, once the list has loaded. */
 export function useRegionFinder(): (id: string | undefined) => NamedRegion | undefined {
-  const named = useNamer();
+  const named = useLocalizeRegion();
   const regions = useRegions().data?.items;
   return (id) => {
     const region = regions?.find((each) => each.id === id);

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
 import type { Bound } from '@/lib/forms';
-import { feelSelection } from '@/services/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { spacing } from '@/theme/metrics';
 import { trustStrings } from './strings';
 
@@ -43,7 +43,7 @@ export function StarsField<Values extends FieldValues>({
             aria-label={t('stars', { count })}
             style={styles.target}
             onPress={() => {
-              feelSelection();
+              playSelectionHaptic();
               field.onChange(count);
             }}
           >

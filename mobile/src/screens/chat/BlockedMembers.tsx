@@ -8,7 +8,7 @@ import { toast } from '@/components/overlays/store';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Text } from '@/components/Text';
-import { announceBlock } from '@/features/blocks/block-changes';
+import { applyBlockChange } from '@/features/blocks/block-changes';
 import { Avatar } from '@/features/members/Avatar';
 import { useNameOf } from '@/features/members/strings';
 import { useDates } from '@/i18n/dates';
@@ -34,7 +34,7 @@ function BlockedRow({ member }: { member: BlockedMember }): ReactElement {
   const userId = member.id;
   const lifting = useAction(blockRoutes.unblock, {
     onDone() {
-      announceBlock({ userId, blocked: false });
+      applyBlockChange({ userId, blocked: false });
       toast(t('unblocked'));
     },
   });

@@ -3,7 +3,7 @@ import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
-import { FirstMessageRow, useAwaitedPeers } from '@/features/chat/FirstMessages';
+import { FirstMessageRow, usePeersWithoutRoom } from '@/features/chat/FirstMessages';
 import { RoomRow } from '@/features/chat/RoomRow';
 import { useRooms } from '@/features/chat/rooms';
 import { meetupStrings } from '@/features/meetups/strings';
@@ -22,7 +22,7 @@ const strings = defineStrings({
 export function Chats(): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
-  const awaited = useAwaitedPeers();
+  const awaited = usePeersWithoutRoom();
   const empty = (
     <Blank
       icon="chatbubbles-outline"

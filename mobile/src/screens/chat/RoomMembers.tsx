@@ -9,7 +9,7 @@ import { MenuButton } from '@/components/overlays/MenuButton';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
-import { openDirectChat } from '@/features/chat/open-direct';
+import { openDirectChat } from '@/features/members/open-direct';
 import { useRoom, type ShownRoom } from '@/features/chat/useRoom';
 import { chatStrings } from '@/features/chat/wording';
 import { useMe } from '@/features/members/me';

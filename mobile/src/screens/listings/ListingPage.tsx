@@ -9,7 +9,7 @@ import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
-import { openDirectChat } from '@/features/chat/open-direct';
+import { openDirectChat } from '@/features/members/open-direct';
 import { LISTING_TOPICS } from '@/features/listings/cache';
 import { ListingTerms } from '@/features/listings/ListingTerms';
 import { listingStrings } from '@/features/listings/strings';

@@ -6,7 +6,7 @@ import { Row } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
-import { openDirectChat } from '@/features/chat/open-direct';
+import { openDirectChat } from '@/features/members/open-direct';
 import { useMe } from '@/features/members/me';
 import { ProfileCard } from '@/features/profiles/ProfileCard';
 import { profileStrings } from '@/features/profiles/strings';

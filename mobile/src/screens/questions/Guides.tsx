@@ -8,7 +8,7 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
-import { openDirectChat } from '@/features/chat/open-direct';
+import { openDirectChat } from '@/features/members/open-direct';
 import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { questionStrings } from '@/features/questions/strings';

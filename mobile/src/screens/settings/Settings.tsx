@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { openMenu, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { signOut, signOutEverywhere } from '@/features/auth/session';
-import { maySignOut } from '@/features/auth/unsent';
+import { confirmSignOut } from '@/features/auth/unsent';
 import { useMe } from '@/features/members/me';
 import { questionStrings } from '@/features/questions/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
@@ -51,7 +51,7 @@ function LinkRow({ to, ...row }: { to: Target; icon: IconName; label: string; de
 }
 
 async function leaveBy(way: () => Promise<void>): Promise<void> {
-  if (await maySignOut()) await way().catch((error: unknown) => toast(messageOf(error)));
+  if (await confirmSignOut()) await way().catch((error: unknown) => toast(messageOf(error)));
 }
 
 export function Settings(): ReactElement {

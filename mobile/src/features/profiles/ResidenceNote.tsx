@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { useRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { memberStrings } from './strings';
+import { memberStrings } from '@/features/members/strings';
 
 const strings = defineStrings({
   since: [

@@ -16,7 +16,7 @@ interface Opening {
 }
 
 /** Opens a room at its first unread message, loading the history down to it. `rows` are latest first. */
-export function useOpening(
+export function useOpenAtFirstUnread(
   timeline: Timeline | undefined,
   unread: UnreadRange | null,
   rows: MessageRowModel[],

@@ -1,12 +1,12 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { shownData } from '@/components/state/Loaded';
-import { RoomBar } from '@/features/chat/RoomBar';
+import { RoomBar } from './RoomBar';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
-import { meetupStrings } from './strings';
-import { useStartOf } from './when';
+import { meetupStrings } from '@/features/meetups/strings';
+import { useStartOf } from '@/features/meetups/when';
 
 /** When and where, above a meetup's chat. It is there while loading too, so that the messages stay put. */
 export function MeetingPoint({ meetupId }: { meetupId: string }): ReactElement {

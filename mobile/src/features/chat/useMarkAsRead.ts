@@ -11,7 +11,7 @@ const MARK_EVERY_MS = 300;
 const subscribe = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 
 /** Loads a room, and marks it read through `seq` for as long as it is on screen with the app in front. */
-export function useReading(roomId: string | undefined, seq = 0): void {
+export function useMarkAsRead(roomId: string | undefined, seq = 0): void {
   const client = useChatClient();
   const isInFront = useSyncExternalStore(subscribe, () => focusManager.isFocused());
   const isOnScreen = useIsFocused() && isInFront;
