@@ -26,7 +26,11 @@ export function TitleBar({ title, modal, onBack, actions, overPicture = false }:
   return (
     <OverPictureContext value={overPicture}>
       <View style={[styles.bar, overPicture && styles.clear]}>
-        <IconButton icon={modal ? 'close' : 'chevron-back'} label={t(modal ? 'close' : 'back')} onPress={onBack ?? goBack} />
+        <IconButton
+          icon={modal ? 'close' : 'chevron-back'}
+          label={t(modal ? 'close' : 'back')}
+          onPress={onBack ?? goBack}
+        />
         <View style={styles.title}>
           {typeof title === 'string' ? (
             <Text as="heading" role="heading" numberOfLines={1}>

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useAction, useApi } from '@/lib/queries';
+import { changeCached, useAction, useApi } from '@/lib/queries';
 
 const strings = defineStrings({
   title: ['메시지 받기', 'Messages'],
@@ -24,7 +24,9 @@ const strings = defineStrings({
 export function MessageSettings(): ReactElement {
   const t = useStrings(strings);
   const query = useApi(chatRoutes.settings, {});
-  const saving = useAction(chatRoutes.saveSettings);
+  const saving = useAction(chatRoutes.saveSettings, {
+    optimistic: ({ body }) => [changeCached(chatRoutes.settings, {}, (saved) => ({ ...saved, ...body }))],
+  });
   return (
     <Screen header={<TitleBar title={t('title')} />}>
       <Loaded query={query}>
@@ -36,7 +38,7 @@ export function MessageSettings(): ReactElement {
                 <ListRow
                   key={acceptFrom}
                   label={t(acceptFrom)}
-                  chosen={acceptFrom === (saving.isPending ? saving.variables.body : saved).acceptFrom}
+                  chosen={acceptFrom === saved.acceptFrom}
                   onPress={() => saving.mutate({ body: { acceptFrom } })}
                 />
               ))}

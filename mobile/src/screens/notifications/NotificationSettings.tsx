@@ -9,7 +9,7 @@ import { PermissionCard } from '@/features/notifications/PermissionCard';
 import { kindStrings } from '@/features/notifications/strings';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useAction, useApi } from '@/lib/queries';
+import { changeCached, useAction, useApi } from '@/lib/queries';
 import { useIsOnline } from '@/services/connectivity';
 import { pushService } from '@/services/push';
 
@@ -34,12 +34,14 @@ const strings = defineStrings({
 });
 
 function KindToggle({ kind, isOn }: { kind: OptionalKind; isOn: boolean }): ReactElement {
-  const change = useAction(notificationRoutes.changeSettings);
+  const change = useAction(notificationRoutes.changeSettings, {
+    optimistic: ({ body }) => [changeCached(notificationRoutes.settings, {}, (saved) => ({ ...saved, ...body }))],
+  });
   return (
     <Toggle
       label={useStrings(kindStrings)(kind)}
       hint={useStrings(strings)(kind)}
-      value={change.isPending ? !!change.variables.body[kind] : isOn}
+      value={isOn}
       disabled={!useIsOnline()}
       onChange={(value) => change.mutate({ body: { [kind]: value } })}
     />

@@ -13,7 +13,7 @@ import { useNameOf } from '@/features/members/strings';
 import { SessionHeading } from '@/features/trust/SessionHeading';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useAction, useApi } from '@/lib/queries';
+import { changeCached, useAction, useApi } from '@/lib/queries';
 import { useParams } from '@/navigation/params';
 import { useIsOnline } from '@/services/connectivity';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
@@ -33,10 +33,16 @@ interface Props {
   attendee: PastSession['attendees'][number];
 }
 
-function AttendeeRow({ session, attendee: { member, noShow } }: Props): ReactElement {
+function AttendeeRow({ session, attendee: { member, noShow: isMarked } }: Props): ReactElement {
   const t = useStrings(strings);
-  const mark = useAction(trustRoutes.markNoShow);
-  const isMarked = mark.isPending ? mark.variables.body.noShow : noShow;
+  const mark = useAction(trustRoutes.markNoShow, {
+    optimistic: ({ body }) => [
+      changeCached(trustRoutes.session, { params: { id: session.id } }, (saved) => ({
+        ...saved,
+        attendees: saved.attendees.map((each) => (each.member.id === member.id ? { ...each, ...body } : each)),
+      })),
+    ],
+  });
   const tone = isMarked ? 'danger' : 'muted';
   const box = (
     <Touchable
