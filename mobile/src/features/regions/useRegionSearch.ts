@@ -1,7 +1,8 @@
 import { REGION_SEARCH_LIMIT, regionRoutes, type FoundRegion, type Region } from '@hanin/contract/regions';
 import { foldForSearch } from '@hanin/contract/search-words';
 import { DAY } from '@hanin/contract/time';
-import { useSettled } from '@/components/form/useSettled';
+import { useDebounce } from 'use-debounce';
+import { TYPING_PAUSE_MS } from '@/components/form/SearchBox';
 import { useApi } from '@/lib/queries';
 
 interface RegionSearch {
@@ -13,7 +14,7 @@ interface RegionSearch {
 /** Asks the server, which also knows towns, states and near spellings. Plain names match at once, and offline too. */
 export function useRegionSearch(regions: Region[], typed: string): RegionSearch {
   const wanted = [...typed.trim()].slice(0, REGION_SEARCH_LIMIT.max).join('');
-  const q = useSettled(wanted);
+  const [q] = useDebounce(wanted, TYPING_PAUSE_MS);
   const answer = useApi(
     regionRoutes.list,
     { query: { q } },

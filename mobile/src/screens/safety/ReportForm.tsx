@@ -11,7 +11,7 @@ import { Notice } from '@/components/Notice';
 import { toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { blockMember } from '@/features/blocks/block';
-import { offerRemoval } from './offer-removal';
+import { offerRemoval } from '@/features/blocks/offer-removal';
 import { useNameOf } from '@/features/members/strings';
 import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';

@@ -2,10 +2,10 @@ import { coverSvg, coverVariant } from '@hanin/contract/drawings/covers';
 import type { Category } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Photo } from '@/features/media/Photo';
+import { Photo } from './Photo';
 import { corner, THUMBNAIL } from '@/theme/metrics';
 import { usePalette, useScheme } from '@/theme/styles';
-import { Drawing } from './Drawing';
+import { Drawing } from '@/components/Drawing';
 
 interface Props {
   /** With a category alone, the drawing has that category's own colours. */

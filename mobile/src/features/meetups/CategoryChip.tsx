@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { playSelectionHaptic } from '@/services/haptics';
 import { corner } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
-import { Cover } from './Cover';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Cover } from '@/features/media/Cover';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 
 interface Props {
   category: Category;
