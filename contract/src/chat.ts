@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { typesWith } from './content';
 import { defineErrors } from './errors';
 import { clientEvent, serverEvent } from './events';
 import { PhotoUrl } from './media';
@@ -28,7 +29,7 @@ const Seq = z.int32().min(0);
 const SeqInQuery = z.coerce.number<number>().pipe(Seq);
 
 /** What a direct chat is about. */
-export const Subject = z.object({ type: z.enum(['meetup', 'listing', 'answer']), id: Id });
+export const Subject = z.object({ type: z.enum(typesWith('chatCard')), id: Id });
 export type Subject = z.output<typeof Subject>;
 export const SubjectCard = z.object({ type: Subject.shape.type, title: z.string(), link: z.string() });
 export type SubjectCard = z.output<typeof SubjectCard>;

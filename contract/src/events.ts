@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { ErrorDetail } from './errors';
+import type { Resource } from './resources';
 import type { Access } from './route';
 
 /** A socket event that a client sends and the server acknowledges. */
@@ -26,5 +27,5 @@ export function serverEvent<const E extends ServerEvent>(definition: E): E {
 
 export type Ack<E extends ClientEvent> = z.output<E['ack']> | { error: ErrorDetail };
 
-/** Says that what the app cached under these topics (`meetups`, `rooms`) is out of date. */
-export const staleEvent = serverEvent({ name: 'stale', payload: z.object({ topics: z.array(z.string()) }) });
+/** Says that what the app cached of the resources in `topics`, such as `meetups` or `rooms`, is out of date. */
+export const staleEvent = serverEvent({ name: 'stale', payload: z.object({ topics: z.array(z.string<Resource>()) }) });

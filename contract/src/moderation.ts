@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import { SnapshotLine, TARGET_TYPES } from './content';
 import { defineErrors } from './errors';
 import { ACCOUNT_STATES } from './members';
 import { Done, IdParams, pageOf, paging, route } from './route';
 import { REPORT_REASONS, SANCTIONS } from './safety';
-import { SnapshotLine, TARGET_TYPES } from './targets';
 import { text } from './text';
 import { HOUR, Instant } from './time';
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { typesWith } from './content';
 import { IdParams, pageOf, paging, route } from './route';
 import { Instant } from './time';
 
@@ -8,7 +9,7 @@ export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 /** Something that a member has done. Nothing upcoming is ever listed. */
 export const Activity = z.object({
   id: z.string(),
-  type: z.enum(['meetup', 'question', 'post', 'listing']),
+  type: z.enum(['meetup', ...typesWith('profile')]),
   title: z.string(),
   regionId: z.string(),
   at: Instant,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Resource } from './resources';
 
 /**
  * Who may call a route or send an event.
@@ -6,15 +7,15 @@ import * as z from 'zod';
  * - `public`: anyone, signed in or not.
  * - `account`: anyone signed in, even when banned.
  * - `read`: members, even when suspended. Also for leaving, blocking and reporting.
- * - `write`: members in good standing.
- * - `editor`, `moderator`: staff of that role in good standing.
+ * - `write`: members who are neither suspended nor banned.
+ * - `editor`, `moderator`: staff of that role who are neither suspended nor banned.
  */
 export type Access = 'public' | 'account' | 'read' | 'write' | 'editor' | 'moderator';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  /** Below `/api`. Its first segment is the topic under which the app caches and refreshes it. */
-  path: `/${string}`;
+  /** Below `/api`. */
+  path: `/${Resource}` | `/${Resource}/${string}`;
   access: Access;
   summary: string;
   params?: z.ZodType;
@@ -31,8 +32,8 @@ export function route<const R extends Route>(definition: R): R {
   return definition;
 }
 
-export function topicOf({ path }: Route): string {
-  return path.split('/')[1] ?? '';
+export function resourceOf({ path }: Route): Resource {
+  return path.split('/')[1] as Resource;
 }
 
 type Part = 'params' | 'query' | 'body';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { TARGET_TYPES } from './content';
 import { defineErrors } from './errors';
 import type { Localized } from './language';
 import { Done, Id, IdParams, pageOf, paging, retryId, route } from './route';
-import { TARGET_TYPES, type TargetType } from './targets';
 import { text } from './text';
 import { Instant } from './time';
 
@@ -26,17 +26,6 @@ export const REASON_NAMES: Record<ReportReason, Localized> = {
   inappropriate: { ko: '부적절한 내용', en: 'Inappropriate content' },
   underage: { ko: '미성년자', en: 'Underage' },
   other: { ko: '기타', en: 'Other' },
-};
-
-export const TARGET_NAMES: Record<TargetType, Localized> = {
-  user: { ko: '프로필', en: 'Profile' },
-  meetup: { ko: '모임', en: 'Meetup' },
-  message: { ko: '메시지', en: 'Message' },
-  rating: { ko: '후기', en: 'Rating' },
-  question: { ko: '질문', en: 'Question' },
-  answer: { ko: '답변', en: 'Answer' },
-  post: { ko: '동네 소식', en: 'Quick post' },
-  listing: { ko: '게시글', en: 'Listing' },
 };
 
 const Target = z.object({ targetType: z.enum(TARGET_TYPES), targetId: Id });

@@ -58,9 +58,13 @@ export async function createApp({
     return `http://${host.includes(':') ? `[${host}]` : host}:${(http.server.address() as AddressInfo | null)?.port ?? settings.PORT}`;
   };
 
+  const stopper = new AbortController();
   const ctx: Context = {
-    db: database.db,
+    get db() {
+      return database.db;
+    },
     transaction: database.transaction,
+    snapshot: database.snapshot,
     afterCommit: database.afterCommit,
     settings,
     environment,
@@ -73,6 +77,7 @@ export async function createApp({
     cluster,
     limiter: createRateLimiter(settings, cluster, log),
     modules: MODULES,
+    stopping: stopper.signal,
   };
   let sweeper: Sweeper | undefined;
   let closeSockets: (() => Promise<void>) | undefined;
@@ -89,7 +94,9 @@ export async function createApp({
     },
     sweep: async () => sweeper?.run(),
     async close() {
+      stopper.abort();
       await Promise.all([sweeper?.stop(), shutDown(closeSockets), metrics?.server.close()]);
+      for (const module of MODULES) await module.stop?.(ctx);
       await cluster.close();
       await Promise.all([ctx.limiter.close(), database.close()]);
     },

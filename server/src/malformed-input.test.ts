@@ -1,7 +1,7 @@
 import { chatEvents } from '@hanin/contract/chat';
 import { healthRoutes } from '@hanin/contract/health';
 import { memberRoutes } from '@hanin/contract/members';
-import { topicOf } from '@hanin/contract/route';
+import { resourceOf } from '@hanin/contract/route';
 import fc from 'fast-check';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
@@ -82,7 +82,7 @@ async function send(route, { params, query, payload, type = 'application/json' }
   reached.add(route);
   if (route.method === 'GET' && !route.path.includes('cases')) return;
   const { id = response.json().items?.[0]?.id } = response.json();
-  if (id) remember(topicOf(route), id);
+  if (id) remember(resourceOf(route), id);
   // The request may have ended the sign-in, the account or its good standing.
   if ((await actor.call(memberRoutes.me).catch(() => null))?.accountState !== 'active') cast = await newCast();
 }
@@ -96,7 +96,7 @@ test('no input to any route ends in a 500', { timeout: 300_000 }, async () => {
   for (const make of [plausibleInput, malformed]) {
     for (const route of ordered) {
       const part = (schema, seed, known) => (schema ? sample(make(schema, known), SEED + seed) : []);
-      const known = knownFor(topicOf(route));
+      const known = knownFor(resourceOf(route));
       const [params, queries, bodies] = [
         part(route.params, 0, known),
         part(route.query, 1, known),
@@ -109,7 +109,7 @@ test('no input to any route ends in a 500', { timeout: 300_000 }, async () => {
     }
   }
   for (const route of ordered.filter(({ method }) => method !== 'GET')) {
-    const [params] = route.params ? sample(plausibleInput(route.params, knownFor(topicOf(route)))) : [];
+    const [params] = route.params ? sample(plausibleInput(route.params, knownFor(resourceOf(route)))) : [];
     for (const payload of BROKEN_BODIES) await send(route, { params, payload });
     for (const type of ['text/plain', 'multipart/form-data', 'multipart/form-data; boundary=a', 'image/png'])
       await send(route, { params, payload: '--a\r\n\r\n', type });

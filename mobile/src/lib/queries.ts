@@ -1,4 +1,5 @@
-import { topicOf, type Page, type Route, type RouteInput, type RouteOutput } from '@hanin/contract/route';
+import type { Resource } from '@hanin/contract/resources';
+import { resourceOf, type Page, type Route, type RouteInput, type RouteOutput } from '@hanin/contract/route';
 import {
   focusManager,
   useInfiniteQuery,
@@ -13,7 +14,7 @@ import {
 } from '@tanstack/react-query';
 import { api, messageOf } from '@/services/api';
 import { playSuccessHaptic } from '@/services/haptics';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 import { toast } from '@/services/toast';
 import { afterFrame } from './after-frame';
 import { showOptimistically, type CacheChange } from './optimistic';
@@ -30,9 +31,9 @@ async function load(
   return call(route, input);
 }
 
-/** A key starts with the route's topic, which is what the server names when something changes. */
+/** A key starts with the route's resource, which is what the server names when something changes. */
 export function keyOf<R extends Route>(route: R, input: RouteInput<R>): readonly unknown[] {
-  return [topicOf(route), route.path, input];
+  return [resourceOf(route), route.path, input];
 }
 
 /** `meta.persist: false` keeps a result off the disk; `meta.constant` spares it the refetch on reconnect. */
@@ -98,8 +99,8 @@ export function changeCached<R extends Route>(
 }
 
 interface ActionOptions<R extends Route> {
-  /** Topics to refetch afterwards, besides the route's own. */
-  refresh?: string[];
+  /** Resources to refetch afterwards, besides the route's own. */
+  refresh?: readonly Resource[];
   /** Changes to show at once, each made with `changeCached`. They are rolled back if the write fails. */
   optimistic?: (input: RouteInput<R>) => CacheChange[];
   onDone?: (result: RouteOutput<R>) => void;
@@ -125,6 +126,6 @@ export function useAction<R extends Route>(
       onDone?.(result);
     },
     onError: (error) => toast(messageOf(error)),
-    onSettled: () => refreshTopics([topicOf(route), ...refresh]),
+    onSettled: () => refreshResources([resourceOf(route), ...refresh]),
   });
 }

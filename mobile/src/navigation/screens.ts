@@ -1,4 +1,4 @@
-import type { TargetType } from '@hanin/contract/targets';
+import type { TargetType } from '@hanin/contract/content';
 
 export interface ScreenEntry {
   /** The screen's address. Each `:name` in it is a required parameter. */

@@ -1,4 +1,5 @@
 import { ServerRefusal } from '@hanin/contract/client';
+import type { Resource } from '@hanin/contract/resources';
 import { DAY } from '@hanin/contract/time';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
@@ -34,10 +35,10 @@ export function isWithheld(error: unknown): boolean {
   return error instanceof ServerRefusal && (error.status === 403 || error.status === 404);
 }
 
-/** Refetches what is on screen under these topics, and marks the rest out of date. */
-export async function refreshTopics(topics: readonly string[]): Promise<void> {
+/** Refetches what is on screen of these resources, and marks the rest out of date. */
+export async function refreshResources(resources: readonly Resource[]): Promise<void> {
   const filters = {
-    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => topics.includes(queryKey[0] as string),
+    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => resources.includes(queryKey[0] as Resource),
   };
   // A first fetch that is under way may predate the change, and invalidating alone would not restart it.
   await queryClient.cancelQueries(filters);

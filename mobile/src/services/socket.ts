@@ -6,7 +6,7 @@ import type * as z from 'zod';
 import { currentLanguage } from '@/i18n/language';
 import { REQUEST_TIMEOUT_MS } from './api';
 import { probe } from './connectivity';
-import { refreshEverything, refreshTopics } from './query-client';
+import { refreshEverything, refreshResources } from './query-client';
 import { SERVER_URL } from './server-url';
 import { currentSession, endSession } from './session';
 
@@ -65,7 +65,7 @@ export function stayConnected(): () => void {
 
   socket.on('connect', onConnect).on('connect_error', onConnectError).on('disconnect', onDisconnect).connect();
   const subscriptions = [
-    onServerEvent(staleEvent, ({ topics }) => void refreshTopics(topics)),
+    onServerEvent(staleEvent, ({ topics }) => void refreshResources(topics)),
     onlineManager.subscribe((online) => (online ? reconnect() : socket.io.engine?.close())),
     focusManager.subscribe((focused) => focused && reconnect()),
   ];

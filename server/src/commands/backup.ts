@@ -14,8 +14,7 @@ import { OperatorError } from '../platform/settings';
 
 /** Every table as it stood at one moment. */
 function writeTables(ctx: Context, folder: string): Promise<Pick<Manifest, 'migrations' | 'tables'>> {
-  return ctx.transaction(async () => {
-    await ctx.db.execute(sql`set transaction isolation level repeatable read, read only`);
+  return ctx.snapshot(async () => {
     const applied = await ctx.db.execute<{ hash: string }>(
       sql`select hash from drizzle.__drizzle_migrations order by id`,
     );

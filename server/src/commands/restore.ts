@@ -56,9 +56,10 @@ export async function restore(
   if (manifest.migrations.some((hash, index) => hash !== migrations[index]?.hash))
     throw new OperatorError('A later version made this backup. Restore it with that version.');
 
-  const { db, transaction, close } = await openDatabase(settings, createLog(settings));
+  const database = await openDatabase(settings, createLog(settings));
   try {
-    await transaction(async () => {
+    await database.transaction(async () => {
+      const { db } = database;
       await requireUnused(db);
       const ours = migrations.flatMap((migration) => migration.sql).join();
       for (const table of await tableNames(db)) {
@@ -77,7 +78,7 @@ export async function restore(
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(`Nothing was restored: ${(rootCause(error) as Error).message}`);
   } finally {
-    await close();
+    await database.close();
   }
   return `Restored ${describeBackup(manifest)}, as of ${manifest.madeAt}.`;
 }

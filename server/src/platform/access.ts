@@ -12,15 +12,19 @@ export interface Viewer {
   currentRegionId: string;
 }
 
+export type MemberAccess = Exclude<Access, 'public'>;
+
 export interface Authenticator {
   /** The sign-in that a token stands for, if its signature and expiry hold. */
   signInOf(token: string): Promise<string | null>;
   /** Null once the sign-in has ended. `fresh` reads the database even if the answer is cached. */
   viewerOf(signInId: string, fresh: boolean): Promise<Viewer | null>;
+  /** Runs a member's write in a transaction that cannot overlap their deletion or a sanction on them. */
+  writeAs<Result>(viewer: Viewer, access: MemberAccess, work: (viewer: Viewer) => Promise<Result>): Promise<Result>;
 }
 
 /** The one check behind every route and socket event. */
-export function requireAccess(access: Exclude<Access, 'public'>, viewer: Viewer | null): Viewer {
+export function requireAccess(access: MemberAccess, viewer: Viewer | null): Viewer {
   if (!viewer) throw new Refusal(commonErrors.unauthenticated);
   if (access === 'account') return viewer;
   if (viewer.accountState === 'banned') throw new Refusal(commonErrors.banned);

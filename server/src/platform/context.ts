@@ -8,7 +8,7 @@ import type { Live } from './realtime/live';
 import type { Environment, Settings } from './settings';
 
 /** One running server. Every rule and query takes it as its first argument. */
-export interface Context extends Pick<Database, 'db' | 'transaction' | 'afterCommit'> {
+export interface Context extends Pick<Database, 'db' | 'transaction' | 'snapshot' | 'afterCommit'> {
   settings: Settings;
   /** For modules that have settings of their own; see `readEnvironment`. */
   environment: Environment;
@@ -21,6 +21,8 @@ export interface Context extends Pick<Database, 'db' | 'transaction' | 'afterCom
   cluster: Pick<Cluster, 'isLinked' | 'peerCount'>;
   limiter: RateLimiter;
   modules: readonly Module[];
+  /** Aborts when the server begins to close, which ends work that runs in batches. */
+  stopping: AbortSignal;
 }
 
 /** State that a module keeps once per server, such as a cache. */

@@ -1,3 +1,4 @@
+import type { ContentType } from '@hanin/contract/content';
 import type { ClientEvent } from '@hanin/contract/events';
 import type { Language } from '@hanin/contract/language';
 import type { ProfileChanges } from '@hanin/contract/members';
@@ -6,7 +7,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Socket } from 'socket.io';
 import type * as z from 'zod';
 import type { Viewer } from './access';
-import type { ContentKind } from './content';
+import type { ContentKind, ErasureChoices } from './content';
 import type { Context } from './context';
 import type { RateRule } from './rate-limit';
 
@@ -22,13 +23,18 @@ export interface RouteHandler {
   run(call: never): unknown;
   /** Per member, or per address on a public route. Reads and writes each have a default. */
   rate?: RateRule;
+  /**
+   * A signed-in member's write runs whole in one transaction. Set this on a route that hashes a password, reads an
+   * upload or calls another server, which no transaction may wait for. It must then call `writeAs` around its writes.
+   */
+  opensOwnTransaction?: true;
 }
 
 /** Binds a contract route to its work. Access, parsing and the response shape come from the route. */
 export function handle<R extends Route>(
   route: R,
   run: (call: Call<R>) => PromiseLike<z.input<R['response']>> | z.input<R['response']>,
-  options: Pick<RouteHandler, 'rate'> = {},
+  options: Pick<RouteHandler, 'rate' | 'opensOwnTransaction'> = {},
 ): RouteHandler {
   return { route, run, ...options };
 }
@@ -68,22 +74,33 @@ export interface Module {
   sweeps?: Sweep[];
   /** Runs once before the server listens. A throw stops the start. */
   start?(ctx: Context): Promise<void> | void;
+  /** Waits for the module's background work, before the database closes. */
+  stop?(ctx: Context): Promise<void>;
   /** Registers what is not a JSON route: pages, files, redirects. */
   pages?(http: FastifyInstance, ctx: Context): Promise<void> | void;
-  /** What members can report, and how moderation snapshots and hides it. */
+  /** The kinds of content that the module stores. */
   content?: ContentKind[];
+  /** Runs in the transaction that deletes or blanks items of any module: drop what refers to them. */
+  itemsRemoved?(ctx: Context, type: ContentType, ids: string[]): Promise<void>;
   /** Checks a route's `publicText` fields before its handler runs, and throws to refuse them. */
   checkPublicText?(ctx: Context, fields: Record<string, string>): Promise<void>;
   /** Runs in the transaction that stores a member's changes to their profile, and throws to refuse them. */
   profileChanged?(ctx: Context, userId: string, changes: z.output<typeof ProfileChanges>): Promise<void>;
   /** Runs in the transaction that stores a block, after it is stored. */
   blocked?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
-  /** Runs in the transaction that suspends a member. */
+  /** Runs in the transaction that deletes an account, while the member's row is still whole. Keep it to a few rows. */
+  closing?(ctx: Context, userId: string): Promise<void>;
+
+  // The next three run after the account's state has changed, outside any transaction, and run again if the server
+  // stops before they end. Do their work in batches (`database/batches.ts`).
+
+  /** A member was suspended. */
   suspended?(ctx: Context, userId: string): Promise<void>;
-  /** A member was banned or is closing the account: end what others count on them for. Runs in a transaction. */
+  /** A member was banned or deleted their account: end what others count on them for. */
   withdraw?(ctx: Context, userId: string): Promise<void>;
-  /** After `withdraw`, on account closure, in the same transaction. `eraseText` also blanks messages and answers. */
-  erase?(ctx: Context, userId: string, choices: { eraseText: boolean }): Promise<void>;
+  /** After `withdraw`, for a deleted account. */
+  erase?(ctx: Context, userId: string, choices: ErasureChoices): Promise<void>;
+
   /** This module's part of "download my data". */
   exportData?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
 }

@@ -1,17 +1,11 @@
 import { commonErrors } from '@hanin/contract/errors';
 import { Id, type Page } from '@hanin/contract/route';
-import { asc, Column, desc, is, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { only } from './database/rows';
+import { asc, Column, desc, gt, is, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { singleRow } from './database/rows';
 import { Refusal } from './refusal';
 
 export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_MOMENT = Date.parse('9999-01-01T00:00Z');
-
-/**
- * The `limit` placeholder, hidden from the planner. Not knowing it, PostgreSQL plans for the first rows, so it
- * walks the list's index however few rows it expects, and it keeps that plan for every page size.
- */
-export const LIMIT = sql`(select ${sql.placeholder('limit')}::int)` as unknown as Placeholder;
 
 export interface Paging {
   cursor?: string;
@@ -20,16 +14,24 @@ export interface Paging {
   startAt?: Date;
 }
 
-/** A list is ordered by a selected time or count, and then by `id`. */
-export type Order<Row> = [direction: 'asc' | 'desc', field: keyof Row & string];
+type Direction = 'asc' | 'desc';
 
-export interface Keyset {
-  /** Add to the query's conditions. */
+/** The order of a list: by a time or a count, and then by `id`. */
+export interface Keyset<Field extends string = string> {
+  direction: Direction;
+  /** The name of the time or count in the list's rows. */
+  field: Field;
+  /** Its column or expression. */
+  rank: SQLWrapper;
+  /** The condition that a row comes after the cursor. */
   after: SQL;
   orderBy: SQL[];
-  /** The values of the placeholders in `after` and `LIMIT`. */
+  /** The values for the placeholders in `after`, and for one named `limit`. */
   values(paging: Paging): { cursorAt: string; cursorId: string; limit: number };
 }
+
+/** A table, or the columns of a select. */
+type Columns<Field extends string> = Record<NoInfer<Field> | 'id', SQLWrapper>;
 
 export const cursorOf = (at: unknown, id: string): string => `${Number(at)}_${id}`;
 
@@ -40,24 +42,34 @@ export function parseCursor(cursor: string): { at: number; id: string } {
   return { at: Number(at), id };
 }
 
-/** The parts of keyset paging, for a query that `pagedList` cannot express. */
-export function keyset(direction: 'asc' | 'desc', rank: SQLWrapper, id: SQLWrapper): Keyset {
-  const ascending = direction === 'asc';
-  const order = ascending ? asc : desc;
+function keyset<Field extends string>(direction: Direction, columns: Columns<Field>, field: Field): Keyset<Field> {
+  const [rank, id]: [SQLWrapper, SQLWrapper] = [columns[field], columns.id];
+  const order = direction === 'asc' ? asc : desc;
   const isCount = is(rank, Column) && rank.dataType === 'number';
-  const cursorAt = sql`(select ${sql.placeholder('cursorAt')}::${sql.raw(isCount ? 'bigint' : 'timestamptz')})`;
-  const after = sql`(${rank}, ${id}) ${sql.raw(ascending ? '>' : '<')} (${cursorAt}, ${sql.placeholder('cursorId')}::uuid)`;
+  const cursorAt = isCount ? sql`${sql.placeholder('cursorAt')}::bigint` : sql`${sql.placeholder('cursorAt')}::timestamptz`;
+  const comesAfter = direction === 'asc' ? gt : lt;
   return {
-    after,
+    direction,
+    field,
+    rank,
+    after: comesAfter(sql`(${rank}, ${id})`, sql`(${cursorAt}, ${sql.placeholder('cursorId')}::uuid)`),
     orderBy: [order(rank), order(id)],
     values({ cursor, limit, startAt }) {
       const given = cursor ? parseCursor(cursor) : undefined;
-      const first = startAt?.getTime() ?? (ascending ? 0 : LAST_MOMENT);
+      const first = startAt?.getTime() ?? (direction === 'asc' ? 0 : LAST_MOMENT);
       const { at, id: cursorId } = given && !(startAt && given.at < first) ? given : { at: first, id: FIRST_ID };
       // The extra row tells whether another page follows.
       return { cursorAt: isCount ? String(at) : new Date(at).toISOString(), cursorId, limit: limit + 1 };
     },
   };
+}
+
+export function ascending<Field extends string>(columns: Columns<Field>, field: Field): Keyset<Field> {
+  return keyset('asc', columns, field);
+}
+
+export function descending<Field extends string>(columns: Columns<Field>, field: Field): Keyset<Field> {
+  return keyset('desc', columns, field);
 }
 
 function cutPage<Row extends { id: string }>(
@@ -78,9 +90,9 @@ export function toPage<Row extends { id: string }>(rows: Row[], limit: number, f
 export function mergePages<Row extends { id: string }>(
   pages: Page<Row>[],
   limit: number,
-  [direction, field]: Order<Row>,
+  [direction, field]: [Direction, keyof Row],
 ): Page<Row> {
-  if (pages.length === 1) return only(pages);
+  if (pages.length === 1) return singleRow(pages);
   const sign = direction === 'asc' ? 1 : -1;
   const rows = pages
     .flatMap(({ items }) => items)

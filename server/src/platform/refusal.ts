@@ -4,7 +4,7 @@ import { issueWording } from '@hanin/contract/validation';
 import type { Logger } from 'pino';
 import type * as z from 'zod';
 import { compiled } from './compiled';
-import { isPassing, isStorageFull, isUnstorable } from './database/failures';
+import { isStorageFull, isTransient, isUnstorable } from './database/failures';
 
 interface RefusalDetails {
   slots?: Slots;
@@ -30,7 +30,7 @@ export class Refusal extends Error {
 }
 
 /** Unwraps a lookup, or answers 404. */
-export function found<Value>(value: Value | null | undefined, kind: ErrorKind = commonErrors.not_found): Value {
+export function orRefuse<Value>(value: Value | null | undefined, kind: ErrorKind = commonErrors.not_found): Value {
   if (value == null) throw new Refusal(kind);
   return value;
 }
@@ -56,5 +56,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   }
   log.error({ error }, 'request failed');
   if (isStorageFull(error)) return new Refusal(commonErrors.storage_full);
-  return new Refusal(isPassing(error) ? commonErrors.unavailable : commonErrors.internal);
+  return new Refusal(isTransient(error) ? commonErrors.unavailable : commonErrors.internal);
 }

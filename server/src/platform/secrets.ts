@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Context } from './context';
-import { only } from './database/rows';
+import { singleRow } from './database/rows';
 import { secrets } from './tables';
 
 /** A random key, made on first use and shared by every process on this database. Load it in `start`. */
@@ -10,5 +10,5 @@ export async function loadSecret(ctx: Context, name: string): Promise<Buffer> {
     .values({ name, value: randomBytes(32).toString('base64') })
     .onConflictDoUpdate({ target: secrets.name, set: { name } })
     .returning();
-  return Buffer.from(only(rows).value, 'base64');
+  return Buffer.from(singleRow(rows).value, 'base64');
 }

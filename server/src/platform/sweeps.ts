@@ -1,39 +1,47 @@
+import pLimit from 'p-limit';
 import type { Context } from './context';
+import { pause } from './database/batches';
 
 const INTERVAL_MS = 5000;
+/** Enough that one long sweep does not delay the others, and few enough to leave most connections to requests. */
+const SWEEPS_AT_ONCE = 3;
 
 export interface Sweeper {
-  /** Runs every sweep once, after any pass that is under way. */
+  /** Runs every sweep once, in order, each after any run of it that is under way. */
   run(): Promise<void>;
   stop(): Promise<void>;
 }
 
+/** Runs background work, and logs its failure. Work that the server's closing cut short resumes at the next start. */
+export async function runInBackground(ctx: Context, name: string, work: () => Promise<void>): Promise<void> {
+  await work().catch((error: unknown) => {
+    if (!ctx.stopping.aborted) ctx.log.error({ error, sweep: name }, 'sweep failed');
+  });
+}
+
 export function startSweeper(ctx: Context): Sweeper {
-  let pass = Promise.resolve();
-  let waiting = 0;
+  const inFreeSlot = pLimit(SWEEPS_AT_ONCE);
+  const sweeps = ctx.modules
+    .flatMap((module) => module.sweeps ?? [])
+    .map((sweep) => {
+      const queue = pLimit(1);
+      const work = (): Promise<void> => pause(ctx).then(() => sweep(ctx));
+      return { queue, run: () => queue(() => inFreeSlot(runInBackground, ctx, sweep.name, work)) };
+    });
 
-  async function sweepAll(): Promise<void> {
-    for (const module of ctx.modules) {
-      for (const sweep of module.sweeps ?? []) {
-        await sweep(ctx).catch((error: unknown) => ctx.log.error({ error, sweep: sweep.name }, 'sweep failed'));
-      }
-    }
-    waiting -= 1;
+  function startIdleSweeps(): void {
+    for (const { queue, run } of sweeps) if (queue.activeCount + queue.pendingCount === 0) void run();
   }
 
-  function run(): Promise<void> {
-    waiting += 1;
-    pass = pass.then(sweepAll);
-    return pass;
-  }
-
-  const timer = setInterval(() => waiting === 0 && void run(), INTERVAL_MS);
-  void run();
+  const timer = setInterval(startIdleSweeps, INTERVAL_MS);
+  startIdleSweeps();
   return {
-    run,
-    stop() {
+    async run() {
+      for (const { run } of sweeps) await run();
+    },
+    async stop() {
       clearInterval(timer);
-      return pass;
+      await Promise.all(sweeps.map(({ queue }) => queue(() => undefined)));
     },
   };
 }

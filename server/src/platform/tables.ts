@@ -1,4 +1,4 @@
-import { bigint, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, bigserial, customType, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 
 export const secrets = pgTable('secrets', {
   name: text().primaryKey(),
@@ -10,4 +10,13 @@ export const rateCounts = pgTable('rate_counts', {
   key: text().primaryKey(),
   points: integer().notNull().default(0),
   expire: bigint({ mode: 'number' }),
+});
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** Events that are too large for a PostgreSQL notification. The socket.io adapter writes, reads and clears it. */
+export const relayedEvents = pgTable('relayed_events', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  payload: bytea().notNull(),
 });

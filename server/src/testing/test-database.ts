@@ -7,7 +7,6 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../platform/database/database';
 import { adoptPglite } from '../platform/database/embedded';
-import { keepingPlans } from '../platform/database/embedded-statements';
 import { MIGRATIONS_DIR } from '../platform/paths';
 
 /** Set by `scripts/with-postgres.sh`. Without it, tests run on the embedded database. */
@@ -31,12 +30,12 @@ export async function openFromTemplate(log: Logger): Promise<Database> {
   const template = join(tmpdir(), `hanin-template-${hash.digest('hex').slice(0, 16)}.tar`);
   if (existsSync(template))
     return adoptPglite(
-      await keepingPlans(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) })),
+      await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }),
       log,
     );
 
   const client = await PGlite.create();
-  const database = await adoptPglite(await keepingPlans(client), log);
+  const database = await adoptPglite(client, log);
   const draft = `${template}.${randomUUID()}`;
   writeFileSync(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
   renameSync(draft, template);

@@ -1,5 +1,5 @@
 import { memberRoutes } from '@hanin/contract/members';
-import { topicOf } from '@hanin/contract/route';
+import { resourceOf } from '@hanin/contract/route';
 import type { Query } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { queryClient } from '@/services/query-client';
@@ -17,7 +17,7 @@ export function onBlockChange(listener: (change: BlockChange) => void): () => vo
 }
 
 const canHoldOthers = ({ meta, queryKey }: Query): boolean =>
-  meta?.constant !== true && queryKey[0] !== topicOf(memberRoutes.me);
+  meta?.constant !== true && queryKey[0] !== resourceOf(memberRoutes.me);
 
 /** Brings the app in line with a block made on any device: every copy that mentions the member is dropped. */
 export function applyBlockChange(change: BlockChange): void {

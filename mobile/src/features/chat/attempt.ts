@@ -1,12 +1,12 @@
 import { toast } from '@/components/overlays/store';
 import { messageOf } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
+import { refreshResources } from '@/services/query-client';
 
 /** Runs a change behind a menu item: a failure shows as a toast, and the rooms are brought up to date. */
 export function attempt(change: () => Promise<unknown>): () => void {
   return () =>
     void change().then(
-      () => refreshTopics(['rooms']),
+      () => refreshResources(['rooms']),
       (error: unknown) => toast(messageOf(error)),
     );
 }

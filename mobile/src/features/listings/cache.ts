@@ -1,9 +1,10 @@
 import { listingRoutes, type Listing } from '@hanin/contract/listings';
+import type { Resource } from '@hanin/contract/resources';
 import { keyOf } from '@/lib/queries';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 
 /** Where listings show besides the boards. */
-export const LISTING_TOPICS = ['home', 'users'];
+export const LISTING_RESOURCES: Resource[] = ['home', 'users'];
 
 /** Lets the listing's page open at once, and offline. */
 export function rememberListing(listing: Listing): void {
@@ -13,5 +14,5 @@ export function rememberListing(listing: Listing): void {
 /** Shows a listing that was just saved wherever it belongs. */
 export function adoptListing(listing: Listing): void {
   rememberListing(listing);
-  void refreshTopics(['listings', ...LISTING_TOPICS]);
+  void refreshResources(['listings', ...LISTING_RESOURCES]);
 }

@@ -10,7 +10,7 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 import { BodyField } from './BodyField';
 import { magazineStrings } from './strings';
 
@@ -41,7 +41,7 @@ export function ArticleForm({ title, defaults, draftKey, submit, onDone }: Props
 
   function finish(article: Article): void {
     queryClient.setQueryData(keyOf(articleRoutes.detail, { params: { id: article.id } }), article);
-    void refreshTopics(['articles', 'home']);
+    void refreshResources(['articles', 'home']);
     onDone(article);
   }
 

@@ -44,7 +44,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
   const [editedNotice, setEditedNotice] = useState<string>();
-  const options = { refresh: ['meetups', 'home'], onDone: () => toast(t('cancelled')) };
+  const options = { refresh: ['meetups', 'home'] as const, onDone: () => toast(t('cancelled')) };
   const cancelAll = useAction(meetupRoutes.cancel, options);
   const cancelSession = useAction(meetupRoutes.cancelSession, options);
   const { id, host, viewer } = meetup;

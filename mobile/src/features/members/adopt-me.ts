@@ -1,9 +1,9 @@
 import { memberRoutes, type Me } from '@hanin/contract/members';
 import { keyOf } from '@/lib/queries';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 
 /** Shows the member's new whereabouts at once, and refetches what depends on their standing. */
 export function adoptMe(me: Me): void {
   queryClient.setQueryData(keyOf(memberRoutes.me, {}), me);
-  void refreshTopics(['home', 'meetups', 'users', 'guides']);
+  void refreshResources(['home', 'meetups', 'users', 'guides']);
 }

@@ -15,7 +15,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { goBack } from '@/navigation/navigate';
 import { api, messageOf } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
+import { refreshResources } from '@/services/query-client';
 import { moderationStrings } from './strings';
 
 const strings = defineStrings({
@@ -62,7 +62,7 @@ export function DecisionSheet({
         },
         (error: unknown) => setError('note', { message: messageOf(error) }),
       )
-      .finally(() => void refreshTopics(['moderation'])),
+      .finally(() => void refreshResources(['moderation'])),
   );
   return (
     <Sheet title={useStrings(moderationStrings)(action)} onClose={onClose}>

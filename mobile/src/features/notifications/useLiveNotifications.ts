@@ -4,14 +4,14 @@ import { currentLanguage } from '@/i18n/language';
 import { stringsNow } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { pushService } from '@/services/push';
-import { refreshTopics } from '@/services/query-client';
+import { refreshResources } from '@/services/query-client';
 import { onServerEvent } from '@/services/socket';
 import { openNotification } from './open';
 import { kindStrings } from './strings';
 
 function listen(): () => void {
   const stopEvents = onServerEvent(notificationEvent, ({ id, kind, text, link }) => {
-    void refreshTopics(['notifications']);
+    void refreshResources(['notifications']);
     // A phone raises reminders from its own schedule.
     if (kind === 'reminder' && pushService.canSchedule) return;
     void pushService.present({

@@ -23,7 +23,7 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf, useApi } from '@/lib/queries';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 import { QuestionRow } from './QuestionRow';
 import { questionStrings } from './strings';
 
@@ -81,7 +81,7 @@ export function QuestionForm({ defaults, draftKey, suggestSimilar, onDone, ...sc
 
   function finish(question: QuestionCard): void {
     queryClient.setQueryData(keyOf(questionRoutes.detail, { params: { id: question.id } }), question);
-    void refreshTopics(['questions', 'home']);
+    void refreshResources(['questions', 'home']);
     onDone(question);
   }
 

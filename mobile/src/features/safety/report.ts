@@ -1,4 +1,4 @@
-import type { TargetType } from '@hanin/contract/targets';
+import type { TargetType } from '@hanin/contract/content';
 import type { MenuItem } from '@/components/overlays/store';
 import { confirmBlock } from '@/features/blocks/block';
 import { commonStrings } from '@/i18n/common';

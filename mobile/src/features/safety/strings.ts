@@ -1,5 +1,5 @@
-import { REASON_NAMES, TARGET_NAMES, type ReportReason } from '@hanin/contract/safety';
-import type { TargetType } from '@hanin/contract/targets';
+import { REASON_NAMES, type ReportReason } from '@hanin/contract/safety';
+import { CONTENT_KINDS, type TargetType } from '@hanin/contract/content';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings } from '@/i18n/strings';
 
@@ -13,5 +13,5 @@ export const safetyStrings = defineStrings({
 
 export function useSafetyNames(): { reasonName(reason: ReportReason): string; targetName(type: TargetType): string } {
   const language = useLanguage();
-  return { reasonName: (reason) => REASON_NAMES[reason][language], targetName: (type) => TARGET_NAMES[type][language] };
+  return { reasonName: (reason) => REASON_NAMES[reason][language], targetName: (type) => CONTENT_KINDS[type].label[language] };
 }

@@ -10,7 +10,7 @@ import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { openDirectChat } from '@/features/members/open-direct';
-import { LISTING_TOPICS } from '@/features/listings/cache';
+import { LISTING_RESOURCES } from '@/features/listings/cache';
 import { ListingTerms } from '@/features/listings/ListingTerms';
 import { listingStrings } from '@/features/listings/strings';
 import { PhotoStrip } from '@/features/media/PhotoStrip';
@@ -41,7 +41,7 @@ interface Props {
 
 function ListingMenu({ listing: { id, author } }: Props): ReactElement {
   const isOwn = author.id === useMe().id;
-  const remove = useAction(listingRoutes.remove, { refresh: LISTING_TOPICS, onDone: goBack });
+  const remove = useAction(listingRoutes.remove, { refresh: LISTING_RESOURCES, onDone: goBack });
   return (
     <MenuButton
       items={[
@@ -56,7 +56,7 @@ function ListingMenu({ listing: { id, author } }: Props): ReactElement {
 function MainAction({ listing: { id, author, board, state } }: Props): ReactElement {
   const t = useStrings(strings);
   const isOwn = author.id === useMe().id;
-  const update = useAction(listingRoutes.update, { refresh: LISTING_TOPICS });
+  const update = useAction(listingRoutes.update, { refresh: LISTING_RESOURCES });
   const isActive = state === 'active';
   return isOwn ? (
     <Button

@@ -14,7 +14,7 @@ import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
 import { replace } from '@/navigation/navigate';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 
 const strings = defineStrings({ submit: ['모임 열기', 'Create meetup'] });
 
@@ -46,7 +46,7 @@ function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
 
 function open(meetup: MeetupDetail): void {
   queryClient.setQueryData(keyOf(meetupRoutes.detail, { params: { id: meetup.id } }), meetup);
-  void refreshTopics(['meetups', 'home']);
+  void refreshResources(['meetups', 'home']);
   replace('MeetupPage', { id: meetup.id });
 }
 

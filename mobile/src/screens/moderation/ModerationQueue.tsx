@@ -1,6 +1,6 @@
 import { moderationRoutes, QUEUES } from '@hanin/contract/moderation';
 import { REPORT_REASONS, type ReportReason } from '@hanin/contract/safety';
-import { TARGET_TYPES, type TargetType } from '@hanin/contract/targets';
+import { TARGET_TYPES, type TargetType } from '@hanin/contract/content';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';

@@ -15,7 +15,7 @@ import { createOnce } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
 import { backTo } from '@/navigation/navigate';
 import { api } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
+import { refreshResources } from '@/services/query-client';
 
 const strings = defineStrings({
   text: ['내용', 'Text'],
@@ -38,7 +38,7 @@ function create(body: NewQuickPost): Promise<QuickPost> {
 }
 
 function showFeed(): void {
-  void refreshTopics(['quick-posts', 'home', 'users']);
+  void refreshResources(['quick-posts', 'home', 'users']);
   backTo('Community', { pane: 'posts' });
 }
 

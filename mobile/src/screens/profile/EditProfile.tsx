@@ -12,7 +12,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { goBack, push } from '@/navigation/navigate';
 import { api } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
+import { refreshResources } from '@/services/query-client';
 
 const strings = defineStrings({
   photo: ['프로필 사진', 'Profile photo'],
@@ -33,7 +33,7 @@ export function EditProfile(): ReactElement {
       submitLabel={tCommon('save')}
       submit={(body) => api(memberRoutes.update, { body })}
       onDone={() => {
-        void refreshTopics(['me', 'users']);
+        void refreshResources(['me', 'users']);
         goBack();
       }}
     >

@@ -13,7 +13,7 @@ import { useSchemaForm } from '@/lib/forms';
 import { keyOf, useApi } from '@/lib/queries';
 import { goBack } from '@/navigation/navigate';
 import { api } from '@/services/api';
-import { queryClient, refreshTopics } from '@/services/query-client';
+import { queryClient, refreshResources } from '@/services/query-client';
 
 const strings = defineStrings({
   about: [
@@ -37,7 +37,7 @@ function TopicsForm({ topics }: { topics: Topic[] }): ReactElement {
       submit={(body) => api(guideRoutes.save, { body })}
       onDone={(saved) => {
         queryClient.setQueryData(keyOf(guideRoutes.mine, {}), saved);
-        void refreshTopics(['guides']);
+        void refreshResources(['guides']);
         goBack();
       }}
     >

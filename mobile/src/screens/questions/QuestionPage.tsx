@@ -29,7 +29,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi, usePagedApi } from '@/lib/queries';
 import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
-import { refreshTopics } from '@/services/query-client';
+import { refreshResources } from '@/services/query-client';
 import { spacing } from '@/theme/metrics';
 
 const strings = defineStrings({
@@ -90,7 +90,7 @@ export function QuestionPage(): ReactElement {
       : await api(answerRoutes.create, { body: { id: writing?.id, questionId: id, body } });
     // Also after a repeat, which gives the first version of an answer.
     if (stored.body !== body) await api(answerRoutes.update, { params: { id: stored.id }, body: { body } });
-    void refreshTopics(['answers', 'questions', 'home']);
+    void refreshResources(['answers', 'questions', 'home']);
   }
 
   const footer = question && (

@@ -55,12 +55,12 @@ test('messages stay for their readers, from a deleted user', async () => {
   expect((await reader.history(roomId)).items).toMatchObject([{ text: '안녕하세요', sender: { nickname: null } }]);
 });
 
-test('if one module fails, nothing is deleted', async () => {
+test('if the closing transaction fails, nothing is deleted', async () => {
   const host = await server.member();
   const meetup = await hostMeetup(host);
-  const erase = vi.spyOn(socialModule, 'erase').mockRejectedValue(new Error('failing on purpose'));
+  const closing = vi.spyOn(socialModule, 'closing').mockRejectedValue(new Error('failing on purpose'));
   await expect(close(host)).rejects.toMatchObject({ status: 500 });
-  erase.mockRestore();
+  closing.mockRestore();
   expect(await read(host, meetup)).toEqual(meetup);
 });
 

@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { endAllSignIns } from '../auth/sign-ins';
-import { isBanned } from '../members/account-state';
+import { lockAccount } from '../members/account-locks';
+import { scheduleCleanup } from '../members/cleanup';
 import { users } from '../members/tables';
+import { lockMember } from '../members/whereabouts';
 
 /** Typed over every column but two, so that a new column of `users` has to be given its blank here. */
 const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
@@ -23,6 +25,7 @@ const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
   currentRegionId: '',
   role: 'member',
   suspendedUntil: null,
+  isErasingText: false,
   participationScore: 0,
   hostingScore: 0,
   ratingAvg: 0,
@@ -30,15 +33,19 @@ const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
   badges: [],
 };
 
-/** All or nothing. The member's own row is blanked last, so every module still finds it whole. */
+/** Blanks the account, which takes effect for readers at once. What grows with the account is cleaned up afterwards. */
 export function closeAccount(ctx: Context, userId: string, choices: { eraseText: boolean }): Promise<void> {
   return ctx.transaction(async () => {
-    // First, so that a second request waits here for these rows.
+    await lockAccount(ctx, userId);
+    // A sign-in holds this row while it starts, so none can start between here and the commit.
+    const { accountState } = await lockMember(ctx, userId);
+    if (accountState === 'deleted') return;
+    const wasBanned = accountState === 'banned';
+    // What a ban hid would show again as a deleted user's, so it is erased whatever the member chose.
+    const eraseText = choices.eraseText || wasBanned;
+    for (const module of ctx.modules) await module.closing?.(ctx, userId);
+    await ctx.db.update(users).set({ ...BLANK_MEMBER, isErasingText: eraseText }).where(eq(users.id, userId));
     await endAllSignIns(ctx, userId);
-    // What a ban hid would show again as a deleted user's, so it goes whatever the member chose.
-    const eraseText = choices.eraseText || (await isBanned(ctx, userId));
-    for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
-    for (const module of ctx.modules) await module.erase?.(ctx, userId, { eraseText });
-    await ctx.db.update(users).set(BLANK_MEMBER).where(eq(users.id, userId));
+    await scheduleCleanup(ctx, { userId, accountState: 'deleted', erasure: { eraseText, wasBanned } });
   });
 }

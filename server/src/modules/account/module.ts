@@ -37,7 +37,7 @@ export const accountModule: Module = {
       await confirmPassword(ctx, viewer.id, password);
       await closeAccount(ctx, viewer.id, { eraseText });
       return DONE;
-    }),
+    }, { opensOwnTransaction: true }),
   ],
   pages: registerAppleEvents,
 };

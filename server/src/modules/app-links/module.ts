@@ -1,7 +1,7 @@
 import { SHARED_SECTIONS } from '@hanin/contract/app-links';
 import * as z from 'zod';
 import type { Module } from '../../platform/module';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 import { readEnvironment } from '../../platform/settings';
 
 const Fingerprint = z
@@ -52,7 +52,7 @@ export const appLinksModule: Module = {
   pages(http, ctx) {
     const settings = readEnvironment(AppLinkSettings, ctx.environment);
     const options = { schema: { hide: true } };
-    http.get('/.well-known/apple-app-site-association', options, async () => found(appleAssociation(settings)));
-    http.get('/.well-known/assetlinks.json', options, async () => found(androidAssociation(settings)));
+    http.get('/.well-known/apple-app-site-association', options, async () => orRefuse(appleAssociation(settings)));
+    http.get('/.well-known/assetlinks.json', options, async () => orRefuse(androidAssociation(settings)));
   },
 };

@@ -1,8 +1,9 @@
 import { audienceErrors, type Lounge } from '@hanin/contract/audiences';
 import { and, eq, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { reading, type Reading } from '../../platform/database/reading';
-import { only } from '../../platform/database/rows';
+import { forEachRow, repeatInBatches } from '../../platform/database/batches';
+import { prepared } from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { addToGroup, createGroup, removeFromGroup } from '../chat/groups';
 import { roomMembers } from '../chat/tables';
@@ -14,7 +15,7 @@ import { regionOf } from '../regions/catalogue';
 import { endOfDay } from '../regions/wall-clock';
 import { departures, lounges } from './tables';
 
-const loungeQuery = reading((db) =>
+const loungeQuery = prepared((db) =>
   db
     .select({
       memberCount: sql<number>`count(*)::int`,
@@ -25,13 +26,13 @@ const loungeQuery = reading((db) =>
     .where(eq(lounges.regionId, sql.placeholder('regionId'))),
 );
 
-export function readLounge(ctx: Context, viewerId: string, regionId: string): Reading<Lounge> {
-  return loungeQuery(ctx, { viewerId, regionId }).map(only);
+export async function readLounge(ctx: Context, viewerId: string, regionId: string): Promise<Lounge> {
+  return singleRow(await loungeQuery(ctx).execute({ viewerId, regionId }));
 }
 
 async function roomOf(ctx: Context, regionId: string): Promise<string> {
   // The empty update locks the row, so that two first travellers make one room.
-  const lounge = only(
+  const lounge = singleRow(
     await ctx.db
       .insert(lounges)
       .values({ regionId })
@@ -80,14 +81,14 @@ export function enterLounge(ctx: Context, userId: string, regionId: string): Pro
 }
 
 async function leaveWhere(ctx: Context, userId: string, which: SQL): Promise<void> {
-  const seats = await ctx.db
+  const memberships = await ctx.db
     .select({ roomId: roomMembers.roomId })
     .from(roomMembers)
     .innerJoin(lounges, eq(lounges.roomId, roomMembers.roomId))
     .where(and(eq(roomMembers.userId, userId), which))
     .orderBy(roomMembers.roomId);
-  for (const { roomId } of seats) await removeFromGroup(ctx, roomId, userId);
-  if (seats.length > 0) ctx.live.refresh([userId], ['home']);
+  for (const { roomId } of memberships) await removeFromGroup(ctx, roomId, userId);
+  if (memberships.length > 0) ctx.live.refresh([userId], ['home']);
 }
 
 export function leaveLounges(ctx: Context, userId: string, regionIds: string[]): Promise<void> {
@@ -98,16 +99,19 @@ export function leaveWhereNoTraveller(ctx: Context, userId: string): Promise<voi
   return leaveWhere(ctx, userId, ne(standingOf(userId, lounges.regionId), 'traveller'));
 }
 
-export async function seeOffTravellers(ctx: Context): Promise<void> {
-  const isDue = lte(departures.leaveAt, ctx.clock.now());
-  for (const { userId, regionId } of await ctx.db.select().from(departures).where(isDue)) {
-    await ctx.transaction(async () => {
-      // A trip that was extended meanwhile is no longer due.
-      const claimed = await ctx.db
-        .delete(departures)
-        .where(and(departureOf(userId, regionId), isDue))
-        .returning();
-      if (claimed.length > 0) await leaveLounges(ctx, userId, [regionId]);
-    });
-  }
+export function leaveEveryLounge(ctx: Context, userId: string): Promise<void> {
+  const isLounge = inArray(roomMembers.roomId, ctx.db.select({ id: lounges.roomId }).from(lounges));
+  const theirs = { key: roomMembers.roomId, where: and(eq(roomMembers.userId, userId), isLounge) };
+  return forEachRow(ctx, theirs, (roomId) => removeFromGroup(ctx, roomId, userId));
+}
+
+/** Takes travellers out of a region's lounge once their trip there is over. */
+export function endLoungeStays(ctx: Context): Promise<void> {
+  return repeatInBatches(ctx, async () => {
+    const [due] = await ctx.db.select().from(departures).where(lte(departures.leaveAt, ctx.clock.now())).limit(1).for('update', { skipLocked: true });
+    if (!due) return false;
+    await ctx.db.delete(departures).where(departureOf(due.userId, due.regionId));
+    await leaveLounges(ctx, due.userId, [due.regionId]);
+    return true;
+  });
 }

@@ -2,9 +2,8 @@ import { audienceRoutes } from '@hanin/contract/audiences';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
 import { readMe } from '../members/queries';
-import { REGIONS } from '../regions/catalogue';
 import { arrive, endTrip } from './journeys';
-import { enterLounge, leaveLounges, leaveWhereNoTraveller, planDeparture, seeOffTravellers } from './lounges';
+import { endLoungeStays, enterLounge, leaveEveryLounge, leaveWhereNoTraveller, planDeparture } from './lounges';
 import { departures } from './tables';
 
 export const audiencesModule: Module = {
@@ -16,18 +15,13 @@ export const audiencesModule: Module = {
     handle(audienceRoutes.arrive, ({ ctx, viewer }) => arrive(ctx, viewer).then(() => readMe(ctx, viewer.id))),
     handle(audienceRoutes.endTrip, ({ ctx, viewer }) => endTrip(ctx, viewer).then(() => readMe(ctx, viewer.id))),
   ],
-  sweeps: [seeOffTravellers],
+  sweeps: [endLoungeStays],
   async profileChanged(ctx, userId, { status, homeRegionId, currentRegionId, trip }) {
     if (trip !== undefined) await planDeparture(ctx, userId, (await readMe(ctx, userId)).currentRegionId);
     if (status || homeRegionId || currentRegionId) await leaveWhereNoTraveller(ctx, userId);
     ctx.live.refresh([userId], ['home']);
   },
-  withdraw: (ctx, userId) =>
-    leaveLounges(
-      ctx,
-      userId,
-      REGIONS.map(({ id }) => id),
-    ),
+  withdraw: leaveEveryLounge,
   async erase(ctx, userId) {
     await ctx.db.delete(departures).where(eq(departures.userId, userId));
   },

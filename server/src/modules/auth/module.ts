@@ -43,15 +43,15 @@ export const authModule: Module = {
       await requirePassword(ctx, viewer.id, body.password);
       await changeAddress(ctx, viewer, body.email, language);
       return readEmailStatus(ctx, viewer.id);
-    }),
+    }, { opensOwnTransaction: true }),
     handle(emailRoutes.sendCode, async ({ ctx, viewer, language }) => {
       await sendCodeAgain(ctx, viewer.id, language);
       return readEmailStatus(ctx, viewer.id);
-    }),
+    }, { opensOwnTransaction: true }),
     handle(emailRoutes.confirm, async ({ ctx, viewer, body }) => {
       await confirmAddress(ctx, viewer, body.code);
       return readEmailStatus(ctx, viewer.id);
-    }),
+    }, { opensOwnTransaction: true }),
     handle(
       emailRoutes.claim,
       async ({ ctx, body, language }) => {
@@ -62,7 +62,7 @@ export const authModule: Module = {
     ),
   ],
   sweeps: [endExpiredSignIns, dropExpiredCodes],
-  async erase(ctx, userId) {
+  async closing(ctx, userId) {
     const [user] = await ctx.db.select({ email: users.email }).from(users).where(eq(users.id, userId));
     if (user?.email) await barIfBanned(ctx, userId, user.email);
     await forgetCode(ctx, userId);

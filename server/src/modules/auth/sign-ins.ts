@@ -1,10 +1,11 @@
 import { TOKEN_LIFETIME, type SignedIn } from '@hanin/contract/auth';
 import { commonErrors } from '@hanin/contract/errors';
-import { eq, lte, type SQL } from 'drizzle-orm';
+import { eq, inArray, lte, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/refusal';
+import { forEachBatch } from '../../platform/database/batches';
+import { orRefuse } from '../../platform/refusal';
 import { announceMemberChange } from '../members/account-state';
 import { readMe } from '../members/queries';
 import { signIns } from './tables';
@@ -13,7 +14,7 @@ import { signToken } from './tokens';
 type Answer = z.input<typeof SignedIn>;
 
 async function answer(ctx: Context, [row]: (typeof signIns.$inferSelect)[]): Promise<Answer> {
-  const signIn = found(row, commonErrors.unauthenticated);
+  const signIn = orRefuse(row, commonErrors.unauthenticated);
   return { token: await signToken(ctx, signIn), user: await readMe(ctx, signIn.userId) };
 }
 
@@ -29,7 +30,7 @@ export async function renewSignIn(ctx: Context, signInId: string): Promise<Answe
 
 /** For slow work, during which the sign-in that asked for it may have ended. */
 export async function requireSignIn(ctx: Context, signInId: string): Promise<void> {
-  found((await ctx.db.select().from(signIns).where(eq(signIns.id, signInId)))[0], commonErrors.unauthenticated);
+  orRefuse((await ctx.db.select().from(signIns).where(eq(signIns.id, signInId)))[0], commonErrors.unauthenticated);
 }
 
 /** Ends the matching sign-ins, their tokens and their sockets. */
@@ -44,5 +45,6 @@ export function endAllSignIns(ctx: Context, userId: string): Promise<void> {
 }
 
 export function endExpiredSignIns(ctx: Context): Promise<void> {
-  return endSignIns(ctx, lte(signIns.expiresAt, ctx.clock.now()));
+  const expired = { key: signIns.id, where: lte(signIns.expiresAt, ctx.clock.now()) };
+  return forEachBatch(ctx, expired, (ids) => endSignIns(ctx, inArray(signIns.id, ids)));
 }

@@ -3,12 +3,12 @@ import type { Page } from '@hanin/contract/route';
 import { and, eq, ne } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { type Reading } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
-import { type Paging } from '../../platform/paging';
-import { found, Refusal } from '../../platform/refusal';
+import { pagedList } from '../../platform/lists';
+import { descending, type Paging } from '../../platform/paging';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { blocks, users } from '../members/tables';
+import { VIEWER } from '../members/visibility';
 
 export async function block(ctx: Context, blockerId: string, userId: string): Promise<void> {
   if (blockerId === userId) throw new Refusal(blockErrors.block_self);
@@ -18,7 +18,7 @@ export async function block(ctx: Context, blockerId: string, userId: string): Pr
     .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')));
   await ctx.db
     .insert(blocks)
-    .values({ blockerId, blockedId: found(member).id, createdAt: ctx.clock.now() })
+    .values({ blockerId, blockedId: orRefuse(member).id, createdAt: ctx.clock.now() })
     .onConflictDoNothing();
   ctx.live.send([blockerId], blockEvents.changed, { userId, blocked: true });
 }
@@ -33,14 +33,14 @@ const blocked = pagedList((db) => ({
     .select({ ...memberCard(users.currentRegionId), id: blocks.blockedId, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId)),
-  within: [isGiven(blocks.blockerId, 'viewerId')],
-  order: ['desc', 'blockedAt'],
+  scope: [eq(blocks.blockerId, VIEWER)],
+  order: descending({ id: blocks.blockedId, blockedAt: blocks.createdAt }, 'blockedAt'),
 }));
 
 export function listBlocked(
   ctx: Context,
   viewerId: string,
   paging: Paging,
-): Reading<Page<z.input<typeof BlockedMember>>> {
+): Promise<Page<z.input<typeof BlockedMember>>> {
   return blocked(ctx, paging, { viewerId });
 }

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { chatEvents } from '@hanin/contract/chat';
+import type { Localized } from '@hanin/contract/language';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
@@ -14,6 +16,7 @@ export type Draft = Pick<MessageRow, 'id' | 'clientId'> &
 const SENDER = sql`draft."senderId"`;
 const NOW = sql`${sql.placeholder('now')}::timestamptz`;
 
+// The drafts that may be stored: not repeats, and from a sender who is in the room and has someone to write to.
 const admitted = sql`
   select draft.*, row_number() over (order by draft.place) as rank,
     array(
@@ -43,9 +46,10 @@ const advanced = sql`
   where id = ${ROOM} and revision = (select revision from ${rooms} where id = ${ROOM}) and exists (select from admitted)
   returning answered, last_seq - (select count(*) from admitted) as previous_seq`;
 
-const untucked = sql`
-  update ${roomMembers} set tucked = false
-  where room_id = ${ROOM} and tucked and exists (select from advanced)
+// A delivered message brings the room back to the lists of those who had hidden it.
+const relisted = sql`
+  update ${roomMembers} set hidden_from_list = false
+  where room_id = ${ROOM} and hidden_from_list and exists (select from advanced)
     and exists (select from admitted where user_id <> all(withheld_from))`;
 
 const stored = sql`
@@ -58,7 +62,7 @@ const stored = sql`
 const appendQuery = prepared((db) =>
   db
     .with(
-      ...Object.entries({ admitted, advanced, untucked, messages: stored }).map(([name, step]) =>
+      ...Object.entries({ admitted, advanced, relisted, messages: stored }).map(([name, step]) =>
         db.$with(name, {}).as(step),
       ),
     )
@@ -90,4 +94,9 @@ export async function append(ctx: Context, roomId: string, drafts: Draft[]): Pro
     if (row.isFirstAnswer) ctx.live.refresh(recipients, ['rooms']);
   }
   return rows;
+}
+
+/** As `postSystemLine`, for a caller that holds the room's lock. */
+export async function appendSystemLine(ctx: Context, roomId: string, line: Localized, aboutUserId?: string): Promise<void> {
+  await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: aboutUserId, system: line }]);
 }

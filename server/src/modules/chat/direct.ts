@@ -3,7 +3,8 @@ import type { ErrorKind } from '@hanin/contract/errors';
 import type { MemberCard } from '@hanin/contract/members';
 import { and, desc, eq, gt, inArray, isNotNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
+import { holdAccountState } from '../members/account-locks';
 import { memberCard } from '../members/cards';
 import { blocks, users } from '../members/tables';
 import { lockMember } from '../members/whereabouts';
@@ -82,6 +83,7 @@ export async function findDirectRoom(
 
 /** The pair's room, made if need be. Call it in the transaction that stores the message. */
 export async function openDirectRoom(ctx: Context, senderId: string, peerId: string): Promise<string> {
+  await holdAccountState(ctx, peerId);
   // One start at a time for each sender, so that the daily limit holds against parallel sends.
   await lockMember(ctx, senderId);
   const { roomId, obstacle } = await findDirectRoom(ctx, senderId, peerId);
@@ -96,11 +98,11 @@ export async function openDirectRoom(ctx: Context, senderId: string, peerId: str
     .onConflictDoNothing({ target: rooms.pair })
     .returning({ id: rooms.id });
   // Both wrote first at once. The room that committed first wins, and this message answers in it.
-  if (!made) return found(await findRoomId(ctx, pair));
-  const seat = { roomId: made.id, joinedSeq: 0, readSeq: 0, tucked: true, joinedAt: now };
+  if (!made) return orRefuse(await findRoomId(ctx, pair));
+  const membership = { roomId: made.id, joinedSeq: 0, readSeq: 0, hiddenFromList: true, joinedAt: now };
   await ctx.db.insert(roomMembers).values([
-    { ...seat, userId: senderId, peerId },
-    { ...seat, userId: peerId, peerId: senderId },
+    { ...membership, userId: senderId, peerId },
+    { ...membership, userId: peerId, peerId: senderId },
   ]);
   return made.id;
 }

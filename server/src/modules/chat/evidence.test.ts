@@ -3,8 +3,8 @@ import { chatRoutes } from '@hanin/contract/chat';
 import { expect, test } from 'vitest';
 import { chatter, texts } from '../../testing/chat';
 import { serverForFile } from '../../testing/suite';
-import { eraseChats, exportChats } from './account';
-import { messageContent, recentConversation, recentlyMessagedBy } from './evidence';
+import { eraseChats, exportChats } from './member-data';
+import { messageModeration, recentConversation, recentlyMessagedBy } from './evidence';
 import { addToGroup, createGroup, removeFromGroup } from './groups';
 
 const server = await serverForFile();
@@ -22,7 +22,7 @@ test('a snapshot has up to five each side, from the time that the reporter was t
     sent.push(await author.say({ roomId }, String(n)));
   }
   const around = async (n) => {
-    const snapshot = await messageContent.snapshot(ctx, reporter, sent[n].id);
+    const snapshot = await messageModeration.snapshot(ctx, reporter, sent[n].id);
     return snapshot && snapshot.conversation.map(({ text, reported }) => (reported ? `[${text}]` : text)).join(' ');
   };
   expect(await Promise.all([1, 3, 8, 12, 14].map(around))).toEqual([
@@ -42,7 +42,7 @@ test('what came before a block can be reported, and what never arrived or was de
   await reporter.call(blockRoutes.block, { body: { userId: author.id } });
   const withheld = await author.say(to, '차단 중');
   const snapshots = await Promise.all(
-    [kept, deleted, withheld].map(({ id }) => messageContent.snapshot(ctx, reporter, id)),
+    [kept, deleted, withheld].map(({ id }) => messageModeration.snapshot(ctx, reporter, id)),
   );
   expect(snapshots).toMatchObject([{ authorId: author.id, text: '환전해요' }, null, null]);
   expect(texts(await recentConversation(ctx, reporter.id, author.id))).toEqual(['환전해요']);
@@ -53,9 +53,9 @@ test('what came before a block can be reported, and what never arrived or was de
 test('a hidden message shows no text until it is restored', async () => {
   const [author, reader] = await pair();
   const { id, roomId } = await author.say({ toUserId: reader.id }, '광고');
-  await messageContent.setHidden(ctx, id, true);
+  await messageModeration.setHidden(ctx, id, true);
   expect((await reader.rooms()).items[0].lastMessage).toMatchObject({ state: 'hidden', text: null });
-  await messageContent.setHidden(ctx, id, false);
+  await messageModeration.setHidden(ctx, id, false);
   expect(texts((await reader.history(roomId)).items)).toEqual(['광고']);
 });
 
@@ -66,7 +66,7 @@ test.each([
   const [leaver, reader] = await pair();
   const { roomId, seq } = await leaver.say({ toUserId: reader.id }, '남길 말');
   expect(texts((await exportChats(ctx, leaver.id)).messages)).toEqual(['남길 말']);
-  await ctx.transaction(() => eraseChats(ctx, leaver.id, { eraseText }));
+  await eraseChats(ctx, leaver.id, { eraseText });
   expect(texts((await reader.history(roomId)).items)).toEqual(left);
   await reader.socket.raw.emitWithAck('read', { roomId, seq });
   expect(await reader.rooms()).toMatchObject({ items: [{ unread: 0 }], totalUnread: 0 });

@@ -1,4 +1,4 @@
-import type { SnapshotLine } from '@hanin/contract/targets';
+import type { SnapshotLine } from '@hanin/contract/content';
 import { DAY } from '@hanin/contract/time';
 import { and, asc, desc, eq, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
@@ -57,8 +57,7 @@ async function linesSeenBy(
 
 const withoutPlace = ({ roomId, seq, ...line }: Line): SnapshotLine => line;
 
-export const messageContent: ContentKind = {
-  type: 'message',
+export const messageModeration: ContentKind['moderation'] = {
   async snapshot(ctx, reporter, id) {
     const [line] = await linesSeenBy(ctx, reporter.id, [eq(messages.id, id)], 1);
     if (!line) return null;

@@ -1,9 +1,13 @@
 import { chatErrors, chatEvents, LOUNGE_CAPACITY } from '@hanin/contract/chat';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Localized } from '@hanin/contract/language';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { only } from '../../platform/database/rows';
+import { forEachRow } from '../../platform/database/batches';
+import {prepared} from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
-import { lockRoom, seatOf } from './membership';
+import { appendSystemLine } from './append';
+import { lockRoom, membershipOf } from './membership';
 import { pastStays, roomMembers, rooms } from './tables';
 
 interface Group {
@@ -13,11 +17,25 @@ interface Group {
   meetupId?: string;
 }
 
+const { placeholder } = sql;
+
+const createQuery = prepared((db) =>
+  db
+    .insert(rooms)
+    .values({
+      kind: placeholder('kind'),
+      title: placeholder('title'),
+      regionId: placeholder('regionId'),
+      meetupId: placeholder('meetupId'),
+      lastMessageAt: placeholder('now'),
+      createdAt: placeholder('now'),
+    })
+    .returning({ id: rooms.id }),
+);
+
 /** Returns the room's id. */
-export async function createGroup(ctx: Context, { kind = 'group', ...group }: Group): Promise<string> {
-  const now = ctx.clock.now();
-  const values = { ...group, kind, lastMessageAt: now, createdAt: now };
-  return only(await ctx.db.insert(rooms).values(values).returning({ id: rooms.id })).id;
+export async function createGroup(ctx: Context, group: Group): Promise<string> {
+  return singleRow(await createQuery(ctx).execute({ kind: 'group', meetupId: null, ...group, now: ctx.clock.now() })).id;
 }
 
 async function changeGroup(
@@ -46,27 +64,43 @@ export function setNotice(ctx: Context, roomId: string, text: string | null, aut
 }
 
 /** Call it once the member has left their rooms. */
-export async function unpinNoticesBy(ctx: Context, userId: string): Promise<void> {
+export function unpinNoticesBy(ctx: Context, userId: string): Promise<void> {
   const formerRooms = ctx.db.select({ id: pastStays.roomId }).from(pastStays).where(eq(pastStays.userId, userId));
-  const pinned = await ctx.db
-    .select({ id: rooms.id })
-    .from(rooms)
-    .where(and(inArray(rooms.id, formerRooms), eq(rooms.noticeAuthorId, userId)))
-    .orderBy(rooms.id);
-  for (const { id } of pinned) await setNotice(ctx, id, null);
+  const pinned = and(inArray(rooms.id, formerRooms), eq(rooms.noticeAuthorId, userId));
+  return forEachRow(ctx, { key: rooms.id, where: pinned }, (id) => setNotice(ctx, id, null));
 }
 
-/** Does nothing for someone who is in the room already. A full lounge refuses with `room_full`. */
-export function addToGroup(ctx: Context, roomId: string, userId: string, { muted = false } = {}): Promise<void> {
+const enterQuery = prepared((db) =>
+  db
+    .insert(roomMembers)
+    .values({
+      roomId: placeholder('roomId'),
+      userId: placeholder('userId'),
+      muted: placeholder('muted'),
+      joinedSeq: placeholder('lastSeq'),
+      readSeq: placeholder('lastSeq'),
+      joinedAt: placeholder('now'),
+    })
+    .onConflictDoNothing(),
+);
+
+interface Entry {
+  muted?: boolean;
+  /** A system line that tells the room of the newcomer. */
+  line?: Localized;
+}
+
+/** The one way into a group or lounge. A member who is in it already stays as they are. A full lounge refuses. */
+export function addToGroup(ctx: Context, roomId: string, userId: string, { muted = false, line }: Entry = {}): Promise<void> {
   return ctx.transaction(async () => {
     const { kind, lastSeq } = await lockRoom(ctx, roomId);
     const others = and(eq(roomMembers.roomId, roomId), ne(roomMembers.userId, userId));
     if (kind === 'lounge' && (await ctx.db.$count(roomMembers, others)) >= LOUNGE_CAPACITY)
       throw new Refusal(chatErrors.room_full);
-    await ctx.db
-      .insert(roomMembers)
-      .values({ roomId, userId, muted, joinedSeq: lastSeq, readSeq: lastSeq, joinedAt: ctx.clock.now() })
-      .onConflictDoNothing();
+    await Promise.all([
+      enterQuery(ctx).execute({ roomId, userId, muted, lastSeq, now: ctx.clock.now() }),
+      line && appendSystemLine(ctx, roomId, line, userId),
+    ]);
     ctx.live.refresh([userId], ['rooms']);
   });
 }
@@ -74,9 +108,9 @@ export function addToGroup(ctx: Context, roomId: string, userId: string, { muted
 export function removeFromGroup(ctx: Context, roomId: string, userId: string): Promise<void> {
   return ctx.transaction(async () => {
     const { lastSeq } = await lockRoom(ctx, roomId);
-    const [seat] = await ctx.db.delete(roomMembers).where(seatOf(roomId, userId)).returning();
-    if (!seat) return;
-    await ctx.db.insert(pastStays).values({ roomId, userId, joinedSeq: seat.joinedSeq, leftSeq: lastSeq });
+    const [membership] = await ctx.db.delete(roomMembers).where(membershipOf(roomId, userId)).returning();
+    if (!membership) return;
+    await ctx.db.insert(pastStays).values({ roomId, userId, joinedSeq: membership.joinedSeq, leftSeq: lastSeq });
     ctx.live.send([userId], chatEvents.closed, { roomId });
     ctx.live.refresh([userId], ['rooms']);
   });

@@ -2,7 +2,7 @@ import { chatErrors, type Room } from '@hanin/contract/chat';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 import { blocks, users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
 import { roomMembers, rooms } from './tables';
@@ -47,10 +47,10 @@ const membershipQuery = prepared((db) =>
 );
 
 export async function requireMembership(ctx: Context, viewerId: string, roomId: string): Promise<Membership> {
-  return found((await membershipQuery(ctx).execute({ viewerId, roomId }))[0], chatErrors.not_in_room);
+  return orRefuse((await membershipQuery(ctx).execute({ viewerId, roomId }))[0], chatErrors.not_in_room);
 }
 
-export function seatOf(roomId: string, userId: string): SQL | undefined {
+export function membershipOf(roomId: string, userId: string): SQL | undefined {
   return and(eq(roomMembers.roomId, roomId), eq(roomMembers.userId, userId));
 }
 
@@ -64,5 +64,5 @@ const lockQuery = prepared((db) =>
 
 /** Holds the room until the transaction ends. A batch of messages that read the room before this is not stored. */
 export async function lockRoom(ctx: Context, roomId: string): Promise<Pick<Membership, 'kind' | 'lastSeq'>> {
-  return found((await lockQuery(ctx).execute({ roomId }))[0], chatErrors.not_in_room);
+  return orRefuse((await lockQuery(ctx).execute({ roomId }))[0], chatErrors.not_in_room);
 }

@@ -10,8 +10,14 @@ import { messages, rooms } from './tables';
 
 export type MessageRow = z.input<typeof Message>;
 
+/** A deletion changes all of a member's messages for readers at once, and their rows afterwards. */
+const state = sql<MessageRow['state']>`case
+  when ${users.accountState} = 'deleted' and ${messages.system} is null
+    and (${users.isErasingText} or ${messages.text} is null) then 'deleted'
+  else ${messages.state} end`;
+
 const whileShown = <Value>(column: SQLWrapper): SQL<Value | null> =>
-  sql`case when ${messages.state} = 'shown' then ${column} end`;
+  sql`case when ${state} = 'shown' then ${column} end`;
 
 /** For a query that joins `rooms` and `users`. In a direct room, a member stands where they are now. */
 export const cardInRoom = memberCard(sql`coalesce(${rooms.regionId}, ${users.currentRegionId})`);
@@ -24,9 +30,9 @@ export const messageColumns = {
   clientId: messages.clientId,
   senderId: messages.senderId,
   sender: cardInRoom,
-  state: messages.state,
+  state,
   text: whileShown<string>(messages.text),
-  photoUrl: whileShown<string>(messages.photoUrl),
+  photoUrl: whileShown<string>(sql`case when ${users.accountState} <> 'deleted' then ${messages.photoUrl} end`),
   replyToSeq: whileShown<number>(messages.replyToSeq),
   about: whileShown<SubjectCard>(messages.about),
   system: messages.system,
@@ -46,7 +52,8 @@ export function notWithheldFrom(userId: SQLWrapper | string): SQL {
  * A system line reaches every member, whoever it is about. A direct room is closed to a blocker as a whole,
  * and keeps its history for the blocked member, who would otherwise learn of the block.
  */
-export const messageIsVisible = sql`(${notWithheldFrom(VIEWER)} and (${messages.system} is not null or ${visibleTo(VIEWER)}
+export const messageIsVisible = sql`(${notWithheldFrom(VIEWER)} and (${messages.system} is not null
+  or ${visibleTo(VIEWER, messages.senderId, { afterDeletion: 'blanked' })}
   or (${rooms.kind} = 'direct' and ${users.accountState} <> 'banned')))`;
 
 /** One message, whoever may see it. */

@@ -1,12 +1,12 @@
 import { chatEvents, chatRoutes } from '@hanin/contract/chat';
 import { say } from '@hanin/contract/language';
 import { done, handle, onEvent, type Module } from '../../platform/module';
-import { eraseChats, exportChats, outdateRoomsOf } from './account';
 import { findDirectRoom, readSettings, saveSettings } from './direct';
-import { messageContent } from './evidence';
+import { messageModeration } from './evidence';
 import { readMessages } from './history';
+import { eraseChats, exportChats, outdateRoomsOf } from './member-data';
 import { sendMessage } from './posting';
-import { deleteMessage } from './retraction';
+import { deleteMessage, dropCards } from './retraction';
 import { hideRoom, leaveLounge, setMuted } from './room-actions';
 import { listMembers, readRoom } from './room-detail';
 import { listRooms } from './room-list';
@@ -42,8 +42,8 @@ export const chatModule: Module = {
     onEvent(chatEvents.enter, done),
     onEvent(chatEvents.exit, done),
   ],
-  content: [messageContent],
+  content: [{ type: 'message', moderation: messageModeration, eraseByAuthor: eraseChats }],
+  itemsRemoved: dropCards,
   withdraw: outdateRoomsOf,
-  erase: eraseChats,
   exportData: exportChats,
 };

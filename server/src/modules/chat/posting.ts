@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { chatErrors, type Outgoing, type Subject, type SubjectCard } from '@hanin/contract/chat';
+import { chatErrors, chatEvents, type Outgoing, type Subject, type SubjectCard } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { kindOf } from '../../platform/content';
 import { perServer, type Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
+import { writeAs } from '../auth/viewers';
 import { attachPhotos } from '../media/photos';
-import { append, type Draft } from './append';
+import { append, appendSystemLine, type Draft } from './append';
 import { hasBlocked, openDirectRoom } from './direct';
-import { lockRoom, seatOf } from './membership';
+import { lockRoom, membershipOf } from './membership';
 import { findMessage, type MessageRow } from './message-rows';
 import { messages, roomMembers } from './tables';
 
@@ -31,15 +32,15 @@ function draftOf({ id, sender, outgoing: { clientId, text, photoUrl, replyToSeq 
 
 /** A subject that has gone since the message was written costs it only the card. */
 async function cardOf(ctx: Context, sender: Viewer, { type, id }: Subject): Promise<SubjectCard | null> {
-  const card = await kindOf(ctx, type).card?.(ctx, sender, id);
+  const [card] = await kindOf(ctx, type).cards(ctx, sender.id, [id]);
   return card ? { type, title: card.title, link: card.link } : null;
 }
 
 async function whyRefused(ctx: Context, roomId: string, senderId: string): Promise<Refusal> {
-  const [seat] = await ctx.db.select({ peerId: roomMembers.peerId }).from(roomMembers).where(seatOf(roomId, senderId));
-  if (!seat?.peerId) return new Refusal(chatErrors.not_in_room);
+  const [membership] = await ctx.db.select({ peerId: roomMembers.peerId }).from(roomMembers).where(membershipOf(roomId, senderId));
+  if (!membership?.peerId) return new Refusal(chatErrors.not_in_room);
   return new Refusal(
-    (await hasBlocked(ctx, senderId, seat.peerId)) ? chatErrors.blocked_by_you : chatErrors.recipient_gone,
+    (await hasBlocked(ctx, senderId, membership.peerId)) ? chatErrors.blocked_by_you : chatErrors.recipient_gone,
   );
 }
 
@@ -49,8 +50,8 @@ async function storeAlone(ctx: Context, waiting: Waiting): Promise<MessageRow> {
   const findRepeat = (): Promise<MessageRow | undefined> =>
     findMessage(ctx, eq(messages.senderId, sender.id), eq(messages.clientId, outgoing.clientId));
   try {
-    return await ctx.transaction(async () => {
-      const roomId = outgoing.roomId ?? (await openDirectRoom(ctx, sender.id, found(outgoing.toUserId)));
+    return await writeAs(ctx, sender, chatEvents.send.access, async () => {
+      const roomId = outgoing.roomId ?? (await openDirectRoom(ctx, sender.id, orRefuse(outgoing.toUserId)));
       const about = outgoing.about && (await cardOf(ctx, sender, outgoing.about));
       if (outgoing.photoUrl) await attachPhotos(ctx, sender.id, { kind: 'message', id }, [outgoing.photoUrl]);
       await lockRoom(ctx, roomId);
@@ -98,7 +99,10 @@ async function drain(ctx: Context, key: string, queue: Waiting[]): Promise<void>
   queuesOf(ctx).delete(key);
 }
 
-/** A room has one write in flight. The messages that arrive meanwhile wait in order, and share the next commit. */
+/**
+ * A room has one write in flight. The messages that arrive meanwhile wait in order, and share the next commit.
+ * Never call this in a transaction, since the queue stores other members' messages too.
+ */
 export function sendMessage(ctx: Context, sender: Viewer, outgoing: Outgoing): Promise<MessageRow> {
   return new Promise((resolve, reject) => {
     const key = outgoing.roomId ?? `${sender.id} to ${outgoing.toUserId}`;
@@ -115,6 +119,6 @@ export function sendMessage(ctx: Context, sender: Viewer, outgoing: Outgoing): P
 export function postSystemLine(ctx: Context, roomId: string, line: Localized, aboutUserId?: string): Promise<void> {
   return ctx.transaction(async () => {
     await lockRoom(ctx, roomId);
-    await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: aboutUserId, system: line }]);
+    await appendSystemLine(ctx, roomId, line, aboutUserId);
   });
 }

@@ -1,8 +1,9 @@
 import { chatErrors, chatEvents, DELETE_WITHIN_MS } from '@hanin/contract/chat';
+import { hasPage, linkTo, type ContentType } from '@hanin/contract/content';
 import { and, eq, inArray, isNotNull, isNull, lt, ne, or, sql } from 'drizzle-orm';
+import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
-import { releasePhotos } from '../media/photos';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { isBanned } from '../members/account-state';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
@@ -12,14 +13,16 @@ import { messages, roomMembers, rooms } from './tables';
 
 export const WIPED = { state: 'deleted', text: null, photoUrl: null, about: null } as const;
 
-/** Takes the cards that lead to these app paths off every message, once their items are gone. */
-export async function dropCards(ctx: Context, links: string[]): Promise<void> {
+/** The `changedAtSeq` for an update of messages in several rooms. */
+export const ROOMS_LAST_SEQ = sql`(select ${rooms.lastSeq} from ${rooms} where ${rooms.id} = ${messages.roomId})`;
+
+/** Takes the cards that lead to these items' pages off every message, once the items are gone. */
+export async function dropCards(ctx: Context, type: ContentType, ids: string[]): Promise<void> {
+  if (!hasPage(type)) return;
+  const links = ids.map((id) => linkTo(type, id));
   await ctx.db
     .update(messages)
-    .set({
-      about: null,
-      changedAtSeq: sql`(select ${rooms.lastSeq} from ${rooms} where ${rooms.id} = ${messages.roomId})`,
-    })
+    .set({ about: null, changedAtSeq: ROOMS_LAST_SEQ })
     .where(and(sql`${messages.about} is not null`, inArray(sql`${messages.about} ->> 'link'`, links)));
 }
 
@@ -34,7 +37,7 @@ async function change(
     .update(messages)
     .set({ ...values, changedAtSeq: lastSeq })
     .where(and(eq(messages.id, id), ne(messages.state, 'deleted')));
-  const message = found(await findMessage(ctx, eq(messages.id, id)));
+  const message = orRefuse(await findMessage(ctx, eq(messages.id, id)));
   if (message.state === 'shown' && message.senderId && (await isBanned(ctx, message.senderId))) return message;
 
   // A direct room keeps its history for a blocked member, so they hear of changes to it too.
@@ -62,13 +65,13 @@ async function change(
 /** Nothing of the message stays, except in the snapshot of a report made before. */
 export function deleteMessage(ctx: Context, senderId: string, id: string): Promise<MessageRow> {
   return ctx.transaction(async () => {
-    const message = found(
+    const message = orRefuse(
       await findMessage(ctx, eq(messages.id, id), eq(messages.senderId, senderId), isNull(messages.system)),
     );
     if (message.state === 'deleted') return message;
     if (ctx.clock.now().getTime() - message.createdAt.getTime() > DELETE_WITHIN_MS)
       throw new Refusal(chatErrors.too_late_to_delete);
-    await releasePhotos(ctx, { kind: 'message', id });
+    await announceRemoval(ctx, 'message', [id]);
     return change(ctx, message, WIPED);
   });
 }

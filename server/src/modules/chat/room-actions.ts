@@ -2,12 +2,12 @@ import { chatErrors } from '@hanin/contract/chat';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { removeFromGroup } from './groups';
-import { lockRoom, requireMembership, seatOf } from './membership';
+import { lockRoom, membershipOf, requireMembership } from './membership';
 import { roomMembers } from './tables';
 
 export async function setMuted(ctx: Context, userId: string, roomId: string, muted: boolean): Promise<void> {
   await requireMembership(ctx, userId, roomId);
-  await ctx.db.update(roomMembers).set({ muted }).where(seatOf(roomId, userId));
+  await ctx.db.update(roomMembers).set({ muted }).where(membershipOf(roomId, userId));
   ctx.live.refresh([userId], ['rooms']);
 }
 
@@ -15,7 +15,7 @@ export function hideRoom(ctx: Context, userId: string, roomId: string): Promise<
   return ctx.transaction(async () => {
     await requireMembership(ctx, userId, roomId);
     const { lastSeq } = await lockRoom(ctx, roomId);
-    await ctx.db.update(roomMembers).set({ tucked: true, readSeq: lastSeq }).where(seatOf(roomId, userId));
+    await ctx.db.update(roomMembers).set({ hiddenFromList: true, readSeq: lastSeq }).where(membershipOf(roomId, userId));
     ctx.live.refresh([userId], ['rooms']);
   });
 }

@@ -5,8 +5,8 @@ import { and, eq, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { isGiven, pagedList } from '../../platform/lists';
-import { type Paging } from '../../platform/paging';
+import { pagedList } from '../../platform/lists';
+import { ascending, type Paging } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { sharedMeetups } from './direct';
@@ -16,8 +16,8 @@ import { findRoom } from './room-list';
 import { roomMembers, rooms } from './tables';
 
 /** A blocked member still sees the other in their direct room, or the block would show. */
-const isShown = or(eq(rooms.kind, 'direct'), visibleTo(VIEWER));
-const inRoom = isGiven(roomMembers.roomId, 'roomId');
+const isShown = or(eq(rooms.kind, 'direct'), visibleTo(VIEWER, roomMembers.userId));
+const inRoom = eq(roomMembers.roomId, sql.placeholder('roomId'));
 
 const readersQuery = prepared((db) =>
   db
@@ -51,9 +51,9 @@ const members = pagedList((db) => ({
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
     .innerJoin(users, eq(users.id, roomMembers.userId)),
-  within: [inRoom],
-  where: [isShown],
-  order: ['asc', 'joinedAt'],
+  scope: [inRoom],
+  filters: [isShown],
+  order: ascending({ id: roomMembers.userId, joinedAt: roomMembers.joinedAt }, 'joinedAt'),
 }));
 
 export async function listMembers(

@@ -1,11 +1,12 @@
 import { chatErrors, UNREAD_CAP, type Room, type RoomPage } from '@hanin/contract/chat';
-import { and, desc, eq, isNull, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { reading, together, writing } from '../../platform/database/reading';
-import { only } from '../../platform/database/rows';
-import { keyset, LIMIT, toPage, type Paging } from '../../platform/paging';
-import { found } from '../../platform/refusal';
+import type { Db } from '../../platform/database/database';
+import {prepared} from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
+import { descending, toPage, type Paging } from '../../platform/paging';
+import { orRefuse } from '../../platform/refusal';
 import { users } from '../members/tables';
 import { notBlocked, VIEWER } from '../members/visibility';
 import { isOpenTo, ROOM } from './membership';
@@ -29,17 +30,21 @@ const isUnread = and(isNull(messages.system), ne(messages.senderId, VIEWER));
 const unread = sql<number>`(select count(*)::int from (
   select ${fromLatest(2 * UNREAD_CAP, roomMembers.readSeq, isUnread)} order by ${messages.seq} limit ${UNREAD_CAP}) as unread)`;
 
-/** The member's rooms, read once for both the page and the badge. */
-const listed = sql`select ${rooms.id}, ${rooms.lastMessageAt}, ${rooms.lastSeq} > ${roomMembers.readSeq} as has_news
-  from ${roomMembers} join ${rooms} on ${rooms.id} = ${roomMembers.roomId}
-  where ${and(isOpenTo(VIEWER), not(roomMembers.tucked))}`;
-const order = keyset('desc', sql`listed.last_message_at`, sql`listed.id`);
+const isListed = and(isOpenTo(VIEWER), not(roomMembers.hiddenFromList));
+const order = descending(rooms, 'lastMessageAt');
 
 /** The page is chosen first, so that the work for each room does not grow with the number of rooms. */
-const pageOfRooms = sql`array(
-  select id from listed where ${order.after} order by ${sql.join(order.orderBy, sql`, `)} limit ${LIMIT})`;
+function pageOfRooms(db: Db): SQLWrapper {
+  return db
+    .select({ id: rooms.id })
+    .from(roomMembers)
+    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+    .where(and(isListed, order.after))
+    .orderBy(...order.orderBy)
+    .limit(sql.placeholder('limit'));
+}
 
-const roomsQuery = reading((db, one: boolean) =>
+const roomsQuery = prepared((db, one: boolean) =>
   db
     .select({
       id: rooms.id,
@@ -64,48 +69,46 @@ const roomsQuery = reading((db, one: boolean) =>
     .from(rooms)
     .innerJoin(roomMembers, and(eq(roomMembers.roomId, rooms.id), isOpenTo(VIEWER)))
     .leftJoin(users, eq(users.id, roomMembers.peerId))
-    .where(one ? eq(rooms.id, ROOM) : sql`${rooms.id} = any(${pageOfRooms})`)
-    .orderBy(desc(rooms.lastMessageAt), desc(rooms.id)),
+    .where(one ? eq(rooms.id, ROOM) : inArray(rooms.id, pageOfRooms(db)))
+    .orderBy(...order.orderBy),
 );
 
-const totalUnreadQuery = writing((db) => ({
-  steps: { listed },
-  select: db
+const totalUnreadQuery = prepared((db) =>
+  db
     .select({ total: sql<number>`coalesce(sum(${unread}), 0)::int` })
     .from(rooms)
-    .innerJoin(roomMembers, and(eq(roomMembers.roomId, rooms.id), eq(roomMembers.userId, VIEWER)))
-    .where(sql`${rooms.id} = any(array(select id from listed where has_news))`),
-}));
+    .innerJoin(roomMembers, eq(roomMembers.roomId, rooms.id))
+    .where(and(isListed, gt(rooms.lastSeq, roomMembers.readSeq))));
 
-const messagesByIdQuery = reading((db) =>
+const messagesByIdQuery = prepared((db) =>
   db
     .select(messageColumns)
     .from(messages)
     .innerJoin(rooms, eq(rooms.id, messages.roomId))
     .leftJoin(users, eq(users.id, messages.senderId))
-    .where(sql`${messages.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`),
+    .where(sql`${messages.id} = any(${sql.placeholder('ids')}::uuid[])`),
 );
 
 async function withLastMessages<Row extends { lastMessageId: string | null }>(
   ctx: Context,
   rows: Row[],
 ): Promise<(Row & Pick<RoomRow, 'lastMessage'>)[]> {
-  const last = await messagesByIdQuery(ctx, { ids: rows.flatMap((row) => row.lastMessageId ?? []) });
+  const last = await messagesByIdQuery(ctx).execute({ ids: rows.flatMap((row) => row.lastMessageId ?? []) });
   const byId = new Map(last.map((message) => [message.id, signed(ctx, message)]));
   return rows.map((row) => Object.assign(row, { lastMessage: byId.get(row.lastMessageId ?? '') ?? null }));
 }
 
 export async function listRooms(ctx: Context, viewerId: string, paging: Paging): Promise<z.input<typeof RoomPage>> {
   // On one snapshot, so that no message can put the badge out of step with the rooms.
-  const { rows, sum } = await together(ctx, {
-    rows: roomsQuery(ctx, { viewerId, ...order.values(paging) }, false),
-    sum: totalUnreadQuery(ctx, { viewerId }),
-  });
+  const [rows, sum] = await ctx.snapshot(() => Promise.all([
+    roomsQuery(ctx, false).execute({ viewerId, ...order.values(paging) }),
+    totalUnreadQuery(ctx).execute({ viewerId }),
+  ]));
   const { items, nextCursor } = toPage(rows, paging.limit, 'lastMessageAt');
-  return { items: await withLastMessages(ctx, items), nextCursor, totalUnread: only(sum).total };
+  return { items: await withLastMessages(ctx, items), nextCursor, totalUnread: singleRow(sum).total };
 }
 
 export async function findRoom(ctx: Context, viewerId: string, roomId: string): Promise<RoomRow> {
-  const [room] = await withLastMessages(ctx, await roomsQuery(ctx, { viewerId, roomId }, true));
-  return found(room, chatErrors.not_in_room);
+  const [room] = await withLastMessages(ctx, await roomsQuery(ctx, true).execute({ viewerId, roomId }));
+  return orRefuse(room, chatErrors.not_in_room);
 }

@@ -16,7 +16,7 @@ const advanceQuery = prepared((db) =>
     .returning({ seq: roomMembers.readSeq }),
 );
 
-const onlookersQuery = prepared((db) =>
+const otherMembersQuery = prepared((db) =>
   db
     .select({ ids: sql<string | null>`${audience(notBlocked(VIEWER, roomMembers.userId))}` })
     .from(rooms)
@@ -24,23 +24,23 @@ const onlookersQuery = prepared((db) =>
 );
 
 /** The others who are told that a member reads or types. A stranger is not, and nor is a whole lounge. */
-async function onlookers(ctx: Context, viewerId: string, roomId: string, seat: Membership): Promise<string[]> {
-  if (seat.facesStranger || seat.kind === 'lounge') return [];
-  const [room] = await onlookersQuery(ctx).execute({ viewerId, roomId });
+async function signalRecipients(ctx: Context, viewerId: string, roomId: string, membership: Membership): Promise<string[]> {
+  if (membership.facesStranger || membership.kind === 'lounge') return [];
+  const [room] = await otherMembersQuery(ctx).execute({ viewerId, roomId });
   return room?.ids?.split(',').filter((id) => id !== viewerId) ?? [];
 }
 
 export async function markRead(ctx: Context, viewerId: string, mark: { roomId: string; seq: number }): Promise<void> {
   const { roomId } = mark;
-  const seat = await requireMembership(ctx, viewerId, roomId);
-  const [moved] = await advanceQuery(ctx).execute({ viewerId, roomId, seq: Math.min(mark.seq, seat.lastSeq) });
+  const membership = await requireMembership(ctx, viewerId, roomId);
+  const [moved] = await advanceQuery(ctx).execute({ viewerId, roomId, seq: Math.min(mark.seq, membership.lastSeq) });
   if (!moved) return;
-  const told = [viewerId, ...(await onlookers(ctx, viewerId, roomId, seat))];
+  const told = [viewerId, ...(await signalRecipients(ctx, viewerId, roomId, membership))];
   ctx.live.send(told, chatEvents.wasRead, { roomId, seq: moved.seq, userId: viewerId });
 }
 
 export async function signalTyping(ctx: Context, viewerId: string, roomId: string): Promise<void> {
-  const seat = await requireMembership(ctx, viewerId, roomId);
-  if (seat.kind === 'direct')
-    ctx.live.send(await onlookers(ctx, viewerId, roomId, seat), chatEvents.typing, { roomId });
+  const membership = await requireMembership(ctx, viewerId, roomId);
+  if (membership.kind === 'direct')
+    ctx.live.send(await signalRecipients(ctx, viewerId, roomId, membership), chatEvents.typing, { roomId });
 }

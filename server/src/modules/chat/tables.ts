@@ -2,16 +2,16 @@ import { CHAT_POLICIES, MESSAGE_STATES, ROOM_KINDS, type SubjectCard } from '@ha
 import type { Localized } from '@hanin/contract/language';
 import { sql } from 'drizzle-orm';
 import {
-  boolean,
-  check,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
+    boolean,
+    check,
+    index,
+    integer,
+    jsonb,
+    pgTable,
+    primaryKey,
+    text,
+    uniqueIndex,
+    uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
 import { users } from '../members/tables';
@@ -63,7 +63,7 @@ export const roomMembers = pgTable(
     readSeq: integer().notNull(),
     muted: boolean().notNull().default(false),
     /** The room stays off the member's list until a message is delivered to them. */
-    tucked: boolean().notNull().default(false),
+    hiddenFromList: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.roomId, table.userId] }), index('room_members_by_user').on(table.userId)],

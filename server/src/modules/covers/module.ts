@@ -3,7 +3,7 @@ import { CATEGORIES } from '@hanin/contract/meetups';
 import sharp from 'sharp';
 import * as z from 'zod';
 import type { Module } from '../../platform/module';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 
 /** The size that messengers ask of a link's picture. */
 const PREVIEW = { width: 1200, height: 630 };
@@ -20,7 +20,7 @@ export const coversModule: Module = {
     // There are fewer than a hundred small pictures, so each is rendered once and kept.
     const rendered = new Map<string, Promise<Buffer>>();
     http.get('/covers/:category/:variant.png', { schema: { hide: true } }, async ({ params }, reply) => {
-      const { category, variant } = found(CoverName.safeParse(params).data);
+      const { category, variant } = orRefuse(CoverName.safeParse(params).data);
       const key = `${category}/${variant}`;
       const png =
         rendered.get(key) ??

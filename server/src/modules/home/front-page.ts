@@ -3,16 +3,15 @@ import type { Standing } from '@hanin/contract/members';
 import { byDistance, type Region } from '@hanin/contract/regions';
 import type { Page } from '@hanin/contract/route';
 import { DAY, localDay } from '@hanin/contract/time';
+import pProps from 'p-props';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { together, type Reading } from '../../platform/database/reading';
 import { readLounge } from '../audiences/lounges';
 import { listListings } from '../listings/lists';
 import { listArticles } from '../magazine/lists';
 import { activeRegionCounts, listMyUpcoming } from '../meetups/lists';
-import { rollWeeklyGroups } from '../meetups/sweeps';
 import { listUpcoming } from '../meetups/upcoming';
 import { readStay } from '../members/queries';
 import { listQuickPosts } from '../posts/lists';
@@ -32,16 +31,15 @@ const PEERS: Record<Standing, Partial<QuestionQuery> | null> = {
   planning: { askedAs: 'planning', byOthers: true },
 };
 
-const itemsOf = <Item>(page: Reading<Page<Item>>): Reading<Item[]> => page.map(({ items }) => items);
+const itemsOf = async <Item>(page: Promise<Page<Item>>): Promise<Item[]> => (await page).items;
 
 async function nearbyRegions(ctx: Context, viewerId: string, region: Region): Promise<Home['nearbyRegions']> {
   const others = byDistance(REGIONS, region).flatMap(({ id }) => (id === region.id ? [] : id));
   return (await activeRegionCounts(ctx, viewerId, others)).slice(0, limit);
 }
 
-/** The member's standing decides the sections, which are then read in one statement. */
+/** The member's standing decides the sections, which are then read at the same time. */
 export async function readHome(ctx: Context, viewer: Viewer, region: Region): Promise<Sections> {
-  await rollWeeklyGroups(ctx);
   const regionId = region.id;
   const now = ctx.clock.now();
   const today = localDay(now, region.timeZone);
@@ -51,13 +49,13 @@ export async function readHome(ctx: Context, viewer: Viewer, region: Region): Pr
       ? { from: trip.from > today ? trip.from : today, to: trip.to }
       : null;
   const peers = PEERS[standing];
-  const questions = (filters: Partial<QuestionQuery>): Reading<Sections['peerQuestions']> =>
+  const questions = (filters: Partial<QuestionQuery>): Promise<Sections['peerQuestions']> =>
     itemsOf(listQuestions(ctx, viewer, { regionId, limit, ...filters }));
 
-  const listings = (board: 'realEstate' | 'jobs'): Reading<Sections['jobs']> | [] =>
+  const listings = (board: 'realEstate' | 'jobs'): Promise<Sections['jobs']> | [] =>
     standing === 'planning' ? itemsOf(listListings(ctx, viewer, { regionId, board, state: 'active', limit: 2 })) : [];
 
-  const sections = await together(ctx, {
+  const sections = await pProps({
     regionId,
     standing,
     myMeetups: listMyUpcoming(ctx, viewer.id, limit),

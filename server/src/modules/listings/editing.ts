@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
 import type { ListingChanges, NewListing } from '@hanin/contract/listings';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { removeItems } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';
-import { found, Refusal } from '../../platform/refusal';
-import { dropCards } from '../chat/retraction';
-import { attachPhotos, releasePhotos } from '../media/photos';
+import { orRefuse, Refusal } from '../../platform/refusal';
+import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { findListing } from './lists';
 import { listings, type ListingRow } from './tables';
@@ -44,10 +44,10 @@ function changeOwn(
   work: (listing: ListingRow) => Promise<void>,
 ): Promise<void> {
   return ctx.transaction(async () => {
-    const { author } = found(await findListing(ctx, viewerId, id));
+    const { author } = orRefuse(await findListing(ctx, viewerId, id));
     if (author.id !== viewerId) throw new Refusal(commonErrors.forbidden);
     const [listing] = await ctx.db.select().from(listings).where(eq(listings.id, id)).for('update');
-    await work(found(listing));
+    await work(orRefuse(listing));
     announceListingChange(ctx, viewerId);
   });
 }
@@ -62,16 +62,6 @@ export function updateListing(ctx: Context, viewerId: string, id: string, change
   });
 }
 
-/** Deletes listings with their photos. Call in a transaction. */
-export async function removeListings(ctx: Context, which: SQL): Promise<void> {
-  const removed = await ctx.db.delete(listings).where(which).returning({ id: listings.id });
-  for (const { id } of removed) await releasePhotos(ctx, { kind: 'listing', id });
-  await dropCards(
-    ctx,
-    removed.map(({ id }) => `/listings/${id}`),
-  );
-}
-
 export function deleteListing(ctx: Context, viewerId: string, id: string): Promise<void> {
-  return changeOwn(ctx, viewerId, id, () => removeListings(ctx, eq(listings.id, id)));
+  return changeOwn(ctx, viewerId, id, () => removeItems(ctx, 'listing', listings, [id]));
 }

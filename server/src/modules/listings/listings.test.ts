@@ -3,6 +3,7 @@ import { blockRoutes } from '@hanin/contract/blocks';
 import { listingRoutes } from '@hanin/contract/listings';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
+import { deleteAccount } from '../../testing/accounts';
 import { postListing } from '../../testing/community';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
@@ -102,15 +103,15 @@ test('a hidden or blocked listing leaves the board, search, its page and chat ca
     (await idsOf({}, member)).length > 0,
     (await idsOf({ q: '밥솥' }, member)).length > 0,
     await member.call(listingRoutes.detail, { params: listing }).then(Boolean, () => false),
-    !!(await content.card(ctx, member, listing.id)),
+    (await content.cards(ctx, member.id, [listing.id])).length > 0,
   ];
   const blocker = await server.member();
   await blocker.call(blockRoutes.block, { body: { userId: seller.id } });
   expect(await isShownTo(buyer)).not.toContain(false);
   expect(await isShownTo(blocker)).not.toContain(true);
-  expect((await content.snapshot(ctx, blocker, listing.id)).text).toBe(`${listing.title}\n€60.00\n${listing.body}`);
+  expect((await content.moderation.snapshot(ctx, blocker, listing.id)).text).toBe(`${listing.title}\n€60.00\n${listing.body}`);
 
-  await ctx.transaction(() => content.setHidden(ctx, listing.id, true));
+  await ctx.transaction(() => content.moderation.setHidden(ctx, listing.id, true));
   expect((await edit(listing, { body: '고쳤어요' })).hidden).toBe(true);
   expect(await isShownTo(buyer)).not.toContain(true);
 });
@@ -118,6 +119,6 @@ test('a hidden or blocked listing leaves the board, search, its page and chat ca
 test('closing an account removes its listings only', async () => {
   const [own, other] = [await postListing(seller), await postListing(buyer)];
   expect(await listingsModule.exportData(ctx, seller.id)).toMatchObject({ listings: [{ id: own.id, price: 60 }] });
-  await ctx.transaction(() => listingsModule.erase(ctx, seller.id, { eraseText: false }));
+  await deleteAccount(seller);
   expect(await idsOf()).toEqual([other.id]);
 });

@@ -5,9 +5,9 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { type Reading } from '../../platform/database/reading';
 import { searchValues } from '../../platform/database/search';
-import { isGiven, pagedList, type SearchPass } from '../../platform/lists';
+import { pagedList, type SearchPass } from '../../platform/lists';
+import { descending } from '../../platform/paging';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -21,18 +21,19 @@ const { authorId: _authorId, searchText: _text, searchPairs: _pairs, ...listingC
 const columns = { ...listingColumns, author: memberCard(listings.regionId) };
 
 export { listingColumns };
+export const listingIsVisible = visibleTo(VIEWER, listings.authorId, { hidden: listings.hidden });
 
 type Filters = Record<'region' | 'author' | 'board' | 'state', boolean> & { pass?: SearchPass };
 
 const board = pagedList((db, filters: Filters) => ({
   select: db.select(columns).from(listings).innerJoin(users, eq(users.id, listings.authorId)),
-  within: [
-    filters.region && isGiven(listings.regionId, 'regionId'),
-    filters.author && isGiven(listings.authorId, 'authorId'),
-    filters.board && isGiven(listings.board, 'board'),
+  scope: [
+    filters.region && eq(listings.regionId, placeholder('regionId')),
+    filters.author && eq(listings.authorId, placeholder('authorId')),
+    filters.board && eq(listings.board, placeholder('board')),
   ],
-  where: [filters.state && isGiven(listings.state, 'state'), visibleTo(VIEWER, listings.hidden)],
-  order: ['desc', 'createdAt'],
+  filters: [filters.state && eq(listings.state, placeholder('state')), listingIsVisible],
+  order: descending(listings, 'createdAt'),
   search: { table: listings, pass: filters.pass },
 }));
 
@@ -42,7 +43,7 @@ export function listListings(
   viewer: Viewer,
   query: ParsedInput<typeof listingRoutes.list>['query'],
   pass?: SearchPass,
-): Reading<Page<Shown>> {
+): Promise<Page<Shown>> {
   const { authorId, state, q, regionId = authorId ? undefined : viewer.currentRegionId } = query;
   const values = {
     viewerId: viewer.id,
@@ -61,7 +62,7 @@ const listingQuery = prepared((db) =>
     .from(listings)
     .innerJoin(users, eq(users.id, listings.authorId))
     .where(
-      and(eq(listings.id, placeholder('id')), or(eq(listings.authorId, VIEWER), visibleTo(VIEWER, listings.hidden))),
+      and(eq(listings.id, placeholder('id')), or(eq(listings.authorId, VIEWER), listingIsVisible)),
     ),
 );
 

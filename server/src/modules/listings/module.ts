@@ -2,16 +2,24 @@ import { listingRoutes } from '@hanin/contract/listings';
 import { formatPrice } from '@hanin/contract/prices';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
-import type { ContentKind } from '../../platform/content';
+import { removeItemsInBatches, type ContentKind } from '../../platform/content';
+import { byAuthorIn, cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
 import { searchInPasses } from '../../platform/lists';
 import { handle, type Module } from '../../platform/module';
-import { found } from '../../platform/refusal';
-import { announceListingChange, createListing, deleteListing, removeListings, updateListing } from './editing';
-import { findListing, listingColumns, listListings } from './lists';
+import { orRefuse } from '../../platform/refusal';
+import { announceListingChange, createListing, deleteListing, updateListing } from './editing';
+import { findListing, listingColumns, listingIsVisible, listListings } from './lists';
 import { listings } from './tables';
+
+const source: ContentSource<typeof listings> = { type: 'listing', table: listings, title: listings.title, isVisible: listingIsVisible };
 
 const listingContent: ContentKind = {
   type: 'listing',
+  cards: cardsFrom(source),
+  search: searchIn(source),
+  byAuthor: byAuthorIn(source),
+  eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'listing', listings, eq(listings.authorId, userId)),
+  moderation: {
   async snapshot(ctx, _reporter, id) {
     const [listing] = await ctx.db.select().from(listings).where(eq(listings.id, id));
     if (!listing) return null;
@@ -19,14 +27,10 @@ const listingContent: ContentKind = {
     const amount = price !== null && currency ? formatPrice(price, currency) : payText;
     return { authorId, text: [title, amount, body].filter(Boolean).join('\n'), photoUrls };
   },
-  async card(ctx, viewer, id) {
-    const listing = await findListing(ctx, viewer.id, id);
-    return listing && !listing.hidden ? { title: listing.title, link: `/listings/${id}` } : null;
-  },
   async setHidden(ctx, id, hidden) {
     const [listing] = await ctx.db.update(listings).set({ hidden }).where(eq(listings.id, id)).returning();
     if (listing) announceListingChange(ctx, listing.authorId);
-  },
+  },},
 };
 
 export const listingsModule: Module = {
@@ -36,14 +40,14 @@ export const listingsModule: Module = {
       searchInPasses(query.q, (pass) => listListings(ctx, viewer, query, pass)),
     ),
     handle(listingRoutes.detail, async ({ ctx, viewer, params }) =>
-      found(await findListing(ctx, viewer.id, params.id)),
+      orRefuse(await findListing(ctx, viewer.id, params.id)),
     ),
     handle(listingRoutes.create, async ({ ctx, viewer, body }) =>
-      found(await findListing(ctx, viewer.id, await createListing(ctx, viewer.id, body))),
+      orRefuse(await findListing(ctx, viewer.id, await createListing(ctx, viewer.id, body))),
     ),
     handle(listingRoutes.update, async ({ ctx, viewer, params, body }) => {
       await updateListing(ctx, viewer.id, params.id, body);
-      return found(await findListing(ctx, viewer.id, params.id));
+      return orRefuse(await findListing(ctx, viewer.id, params.id));
     }),
     handle(listingRoutes.remove, async ({ ctx, viewer, params }) => {
       await deleteListing(ctx, viewer.id, params.id);
@@ -51,7 +55,6 @@ export const listingsModule: Module = {
     }),
   ],
   content: [listingContent],
-  erase: (ctx, userId) => removeListings(ctx, eq(listings.authorId, userId)),
   exportData: async (ctx, userId) => ({
     listings: await ctx.db.select(listingColumns).from(listings).where(eq(listings.authorId, userId)),
   }),

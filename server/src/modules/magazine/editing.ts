@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ArticleChanges, NewArticle } from '@hanin/contract/magazine';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
+import { removeItems } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
-import { found } from '../../platform/refusal';
-import { attachPhotos, releasePhotos } from '../media/photos';
+import { orRefuse } from '../../platform/refusal';
+import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { readArticle } from './lists';
 import { articles } from './tables';
@@ -49,7 +50,7 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
       .set({ ...changes, updatedAt: now, publishedAt: isFirstPublication ? now : undefined })
       .where(eq(articles.id, id))
       .returning();
-    const article = found(row);
+    const article = orRefuse(row);
     // A photo goes with the account of the editor who added it, and its absence must not stop other changes.
     if (article.coverUrl !== coverUrl || article.bodyMarkdown !== bodyMarkdown)
       await keepPhotos(ctx, editor.id, id, article);
@@ -57,16 +58,10 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
   });
 }
 
-/** Deletes articles with their photos. Call in a transaction. */
-export async function removeArticles(ctx: Context, which: SQL): Promise<void> {
-  for (const { id } of await ctx.db.delete(articles).where(which).returning({ id: articles.id }))
-    await releasePhotos(ctx, { kind: 'article', id });
-}
-
 export function deleteArticle(ctx: Context, editor: Viewer, id: string): Promise<void> {
   return ctx.transaction(async () => {
     await readArticle(ctx, editor, id);
-    await removeArticles(ctx, eq(articles.id, id));
+    await removeItems(ctx, 'article', articles, [id]);
     announceChange(ctx, editor.id);
   });
 }

@@ -6,9 +6,9 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { type Reading } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
-import { found, Refusal } from '../../platform/refusal';
+import { pagedList } from '../../platform/lists';
+import { descending } from '../../platform/paging';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -21,9 +21,9 @@ const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
 
 const shelf = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
   select: db.select(cardColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),
-  within: [byRegion && isGiven(articles.regionId, 'regionId'), eq(articles.state, state)],
-  where: [visibleTo(VIEWER)],
-  order: ['desc', state === 'published' ? 'publishedAt' : 'updatedAt'],
+  scope: [byRegion && eq(articles.regionId, placeholder('regionId')), eq(articles.state, state)],
+  filters: [visibleTo(VIEWER, articles.authorId)],
+  order: descending(articles, state === 'published' ? 'publishedAt' : 'updatedAt'),
 }));
 
 /** Without a region, it is the published articles of the viewer's current one, or the drafts of all. */
@@ -31,7 +31,7 @@ export function listArticles(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof articleRoutes.list>['query'],
-): Reading<Page<z.input<typeof ArticleCard>>> {
+): Promise<Page<z.input<typeof ArticleCard>>> {
   const { state = 'published', regionId = state === 'draft' ? undefined : viewer.currentRegionId } = query;
   if (state === 'draft' && viewer.role !== 'editor') throw new Refusal(commonErrors.forbidden);
   const values = { viewerId: viewer.id, regionId: regionId && regionOf(regionId).id };
@@ -43,10 +43,10 @@ const articleQuery = prepared((db) =>
     .select({ ...cardColumns, bodyMarkdown })
     .from(articles)
     .innerJoin(users, eq(users.id, articles.authorId))
-    .where(and(eq(articles.id, placeholder('id')), visibleTo(VIEWER))),
+    .where(and(eq(articles.id, placeholder('id')), visibleTo(VIEWER, articles.authorId))),
 );
 
 export async function readArticle(ctx: Context, viewer: Viewer, id: string): Promise<z.input<typeof Article>> {
   const [article] = await articleQuery(ctx).execute({ viewerId: viewer.id, id });
-  return found(article?.state === 'published' || viewer.role === 'editor' ? article : undefined);
+  return orRefuse(article?.state === 'published' || viewer.role === 'editor' ? article : undefined);
 }

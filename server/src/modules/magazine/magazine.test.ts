@@ -3,6 +3,7 @@ import { accountRoutes } from '@hanin/contract/account';
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { beforeEach, expect, test } from 'vitest';
+import { deleteAccount } from '../../testing/accounts';
 import { writeArticle } from '../../testing/community';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
@@ -77,7 +78,7 @@ test('a repeated id makes one article, which goes with its author’s account', 
   const id = randomUUID();
   await Promise.all([1, 2].map(() => writeArticle(editor, { id })));
   expect(await magazineModule.exportData(ctx, editor.id)).toMatchObject({ articles: [{ id }] });
-  await ctx.transaction(() => magazineModule.erase(ctx, editor.id, { eraseText: false }));
+  await deleteAccount(editor);
   expect(await idsOf(reader)).toEqual([]);
 });
 

@@ -1,8 +1,9 @@
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
+import { removeItemsInBatches } from '../../platform/content';
 import { handle, type Module } from '../../platform/module';
-import { createArticle, deleteArticle, removeArticles, updateArticle } from './editing';
+import { createArticle, deleteArticle, updateArticle } from './editing';
 import { listArticles, readArticle } from './lists';
 import { articles } from './tables';
 
@@ -23,7 +24,7 @@ export const magazineModule: Module = {
       return DONE;
     }),
   ],
-  erase: (ctx, userId) => removeArticles(ctx, eq(articles.authorId, userId)),
+  content: [{ type: 'article', eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'article', articles, eq(articles.authorId, userId)) }],
   exportData: async (ctx, userId) => ({
     articles: await ctx.db.select().from(articles).where(eq(articles.authorId, userId)),
   }),

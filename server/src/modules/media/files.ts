@@ -1,12 +1,14 @@
-import { PHOTO_PATH } from '@hanin/contract/media';
+import { mediaRoutes, PHOTO_PATH } from '@hanin/contract/media';
 import { DAY } from '@hanin/contract/time';
-import { and, eq, exists, isNull, lte, ne, notInArray, notLike, or, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, lte, not, notInArray, notLike, or, sql } from 'drizzle-orm';
+import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { only } from '../../platform/database/rows';
+import { singleRow } from '../../platform/database/rows';
 import { filesOf } from '../../platform/files/store';
-import { users } from '../members/tables';
+import { writeAs } from '../auth/viewers';
+import { isGone } from '../members/visibility';
 import { encodePhoto } from './encoding';
 import { TAKEN_DOWN } from './photos';
 import { isSigned } from './signing';
@@ -15,6 +17,7 @@ import { inTurn } from './turns';
 
 /** Long enough for a saved draft to be finished. */
 const DRAFT_LIFETIME = 7 * DAY;
+const DISCARDS_PER_SWEEP = 200;
 const PRIVATE_USES = ['message', 'evidence'];
 
 export const urlOf = (id: string): string => `/media/${id}.jpg`;
@@ -25,15 +28,11 @@ async function removePhoto(ctx: Context, id: string): Promise<void> {
 }
 
 /** The row comes first, so that the sweep finds the files of an upload that was cut short. */
-export async function storePhoto(ctx: Context, ownerId: string, bytes: Buffer): Promise<string> {
+export async function storePhoto(ctx: Context, owner: Viewer, bytes: Buffer): Promise<string> {
   // One at a time for each member, so that no one's uploads fill the threads that all members share.
-  const { full, small } = await inTurn(ownerId, () => encodePhoto(bytes));
-  const { id } = only(
-    await ctx.db
-      .insert(photos)
-      .values({ ownerId, discardAt: later(ctx.clock.now(), DRAFT_LIFETIME) })
-      .returning(),
-  );
+  const { full, small } = await inTurn(owner.id, () => encodePhoto(bytes));
+  const draft = { ownerId: owner.id, discardAt: later(ctx.clock.now(), DRAFT_LIFETIME) };
+  const { id } = singleRow(await writeAs(ctx, owner, mediaRoutes.upload.access, () => ctx.db.insert(photos).values(draft).returning()));
   try {
     await filesOf(ctx).put(`${id}.jpg`, full);
     await filesOf(ctx).put(`${id}.small.jpg`, small);
@@ -54,12 +53,11 @@ const servableQuery = prepared((db, signed: boolean) => {
   return db
     .select({ id: photos.id })
     .from(photos)
-    .innerJoin(users, eq(users.id, photos.ownerId))
     .where(
       and(
         eq(photos.id, sql.placeholder('id')),
         or(eq(photos.isDraft, true), exists(uses)),
-        signed ? undefined : ne(users.accountState, 'banned'),
+        signed ? undefined : not(isGone(photos.ownerId)),
       ),
     );
 });
@@ -71,16 +69,12 @@ export async function readPhoto(ctx: Context, name: string, query: Record<string
   return photo ? filesOf(ctx).get(`${id}${size}.jpg`) : null;
 }
 
-export function discardDuePhotos(ctx: Context): Promise<void> {
-  return ctx.transaction(async () => {
-    const due = await ctx.db
-      .select({ id: photos.id })
-      .from(photos)
-      .where(lte(photos.discardAt, ctx.clock.now()))
-      .limit(200)
-      .for('update', { skipLocked: true });
-    for (const { id } of due) await removePhoto(ctx, id);
-  });
+/** The files go outside any transaction, since the store may be slow. The row goes last, so a crash loses none. */
+export async function discardDuePhotos(ctx: Context): Promise<void> {
+  const isDue = lte(photos.discardAt, ctx.clock.now());
+  const batch = ctx.db.select({ id: photos.id }).from(photos).where(isDue).limit(DISCARDS_PER_SWEEP).for('no key update', { skipLocked: true });
+  const due = await ctx.db.update(photos).set({ isDiscarded: true }).where(inArray(photos.id, batch)).returning({ id: photos.id });
+  for (const { id } of due) await removePhoto(ctx, id);
 }
 
 /** The store's keys of the photos that something uses, without their thumbnails. */

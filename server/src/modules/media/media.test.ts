@@ -91,7 +91,7 @@ test('a photo that is taken down needs a signature until it is restored, and sti
   await setPhotosTakenDown(ctx, use, false);
   expect(await statuses()).toEqual([200, 200, 200]);
   await setPhotosTakenDown(ctx, use, true);
-  await releasePhotos(ctx, use);
+  await releasePhotos(ctx, use.kind, [use.id]);
   expect(await statuses()).toEqual([404, 404, 404]);
 });
 

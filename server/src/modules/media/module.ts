@@ -1,11 +1,12 @@
+import { hasAbility } from '@hanin/contract/content';
 import { mediaErrors, mediaRoutes, PHOTO_LIMITS } from '@hanin/contract/media';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { discardDuePhotos, readPhoto, storePhoto, urlOf } from './files';
-import { attachPhotos, erasePhotosOf } from './photos';
+import { attachPhotos, erasePhotosOf, releasePhotos } from './photos';
 import { loadSigningKey, signPhotoUrl } from './signing';
 import { photos } from './tables';
 
@@ -19,7 +20,7 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   const bytes = await part?.toBuffer().catch(() => undefined);
   // When the limit falls between two chunks, `toBuffer` gives the cut file without an error.
   if (part?.file.truncated) throw new Refusal(mediaErrors.photo_too_large);
-  return found(bytes, mediaErrors.not_a_photo);
+  return orRefuse(bytes, mediaErrors.not_a_photo);
 }
 
 export const mediaModule: Module = {
@@ -28,8 +29,8 @@ export const mediaModule: Module = {
   routes: [
     handle(
       mediaRoutes.upload,
-      async ({ ctx, viewer, request }) => ({ url: await storePhoto(ctx, viewer.id, await uploadedBytes(request)) }),
-      { rate: UPLOAD_RATE },
+      async ({ ctx, viewer, request }) => ({ url: await storePhoto(ctx, viewer, await uploadedBytes(request)) }),
+      { rate: UPLOAD_RATE, opensOwnTransaction: true },
     ),
   ],
   pages(http, ctx) {
@@ -38,7 +39,7 @@ export const mediaModule: Module = {
       { schema: { hide: true } },
       async ({ ip, params, query }, reply) => {
         await ctx.limiter.consume(DOWNLOAD_RATE, ip);
-        const bytes = found(await readPhoto(ctx, params.name, query));
+        const bytes = orRefuse(await readPhoto(ctx, params.name, query));
         return reply.type('image/jpeg').header('cache-control', 'private, max-age=86400').send(bytes);
       },
     );
@@ -46,7 +47,10 @@ export const mediaModule: Module = {
   sweeps: [discardDuePhotos],
   async profileChanged(ctx, userId, { photoUrl }) {
     if (photoUrl !== undefined)
-      await attachPhotos(ctx, userId, { kind: 'profile', id: userId }, photoUrl === null ? [] : [photoUrl]);
+      await attachPhotos(ctx, userId, { kind: 'user', id: userId }, photoUrl === null ? [] : [photoUrl]);
+  },
+  async itemsRemoved(ctx, type, ids) {
+    if (hasAbility(type, 'photos')) await releasePhotos(ctx, type, ids);
   },
   erase: erasePhotosOf,
   async exportData(ctx, userId) {

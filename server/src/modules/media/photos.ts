@@ -1,6 +1,8 @@
+import type { TypeWith } from '@hanin/contract/content';
 import { mediaErrors } from '@hanin/contract/media';
-import { and, eq, inArray, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, notExists, notInArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { forEachBatch } from '../../platform/database/batches';
 import { Refusal } from '../../platform/refusal';
 import { photoIdOf } from './signing';
 import { photos, photoUses } from './tables';
@@ -9,15 +11,16 @@ export { signPhotoUrl } from './signing';
 
 /** The item that photos belong to. Those used only by a `message` or as `evidence` need a signed URL. */
 export interface PhotoUse {
-  kind: string;
+  kind: TypeWith<'photos'> | 'evidence';
   id: string;
 }
 
 /** Put before the kind of a use while a moderator's decision hides its item. */
 export const TAKEN_DOWN = 'taken-down ';
 
-const ofUse = ({ kind, id }: PhotoUse): SQL | undefined =>
-  and(inArray(photoUses.kind, [kind, TAKEN_DOWN + kind]), eq(photoUses.itemId, id));
+const ofUses = (kind: PhotoUse['kind'], ids: string[]): SQL | undefined =>
+  and(inArray(photoUses.kind, [kind, TAKEN_DOWN + kind]), inArray(photoUses.itemId, ids));
+const ofUse = ({ kind, id }: PhotoUse): SQL | undefined => ofUses(kind, [id]);
 
 /** Takes the photos' row locks, which orders this against the sweep and against a release. */
 async function addUses(ctx: Context, use: PhotoUse, ids: string[], ownerId?: string): Promise<number> {
@@ -25,7 +28,7 @@ async function addUses(ctx: Context, use: PhotoUse, ids: string[], ownerId?: str
   const kept = await ctx.db
     .update(photos)
     .set({ isDraft: false, discardAt: null })
-    .where(and(inArray(photos.id, ids), ownerId ? eq(photos.ownerId, ownerId) : undefined))
+    .where(and(inArray(photos.id, ids), not(photos.isDiscarded), ownerId ? eq(photos.ownerId, ownerId) : undefined))
     .returning({ photoId: photos.id });
   if (kept.length > 0)
     await ctx.db
@@ -77,8 +80,9 @@ export async function holdPhotos(ctx: Context, use: PhotoUse, urls: readonly str
   );
 }
 
-export function releasePhotos(ctx: Context, use: PhotoUse): Promise<void> {
-  return ctx.transaction(() => dropUses(ctx, ofUse(use)));
+/** Ends these items' use of their photos. A photo that nothing else uses is then discarded. */
+export function releasePhotos(ctx: Context, kind: PhotoUse['kind'], ids: string[]): Promise<void> {
+  return ctx.transaction(() => dropUses(ctx, ofUses(kind, ids)));
 }
 
 /** A photo that is taken down is kept, but served only by a signed URL, so that a shared address stops working. */
@@ -90,15 +94,9 @@ export async function setPhotosTakenDown(ctx: Context, use: PhotoUse, isTakenDow
 }
 
 /** Evidence outlives the account. */
-export async function erasePhotosOf(ctx: Context, userId: string): Promise<void> {
-  const owned = eq(photos.ownerId, userId);
-  await ctx.db
-    .delete(photoUses)
-    .where(
-      and(
-        ne(photoUses.kind, 'evidence'),
-        inArray(photoUses.photoId, ctx.db.select({ id: photos.id }).from(photos).where(owned)),
-      ),
-    );
-  await discardUnused(ctx, owned);
+export function erasePhotosOf(ctx: Context, userId: string): Promise<void> {
+  return forEachBatch(ctx, { key: photos.id, where: eq(photos.ownerId, userId) }, async (ids) => {
+    await ctx.db.delete(photoUses).where(and(ne(photoUses.kind, 'evidence'), inArray(photoUses.photoId, ids)));
+    await discardUnused(ctx, inArray(photos.id, ids));
+  });
 }

@@ -14,6 +14,8 @@ export const photos = pgTable(
     isDraft: boolean().notNull().default(true),
     /** When the sweep removes it. Null while something uses it. */
     discardAt: instant(),
+    /** The sweep has begun to remove its files, so nothing may start to use it. */
+    isDiscarded: boolean().notNull().default(false),
   },
   (table) => [
     index('photos_by_owner').on(table.ownerId),

@@ -4,10 +4,10 @@ import type { Localized } from '@hanin/contract/language';
 import { meetupErrors } from '@hanin/contract/meetups';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
-import { joinerQuery } from './joining';
+import { orRefuse, Refusal } from '../../platform/refusal';
+import { requireApprovable } from './joining';
 import { withMeetupLock } from './lock';
-import { announceMeetupChange, NEWS, tell } from './notices';
+import { announceMeetupChange, NEWS, tell } from './notifications';
 import { fillSeats, moveAttendance } from './seats';
 import { requireHost, requireNotStarted } from './state';
 import { attendances, OPEN_STATES, sessions, type Attendance } from './tables';
@@ -31,7 +31,7 @@ export const STEPS: Record<Step, Transition> = {
 
 export async function takeStep(ctx: Context, viewerId: string, id: string, step: Step): Promise<Attendance> {
   const read = async (): Promise<Attendance> =>
-    found((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
+    orRefuse((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
   const { by, from, to, news } = STEPS[step];
 
   return withMeetupLock(ctx, (await read()).meetupId, async (meetup) => {
@@ -41,10 +41,10 @@ export async function takeStep(ctx: Context, viewerId: string, id: string, step:
     else if (attendance.userId !== viewerId) throw new Refusal(commonErrors.forbidden);
     if (attendance.state === to) return attendance;
     if (!from.includes(attendance.state)) throw new Refusal(attendanceErrors.attendance_changed);
-    if (to === 'approved') found((await joinerQuery(ctx, { id: meetup.id, viewerId: attendance.userId }))[0]);
+    if (to === 'approved') await requireApprovable(ctx, meetup.id, attendance.userId);
 
-    const notice = news && tell(ctx, meetup, [attendance.userId], news);
-    const moved = await moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to }, notice);
+    const moved = await moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to });
+    if (news) await tell(ctx, meetup, [attendance.userId], news);
     await fillSeats(ctx, meetup);
     await announceMeetupChange(ctx, meetup, [attendance.userId]);
     return moved;
@@ -52,7 +52,7 @@ export async function takeStep(ctx: Context, viewerId: string, id: string, step:
 }
 
 export async function meetupOfSession(ctx: Context, sessionId: string): Promise<string> {
-  return found((await ctx.db.select().from(sessions).where(eq(sessions.id, sessionId)))[0]).meetupId;
+  return orRefuse((await ctx.db.select().from(sessions).where(eq(sessions.id, sessionId)))[0]).meetupId;
 }
 
 /** Under the meetup's lock, so that a tap on last week's screen cannot reach this week's session. */
@@ -68,7 +68,7 @@ export async function skipSession(ctx: Context, userId: string, sessionId: strin
       eq(attendances.userId, userId),
       eq(attendances.state, 'approved'),
     );
-    found((await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0], meetupErrors.not_an_attendee);
+    orRefuse((await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0], meetupErrors.not_an_attendee);
     await requireComing(ctx, sessionId);
     if (skipping) requireNotStarted(ctx, meetup);
     await announceMeetupChange(ctx, meetup);

@@ -3,8 +3,9 @@ import type { ParsedInput } from '@hanin/contract/route';
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { reading, together } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
+import { prepared } from '../../platform/database/prepared';
+import { pagedList } from '../../platform/lists';
+import { ascending } from '../../platform/paging';
 import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -13,11 +14,11 @@ import { attendances, meetups } from './tables';
 
 const { placeholder } = sql;
 
-const ofMeetup = isGiven(attendances.meetupId, 'meetupId');
+const ofMeetup = eq(attendances.meetupId, placeholder('meetupId'));
 const isShown = and(
   or(eq(meetups.hostId, VIEWER), eq(attendances.userId, VIEWER)),
   // The host must see everyone who holds a seat, in order to remove them.
-  or(eq(attendances.state, 'approved'), visibleTo(VIEWER)),
+  or(eq(attendances.state, 'approved'), visibleTo(VIEWER, attendances.userId)),
 );
 
 const attendees = pagedList((db, byState: boolean) => ({
@@ -30,12 +31,12 @@ const attendees = pagedList((db, byState: boolean) => ({
     .from(attendances)
     .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
     .innerJoin(users, eq(users.id, attendances.userId)),
-  within: [ofMeetup],
-  where: [isShown, byState && eq(attendances.state, placeholder('state'))],
-  order: ['asc', 'joinedAt'],
+  scope: [ofMeetup],
+  filters: [isShown, byState && eq(attendances.state, placeholder('state'))],
+  order: ascending(attendances, 'joinedAt'),
 }));
 
-const countsQuery = reading((db) =>
+const countsQuery = prepared((db) =>
   db
     .select({ state: attendances.state, count: sql<number>`count(*)::int` })
     .from(attendances)
@@ -51,10 +52,8 @@ export async function listAttendees(
   query: ParsedInput<typeof attendanceRoutes.list>['query'],
 ): Promise<z.input<typeof attendanceRoutes.list.response>> {
   const values = { viewerId, meetupId: query.meetupId, state: query.state, now: ctx.clock.now() };
-  const { page, counts } = await together(ctx, {
-    page: attendees(ctx, query, values, !!query.state),
-    counts: countsQuery(ctx, values),
-  });
+  const [page, counts] = await ctx.snapshot(() =>
+ Promise.all([attendees(ctx, query, values, !!query.state), countsQuery(ctx).execute(values)]));
   return { ...page, counts: Object.fromEntries(counts.map(({ state, count }) => [state, count])) };
 }
 

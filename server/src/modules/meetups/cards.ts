@@ -1,10 +1,13 @@
 import type { MeetupCard } from '@hanin/contract/meetups';
+import { sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { trustCard } from '../members/cards';
+import { users } from '../members/tables';
 import { regionOf } from '../regions/catalogue';
 import { areaAround } from './area';
-import { stateAt } from './state';
+import { endOf, stateAt } from './state';
 import { meetups, type Meetup } from './tables';
+import { nextSessionStart } from './weekly-rule';
 
 export type Card = z.input<typeof MeetupCard>;
 
@@ -26,7 +29,10 @@ export const cardColumns = {
   autoAccept: meetups.autoAccept,
   audiences: meetups.audiences,
   photoUrls: meetups.photoUrls,
-  phase: meetups.phase,
+  // A ban or a deletion cancels the host's meetups for readers at once, and their rows afterwards.
+  phase: sql<Meetup['phase']>`case
+    when ${meetups.phase} = 'active' and ${users.accountState} in ('banned', 'deleted') then 'cancelled'
+    else ${meetups.phase} end`,
   host: trustCard(meetups.regionId),
 };
 
@@ -34,6 +40,8 @@ export type CardRow = Pick<Meetup, Exclude<keyof typeof cardColumns, 'host'>> & 
 
 /** Adds to the row itself: copying each row would halve a list's speed. */
 export function toCard<Row extends CardRow>(now: Date, row: Row): Row & Card {
+  // Until the sweep moves a weekly group on, its row still holds the session that has just ended.
+  if (row.weekday !== null && row.phase === 'active' && endOf(row) <= now) row.startAt = nextSessionStart(now, row);
   return Object.assign(row, {
     timeZone: regionOf(row.regionId).timeZone,
     spotsLeft: row.capacity - row.seatsTaken,

@@ -1,14 +1,27 @@
 import { and, eq } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
+import { cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
 import { users } from '../members/tables';
-import { visibleTo } from '../members/visibility';
+import { VIEWER, visibleTo } from '../members/visibility';
 import { withMeetupLock } from './lock';
-import { announceMeetupChange } from './notices';
+import { eraseMember } from './member-data';
+import { announceMeetupChange } from './notifications';
 import { fillSeats } from './seats';
 import { meetups } from './tables';
 
+const source: ContentSource<typeof meetups> = {
+  type: 'meetup',
+  table: meetups,
+  title: meetups.title,
+  isVisible: visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }),
+};
+
 export const meetupContent: ContentKind = {
   type: 'meetup',
+  cards: cardsFrom(source),
+  search: searchIn(source, eq(meetups.phase, 'active')),
+  eraseByAuthor: eraseMember,
+  moderation: {
   // Every member could see a meetup when it was listed. The place is no part of the evidence.
   async snapshot(ctx, _reporter, id) {
     const [meetup] = await ctx.db.select().from(meetups).where(eq(meetups.id, id));
@@ -19,14 +32,6 @@ export const meetupContent: ContentKind = {
       photoUrls: meetup.photoUrls,
     };
   },
-  async card(ctx, viewer, id) {
-    const [meetup] = await ctx.db
-      .select({ title: meetups.title })
-      .from(meetups)
-      .innerJoin(users, eq(users.id, meetups.hostId))
-      .where(and(eq(meetups.id, id), visibleTo(viewer.id, meetups.hidden)));
-    return meetup ? { title: meetup.title, link: `/meetups/${id}` } : null;
-  },
   setHidden: (ctx, id, hidden) =>
     withMeetupLock(ctx, id, async (meetup) => {
       // Closing a banned host's account hid it for good.
@@ -36,5 +41,5 @@ export const meetupContent: ContentKind = {
       await ctx.db.update(meetups).set({ hidden }).where(eq(meetups.id, id));
       await fillSeats(ctx, meetup);
       await announceMeetupChange(ctx, meetup);
-    }),
+    }),},
 };

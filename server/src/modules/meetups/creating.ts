@@ -1,43 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
 import type { NewMeetup } from '@hanin/contract/meetups';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { together, writing } from '../../platform/database/reading';
-import { only } from '../../platform/database/rows';
+import { lockOn } from '../../platform/database/locks';
+import {placeholdersFor,prepared} from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
 import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
-import { enterGroup } from '../chat/group-entry';
+import { addToGroup, createGroup } from '../chat/groups';
 import { attachPhotos } from '../media/photos';
 import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
 import { readMeetup, toDetail, type Detail } from './detail';
-import { NEWS, refreshScreens } from './notices';
+import { NEWS, refreshScreens } from './notifications';
 import { nextReminder, timingOf } from './schedule';
 import { endOf } from './state';
 import { meetups, sessions, type Meetup } from './tables';
 
 const { placeholder } = sql;
 
-/** Stores the meetup and its first session, and gives the host's card. */
-const storeQuery = writing((db) => {
-  const everyColumn = Object.fromEntries(
-    Object.keys(getTableColumns(meetups)).map((name) => [name, sql`${placeholder(name)}`]),
-  );
-  const session = db.insert(sessions).values({
-    id: placeholder('sessionId'),
-    meetupId: placeholder('id'),
-    startAt: placeholder('startAt'),
-    remindAt: sql`${placeholder('remindAt')}`,
-  });
-  return {
-    steps: { new_meetup: db.insert(meetups).values(everyColumn as unknown as Meetup), first_session: session },
-    select: db
-      .select(trustCard(placeholder('regionId')))
-      .from(users)
-      .where(eq(users.id, placeholder('hostId'))),
-  };
-});
+const insertMeetupQuery = prepared((db) => db.insert(meetups).values(placeholdersFor(meetups)));
+const insertSessionQuery = prepared((db) => db.insert(sessions).values(placeholdersFor(sessions)));
+const hostCardQuery = prepared((db) => db.select(trustCard(placeholder('regionId'))).from(users).where(eq(users.id, placeholder('hostId'))));
+const hostIdQuery = prepared((db) => db.select({ hostId: meetups.hostId }).from(meetups).where(eq(meetups.id, placeholder('id'))));
 
 async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<Detail> {
   const { id = randomUUID(), photoUrls, durationMin } = input;
@@ -48,7 +34,7 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
     id,
     hostId,
     writerId: null,
-    chatId: randomUUID(),
+    chatId: await createGroup(ctx, { meetupId: id, title: input.title, regionId: input.regionId }),
     createdAt: now,
     endAt: endOf({ startAt, durationMin }),
     joinQuestion: input.joinQuestion || null,
@@ -56,33 +42,27 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
     phase: 'active' as const,
     hidden: false,
   });
-  const sessionId = randomUUID();
-  const remindAt = nextReminder(now, startAt);
-  const opening = { meetupId: id, title: meetup.title, regionId: meetup.regionId };
-  const writes = together(ctx, {
-    chat: enterGroup(ctx, { roomId: meetup.chatId, userId: hostId, line: NEWS.opened, opening }),
-    host: storeQuery(ctx, Object.assign({ sessionId, remindAt }, meetup)).map(only),
-  });
-
-  const { host } = await (photoUrls.length === 0
-    ? writes
-    : ctx.transaction(async () => {
-        await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
-        return writes;
-      }));
+  const session = { id: randomUUID(), meetupId: id, startAt, state: 'scheduled' as const, remindAt: nextReminder(now, startAt) };
+  const [cards] = await Promise.all([
+    hostCardQuery(ctx).execute(meetup),
+    insertMeetupQuery(ctx).execute(meetup),
+    insertSessionQuery(ctx).execute(session),
+    addToGroup(ctx, meetup.chatId, hostId, { line: NEWS.opened }),
+  ]);
+  if (photoUrls.length > 0) await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
+  const host = singleRow(cards);
   refreshScreens(ctx, [hostId]);
   const row = Object.assign(meetup, { host, standing: host.standing, underReview: false, own: null });
-  return toDetail(now, hostId, row, [], [{ id: sessionId, startAt, state: 'scheduled' }]);
+  return toDetail(now, hostId, row, [], [session]);
 }
 
+/** Call it in a transaction. */
 export async function createMeetup(ctx: Context, hostId: string, input: NewMeetup): Promise<Detail> {
-  try {
-    return await store(ctx, hostId, input);
-  } catch (error) {
-    // A repeat fails at a unique key, or because its start has since passed. Either way it gets the first result.
-    const [first] = input.id ? await ctx.db.select().from(meetups).where(eq(meetups.id, input.id)) : [];
-    if (!first) throw error;
-    if (first.hostId !== hostId) throw new Refusal(commonErrors.id_taken);
-    return readMeetup(ctx, hostId, first.id);
-  }
+  const { id } = input;
+  if (!id) return store(ctx, hostId, input);
+  // A retry that overlaps the first attempt waits for it here, and then gets its result.
+  const [, [first]] = await Promise.all([lockOn(ctx, id), hostIdQuery(ctx).execute({ id })]);
+  if (!first) return store(ctx, hostId, input);
+  if (first.hostId !== hostId) throw new Refusal(commonErrors.id_taken);
+  return readMeetup(ctx, hostId, id);
 }

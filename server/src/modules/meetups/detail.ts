@@ -2,20 +2,20 @@ import type { MeetupDetail } from '@hanin/contract/meetups';
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { reading, together } from '../../platform/database/reading';
-import { found } from '../../platform/refusal';
+import {prepared} from '../../platform/database/prepared';
+import { orRefuse } from '../../platform/refusal';
 import { memberCard, standingOf } from '../members/cards';
 import { blocks, users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { cardColumns, toCard } from './cards';
 import { needsApproval } from './seats';
-import { rollWeeklyGroups } from './sweeps';
+import { BLANK_MEETUP } from './state';
 import { attendances, meetups, OPEN_STATES, sessions } from './tables';
 
 const MEETUP = sql.placeholder('id');
 const SESSIONS_SHOWN = 12;
 
-const meetupQuery = reading((db) =>
+const meetupQuery = prepared((db) =>
   db
     .select({
       ...cardColumns,
@@ -34,19 +34,19 @@ const meetupQuery = reading((db) =>
     .where(
       and(
         eq(meetups.id, MEETUP),
-        or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hidden)),
+        or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden, afterDeletion: 'anonymous' })),
       ),
     ),
 );
 
-const peopleQuery = reading((db) =>
+const peopleQuery = prepared((db) =>
   db
     .select({
       ...memberCard(meetups.regionId),
       state: attendances.state,
       skipping: attendances.skipping,
       promoted: attendances.promoted,
-      isVisible: sql<boolean>`${visibleTo(VIEWER)}`,
+      isVisible: visibleTo(VIEWER, attendances.userId),
       isBlocked: sql<boolean>`exists (select 1 from ${blocks} where ${blocks.blockerId} = ${VIEWER} and ${blocks.blockedId} = ${users.id})`,
     })
     .from(attendances)
@@ -56,13 +56,13 @@ const peopleQuery = reading((db) =>
     .orderBy(attendances.joinedAt, attendances.id),
 );
 
-const sessionsQuery = reading((db) =>
+const sessionsQuery = prepared((db) =>
   db.select().from(sessions).where(eq(sessions.meetupId, MEETUP)).orderBy(desc(sessions.startAt)).limit(SESSIONS_SHOWN),
 );
 
 export type Detail = z.input<typeof MeetupDetail>;
 
-type RowOf<Query extends (...args: never[]) => PromiseLike<unknown[]>> = Awaited<ReturnType<Query>>[number];
+type RowOf<Query extends (ctx: Context) => { execute(): Promise<unknown[]> }> = Awaited<ReturnType<ReturnType<Query>['execute']>>[number];
 
 export function toDetail(
   now: Date,
@@ -71,7 +71,8 @@ export function toDetail(
   people: RowOf<typeof peopleQuery>[],
   schedule: Detail['sessions'],
 ): Detail {
-  const meetup = toCard(now, row);
+  // A deleted host's meetups are blank for readers at once, and their rows follow.
+  const meetup = toCard(now, row.host.nickname === null ? { ...row, ...BLANK_MEETUP } : row);
   const isHost = meetup.host.id === viewerId;
   const own = isHost ? null : meetup.own;
   const isIn = isHost || own?.state === 'approved';
@@ -98,12 +99,8 @@ export function toDetail(
 }
 
 export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<Detail> {
-  await rollWeeklyGroups(ctx);
   const values = { viewerId, id };
-  const { meetup, people, schedule } = await together(ctx, {
-    meetup: meetupQuery(ctx, values),
-    people: peopleQuery(ctx, values),
-    schedule: sessionsQuery(ctx, values),
-  });
-  return toDetail(ctx.clock.now(), viewerId, found(meetup[0]), people, schedule.reverse());
+  const [meetup, people, schedule] = await ctx.snapshot(() =>
+ Promise.all([meetupQuery(ctx).execute(values), peopleQuery(ctx).execute(values), sessionsQuery(ctx).execute(values)]));
+  return toDetail(ctx.clock.now(), viewerId, orRefuse(meetup[0]), people, schedule.reverse());
 }

@@ -8,7 +8,7 @@ import { renameGroup } from '../chat/groups';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { asHost } from './lock';
-import { NEWS, tellGroup } from './notices';
+import { NEWS, tellGroup } from './notifications';
 import { catchUp, comingSessionOf, nextReminder, timingOf, type Timing } from './schedule';
 import { fillSeats } from './seats';
 import { endOf, requireNotStarted } from './state';

@@ -4,12 +4,13 @@ import { chatRoutes } from '@hanin/contract/chat';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
+import { deleteAccount } from '../../testing/accounts';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
 import { users } from '../members/tables';
-import { eraseMember, withdrawMember } from './membership';
+import { attendances } from './tables';
 
 const server = await serverForFile({ now: '2027-01-20T09:00Z' });
 const { ctx } = server;
@@ -82,16 +83,17 @@ test("a former host's photos go with their account, and the meetup carries on", 
   const kept = await uploadPhoto(server, guest);
   await guest.call(meetupRoutes.update, { params, body: { photoUrls: [theirs, kept] } });
 
-  await ctx.transaction(() => withdrawMember(ctx, leaver.id).then(() => eraseMember(ctx, leaver.id)));
+  await deleteAccount(leaver);
   expect(await view(guest, meetup)).toMatchObject({ state: 'open', spotsLeft: 3, photoUrls: [kept] });
 });
 
 test('an account can close while its request waits at a meetup that has just ended', async () => {
   const meetup = await hostMeetup(host, { autoAccept: false });
-  await joinMeetup(applicant, meetup);
+  const leaver = await server.member();
+  await joinMeetup(leaver, meetup);
   server.setTime('2027-01-09T19:00Z');
-  await ctx.transaction(() => withdrawMember(ctx, applicant.id));
-  expect((await view(applicant, meetup)).viewer.attendance).toBe('closed');
+  await deleteAccount(leaver);
+  expect(await ctx.db.$count(attendances, eq(attendances.userId, leaver.id))).toBe(0);
 });
 
 test('a session under way can be made longer, but not shorter', async () => {

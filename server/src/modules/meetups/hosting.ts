@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { meetupErrors } from '@hanin/contract/meetups';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { setNotice } from '../chat/groups';
 import { postSystemLine } from '../chat/posting';
 import { accountStateAt } from '../members/account-state';
@@ -11,7 +11,7 @@ import { visibleTo } from '../members/visibility';
 import { meetupOfSession, requireComing } from './attendance';
 import { endBlockedRequests } from './lapses';
 import { asHost } from './lock';
-import { attendeesOf, NEWS, tell, tellGroup } from './notices';
+import { attendeesOf, NEWS, tell, tellGroup } from './notifications';
 import { closeMeetup, closeSession, scheduleNextWeek } from './schedule';
 import { swapHost } from './seats';
 import { requireNotStarted } from './state';
@@ -52,10 +52,10 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
           eq(attendances.meetupId, id),
           eq(attendances.userId, userId),
           eq(attendances.state, 'approved'),
-          visibleTo(viewerId),
+          visibleTo(viewerId, attendances.userId),
         ),
       );
-    const { attendance, ...account } = found(successor, meetupErrors.not_an_attendee);
+    const { attendance, ...account } = orRefuse(successor, meetupErrors.not_an_attendee);
     if (accountStateAt(ctx.clock.now(), account) !== 'active') throw new Refusal(meetupErrors.cannot_host);
     await swapHost(ctx, meetup, attendance, randomUUID());
     await postSystemLine(ctx, meetup.chatId, NEWS.handedOver, userId);

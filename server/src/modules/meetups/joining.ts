@@ -4,18 +4,16 @@ import { commonErrors } from '@hanin/contract/errors';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type * as z from 'zod';
-import { requireAccess, type Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
-import { lockOn } from '../../platform/database/locks';
-import { inOrder, reading, together } from '../../platform/database/reading';
-import { found, Refusal } from '../../platform/refusal';
+import { prepared } from '../../platform/database/prepared';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { accountStateAt } from '../members/account-state';
 import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { lockRow } from './lock';
-import { NEWS, refreshScreens, tell } from './notices';
+import { NEWS, refreshScreens, tell } from './notifications';
 import { catchUp } from './schedule';
 import { hasFreeSeat, moveAttendance, needsApproval } from './seats';
 import { requireRunning } from './state';
@@ -25,7 +23,7 @@ const ofMeetup = eq(attendances.meetupId, meetups.id);
 const joiner = alias(users, 'joiner');
 
 /** No row if the member may not see the meetup. */
-export const joinerQuery = reading((db) =>
+const joinerQuery = prepared((db) =>
   db
     .select({
       own: attendances,
@@ -40,25 +38,21 @@ export const joinerQuery = reading((db) =>
     .innerJoin(users, eq(users.id, meetups.hostId))
     .innerJoin(joiner, eq(joiner.id, VIEWER))
     .leftJoin(attendances, and(ofMeetup, eq(attendances.userId, VIEWER)))
-    .where(and(eq(meetups.id, sql.placeholder('id')), visibleTo(VIEWER, meetups.hidden))),
+    .where(and(eq(meetups.id, sql.placeholder('id')), visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }))),
 );
 
-const joinsOf = (userId: string): string => `joins ${userId}`;
-
-/** Waits for the member's joins under way. Later ones wait for this transaction, and so meet its sanction. */
-export async function holdJoins(ctx: Context, userId: string): Promise<void> {
-  await lockOn(ctx, joinsOf(userId));
+/** Refuses an applicant who can no longer see the meetup, or whose request a sanction or deletion is about to end. */
+export async function requireApprovable(ctx: Context, meetupId: string, userId: string): Promise<void> {
+  const [facts] = await joinerQuery(ctx).execute({ id: meetupId, viewerId: userId });
+  if (accountStateAt(ctx.clock.now(), orRefuse(facts).account) !== 'active') throw new Refusal(attendanceErrors.attendance_changed);
 }
 
-async function seat(ctx: Context, viewer: Viewer, request: z.output<typeof JoinRequest>): Promise<Attendance> {
-  const userId = viewer.id;
-  const [{ meetup }, [facts]] = await inOrder(
-    together(ctx, { joins: lockOn(ctx, joinsOf(userId), { isShared: true }), meetup: lockRow(ctx, request.meetupId) }),
-    joinerQuery(ctx, { id: request.meetupId, viewerId: userId }),
-  );
-  const { own, account, standing, involved, promised } = found(facts);
-  const accountState = accountStateAt(ctx.clock.now(), account);
-  requireAccess('write', accountState === 'deleted' ? null : { ...viewer, accountState });
+async function storeRequest(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {
+  const [meetup, [facts]] = await Promise.all([
+    lockRow(ctx, request.meetupId),
+    joinerQuery(ctx).execute({ id: request.meetupId, viewerId: userId }),
+  ]);
+  const { own, standing, involved, promised } = orRefuse(facts);
   await catchUp(ctx, meetup);
 
   if (own?.state === 'approved') return own;
@@ -77,15 +71,15 @@ async function seat(ctx: Context, viewer: Viewer, request: z.output<typeof JoinR
   const next = { id, userId, state, note: request.note || null, joinedAt: ctx.clock.now() } as const;
   const news = state === 'pending' ? NEWS.requested : NEWS.joined;
   const hosts = state === 'waitlisted' ? [] : [meetup.hostId];
-  const notice = tell(ctx, meetup, hosts, news, { actorId: userId, path: '/attendees' });
-  const attendance = await moveAttendance(ctx, meetup, own?.state, next, notice);
+  const attendance = await moveAttendance(ctx, meetup, own?.state, next);
+  await tell(ctx, meetup, hosts, news, { actorId: userId, path: '/attendees' });
   refreshScreens(ctx, [meetup.hostId, userId, ...involved]);
   return attendance;
 }
 
-export function join(ctx: Context, viewer: Viewer, request: z.output<typeof JoinRequest>): Promise<Attendance> {
+export function join(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {
   return ctx
-    .transaction(() => seat(ctx, viewer, request))
+    .transaction(() => storeRequest(ctx, userId, request))
     .catch((error: unknown) => {
       throw violates(error, 'attendances_pkey') ? new Refusal(commonErrors.id_taken) : error;
     });

@@ -1,8 +1,8 @@
 import { and, eq, inArray, not, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { forEachRow } from '../../platform/database/batches';
 import { notBlocked } from '../members/visibility';
 import { takeStep } from './attendance';
-import { holdJoins } from './joining';
 import { withMeetupLock } from './lock';
 import { attendances, meetups, type Attendance } from './tables';
 
@@ -14,7 +14,7 @@ const isRequest = inArray(attendances.state, ['pending', 'waitlisted']);
  */
 export async function endBlockedRequests(ctx: Context, among: SQL | undefined): Promise<void> {
   const requests = await ctx.db
-    .select({ id: attendances.id, meetupId: attendances.meetupId, userId: attendances.userId })
+    .select({ meetupId: attendances.meetupId, userId: attendances.userId })
     .from(attendances)
     .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
     .where(and(among, isRequest, not(notBlocked(meetups.hostId, attendances.userId))))
@@ -28,12 +28,10 @@ export function endRequestsBetween(ctx: Context, oneId: string, otherId: string)
   return endBlockedRequests(ctx, or(asks(oneId, otherId), asks(otherId, oneId)));
 }
 
-/** Ends the member's attendances in these states, as if they had left. */
-export async function leaveAll(ctx: Context, userId: string, inStates: SQL): Promise<void> {
-  await holdJoins(ctx, userId);
-  const own = and(eq(attendances.userId, userId), inStates);
-  for (const attendance of await ctx.db.select().from(attendances).where(own).orderBy(attendances.meetupId))
-    await leaveIfStill(ctx, attendance, own);
+/** Ends the member's attendances that meet the condition, as if they had left, in batches. */
+export function leaveAll(ctx: Context, userId: string, condition: SQL | undefined): Promise<void> {
+  const theirs = { key: attendances.meetupId, where: and(eq(attendances.userId, userId), condition) };
+  return forEachRow(ctx, theirs, (meetupId) => leaveIfStill(ctx, { meetupId, userId }, condition));
 }
 
 /** A suspended member may not join, so no request of theirs stays to be approved or moved up. */
@@ -44,11 +42,12 @@ export function endRequestsOf(ctx: Context, userId: string): Promise<void> {
 /** The attendance may have changed before the lock was taken, or by it, since taking it can end the meetup. */
 function leaveIfStill(
   ctx: Context,
-  { id, meetupId, userId }: Pick<Attendance, 'id' | 'meetupId' | 'userId'>,
+  { meetupId, userId }: Pick<Attendance, 'meetupId' | 'userId'>,
   condition: SQL | undefined,
 ): Promise<void> {
   return withMeetupLock(ctx, meetupId, async () => {
-    if (await ctx.db.$count(attendances, and(eq(attendances.id, id), condition)))
-      await takeStep(ctx, userId, id, 'leave');
+    const [attendance] = await ctx.db.select({ id: attendances.id }).from(attendances)
+.where(and(eq(attendances.meetupId, meetupId), eq(attendances.userId, userId), condition));
+    if (attendance) await takeStep(ctx, userId, attendance.id, 'leave');
   });
 }

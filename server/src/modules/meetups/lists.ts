@@ -1,50 +1,50 @@
-import { MEETUP_LIMITS, type meetupRoutes, type MyMeetupRole } from '@hanin/contract/meetups';
+import { type meetupRoutes, type MyMeetupRole } from '@hanin/contract/meetups';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { reading, type Reading } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
-import { LIMIT, mapPage } from '../../platform/paging';
+import {prepared} from '../../platform/database/prepared';
+import { pagedList } from '../../platform/lists';
+import { descending, mapPage } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { cardColumns, toCard, type Card } from './cards';
 import { attendances, meetups, sessions } from './tables';
 
-// Call `rollWeeklyGroups` before reading any of these.
-
 const { placeholder } = sql;
 
-const isRunning = and(sql`${meetups.phase} = 'active'`, gt(meetups.endAt, placeholder('now')));
+/** A weekly group always has one, even if the sweep has not yet moved its row on to the next week. */
+export const hasComingSession = or(gt(meetups.endAt, placeholder('now')), isNotNull(meetups.weekday));
+const isRunning = and(sql`${meetups.phase} = 'active'`, hasComingSession);
 
 function attendedIds(condition: SQL | undefined): SQL {
   return sql`select ${attendances.meetupId} from ${attendances} where ${and(eq(attendances.userId, VIEWER), condition)}`;
 }
 
 const MINE: Record<MyMeetupRole, SQL | undefined> = {
-  hosting: isGiven(meetups.hostId, 'viewerId'),
+  hosting: eq(meetups.hostId, VIEWER),
   joined: sql`${meetups.id} in (${attendedIds(eq(attendances.state, 'approved'))})`,
   pending: and(
     sql`${meetups.id} in (${attendedIds(inArray(attendances.state, ['pending', 'waitlisted']))})`,
-    visibleTo(VIEWER, meetups.hidden),
+    visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }),
   ),
 };
 
 const mine = pagedList((db, role: MyMeetupRole) => ({
   select: db.select(cardColumns).from(meetups).innerJoin(users, eq(users.id, meetups.hostId)),
-  within: [MINE[role]],
-  order: ['desc', 'startAt'],
+  scope: [MINE[role]],
+  order: descending(meetups, 'startAt'),
 }));
 
-export function listMine(
+export async function listMine(
   ctx: Context,
   viewerId: string,
   query: ParsedInput<typeof meetupRoutes.mine>['query'],
-): Reading<Page<Card>> {
+): Promise<Page<Card>> {
   const now = ctx.clock.now();
-  return mine(ctx, query, { viewerId }, query.role).map((page) => mapPage(page, (row) => toCard(now, row)));
+  return mapPage(await mine(ctx, query, { viewerId }, query.role), (row) => toCard(now, row));
 }
 
-const myUpcomingQuery = reading((db) => {
+const myUpcomingQuery = prepared((db) => {
   const soonestIds = db
     .select({ id: meetups.id })
     .from(meetups)
@@ -52,12 +52,12 @@ const myUpcomingQuery = reading((db) => {
       and(
         isRunning,
         sql`${meetups.id} = any(array(select own.id from ${meetups} own where own.host_id = ${VIEWER}
-            and own.start_at > ${placeholder('now')}::timestamptz - make_interval(mins => ${MEETUP_LIMITS.durationMin.max})
+            and own.phase = 'active'
           union all ${attendedIds(and(eq(attendances.state, 'approved'), eq(attendances.skipping, false)))}))`,
       ),
     )
     .orderBy(meetups.startAt, meetups.id)
-    .limit(LIMIT);
+    .limit(placeholder('limit'));
   return db
     .select({
       ...cardColumns,
@@ -71,19 +71,19 @@ const myUpcomingQuery = reading((db) => {
 });
 
 /** What the member hosts or is going to, soonest first. */
-export function listMyUpcoming(
+export async function listMyUpcoming(
   ctx: Context,
   viewerId: string,
   limit: number,
-): Reading<(Card & { sessionId: string })[]> {
+): Promise<(Card & { sessionId: string })[]> {
   const now = ctx.clock.now();
-  return myUpcomingQuery(ctx, { viewerId, now, limit }).map((rows) => rows.map((row) => toCard(now, row)));
+  return (await myUpcomingQuery(ctx).execute({ viewerId, now, limit })).map((row) => toCard(now, row));
 }
 
 /** Past this, "lively" needs no finer count. */
 const COUNT_CAP = 99;
 
-const regionCountsQuery = reading((db) =>
+const regionCountsQuery = prepared((db) =>
   db
     .select({
       regionId: sql<string>`wanted.id`,
@@ -91,8 +91,8 @@ const regionCountsQuery = reading((db) =>
     })
     .from(
       sql`unnest(${placeholder('regionIds')}::text[]) as wanted(id), lateral (select count(*)::int from (
-        select 1 from ${meetups} join ${users} on ${users.id} = ${meetups.hostId}
-        where ${and(sql`${meetups.regionId} = wanted.id`, isRunning, visibleTo(VIEWER, meetups.hidden))}
+        select 1 from ${meetups}
+        where ${and(sql`${meetups.regionId} = wanted.id`, isRunning, visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }))}
         limit ${COUNT_CAP}) capped) listed`,
     ),
 );
@@ -103,5 +103,5 @@ export async function activeRegionCounts(
   viewerId: string,
   regionIds: string[],
 ): Promise<{ regionId: string; count: number }[]> {
-  return (await regionCountsQuery(ctx, { viewerId, regionIds, now: ctx.clock.now() })).filter(({ count }) => count > 0);
+  return (await regionCountsQuery(ctx).execute({ viewerId, regionIds, now: ctx.clock.now() })).filter(({ count }) => count > 0);
 }

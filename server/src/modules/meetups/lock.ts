@@ -1,13 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { reading, type Reading } from '../../platform/database/reading';
-import { found } from '../../platform/refusal';
-import { announceMeetupChange } from './notices';
+import { prepared } from '../../platform/database/prepared';
+import { orRefuse } from '../../platform/refusal';
+import { announceMeetupChange } from './notifications';
 import { catchUp } from './schedule';
 import { requireHost, requireRunning } from './state';
 import { meetups, type Meetup } from './tables';
 
-const lockQuery = reading((db) =>
+const lockQuery = prepared((db) =>
   db
     .select()
     .from(meetups)
@@ -15,8 +15,14 @@ const lockQuery = reading((db) =>
     .for('no key update'),
 );
 
-export function lockRow(ctx: Context, id: string): Reading<Meetup> {
-  return lockQuery(ctx, { id }).map(([meetup]) => found(meetup));
+export async function lockRow(ctx: Context, id: string): Promise<Meetup> {
+  const [meetup] = await lockQuery(ctx).execute({ id });
+  return orRefuse(meetup);
+}
+
+/** A subquery that locks several meetups in the order of their ids, so that two such statements cannot deadlock. */
+export function lockedInOrder(ctx: Context, ids: string[]): SQLWrapper {
+  return ctx.db.select({ id: meetups.id }).from(meetups).where(inArray(meetups.id, ids)).orderBy(meetups.id).for('no key update');
 }
 
 /**

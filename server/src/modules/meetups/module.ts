@@ -12,21 +12,19 @@ import { cancelMeetup, cancelSession, handOver, pinNotice } from './hosting';
 import { join } from './joining';
 import { endRequestsBetween, endRequestsOf } from './lapses';
 import { listMine, listMyUpcoming } from './lists';
-import { eraseMember, exportMember, withdrawMember } from './membership';
+import { exportMember, withdrawMember } from './member-data';
 import { serveSharePages } from './share-page';
-import { endDueSessions, rollWeeklyGroups, sendReminders } from './sweeps';
-import { findUpcoming } from './upcoming';
+import { endDueSessions, sendReminders } from './sweeps';
+import { listUpcoming } from './upcoming';
 
 export const meetupsModule: Module = {
   name: 'meetups',
   routes: [
-    handle(meetupRoutes.list, ({ ctx, viewer, query }) => findUpcoming(ctx, viewer, query)),
+    handle(meetupRoutes.list, ({ ctx, viewer, query }) => listUpcoming(ctx, viewer, query)),
     handle(meetupRoutes.mine, async ({ ctx, viewer, query }) => {
-      await rollWeeklyGroups(ctx);
       return listMine(ctx, viewer.id, query);
     }),
     handle(meetupRoutes.schedule, async ({ ctx, viewer }) => {
-      await rollWeeklyGroups(ctx);
       const cards = await listMyUpcoming(ctx, viewer.id, PAGE_SIZE.max);
       return {
         items: cards.map(({ sessionId, id, title, startAt, timeZone }) => ({
@@ -58,7 +56,7 @@ export const meetupsModule: Module = {
     handle(meetupRoutes.skipSession, ({ ctx, viewer, params, body }) =>
       skipSession(ctx, viewer.id, params.id, body.skipping).then(done),
     ),
-    handle(attendanceRoutes.join, ({ ctx, viewer, body }) => join(ctx, viewer, body)),
+    handle(attendanceRoutes.join, ({ ctx, viewer, body }) => join(ctx, viewer.id, body)),
     handle(attendanceRoutes.list, ({ ctx, viewer, query }) => listAttendees(ctx, viewer.id, query)),
     handle(attendanceRoutes.hosted, async ({ ctx, viewer, query }) => ({
       items: await listHostedSeats(ctx, viewer.id, query.userId),
@@ -74,6 +72,5 @@ export const meetupsModule: Module = {
   blocked: endRequestsBetween,
   suspended: endRequestsOf,
   withdraw: withdrawMember,
-  erase: eraseMember,
   exportData: exportMember,
 };

@@ -1,33 +1,20 @@
 import { MEETUP_LIMITS, meetupErrors } from '@hanin/contract/meetups';
-import { addDays, DAY, HOUR, localDay, weekdayOf } from '@hanin/contract/time';
+import { DAY, HOUR, weekdayOf } from '@hanin/contract/time';
 import { and, eq } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
-import { regionOf } from '../regions/catalogue';
-import { momentOf } from '../regions/wall-clock';
 import { recordSessionEnd } from '../trust/records';
-import { announceMeetupChange, attendeesOf } from './notices';
+import { announceMeetupChange, attendeesOf } from './notifications';
 import { closeRequests } from './seats';
 import { endOf } from './state';
 import { attendances, meetups, sessions, type Meetup } from './tables';
+import { nextSessionStart, occurrenceFrom } from './weekly-rule';
 
 const REMINDER_LEADS = [DAY, 2 * HOUR];
 
 export function nextReminder(now: Date, startAt: Date): Date | null {
   return REMINDER_LEADS.map((lead) => later(startAt, -lead)).find((at) => at > now) ?? null;
-}
-
-function firstDayOn(weekday: number, from: string): string {
-  return addDays(from, (weekday - weekdayOf(from) + 7) % 7);
-}
-
-/** A weekly group's first session on or after a day. It follows the wall clock through daylight saving. */
-export function occurrenceFrom(day: string, rule: Pick<Meetup, 'weekday' | 'localTime' | 'regionId'>): Date {
-  return momentOf(
-    `${firstDayOn(rule.weekday ?? weekdayOf(day), day)}T${rule.localTime}`,
-    regionOf(rule.regionId).timeZone,
-  );
 }
 
 export type Timing = Pick<Meetup, 'startAt' | 'weekday' | 'localTime'>;
@@ -75,7 +62,7 @@ export async function closeSession(ctx: Context, meetup: Meetup, state: 'done' |
 
 /** Everyone is going by default again. */
 export async function scheduleNextWeek(ctx: Context, meetup: Meetup): Promise<void> {
-  meetup.startAt = occurrenceFrom(addDays(localDay(meetup.startAt, regionOf(meetup.regionId).timeZone), 2), meetup);
+  meetup.startAt = nextSessionStart(ctx.clock.now(), meetup);
   meetup.endAt = endOf(meetup);
   const { id, startAt, endAt } = meetup;
   // The host may have cancelled this date earlier, before moving the schedule back.
@@ -98,12 +85,14 @@ export async function closeMeetup(ctx: Context, meetup: Meetup, phase: 'ended' |
   await announceMeetupChange(ctx, meetup, await closeRequests(ctx, meetup));
 }
 
-/** Ends every session whose time has passed, week by week after downtime. The caller holds the lock. */
+/**
+ * Ends the coming session if its time has passed. Later weeks that passed while the server was off get no session,
+ * and so earn nothing. The caller holds the meetup's lock.
+ */
 export async function catchUp(ctx: Context, meetup: Meetup): Promise<void> {
-  while (meetup.phase === 'active' && meetup.endAt <= ctx.clock.now()) {
-    await closeSession(ctx, meetup, 'done');
-    if (meetup.weekday === null) return closeMeetup(ctx, meetup, 'ended');
-    await scheduleNextWeek(ctx, meetup);
-    await announceMeetupChange(ctx, meetup);
-  }
+  if (meetup.phase !== 'active' || meetup.endAt > ctx.clock.now()) return;
+  await closeSession(ctx, meetup, 'done');
+  if (meetup.weekday === null) return closeMeetup(ctx, meetup, 'ended');
+  await scheduleNextWeek(ctx, meetup);
+  await announceMeetupChange(ctx, meetup);
 }

@@ -1,17 +1,16 @@
 import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendances';
 import type { Standing } from '@hanin/contract/members';
-import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { together, writing, type Reading } from '../../platform/database/reading';
-import { only } from '../../platform/database/rows';
+import { placeholdersFor, prepared } from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
-import { enterGroup } from '../chat/group-entry';
-import { removeFromGroup } from '../chat/groups';
+import { addToGroup, removeFromGroup } from '../chat/groups';
 import { postSystemLine } from '../chat/posting';
 import { standingIn } from '../members/cards';
 import { users } from '../members/tables';
 import { visibleTo } from '../members/visibility';
-import { NEWS, tell } from './notices';
+import { NEWS, tell } from './notifications';
 import { attendances, meetups, type Attendance, type Meetup } from './tables';
 
 // Everything here runs under the meetup's lock, and keeps the caller's copy of the row up to date.
@@ -34,66 +33,51 @@ export function needsApproval(
 
 type Next = Pick<Attendance, 'id' | 'userId' | 'state' | 'note' | 'joinedAt'>;
 
-/** Stores the attendance together with the meetup's count of seats. */
-const saveQuery = writing((db) => {
-  const seatsTaken = sql`${placeholder('seatsTaken')}::int`;
-  const counted = db
-    .update(meetups)
-    .set({ seatsTaken })
-    .where(and(eq(meetups.id, placeholder('meetupId')), ne(meetups.seatsTaken, seatsTaken)));
-  const changing = {
-    state: sql`${placeholder('state')}`,
-    note: sql`${placeholder('note')}`,
-    joinedAt: sql`${placeholder('joinedAt')}`,
-    promoted: sql`${placeholder('promoted')}`,
-  };
-  const saved = db
+const saveQuery = prepared((db) =>
+  db
     .insert(attendances)
-    .values({ id: placeholder('id'), meetupId: placeholder('meetupId'), userId: placeholder('userId'), ...changing })
-    .onConflictDoUpdate({ target: [attendances.meetupId, attendances.userId], set: { ...changing, skipping: false } })
-    .returning();
-  return {
-    steps: { counted, saved },
-    select: db
-      .with(db.$with('attendances', {}).as(sql`table saved`))
-      .select()
-      .from(attendances),
-  };
-});
+    .values(placeholdersFor(attendances))
+    .onConflictDoUpdate({
+      target: [attendances.meetupId, attendances.userId],
+      set: {
+        state: sql`excluded.state`,
+        note: sql`excluded.note`,
+        joinedAt: sql`excluded.joined_at`,
+        promoted: sql`excluded.promoted`,
+        skipping: false,
+      },
+    })
+    .returning(),
+);
 
-function save(
-  ctx: Context,
-  meetup: Meetup,
-  { id, userId, state, note, joinedAt }: Next,
-  promoted = false,
-): Reading<Attendance> {
-  const { id: meetupId, seatsTaken } = meetup;
-  return saveQuery(ctx, { id, meetupId, seatsTaken, userId, state, note, joinedAt, promoted }).map(only);
+async function save(ctx: Context, meetup: Meetup, next: Next, promoted = false): Promise<Attendance> {
+  return singleRow(await saveQuery(ctx).execute({ ...next, meetupId: meetup.id, promoted, skipping: false }));
 }
 
-/** Changes an attendance, so that seats and chat membership always follow it. `notice` is stored in the same statement. */
-export async function moveAttendance(
-  ctx: Context,
-  meetup: Meetup,
-  from: AttendanceState | undefined,
-  next: Next,
-  notice?: Reading<unknown>,
-): Promise<Attendance> {
+const seatCountQuery = prepared((db) =>
+  db.update(meetups).set({ seatsTaken: sql`${placeholder('seatsTaken')}` }).where(eq(meetups.id, placeholder('id'))),
+);
+
+async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<void> {
+  meetup.seatsTaken += change;
+  await seatCountQuery(ctx).execute(meetup);
+}
+
+/** Changes an attendance, so that seats and chat membership always follow it. */
+export async function moveAttendance(ctx: Context, meetup: Meetup, from: AttendanceState | undefined, next: Next): Promise<Attendance> {
   const { userId, state } = next;
   const isEntering = state === 'approved' && from !== 'approved';
-  if (isEntering) {
-    if (!hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
-    meetup.seatsTaken += 1;
-  } else if (from === 'approved' && state !== 'approved') {
-    meetup.seatsTaken -= 1;
+  if (isEntering && !hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);
+  if (from === 'approved' && state !== 'approved') {
+    await countSeat(ctx, meetup, -1);
     await removeFromGroup(ctx, meetup.chatId, userId);
     await postSystemLine(ctx, meetup.chatId, NEWS.left, userId);
   }
-  const { attendance } = await together(ctx, {
-    entry: isEntering && enterGroup(ctx, { roomId: meetup.chatId, userId, line: NEWS.joined }),
-    attendance: save(ctx, meetup, next, from === 'waitlisted' && state === 'pending'),
-    notice,
-  });
+  const [attendance] = await Promise.all([
+    save(ctx, meetup, next, from === 'waitlisted' && state === 'pending'),
+    isEntering && countSeat(ctx, meetup, 1),
+    isEntering && addToGroup(ctx, meetup.chatId, userId, { line: NEWS.joined }),
+  ]);
   return attendance;
 }
 
@@ -123,7 +107,8 @@ export async function fillSeats(ctx: Context, meetup: Meetup): Promise<void> {
       and(
         eq(attendances.meetupId, meetup.id),
         or(eq(attendances.state, 'waitlisted'), eq(attendances.promoted, true)),
-        visibleTo(meetup.hostId),
+        visibleTo(meetup.hostId, attendances.userId),
+        or(isNull(users.suspendedUntil), lte(users.suspendedUntil, ctx.clock.now())),
       ),
     )
     .orderBy(sql`${attendances.promoted} desc`, attendances.joinedAt, attendances.id)

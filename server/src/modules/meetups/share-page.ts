@@ -9,8 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../platform/context';
 import { WEB_APP_DIR } from '../../platform/paths';
 import { PUBLIC_READ_RATE } from '../../platform/rate-limit';
-import { found } from '../../platform/refusal';
-import { users } from '../members/tables';
+import { orRefuse } from '../../platform/refusal';
 import { visibleTo } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
 import { meetups } from './tables';
@@ -23,8 +22,7 @@ export async function previewTags(ctx: Context, id: string): Promise<string | un
   const [meetup] = await ctx.db
     .select({ title: meetups.title, category: meetups.category, regionId: meetups.regionId, startAt: meetups.startAt })
     .from(meetups)
-    .innerJoin(users, eq(users.id, meetups.hostId))
-    .where(and(eq(meetups.id, id), visibleTo(NOBODY, meetups.hidden)));
+    .where(and(eq(meetups.id, id), visibleTo(NOBODY, meetups.hostId, { hidden: meetups.hidden })));
   if (!meetup) return undefined;
   const { cityKo, timeZone } = regionOf(meetup.regionId);
   const tags = {
@@ -47,7 +45,7 @@ export function serveSharePages(http: FastifyInstance, ctx: Context): void {
     await ctx.limiter.consume(PUBLIC_READ_RATE, ip);
     const tags = (await previewTags(ctx, params.id)) ?? '';
     // `npm run phone` serves without a web build.
-    const page = found(await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8').catch(() => null));
+    const page = orRefuse(await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8').catch(() => null));
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')

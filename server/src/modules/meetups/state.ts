@@ -27,3 +27,6 @@ export function requireNotStarted(ctx: Context, meetup: Meetup): void {
 export function requireHost(viewerId: string, meetup: Meetup): void {
   if (meetup.hostId !== viewerId) throw new Refusal(meetupErrors.host_only);
 }
+
+/** When its host deletes their account, a meetup keeps only its title, for its attendees' history. */
+export const BLANK_MEETUP = { description: '', placeName: '', lat: 0, lng: 0, joinQuestion: null, photoUrls: [] } satisfies Partial<Meetup>;

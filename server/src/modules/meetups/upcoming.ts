@@ -3,10 +3,9 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { together, type Reading } from '../../platform/database/reading';
 import { searchValues } from '../../platform/database/search';
-import { isGiven, pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
-import { mapPage, mergePages } from '../../platform/paging';
+import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
+import { ascending, mapPage, mergePages } from '../../platform/paging';
 import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -14,25 +13,25 @@ import { regionOf } from '../regions/catalogue';
 import { endOfDay, momentOf } from '../regions/wall-clock';
 import { cardColumns, toCard, type Card } from './cards';
 import { laterWeekSpans } from './later-weeks';
-import { occurrenceFrom } from './schedule';
-import { rollWeeklyGroups } from './sweeps';
+import { hasComingSession } from './lists';
 import { inModelWeek, meetups } from './tables';
+import { occurrenceFrom } from './weekly-rule';
 
 const { placeholder } = sql;
-const time = (name: string): SQL => sql`(select ${placeholder(name)}::timestamptz)`;
-const isActive = eq(meetups.phase, 'active');
+const isActive = sql`${meetups.phase} = 'active'`;
 
-type Condition = Partial<Record<'within' | 'where', SQL>>;
+type Condition = Partial<Record<'scope' | 'filter', SQL>>;
 
 const FILTERS = {
-  type: { where: eq(meetups.type, placeholder('type')) },
-  category: { where: eq(meetups.category, placeholder('category')) },
-  hasSpots: { where: lt(meetups.seatsTaken, meetups.capacity) },
-  forMe: { where: sql`${standingOf(VIEWER, placeholder('regionId'))} = any(${meetups.audiences})` },
-  to: { within: lt(meetups.startAt, time('until')) },
+  type: { filter: eq(meetups.type, placeholder('type')) },
+  category: { filter: eq(meetups.category, placeholder('category')) },
+  hasSpots: { filter: lt(meetups.seatsTaken, meetups.capacity) },
+  forMe: { filter: sql`${standingOf(VIEWER, placeholder('regionId'))} = any(${meetups.audiences})` },
+  notEnded: { filter: gt(meetups.endAt, placeholder('now')) },
+  to: { scope: lt(meetups.startAt, placeholder('until')) },
   laterWeek: {
-    within: sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${time('until')}`,
-    where: lt(meetups.startAt, time('from')),
+    scope: sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${placeholder('until')}`,
+    filter: lt(meetups.startAt, placeholder('from')),
   },
 } satisfies Record<string, Condition>;
 
@@ -47,15 +46,15 @@ const upcoming = pagedList((db, { filters, pass }: { filters: Filter[]; pass?: S
       .select(columns as typeof cardColumns)
       .from(meetups)
       .innerJoin(users, eq(users.id, meetups.hostId)),
-    within: [isGiven(meetups.regionId, 'regionId'), isActive, ...conditions.map(({ within }) => within)],
-    where: [gt(meetups.endAt, time('now')), ...conditions.map(({ where }) => where), visibleTo(VIEWER, meetups.hidden)],
-    order: ['asc', 'startAt'],
+    scope: [eq(meetups.regionId, placeholder('regionId')), isActive, ...conditions.map(({ scope }) => scope)],
+    filters: [hasComingSession, ...conditions.map(({ filter }) => filter), visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden })],
+    order: ascending(columns, 'startAt'),
     search: { table: meetups, pass, indexedIf: isActive },
   };
 });
 
 type Query = ParsedInput<typeof meetupRoutes.list>['query'];
-type Source = (pass?: SearchPass) => Reading<Page<Card>>;
+type Source = (pass?: SearchPass) => Promise<Page<Card>>;
 
 /** Lists that are each in order of time. `from` and `to` are days in the region, both included. `date` stands for both. */
 function sourcesOf(ctx: Context, viewer: Viewer, query: Query): Source[] {
@@ -75,34 +74,25 @@ function sourcesOf(ctx: Context, viewer: Viewer, query: Query): Source[] {
   };
   if (query.q) Object.assign(values, searchValues(query.q, regionId));
 
-  const coming: Source = (pass) =>
-    upcoming(ctx, { cursor, limit, startAt: start }, values, { filters: to ? [...chosen, 'to'] : chosen, pass }).map(
-      (page) => mapPage(page, (row) => toCard(now, row)),
-    );
+  const filters: Filter[] = [...chosen];
+  if (from || to) filters.push('notEnded');
+  if (to) filters.push('to');
+  const coming: Source = async (pass) =>
+    mapPage(await upcoming(ctx, { cursor, limit, startAt: start }, values, { filters, pass }), (row) => toCard(now, row));
   if (!from) return [coming];
 
   // Weekly groups whose coming session is before the days asked for, shown with the session that falls on them.
   const later = laterWeekSpans(now, timeZone, { from, to, cursor }).map(
     ({ until, ...paging }): Source =>
-      (pass) =>
-        upcoming(ctx, { ...paging, limit }, { ...values, until }, { filters: [...chosen, 'laterWeek'], pass }).map(
-          (page) => mapPage(page, (row) => Object.assign(toCard(now, row), { startAt: occurrenceFrom(from, row) })),
-        ),
+      async (pass) => {
+ const page = await upcoming(ctx, { ...paging, limit }, { ...values, until }, { filters: [...chosen, 'laterWeek'], pass });
+ return mapPage(page, (row) => Object.assign(toCard(now, row), { startAt: occurrenceFrom(from, row) }));
+ },
   );
   return [coming, ...later];
 }
 
-const merged = (limit: number, pages: Page<Card>[]): Page<Card> => mergePages(pages, limit, ['asc', 'startAt']);
-
-/** Call `rollWeeklyGroups` first. */
-export function listUpcoming(ctx: Context, viewer: Viewer, query: Omit<Query, 'q'>): Reading<Page<Card>> {
-  const pages = sourcesOf(ctx, viewer, query).map((source, place) => [place, source()] as const);
-  return together(ctx, Object.fromEntries(pages)).map((read) => merged(query.limit, Object.values(read)));
-}
-
-export async function findUpcoming(ctx: Context, viewer: Viewer, query: Query): Promise<Page<Card>> {
-  await rollWeeklyGroups(ctx);
-  if (!query.q) return listUpcoming(ctx, viewer, query);
-  const searches = sourcesOf(ctx, viewer, query).map((source) => searchInPasses(query.q, source));
-  return merged(query.limit, await Promise.all(searches));
+export async function listUpcoming(ctx: Context, viewer: Viewer, query: Query): Promise<Page<Card>> {
+  const pages = await Promise.all(sourcesOf(ctx, viewer, query).map((source) => searchInPasses(query.q, source)));
+  return mergePages(pages, query.limit, ['asc', 'startAt']);
 }

@@ -3,12 +3,12 @@ import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
+import { banMember } from '../../testing/accounts';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 import { TEST_PASSWORD } from '../../testing/test-server';
 import { blocks } from '../members/tables';
-import { withdrawMember } from './membership';
 import { previewTags } from './share-page';
 
 const server = await serverForFile();
@@ -42,7 +42,7 @@ test.each([
     ({ host, meetup }) => host.call(meetupRoutes.update, { params: { id: meetup.id }, body: { capacity: 3 } }),
   ],
   ['a deleted account', ({ seated }) => closeAccount(seated)],
-  ['a ban', ({ seated }) => ctx.transaction(() => withdrawMember(ctx, seated.id))],
+  ['a ban', ({ seated }) => banMember(server, seated)],
 ])('a seat freed by %s moves the first in line up once', async (_name, free) => {
   const scene = await fullMeetup();
   expect(await scene.view(scene.second)).toMatchObject({ place: null, chatId: null, viewer: { waitlistPosition: 2 } });

@@ -5,7 +5,7 @@ import { foldText } from '@hanin/contract/text';
 import { localDay } from '@hanin/contract/time';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
-import { only } from '../../platform/database/rows';
+import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { regionOf } from '../regions/catalogue';
 import { refuseTakenNickname } from './profile';
@@ -50,7 +50,7 @@ export async function enrol(
         if (violates(error, 'users_email')) throw new Refusal(authErrors.email_taken, { field: 'email' });
         return refuseTakenNickname(error);
       });
-    const { id } = only(rows);
+    const { id } = singleRow(rows);
     if (trip || moveMonth) await recordWhereabouts(ctx, id, { trip, moveMonth });
     return id;
   });

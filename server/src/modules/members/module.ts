@@ -2,6 +2,7 @@ import { memberErrors, memberRoutes } from '@hanin/contract/members';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
 import { Refusal } from '../../platform/refusal';
+import { awaitCleanups, resumeCleanups } from './cleanup';
 import { updateProfile } from './profile';
 import { readMe, readProfile } from './queries';
 import { whereabouts } from './tables';
@@ -19,7 +20,9 @@ export const membersModule: Module = {
     }),
     handle(memberRoutes.profile, ({ ctx, viewer, params }) => readProfile(ctx, viewer.id, params.id)),
   ],
-  async erase(ctx, userId) {
+  sweeps: [resumeCleanups],
+  stop: awaitCleanups,
+  async closing(ctx, userId) {
     await ctx.db.delete(whereabouts).where(eq(whereabouts.userId, userId));
   },
 };

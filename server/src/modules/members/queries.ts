@@ -1,11 +1,10 @@
 import { HOME_RULE, type Me, type Profile } from '@hanin/contract/members';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { reading, type Reading } from '../../platform/database/reading';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 import { accountStateAt } from './account-state';
 import { standingIn, trustCard } from './cards';
 import { users, whereabouts } from './tables';
@@ -27,21 +26,23 @@ const profileColumns = {
 
 const arrivedAfter = (ctx: Context): Date => later(ctx.clock.now(), -HOME_RULE.newInTownFor);
 
-const isReachable = and(eq(users.id, sql.placeholder('id')), ne(users.accountState, 'deleted'), visibleTo(VIEWER));
+const isReachable = and(eq(users.id, sql.placeholder('id')), visibleTo(VIEWER, users.id));
 
-const profileQuery = reading((db) =>
+const profileQuery = prepared((db) =>
   db.select(profileColumns).from(users).leftJoin(whereabouts, eq(whereabouts.userId, users.id)).where(isReachable),
 );
 
-export function readProfile(ctx: Context, viewerId: string, id: string): Reading<z.input<typeof Profile>> {
-  return profileQuery(ctx, { viewerId, id, arrivedAfter: arrivedAfter(ctx) }).map(([profile]) => found(profile));
+export async function readProfile(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof Profile>> {
+  const [profile] = await profileQuery(ctx).execute({ viewerId, id, arrivedAfter: arrivedAfter(ctx) });
+  return orRefuse(profile);
 }
 
-const reachableQuery = reading((db) => db.select({ id: users.id }).from(users).where(isReachable));
+const reachableQuery = prepared((db) => db.select({ id: users.id }).from(users).where(isReachable));
 
 /** Refuses as `readProfile` does, for lists that are part of a profile. */
-export function requireProfile(ctx: Context, viewerId: string, id: string): Reading<unknown> {
-  return reachableQuery(ctx, { viewerId, id }).map(([member]) => found(member));
+export async function requireProfile(ctx: Context, viewerId: string, id: string): Promise<void> {
+  const [member] = await reachableQuery(ctx).execute({ viewerId, id });
+  orRefuse(member);
 }
 
 const meQuery = prepared((db) =>
@@ -68,7 +69,7 @@ const meQuery = prepared((db) =>
 );
 
 export async function readMe(ctx: Context, viewerId: string): Promise<z.input<typeof Me>> {
-  const me = found((await meQuery(ctx).execute({ viewerId, arrivedAfter: arrivedAfter(ctx) }))[0]);
+  const me = orRefuse((await meQuery(ctx).execute({ viewerId, arrivedAfter: arrivedAfter(ctx) }))[0]);
   const accountState = accountStateAt(ctx.clock.now(), me);
   return Object.assign(me, {
     accountState,
@@ -78,7 +79,7 @@ export async function readMe(ctx: Context, viewerId: string): Promise<z.input<ty
   });
 }
 
-const stayQuery = reading((db) =>
+const stayQuery = prepared((db) =>
   db
     .select({ standing: standingIn(sql.placeholder('regionId')), trip: whereabouts.trip })
     .from(users)
@@ -92,6 +93,6 @@ export async function readStay(
   viewerId: string,
   regionId: string,
 ): Promise<Pick<Me, 'standing' | 'trip'>> {
-  const { standing, trip } = found((await stayQuery(ctx, { viewerId, regionId }))[0]);
+  const { standing, trip } = orRefuse((await stayQuery(ctx).execute({ viewerId, regionId }))[0]);
   return { standing, trip: trip?.regionId === regionId ? trip : null };
 }

@@ -2,19 +2,20 @@ import { LANGUAGES } from '@hanin/contract/language';
 import { ACCOUNT_STATES, ROLES, STANDINGS, type Me } from '@hanin/contract/members';
 import { sql } from 'drizzle-orm';
 import {
-  boolean,
-  check,
-  date,
-  doublePrecision,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
+    boolean,
+    check,
+    date,
+    doublePrecision,
+    index,
+    integer,
+    jsonb,
+    pgTable,
+    primaryKey,
+    text,
+    uniqueIndex,
+    uuid,
 } from 'drizzle-orm/pg-core';
+import type { ErasureChoices } from '../../platform/content';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
 
 /** A deleted member keeps a row with nothing personal in it, so that their messages keep a sender. */
@@ -43,6 +44,8 @@ export const users = pgTable(
     role: text({ enum: ROLES }).notNull().default('member'),
     accountState: text({ enum: ACCOUNT_STATES }).notNull().default('active'),
     suspendedUntil: instant(),
+    /** The account is deleted, and the member's text is still being erased. Readers treat it as erased already. */
+    isErasingText: boolean().notNull().default(false),
     participationScore: integer().notNull().default(0),
     hostingScore: integer().notNull().default(0),
     ratingAvg: doublePrecision().notNull().default(0),
@@ -60,6 +63,9 @@ export const users = pgTable(
     index('users_suspended')
       .on(table.suspendedUntil)
       .where(sql`${table.accountState} = 'suspended'`),
+    index('users_gone')
+      .on(table.id)
+      .where(sql`${table.accountState} in ('banned', 'deleted')`),
     index('users_staff')
       .on(table.role)
       .where(sql`${table.role} <> 'member'`),
@@ -101,3 +107,15 @@ export const blocks = pgTable(
     check('blocks_not_self', sql`${table.blockerId} <> ${table.blockedId}`),
   ],
 );
+
+/** Work that a suspension, ban or deletion still has to finish. The row goes when it is done. */
+export const accountCleanups = pgTable('account_cleanups', {
+  id: idColumn(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+  /** The state that the account entered. */
+  accountState: text({ enum: ACCOUNT_STATES }).notNull(),
+  /** Present for a deletion. */
+  erasure: jsonb().$type<ErasureChoices>(),
+});

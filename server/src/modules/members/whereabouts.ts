@@ -3,7 +3,7 @@ import { DAY } from '@hanin/contract/time';
 import { eq } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { only } from '../../platform/database/rows';
+import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { users, whereabouts } from './tables';
 
@@ -16,7 +16,7 @@ export function homeLockedUntil(now: Date, homeChangedAt: Date | null): Date | n
 
 /** Holds the member's row until the transaction ends, so that two changes at once cannot both pass a rule. */
 export async function lockMember(ctx: Context, userId: string): Promise<typeof users.$inferSelect> {
-  return only(await ctx.db.select().from(users).where(eq(users.id, userId)).for('no key update'));
+  return singleRow(await ctx.db.select().from(users).where(eq(users.id, userId)).for('no key update'));
 }
 
 /** Applies the home rule and keeps plans and history. Call it in the transaction, before `users` changes. */

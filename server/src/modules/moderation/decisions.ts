@@ -2,27 +2,32 @@ import { moderationErrors, TRANSITIONS, type Decision } from '@hanin/contract/mo
 import type { Page } from '@hanin/contract/route';
 import { SAFETY_LIMITS, safetyErrors, SANCTIONS, type Sanction } from '@hanin/contract/safety';
 import { DAY } from '@hanin/contract/time';
-import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { forEachRow } from '../../platform/database/batches';
 import { violates } from '../../platform/database/failures';
 import { lockOn } from '../../platform/database/locks';
-import { only } from '../../platform/database/rows';
-import { isGiven, pagedList } from '../../platform/lists';
-import { mapPage, type Paging } from '../../platform/paging';
-import { found, Refusal } from '../../platform/refusal';
+import { singleRow } from '../../platform/database/rows';
+import { pagedList } from '../../platform/lists';
+import { descending, mapPage, type Paging } from '../../platform/paging';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { releasePhotos } from '../media/photos';
+import { lockAccount } from '../members/account-locks';
+import { VIEWER } from '../members/visibility';
 import { enforceOnAccount, enforceOnItem } from './enforcement';
-import { refreshQueue, tellAuthor, tellReporters, warnOfScammer } from './notices';
+import { refreshQueue, tellAuthor, tellReporters, warnOfScammer } from './notifications';
 import { rankOf } from './reporting';
 import { cases, moderationLog, reports, type CaseRow } from './tables';
 
 /** Of two moderators at one case, the second reads it after the first has committed. */
-function withCase(ctx: Context, id: string, work: (item: CaseRow) => Promise<void>): Promise<void> {
-  const read = async (): Promise<CaseRow> => found((await ctx.db.select().from(cases).where(eq(cases.id, id)))[0]);
+function withCase(ctx: Context, id: string, { mayChangeAccount }: { mayChangeAccount: boolean }, work: (item: CaseRow) => Promise<void>): Promise<void> {
+  const read = async (): Promise<CaseRow> => orRefuse((await ctx.db.select().from(cases).where(eq(cases.id, id)))[0]);
   return ctx.transaction(async () => {
-    await lockOn(ctx, (await read()).targetId);
+    const { authorId, targetId } = await read();
+    if (mayChangeAccount) await lockAccount(ctx, authorId);
+    await lockOn(ctx, targetId);
     await work(await read());
     await refreshQueue(ctx);
   });
@@ -43,10 +48,10 @@ export function decide(
   id: string,
   { action, reason, note }: Decision,
 ): Promise<void> {
-  return withCase(ctx, id, async (item) => {
+  return withCase(ctx, id, { mayChangeAccount: true }, async (item) => {
     const reportedIt = await ctx.db.$count(reports, and(eq(reports.caseId, id), eq(reports.reporterId, moderatorId)));
     if (item.authorId === moderatorId || reportedIt > 0) throw new Refusal(moderationErrors.own_case);
-    const state = found(TRANSITIONS[item.state][action], moderationErrors.case_decided);
+    const state = orRefuse(TRANSITIONS[item.state][action], moderationErrors.case_decided);
 
     const now = ctx.clock.now();
     const sanction = SANCTIONS.find((each) => each === action);
@@ -60,7 +65,7 @@ export function decide(
         suspendedUntil: sanction === 'suspend' ? later(now, SAFETY_LIMITS.suspensionDays * DAY) : null,
       }),
     };
-    const after = only(await ctx.db.update(cases).set(changes).where(eq(cases.id, id)).returning());
+    const after = singleRow(await ctx.db.update(cases).set(changes).where(eq(cases.id, id)).returning());
     await ctx.db
       .insert(moderationLog)
       .values({ caseId: id, moderatorId, action, reason, note: note || null, createdAt: now });
@@ -75,8 +80,8 @@ export function decide(
 }
 
 export function appeal(ctx: Context, userId: string, id: string, text: string): Promise<void> {
-  return withCase(ctx, id, async (item) => {
-    found(item.authorId === userId ? item.action : null);
+  return withCase(ctx, id, { mayChangeAccount: false }, async (item) => {
+    orRefuse(item.authorId === userId ? item.action : null);
     if (item.state !== 'actioned') throw new Refusal(safetyErrors.already_appealed);
     const queuedAt = ctx.clock.now();
     await ctx.db
@@ -91,9 +96,9 @@ type SanctionRow = z.input<typeof Sanction>;
 
 const sanctions = pagedList((db) => ({
   select: db.select().from(cases),
-  within: [isGiven(cases.authorId, 'viewerId')],
-  where: [isNotNull(cases.action)],
-  order: ['desc', 'decidedAt'],
+  scope: [eq(cases.authorId, VIEWER)],
+  filters: [isNotNull(cases.action)],
+  order: descending(cases, 'decidedAt'),
 }));
 
 export async function listSanctions(ctx: Context, viewerId: string, paging: Paging): Promise<Page<SanctionRow>> {
@@ -104,22 +109,12 @@ export async function listSanctions(ctx: Context, viewerId: string, paging: Pagi
 }
 
 export function purgeEvidence(ctx: Context): Promise<void> {
-  return ctx.transaction(async () => {
-    const due = await ctx.db
-      .update(cases)
-      .set({ purgeAt: null, appeal: null })
-      .where(lte(cases.purgeAt, ctx.clock.now()))
-      .returning({ id: cases.id });
-    if (due.length === 0) return;
-    await ctx.db
-      .update(reports)
-      .set({ snapshot: null, detail: null })
-      .where(
-        inArray(
-          reports.caseId,
-          due.map(({ id }) => id),
-        ),
-      );
-    for (const { id } of due) await releasePhotos(ctx, { kind: 'evidence', id });
+  const isDue = lte(cases.purgeAt, ctx.clock.now());
+  return forEachRow(ctx, { key: cases.id, where: isDue }, async (id) => {
+    // A case that was appealed meanwhile is no longer due.
+    const purged = await ctx.db.update(cases).set({ purgeAt: null, appeal: null }).where(and(eq(cases.id, id), isDue)).returning({ id: cases.id });
+    if (purged.length === 0) return;
+    await ctx.db.update(reports).set({ snapshot: null, detail: null }).where(eq(reports.caseId, id));
+    await releasePhotos(ctx, 'evidence', [id]);
   });
 }

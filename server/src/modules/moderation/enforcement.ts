@@ -1,18 +1,19 @@
+import { hasAbility } from '@hanin/contract/content';
 import type { CaseState } from '@hanin/contract/moderation';
 import { and, eq, inArray, lte, ne } from 'drizzle-orm';
 import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
-import { lockOn } from '../../platform/database/locks';
 import { signIns } from '../auth/tables';
 import { setPhotosTakenDown } from '../media/photos';
 import { announceMemberChange } from '../members/account-state';
+import { scheduleCleanup } from '../members/cleanup';
 import { users } from '../members/tables';
 import { cases, type CaseRow } from './tables';
 
 export type Target = Pick<CaseRow, 'targetType' | 'targetId'>;
 
 /** The states in which a sanction is in force. */
-export const STANDING: CaseState[] = ['actioned', 'appealed', 'upheld'];
+export const IN_FORCE: CaseState[] = ['actioned', 'appealed', 'upheld'];
 
 export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof and> =>
   and(eq(cases.targetId, targetId), eq(cases.targetType, targetType));
@@ -20,7 +21,7 @@ export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof an
 function hides({ state, action, autoHidden, targetType }: CaseRow): boolean {
   if (state === 'open') return autoHidden;
   // A suspension ends by itself, so it must not leave a profile hidden.
-  return STANDING.includes(state) && (action === 'hide' || targetType !== 'user');
+  return IN_FORCE.includes(state) && (action === 'hide' || targetType !== 'user');
 }
 
 async function casesHiding(ctx: Context, target: Target): Promise<CaseRow[]> {
@@ -35,33 +36,30 @@ export async function isHidden(ctx: Context, target: Target): Promise<boolean> {
 export async function enforceOnItem(ctx: Context, target: Target): Promise<void> {
   const { targetType, targetId } = target;
   const hiding = await casesHiding(ctx, target);
-  await kindOf(ctx, targetType).setHidden(ctx, targetId, hiding.length > 0);
+  await kindOf(ctx, targetType).moderation.setHidden(ctx, targetId, hiding.length > 0);
   // Reports alone leave the photos to those who still see the item.
   const isDecided = hiding.some(({ state }) => state !== 'open');
-  await setPhotosTakenDown(ctx, { kind: targetType === 'user' ? 'profile' : targetType, id: targetId }, isDecided);
+  if (hasAbility(targetType, 'photos')) await setPhotosTakenDown(ctx, { kind: targetType, id: targetId }, isDecided);
 }
 
-/** Makes the account follow the sanctions that stand against it. */
+/** Makes the account follow the sanctions that are in force against it. The caller holds `lockAccount`. */
 export async function enforceOnAccount(ctx: Context, userId: string): Promise<void> {
-  await lockOn(ctx, `account ${userId}`);
-  const standing = await ctx.db
+  const inForce = await ctx.db
     .select()
     .from(cases)
-    .where(and(eq(cases.authorId, userId), inArray(cases.state, STANDING)));
-  const until = new Date(Math.max(0, ...standing.map(({ suspendedUntil }) => suspendedUntil?.getTime() ?? 0)));
-  const accountState = standing.some(({ action }) => action === 'ban')
+    .where(and(eq(cases.authorId, userId), inArray(cases.state, IN_FORCE)));
+  const until = new Date(Math.max(0, ...inForce.map(({ suspendedUntil }) => suspendedUntil?.getTime() ?? 0)));
+  const accountState = inForce.some(({ action }) => action === 'ban')
     ? 'banned'
     : until > ctx.clock.now()
       ? 'suspended'
       : 'active';
 
-  // Meetups are locked before members everywhere, so the withdrawal comes before the update.
-  if (accountState === 'banned') for (const module of ctx.modules) await module.withdraw?.(ctx, userId);
-  if (accountState === 'suspended') for (const module of ctx.modules) await module.suspended?.(ctx, userId);
   await ctx.db
     .update(users)
     .set({ accountState, suspendedUntil: accountState === 'suspended' ? until : null })
     .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')));
+  if (accountState !== 'active') await scheduleCleanup(ctx, { userId, accountState });
   announceMemberChange(ctx, userId);
   ctx.live.refresh([userId], ['sanctions']);
   if (accountState === 'banned')

@@ -15,6 +15,7 @@ import { addStarterWords, addWord, checkPublicText, listWords, removeWord } from
 
 const userContent: ContentKind = {
   type: 'user',
+  moderation: {
   async snapshot(ctx, _reporter, id) {
     const [user] = await ctx.db
       .select()
@@ -31,7 +32,7 @@ const userContent: ContentKind = {
   async setHidden(ctx, id, hidden) {
     await ctx.db.update(users).set({ hidden }).where(eq(users.id, id));
     announceMemberChange(ctx, id);
-  },
+  },},
 };
 
 export const moderationModule: Module = {

@@ -3,14 +3,14 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, desc, eq, getTableColumns, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { only } from '../../platform/database/rows';
-import { isGiven, pagedList } from '../../platform/lists';
-import { mapPage } from '../../platform/paging';
-import { found } from '../../platform/refusal';
+import { singleRow } from '../../platform/database/rows';
+import { pagedList } from '../../platform/lists';
+import { ascending, descending, mapPage } from '../../platform/paging';
+import { orRefuse } from '../../platform/refusal';
 import { signPhotoUrl } from '../media/photos';
 import { blocks, users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
-import { STANDING } from './enforcement';
+import { IN_FORCE } from './enforcement';
 import { cases, moderationLog, reports, waits } from './tables';
 
 type Queue = (typeof QUEUES)[number];
@@ -41,13 +41,13 @@ const {
 
 const queueList = pagedList((db, filters: { queue: Queue; reason: boolean; targetType: boolean }) => ({
   select: db.select({ ...caseColumns, filed: filedReports }).from(cases),
-  within: [
+  scope: [
     IN_QUEUE[filters.queue],
-    filters.reason && isGiven(cases.reason, 'reason'),
-    filters.targetType && isGiven(cases.targetType, 'targetType'),
+    filters.reason && eq(cases.reason, sql.placeholder('reason')),
+    filters.targetType && eq(cases.targetType, sql.placeholder('targetType')),
   ],
-  where: [notAboutViewer],
-  order: filters.queue === 'closed' ? ['desc', 'queuedAt'] : ['asc', 'rank'],
+  filters: [notAboutViewer],
+  order: filters.queue === 'closed' ? descending(cases, 'queuedAt') : ascending(cases, 'rank'),
 }));
 
 function toEvidence(ctx: Context, { id, reason, detail, snapshot, createdAt }: Filed): z.input<typeof CaseReport> {
@@ -86,7 +86,7 @@ function recordOf(states: readonly string[]): SQL<number> {
 }
 
 export async function readCase(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof CaseFile>> {
-  const item = found(
+  const item = orRefuse(
     (
       await ctx.db
         .select()
@@ -112,7 +112,7 @@ export async function readCase(ctx: Context, viewerId: string, id: string): Prom
         report: reports,
         reporter: {
           nickname: users.nickname,
-          upheld: recordOf(STANDING),
+          upheld: recordOf(IN_FORCE),
           dismissed: recordOf(['dismissed', 'reversed']),
         },
       })
@@ -129,7 +129,7 @@ export async function readCase(ctx: Context, viewerId: string, id: string): Prom
   ]);
   return {
     ...item,
-    author: { ...only(author), blockedBy },
+    author: { ...singleRow(author), blockedBy },
     pastCases,
     reports: filed.map(({ report, reporter }) => ({ ...toEvidence(ctx, report), reporter })),
     log,

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
+import type { Snapshot } from '@hanin/contract/content';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Page } from '@hanin/contract/route';
 import { SAFETY_LIMITS, safetyErrors, type NewReport, type Report, type ReportReason } from '@hanin/contract/safety';
-import type { Snapshot } from '@hanin/contract/targets';
 import { excerpt } from '@hanin/contract/text';
 import { DAY } from '@hanin/contract/time';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
@@ -13,17 +13,16 @@ import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { violates } from '../../platform/database/failures';
 import { lockOn } from '../../platform/database/locks';
-import { type Reading } from '../../platform/database/reading';
-import { only } from '../../platform/database/rows';
+import { singleRow } from '../../platform/database/rows';
 import { pagedList } from '../../platform/lists';
-import { type Paging } from '../../platform/paging';
-import { found, Refusal } from '../../platform/refusal';
+import { descending, type Paging } from '../../platform/paging';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { recentConversation } from '../chat/evidence';
 import { holdPhotos } from '../media/photos';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { enforceOnItem, isHidden, ofTarget, type Target } from './enforcement';
-import { refreshQueue, tellAuthor } from './notices';
+import { refreshQueue, tellAuthor } from './notifications';
 import { cases, reports, type CaseRow } from './tables';
 
 type ReportRow = z.input<typeof Report>;
@@ -59,16 +58,16 @@ async function takeSnapshot(
   viewer: Viewer,
   target: Target,
 ): Promise<Snapshot & { nickname: string | null; isVisible: boolean }> {
-  const snapshot = found(await kindOf(ctx, target.targetType).snapshot(ctx, viewer, target.targetId));
+  const snapshot = orRefuse(await kindOf(ctx, target.targetType).moderation.snapshot(ctx, viewer, target.targetId));
   if (snapshot.authorId === viewer.id) throw new Refusal(safetyErrors.own_content);
   const author = await ctx.db
     .select({
       nickname: users.nickname,
-      isVisible: sql<boolean>`${visibleTo(viewer.id)} and ${users.accountState} <> 'deleted'`,
+      isVisible: visibleTo(viewer.id, users.id),
     })
     .from(users)
     .where(eq(users.id, snapshot.authorId));
-  return { ...snapshot, ...only(author) };
+  return { ...snapshot, ...singleRow(author) };
 }
 
 /** The right to report outlasts a block or a hiding, but the right to read does not. */
@@ -89,7 +88,7 @@ async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport
     .where(and(ofTarget({ targetType, targetId }), eq(cases.authorId, authorId), eq(cases.state, 'open')));
   if (open && TIERS[open.reason] <= TIERS[reason]) return open;
   if (open)
-    return only(
+    return singleRow(
       await ctx.db
         .update(cases)
         .set({ reason, rank: rankOf(reason, open.queuedAt) })
@@ -97,7 +96,7 @@ async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport
         .returning(),
     );
   const queuedAt = ctx.clock.now();
-  return only(
+  return singleRow(
     await ctx.db
       .insert(cases)
       .values({ targetType, targetId, authorId, reason, queuedAt, rank: rankOf(reason, queuedAt) })
@@ -161,7 +160,7 @@ export function fileReport(ctx: Context, viewer: Viewer, report: NewReport): Pro
         counts,
         createdAt,
       };
-      const { id } = only(await ctx.db.insert(reports).values(values).returning({ id: reports.id }));
+      const { id } = singleRow(await ctx.db.insert(reports).values(values).returning({ id: reports.id }));
       await holdPhotos(ctx, { kind: 'evidence', id: item.id }, [
         ...snapshot.photoUrls,
         ...(snapshot.conversation ?? []).flatMap((line) => line.photoUrl ?? []),
@@ -177,10 +176,10 @@ export function fileReport(ctx: Context, viewer: Viewer, report: NewReport): Pro
 
 const myReports = pagedList((db) => ({
   select: db.select(reportColumns).from(reports).innerJoin(cases, eq(cases.id, reports.caseId)),
-  within: [eq(reports.reporterId, VIEWER)],
-  order: ['desc', 'createdAt'],
+  scope: [eq(reports.reporterId, VIEWER)],
+  order: descending(reports, 'createdAt'),
 }));
 
-export function listMyReports(ctx: Context, viewerId: string, paging: Paging): Reading<Page<ReportRow>> {
+export function listMyReports(ctx: Context, viewerId: string, paging: Paging): Promise<Page<ReportRow>> {
   return myReports(ctx, paging, { viewerId });
 }

@@ -5,11 +5,11 @@ import { and, count, eq, inArray, isNull, lt, not, or } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { deleteInBatches } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
-import { type Reading } from '../../platform/database/reading';
-import { only } from '../../platform/database/rows';
-import { isGiven, pagedList } from '../../platform/lists';
-import { mapPage, type Paging } from '../../platform/paging';
+import { singleRow } from '../../platform/database/rows';
+import { pagedList } from '../../platform/lists';
+import { descending, mapPage, type Paging } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { notifications } from './tables';
@@ -17,8 +17,8 @@ import { worded } from './wording';
 
 const byActor = eq(users.id, notifications.actorId);
 /** A later block or ban also takes back what was already delivered. */
-const shown = or(isNull(notifications.actorId), visibleTo(VIEWER));
-const isOwn = isGiven(notifications.userId, 'viewerId');
+const shown = or(isNull(notifications.actorId), visibleTo(VIEWER, notifications.actorId, { afterDeletion: 'anonymous' }));
+const isOwn = eq(notifications.userId, VIEWER);
 
 const inbox = pagedList((db) => ({
   select: db
@@ -33,20 +33,19 @@ const inbox = pagedList((db) => ({
     })
     .from(notifications)
     .leftJoin(users, byActor),
-  within: [isOwn],
-  where: [shown],
-  order: ['desc', 'createdAt'],
+  scope: [isOwn],
+  filters: [shown],
+  order: descending(notifications, 'createdAt'),
 }));
 
-export function listInbox(
+export async function listInbox(
   ctx: Context,
   viewerId: string,
   language: Language,
   paging: Paging,
-): Reading<Page<z.input<typeof InboxItem>>> {
-  return inbox(ctx, paging, { viewerId }).map((page) =>
-    mapPage(page, (row) => Object.assign(row, { text: worded(row.wording, row.actorName)[language] })),
-  );
+): Promise<Page<z.input<typeof InboxItem>>> {
+  const page = await inbox(ctx, paging, { viewerId });
+  return mapPage(page, (row) => Object.assign(row, { text: worded(row.wording, row.actorName)[language] }));
 }
 
 const unreadQuery = prepared((db) =>
@@ -62,7 +61,7 @@ const unreadQuery = prepared((db) =>
 );
 
 export async function countUnread(ctx: Context, viewerId: string): Promise<{ count: number }> {
-  return only(await unreadQuery(ctx).execute({ viewerId }));
+  return singleRow(await unreadQuery(ctx).execute({ viewerId }));
 }
 
 export async function markRead(ctx: Context, viewerId: string, ids: string[] | undefined): Promise<void> {
@@ -73,8 +72,7 @@ export async function markRead(ctx: Context, viewerId: string, ids: string[] | u
   ctx.live.refresh([viewerId], ['notifications']);
 }
 
-export async function dropOldNotifications(ctx: Context): Promise<void> {
-  await ctx.db
-    .delete(notifications)
-    .where(lt(notifications.createdAt, later(ctx.clock.now(), -NOTIFICATION_LIMITS.keptFor)));
+export function dropOldNotifications(ctx: Context): Promise<void> {
+  const isOld = lt(notifications.createdAt, later(ctx.clock.now(), -NOTIFICATION_LIMITS.keptFor));
+  return deleteInBatches(ctx, notifications, isOld);
 }

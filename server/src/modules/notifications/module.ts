@@ -1,9 +1,11 @@
 import { notificationRoutes } from '@hanin/contract/notifications';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
+import { deleteInBatches } from '../../platform/database/batches';
 import { handle, type Module } from '../../platform/module';
 import { deliverBatches } from './fan-out';
 import { countUnread, dropOldNotifications, listInbox, markRead } from './inbox';
+import { retractNotificationsAbout } from './notify';
 import { changeSettings, readSettings } from './settings';
 import { mutedKinds, notifications } from './tables';
 
@@ -26,8 +28,9 @@ export const notificationsModule: Module = {
     }),
   ],
   sweeps: [deliverBatches, dropOldNotifications],
+  itemsRemoved: retractNotificationsAbout,
   async erase(ctx, userId) {
-    await ctx.db.delete(notifications).where(eq(notifications.userId, userId));
+    await deleteInBatches(ctx, notifications, eq(notifications.userId, userId));
     await ctx.db.delete(mutedKinds).where(eq(mutedKinds.userId, userId));
   },
   async exportData(ctx, userId) {

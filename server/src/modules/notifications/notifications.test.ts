@@ -8,8 +8,8 @@ import { inboxOf } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 import type { TestMember } from '../../testing/test-server';
 import { blocks, users } from '../members/tables';
-import { notify, notifyRegion, retractNotifications, type Notice } from './notify';
-import { notifications, regionNotices } from './tables';
+import { notify, notifyRegion, retractNotifications, type NewNotification } from './notify';
+import { notifications, regionNotifications } from './tables';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -19,7 +19,7 @@ const usual = {
   text: { ko: '{name} 님이 신청했어요', en: '{name} asked to join' },
   link: '/meetups',
 } as const;
-const send = async (to: TestMember[] | { regionId: string }, fields: Partial<Notice> = {}) =>
+const send = async (to: TestMember[] | { regionId: string }, fields: Partial<NewNotification> = {}) =>
   Array.isArray(to)
     ? notify(ctx, { to: to.map((member) => member.id), ...usual, ...fields })
     : notifyRegion(ctx, to.regionId, { ...usual, ...fields });
@@ -126,7 +126,7 @@ test('a large region is served after the commit, each member once', async () => 
   await server.advance(0);
   expect(await stored('post:big')).toBe(1201);
   expect(await socket.received(notificationEvent)).toHaveLength(1);
-  expect(await ctx.db.select().from(regionNotices)).toEqual([]);
+  expect(await ctx.db.select().from(regionNotifications)).toEqual([]);
   socket.raw.close();
 });
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import type { ContentType } from '@hanin/contract/content';
 import type { Localized, Slots } from '@hanin/contract/language';
 import type { NotificationKind } from '@hanin/contract/notifications';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import type { Reading } from '../../platform/database/reading';
 import { deliver } from './delivery';
 import { deliverToRegion } from './fan-out';
-import { notifications, regionNotices, type StoredNotice } from './tables';
+import { notifications, regionNotifications, type StoredNotification } from './tables';
 
-export interface Notice {
+export interface NewNotification {
   to: readonly string[];
   kind: NotificationKind;
   /** `{name}` is the actor's nickname at the time of reading. Never put a nickname or a place in it. */
@@ -19,34 +19,41 @@ export interface Notice {
   link: string;
   /** Who caused it. The actor and anyone in a block with them get nothing, and nobody does if they are banned. */
   actorId?: string;
-  /** A member gets at most one notice with this key. */
+  /** A member gets at most one notification with this key. */
   once?: string;
-  /** The key under which `retractNotifications` finds it. */
+  /** The key under which `retractNotifications` finds it. For an item of content, use `aboutItem`. */
   about?: string;
 }
 
-function toStored(ctx: Context, notice: Omit<Notice, 'to'>): StoredNotice {
-  const { kind, text, slots, link, actorId = null, once = null, about = null } = notice;
+function toStored(ctx: Context, notification: Omit<NewNotification, 'to'>): StoredNotification {
+  const { kind, text, slots, link, actorId = null, once = null, about = null } = notification;
   return { id: randomUUID(), kind, wording: { text, slots }, link, actorId, once, about, createdAt: ctx.clock.now() };
 }
 
 /** Joins the caller's transaction: nothing is stored or sent unless that commits. */
-export function notify(ctx: Context, notice: Notice): Reading<unknown> {
-  return deliver(ctx, toStored(ctx, notice), notice.to);
+export function notify(ctx: Context, notification: NewNotification): Promise<void> {
+  return deliver(ctx, toStored(ctx, notification), notification.to);
 }
 
 /** As `notify`, to everyone whose current region this is. */
-export function notifyRegion(ctx: Context, regionId: string, notice: Omit<Notice, 'to'>): Promise<void> {
-  return deliverToRegion(ctx, toStored(ctx, notice), regionId);
+export function notifyRegion(ctx: Context, regionId: string, notification: Omit<NewNotification, 'to'>): Promise<void> {
+  return deliverToRegion(ctx, toStored(ctx, notification), regionId);
 }
 
-/** Removes every notice about an item that was hidden or deleted, delivered or not. */
-export async function retractNotifications(ctx: Context, about: string): Promise<void> {
+/** Removes every notification whose `about` is one of these keys, delivered or not. */
+export async function retractNotifications(ctx: Context, ...keys: string[]): Promise<void> {
   // This waits for a batch that is being delivered, whose rows the next statement then sees.
-  await ctx.db.delete(regionNotices).where(eq(regionNotices.about, about));
+  await ctx.db.delete(regionNotifications).where(inArray(regionNotifications.about, keys));
   const removed = await ctx.db
     .delete(notifications)
-    .where(eq(notifications.about, about))
+    .where(inArray(notifications.about, keys))
     .returning({ userId: notifications.userId });
   ctx.live.refresh([...new Set(removed.map(({ userId }) => userId))], ['notifications']);
+}
+
+export const aboutItem = (type: ContentType, id: string): string => `${type}:${id}`;
+
+/** For items that were hidden or deleted. */
+export function retractNotificationsAbout(ctx: Context, type: ContentType, ids: string[]): Promise<void> {
+  return retractNotifications(ctx, ...ids.map((id) => aboutItem(type, id)));
 }

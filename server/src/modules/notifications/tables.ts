@@ -10,8 +10,8 @@ export interface Wording {
   slots?: Slots;
 }
 
-const noticeColumns = {
-  /** Shared by all who got the same notice, so that one live event serves them all. */
+const notificationColumns = {
+  /** Shared by all who got the same notification, so that one live event serves them all. */
   id: uuid().notNull(),
   kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
   wording: jsonb().$type<Wording>().notNull(),
@@ -28,7 +28,7 @@ export const notifications = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    ...noticeColumns,
+    ...notificationColumns,
     read: boolean().notNull().default(false),
   },
   (table) => [
@@ -46,12 +46,12 @@ export const notifications = pgTable(
     check('notifications_kind', oneOf(table.kind, NOTIFICATION_KINDS)),
   ],
 );
-export type StoredNotice = Omit<typeof notifications.$inferSelect, 'userId' | 'read'>;
+export type StoredNotification = Omit<typeof notifications.$inferSelect, 'userId' | 'read'>;
 
-/** A notice on its way to a region's members, a batch at a time in the order of their ids. */
-export const regionNotices = pgTable(
-  'region_notices',
-  { ...noticeColumns, regionId: text().notNull(), deliveredThrough: uuid().notNull() },
+/** A notification on its way to a region's members, a batch at a time in the order of their ids. */
+export const regionNotifications = pgTable(
+  'region_notifications',
+  { ...notificationColumns, regionId: text().notNull(), deliveredThrough: uuid().notNull() },
   (table) => [primaryKey({ columns: [table.id] })],
 );
 

@@ -16,7 +16,7 @@ export const passwordsModule: Module = {
     handle(passwordRoutes.change, async ({ ctx, viewer, body }) => {
       await requirePassword(ctx, viewer.id, body.password);
       return changePassword(ctx, viewer, body.newPassword);
-    }),
+    }, { opensOwnTransaction: true }),
     handle(
       passwordRoutes.forgot,
       async ({ ctx, body, language }) => {
@@ -30,5 +30,5 @@ export const passwordsModule: Module = {
     }),
   ],
   sweeps: [dropExpiredResets],
-  erase: forgetResets,
+  closing: forgetResets,
 };

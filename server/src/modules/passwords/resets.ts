@@ -5,7 +5,7 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { forgetCode } from '../auth/email-codes';
 import { digestOf, newCode } from '../auth/one-time-codes';
 import { hashPassword } from '../auth/passwords';
@@ -37,7 +37,7 @@ function replaceHash(ctx: Context, userId: string, passwordHash: string): Promis
       .set({ passwordHash })
       .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')))
       .returning({ id: users.id });
-    await forgetResets(ctx, found(user).id);
+    await forgetResets(ctx, orRefuse(user).id);
     await forgetCode(ctx, userId);
     await endAllSignIns(ctx, userId);
     return startSignIn(ctx, userId);

@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 import * as z from 'zod';
 import { languageOf } from '../../platform/http/language';
 import type { Module } from '../../platform/module';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 import { readEnvironment } from '../../platform/settings';
 import { POLICIES, type Policy } from './texts';
 
@@ -37,7 +37,7 @@ export const policiesModule: Module = {
         const language = LANGUAGES.find((each) => each === query.lang) ?? languageOf(headers['accept-language']);
         return reply
           .type('text/html; charset=utf-8')
-          .send(render(params.name, found(POLICIES.get(params.name)), language, SUPPORT_CONTACT));
+          .send(render(params.name, orRefuse(POLICIES.get(params.name)), language, SUPPORT_CONTACT));
       },
     );
   },

@@ -5,9 +5,9 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { type Reading } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
-import { found } from '../../platform/refusal';
+import { pagedList } from '../../platform/lists';
+import { descending } from '../../platform/paging';
+import { orRefuse } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -21,14 +21,17 @@ const { authorId: _authorId, ...ownColumns } = getTableColumns(quickPosts);
 const columns = { ...ownColumns, author: memberCard(quickPosts.regionId) };
 const isLive = gt(quickPosts.expiresAt, placeholder('now'));
 
+const isVisible = visibleTo(VIEWER, quickPosts.authorId, { hidden: quickPosts.hidden });
+export const isListed = and(isLive, isVisible);
+
 const feed = pagedList((db, filters: { region: boolean; author: boolean }) => ({
   select: db.select(columns).from(quickPosts).innerJoin(users, eq(users.id, quickPosts.authorId)),
-  within: [
-    filters.region && isGiven(quickPosts.regionId, 'regionId'),
-    filters.author && isGiven(quickPosts.authorId, 'authorId'),
+  scope: [
+    filters.region && eq(quickPosts.regionId, placeholder('regionId')),
+    filters.author && eq(quickPosts.authorId, placeholder('authorId')),
   ],
-  where: [isLive, visibleTo(VIEWER, quickPosts.hidden)],
-  order: ['desc', 'rankAt'],
+  filters: [isListed],
+  order: descending(quickPosts, 'rankAt'),
 }));
 
 /** With neither a region nor an author, it is the viewer's current region. */
@@ -36,7 +39,7 @@ export function listQuickPosts(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof postRoutes.list>['query'],
-): Reading<Page<Post>> {
+): Promise<Page<Post>> {
   const { authorId, regionId = authorId ? undefined : viewer.currentRegionId } = query;
   const values = { viewerId: viewer.id, regionId: regionId && regionOf(regionId).id, authorId, now: ctx.clock.now() };
   return feed(ctx, query, values, { region: !!regionId, author: !!authorId });
@@ -51,12 +54,12 @@ const postQuery = prepared((db) =>
       and(
         eq(quickPosts.id, placeholder('id')),
         isLive,
-        or(eq(quickPosts.authorId, VIEWER), visibleTo(VIEWER, quickPosts.hidden)),
+        or(eq(quickPosts.authorId, VIEWER), isVisible),
       ),
     ),
 );
 
 export async function readQuickPost(ctx: Context, viewerId: string, id: string): Promise<Post> {
   const [post] = await postQuery(ctx).execute({ viewerId, id, now: ctx.clock.now() });
-  return found(post);
+  return orRefuse(post);
 }

@@ -1,15 +1,23 @@
 import { postRoutes } from '@hanin/contract/posts';
 import { DONE } from '@hanin/contract/route';
 import { and, eq, gt } from 'drizzle-orm';
-import type { ContentKind } from '../../platform/content';
+import { removeItemsInBatches, type ContentKind } from '../../platform/content';
+import { byAuthorIn, cardsFrom, type ContentSource } from '../../platform/content-lists';
 import { handle, type Module } from '../../platform/module';
-import { listQuickPosts, readQuickPost } from './lists';
-import { announcePostChange, createQuickPost, deleteQuickPost, removeExpiredPosts, removePosts } from './posting';
+import { retractNotificationsAbout } from '../notifications/notify';
+import { isListed, listQuickPosts, readQuickPost } from './lists';
+import { announcePostChange, createQuickPost, deleteQuickPost, removeExpiredPosts } from './posting';
 import { quickPosts, urgentUses } from './tables';
-import { forgetOldUrgentUses, retractAlert } from './urgent';
+import { forgetOldUrgentUses } from './urgent';
+
+const source: ContentSource<typeof quickPosts> = { type: 'post', table: quickPosts, title: quickPosts.text, isVisible: isListed };
 
 const postContent: ContentKind = {
   type: 'post',
+  cards: cardsFrom(source),
+  byAuthor: byAuthorIn(source),
+  eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'post', quickPosts, eq(quickPosts.authorId, userId)),
+  moderation: {
   async snapshot(ctx, _reporter, id) {
     const [post] = await ctx.db
       .select()
@@ -20,9 +28,9 @@ const postContent: ContentKind = {
   async setHidden(ctx, id, hidden) {
     const [post] = await ctx.db.update(quickPosts).set({ hidden }).where(eq(quickPosts.id, id)).returning();
     if (!post) return;
-    if (hidden) await retractAlert(ctx, id);
+    if (hidden) await retractNotificationsAbout(ctx, 'post', [id]);
     announcePostChange(ctx, post.authorId);
-  },
+  },},
 };
 
 export const postsModule: Module = {
@@ -41,7 +49,6 @@ export const postsModule: Module = {
   sweeps: [removeExpiredPosts, forgetOldUrgentUses],
   content: [postContent],
   async erase(ctx, userId) {
-    await removePosts(ctx, eq(quickPosts.authorId, userId));
     await ctx.db.delete(urgentUses).where(eq(urgentUses.userId, userId));
   },
   async exportData(ctx, userId) {

@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
 import { POST_LIMITS, type NewQuickPost } from '@hanin/contract/posts';
-import { eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
+import { removeItems, removeItemsInBatches } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { Refusal } from '../../platform/refusal';
-import { attachPhotos, releasePhotos } from '../media/photos';
+import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { readQuickPost } from './lists';
 import { quickPosts } from './tables';
-import { alertRegion, retractAlert, spendUrgentUse } from './urgent';
-
-const SWEEP_BATCH = 200;
+import { alertRegion, spendUrgentUse } from './urgent';
 
 export function announcePostChange(ctx: Context, authorId: string): void {
   ctx.live.refresh([authorId], ['quick-posts', 'home']);
@@ -38,29 +37,13 @@ export function createQuickPost(ctx: Context, author: Viewer, input: NewQuickPos
   });
 }
 
-/** Deletes posts with their photos and alerts. */
-export function removePosts(ctx: Context, which: SQL): Promise<void> {
-  return ctx.transaction(async () => {
-    for (const { id, photoUrl, urgent } of await ctx.db.delete(quickPosts).where(which).returning()) {
-      if (photoUrl) await releasePhotos(ctx, { kind: 'post', id });
-      if (urgent) await retractAlert(ctx, id);
-    }
-  });
-}
-
 export async function deleteQuickPost(ctx: Context, viewerId: string, id: string): Promise<void> {
   const { author } = await readQuickPost(ctx, viewerId, id);
   if (author.id !== viewerId) throw new Refusal(commonErrors.forbidden);
-  await removePosts(ctx, eq(quickPosts.id, id));
+  await removeItems(ctx, 'post', quickPosts, [id]);
   announcePostChange(ctx, viewerId);
 }
 
 export function removeExpiredPosts(ctx: Context): Promise<void> {
-  const due = ctx.db
-    .select({ id: quickPosts.id })
-    .from(quickPosts)
-    .where(lte(quickPosts.expiresAt, ctx.clock.now()))
-    .limit(SWEEP_BATCH)
-    .for('update', { skipLocked: true });
-  return removePosts(ctx, inArray(quickPosts.id, due));
+  return removeItemsInBatches(ctx, 'post', quickPosts, lte(quickPosts.expiresAt, ctx.clock.now()));
 }

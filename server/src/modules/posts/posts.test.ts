@@ -5,6 +5,7 @@ import { postRoutes } from '@hanin/contract/posts';
 import { safetyRoutes } from '@hanin/contract/safety';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { beforeEach, expect, test } from 'vitest';
+import { deleteAccount } from '../../testing/accounts';
 import { quickPost } from '../../testing/community';
 import { inboxOf } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
@@ -112,12 +113,12 @@ test('an urgent post alerts those who are in the region now, and deleting it tak
 test('a hidden post leaves feeds and inboxes, and only its author can open it', async () => {
   const [author, reader] = [await server.member(), await server.member()];
   const post = await urgent(author);
-  expect(await content.snapshot(ctx, reader, post.id)).toEqual({ authorId: author.id, text: post.text, photoUrls: [] });
-  await ctx.transaction(() => content.setHidden(ctx, post.id, true));
+  expect(await content.moderation.snapshot(ctx, reader, post.id)).toEqual({ authorId: author.id, text: post.text, photoUrls: [] });
+  await ctx.transaction(() => content.moderation.setHidden(ctx, post.id, true));
   expect([await feedOf(reader), await inboxOf(reader)]).toEqual([[], []]);
   await expect(reader.call(postRoutes.detail, { params: post })).rejects.toMatchObject({ status: 404 });
   expect((await author.call(postRoutes.detail, { params: post })).hidden).toBe(true);
-  await ctx.transaction(() => content.setHidden(ctx, post.id, false));
+  await ctx.transaction(() => content.moderation.setHidden(ctx, post.id, false));
   expect(await feedOf(reader)).toEqual([post.id]);
 });
 
@@ -133,7 +134,7 @@ test("closing an account removes its posts and their words from others' inboxes"
   const [author, reader] = [await server.member(), await server.member()];
   const { id } = await urgent(author);
   expect(await postsModule.exportData(ctx, author.id)).toMatchObject({ quickPosts: [{ id }] });
-  await ctx.transaction(() => postsModule.erase(ctx, author.id, { eraseText: false }));
+  await deleteAccount(author);
   expect([await feedOf(reader), await inboxOf(reader)]).toEqual([[], []]);
 });
 

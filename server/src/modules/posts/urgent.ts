@@ -1,16 +1,17 @@
+import { linkTo } from '@hanin/contract/content';
 import type { Localized } from '@hanin/contract/language';
 import { POST_LIMITS, postErrors } from '@hanin/contract/posts';
 import { excerpt } from '@hanin/contract/text';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { deleteInBatches } from '../../platform/database/batches';
 import { Refusal } from '../../platform/refusal';
 import { lockMember } from '../members/whereabouts';
-import { notifyRegion, retractNotifications } from '../notifications/notify';
+import { aboutItem, notifyRegion } from '../notifications/notify';
 import { urgentUses, type quickPosts } from './tables';
 
 const ALERT: Localized = { ko: '긴급 소식: {text}', en: 'Urgent: {text}' };
-const aboutPost = (id: string): string => `post:${id}`;
 
 /** Call in the post's transaction. The lock on the member's row makes simultaneous posts count one another. */
 export async function spendUrgentUse(ctx: Context, userId: string): Promise<void> {
@@ -23,7 +24,7 @@ export async function spendUrgentUse(ctx: Context, userId: string): Promise<void
 }
 
 export async function forgetOldUrgentUses(ctx: Context): Promise<void> {
-  await ctx.db.delete(urgentUses).where(lte(urgentUses.countsUntil, ctx.clock.now()));
+  await deleteInBatches(ctx, urgentUses, lte(urgentUses.countsUntil, ctx.clock.now()));
 }
 
 export function alertRegion(
@@ -34,12 +35,8 @@ export function alertRegion(
     kind: 'urgent',
     text: ALERT,
     slots: { text: excerpt(post.text, 80) },
-    link: `/quick-posts/${post.id}`,
+    link: linkTo('post', post.id),
     actorId: post.authorId,
-    about: aboutPost(post.id),
+    about: aboutItem('post', post.id),
   });
-}
-
-export function retractAlert(ctx: Context, postId: string): Promise<void> {
-  return retractNotifications(ctx, aboutPost(postId));
 }

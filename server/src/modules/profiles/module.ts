@@ -1,5 +1,4 @@
 import { profileRoutes } from '@hanin/contract/profiles';
-import { together } from '../../platform/database/reading';
 import { handle, type Module } from '../../platform/module';
 import { requireProfile } from '../members/queries';
 import { writtenPosts } from './posts';
@@ -11,9 +10,8 @@ export const profilesModule: Module = {
   name: 'profiles',
   routes: [
     handle(profileRoutes.activity, async ({ ctx, viewer, params, query }) => {
-      const profile = requireProfile(ctx, viewer.id, params.id);
-      const page = SOURCES[query.kind](ctx, query, { viewerId: viewer.id, memberId: params.id });
-      return (await together(ctx, { profile, page })).page;
+      const [, page] = await Promise.all([requireProfile(ctx, viewer.id, params.id), SOURCES[query.kind](ctx, query, { viewerId: viewer.id, memberId: params.id })]);
+      return page;
     }),
   ],
 };

@@ -1,13 +1,12 @@
+import { linkTo } from '@hanin/contract/content';
 import type { Activity } from '@hanin/contract/profiles';
 import type { Page } from '@hanin/contract/route';
 import { eq, not, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { type Reading } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
-import { type Paging } from '../../platform/paging';
+import { pagedList } from '../../platform/lists';
+import { descending, type Paging } from '../../platform/paging';
 import { meetups } from '../meetups/tables';
-import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { participations, pastSessions } from '../trust/tables';
 
@@ -17,9 +16,9 @@ export type ActivityList = (
   ctx: Context,
   paging: Paging,
   people: { viewerId: string; memberId: string },
-) => Reading<Page<ActivityRow>>;
+) => Promise<Page<ActivityRow>>;
 
-const meetupLink = sql<string>`'/meetups/' || ${meetups.id}`;
+const meetupLink = (id: string): string => linkTo('meetup', id);
 const columns = {
   id: pastSessions.id,
   type: sql<'meetup'>`'meetup'`,
@@ -28,15 +27,16 @@ const columns = {
   at: pastSessions.endedAt,
 };
 
+const isVisible = visibleTo(VIEWER, pastSessions.hostId, { hidden: meetups.hidden, afterDeletion: 'anonymous' });
+
 export const hostedSessions: ActivityList = pagedList((db) => ({
   select: db
-    .select({ ...columns, link: meetupLink })
+    .select({ ...columns, link: sql`${meetups.id}`.mapWith(meetupLink) })
     .from(pastSessions)
-    .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId))
-    .innerJoin(users, eq(users.id, pastSessions.hostId)),
-  within: [isGiven(pastSessions.hostId, 'memberId')],
-  where: [visibleTo(VIEWER, meetups.hidden)],
-  order: ['desc', 'at'],
+    .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId)),
+  scope: [eq(pastSessions.hostId, sql.placeholder('memberId'))],
+  filters: [isVisible],
+  order: descending(columns, 'at'),
 }));
 
 export const joinedSessions: ActivityList = pagedList((db) => ({
@@ -46,15 +46,12 @@ export const joinedSessions: ActivityList = pagedList((db) => ({
       id: participations.sessionId,
       at: participations.endedAt,
       // A group that still meets would tell where the member will be next.
-      link: sql<
-        string | null
-      >`case when ${meetups.phase} <> 'active' or ${participations.userId} = ${VIEWER} then ${meetupLink} end`,
+      link: sql`case when ${meetups.phase} <> 'active' or ${participations.userId} = ${VIEWER} then ${meetups.id} end`.mapWith(meetupLink),
     })
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
-    .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId))
-    .innerJoin(users, eq(users.id, pastSessions.hostId)),
-  within: [isGiven(participations.userId, 'memberId')],
-  where: [not(participations.noShow), visibleTo(VIEWER, meetups.hidden)],
-  order: ['desc', 'at'],
+    .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId)),
+  scope: [eq(participations.userId, sql.placeholder('memberId'))],
+  filters: [not(participations.noShow), isVisible],
+  order: descending({ id: participations.sessionId, at: participations.endedAt }, 'at'),
 }));

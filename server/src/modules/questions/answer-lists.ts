@@ -3,12 +3,13 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { reading, together } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
+import { prepared } from '../../platform/database/prepared';
+import { pagedList } from '../../platform/lists';
+import { ascending } from '../../platform/paging';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
-import { VIEWER, visibleTo } from '../members/visibility';
-import { requireQuestion } from './lists';
+import { VIEWER } from '../members/visibility';
+import { answerIsVisible, requireQuestion } from './lists';
 import { answers, questions } from './tables';
 
 type Shown = z.input<typeof Answer>;
@@ -32,17 +33,15 @@ const answerColumns = {
   sortAt,
 };
 
-const isShown = visibleTo(VIEWER, answers.hidden);
-
 const answerList = pagedList((db) => ({
   select: db
     .select(answerColumns)
     .from(answers)
     .innerJoin(questions, eq(questions.id, answers.questionId))
     .innerJoin(users, eq(users.id, answers.authorId)),
-  within: [isGiven(answers.questionId, 'questionId')],
-  where: [isShown],
-  order: ['asc', 'sortAt'],
+  scope: [eq(answers.questionId, placeholder('questionId'))],
+  filters: [answerIsVisible],
+  order: ascending(answerColumns, 'sortAt'),
 }));
 
 export async function listAnswers(
@@ -51,19 +50,24 @@ export async function listAnswers(
   query: ParsedInput<typeof answerRoutes.list>['query'],
 ): Promise<Page<Shown>> {
   const { questionId } = query;
-  const question = requireQuestion(ctx, viewerId, questionId);
-  return (await together(ctx, { question, page: answerList(ctx, query, { viewerId, questionId }) })).page;
+  const [, page] = await Promise.all([requireQuestion(ctx, viewerId, questionId), answerList(ctx, query, { viewerId, questionId })]);
+  return page;
 }
 
-const answerQuery = reading((db) =>
+const answerQuery = prepared((db) =>
   db
     .select(answerColumns)
     .from(answers)
     .innerJoin(questions, eq(questions.id, answers.questionId))
     .innerJoin(users, eq(users.id, answers.authorId))
-    .where(and(eq(answers.id, placeholder('id')), or(eq(answers.authorId, VIEWER), isShown))),
+    .where(and(eq(answers.id, placeholder('id')), or(eq(answers.authorId, VIEWER), answerIsVisible))),
 );
 
 export async function findAnswer(ctx: Context, viewerId: string, id: string): Promise<Shown | undefined> {
-  return (await answerQuery(ctx, { viewerId, id }))[0];
+  return (await answerQuery(ctx).execute({ viewerId, id }))[0];
+}
+
+export async function answerIdsOf(ctx: Context, questionId: string): Promise<string[]> {
+  const rows = await ctx.db.select({ id: answers.id }).from(answers).where(eq(answers.questionId, questionId));
+  return rows.map(({ id }) => id);
 }

@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
 import { questionErrors, type NewAnswer } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
+import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { standingOf } from '../members/cards';
-import { retractNotifications } from '../notifications/notify';
+import { aboutItem, retractNotificationsAbout } from '../notifications/notify';
 import { findAnswer } from './answer-lists';
 import { lockQuestion, ownedBy } from './authorship';
 import { creditHelpfulAnswer } from './guides';
 import { readQuestion } from './lists';
-import { announceQuestion, NEWS, tell } from './notices';
+import { announceQuestion, NEWS, tell } from './notifications';
 import { answers, questions, type Question } from './tables';
 
 /** Returns the answer's id. */
@@ -30,7 +31,7 @@ export function answer(
       to: [question.author.id],
       text: NEWS.answered,
       actorId: authorId,
-      about: `answer:${id}`,
+      about: aboutItem('answer', id),
     });
     announceQuestion(ctx, [authorId, question.author.id]);
     return id;
@@ -56,7 +57,7 @@ export function deleteAnswer(ctx: Context, userId: string, id: string): Promise<
     const { question } = ownedBy(userId, await lockAnswer(ctx, id));
     await ctx.db.delete(answers).where(eq(answers.id, id));
     if (question.helpfulAnswerId === id) await creditHelpfulAnswer(ctx, question.id, null);
-    await retractNotifications(ctx, `answer:${id}`);
+    await announceRemoval(ctx, 'answer', [id]);
     announceQuestion(ctx, [userId, question.authorId]);
   });
 }
@@ -68,25 +69,25 @@ export async function setAnswerHidden(ctx: Context, id: string, hidden: boolean)
   const { authorId, question } = locked;
   await ctx.db.update(answers).set({ hidden }).where(eq(answers.id, id));
   if (question.helpfulAnswerId === id) await creditHelpfulAnswer(ctx, question.id, hidden ? null : authorId);
-  if (hidden) await retractNotifications(ctx, `answer:${id}`);
+  if (hidden) await retractNotificationsAbout(ctx, 'answer', [id]);
   announceQuestion(ctx, [authorId, question.authorId]);
 }
 
 export function markHelpful(ctx: Context, userId: string, questionId: string, answerId: string | null): Promise<void> {
   return ctx.transaction(async () => {
     const question = ownedBy(userId, await lockQuestion(ctx, questionId));
-    const chosen = answerId ? found(await findAnswer(ctx, userId, answerId)) : null;
+    const chosen = answerId ? orRefuse(await findAnswer(ctx, userId, answerId)) : null;
     if (chosen && chosen.questionId !== questionId) throw new Refusal(commonErrors.not_found);
     if (chosen?.author.id === userId) throw new Refusal(questionErrors.own_answer);
     await ctx.db.update(questions).set({ helpfulAnswerId: answerId }).where(eq(questions.id, questionId));
     await creditHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
-    // The notice quotes the title.
+    // The notification quotes the title.
     if (chosen && !question.hidden) {
       await tell(ctx, question, {
         to: [chosen.author.id],
         text: NEWS.helpful,
         actorId: userId,
-        about: `answer:${chosen.id}`,
+        about: aboutItem('answer', chosen.id),
         once: `helpful:${questionId}`,
       });
     }

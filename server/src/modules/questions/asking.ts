@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { NewQuestion, QuestionChanges } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
+import {announceRemoval} from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';
-import { dropCards } from '../chat/retraction';
-import { attachPhotos, releasePhotos } from '../media/photos';
+import { attachPhotos } from '../media/photos';
 import { standingOf } from '../members/cards';
-import { retractNotifications } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
+import { answerIdsOf } from './answer-lists';
 import { lockQuestion, ownedBy } from './authorship';
 import { creditHelpfulAnswer, tellGuides } from './guides';
-import { announceQuestion, retractAnswerNotices } from './notices';
+import { announceQuestion } from './notifications';
 import { questions } from './tables';
 
 /** Returns the question's id. */
@@ -41,16 +41,19 @@ export function editQuestion(ctx: Context, userId: string, id: string, changes: 
   });
 }
 
+/** An answer's notifications and cards quote its question's title, so they go with the question. */
+export async function announceQuestionRemoval(ctx: Context, id: string): Promise<void> {
+  await announceRemoval(ctx, 'question', [id]);
+  await announceRemoval(ctx, 'answer', await answerIdsOf(ctx, id));
+}
+
 /** The helpful mark goes with it, so that no score rests on something that nobody can read. */
 export function deleteQuestion(ctx: Context, userId: string, id: string): Promise<void> {
   return ctx.transaction(async () => {
     const { helpfulAnswerId } = ownedBy(userId, await lockQuestion(ctx, id));
-    await retractNotifications(ctx, `question:${id}`);
-    await retractAnswerNotices(ctx, id);
-    await dropCards(ctx, [`/questions/${id}`]);
+    await announceQuestionRemoval(ctx, id);
     await ctx.db.delete(questions).where(eq(questions.id, id));
     if (helpfulAnswerId) await creditHelpfulAnswer(ctx, id, null);
-    await releasePhotos(ctx, { kind: 'question', id });
     announceQuestion(ctx, [userId]);
   });
 }

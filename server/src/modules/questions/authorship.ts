@@ -1,7 +1,7 @@
 import { commonErrors } from '@hanin/contract/errors';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { questions, type Question } from './tables';
 
 export async function lockQuestion(ctx: Context, id: string): Promise<Question | undefined> {
@@ -9,7 +9,7 @@ export async function lockQuestion(ctx: Context, id: string): Promise<Question |
 }
 
 export function ownedBy<Item extends { authorId: string }>(userId: string, item: Item | undefined): Item {
-  const present = found(item);
+  const present = orRefuse(item);
   if (present.authorId !== userId) throw new Refusal(commonErrors.forbidden);
   return present;
 }

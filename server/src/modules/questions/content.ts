@@ -1,15 +1,24 @@
-import { and, eq } from 'drizzle-orm';
+import { linkTo } from '@hanin/contract/content';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
-import { users } from '../members/tables';
-import { visibleTo } from '../members/visibility';
-import { retractNotifications } from '../notifications/notify';
-import { findAnswer } from './answer-lists';
+import { byAuthorIn, cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
+import { retractNotificationsAbout } from '../notifications/notify';
+import { answerIdsOf } from './answer-lists';
 import { setAnswerHidden } from './answering';
-import { announceQuestion, retractAnswerNotices } from './notices';
+import { answerIsVisible, isListed } from './lists';
+import { eraseAnswers, eraseQuestions } from './member-data';
+import { announceQuestion } from './notifications';
 import { answers, questions } from './tables';
+
+const source: ContentSource<typeof questions> = { type: 'question', table: questions, title: questions.title, isVisible: isListed };
 
 export const questionContent: ContentKind = {
   type: 'question',
+  cards: cardsFrom(source),
+  search: searchIn(source),
+  byAuthor: byAuthorIn(source),
+  eraseByAuthor: eraseQuestions,
+  moderation: {
   async snapshot(ctx, _reporter, id) {
     const [question] = await ctx.db.select().from(questions).where(eq(questions.id, id));
     if (!question) return null;
@@ -20,28 +29,30 @@ export const questionContent: ContentKind = {
     const [question] = await ctx.db.update(questions).set({ hidden }).where(eq(questions.id, id)).returning();
     if (!question) return;
     if (hidden) {
-      await retractNotifications(ctx, `question:${id}`);
-      await retractAnswerNotices(ctx, id);
+      await retractNotificationsAbout(ctx, 'question', [id]);
+      await retractNotificationsAbout(ctx, 'answer', await answerIdsOf(ctx, id));
     }
     announceQuestion(ctx, [question.authorId]);
-  },
+  },},
 };
 
 export const answerContent: ContentKind = {
   type: 'answer',
+  // An answer's card shows and opens its question.
+  async cards(ctx, viewerId, ids) {
+    const rows = await ctx.db
+      .select({ id: answers.id, title: questions.title, questionId: questions.id })
+      .from(answers)
+      .innerJoin(questions, eq(questions.id, answers.questionId))
+      .where(and(inArray(answers.id, ids), answerIsVisible, isListed))
+      .execute({ viewerId });
+    return rows.map(({ id, title, questionId }) => ({ type: 'answer', id, title, link: linkTo('question', questionId) }));
+  },
+  eraseByAuthor: eraseAnswers,
+  moderation: {
   async snapshot(ctx, _reporter, id) {
     const [answer] = await ctx.db.select().from(answers).where(eq(answers.id, id));
     return answer ? { authorId: answer.authorId, text: answer.body, photoUrls: [] } : null;
   },
-  async card(ctx, viewer, id) {
-    const answer = await findAnswer(ctx, viewer.id, id);
-    if (!answer) return null;
-    const [question] = await ctx.db
-      .select({ title: questions.title })
-      .from(questions)
-      .innerJoin(users, eq(users.id, questions.authorId))
-      .where(and(eq(questions.id, answer.questionId), visibleTo(viewer.id, questions.hidden)));
-    return question ? { title: question.title, link: `/questions/${answer.questionId}` } : null;
-  },
-  setHidden: setAnswerHidden,
+  setHidden: setAnswerHidden,},
 };

@@ -4,8 +4,8 @@ import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { type Reading } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
+import { pagedList } from '../../platform/lists';
+import { descending } from '../../platform/paging';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -14,7 +14,7 @@ import { regionOf } from '../regions/catalogue';
 import { setHelpfulAnswer } from '../trust/records';
 import { tally } from '../trust/scores';
 import { helpfulAnswers } from '../trust/tables';
-import { NEWS, tell } from './notices';
+import { NEWS, tell } from './notifications';
 import { guides, type Question } from './tables';
 
 const { placeholder } = sql;
@@ -31,19 +31,19 @@ const guideList = pagedList((db, byTopic: boolean) => ({
     })
     .from(guides)
     .innerJoin(users, eq(users.id, guides.userId)),
-  within: [isGiven(guides.regionId, 'regionId')],
-  where: [
+  scope: [eq(guides.regionId, placeholder('regionId'))],
+  filters: [
     byTopic ? coversTopic(placeholder('topic')) : sql`cardinality(${guides.topics}) > 0`,
-    visibleTo(VIEWER, users.hidden),
+    visibleTo(VIEWER, guides.userId, { hidden: users.hidden }),
   ],
-  order: ['desc', 'helpfulCount'],
+  order: descending({ id: guides.userId, helpfulCount: guides.helpfulCount }, 'helpfulCount'),
 }));
 
 export function listGuides(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof guideRoutes.list>['query'],
-): Reading<Page<Guide>> {
+): Promise<Page<Guide>> {
   const { regionId = viewer.currentRegionId, topic } = query;
   return guideList(ctx, query, { viewerId: viewer.id, regionId: regionOf(regionId).id, topic }, !!topic);
 }
@@ -76,8 +76,8 @@ export function saveGuideTopics(ctx: Context, userId: string, chosen: Topic[]): 
   });
 }
 
-/** The offer was about the old home, so a move ends it. */
-export async function endOfferElsewhere(ctx: Context, userId: string, homeRegionId: string): Promise<void> {
+/** A guide offered to answer questions about their old home, so a move ends that offer. */
+export async function stopGuidingOldHome(ctx: Context, userId: string, homeRegionId: string): Promise<void> {
   await ctx.db
     .update(guides)
     .set({ topics: [] })
@@ -94,13 +94,12 @@ export async function tellGuides(
   const longestUnasked = ctx.db
     .select({ id: guides.userId })
     .from(guides)
-    .innerJoin(users, eq(users.id, guides.userId))
     .where(
       and(
         eq(guides.regionId, question.regionId),
         coversTopic(question.topic),
         ne(guides.userId, question.authorId),
-        visibleTo(question.authorId),
+        visibleTo(question.authorId, guides.userId),
         hasAllowance,
       ),
     )

@@ -1,14 +1,15 @@
 import type { QuestionCard, questionRoutes } from '@hanin/contract/questions';
 import type { Page, ParsedInput } from '@hanin/contract/route';
 import { excerpt } from '@hanin/contract/text';
-import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { reading, type Reading } from '../../platform/database/reading';
+import {prepared} from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
-import { isGiven, pagedList, type SearchPass } from '../../platform/lists';
-import { found } from '../../platform/refusal';
+import { pagedList, type SearchPass } from '../../platform/lists';
+import { descending } from '../../platform/paging';
+import { orRefuse } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -21,10 +22,11 @@ const { placeholder } = sql;
 
 const EXCERPT_LENGTH = 80;
 
-/** Inside this subquery, `users` is the answer's author. */
+const questionIsVisible = visibleTo(VIEWER, questions.authorId, { hidden: questions.hidden, afterDeletion: 'anonymous' });
+export const answerIsVisible = visibleTo(VIEWER, answers.authorId, { hidden: answers.hidden, afterDeletion: 'anonymous' });
+
 function fromShownAnswers(condition?: SQL): SQL {
-  return sql`from ${answers} join ${users} on ${users.id} = ${answers.authorId}
-    where ${and(eq(answers.questionId, questions.id), condition, visibleTo(VIEWER, answers.hidden))}`;
+  return sql`from ${answers} where ${and(eq(answers.questionId, questions.id), condition, answerIsVisible)}`;
 }
 
 const fromHelpfulAnswer = fromShownAnswers(and(eq(answers.id, questions.helpfulAnswerId), sql`${answers.body} <> ''`));
@@ -52,8 +54,8 @@ export const cardColumns = {
   editedAt: questions.editedAt,
 };
 
-export const inRegion = isGiven(questions.regionId, 'regionId');
-export const isListed = and(sql`${questions.title} <> ''`, visibleTo(VIEWER, questions.hidden));
+export const inRegion = eq(questions.regionId, placeholder('regionId'));
+export const isListed = and(sql`${questions.title} <> ''`, questionIsVisible);
 
 const FILTERS = {
   audience: eq(questions.audience, placeholder('audience')),
@@ -64,16 +66,16 @@ const FILTERS = {
   helpful: sql`${questions.helpfulAnswerId} is not null and exists (select ${fromHelpfulAnswer} offset 0)`,
 
   byOthers: ne(questions.authorId, VIEWER),
-  since: sql`${questions.createdAt} > (select ${placeholder('since')}::timestamptz)`,
+  since: gt(questions.createdAt, placeholder('since')),
 } satisfies Record<string, SQL>;
 
 type Filter = keyof typeof FILTERS;
 
 const questionList = pagedList((db, { filters, pass }: { filters: Filter[]; pass?: SearchPass }) => ({
   select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
-  within: [inRegion, filters.includes('since') && FILTERS.since],
-  where: [...filters.map((name) => FILTERS[name]), isListed],
-  order: ['desc', 'createdAt'],
+  scope: [inRegion],
+  filters: [...filters.map((name) => FILTERS[name]), isListed],
+  order: descending(questions, 'createdAt'),
   search: { table: questions, pass },
 }));
 
@@ -85,7 +87,7 @@ export function listQuestions(
   viewer: Viewer,
   query: QuestionQuery,
   pass?: SearchPass,
-): Reading<Page<Card>> {
+): Promise<Page<Card>> {
   const regionId = regionOf(query.regionId ?? viewer.currentRegionId).id;
   const filters = (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]);
   const values = Object.assign({}, query, { viewerId: viewer.id, regionId }, pass && searchValues(query.q, regionId));
@@ -94,22 +96,24 @@ export function listQuestions(
 
 const isReadable = and(
   eq(questions.id, placeholder('id')),
-  or(eq(questions.authorId, VIEWER), visibleTo(VIEWER, questions.hidden)),
+  or(eq(questions.authorId, VIEWER), questionIsVisible),
 );
 
-const questionQuery = reading((db) =>
+const questionQuery = prepared((db) =>
   db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
 );
 
-export function readQuestion(ctx: Context, viewerId: string, id: string): Reading<Card> {
-  return questionQuery(ctx, { viewerId, id }).map(([question]) => found(question));
+export async function readQuestion(ctx: Context, viewerId: string, id: string): Promise<Card> {
+  const [question] = await questionQuery(ctx).execute({ viewerId, id });
+  return orRefuse(question);
 }
 
-const readableQuery = reading((db) =>
-  db.select({ id: questions.id }).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
+const readableQuery = prepared((db) =>
+  db.select({ id: questions.id }).from(questions).where(isReadable),
 );
 
 /** Refuses as `readQuestion` does. */
-export function requireQuestion(ctx: Context, viewerId: string, id: string): Reading<unknown> {
-  return readableQuery(ctx, { viewerId, id }).map(([question]) => found(question));
+export async function requireQuestion(ctx: Context, viewerId: string, id: string): Promise<void> {
+  const [question] = await readableQuery(ctx).execute({ viewerId, id });
+  orRefuse(question);
 }

@@ -1,35 +1,27 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import type { ErasureChoices } from '../../platform/content';
 import type { Context } from '../../platform/context';
+import { forEachBatch, forEachRow } from '../../platform/database/batches';
 import { searchFields } from '../../platform/database/search';
-import { dropCards } from '../chat/retraction';
-import { retractNotifications } from '../notifications/notify';
+import { announceQuestionRemoval } from './asking';
 import { readGuideTopics } from './guides';
-import { retractAnswerNotices } from './notices';
-import { answers, guides, questions } from './tables';
+import { answers, questions } from './tables';
 
-/** Questions and answers stay, under no name, because others' answers and scores rest on them. */
-export async function eraseWritings(
-  ctx: Context,
-  userId: string,
-  { eraseText }: { eraseText: boolean },
-): Promise<void> {
-  await ctx.db.delete(guides).where(eq(guides.userId, userId));
-  const asked = await ctx.db
-    .update(questions)
-    .set({ photoUrl: null, ...(eraseText && { title: '', body: '', ...searchFields() }) })
-    .where(eq(questions.authorId, userId))
-    .returning({ id: questions.id });
+// Questions and answers stay, under no name, because others' answers and scores rest on them.
+
+export function eraseQuestions(ctx: Context, userId: string, { eraseText }: ErasureChoices): Promise<void> {
+  const blank = { photoUrl: null, ...(eraseText && { title: '', body: '', ...searchFields() }) };
+  return forEachRow(ctx, { key: questions.id, where: eq(questions.authorId, userId) }, async (id) => {
+    await ctx.db.update(questions).set(blank).where(eq(questions.id, id));
+    if (eraseText) await announceQuestionRemoval(ctx, id);
+  });
+}
+
+export async function eraseAnswers(ctx: Context, userId: string, { eraseText }: ErasureChoices): Promise<void> {
   if (!eraseText) return;
-  await ctx.db.update(answers).set({ body: '' }).where(eq(answers.authorId, userId));
-  // Notices and chat cards quote the title.
-  await dropCards(
-    ctx,
-    asked.map(({ id }) => `/questions/${id}`),
+  await forEachBatch(ctx, { key: answers.id, where: eq(answers.authorId, userId) }, (ids) =>
+    ctx.db.update(answers).set({ body: '' }).where(inArray(answers.id, ids)),
   );
-  for (const { id } of asked) {
-    await retractNotifications(ctx, `question:${id}`);
-    await retractAnswerNotices(ctx, id);
-  }
 }
 
 export async function exportWritings(ctx: Context, userId: string): Promise<Record<string, unknown>> {

@@ -1,15 +1,17 @@
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
+import { eq } from 'drizzle-orm';
 import { searchInPasses } from '../../platform/lists';
 import { done, handle, type Module } from '../../platform/module';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 import { findAnswer, listAnswers } from './answer-lists';
 import { answer, deleteAnswer, editAnswer, markHelpful } from './answering';
 import { ask, deleteQuestion, editQuestion } from './asking';
 import { answerContent, questionContent } from './content';
-import { endOfferElsewhere, listGuides, readGuideTopics, saveGuideTopics } from './guides';
+import { listGuides, readGuideTopics, saveGuideTopics, stopGuidingOldHome } from './guides';
 import { listQuestions, readQuestion } from './lists';
-import { eraseWritings, exportWritings } from './member-data';
+import { exportWritings } from './member-data';
 import { listSimilar } from './similar';
+import {guides} from './tables';
 
 export const questionsModule: Module = {
   name: 'questions',
@@ -36,11 +38,11 @@ export const questionsModule: Module = {
     }),
     handle(answerRoutes.list, ({ ctx, viewer, query }) => listAnswers(ctx, viewer.id, query)),
     handle(answerRoutes.create, async ({ ctx, viewer, body }) =>
-      found(await findAnswer(ctx, viewer.id, await answer(ctx, viewer.id, body))),
+      orRefuse(await findAnswer(ctx, viewer.id, await answer(ctx, viewer.id, body))),
     ),
     handle(answerRoutes.update, async ({ ctx, viewer, params, body }) => {
       await editAnswer(ctx, viewer.id, params.id, body.body);
-      return found(await findAnswer(ctx, viewer.id, params.id));
+      return orRefuse(await findAnswer(ctx, viewer.id, params.id));
     }),
     handle(answerRoutes.remove, ({ ctx, viewer, params }) => deleteAnswer(ctx, viewer.id, params.id).then(done)),
     handle(guideRoutes.list, ({ ctx, viewer, query }) => listGuides(ctx, viewer, query)),
@@ -51,8 +53,10 @@ export const questionsModule: Module = {
   ],
   content: [questionContent, answerContent],
   async profileChanged(ctx, userId, { homeRegionId }) {
-    if (homeRegionId) await endOfferElsewhere(ctx, userId, homeRegionId);
+    if (homeRegionId) await stopGuidingOldHome(ctx, userId, homeRegionId);
   },
-  erase: eraseWritings,
+  async erase(ctx, userId) {
+    await ctx.db.delete(guides).where(eq(guides.userId, userId));
+  },
   exportData: exportWritings,
 };

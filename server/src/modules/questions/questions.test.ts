@@ -4,12 +4,12 @@ import { memberRoutes } from '@hanin/contract/members';
 import { answerRoutes, GUIDE_NOTICES, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import { DAY } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
+import { deleteAccount } from '../../testing/accounts';
 import { inboxTexts } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
 import { answerContent, questionContent } from './content';
-import { eraseWritings } from './member-data';
 
 const server = await serverForFile();
 const planner = (currentRegionId = 'de-berlin') =>
@@ -81,9 +81,9 @@ test("the mark is the asker's to move, never to themselves, and scores follow it
   expect(await scores()).toEqual([2, 0]);
   await markHelpful(asker, second);
   expect(await scores()).toEqual([0, 2]);
-  await server.ctx.transaction(() => answerContent.setHidden(server.ctx, second.id, true));
+  await server.ctx.transaction(() => answerContent.moderation.setHidden(server.ctx, second.id, true));
   expect(await scores()).toEqual([0, 0]);
-  await server.ctx.transaction(() => answerContent.setHidden(server.ctx, second.id, false));
+  await server.ctx.transaction(() => answerContent.moderation.setHidden(server.ctx, second.id, false));
   expect(await scores()).toEqual([0, 2]);
   await other.call(answerRoutes.remove, { params: { id: second.id } });
   expect(await scores()).toEqual([0, 0]);
@@ -167,7 +167,7 @@ test('a block or a hidden item removes it from lists, counts and previews', asyn
   expect((await answersTo(question, reader)).items).toEqual([]);
   await refused(answerQuestion(reader, theirs), 'not_found');
 
-  await server.ctx.transaction(() => questionContent.setHidden(server.ctx, question.id, true));
+  await server.ctx.transaction(() => questionContent.moderation.setHidden(server.ctx, question.id, true));
   expect([await titles(reader), await inboxTexts(asker)]).toEqual([[], []]);
   await refused(answersTo(question, reader), 'not_found');
   expect((await asker.call(questionRoutes.detail, { params: { id: question.id } })).underReview).toBe(true);
@@ -232,7 +232,7 @@ test("erasing a member's words keeps others' answers and scores", async () => {
   const question = await askQuestion(leaver, { regionId });
   await markHelpful(leaver, await answerQuestion(local, question, '남는 답'));
   await answerQuestion(leaver, question, '지울 말');
-  await eraseWritings(server.ctx, leaver.id, { eraseText: true });
+  await deleteAccount(leaver, { eraseText: true });
   expect((await answersTo(question, local)).items.map(({ body }) => body)).toEqual(['남는 답', '']);
   expect([await titles(local), await inboxTexts(local), await scoreOf(local)]).toEqual([[], [], 2]);
 });

@@ -4,7 +4,7 @@ import { foldText } from '@hanin/contract/text';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { reading, type Reading } from '../../platform/database/reading';
+import { prepared } from '../../platform/database/prepared';
 import { pairsOf, searchKeys } from '../../platform/database/search';
 import { users } from '../members/tables';
 import { regionOf } from '../regions/catalogue';
@@ -19,14 +19,14 @@ const SIMILAR = { count: 3, share: 0.3 };
 const CANDIDATES = { newest: 200, perProbe: 40 };
 
 const { placeholder } = sql;
-const PAIRS = sql`(select ${placeholder('pairs')}::text[])::text[]`;
+const PAIRS = sql`${placeholder('pairs')}::text[]`;
 
 /**
  * A probe is one pair of the title, or two that follow each other. A rare one gives all its questions, however old.
  * `materialized` keeps the planner on the index, where the limit alone would tempt it to read the table.
  */
 const candidates = sql`array(
-  (select ${questions.id} from ${questions} where ${inRegion} order by ${questions.createdAt} desc limit (select ${CANDIDATES.newest}))
+  (select ${questions.id} from ${questions} where ${inRegion} order by ${questions.createdAt} desc limit ${CANDIDATES.newest})
   union all
   select probed.id from generate_series(1, cardinality(${PAIRS})) first, (values (0), (1)) more(count), lateral (
     with matching as materialized (select ${questions.id} from ${questions}
@@ -36,7 +36,7 @@ const candidates = sql`array(
 /** The first line of the search text is the title. */
 const sharedPairs = sql`(select count(*) from unnest(${PAIRS}) as pair where strpos(split_part(${questions.searchText}, chr(10), 1), pair) > 0)`;
 
-const similarQuery = reading((db) =>
+const similarQuery = prepared((db) =>
   db
     .select(cardColumns)
     .from(questions)
@@ -50,10 +50,10 @@ export function listSimilar(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof questionRoutes.similar>['query'],
-): Reading<Card[]> {
+): Promise<Card[]> {
   const words = query.title.replace(FILLER, ' ').split(' ');
   const pairs = [...new Set(words.flatMap((word) => pairsOf(foldText(word))))];
-  return similarQuery(ctx, {
+  return similarQuery(ctx).execute({
     viewerId: viewer.id,
     regionId: regionOf(query.regionId ?? viewer.currentRegionId).id,
     pairs,

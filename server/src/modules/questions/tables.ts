@@ -62,7 +62,7 @@ export const answers = pgTable(
   ],
 );
 
-/** Residents who are open to questions. Opting out empties `topics`, so the day's count of notices stays. */
+/** Residents who are open to questions. Opting out empties `topics`, so the day's count of notifications stays. */
 export const guides = pgTable(
   'guides',
   {
@@ -73,7 +73,7 @@ export const guides = pgTable(
     topics: text({ enum: TOPICS }).array().notNull(),
     /** A copy of the member's count of helpful answers, by which the list is ordered. */
     helpfulCount: integer().notNull().default(0),
-    /** When the latest few notices were sent, newest first. */
+    /** When the latest few notifications were sent, newest first. */
     notifiedAt: instant().array().notNull().default([]),
   },
   (table) => [

@@ -4,7 +4,7 @@ import { socialErrors, type SocialProof, type SocialSignUp } from '@hanin/contra
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { barIfBanned, isBarred } from '../auth/barring';
 import { digestOf } from '../auth/one-time-codes';
 import { startSignIn } from '../auth/sign-ins';
@@ -34,7 +34,7 @@ async function refuseBarred(ctx: Context, identity: Identity): Promise<void> {
 export function signInWithCode(ctx: Context, proof: SocialProof): Promise<Answer | null> {
   return ctx.transaction(async () => {
     const [row] = await ctx.db.select().from(socialCodes).where(provenBy(ctx, proof)).for('update');
-    const code = found(row, socialErrors.social_expired);
+    const code = orRefuse(row, socialErrors.social_expired);
     const [known] = await ctx.db
       .update(socialIdentities)
       .set({ refreshToken: code.refreshToken ?? undefined, signedInAt: ctx.clock.now() })
@@ -50,14 +50,14 @@ export function signInWithCode(ctx: Context, proof: SocialProof): Promise<Answer
 export function signUpWithCode(ctx: Context, body: z.output<typeof SocialSignUp>, language: Language): Promise<Answer> {
   return ctx.transaction(async () => {
     const [row] = await ctx.db.delete(socialCodes).where(provenBy(ctx, body)).returning();
-    const { provider, subject, refreshToken } = found(row, socialErrors.social_expired);
+    const { provider, subject, refreshToken } = orRefuse(row, socialErrors.social_expired);
     const userId = await enrol(ctx, body, { email: null, passwordHash: null }, language);
     const [linked] = await ctx.db
       .insert(socialIdentities)
       .values({ provider, subject, refreshToken, userId, signedInAt: ctx.clock.now() })
       .onConflictDoNothing()
       .returning();
-    await refuseBarred(ctx, found(linked, socialErrors.social_expired));
+    await refuseBarred(ctx, orRefuse(linked, socialErrors.social_expired));
     // An unlink that still waits from this person's earlier account would now cut off the new one.
     await dropUnlink(ctx, { provider, subject, refreshToken });
     return startSignIn(ctx, userId);

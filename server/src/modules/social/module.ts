@@ -51,6 +51,6 @@ export const socialModule: Module = {
     await http.register(async (scope) => registerCallbacks(scope, ctx));
   },
   sweeps: [dropAbandonedAttempts, sendDueUnlinks],
-  erase: eraseIdentities,
+  closing: eraseIdentities,
   exportData: exportIdentities,
 };

@@ -3,7 +3,7 @@ import { socialErrors, type Provider } from '@hanin/contract/social';
 import { base64url, decodeJwt } from 'jose';
 import * as openid from 'openid-client';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/refusal';
+import { orRefuse } from '../../platform/refusal';
 import { providersOf, type ProviderSettings } from './providers';
 
 export const TIMEOUT_SECONDS = 10;
@@ -27,7 +27,7 @@ export async function connect(
   ctx: Context,
   provider: Provider,
 ): Promise<ProviderSettings & { client: openid.Configuration }> {
-  const settings = found(providersOf(ctx).get(provider), socialErrors.provider_unavailable);
+  const settings = orRefuse(providersOf(ctx).get(provider), socialErrors.provider_unavailable);
   const issuer = new URL(settings.issuer);
   const client = await openid.discovery(issuer, settings.clientId, await settings.clientSecret(), undefined, {
     timeout: TIMEOUT_SECONDS,
@@ -87,7 +87,7 @@ export async function identify(
     repeatsState ? { state } : undefined,
   );
   const refreshToken = revokesOnDeletion ? (tokens.refresh_token ?? null) : null;
-  return { provider, subject: found(tokens.claims()).sub, refreshToken };
+  return { provider, subject: orRefuse(tokens.claims()).sub, refreshToken };
 }
 
 async function revocationClient(ctx: Context, provider: Provider): Promise<openid.Configuration> {

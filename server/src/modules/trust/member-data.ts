@@ -1,15 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { users } from '../members/tables';
-import { NO_RECORD, scoresOf } from './scores';
+import {deleteInBatches} from '../../platform/database/batches';
 import { helpfulAnswers, participations, pastSessions, ratings } from './tables';
 
-/** The sessions and the stars given stay, without words, because other members' scores rest on them. */
+/** The sessions and the stars that the member gave stay, because other members' scores rest on them. */
 export async function eraseTrust(ctx: Context, userId: string): Promise<void> {
-  await ctx.db.delete(ratings).where(eq(ratings.hostId, userId));
-  await ctx.db.update(ratings).set({ comment: null }).where(eq(ratings.raterId, userId));
-  await ctx.db.delete(helpfulAnswers).where(eq(helpfulAnswers.userId, userId));
-  await ctx.db.update(users).set(scoresOf(NO_RECORD)).where(eq(users.id, userId));
+  await deleteInBatches(ctx, ratings, eq(ratings.hostId, userId));
+  await deleteInBatches(ctx, helpfulAnswers, eq(helpfulAnswers.userId, userId));
 }
 
 export async function exportTrust(ctx: Context, userId: string): Promise<Record<string, unknown>> {

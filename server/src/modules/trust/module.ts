@@ -1,5 +1,5 @@
 import { trustRoutes } from '@hanin/contract/trust';
-import { only } from '../../platform/database/rows';
+import { singleRow } from '../../platform/database/rows';
 import { handle, type Module } from '../../platform/module';
 import { eraseTrust, exportTrust } from './member-data';
 import { listPrompts, promptAfterSessions } from './prompts';
@@ -18,7 +18,7 @@ export const trustModule: Module = {
       await markNoShow(ctx, viewer.id, params, body.noShow);
       return readSession(ctx, viewer.id, params.id);
     }),
-    handle(trustRoutes.record, async ({ ctx, viewer }) => only(await readRecords(ctx, [viewer.id]))),
+    handle(trustRoutes.record, async ({ ctx, viewer }) => singleRow(await readRecords(ctx, [viewer.id]))),
   ],
   sweeps: [promptAfterSessions],
   content: [ratingContent],

@@ -5,6 +5,7 @@ import { and, desc, eq, exists, getTableColumns, gt, isNull, lte, not, sql } fro
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { repeatInBatches } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
 import { VIEWER } from '../members/visibility';
 import { notify } from '../notifications/notify';
@@ -89,17 +90,16 @@ async function prompt(ctx: Context, session: PastSessionRow): Promise<void> {
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .leftJoin(ratings, theirRating)
     .where(and(eq(participations.sessionId, session.id), isHostPresent));
-  const notice = { kind: 'meetup', slots: { title: session.title } } as const;
+  const notification = { kind: 'meetup', slots: { title: session.title } } as const;
   const unrated = guests.filter(({ stars }) => stars === null).map(({ userId }) => userId);
   if (isOpen(ctx, 'rating', session))
-    await notify(ctx, { ...notice, to: unrated, text: RATE, link: `/sessions/${session.id}/rate` });
+    await notify(ctx, { ...notification, to: unrated, text: RATE, link: `/sessions/${session.id}/rate` });
   if (guests.length > 0 && isOpen(ctx, 'noShow', session))
-    await notify(ctx, { ...notice, to: [session.hostId], text: TAKE_ROLL, link: `/sessions/${session.id}/no-shows` });
+    await notify(ctx, { ...notification, to: [session.hostId], text: TAKE_ROLL, link: `/sessions/${session.id}/no-shows` });
   ctx.live.refresh(unrated, ['past-sessions']);
 }
 
-function promptNextSession(ctx: Context): Promise<boolean> {
-  return ctx.transaction(async () => {
+async function promptNextSession(ctx: Context): Promise<boolean> {
     const due = lte(pastSessions.endedAt, later(ctx.clock.now(), -TRUST_WINDOWS.ratingPrompt));
     const [session] = await ctx.db
       .select()
@@ -111,10 +111,9 @@ function promptNextSession(ctx: Context): Promise<boolean> {
     await ctx.db.update(pastSessions).set({ prompted: true }).where(eq(pastSessions.id, session.id));
     await prompt(ctx, session);
     return true;
-  });
 }
 
 /** Two hours after a session, asks its attendees for a rating and its host for no-shows, once. */
 export async function promptAfterSessions(ctx: Context): Promise<void> {
-  while (await promptNextSession(ctx));
+  await repeatInBatches(ctx, () => promptNextSession(ctx));
 }

@@ -1,22 +1,24 @@
+import { linkTo } from '@hanin/contract/content';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
 import type { Page } from '@hanin/contract/route';
 import { trustErrors, type NewRating, type Review } from '@hanin/contract/trust';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { ContentKind } from '../../platform/content';
 import type { Context } from '../../platform/context';
-import { together } from '../../platform/database/reading';
-import { isGiven, pagedList } from '../../platform/lists';
-import { type Paging } from '../../platform/paging';
-import { Refusal } from '../../platform/refusal';
+import { forEachBatch } from '../../platform/database/batches';
+import { pagedList } from '../../platform/lists';
+import { descending, type Paging } from '../../platform/paging';
+import { orRefuse, Refusal } from '../../platform/refusal';
+import { holdAccountState } from '../members/account-locks';
 import { memberCard } from '../members/cards';
 import { requireProfile } from '../members/queries';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { notify } from '../notifications/notify';
 import { recomputeScores } from './scores';
-import { findOwnSession, isOpen } from './sessions';
+import { findOwnSession, isOpen, type OwnSession } from './sessions';
 import { pastSessions, ratings } from './tables';
 
 const RATED: Localized = { ko: '‘{title}’ 모임에 새 평가가 달렸어요', en: '“{title}” got a new rating' };
@@ -37,8 +39,11 @@ async function earlierRating(ctx: Context, raterId: string, { id, sessionId }: N
 /** A no-show mark, a removal or a block since the session does not take the right to rate away. */
 export function rateHost(ctx: Context, raterId: string, input: NewRating): Promise<Rating> {
   return ctx.transaction(async () => {
-    const own = await findOwnSession(ctx, raterId, input.sessionId);
-    if (!own || own.session.hostId === raterId) throw new Refusal(trustErrors.not_ratable);
+    const read = async (): Promise<OwnSession> => orRefuse(await findOwnSession(ctx, raterId, input.sessionId), trustErrors.not_ratable);
+    await holdAccountState(ctx, (await read()).session.hostId);
+    // Read again, since the host may have been deleting their account.
+    const own = await read();
+    if (own.session.hostId === raterId) throw new Refusal(trustErrors.not_ratable);
     if (!own.hasHost) throw new Refusal(trustErrors.host_gone);
     if (own.stars !== null) return earlierRating(ctx, raterId, input);
     if (!isOpen(ctx, 'rating', own.session)) throw new Refusal(trustErrors.rating_closed);
@@ -51,7 +56,7 @@ export function rateHost(ctx: Context, raterId: string, input: NewRating): Promi
       .returning();
     if (!rating) return earlierRating(ctx, raterId, input);
     await recomputeScores(ctx, [hostId]);
-    await notify(ctx, { to: [hostId], kind: 'meetup', text: RATED, slots: { title }, link: `/users/${hostId}` });
+    await notify(ctx, { to: [hostId], kind: 'meetup', text: RATED, slots: { title }, link: linkTo('user', hostId) });
     ctx.live.refresh([raterId], ['past-sessions']);
     return rating;
   });
@@ -69,9 +74,9 @@ const reviews = pagedList((db) => ({
     .from(ratings)
     .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))
     .innerJoin(users, eq(users.id, ratings.raterId)),
-  within: [isGiven(ratings.hostId, 'hostId')],
-  where: [isNotNull(ratings.comment), visibleTo(VIEWER, ratings.hidden)],
-  order: ['desc', 'createdAt'],
+  scope: [eq(ratings.hostId, sql.placeholder('hostId'))],
+  filters: [isNotNull(ratings.comment), visibleTo(VIEWER, ratings.raterId, { hidden: ratings.hidden })],
+  order: descending(ratings, 'createdAt'),
 }));
 
 export async function listReviews(
@@ -80,12 +85,13 @@ export async function listReviews(
   query: Paging & { hostId?: string },
 ): Promise<Page<z.input<typeof Review>>> {
   const { hostId = viewerId } = query;
-  const profile = requireProfile(ctx, viewerId, hostId);
-  return (await together(ctx, { profile, page: reviews(ctx, query, { viewerId, hostId }) })).page;
+  const [, page] = await Promise.all([requireProfile(ctx, viewerId, hostId), reviews(ctx, query, { viewerId, hostId })]);
+  return page;
 }
 
 export const ratingContent: ContentKind = {
   type: 'rating',
+  moderation: {
   async snapshot(ctx, _reporter, id) {
     const [rating] = await ctx.db.select().from(ratings).where(eq(ratings.id, id));
     // Stars without a comment are never shown.
@@ -98,5 +104,9 @@ export const ratingContent: ContentKind = {
       changed.flatMap(({ hostId, raterId }) => [hostId, raterId]),
       ['ratings'],
     );
-  },
+  },},
+  eraseByAuthor: (ctx, raterId) =>
+    forEachBatch(ctx, { key: ratings.id, where: eq(ratings.raterId, raterId) }, (ids) =>
+      ctx.db.update(ratings).set({ comment: null }).where(inArray(ratings.id, ids)),
+    ),
 };

@@ -1,7 +1,7 @@
 import { TRUST_WINDOWS } from '@hanin/contract/trust';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { only } from '../../platform/database/rows';
+import { singleRow } from '../../platform/database/rows';
 import { recomputeScores, tally } from './scores';
 import { helpfulAnswers, participations, pastSessions } from './tables';
 
@@ -38,7 +38,7 @@ export function recordSessionEnd(ctx: Context, { sessionId, attendeeIds, ...sess
 export function setHelpfulAnswer(ctx: Context, questionId: string, userId: string | null): Promise<string[]> {
   return ctx.transaction(async () => {
     // The empty update locks the row and tells who had the mark.
-    const before = only(
+    const before = singleRow(
       await ctx.db
         .insert(helpfulAnswers)
         .values({ questionId })

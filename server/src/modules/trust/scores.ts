@@ -77,7 +77,20 @@ export async function recomputeScores(ctx: Context, userIds: string[]): Promise<
     .orderBy(users.id)
     .for('no key update');
   const ids = locked.map(({ id }) => id);
-  for (const record of await readRecords(ctx, ids))
-    await ctx.db.update(users).set(scoresOf(record)).where(eq(users.id, record.id));
+  const changes = (await readRecords(ctx, ids)).map((record) => ({ id: record.id, ...scoresOf(record) }));
+  await ctx.db
+    .update(users)
+    .set({
+      participationScore: sql`changed."participationScore"`,
+      hostingScore: sql`changed."hostingScore"`,
+      ratingAvg: sql`changed."ratingAvg"`,
+      ratingCount: sql`changed."ratingCount"`,
+      badges: sql`changed.badges`,
+    })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(changes)}::text::json) as changed(
+        id uuid, "participationScore" int, "hostingScore" int, "ratingAvg" float8, "ratingCount" int, badges text[])`,
+    )
+    .where(and(inArray(users.id, ids), eq(users.id, sql`changed.id`)));
   ctx.live.refresh(ids, ['me', 'users', 'ratings', 'past-sessions']);
 }

@@ -1,3 +1,4 @@
+import { linkTo } from '@hanin/contract/content';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
 import { TRUST_WINDOWS, trustErrors, type PastSession } from '@hanin/contract/trust';
@@ -6,7 +7,7 @@ import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { found, Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
@@ -48,11 +49,17 @@ const ownSessionQuery = prepared((db) =>
 );
 
 /** A session that the viewer hosted or attended, with the stars that they gave. */
+export interface OwnSession {
+  session: PastSessionRow;
+  stars: number | null;
+  hasHost: boolean;
+}
+
 export async function findOwnSession(
   ctx: Context,
   viewerId: string,
   id: string,
-): Promise<{ session: PastSessionRow; stars: number | null; hasHost: boolean } | undefined> {
+): Promise<OwnSession | undefined> {
   return (await ownSessionQuery(ctx).execute({ viewerId, id }))[0];
 }
 
@@ -70,7 +77,7 @@ const attendeesQuery = prepared((db) =>
 );
 
 export async function readSession(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof PastSession>> {
-  const { session, stars, hasHost } = found(await findOwnSession(ctx, viewerId, id));
+  const { session, stars, hasHost } = orRefuse(await findOwnSession(ctx, viewerId, id));
   const isHost = session.hostId === viewerId;
   return {
     ...session,
@@ -90,12 +97,12 @@ export function markNoShow(
   noShow: boolean,
 ): Promise<void> {
   return ctx.transaction(async () => {
-    const { session } = found(await findOwnSession(ctx, viewerId, id));
+    const { session } = orRefuse(await findOwnSession(ctx, viewerId, id));
     if (session.hostId !== viewerId) throw new Refusal(commonErrors.forbidden);
     if (!isOpen(ctx, 'noShow', session)) throw new Refusal(trustErrors.no_shows_closed);
     const theirs = and(eq(participations.sessionId, id), eq(participations.userId, userId));
     const [before] = await ctx.db.select().from(participations).where(theirs).for('no key update');
-    if (found(before).noShow === noShow) return;
+    if (orRefuse(before).noShow === noShow) return;
 
     await ctx.db.update(participations).set({ noShow }).where(theirs);
     await recomputeScores(ctx, [userId]);
@@ -107,7 +114,7 @@ export function markNoShow(
       kind: 'safety',
       text: noShow ? MARKED : UNMARKED,
       slots: { title: session.title },
-      link: `/meetups/${session.meetupId}`,
+      link: linkTo('meetup', session.meetupId),
       about,
     });
     ctx.live.refresh([viewerId], ['past-sessions']);

@@ -6,12 +6,12 @@ import { trustRoutes } from '@hanin/contract/trust';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { later } from '../../platform/clock';
+import { deleteAccount } from '../../testing/accounts';
 import { inboxOf } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 import { TEST_PASSWORD, type TestMember } from '../../testing/test-server';
 import { endSession } from '../../testing/trust';
 import { blocks, users } from '../members/tables';
-import { eraseTrust } from './member-data';
 import { ratingContent } from './ratings';
 import { recentNoShows, setHelpfulAnswer } from './records';
 
@@ -123,13 +123,13 @@ test('hiding a rating or deleting its author removes the words and keeps the sta
   const session = await endSession(server, host, [one, two]);
   const { id } = await rate(one, session, 2, { comment: '별로였어요' });
   await rate(two, session, 4, { comment: '좋았어요' });
-  expect(await ratingContent.snapshot(ctx, null as never, id)).toMatchObject({
+  expect(await ratingContent.moderation.snapshot(ctx, null as never, id)).toMatchObject({
     authorId: one.id,
     text: '★★\n별로였어요',
   });
-  await ratingContent.setHidden(ctx, id, true);
+  await ratingContent.moderation.setHidden(ctx, id, true);
   expect(await reviews(host, host)).toMatchObject([{ comment: '좋았어요' }]);
-  await eraseTrust(ctx, two.id);
+  await deleteAccount(two);
   expect(await reviews(host, host)).toEqual([]);
   expect(await me(host)).toMatchObject({ ratingAvg: 3, ratingCount: 2 });
 });

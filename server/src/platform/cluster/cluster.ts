@@ -4,8 +4,8 @@ export interface Cluster {
   /** False while this process could miss what the others say. */
   isLinked(): boolean;
   /** Reaches every other process, in the order of the calls. It does nothing while there is none. */
-  publish(topic: string, data: unknown): void;
-  subscribe<Data>(topic: string, listener: (data: Data) => void): void;
+  publish(channel: string, data: unknown): void;
+  subscribe<Data>(channel: string, listener: (data: Data) => void): void;
   /** Called when something may have been lost: the database was away, or a process died. */
   onMissed(listener: () => void): void;
   close(): Promise<void>;

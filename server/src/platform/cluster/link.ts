@@ -1,27 +1,31 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { getTableName } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
-import { only } from '../database/rows';
-import { pieceReader, toPieces, type Piece } from './pieces';
+import { singleRow } from '../database/rows';
+import { createSequencer } from '../realtime/sequencer';
+import { relayedEvents } from '../tables';
 
 const RELAY = 'relay';
-const QUERY_TIMEOUT_MS = 10_000;
-const NEVER_MS = 2 ** 31 - 1;
+const TIMEOUT_MS = 10_000;
+const PROBE_EVERY_MS = 25;
+const RECONNECT_AFTER_MS = 500;
 const PRESENCE_LOCK = 0x68616e70;
 
-/** The links to this database. Each holds a shared lock, which PostgreSQL drops with the connection. */
+/** The other processes' links to this database. Each holds a shared lock, which PostgreSQL drops with the connection. */
 export const PRESENT_LINKS = `
   select pid from pg_locks
   where locktype = 'advisory' and classid = 0 and objid = ${PRESENCE_LOCK} and pid <> pg_backend_pid()
     and database = (select oid from pg_database where datname = current_database())`;
 
-/** One connection's life. Any failure on it ends it, so nothing is ever lost without the others noticing. */
+/** A stretch of time in which this process loses no event. Any failure ends it, which the other processes notice. */
 export interface Link {
-  /** Its PostgreSQL process id. */
+  /** The PostgreSQL process id of the connection that holds its lock. */
   id: number;
   /** The ids of the other links that exist now. */
-  rollCall(): Promise<number[]>;
+  listPeers(): Promise<number[]>;
   /** Resolves once PostgreSQL has taken the value. */
   send(value: unknown): Promise<void>;
 }
@@ -32,78 +36,102 @@ export interface LinkEvents {
   receive(from: number, value: unknown): void;
 }
 
-/** Runs the socket.io adapter on one connection of its own, which it reopens when lost. Returns how to stop. */
+/** Relays values between processes through the socket.io adapter, and links again after a failure. Returns how to stop. */
 export function keepLink(io: Server, url: string, log: Logger, events: LinkEvents): () => Promise<void> {
-  let current: pg.Client | undefined;
-  let isStopped = false;
-  let last: Promise<unknown> = Promise.resolve();
-
-  /** One statement at a time on one connection: a pool would reorder events. */
-  function run(text: string, values?: unknown[]): Promise<{ pid: number }[]> {
-    const client = current;
-    if (!client) return Promise.reject(new Error('The link is down'));
-    const result = last.then(() => client.query<{ pid: number }>(text, values));
-    last = result.catch(() => client.end());
-    return result.then(({ rows }) => rows);
-  }
-
-  async function announce(listen: string): Promise<void> {
-    // A notification is not kept, so it need not wait for the disk.
-    await run('set synchronous_commit = off');
-    await run(listen);
-    const { pid } = only(await run('select pg_backend_pid() as pid, pg_advisory_lock_shared($1)', [PRESENCE_LOCK]));
-    events.up({
-      id: pid,
-      rollCall: async () => (await run(PRESENT_LINKS)).map((row) => row.pid),
-      async send(value) {
-        for (const piece of toPieces(pid, value)) io.serverSideEmit(RELAY, piece);
-        await last;
-      },
-    });
-  }
-
-  async function connect(): Promise<object> {
-    const client = new pg.Client({
-      connectionString: url,
-      connectionTimeoutMillis: QUERY_TIMEOUT_MS,
-      query_timeout: QUERY_TIMEOUT_MS,
-    });
-    client.on('error', (error) => log.warn({ error }, 'link to other processes lost'));
-    const failure: unknown = await client.connect().then(
-      () => undefined,
-      (error: unknown) => error,
-    );
-    // The adapter would try again after any answer, even once it is closed.
-    if (isStopped) return client.end().then(() => new Promise(() => undefined));
-    if (failure) throw failure;
-    current = client;
-    client.once('end', () => {
-      current = undefined;
-      events.down();
-    });
-    return {
-      on: (name: 'end', listener: (...args: unknown[]) => void) =>
-        client.on(name, (...args: unknown[]) => isStopped || listener(...args)),
-      // Its one query is LISTEN. A failure ends the connection, which is what makes the adapter retry.
-      query: (listen: string) => announce(listen).catch(() => undefined),
-      removeAllListeners: () => undefined,
-      release: () => undefined,
-    };
-  }
-
-  const read = pieceReader();
-  // The adapter takes this for its pool. Its only statement without values tidies a table that `toPieces` makes needless.
-  const pool = { connect, query: async (text: string, values?: unknown[]) => values && run(text, values) };
-  io.adapter(createAdapter(pool as unknown as pg.Pool, { cleanupInterval: NEVER_MS }));
-  io.on(RELAY, (piece: Piece) => {
-    const value = read(piece);
-    if (value !== undefined) events.receive(piece.from, value);
+  const connection = { connectionString: url, connectionTimeoutMillis: TIMEOUT_MS, query_timeout: TIMEOUT_MS };
+  // The adapter listens on one connection. It sends on the only other one, so that what it sends stays in order.
+  const pool = new pg.Pool({
+    ...connection,
+    max: 2,
+    idleTimeoutMillis: 0,
+    // A relayed event is of no use after a restart, so it need not wait for the disk.
+    onConnect: (client) => client.query('set synchronous_commit = off'),
   });
+  const inUse = new Set<pg.PoolClient>();
+  let presence: pg.Client | undefined;
+  let isListening = false;
+  let isStopped = false;
 
+  function endLink(error?: unknown): void {
+    if (error && !isStopped) log.warn({ error }, 'link to other processes lost');
+    void presence?.end();
+  }
+
+  pool.on('error', () => undefined);
+  pool.on('acquire', (client) => {
+    inUse.add(client);
+    if (isStopped) void client.end();
+  });
+  pool.on('release', (_error, client) => inUse.delete(client));
+  pool.on('connect', (client) => {
+    client.on('notification', () => (isListening = true));
+    client.on('error', endLink);
+    client.on('end', () => {
+      // The adapter never gives a lost connection back, which would leave the pool with no room for another.
+      if (inUse.has(client)) client.release(true);
+      endLink();
+    });
+  });
+  io.adapter(createAdapter(pool, { tableName: getTableName(relayedEvents), errorHandler: endLink }));
+
+  // A large value travels through the table, where a later small one can overtake it. So each carries a number.
+  const sequencer = createSequencer();
+  io.on(RELAY, (from: number, seq: number, value: string) =>
+    sequencer.add({ stream: String(from), seq }, () => events.receive(from, JSON.parse(value))),
+  );
+
+  /** The adapter does not say when it has sent something. A query that queues behind its own does. */
+  async function emit(name: string, ...values: unknown[]): Promise<void> {
+    io.serverSideEmit(name, ...values);
+    await pool.query('select');
+  }
+
+  /** Resolves when the link ends. */
+  async function runLink(client: pg.Client): Promise<void> {
+    const ended = new Promise((resolve) => client.on('error', endLink).once('end', resolve));
+    await client.connect();
+    // PostgreSQL also notifies the sender, so hearing our own probe shows that the adapter is listening.
+    isListening = false;
+    while (!isListening) await emit('probe').then(() => setTimeout(PROBE_EVERY_MS));
+
+    const taken = await client.query<{ id: number }>('select pg_backend_pid() as id, pg_advisory_lock_shared($1)', [
+      PRESENCE_LOCK,
+    ]);
+    const { id } = singleRow(taken.rows);
+    let sent = 0;
+    events.up({
+      id,
+      listPeers: () =>
+        client.query<{ pid: number }>(PRESENT_LINKS).then(
+          ({ rows }) => rows.map(({ pid }) => pid),
+          (error: unknown) => {
+            endLink(error);
+            throw error;
+          },
+        ),
+      send: (value) => emit(RELAY, id, (sent += 1), JSON.stringify(value)).catch(endLink),
+    });
+    await ended;
+    events.down();
+  }
+
+  async function stayLinked(): Promise<void> {
+    while (!isStopped) {
+      presence = new pg.Client(connection);
+      await runLink(presence).catch(endLink);
+      if (!isStopped) await setTimeout(RECONNECT_AFTER_MS);
+    }
+  }
+
+  const running = stayLinked();
   return async () => {
     isStopped = true;
-    await io.of('/').adapter.close();
-    await last;
-    await current?.end();
+    const { adapter } = io.of('/');
+    await adapter.close();
+    endLink();
+    await Promise.all([pool.end(), running]);
+    // If the adapter was reconnecting just then, it has set a timer to try again.
+    await setImmediate();
+    await adapter.close();
   };
 }

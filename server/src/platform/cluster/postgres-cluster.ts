@@ -4,25 +4,25 @@ import type { Server } from 'socket.io';
 import type { Cluster } from './cluster';
 import { keepLink, type Link } from './link';
 
-const ROLL_CALL_MS = 1000;
+const CHECK_PEERS_EVERY_MS = 1000;
 const WELCOME_WAIT_MS = 3000;
 const FIRST_LINK_WAIT_MS = 30_000;
 
-type Notice = [topic: string, data: unknown];
+type Envelope = [channel: string, data: unknown];
 
 /**
  * Joins the processes on this database. One that is alone publishes nothing, so a newcomer says
  * hello and serves only once each of the others has answered that it now publishes.
  */
 export async function joinCluster(io: Server, url: string, log: Logger): Promise<Cluster> {
-  const topics = new EventEmitter();
+  const channels = new EventEmitter();
   const changes = new EventEmitter();
   const peers = new Set<number>();
   const awaited = new Set<number>();
   let link: Link | undefined;
   let isLinked = false;
   let hasServed = false;
-  let outbox: Notice[] = [];
+  let outbox: Envelope[] = [];
   let sending: Promise<void> | undefined;
 
   /** What is published while a batch is on its way shares the next one. */
@@ -36,9 +36,9 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
     sending = undefined;
   }
 
-  function publish(topic: string, data: unknown): void {
+  function publish(channel: string, data: unknown): void {
     if (peers.size === 0) return;
-    outbox.push([topic, data]);
+    outbox.push([channel, data]);
     sending ??= sendOutbox();
   }
 
@@ -51,23 +51,23 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
     stopAwaiting(peer);
   }
 
-  function hear(from: number, [topic, data]: Notice): void {
-    if (topic === 'hello') {
+  function hear(from: number, [channel, data]: Envelope): void {
+    if (channel === 'hello') {
       peers.add(from);
       publish('welcome', from);
       // It went on serving while its link was down.
       if (data) changes.emit('missed');
-    } else if (topic === 'welcome') {
+    } else if (channel === 'welcome') {
       if (data !== link?.id) return;
       if (isLinked && awaited.has(from)) changes.emit('missed');
       stopAwaiting(from);
-    } else if (topic === 'goodbye') forget(from);
-    else topics.emit(topic, data);
+    } else if (channel === 'goodbye') forget(from);
+    else channels.emit(channel, data);
   }
 
   async function greet(fresh: Link): Promise<void> {
     link = fresh;
-    for (const peer of await fresh.rollCall()) {
+    for (const peer of await fresh.listPeers()) {
       peers.add(peer);
       awaited.add(peer);
     }
@@ -84,7 +84,7 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
   /** A process that left without a goodbye may have committed what it never published. */
   async function checkPeers(): Promise<void> {
     const known = [...peers];
-    const present = await link?.rollCall();
+    const present = await link?.listPeers();
     const dead = known.filter((peer) => peers.has(peer) && !present?.includes(peer));
     for (const peer of dead) forget(peer);
     if (dead.length > 0) changes.emit('missed');
@@ -100,9 +100,9 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
       peers.clear();
       awaited.clear();
     },
-    receive: (from, batch) => (batch as Notice[]).forEach((notice) => hear(from, notice)),
+    receive: (from, batch) => (batch as Envelope[]).forEach((envelope) => hear(from, envelope)),
   });
-  const timer = setInterval(() => void checkPeers().catch(ignore), ROLL_CALL_MS);
+  const timer = setInterval(() => void checkPeers().catch(ignore), CHECK_PEERS_EVERY_MS);
 
   async function close(): Promise<void> {
     clearInterval(timer);
@@ -119,7 +119,7 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
     peerCount: () => peers.size,
     isLinked: () => isLinked,
     publish,
-    subscribe: (topic, listener) => void topics.on(topic, listener),
+    subscribe: (channel, listener) => void channels.on(channel, listener),
     onMissed: (listener) => void changes.on('missed', listener),
     close,
   };

@@ -18,8 +18,12 @@ function detailsOf(error: unknown): { code: string; message: string } {
   return { code: String(code), message: String(message) };
 }
 
+export function isDeadlock(error: unknown): boolean {
+  return detailsOf(error).code === '40P01';
+}
+
 /** Trying again soon should work: the database or the photo store is away, or this request lost a deadlock. */
-export function isPassing(error: unknown): boolean {
+export function isTransient(error: unknown): boolean {
   const { code, message } = detailsOf(error);
   return (
     /^(08|57P|53300|40P01|25006|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|UND_ERR|EUNAVAILABLE)/.test(

@@ -1,13 +1,19 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { reading, type Reading } from './reading';
+import { prepared } from './prepared';
 
-const lockQuery = reading((db, isShared: boolean) => {
-  const take = sql.raw(isShared ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
-  return db.select({ taken: sql`true` }).from(sql`${take}(hashtextextended(${sql.placeholder('key')}, 0))`);
-});
+const KEY = sql`hashtextextended(${sql.placeholder('key')}, 0)`;
 
-/** Orders the transactions that name the same key, until each ends. Those that share it do not wait for one another. */
-export function lockOn(ctx: Context, key: string, { isShared = false } = {}): Reading<unknown> {
-  return lockQuery(ctx, { key }, isShared);
+const lockQuery = prepared((db, isShared: boolean) =>
+  db
+    .select({ taken: sql`true` })
+    .from(isShared ? sql`pg_advisory_xact_lock_shared(${KEY})` : sql`pg_advisory_xact_lock(${KEY})`),
+);
+
+/**
+ * Locks a name until the transaction ends. Transactions that take the lock as shared wait only for one that takes it
+ * exclusively, and not for one another.
+ */
+export async function lockOn(ctx: Context, key: string, { isShared = false } = {}): Promise<void> {
+  await lockQuery(ctx, isShared).execute({ key });
 }

@@ -1,11 +1,10 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIR } from '../paths';
 import { OperatorError } from '../settings';
-import { createDatabase, type Database } from './database';
-import { TUNE_PLANNER } from './planner';
+import { createDatabase, type Database, type Driver } from './database';
 
 const MIGRATION_LOCK = 0x68616e69;
 
@@ -13,30 +12,16 @@ export function createPool(url: string, max: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max,
-    onConnect(client) {
-      // A connection that drops with no listener would crash the process.
-      client.on('error', (error) => log.warn({ error }, 'database connection lost'));
-      return client.query(TUNE_PLANNER);
-    },
+    // Queries that a transaction starts together are sent without waiting for one another's answers.
     pipeline: true,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
-
+  // A connection that drops with no listener would crash the process.
+  pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'database connection lost')));
   pool.on('error', () => undefined);
   return pool;
-}
-
-/** Statements that are issued together leave in one packet, and none waits for the answer to another. */
-function sendingTogether(client: pg.PoolClient): Pick<pg.PoolClient, 'query'> {
-  const { stream } = client.connection;
-  const query = (...args: Parameters<typeof client.query>): unknown => {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return client.query(...args);
-  };
-  return { query: query as typeof client.query };
 }
 
 export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
@@ -52,26 +37,17 @@ export async function openPostgres(url: string, poolSize: number, log: Logger): 
     migrator.release(true);
   }
 
-  return createDatabase({
-    connection: pool,
-    drizzle: (connection) => drizzle({ client: connection as pg.Pool, casing: 'snake_case' }),
-    async transaction(work) {
+  // Each connection keeps one Drizzle handle, so that `prepared` builds a statement once for all its transactions.
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const driver: Driver = {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    async transaction(work, config) {
       const client = await pool.connect();
-      const connection = sendingTogether(client);
-      let broken = false;
-      try {
-        // It travels with the first statement. Should it fail, nothing more may run outside a transaction.
-        connection.query('begin').catch(() => client.connection.stream.destroy());
-        const result = await work(connection);
-        await client.query('commit');
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(() => (broken = true));
-        throw error;
-      } finally {
-        client.release(broken);
-      }
+      const db = handles.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      handles.set(client, db);
+      return db.transaction(() => work(db), config).finally(() => client.release());
     },
     close: () => pool.end(),
-  });
+  };
+  return createDatabase(driver, log);
 }

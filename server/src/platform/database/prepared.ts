@@ -1,44 +1,49 @@
-import { perServer, type Context } from '../context';
+import { createHash } from 'node:crypto';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
+import type { Context } from '../context';
 import type { Db } from './database';
-import { rowReader, type ResultShape } from './row-reader';
 
-/** The name of each statement whose plan is kept, by its text. */
-export const statementNames = new Map<string, string>();
-
-export function nameStatement(text: string): string {
-  const name = statementNames.get(text) ?? `s${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
+export interface Preparable<Statement> {
+  prepare(name: string): Statement;
+  toSQL(): { sql: string };
 }
 
-/** Makes a value once for each server and shape. */
-export function perShape<Value, Shape>(make: (db: Db, shape: Shape) => Value): (ctx: Context, shape: Shape) => Value {
-  const valuesOf = perServer(() => new Map<string, Value>());
-  return (ctx, shape) => {
-    const byShape = valuesOf(ctx);
-    const key = JSON.stringify(shape) ?? '';
-    let value = byShape.get(key);
-    if (!value) byShape.set(key, (value = make(ctx.db, shape)));
+/** Drizzle's `prepare`, under a name that follows from the statement's text and so cannot clash. */
+export function prepareStatement<Statement>(query: Preparable<Statement>): Statement {
+  return query.prepare(createHash('sha256').update(query.toSQL().sql).digest('base64url'));
+}
+
+/**
+ * Makes a value once for each database handle and variant. A prepared statement runs on the handle that built it,
+ * so sharing one between handles would run it outside the caller's transaction.
+ */
+export function perHandle<Value, Variant>(
+  make: (db: Db, variant: Variant) => Value,
+): (ctx: Context, variant: Variant) => Value {
+  const values = new WeakMap<Db, Map<string, Value>>();
+  return ({ db }, variant) => {
+    let byVariant = values.get(db);
+    if (!byVariant) values.set(db, (byVariant = new Map()));
+    const key = JSON.stringify(variant) ?? '';
+    let value = byVariant.get(key);
+    if (!value) byVariant.set(key, (value = make(db, variant)));
     return value;
   };
 }
 
 /**
- * A statement that is built and planned once, for paths that run often. Values come in as
- * `sql.placeholder`s. A statement with optional filters takes a `shape` that says which are present;
- * each shape becomes its own statement. Lists use `reading` instead.
+ * A prepared Drizzle query, for paths that run often: `query(ctx).execute({ id })`. Values come in as
+ * `sql.placeholder`s. A query with optional parts takes a `variant` that says which are present.
  */
-export function prepared<Statement, Shape = void>(
-  build: (db: Db, shape: Shape) => { prepare(name: string): Statement; toSQL(): { sql: string } },
-): (ctx: Context, shape: Shape) => Statement {
-  return perShape((db, shape) => {
-    const query = build(db, shape);
-    const statement = query.prepare(nameStatement(query.toSQL().sql));
-    const result = statement as ResultShape;
-    if (result.fields) {
-      const read = rowReader(result);
-      result.customResultMapper = (rows) => rows.map(read);
-    }
-    return statement;
-  });
+export function prepared<Statement, Variant = void>(
+  build: (db: Db, variant: Variant) => Preparable<Statement>,
+): (ctx: Context, variant: Variant) => Statement {
+  return perHandle((db, variant) => prepareStatement(build(db, variant)));
+}
+
+/** The values of a prepared insert that takes a whole row. They reach the driver as they are, so give JSON as text. */
+export function placeholdersFor<Table extends PgTable>(table: Table): PgInsertValue<Table> {
+  const names = Object.keys(getTableColumns(table));
+  return Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`])) as PgInsertValue<Table>;
 }

@@ -1,5 +1,5 @@
 /** The row of a statement that always returns one. */
-export function only<Row>(rows: Row[]): Row {
+export function singleRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('Expected a row');
   return row;

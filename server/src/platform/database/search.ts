@@ -35,7 +35,7 @@ export function hasWords(table: Searchable): SQL {
 
 /** The same rows as `hasWords`, found through the search index. */
 export function inSearchIndex(table: Searchable, indexedIf?: SQL): SQL {
-  const hasKeys = sql`${searchKeys(table)} @> (select ${sql.placeholder('searchKeys')}::text[])`;
+  const hasKeys = sql`${searchKeys(table)} @> ${sql.placeholder('searchKeys')}::text[]`;
   return sql`${table.id} = any(array(select ${table.id} from ${table} where ${and(hasKeys, indexedIf, hasWords(table))}))`;
 }
 

@@ -1,5 +1,5 @@
 import { ErrorBody } from '@hanin/contract/errors';
-import { topicOf, type Route } from '@hanin/contract/route';
+import { resourceOf, type Route } from '@hanin/contract/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requireAccess, type Authenticator, type Viewer } from '../access';
 import { compiled } from '../compiled';
@@ -29,7 +29,8 @@ async function admit(
   const signInId = token && (await authenticator.signInOf(token));
   const known = signInId ? await authenticator.viewerOf(signInId, false) : null;
   await (known ? ctx.limiter.consume(rate, known.id) : ctx.limiter.consume(STRANGER_RATE, request.ip));
-  const mustBeFresh = route.method !== 'GET' || route.access !== 'read';
+  // A member's ordinary write is checked again inside its transaction.
+  const mustBeFresh = route.access !== 'read' && route.access !== 'write';
   return requireAccess(route.access, known && mustBeFresh ? await authenticator.viewerOf(known.signInId, true) : known);
 }
 
@@ -57,7 +58,7 @@ export function registerRoute(
     schema: {
       summary: route.summary,
       description: `Access: ${route.access}`,
-      tags: [topicOf(route)],
+      tags: [resourceOf(route)],
       security: route.access === 'public' ? [] : [{ token: [] }],
       ...(route.params && { params: route.params }),
       ...(route.query && { querystring: route.query }),
@@ -71,7 +72,12 @@ export function registerRoute(
       const query = route.query && parseInput(route.query, request.query, language);
       const body = route.body && parseInput(route.body, request.body ?? {}, language);
       if (route.publicText) await checkPublicText(ctx, route.publicText, body);
-      const result = await handler.run({ ctx, viewer, language, request, params, query, body } as never);
+      const run = async (caller: Viewer | null): Promise<unknown> =>
+        handler.run({ ctx, viewer: caller, language, request, params, query, body } as never);
+      const isOneTransaction = route.method !== 'GET' && !handler.opensOwnTransaction;
+      const result = await (viewer && route.access !== 'public' && isOneTransaction
+        ? authenticator.writeAs(viewer, route.access, run)
+        : run(viewer));
       void reply.code(status).header('cache-control', 'no-store');
       // Parsing drops every field that the contract does not name, so a row can never leak whole.
       return compiled(route.response).parse(result);

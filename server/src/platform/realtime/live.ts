@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { staleEvent, type ServerEvent } from '@hanin/contract/events';
+import type { Resource } from '@hanin/contract/resources';
 import type { Server } from 'socket.io';
 import type * as z from 'zod';
 import type { Cluster } from '../cluster/cluster';
@@ -22,8 +23,8 @@ export interface Live {
     payload: z.input<E['payload']>,
     position?: Position,
   ): void;
-  /** Makes these members' apps refetch what they hold under the topics. */
-  refresh(userIds: readonly string[], topics: string[]): void;
+  /** Makes these members' apps refetch what they hold of these resources. */
+  refresh(userIds: readonly string[], resources: Resource[]): void;
   disconnect(signInIds: readonly string[]): void;
   /** Tells every process, this one included, that something it may have cached has changed. */
   signal(name: string, key: string): void;
@@ -43,11 +44,11 @@ export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCom
   const sequencer = createSequencer();
 
   /** Makes a function that runs `act` on every process after the commit. */
-  function everywhere<Data>(topic: string, act: (data: Data) => void): (data: Data) => void {
-    cluster.subscribe(topic, act);
+  function everywhere<Data>(channel: string, act: (data: Data) => void): (data: Data) => void {
+    cluster.subscribe(channel, act);
     return (data) =>
       afterCommit(() => {
-        cluster.publish(topic, data);
+        cluster.publish(channel, data);
         act(data);
       });
   }
@@ -85,7 +86,7 @@ export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCom
 
   return {
     send,
-    refresh: (userIds, topics) => send(userIds, staleEvent, { topics }),
+    refresh: (userIds, resources) => send(userIds, staleEvent, { topics: resources }),
     disconnect: (signInIds) => void (signInIds.length > 0 && disconnect(signInIds)),
     signal: (name, key) => signal([name, key]),
     onSignal: (name, listener) => void signals.on(name, listener),

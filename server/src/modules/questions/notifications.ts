@@ -1,9 +1,9 @@
+import { linkTo } from '@hanin/contract/content';
 import type { Localized } from '@hanin/contract/language';
 import { excerpt } from '@hanin/contract/text';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { notify, retractNotifications, type Notice } from '../notifications/notify';
-import { answers, type Question } from './tables';
+import { notify, type NewNotification } from '../notifications/notify';
+import { type Question } from './tables';
 
 const TITLE_LENGTH = 40;
 
@@ -19,19 +19,14 @@ export const NEWS = {
 export async function tell(
   ctx: Context,
   question: Pick<Question, 'id' | 'title'>,
-  notice: Pick<Notice, 'to' | 'text' | 'actorId' | 'about' | 'once'>,
+  notification: Pick<NewNotification, 'to' | 'text' | 'actorId' | 'about' | 'once'>,
 ): Promise<void> {
   await notify(ctx, {
-    ...notice,
+    ...notification,
     kind: 'question',
     slots: { title: excerpt(question.title, TITLE_LENGTH) },
-    link: `/questions/${question.id}`,
+    link: linkTo('question', question.id),
   });
-}
-
-export async function retractAnswerNotices(ctx: Context, questionId: string): Promise<void> {
-  const given = await ctx.db.select({ id: answers.id }).from(answers).where(eq(answers.questionId, questionId));
-  for (const { id } of given) await retractNotifications(ctx, `answer:${id}`);
 }
 
 export function announceQuestion(ctx: Context, userIds: string[]): void {

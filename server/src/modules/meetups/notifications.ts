@@ -4,7 +4,6 @@ import { wallClock } from '@hanin/contract/time';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import type { Reading } from '../../platform/database/reading';
 import { postSystemLine } from '../chat/posting';
 import { notify } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
@@ -56,7 +55,7 @@ export function tell(
   to: string[],
   news: Localized,
   { actorId, kind = 'meetup', path = '' }: Telling = {},
-): Reading<unknown> {
+): Promise<void> {
   const { ko, en } = dated(news, meetup);
   return notify(ctx, {
     to,

@@ -1,5 +1,6 @@
+import { CONTENT_KINDS } from '@hanin/contract/content';
 import { fill, type Localized } from '@hanin/contract/language';
-import { REASON_NAMES, SAFETY_LIMITS, TARGET_NAMES } from '@hanin/contract/safety';
+import { REASON_NAMES, SAFETY_LIMITS } from '@hanin/contract/safety';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { recentlyMessagedBy } from '../chat/evidence';
@@ -43,7 +44,7 @@ const SCAMMER: Localized = {
 
 export async function tellAuthor(ctx: Context, item: CaseRow, news: keyof typeof TO_AUTHOR): Promise<void> {
   const slots = {
-    item: TARGET_NAMES[item.targetType],
+    item: CONTENT_KINDS[item.targetType].label,
     reason: REASON_NAMES[item.reason],
     days: SAFETY_LIMITS.suspensionDays,
   };

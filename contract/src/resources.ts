@@ -1,0 +1,37 @@
+/**
+ * The first segment of a route's path. The app caches each answer under its route's resource, and the server names
+ * resources when it tells the app to fetch again.
+ */
+export type Resource =
+  | 'answers'
+  | 'articles'
+  | 'attendances'
+  | 'auth'
+  | 'blocks'
+  | 'chat-settings'
+  | 'config'
+  | 'guides'
+  | 'health'
+  | 'home'
+  | 'listings'
+  | 'lounges'
+  | 'me'
+  | 'media'
+  | 'meetups'
+  | 'messages'
+  | 'moderation'
+  | 'notification-settings'
+  | 'notifications'
+  | 'passwords'
+  | 'past-sessions'
+  | 'questions'
+  | 'quick-posts'
+  | 'ratings'
+  | 'regions'
+  | 'reports'
+  | 'rooms'
+  | 'sanctions'
+  | 'sessions'
+  | 'social'
+  | 'users'
+;

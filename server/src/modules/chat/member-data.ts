@@ -1,0 +1,89 @@
+import { chatEvents } from '@hanin/contract/chat';
+import { and, eq, inArray, isNotNull, isNull, ne, not, or, SQL, sql } from 'drizzle-orm';
+import type { ErasureChoices } from '../../platform/content';
+import type { Context } from '../../platform/context';
+import { deleteInBatches, forEachBatch, forEachRow } from '../../platform/database/batches';
+import { releasePhotos } from '../media/photos';
+import { readSettings } from './direct';
+import { removeFromGroup } from './groups';
+import { ROOMS_LAST_SEQ, WIPED } from './retraction';
+import { chatSettings, messages, pastStays, roomMembers, rooms } from './tables';
+
+const writtenBy = (userId: string): ReturnType<typeof and> =>
+  and(eq(messages.senderId, userId), isNull(messages.system));
+
+/** A ban or a deletion changes all of a member's messages at once, so screens that show their rooms must reload. */
+export function outdateRoomsOf(ctx: Context, userId: string): Promise<void> {
+  const present = ctx.db.select({ id: roomMembers.roomId }).from(roomMembers).where(eq(roomMembers.userId, userId));
+  const former = ctx.db.select({ id: pastStays.roomId }).from(pastStays).where(eq(pastStays.userId, userId));
+  const theirRooms = { key: rooms.id, where: inArray(rooms.id, present.union(former)), size: 50 };
+  return forEachBatch(ctx, theirRooms, async (roomIds) => {
+    const readers = await ctx.db
+      .select({ roomId: roomMembers.roomId, userIds: sql<string[]>`array_agg(${roomMembers.userId}::text)` })
+      .from(roomMembers)
+      .where(and(inArray(roomMembers.roomId, roomIds), ne(roomMembers.userId, userId), not(roomMembers.hiddenFromList)))
+      .groupBy(roomMembers.roomId);
+    for (const { roomId, userIds } of readers) ctx.live.send(userIds, chatEvents.outdated, { roomId });
+    ctx.live.refresh([...new Set(readers.flatMap(({ userIds }) => userIds))], ['rooms']);
+  });
+}
+
+async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText: boolean): Promise<void> {
+  const written = and(which, isNull(messages.system));
+  // Photos go even where the text stays, since they can show who the member was.
+  const withPhoto = await ctx.db
+    .update(messages)
+    .set({ photoUrl: null })
+    .where(and(written, isNotNull(messages.photoUrl)))
+    .returning({ id: messages.id });
+  await releasePhotos(ctx, 'message', withPhoto.map(({ id }) => id));
+  await ctx.db
+    .update(messages)
+    .set(WIPED)
+    .where(and(written, eraseText ? undefined : isNull(messages.text)));
+  // Apps that hold these messages replace them at their next catch-up, and so drop the nickname.
+  await ctx.db.update(messages).set({ changedAtSeq: ROOMS_LAST_SEQ }).where(which);
+}
+
+/** Messages stay for those who got them, from a "deleted user", unless the member asked to erase them. */
+export async function eraseChats(ctx: Context, userId: string, { eraseText }: ErasureChoices): Promise<void> {
+  // Leaving comes first: it waits for a message that is being stored, and no later one can be.
+  await forEachRow(ctx, { key: roomMembers.roomId, where: eq(roomMembers.userId, userId) }, (roomId) =>
+    removeFromGroup(ctx, roomId, userId),
+  );
+  await deleteInBatches(ctx, pastStays, eq(pastStays.userId, userId));
+  await ctx.db.delete(chatSettings).where(eq(chatSettings.userId, userId));
+
+  const sent = eq(messages.senderId, userId);
+  await forEachBatch(ctx, { key: messages.clientId, where: sent }, (clientIds) =>
+    anonymiseMessages(ctx, and(sent, inArray(messages.clientId, clientIds)), eraseText),
+  );
+}
+
+/** What the member wrote. What others wrote to them is those members' data. */
+export async function exportChats(ctx: Context, userId: string): Promise<Record<string, unknown>> {
+  return {
+    chatSettings: await readSettings(ctx, userId),
+    rooms: await ctx.db
+      .select({
+        id: rooms.id,
+        kind: rooms.kind,
+        title: rooms.title,
+        muted: roomMembers.muted,
+        joinedAt: roomMembers.joinedAt,
+      })
+      .from(roomMembers)
+      .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+      .where(and(eq(roomMembers.userId, userId), or(not(roomMembers.hiddenFromList), ne(rooms.kind, 'direct')))),
+    messages: await ctx.db
+      .select({
+        roomId: messages.roomId,
+        text: messages.text,
+        photoUrl: messages.photoUrl,
+        createdAt: messages.createdAt,
+      })
+      .from(messages)
+      .where(writtenBy(userId))
+      .orderBy(messages.createdAt, messages.seq),
+  };
+}
