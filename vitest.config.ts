@@ -7,7 +7,10 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'contract', include: ['contract/src/**/*.test.ts'] } },
       // Each file starts servers of its own, so the files can share one loaded copy of the code.
-      { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'], isolate: false, restoreMocks: true } },
+      {
+        extends: true,
+        test: { name: 'server', include: ['server/src/**/*.test.ts'], isolate: false, restoreMocks: true },
+      },
       // These start processes of their own, and each has its script.
       { extends: true, test: { name: 'faults', include: ['server/system/faults/*.test.ts'], testTimeout: 300_000 } },
       { extends: true, test: { name: 'package', include: ['server/system/package.test.ts'], testTimeout: 900_000 } },

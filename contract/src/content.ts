@@ -20,13 +20,29 @@ interface Kind {
 /** Every kind of content that members write. The key is the kind's `type` on the wire. */
 export const CONTENT_KINDS = {
   user: { label: { ko: '프로필', en: 'Profile' }, path: '/users', abilities: ['report', 'photos'] },
-  meetup: { label: { ko: '모임', en: 'Meetup' }, path: '/meetups', abilities: ['report', 'chatCard', 'search', 'photos'] },
+  meetup: {
+    label: { ko: '모임', en: 'Meetup' },
+    path: '/meetups',
+    abilities: ['report', 'chatCard', 'search', 'photos'],
+  },
   message: { label: { ko: '메시지', en: 'Message' }, path: null, abilities: ['report', 'photos'] },
   rating: { label: { ko: '후기', en: 'Rating' }, path: null, abilities: ['report'] },
-  question: { label: { ko: '질문', en: 'Question' }, path: '/questions', abilities: ['report', 'search', 'profile', 'photos'] },
+  question: {
+    label: { ko: '질문', en: 'Question' },
+    path: '/questions',
+    abilities: ['report', 'search', 'profile', 'photos'],
+  },
   answer: { label: { ko: '답변', en: 'Answer' }, path: null, abilities: ['report', 'chatCard'] },
-  post: { label: { ko: '동네 소식', en: 'Quick post' }, path: '/quick-posts', abilities: ['report', 'profile', 'photos'] },
-  listing: { label: { ko: '게시글', en: 'Listing' }, path: '/listings', abilities: ['report', 'chatCard', 'search', 'profile', 'photos'] },
+  post: {
+    label: { ko: '동네 소식', en: 'Quick post' },
+    path: '/quick-posts',
+    abilities: ['report', 'profile', 'photos'],
+  },
+  listing: {
+    label: { ko: '게시글', en: 'Listing' },
+    path: '/listings',
+    abilities: ['report', 'chatCard', 'search', 'profile', 'photos'],
+  },
   article: { label: { ko: '매거진 글', en: 'Article' }, path: '/articles', abilities: ['photos'] },
 } as const satisfies Record<string, Kind>;
 

@@ -33,5 +33,5 @@ export type Resource =
   | 'sanctions'
   | 'sessions'
   | 'social'
-  | 'users'
-;
+  | 'support-requests'
+  | 'users';

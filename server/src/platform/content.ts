@@ -64,7 +64,10 @@ type PartsOf<Type> = {
 }[keyof typeof PART_FOR];
 
 /** A kind with the parts that its abilities need. `content.test.ts` checks that every kind has them. */
-export function kindOf<Type extends ContentType>(ctx: Context, type: Type): ContentKind & Required<Pick<ContentKind, PartsOf<Type>>> {
+export function kindOf<Type extends ContentType>(
+  ctx: Context,
+  type: Type,
+): ContentKind & Required<Pick<ContentKind, PartsOf<Type>>> {
   return orRefuse(contentKinds(ctx).find((kind) => kind.type === type)) as ReturnType<typeof kindOf<Type>>;
 }
 
@@ -81,6 +84,13 @@ export async function removeItems(ctx: Context, type: ContentType, table: ItemTa
   await announceRemoval(ctx, type, ids);
 }
 
-export function removeItemsInBatches(ctx: Context, type: ContentType, table: ItemTable, where: SQL | undefined): Promise<void> {
-  return forEachBatch(ctx, { key: table.id, where, size: ITEMS_PER_BATCH }, (ids) => removeItems(ctx, type, table, ids));
+export function removeItemsInBatches(
+  ctx: Context,
+  type: ContentType,
+  table: ItemTable,
+  where: SQL | undefined,
+): Promise<void> {
+  return forEachBatch(ctx, { key: table.id, where, size: ITEMS_PER_BATCH }, (ids) =>
+    removeItems(ctx, type, table, ids),
+  );
 }

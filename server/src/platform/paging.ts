@@ -46,7 +46,9 @@ function keyset<Field extends string>(direction: Direction, columns: Columns<Fie
   const [rank, id]: [SQLWrapper, SQLWrapper] = [columns[field], columns.id];
   const order = direction === 'asc' ? asc : desc;
   const isCount = is(rank, Column) && rank.dataType === 'number';
-  const cursorAt = isCount ? sql`${sql.placeholder('cursorAt')}::bigint` : sql`${sql.placeholder('cursorAt')}::timestamptz`;
+  const cursorAt = isCount
+    ? sql`${sql.placeholder('cursorAt')}::bigint`
+    : sql`${sql.placeholder('cursorAt')}::timestamptz`;
   const comesAfter = direction === 'asc' ? gt : lt;
   return {
     direction,

@@ -14,7 +14,12 @@ export function deleteAccount(member: Pick<TestMember, 'call'>, { eraseText = fa
 export async function prepareBan(server: TestServer, { id }: Pick<TestMember, 'id'>): Promise<() => Promise<unknown>> {
   const [reporter, moderator] = await Promise.all([server.member(), server.member({ role: 'moderator' })]);
   await reporter.call(safetyRoutes.report, { body: { targetType: 'user', targetId: id, reason: 'spam' } });
-  const params = singleRow(await server.ctx.db.select({ id: cases.id }).from(cases).where(and(eq(cases.targetId, id), eq(cases.state, 'open'))));
+  const params = singleRow(
+    await server.ctx.db
+      .select({ id: cases.id })
+      .from(cases)
+      .where(and(eq(cases.targetId, id), eq(cases.state, 'open'))),
+  );
   return () => moderator.call(moderationRoutes.decide, { params, body: { action: 'ban', reason: 'spam' } });
 }
 

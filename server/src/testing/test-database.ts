@@ -29,10 +29,7 @@ export async function openFromTemplate(log: Logger): Promise<Database> {
   hash.update(readFileSync(join(MIGRATIONS_DIR, 'meta/_journal.json')));
   const template = join(tmpdir(), `hanin-template-${hash.digest('hex').slice(0, 16)}.tar`);
   if (existsSync(template))
-    return adoptPglite(
-      await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }),
-      log,
-    );
+    return adoptPglite(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }), log);
 
   const client = await PGlite.create();
   const database = await adoptPglite(client, log);

@@ -13,5 +13,8 @@ export const safetyStrings = defineStrings({
 
 export function useSafetyNames(): { reasonName(reason: ReportReason): string; targetName(type: TargetType): string } {
   const language = useLanguage();
-  return { reasonName: (reason) => REASON_NAMES[reason][language], targetName: (type) => CONTENT_KINDS[type].label[language] };
+  return {
+    reasonName: (reason) => REASON_NAMES[reason][language],
+    targetName: (type) => CONTENT_KINDS[type].label[language],
+  };
 }

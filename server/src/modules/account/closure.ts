@@ -44,7 +44,10 @@ export function closeAccount(ctx: Context, userId: string, choices: { eraseText:
     // What a ban hid would show again as a deleted user's, so it is erased whatever the member chose.
     const eraseText = choices.eraseText || wasBanned;
     for (const module of ctx.modules) await module.closing?.(ctx, userId);
-    await ctx.db.update(users).set({ ...BLANK_MEMBER, isErasingText: eraseText }).where(eq(users.id, userId));
+    await ctx.db
+      .update(users)
+      .set({ ...BLANK_MEMBER, isErasingText: eraseText })
+      .where(eq(users.id, userId));
     await endAllSignIns(ctx, userId);
     await scheduleCleanup(ctx, { userId, accountState: 'deleted', erasure: { eraseText, wasBanned } });
   });

@@ -33,11 +33,15 @@ export const accountModule: Module = {
       },
       { rate: DOWNLOAD_RATE },
     ),
-    handle(accountRoutes.close, async ({ ctx, viewer, body: { password, eraseText } }) => {
-      await confirmPassword(ctx, viewer.id, password);
-      await closeAccount(ctx, viewer.id, { eraseText });
-      return DONE;
-    }, { opensOwnTransaction: true }),
+    handle(
+      accountRoutes.close,
+      async ({ ctx, viewer, body: { password, eraseText } }) => {
+        await confirmPassword(ctx, viewer.id, password);
+        await closeAccount(ctx, viewer.id, { eraseText });
+        return DONE;
+      },
+      { opensOwnTransaction: true },
+    ),
   ],
   pages: registerAppleEvents,
 };

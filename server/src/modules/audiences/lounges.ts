@@ -108,7 +108,12 @@ export function leaveEveryLounge(ctx: Context, userId: string): Promise<void> {
 /** Takes travellers out of a region's lounge once their trip there is over. */
 export function endLoungeStays(ctx: Context): Promise<void> {
   return repeatInBatches(ctx, async () => {
-    const [due] = await ctx.db.select().from(departures).where(lte(departures.leaveAt, ctx.clock.now())).limit(1).for('update', { skipLocked: true });
+    const [due] = await ctx.db
+      .select()
+      .from(departures)
+      .where(lte(departures.leaveAt, ctx.clock.now()))
+      .limit(1)
+      .for('update', { skipLocked: true });
     if (!due) return false;
     await ctx.db.delete(departures).where(departureOf(due.userId, due.regionId));
     await leaveLounges(ctx, due.userId, [due.regionId]);

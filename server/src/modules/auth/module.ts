@@ -39,19 +39,31 @@ export const authModule: Module = {
       return DONE;
     }),
     handle(emailRoutes.status, ({ ctx, viewer }) => readEmailStatus(ctx, viewer.id)),
-    handle(emailRoutes.change, async ({ ctx, viewer, body, language }) => {
-      await requirePassword(ctx, viewer.id, body.password);
-      await changeAddress(ctx, viewer, body.email, language);
-      return readEmailStatus(ctx, viewer.id);
-    }, { opensOwnTransaction: true }),
-    handle(emailRoutes.sendCode, async ({ ctx, viewer, language }) => {
-      await sendCodeAgain(ctx, viewer.id, language);
-      return readEmailStatus(ctx, viewer.id);
-    }, { opensOwnTransaction: true }),
-    handle(emailRoutes.confirm, async ({ ctx, viewer, body }) => {
-      await confirmAddress(ctx, viewer, body.code);
-      return readEmailStatus(ctx, viewer.id);
-    }, { opensOwnTransaction: true }),
+    handle(
+      emailRoutes.change,
+      async ({ ctx, viewer, body, language }) => {
+        await requirePassword(ctx, viewer.id, body.password);
+        await changeAddress(ctx, viewer, body.email, language);
+        return readEmailStatus(ctx, viewer.id);
+      },
+      { opensOwnTransaction: true },
+    ),
+    handle(
+      emailRoutes.sendCode,
+      async ({ ctx, viewer, language }) => {
+        await sendCodeAgain(ctx, viewer.id, language);
+        return readEmailStatus(ctx, viewer.id);
+      },
+      { opensOwnTransaction: true },
+    ),
+    handle(
+      emailRoutes.confirm,
+      async ({ ctx, viewer, body }) => {
+        await confirmAddress(ctx, viewer, body.code);
+        return readEmailStatus(ctx, viewer.id);
+      },
+      { opensOwnTransaction: true },
+    ),
     handle(
       emailRoutes.claim,
       async ({ ctx, body, language }) => {

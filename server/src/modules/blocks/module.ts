@@ -11,10 +11,10 @@ export const blocksModule: Module = {
   routes: [
     handle(blockRoutes.list, ({ ctx, viewer, query }) => listBlocked(ctx, viewer.id, query)),
     handle(blockRoutes.block, async ({ ctx, viewer, body }) => {
-        await block(ctx, viewer.id, body.userId);
-        for (const module of ctx.modules) await module.blocked?.(ctx, viewer.id, body.userId);
-        return DONE;
-      }),
+      await block(ctx, viewer.id, body.userId);
+      for (const module of ctx.modules) await module.blocked?.(ctx, viewer.id, body.userId);
+      return DONE;
+    }),
     handle(blockRoutes.unblock, ({ ctx, viewer, params }) => unblock(ctx, viewer.id, params.userId).then(done)),
   ],
   // Blocks against the member stay, so that their old messages do not return to those who blocked them.

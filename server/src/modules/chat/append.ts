@@ -97,6 +97,11 @@ export async function append(ctx: Context, roomId: string, drafts: Draft[]): Pro
 }
 
 /** As `postSystemLine`, for a caller that holds the room's lock. */
-export async function appendSystemLine(ctx: Context, roomId: string, line: Localized, aboutUserId?: string): Promise<void> {
+export async function appendSystemLine(
+  ctx: Context,
+  roomId: string,
+  line: Localized,
+  aboutUserId?: string,
+): Promise<void> {
   await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: aboutUserId, system: line }]);
 }

@@ -3,7 +3,7 @@ import type { Localized } from '@hanin/contract/language';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { forEachRow } from '../../platform/database/batches';
-import {prepared} from '../../platform/database/prepared';
+import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { appendSystemLine } from './append';
@@ -35,7 +35,8 @@ const createQuery = prepared((db) =>
 
 /** Returns the room's id. */
 export async function createGroup(ctx: Context, group: Group): Promise<string> {
-  return singleRow(await createQuery(ctx).execute({ kind: 'group', meetupId: null, ...group, now: ctx.clock.now() })).id;
+  return singleRow(await createQuery(ctx).execute({ kind: 'group', meetupId: null, ...group, now: ctx.clock.now() }))
+    .id;
 }
 
 async function changeGroup(
@@ -91,7 +92,12 @@ interface Entry {
 }
 
 /** The one way into a group or lounge. A member who is in it already stays as they are. A full lounge refuses. */
-export function addToGroup(ctx: Context, roomId: string, userId: string, { muted = false, line }: Entry = {}): Promise<void> {
+export function addToGroup(
+  ctx: Context,
+  roomId: string,
+  userId: string,
+  { muted = false, line }: Entry = {},
+): Promise<void> {
   return ctx.transaction(async () => {
     const { kind, lastSeq } = await lockRoom(ctx, roomId);
     const others = and(eq(roomMembers.roomId, roomId), ne(roomMembers.userId, userId));

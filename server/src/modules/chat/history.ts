@@ -31,7 +31,8 @@ const rangeQuery = prepared((db, which: Range) =>
       ),
     )
     .orderBy(which === 'forwards' ? asc(messages.seq) : desc(messages.seq))
-    .limit(sql.placeholder('limit')));
+    .limit(sql.placeholder('limit')),
+);
 
 export async function readMessages(
   ctx: Context,

@@ -36,7 +36,11 @@ async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText
     .set({ photoUrl: null })
     .where(and(written, isNotNull(messages.photoUrl)))
     .returning({ id: messages.id });
-  await releasePhotos(ctx, 'message', withPhoto.map(({ id }) => id));
+  await releasePhotos(
+    ctx,
+    'message',
+    withPhoto.map(({ id }) => id),
+  );
   await ctx.db
     .update(messages)
     .set(WIPED)

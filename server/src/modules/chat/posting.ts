@@ -37,7 +37,10 @@ async function cardOf(ctx: Context, sender: Viewer, { type, id }: Subject): Prom
 }
 
 async function whyRefused(ctx: Context, roomId: string, senderId: string): Promise<Refusal> {
-  const [membership] = await ctx.db.select({ peerId: roomMembers.peerId }).from(roomMembers).where(membershipOf(roomId, senderId));
+  const [membership] = await ctx.db
+    .select({ peerId: roomMembers.peerId })
+    .from(roomMembers)
+    .where(membershipOf(roomId, senderId));
   if (!membership?.peerId) return new Refusal(chatErrors.not_in_room);
   return new Refusal(
     (await hasBlocked(ctx, senderId, membership.peerId)) ? chatErrors.blocked_by_you : chatErrors.recipient_gone,

@@ -15,7 +15,10 @@ export function hideRoom(ctx: Context, userId: string, roomId: string): Promise<
   return ctx.transaction(async () => {
     await requireMembership(ctx, userId, roomId);
     const { lastSeq } = await lockRoom(ctx, roomId);
-    await ctx.db.update(roomMembers).set({ hiddenFromList: true, readSeq: lastSeq }).where(membershipOf(roomId, userId));
+    await ctx.db
+      .update(roomMembers)
+      .set({ hiddenFromList: true, readSeq: lastSeq })
+      .where(membershipOf(roomId, userId));
     ctx.live.refresh([userId], ['rooms']);
   });
 }

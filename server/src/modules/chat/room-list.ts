@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, isNull, ne, not, sql, type SQL, type SQLWrapper }
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
-import {prepared} from '../../platform/database/prepared';
+import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { descending, toPage, type Paging } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
@@ -78,7 +78,8 @@ const totalUnreadQuery = prepared((db) =>
     .select({ total: sql<number>`coalesce(sum(${unread}), 0)::int` })
     .from(rooms)
     .innerJoin(roomMembers, eq(roomMembers.roomId, rooms.id))
-    .where(and(isListed, gt(rooms.lastSeq, roomMembers.readSeq))));
+    .where(and(isListed, gt(rooms.lastSeq, roomMembers.readSeq))),
+);
 
 const messagesByIdQuery = prepared((db) =>
   db
@@ -100,10 +101,12 @@ async function withLastMessages<Row extends { lastMessageId: string | null }>(
 
 export async function listRooms(ctx: Context, viewerId: string, paging: Paging): Promise<z.input<typeof RoomPage>> {
   // On one snapshot, so that no message can put the badge out of step with the rooms.
-  const [rows, sum] = await ctx.snapshot(() => Promise.all([
-    roomsQuery(ctx, false).execute({ viewerId, ...order.values(paging) }),
-    totalUnreadQuery(ctx).execute({ viewerId }),
-  ]));
+  const [rows, sum] = await ctx.snapshot(() =>
+    Promise.all([
+      roomsQuery(ctx, false).execute({ viewerId, ...order.values(paging) }),
+      totalUnreadQuery(ctx).execute({ viewerId }),
+    ]),
+  );
   const { items, nextCursor } = toPage(rows, paging.limit, 'lastMessageAt');
   return { items: await withLastMessages(ctx, items), nextCursor, totalUnread: singleRow(sum).total };
 }

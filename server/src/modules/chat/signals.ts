@@ -24,7 +24,12 @@ const otherMembersQuery = prepared((db) =>
 );
 
 /** The others who are told that a member reads or types. A stranger is not, and nor is a whole lounge. */
-async function signalRecipients(ctx: Context, viewerId: string, roomId: string, membership: Membership): Promise<string[]> {
+async function signalRecipients(
+  ctx: Context,
+  viewerId: string,
+  roomId: string,
+  membership: Membership,
+): Promise<string[]> {
   if (membership.facesStranger || membership.kind === 'lounge') return [];
   const [room] = await otherMembersQuery(ctx).execute({ viewerId, roomId });
   return room?.ids?.split(',').filter((id) => id !== viewerId) ?? [];

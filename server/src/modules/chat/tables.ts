@@ -2,16 +2,16 @@ import { CHAT_POLICIES, MESSAGE_STATES, ROOM_KINDS, type SubjectCard } from '@ha
 import type { Localized } from '@hanin/contract/language';
 import { sql } from 'drizzle-orm';
 import {
-    boolean,
-    check,
-    index,
-    integer,
-    jsonb,
-    pgTable,
-    primaryKey,
-    text,
-    uniqueIndex,
-    uuid,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';
 import { users } from '../members/tables';

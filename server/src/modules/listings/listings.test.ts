@@ -109,7 +109,9 @@ test('a hidden or blocked listing leaves the board, search, its page and chat ca
   await blocker.call(blockRoutes.block, { body: { userId: seller.id } });
   expect(await isShownTo(buyer)).not.toContain(false);
   expect(await isShownTo(blocker)).not.toContain(true);
-  expect((await content.moderation.snapshot(ctx, blocker, listing.id)).text).toBe(`${listing.title}\n€60.00\n${listing.body}`);
+  expect((await content.moderation.snapshot(ctx, blocker, listing.id)).text).toBe(
+    `${listing.title}\n€60.00\n${listing.body}`,
+  );
 
   await ctx.transaction(() => content.moderation.setHidden(ctx, listing.id, true));
   expect((await edit(listing, { body: '고쳤어요' })).hidden).toBe(true);

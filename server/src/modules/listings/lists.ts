@@ -61,9 +61,7 @@ const listingQuery = prepared((db) =>
     .select(columns)
     .from(listings)
     .innerJoin(users, eq(users.id, listings.authorId))
-    .where(
-      and(eq(listings.id, placeholder('id')), or(eq(listings.authorId, VIEWER), listingIsVisible)),
-    ),
+    .where(and(eq(listings.id, placeholder('id')), or(eq(listings.authorId, VIEWER), listingIsVisible))),
 );
 
 export async function findListing(ctx: Context, viewerId: string, id: string): Promise<Shown | undefined> {

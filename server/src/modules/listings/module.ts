@@ -11,7 +11,12 @@ import { announceListingChange, createListing, deleteListing, updateListing } fr
 import { findListing, listingColumns, listingIsVisible, listListings } from './lists';
 import { listings } from './tables';
 
-const source: ContentSource<typeof listings> = { type: 'listing', table: listings, title: listings.title, isVisible: listingIsVisible };
+const source: ContentSource<typeof listings> = {
+  type: 'listing',
+  table: listings,
+  title: listings.title,
+  isVisible: listingIsVisible,
+};
 
 const listingContent: ContentKind = {
   type: 'listing',
@@ -20,17 +25,18 @@ const listingContent: ContentKind = {
   byAuthor: byAuthorIn(source),
   eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'listing', listings, eq(listings.authorId, userId)),
   moderation: {
-  async snapshot(ctx, _reporter, id) {
-    const [listing] = await ctx.db.select().from(listings).where(eq(listings.id, id));
-    if (!listing) return null;
-    const { authorId, title, body, photoUrls, price, currency, payText } = listing;
-    const amount = price !== null && currency ? formatPrice(price, currency) : payText;
-    return { authorId, text: [title, amount, body].filter(Boolean).join('\n'), photoUrls };
+    async snapshot(ctx, _reporter, id) {
+      const [listing] = await ctx.db.select().from(listings).where(eq(listings.id, id));
+      if (!listing) return null;
+      const { authorId, title, body, photoUrls, price, currency, payText } = listing;
+      const amount = price !== null && currency ? formatPrice(price, currency) : payText;
+      return { authorId, text: [title, amount, body].filter(Boolean).join('\n'), photoUrls };
+    },
+    async setHidden(ctx, id, hidden) {
+      const [listing] = await ctx.db.update(listings).set({ hidden }).where(eq(listings.id, id)).returning();
+      if (listing) announceListingChange(ctx, listing.authorId);
+    },
   },
-  async setHidden(ctx, id, hidden) {
-    const [listing] = await ctx.db.update(listings).set({ hidden }).where(eq(listings.id, id)).returning();
-    if (listing) announceListingChange(ctx, listing.authorId);
-  },},
 };
 
 export const listingsModule: Module = {

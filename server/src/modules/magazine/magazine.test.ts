@@ -75,6 +75,7 @@ test('the cover and the images in the body last as long as the article names the
 });
 
 test('a repeated id makes one article, which goes with its author’s account', async () => {
+  const editor = await server.member({ role: 'editor' });
   const id = randomUUID();
   await Promise.all([1, 2].map(() => writeArticle(editor, { id })));
   expect(await magazineModule.exportData(ctx, editor.id)).toMatchObject({ articles: [{ id }] });

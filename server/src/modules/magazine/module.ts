@@ -24,7 +24,12 @@ export const magazineModule: Module = {
       return DONE;
     }),
   ],
-  content: [{ type: 'article', eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'article', articles, eq(articles.authorId, userId)) }],
+  content: [
+    {
+      type: 'article',
+      eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'article', articles, eq(articles.authorId, userId)),
+    },
+  ],
   exportData: async (ctx, userId) => ({
     articles: await ctx.db.select().from(articles).where(eq(articles.authorId, userId)),
   }),

@@ -32,7 +32,9 @@ export async function storePhoto(ctx: Context, owner: Viewer, bytes: Buffer): Pr
   // One at a time for each member, so that no one's uploads fill the threads that all members share.
   const { full, small } = await inTurn(owner.id, () => encodePhoto(bytes));
   const draft = { ownerId: owner.id, discardAt: later(ctx.clock.now(), DRAFT_LIFETIME) };
-  const { id } = singleRow(await writeAs(ctx, owner, mediaRoutes.upload.access, () => ctx.db.insert(photos).values(draft).returning()));
+  const { id } = singleRow(
+    await writeAs(ctx, owner, mediaRoutes.upload.access, () => ctx.db.insert(photos).values(draft).returning()),
+  );
   try {
     await filesOf(ctx).put(`${id}.jpg`, full);
     await filesOf(ctx).put(`${id}.small.jpg`, small);
@@ -72,8 +74,17 @@ export async function readPhoto(ctx: Context, name: string, query: Record<string
 /** The files go outside any transaction, since the store may be slow. The row goes last, so a crash loses none. */
 export async function discardDuePhotos(ctx: Context): Promise<void> {
   const isDue = lte(photos.discardAt, ctx.clock.now());
-  const batch = ctx.db.select({ id: photos.id }).from(photos).where(isDue).limit(DISCARDS_PER_SWEEP).for('no key update', { skipLocked: true });
-  const due = await ctx.db.update(photos).set({ isDiscarded: true }).where(inArray(photos.id, batch)).returning({ id: photos.id });
+  const batch = ctx.db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(isDue)
+    .limit(DISCARDS_PER_SWEEP)
+    .for('no key update', { skipLocked: true });
+  const due = await ctx.db
+    .update(photos)
+    .set({ isDiscarded: true })
+    .where(inArray(photos.id, batch))
+    .returning({ id: photos.id });
   for (const { id } of due) await removePhoto(ctx, id);
 }
 

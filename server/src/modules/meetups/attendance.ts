@@ -68,7 +68,10 @@ export async function skipSession(ctx: Context, userId: string, sessionId: strin
       eq(attendances.userId, userId),
       eq(attendances.state, 'approved'),
     );
-    orRefuse((await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0], meetupErrors.not_an_attendee);
+    orRefuse(
+      (await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0],
+      meetupErrors.not_an_attendee,
+    );
     await requireComing(ctx, sessionId);
     if (skipping) requireNotStarted(ctx, meetup);
     await announceMeetupChange(ctx, meetup);

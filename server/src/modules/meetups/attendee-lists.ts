@@ -53,7 +53,8 @@ export async function listAttendees(
 ): Promise<z.input<typeof attendanceRoutes.list.response>> {
   const values = { viewerId, meetupId: query.meetupId, state: query.state, now: ctx.clock.now() };
   const [page, counts] = await ctx.snapshot(() =>
- Promise.all([attendees(ctx, query, values, !!query.state), countsQuery(ctx).execute(values)]));
+    Promise.all([attendees(ctx, query, values, !!query.state), countsQuery(ctx).execute(values)]),
+  );
   return { ...page, counts: Object.fromEntries(counts.map(({ state, count }) => [state, count])) };
 }
 

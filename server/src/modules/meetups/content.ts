@@ -22,24 +22,28 @@ export const meetupContent: ContentKind = {
   search: searchIn(source, eq(meetups.phase, 'active')),
   eraseByAuthor: eraseMember,
   moderation: {
-  // Every member could see a meetup when it was listed. The place is no part of the evidence.
-  async snapshot(ctx, _reporter, id) {
-    const [meetup] = await ctx.db.select().from(meetups).where(eq(meetups.id, id));
-    if (!meetup) return null;
-    return {
-      authorId: meetup.writerId ?? meetup.hostId,
-      text: [meetup.title, meetup.description, meetup.joinQuestion].filter(Boolean).join('\n\n'),
-      photoUrls: meetup.photoUrls,
-    };
+    // Every member could see a meetup when it was listed. The place is no part of the evidence.
+    async snapshot(ctx, _reporter, id) {
+      const [meetup] = await ctx.db.select().from(meetups).where(eq(meetups.id, id));
+      if (!meetup) return null;
+      return {
+        authorId: meetup.writerId ?? meetup.hostId,
+        text: [meetup.title, meetup.description, meetup.joinQuestion].filter(Boolean).join('\n\n'),
+        photoUrls: meetup.photoUrls,
+      };
+    },
+    setHidden: (ctx, id, hidden) =>
+      withMeetupLock(ctx, id, async (meetup) => {
+        // Closing a banned host's account hid it for good.
+        if (
+          !hidden &&
+          (await ctx.db.$count(users, and(eq(users.id, meetup.hostId), eq(users.accountState, 'deleted'))))
+        )
+          return;
+        meetup.hidden = hidden;
+        await ctx.db.update(meetups).set({ hidden }).where(eq(meetups.id, id));
+        await fillSeats(ctx, meetup);
+        await announceMeetupChange(ctx, meetup);
+      }),
   },
-  setHidden: (ctx, id, hidden) =>
-    withMeetupLock(ctx, id, async (meetup) => {
-      // Closing a banned host's account hid it for good.
-      if (!hidden && (await ctx.db.$count(users, and(eq(users.id, meetup.hostId), eq(users.accountState, 'deleted')))))
-        return;
-      meetup.hidden = hidden;
-      await ctx.db.update(meetups).set({ hidden }).where(eq(meetups.id, id));
-      await fillSeats(ctx, meetup);
-      await announceMeetupChange(ctx, meetup);
-    }),},
 };

@@ -4,7 +4,7 @@ import type { NewMeetup } from '@hanin/contract/meetups';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { lockOn } from '../../platform/database/locks';
-import {placeholdersFor,prepared} from '../../platform/database/prepared';
+import { placeholdersFor, prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
@@ -22,8 +22,18 @@ const { placeholder } = sql;
 
 const insertMeetupQuery = prepared((db) => db.insert(meetups).values(placeholdersFor(meetups)));
 const insertSessionQuery = prepared((db) => db.insert(sessions).values(placeholdersFor(sessions)));
-const hostCardQuery = prepared((db) => db.select(trustCard(placeholder('regionId'))).from(users).where(eq(users.id, placeholder('hostId'))));
-const hostIdQuery = prepared((db) => db.select({ hostId: meetups.hostId }).from(meetups).where(eq(meetups.id, placeholder('id'))));
+const hostCardQuery = prepared((db) =>
+  db
+    .select(trustCard(placeholder('regionId')))
+    .from(users)
+    .where(eq(users.id, placeholder('hostId'))),
+);
+const hostIdQuery = prepared((db) =>
+  db
+    .select({ hostId: meetups.hostId })
+    .from(meetups)
+    .where(eq(meetups.id, placeholder('id'))),
+);
 
 async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<Detail> {
   const { id = randomUUID(), photoUrls, durationMin } = input;
@@ -42,7 +52,13 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
     phase: 'active' as const,
     hidden: false,
   });
-  const session = { id: randomUUID(), meetupId: id, startAt, state: 'scheduled' as const, remindAt: nextReminder(now, startAt) };
+  const session = {
+    id: randomUUID(),
+    meetupId: id,
+    startAt,
+    state: 'scheduled' as const,
+    remindAt: nextReminder(now, startAt),
+  };
   const [cards] = await Promise.all([
     hostCardQuery(ctx).execute(meetup),
     insertMeetupQuery(ctx).execute(meetup),

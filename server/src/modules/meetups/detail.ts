@@ -2,7 +2,7 @@ import type { MeetupDetail } from '@hanin/contract/meetups';
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import {prepared} from '../../platform/database/prepared';
+import { prepared } from '../../platform/database/prepared';
 import { orRefuse } from '../../platform/refusal';
 import { memberCard, standingOf } from '../members/cards';
 import { blocks, users } from '../members/tables';
@@ -34,7 +34,11 @@ const meetupQuery = prepared((db) =>
     .where(
       and(
         eq(meetups.id, MEETUP),
-        or(eq(meetups.hostId, VIEWER), eq(attendances.state, 'approved'), visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden, afterDeletion: 'anonymous' })),
+        or(
+          eq(meetups.hostId, VIEWER),
+          eq(attendances.state, 'approved'),
+          visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden, afterDeletion: 'anonymous' }),
+        ),
       ),
     ),
 );
@@ -62,7 +66,9 @@ const sessionsQuery = prepared((db) =>
 
 export type Detail = z.input<typeof MeetupDetail>;
 
-type RowOf<Query extends (ctx: Context) => { execute(): Promise<unknown[]> }> = Awaited<ReturnType<ReturnType<Query>['execute']>>[number];
+type RowOf<Query extends (ctx: Context) => { execute(): Promise<unknown[]> }> = Awaited<
+  ReturnType<ReturnType<Query>['execute']>
+>[number];
 
 export function toDetail(
   now: Date,
@@ -101,6 +107,11 @@ export function toDetail(
 export async function readMeetup(ctx: Context, viewerId: string, id: string): Promise<Detail> {
   const values = { viewerId, id };
   const [meetup, people, schedule] = await ctx.snapshot(() =>
- Promise.all([meetupQuery(ctx).execute(values), peopleQuery(ctx).execute(values), sessionsQuery(ctx).execute(values)]));
+    Promise.all([
+      meetupQuery(ctx).execute(values),
+      peopleQuery(ctx).execute(values),
+      sessionsQuery(ctx).execute(values),
+    ]),
+  );
   return toDetail(ctx.clock.now(), viewerId, orRefuse(meetup[0]), people, schedule.reverse());
 }

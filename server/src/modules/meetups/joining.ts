@@ -44,7 +44,8 @@ const joinerQuery = prepared((db) =>
 /** Refuses an applicant who can no longer see the meetup, or whose request a sanction or deletion is about to end. */
 export async function requireApprovable(ctx: Context, meetupId: string, userId: string): Promise<void> {
   const [facts] = await joinerQuery(ctx).execute({ id: meetupId, viewerId: userId });
-  if (accountStateAt(ctx.clock.now(), orRefuse(facts).account) !== 'active') throw new Refusal(attendanceErrors.attendance_changed);
+  if (accountStateAt(ctx.clock.now(), orRefuse(facts).account) !== 'active')
+    throw new Refusal(attendanceErrors.attendance_changed);
 }
 
 async function storeRequest(ctx: Context, userId: string, request: z.output<typeof JoinRequest>): Promise<Attendance> {

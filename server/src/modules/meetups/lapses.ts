@@ -46,8 +46,10 @@ function leaveIfStill(
   condition: SQL | undefined,
 ): Promise<void> {
   return withMeetupLock(ctx, meetupId, async () => {
-    const [attendance] = await ctx.db.select({ id: attendances.id }).from(attendances)
-.where(and(eq(attendances.meetupId, meetupId), eq(attendances.userId, userId), condition));
+    const [attendance] = await ctx.db
+      .select({ id: attendances.id })
+      .from(attendances)
+      .where(and(eq(attendances.meetupId, meetupId), eq(attendances.userId, userId), condition));
     if (attendance) await takeStep(ctx, userId, attendance.id, 'leave');
   });
 }

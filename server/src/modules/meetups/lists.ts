@@ -2,7 +2,7 @@ import { type meetupRoutes, type MyMeetupRole } from '@hanin/contract/meetups';
 import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import {prepared} from '../../platform/database/prepared';
+import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { descending, mapPage } from '../../platform/paging';
 import { users } from '../members/tables';
@@ -103,5 +103,7 @@ export async function activeRegionCounts(
   viewerId: string,
   regionIds: string[],
 ): Promise<{ regionId: string; count: number }[]> {
-  return (await regionCountsQuery(ctx).execute({ viewerId, regionIds, now: ctx.clock.now() })).filter(({ count }) => count > 0);
+  return (await regionCountsQuery(ctx).execute({ viewerId, regionIds, now: ctx.clock.now() })).filter(
+    ({ count }) => count > 0,
+  );
 }

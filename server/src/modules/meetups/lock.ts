@@ -22,7 +22,12 @@ export async function lockRow(ctx: Context, id: string): Promise<Meetup> {
 
 /** A subquery that locks several meetups in the order of their ids, so that two such statements cannot deadlock. */
 export function lockedInOrder(ctx: Context, ids: string[]): SQLWrapper {
-  return ctx.db.select({ id: meetups.id }).from(meetups).where(inArray(meetups.id, ids)).orderBy(meetups.id).for('no key update');
+  return ctx.db
+    .select({ id: meetups.id })
+    .from(meetups)
+    .where(inArray(meetups.id, ids))
+    .orderBy(meetups.id)
+    .for('no key update');
 }
 
 /**

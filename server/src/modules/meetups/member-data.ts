@@ -5,7 +5,7 @@ import { forEachBatch, forEachRow, ITEMS_PER_BATCH } from '../../platform/databa
 import { searchFields } from '../../platform/database/search';
 import { removeFromGroup, setNotice, unpinNoticesBy } from '../chat/groups';
 import { photos } from '../media/tables';
-import {isGone} from '../members/visibility';
+import { isGone } from '../members/visibility';
 import { callOff } from './hosting';
 import { leaveAll } from './lapses';
 import { lockedInOrder, withMeetupLock } from './lock';
@@ -33,14 +33,20 @@ export async function eraseMember(ctx: Context, userId: string, { wasBanned }: E
     select from ${photos} where ${photos.ownerId} = ${userId} and strpos(url, ${photos.id}::text) > 0))`;
   const attended = eq(attendances.userId, userId);
   await forEachBatch(ctx, { key: attendances.meetupId, where: attended, size: ITEMS_PER_BATCH }, async (ids) => {
-    await ctx.db.update(meetups).set({ photoUrls: othersPhotos }).where(inArray(meetups.id, lockedInOrder(ctx, ids)));
+    await ctx.db
+      .update(meetups)
+      .set({ photoUrls: othersPhotos })
+      .where(inArray(meetups.id, lockedInOrder(ctx, ids)));
     await ctx.db.delete(attendances).where(and(attended, inArray(attendances.meetupId, ids)));
   });
 
   // What a ban hid stays hidden.
   const blank = { ...BLANK_MEETUP, ...searchFields(), ...(wasBanned && { hidden: true }) };
   await forEachBatch(ctx, { key: meetups.id, where: eq(meetups.hostId, userId), size: ITEMS_PER_BATCH }, (ids) =>
-    ctx.db.update(meetups).set(blank).where(inArray(meetups.id, lockedInOrder(ctx, ids))),
+    ctx.db
+      .update(meetups)
+      .set(blank)
+      .where(inArray(meetups.id, lockedInOrder(ctx, ids))),
   );
 }
 

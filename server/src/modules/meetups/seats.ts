@@ -55,7 +55,10 @@ async function save(ctx: Context, meetup: Meetup, next: Next, promoted = false):
 }
 
 const seatCountQuery = prepared((db) =>
-  db.update(meetups).set({ seatsTaken: sql`${placeholder('seatsTaken')}` }).where(eq(meetups.id, placeholder('id'))),
+  db
+    .update(meetups)
+    .set({ seatsTaken: sql`${placeholder('seatsTaken')}` })
+    .where(eq(meetups.id, placeholder('id'))),
 );
 
 async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<void> {
@@ -64,7 +67,12 @@ async function countSeat(ctx: Context, meetup: Meetup, change: 1 | -1): Promise<
 }
 
 /** Changes an attendance, so that seats and chat membership always follow it. */
-export async function moveAttendance(ctx: Context, meetup: Meetup, from: AttendanceState | undefined, next: Next): Promise<Attendance> {
+export async function moveAttendance(
+  ctx: Context,
+  meetup: Meetup,
+  from: AttendanceState | undefined,
+  next: Next,
+): Promise<Attendance> {
   const { userId, state } = next;
   const isEntering = state === 'approved' && from !== 'approved';
   if (isEntering && !hasFreeSeat(meetup)) throw new Refusal(attendanceErrors.meetup_full);

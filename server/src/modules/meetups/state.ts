@@ -29,4 +29,11 @@ export function requireHost(viewerId: string, meetup: Meetup): void {
 }
 
 /** When its host deletes their account, a meetup keeps only its title, for its attendees' history. */
-export const BLANK_MEETUP = { description: '', placeName: '', lat: 0, lng: 0, joinQuestion: null, photoUrls: [] } satisfies Partial<Meetup>;
+export const BLANK_MEETUP = {
+  description: '',
+  placeName: '',
+  lat: 0,
+  lng: 0,
+  joinQuestion: null,
+  photoUrls: [],
+} satisfies Partial<Meetup>;

@@ -1,6 +1,6 @@
 import { and, eq, lte } from 'drizzle-orm';
 import { type Context } from '../../platform/context';
-import {forEachRow} from '../../platform/database/batches';
+import { forEachRow } from '../../platform/database/batches';
 import { lockRow, withMeetupLock } from './lock';
 import { attendeesOf, NEWS, tell } from './notifications';
 import { catchUp, nextReminder } from './schedule';

@@ -47,7 +47,11 @@ const upcoming = pagedList((db, { filters, pass }: { filters: Filter[]; pass?: S
       .from(meetups)
       .innerJoin(users, eq(users.id, meetups.hostId)),
     scope: [eq(meetups.regionId, placeholder('regionId')), isActive, ...conditions.map(({ scope }) => scope)],
-    filters: [hasComingSession, ...conditions.map(({ filter }) => filter), visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden })],
+    filters: [
+      hasComingSession,
+      ...conditions.map(({ filter }) => filter),
+      visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }),
+    ],
     order: ascending(columns, 'startAt'),
     search: { table: meetups, pass, indexedIf: isActive },
   };
@@ -78,16 +82,23 @@ function sourcesOf(ctx: Context, viewer: Viewer, query: Query): Source[] {
   if (from || to) filters.push('notEnded');
   if (to) filters.push('to');
   const coming: Source = async (pass) =>
-    mapPage(await upcoming(ctx, { cursor, limit, startAt: start }, values, { filters, pass }), (row) => toCard(now, row));
+    mapPage(await upcoming(ctx, { cursor, limit, startAt: start }, values, { filters, pass }), (row) =>
+      toCard(now, row),
+    );
   if (!from) return [coming];
 
   // Weekly groups whose coming session is before the days asked for, shown with the session that falls on them.
   const later = laterWeekSpans(now, timeZone, { from, to, cursor }).map(
     ({ until, ...paging }): Source =>
       async (pass) => {
- const page = await upcoming(ctx, { ...paging, limit }, { ...values, until }, { filters: [...chosen, 'laterWeek'], pass });
- return mapPage(page, (row) => Object.assign(toCard(now, row), { startAt: occurrenceFrom(from, row) }));
- },
+        const page = await upcoming(
+          ctx,
+          { ...paging, limit },
+          { ...values, until },
+          { filters: [...chosen, 'laterWeek'], pass },
+        );
+        return mapPage(page, (row) => Object.assign(toCard(now, row), { startAt: occurrenceFrom(from, row) }));
+      },
   );
   return [coming, ...later];
 }

@@ -52,10 +52,7 @@ test('of the weeks that pass in downtime only the first counts, and a read needs
     '2027-01-30T18:00:00.000Z',
   );
   await Promise.all([server.advance(0), server.advance(0)]);
-  expect(await schedule(meetup)).toEqual([
-    '01-09T18:00 done',
-    '01-30T18:00 scheduled',
-  ]);
+  expect(await schedule(meetup)).toEqual(['01-09T18:00 done', '01-30T18:00 scheduled']);
 });
 
 test('a skip costs nothing, lasts one week and shows only to the group', async () => {

@@ -12,7 +12,9 @@ const REQUEST_WAITS_MS = 5000;
 type Cleanup = typeof accountCleanups.$inferSelect;
 
 async function runHooks(ctx: Context, { userId, accountState, erasure }: Cleanup): Promise<void> {
-  const user = singleRow(await ctx.db.select({ accountState: users.accountState }).from(users).where(eq(users.id, userId)));
+  const user = singleRow(
+    await ctx.db.select({ accountState: users.accountState }).from(users).where(eq(users.id, userId)),
+  );
   // The sanction was lifted, or replaced by something that has a clean-up of its own.
   if (user.accountState !== accountState) return;
 

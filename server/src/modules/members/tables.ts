@@ -2,18 +2,18 @@ import { LANGUAGES } from '@hanin/contract/language';
 import { ACCOUNT_STATES, ROLES, STANDINGS, type Me } from '@hanin/contract/members';
 import { sql } from 'drizzle-orm';
 import {
-    boolean,
-    check,
-    date,
-    doublePrecision,
-    index,
-    integer,
-    jsonb,
-    pgTable,
-    primaryKey,
-    text,
-    uniqueIndex,
-    uuid,
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import type { ErasureChoices } from '../../platform/content';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';

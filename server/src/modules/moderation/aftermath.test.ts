@@ -141,7 +141,10 @@ test('no join that overlaps a ban keeps its seat', async () => {
   const early = meetups.slice(0, 6).map(join);
   // At least one join holds a seat before the ban, and the others overlap it.
   expect((await Promise.any(early)).state).toBe('approved');
-  const [, outcomes] = await Promise.all([decide(item, 'ban'), Promise.allSettled([...early, ...meetups.slice(6).map(join)])]);
+  const [, outcomes] = await Promise.all([
+    decide(item, 'ban'),
+    Promise.allSettled([...early, ...meetups.slice(6).map(join)]),
+  ]);
   expect(outcomes.filter(({ reason }) => reason && reason.code !== 'banned')).toEqual([]);
   const after = await Promise.all(meetups.map((params) => host.call(meetupRoutes.detail, { params })));
   expect(after.filter(({ spotsLeft }) => spotsLeft < 3)).toEqual([]);

@@ -22,7 +22,12 @@ import { rankOf } from './reporting';
 import { cases, moderationLog, reports, type CaseRow } from './tables';
 
 /** Of two moderators at one case, the second reads it after the first has committed. */
-function withCase(ctx: Context, id: string, { mayChangeAccount }: { mayChangeAccount: boolean }, work: (item: CaseRow) => Promise<void>): Promise<void> {
+function withCase(
+  ctx: Context,
+  id: string,
+  { mayChangeAccount }: { mayChangeAccount: boolean },
+  work: (item: CaseRow) => Promise<void>,
+): Promise<void> {
   const read = async (): Promise<CaseRow> => orRefuse((await ctx.db.select().from(cases).where(eq(cases.id, id)))[0]);
   return ctx.transaction(async () => {
     const { authorId, targetId } = await read();
@@ -112,7 +117,11 @@ export function purgeEvidence(ctx: Context): Promise<void> {
   const isDue = lte(cases.purgeAt, ctx.clock.now());
   return forEachRow(ctx, { key: cases.id, where: isDue }, async (id) => {
     // A case that was appealed meanwhile is no longer due.
-    const purged = await ctx.db.update(cases).set({ purgeAt: null, appeal: null }).where(and(eq(cases.id, id), isDue)).returning({ id: cases.id });
+    const purged = await ctx.db
+      .update(cases)
+      .set({ purgeAt: null, appeal: null })
+      .where(and(eq(cases.id, id), isDue))
+      .returning({ id: cases.id });
     if (purged.length === 0) return;
     await ctx.db.update(reports).set({ snapshot: null, detail: null }).where(eq(reports.caseId, id));
     await releasePhotos(ctx, 'evidence', [id]);

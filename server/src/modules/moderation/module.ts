@@ -16,23 +16,24 @@ import { addStarterWords, addWord, checkPublicText, listWords, removeWord } from
 const userContent: ContentKind = {
   type: 'user',
   moderation: {
-  async snapshot(ctx, _reporter, id) {
-    const [user] = await ctx.db
-      .select()
-      .from(users)
-      .where(and(eq(users.id, id), ne(users.accountState, 'deleted')));
-    return user
-      ? {
-          authorId: id,
-          text: [user.nickname, user.bio].filter(Boolean).join('\n'),
-          photoUrls: user.photoUrl ? [user.photoUrl] : [],
-        }
-      : null;
+    async snapshot(ctx, _reporter, id) {
+      const [user] = await ctx.db
+        .select()
+        .from(users)
+        .where(and(eq(users.id, id), ne(users.accountState, 'deleted')));
+      return user
+        ? {
+            authorId: id,
+            text: [user.nickname, user.bio].filter(Boolean).join('\n'),
+            photoUrls: user.photoUrl ? [user.photoUrl] : [],
+          }
+        : null;
+    },
+    async setHidden(ctx, id, hidden) {
+      await ctx.db.update(users).set({ hidden }).where(eq(users.id, id));
+      announceMemberChange(ctx, id);
+    },
   },
-  async setHidden(ctx, id, hidden) {
-    await ctx.db.update(users).set({ hidden }).where(eq(users.id, id));
-    announceMemberChange(ctx, id);
-  },},
 };
 
 export const moderationModule: Module = {

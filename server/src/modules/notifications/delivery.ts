@@ -12,7 +12,8 @@ const ACTOR = sql`${placeholder('actorId')}::uuid`;
 const KIND = sql`${placeholder('kind')}::text`;
 
 /** The nesting keeps table names, which Drizzle drops from the outer level of a select. */
-const ofActor = (column: SQLWrapper): SQL<string | null> => sql`(${sql`select ${column} from ${users} where ${users.id} = ${ACTOR}`})`;
+const ofActor = (column: SQLWrapper): SQL<string | null> =>
+  sql`(${sql`select ${column} from ${users} where ${users.id} = ${ACTOR}`})`;
 
 // Locking each member's row makes this wait for a deletion that is under way, and then leave that member out.
 const storeQuery = prepared((db) =>
@@ -36,7 +37,11 @@ const storeQuery = prepared((db) =>
 );
 
 /** Stores the notification for those of the members who should get it, and sends it to their devices. */
-export async function deliver(ctx: Context, notification: StoredNotification, userIds: readonly string[]): Promise<void> {
+export async function deliver(
+  ctx: Context,
+  notification: StoredNotification,
+  userIds: readonly string[],
+): Promise<void> {
   if (userIds.length === 0) return;
   const { id, kind, link, wording } = notification;
   const stored = await storeQuery(ctx).execute({ ...notification, userIds, wording: JSON.stringify(wording) });

@@ -27,22 +27,22 @@ async function membersIn(ctx: Context, regionId: string, after: string, limit: n
 }
 
 async function deliverNextBatch(ctx: Context): Promise<boolean> {
-    const [waiting] = await ctx.db
-      .select()
-      .from(regionNotifications)
-      .orderBy(regionNotifications.createdAt)
-      .limit(1)
-      .for('update', { skipLocked: true });
-    if (!waiting) return false;
-    const { regionId, deliveredThrough, ...notification } = waiting;
-    const userIds = await membersIn(ctx, regionId, deliveredThrough, BATCH_SIZE);
-    const last = userIds[BATCH_SIZE - 1];
-    const row = eq(regionNotifications.id, notification.id);
-    await (last
-      ? ctx.db.update(regionNotifications).set({ deliveredThrough: last }).where(row)
-      : ctx.db.delete(regionNotifications).where(row));
-    await deliver(ctx, notification, userIds);
-    return true;
+  const [waiting] = await ctx.db
+    .select()
+    .from(regionNotifications)
+    .orderBy(regionNotifications.createdAt)
+    .limit(1)
+    .for('update', { skipLocked: true });
+  if (!waiting) return false;
+  const { regionId, deliveredThrough, ...notification } = waiting;
+  const userIds = await membersIn(ctx, regionId, deliveredThrough, BATCH_SIZE);
+  const last = userIds[BATCH_SIZE - 1];
+  const row = eq(regionNotifications.id, notification.id);
+  await (last
+    ? ctx.db.update(regionNotifications).set({ deliveredThrough: last }).where(row)
+    : ctx.db.delete(regionNotifications).where(row));
+  await deliver(ctx, notification, userIds);
+  return true;
 }
 
 const workerOf = perServer(() => pLimit(1));

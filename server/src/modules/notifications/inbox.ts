@@ -17,7 +17,10 @@ import { worded } from './wording';
 
 const byActor = eq(users.id, notifications.actorId);
 /** A later block or ban also takes back what was already delivered. */
-const shown = or(isNull(notifications.actorId), visibleTo(VIEWER, notifications.actorId, { afterDeletion: 'anonymous' }));
+const shown = or(
+  isNull(notifications.actorId),
+  visibleTo(VIEWER, notifications.actorId, { afterDeletion: 'anonymous' }),
+);
 const isOwn = eq(notifications.userId, VIEWER);
 
 const inbox = pagedList((db) => ({

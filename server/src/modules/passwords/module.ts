@@ -13,10 +13,14 @@ export const passwordsModule: Module = {
   name: 'passwords',
   start: (ctx) => void mailerOf(ctx),
   routes: [
-    handle(passwordRoutes.change, async ({ ctx, viewer, body }) => {
-      await requirePassword(ctx, viewer.id, body.password);
-      return changePassword(ctx, viewer, body.newPassword);
-    }, { opensOwnTransaction: true }),
+    handle(
+      passwordRoutes.change,
+      async ({ ctx, viewer, body }) => {
+        await requirePassword(ctx, viewer.id, body.password);
+        return changePassword(ctx, viewer, body.newPassword);
+      },
+      { opensOwnTransaction: true },
+    ),
     handle(
       passwordRoutes.forgot,
       async ({ ctx, body, language }) => {

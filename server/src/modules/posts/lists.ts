@@ -50,13 +50,7 @@ const postQuery = prepared((db) =>
     .select(columns)
     .from(quickPosts)
     .innerJoin(users, eq(users.id, quickPosts.authorId))
-    .where(
-      and(
-        eq(quickPosts.id, placeholder('id')),
-        isLive,
-        or(eq(quickPosts.authorId, VIEWER), isVisible),
-      ),
-    ),
+    .where(and(eq(quickPosts.id, placeholder('id')), isLive, or(eq(quickPosts.authorId, VIEWER), isVisible))),
 );
 
 export async function readQuickPost(ctx: Context, viewerId: string, id: string): Promise<Post> {

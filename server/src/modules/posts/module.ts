@@ -10,7 +10,12 @@ import { announcePostChange, createQuickPost, deleteQuickPost, removeExpiredPost
 import { quickPosts, urgentUses } from './tables';
 import { forgetOldUrgentUses } from './urgent';
 
-const source: ContentSource<typeof quickPosts> = { type: 'post', table: quickPosts, title: quickPosts.text, isVisible: isListed };
+const source: ContentSource<typeof quickPosts> = {
+  type: 'post',
+  table: quickPosts,
+  title: quickPosts.text,
+  isVisible: isListed,
+};
 
 const postContent: ContentKind = {
   type: 'post',
@@ -18,19 +23,22 @@ const postContent: ContentKind = {
   byAuthor: byAuthorIn(source),
   eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'post', quickPosts, eq(quickPosts.authorId, userId)),
   moderation: {
-  async snapshot(ctx, _reporter, id) {
-    const [post] = await ctx.db
-      .select()
-      .from(quickPosts)
-      .where(and(eq(quickPosts.id, id), gt(quickPosts.expiresAt, ctx.clock.now())));
-    return post ? { authorId: post.authorId, text: post.text, photoUrls: post.photoUrl ? [post.photoUrl] : [] } : null;
+    async snapshot(ctx, _reporter, id) {
+      const [post] = await ctx.db
+        .select()
+        .from(quickPosts)
+        .where(and(eq(quickPosts.id, id), gt(quickPosts.expiresAt, ctx.clock.now())));
+      return post
+        ? { authorId: post.authorId, text: post.text, photoUrls: post.photoUrl ? [post.photoUrl] : [] }
+        : null;
+    },
+    async setHidden(ctx, id, hidden) {
+      const [post] = await ctx.db.update(quickPosts).set({ hidden }).where(eq(quickPosts.id, id)).returning();
+      if (!post) return;
+      if (hidden) await retractNotificationsAbout(ctx, 'post', [id]);
+      announcePostChange(ctx, post.authorId);
+    },
   },
-  async setHidden(ctx, id, hidden) {
-    const [post] = await ctx.db.update(quickPosts).set({ hidden }).where(eq(quickPosts.id, id)).returning();
-    if (!post) return;
-    if (hidden) await retractNotificationsAbout(ctx, 'post', [id]);
-    announcePostChange(ctx, post.authorId);
-  },},
 };
 
 export const postsModule: Module = {

@@ -113,7 +113,11 @@ test('an urgent post alerts those who are in the region now, and deleting it tak
 test('a hidden post leaves feeds and inboxes, and only its author can open it', async () => {
   const [author, reader] = [await server.member(), await server.member()];
   const post = await urgent(author);
-  expect(await content.moderation.snapshot(ctx, reader, post.id)).toEqual({ authorId: author.id, text: post.text, photoUrls: [] });
+  expect(await content.moderation.snapshot(ctx, reader, post.id)).toEqual({
+    authorId: author.id,
+    text: post.text,
+    photoUrls: [],
+  });
   await ctx.transaction(() => content.moderation.setHidden(ctx, post.id, true));
   expect([await feedOf(reader), await inboxOf(reader)]).toEqual([[], []]);
   await expect(reader.call(postRoutes.detail, { params: post })).rejects.toMatchObject({ status: 404 });

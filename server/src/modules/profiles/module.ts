@@ -10,7 +10,10 @@ export const profilesModule: Module = {
   name: 'profiles',
   routes: [
     handle(profileRoutes.activity, async ({ ctx, viewer, params, query }) => {
-      const [, page] = await Promise.all([requireProfile(ctx, viewer.id, params.id), SOURCES[query.kind](ctx, query, { viewerId: viewer.id, memberId: params.id })]);
+      const [, page] = await Promise.all([
+        requireProfile(ctx, viewer.id, params.id),
+        SOURCES[query.kind](ctx, query, { viewerId: viewer.id, memberId: params.id }),
+      ]);
       return page;
     }),
   ],

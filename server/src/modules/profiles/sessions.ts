@@ -46,7 +46,9 @@ export const joinedSessions: ActivityList = pagedList((db) => ({
       id: participations.sessionId,
       at: participations.endedAt,
       // A group that still meets would tell where the member will be next.
-      link: sql`case when ${meetups.phase} <> 'active' or ${participations.userId} = ${VIEWER} then ${meetups.id} end`.mapWith(meetupLink),
+      link: sql`case when ${meetups.phase} <> 'active' or ${participations.userId} = ${VIEWER} then ${meetups.id} end`.mapWith(
+        meetupLink,
+      ),
     })
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))

@@ -50,7 +50,10 @@ export async function listAnswers(
   query: ParsedInput<typeof answerRoutes.list>['query'],
 ): Promise<Page<Shown>> {
   const { questionId } = query;
-  const [, page] = await Promise.all([requireQuestion(ctx, viewerId, questionId), answerList(ctx, query, { viewerId, questionId })]);
+  const [, page] = await Promise.all([
+    requireQuestion(ctx, viewerId, questionId),
+    answerList(ctx, query, { viewerId, questionId }),
+  ]);
   return page;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewQuestion, QuestionChanges } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
-import {announceRemoval} from '../../platform/content';
+import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';

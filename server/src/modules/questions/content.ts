@@ -10,7 +10,12 @@ import { eraseAnswers, eraseQuestions } from './member-data';
 import { announceQuestion } from './notifications';
 import { answers, questions } from './tables';
 
-const source: ContentSource<typeof questions> = { type: 'question', table: questions, title: questions.title, isVisible: isListed };
+const source: ContentSource<typeof questions> = {
+  type: 'question',
+  table: questions,
+  title: questions.title,
+  isVisible: isListed,
+};
 
 export const questionContent: ContentKind = {
   type: 'question',
@@ -19,21 +24,22 @@ export const questionContent: ContentKind = {
   byAuthor: byAuthorIn(source),
   eraseByAuthor: eraseQuestions,
   moderation: {
-  async snapshot(ctx, _reporter, id) {
-    const [question] = await ctx.db.select().from(questions).where(eq(questions.id, id));
-    if (!question) return null;
-    const { authorId, title, body, photoUrl } = question;
-    return { authorId, text: `${title}\n\n${body}`.trim(), photoUrls: photoUrl ? [photoUrl] : [] };
+    async snapshot(ctx, _reporter, id) {
+      const [question] = await ctx.db.select().from(questions).where(eq(questions.id, id));
+      if (!question) return null;
+      const { authorId, title, body, photoUrl } = question;
+      return { authorId, text: `${title}\n\n${body}`.trim(), photoUrls: photoUrl ? [photoUrl] : [] };
+    },
+    async setHidden(ctx, id, hidden) {
+      const [question] = await ctx.db.update(questions).set({ hidden }).where(eq(questions.id, id)).returning();
+      if (!question) return;
+      if (hidden) {
+        await retractNotificationsAbout(ctx, 'question', [id]);
+        await retractNotificationsAbout(ctx, 'answer', await answerIdsOf(ctx, id));
+      }
+      announceQuestion(ctx, [question.authorId]);
+    },
   },
-  async setHidden(ctx, id, hidden) {
-    const [question] = await ctx.db.update(questions).set({ hidden }).where(eq(questions.id, id)).returning();
-    if (!question) return;
-    if (hidden) {
-      await retractNotificationsAbout(ctx, 'question', [id]);
-      await retractNotificationsAbout(ctx, 'answer', await answerIdsOf(ctx, id));
-    }
-    announceQuestion(ctx, [question.authorId]);
-  },},
 };
 
 export const answerContent: ContentKind = {
@@ -46,13 +52,19 @@ export const answerContent: ContentKind = {
       .innerJoin(questions, eq(questions.id, answers.questionId))
       .where(and(inArray(answers.id, ids), answerIsVisible, isListed))
       .execute({ viewerId });
-    return rows.map(({ id, title, questionId }) => ({ type: 'answer', id, title, link: linkTo('question', questionId) }));
+    return rows.map(({ id, title, questionId }) => ({
+      type: 'answer',
+      id,
+      title,
+      link: linkTo('question', questionId),
+    }));
   },
   eraseByAuthor: eraseAnswers,
   moderation: {
-  async snapshot(ctx, _reporter, id) {
-    const [answer] = await ctx.db.select().from(answers).where(eq(answers.id, id));
-    return answer ? { authorId: answer.authorId, text: answer.body, photoUrls: [] } : null;
+    async snapshot(ctx, _reporter, id) {
+      const [answer] = await ctx.db.select().from(answers).where(eq(answers.id, id));
+      return answer ? { authorId: answer.authorId, text: answer.body, photoUrls: [] } : null;
+    },
+    setHidden: setAnswerHidden,
   },
-  setHidden: setAnswerHidden,},
 };

@@ -5,7 +5,7 @@ import { and, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import {prepared} from '../../platform/database/prepared';
+import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, type SearchPass } from '../../platform/lists';
 import { descending } from '../../platform/paging';
@@ -22,8 +22,14 @@ const { placeholder } = sql;
 
 const EXCERPT_LENGTH = 80;
 
-const questionIsVisible = visibleTo(VIEWER, questions.authorId, { hidden: questions.hidden, afterDeletion: 'anonymous' });
-export const answerIsVisible = visibleTo(VIEWER, answers.authorId, { hidden: answers.hidden, afterDeletion: 'anonymous' });
+const questionIsVisible = visibleTo(VIEWER, questions.authorId, {
+  hidden: questions.hidden,
+  afterDeletion: 'anonymous',
+});
+export const answerIsVisible = visibleTo(VIEWER, answers.authorId, {
+  hidden: answers.hidden,
+  afterDeletion: 'anonymous',
+});
 
 function fromShownAnswers(condition?: SQL): SQL {
   return sql`from ${answers} where ${and(eq(answers.questionId, questions.id), condition, answerIsVisible)}`;
@@ -94,10 +100,7 @@ export function listQuestions(
   return questionList(ctx, query, values, { filters, pass });
 }
 
-const isReadable = and(
-  eq(questions.id, placeholder('id')),
-  or(eq(questions.authorId, VIEWER), questionIsVisible),
-);
+const isReadable = and(eq(questions.id, placeholder('id')), or(eq(questions.authorId, VIEWER), questionIsVisible));
 
 const questionQuery = prepared((db) =>
   db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
@@ -108,9 +111,7 @@ export async function readQuestion(ctx: Context, viewerId: string, id: string): 
   return orRefuse(question);
 }
 
-const readableQuery = prepared((db) =>
-  db.select({ id: questions.id }).from(questions).where(isReadable),
-);
+const readableQuery = prepared((db) => db.select({ id: questions.id }).from(questions).where(isReadable));
 
 /** Refuses as `readQuestion` does. */
 export async function requireQuestion(ctx: Context, viewerId: string, id: string): Promise<void> {

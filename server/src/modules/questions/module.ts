@@ -11,7 +11,7 @@ import { listGuides, readGuideTopics, saveGuideTopics, stopGuidingOldHome } from
 import { listQuestions, readQuestion } from './lists';
 import { exportWritings } from './member-data';
 import { listSimilar } from './similar';
-import {guides} from './tables';
+import { guides } from './tables';
 
 export const questionsModule: Module = {
   name: 'questions',

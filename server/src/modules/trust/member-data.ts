@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import {deleteInBatches} from '../../platform/database/batches';
+import { deleteInBatches } from '../../platform/database/batches';
 import { helpfulAnswers, participations, pastSessions, ratings } from './tables';
 
 /** The sessions and the stars that the member gave stay, because other members' scores rest on them. */

@@ -95,22 +95,27 @@ async function prompt(ctx: Context, session: PastSessionRow): Promise<void> {
   if (isOpen(ctx, 'rating', session))
     await notify(ctx, { ...notification, to: unrated, text: RATE, link: `/sessions/${session.id}/rate` });
   if (guests.length > 0 && isOpen(ctx, 'noShow', session))
-    await notify(ctx, { ...notification, to: [session.hostId], text: TAKE_ROLL, link: `/sessions/${session.id}/no-shows` });
+    await notify(ctx, {
+      ...notification,
+      to: [session.hostId],
+      text: TAKE_ROLL,
+      link: `/sessions/${session.id}/no-shows`,
+    });
   ctx.live.refresh(unrated, ['past-sessions']);
 }
 
 async function promptNextSession(ctx: Context): Promise<boolean> {
-    const due = lte(pastSessions.endedAt, later(ctx.clock.now(), -TRUST_WINDOWS.ratingPrompt));
-    const [session] = await ctx.db
-      .select()
-      .from(pastSessions)
-      .where(and(not(pastSessions.prompted), due))
-      .limit(1)
-      .for('no key update', { skipLocked: true });
-    if (!session) return false;
-    await ctx.db.update(pastSessions).set({ prompted: true }).where(eq(pastSessions.id, session.id));
-    await prompt(ctx, session);
-    return true;
+  const due = lte(pastSessions.endedAt, later(ctx.clock.now(), -TRUST_WINDOWS.ratingPrompt));
+  const [session] = await ctx.db
+    .select()
+    .from(pastSessions)
+    .where(and(not(pastSessions.prompted), due))
+    .limit(1)
+    .for('no key update', { skipLocked: true });
+  if (!session) return false;
+  await ctx.db.update(pastSessions).set({ prompted: true }).where(eq(pastSessions.id, session.id));
+  await prompt(ctx, session);
+  return true;
 }
 
 /** Two hours after a session, asks its attendees for a rating and its host for no-shows, once. */

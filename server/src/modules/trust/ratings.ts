@@ -39,7 +39,8 @@ async function earlierRating(ctx: Context, raterId: string, { id, sessionId }: N
 /** A no-show mark, a removal or a block since the session does not take the right to rate away. */
 export function rateHost(ctx: Context, raterId: string, input: NewRating): Promise<Rating> {
   return ctx.transaction(async () => {
-    const read = async (): Promise<OwnSession> => orRefuse(await findOwnSession(ctx, raterId, input.sessionId), trustErrors.not_ratable);
+    const read = async (): Promise<OwnSession> =>
+      orRefuse(await findOwnSession(ctx, raterId, input.sessionId), trustErrors.not_ratable);
     await holdAccountState(ctx, (await read()).session.hostId);
     // Read again, since the host may have been deleting their account.
     const own = await read();
@@ -85,26 +86,30 @@ export async function listReviews(
   query: Paging & { hostId?: string },
 ): Promise<Page<z.input<typeof Review>>> {
   const { hostId = viewerId } = query;
-  const [, page] = await Promise.all([requireProfile(ctx, viewerId, hostId), reviews(ctx, query, { viewerId, hostId })]);
+  const [, page] = await Promise.all([
+    requireProfile(ctx, viewerId, hostId),
+    reviews(ctx, query, { viewerId, hostId }),
+  ]);
   return page;
 }
 
 export const ratingContent: ContentKind = {
   type: 'rating',
   moderation: {
-  async snapshot(ctx, _reporter, id) {
-    const [rating] = await ctx.db.select().from(ratings).where(eq(ratings.id, id));
-    // Stars without a comment are never shown.
-    if (!rating?.comment) return null;
-    return { authorId: rating.raterId, text: `${'★'.repeat(rating.stars)}\n${rating.comment}`, photoUrls: [] };
+    async snapshot(ctx, _reporter, id) {
+      const [rating] = await ctx.db.select().from(ratings).where(eq(ratings.id, id));
+      // Stars without a comment are never shown.
+      if (!rating?.comment) return null;
+      return { authorId: rating.raterId, text: `${'★'.repeat(rating.stars)}\n${rating.comment}`, photoUrls: [] };
+    },
+    async setHidden(ctx, id, hidden) {
+      const changed = await ctx.db.update(ratings).set({ hidden }).where(eq(ratings.id, id)).returning();
+      ctx.live.refresh(
+        changed.flatMap(({ hostId, raterId }) => [hostId, raterId]),
+        ['ratings'],
+      );
+    },
   },
-  async setHidden(ctx, id, hidden) {
-    const changed = await ctx.db.update(ratings).set({ hidden }).where(eq(ratings.id, id)).returning();
-    ctx.live.refresh(
-      changed.flatMap(({ hostId, raterId }) => [hostId, raterId]),
-      ['ratings'],
-    );
-  },},
   eraseByAuthor: (ctx, raterId) =>
     forEachBatch(ctx, { key: ratings.id, where: eq(ratings.raterId, raterId) }, (ids) =>
       ctx.db.update(ratings).set({ comment: null }).where(inArray(ratings.id, ids)),

@@ -55,11 +55,7 @@ export interface OwnSession {
   hasHost: boolean;
 }
 
-export async function findOwnSession(
-  ctx: Context,
-  viewerId: string,
-  id: string,
-): Promise<OwnSession | undefined> {
+export async function findOwnSession(ctx: Context, viewerId: string, id: string): Promise<OwnSession | undefined> {
   return (await ownSessionQuery(ctx).execute({ viewerId, id }))[0];
 }
 

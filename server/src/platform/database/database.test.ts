@@ -12,9 +12,15 @@ import { prepared } from './prepared';
 const server = await serverForFile();
 const { ctx } = server;
 
-const setBio = prepared((db) => db.update(users).set({ bio: sql`${sql.placeholder('bio')}` }).where(eq(users.id, sql.placeholder('id'))));
+const setBio = prepared((db) =>
+  db
+    .update(users)
+    .set({ bio: sql`${sql.placeholder('bio')}` })
+    .where(eq(users.id, sql.placeholder('id'))),
+);
 const bioOf = async ({ id }) => (await ctx.db.select().from(users).where(eq(users.id, id)))[0].bio;
-const addRows = (prefix, count) => ctx.db.execute(sql`insert into secrets select ${prefix} || n, '' from generate_series(1, ${count}::int) n`);
+const addRows = (prefix, count) =>
+  ctx.db.execute(sql`insert into secrets select ${prefix} || n, '' from generate_series(1, ${count}::int) n`);
 
 test('a prepared query that first ran outside a transaction is rolled back with one', async () => {
   const { id } = await server.member();
