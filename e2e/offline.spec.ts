@@ -4,7 +4,7 @@ import { questionRoutes } from '@hanin/contract/questions';
 import type { Page } from '@playwright/test';
 import { hostMeetup } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
-import { button, expect, snap, test, text } from './support/fixtures';
+import { button, expect, snap, tab, test, text } from './support/fixtures';
 import { restartOffline, untilSaved } from './support/offline';
 
 const banner = (page: Page) => text(page, '오프라인이에요');
@@ -74,12 +74,17 @@ test('a slow feed shows skeletons, then offers a retry at 15 seconds', async ({ 
   const meetup = await hostMeetup(await server.member());
   const page = await open(await server.member(), '/profile');
   await page.route('**/api/meetups?*', () => undefined);
-  await page.goto('/meetups');
+  await expect(button(page, '설정')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: '불러오는 중' })).toHaveCount(0);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5_000));
+  await Promise.all([page.waitForRequest('**/api/meetups?*'), tab(page, '모임').click()]);
   const skeleton = page.getByRole('progressbar', { name: '불러오는 중' });
   await expect(skeleton).toBeVisible();
-  await page.waitForTimeout(10_000);
+  await page.clock.runFor(14_000);
   await expect(skeleton).toBeVisible();
+  await page.clock.runFor(1_500);
   await expect(text(page, '응답이 너무 늦어요')).toBeVisible();
+  await page.clock.resume();
 
   await page.unrouteAll();
   await button(page, '다시 시도').click();

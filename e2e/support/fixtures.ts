@@ -61,6 +61,10 @@ export const tab = (scope: Scope, name: string) => scope.getByRole('tab', { name
 /** Saves a picture of the screen when SCREENSHOT_DIR is set. */
 export async function snap(page: Page, name: string) {
   if (!process.env.SCREENSHOT_DIR) return;
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${name}.png` });
+  await page.evaluate(async () => {
+    const images = [...document.images].filter((image) => image.checkVisibility());
+    // A lazy image that is out of view would never load.
+    await Promise.allSettled(images.map((image) => Object.assign(image, { loading: 'eager' }).decode()));
+  });
+  await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${name}.png`, animations: 'disabled' });
 }

@@ -1,22 +1,34 @@
 import { expect, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Waiting } from '@/components/state/Loaded';
+import { currentTarget, goBack } from '@/navigation/navigate';
+import { componentOf } from '@/screens/deferred';
 import { endSession } from '@/services/session';
 import { tourOf } from '../../e2e/support/tour';
-import { launchApp, sampleMember } from './app';
+import { launchApp, sampleMember, visit } from './app';
 
-test('every route renders its content on the real server', async () => {
-  const stops = await tourOf('app', async (name) => (await sampleMember(name)).call);
+function describeStop(stop) {
+  const drawn = screen.UNSAFE_queryByType(componentOf(stop.screen));
+  return {
+    address: stop.href,
+    inFront: currentTarget()?.[0],
+    hasText: !!drawn && within(drawn).queryAllByText(/\S/).length > 0,
+    // `Waiting` stands in for data that is still loading, has failed or was refused.
+    lacksData: !!drawn && within(drawn).UNSAFE_queryAllByType(Waiting).length > 0,
+  };
+}
+
+test('every address shows its own screen, with its data from the real server', async () => {
+  const stops = await tourOf(async (name) => (await sampleMember(name)).call);
   for (const as of new Set(stops.map((stop) => stop.as))) {
-    const app = await launchApp(as && (await sampleMember(as)).token, as ? '/' : '/welcome');
+    const app = await launchApp(as && (await sampleMember(as)).token);
     await screen.findAllByRole('heading');
-    for (const { href } of stops.filter((stop) => stop.as === as)) {
-      await act(async () => router.push(href));
-      await waitFor(() => expect(screen.queryAllByLabelText('불러오는 중')).toHaveLength(0));
-      // The error boundary's words would show here in place of a screen that threw.
-      expect([href, screen.queryAllByText(/문제가 생겼어요/).length]).toEqual([href, 0]);
-      expect(screen.getAllByText(/[가-힣]/).length).toBeGreaterThan(0);
-      if (router.canGoBack()) await act(async () => router.back());
+    for (const stop of stops.filter((each) => each.as === as)) {
+      await visit(stop.href);
+      await waitFor(() =>
+        expect(describeStop(stop)).toEqual({ address: stop.href, inFront: stop.screen, hasText: true, lacksData: false }),
+      );
+      await act(async () => goBack());
     }
     app.unmount();
     await endSession({ forget: true });

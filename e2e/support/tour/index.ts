@@ -21,6 +21,8 @@ export interface Stop {
   /** The screen's path, such as `meetups/[id]/edit`. */
   name: string;
   href: string;
+  /** The name of the screen that the address must open. */
+  screen: string;
   /** Who opens it, or null when signed out. */
   as: Member | null;
   /** It has nothing to show until the server answers. */
@@ -57,24 +59,25 @@ export async function findItems(resident: Caller, moderator: Caller): Promise<It
 
 /** A stop for every screen of the app, and for the other faces of some. */
 export function stopsFor({ ids, stranger }: Items): Stop[] {
-  const routes = Object.values<ScreenEntry>(SCREENS).map((screen): Omit<Stop, 'loads'> => {
-    const name = screen.path.slice(1).replace(/:(\w+)/g, '[$1]');
-    const needsSignIn = screen.openTo !== 'visitors' && screen.openTo !== 'anyone';
+  const routes = Object.entries<ScreenEntry>(SCREENS).map(([screen, entry]): Omit<Stop, 'loads'> => {
+    const name = entry.path.slice(1).replace(/:(\w+)/g, '[$1]');
+    const needsSignIn = entry.openTo !== 'visitors' && entry.openTo !== 'anyone';
     const path = name.replace('[id]', () => ids[name.split('/')[0]]).replace('[userId]', stranger);
-    if (path.includes('undefined')) throw new Error(`The tour has no item for ${screen.path}`);
+    if (path.includes('undefined')) throw new Error(`The tour has no item for ${entry.path}`);
     return {
       name: name || 'home',
+      screen,
       as: needsSignIn ? (WHO.find(([pattern]) => pattern.test(name))?.[1] ?? 'resident') : null,
       href: `/${path}${name === 'report' ? `?targetType=user&targetId=${stranger}` : ''}`,
     };
   });
   const variants: Omit<Stop, 'loads'>[] = [
-    { name: 'home-traveller', href: '/', as: 'traveller' },
-    { name: 'home-planner', href: '/', as: 'planner' },
-    { name: 'meetup-pending', href: `/meetups/${ids.meetups}`, as: 'planner' },
-    { name: 'community-posts', href: '/community?pane=posts', as: 'resident' },
-    { name: 'community-boards', href: '/community?pane=boards&board=realEstate', as: 'resident' },
-    { name: 'community-magazine', href: '/community?pane=magazine', as: 'resident' },
+    { name: 'home-traveller', screen: 'Home', href: '/', as: 'traveller' },
+    { name: 'home-planner', screen: 'Home', href: '/', as: 'planner' },
+    { name: 'meetup-pending', screen: 'MeetupPage', href: `/meetups/${ids.meetups}`, as: 'planner' },
+    { name: 'community-posts', screen: 'Community', href: '/community?pane=posts', as: 'resident' },
+    { name: 'community-boards', screen: 'Community', href: '/community?pane=boards&board=realEstate', as: 'resident' },
+    { name: 'community-magazine', screen: 'Community', href: '/community?pane=magazine', as: 'resident' },
   ];
   return [...routes, ...variants].map((stop) => ({ ...stop, loads: !NEEDS_NO_ANSWER.test(stop.name) }));
 }

@@ -2,7 +2,9 @@ import { EmitterTransport, memoryStorage, ROOM_ID } from '../../../test/chat-sta
 import { ChatClient } from './chat-client';
 import { shownMessages } from './timeline';
 
-const settle = () => new Promise((resolve) => setTimeout(resolve, 20));
+jest.useFakeTimers();
+/** Lets all work finish that waits for no timer. The clock stays stopped. */
+const settle = () => jest.advanceTimersByTimeAsync(0);
 let stop = () => {};
 afterEach(() => stop());
 
