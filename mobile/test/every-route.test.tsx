@@ -3,7 +3,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Waiting } from '@/components/state/Loaded';
 import { currentTarget, goBack } from '@/navigation/navigate';
 import { componentOf } from '@/screens/deferred';
-import { endSession } from '@/services/session';
+import { endSignIn } from '@/services/sign-in';
 import { tourOf } from '../../e2e/support/tour';
 import { launchApp, sampleMember, visit } from './app';
 
@@ -26,11 +26,16 @@ test('every address shows its own screen, with its data from the real server', a
     for (const stop of stops.filter((each) => each.as === as)) {
       await visit(stop.href);
       await waitFor(() =>
-        expect(describeStop(stop)).toEqual({ address: stop.href, inFront: stop.screen, hasText: true, lacksData: false }),
+        expect(describeStop(stop)).toEqual({
+          address: stop.href,
+          inFront: stop.screen,
+          hasText: true,
+          lacksData: false,
+        }),
       );
       await act(async () => goBack());
     }
     app.unmount();
-    await endSession({ forget: true });
+    await endSignIn({ forget: true });
   }
 });

@@ -2,10 +2,10 @@ import { afterEach, expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { dehydrate } from '@tanstack/react-query';
 import { persistOptions, queryClient } from '@/services/query-client';
-import { endSession } from '@/services/session';
+import { endSignIn } from '@/services/sign-in';
 import { launchApp, sampleMember } from './app';
 
-afterEach(() => endSession({ forget: true }));
+afterEach(() => endSignIn({ forget: true }));
 
 test("a question begun from the travellers' list is for travellers", async () => {
   await launchApp((await sampleMember('traveller')).token, '/questions?audience=travellers');

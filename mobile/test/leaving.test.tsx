@@ -6,9 +6,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { device } from 'expo-notifications';
-import { enter, signOut } from '@/features/auth/session';
+import { enter, signOut } from '@/features/auth/sign-in';
 import { socketTransport } from '@/features/chat/socket-transport';
-import { endSession } from '@/services/session';
+import { endSignIn } from '@/services/sign-in';
 import { launchApp, newMeetup, newMember, sampleMember } from './app';
 
 let mockHeld: string[] = [];
@@ -25,7 +25,7 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('@/features/media/pick-photos', () => ({ pickPhotos: async () => ['held:photo'] }));
 
-afterEach(() => endSession({ forget: true }));
+afterEach(() => endSignIn({ forget: true }));
 
 test("a member's open menu closes when their sign-in ends", async () => {
   const [member, other] = [await newMember(), await newMember()];

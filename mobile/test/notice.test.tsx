@@ -1,7 +1,7 @@
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { endSession } from '@/services/session';
+import { endSignIn } from '@/services/sign-in';
 import { launchApp, newMeetup, newMember } from './app';
 
 async function openNotice() {
@@ -17,7 +17,7 @@ async function hostAMeetup() {
   return (text: string) => host.call(meetupRoutes.pinNotice, { params: { id }, body: { text } });
 }
 
-afterEach(() => endSession({ forget: true }));
+afterEach(() => endSignIn({ forget: true }));
 
 test("the notice's form starts from the notice as it is now", async () => {
   const pin = await hostAMeetup();

@@ -3,7 +3,7 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { device } from 'expo-notifications';
-import { signOut } from '@/features/auth/session';
+import { signOut } from '@/features/auth/sign-in';
 import { currentAddress, launchApp, newMeetup, sampleMember } from './app';
 
 const about = (requests, meetup) => requests.filter(({ content }) => content.data.link === `/meetups/${meetup.id}`);

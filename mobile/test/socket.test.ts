@@ -1,7 +1,7 @@
 import { passwordRoutes } from '@hanin/contract/passwords';
 import { afterEach, expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
-import { adoptToken, currentSession } from '@/services/session';
+import { adoptToken, currentSignIn } from '@/services/sign-in';
 import { socket, stayConnected } from '@/services/socket';
 import { newMember } from './app';
 
@@ -19,7 +19,7 @@ async function changePasswordElsewhere(): Promise<string> {
 test('the refusal of a token signs out', async () => {
   await changePasswordElsewhere();
   stop = stayConnected();
-  await waitFor(() => expect(currentSession()).toBeNull());
+  await waitFor(() => expect(currentSignIn()).toBeNull());
 });
 
 test('the refusal of a token that has since been replaced does not', async () => {
@@ -28,5 +28,5 @@ test('the refusal of a token that has since been replaced does not', async () =>
   // The old token has just been sent when another tab hands over the new one.
   socket.io.once('open', () => void adoptToken(token));
   await waitFor(() => expect(socket.connected).toBe(true));
-  expect(currentSession()?.token).toBe(token);
+  expect(currentSignIn()?.token).toBe(token);
 });

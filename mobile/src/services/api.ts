@@ -6,7 +6,7 @@ import { currentLanguage } from '@/i18n/language';
 import { stringsNow } from '@/i18n/strings';
 import { probe, PROBE_TIMEOUT_MS, reportReachable } from './connectivity';
 import { SERVER_URL } from './server-url';
-import { currentSession, endSession } from './session';
+import { currentSignIn, endSignIn } from './sign-in';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -23,12 +23,12 @@ export function failureOf(status: number, body: unknown, sentToken: string | und
   // Without our error body, the answer came from a proxy that could not reach the server.
   reportReachable(detail !== undefined || status < 500);
   if (!detail) return new NetworkError('unreachable');
-  if (detail.code === commonErrors.unauthenticated.code && sentToken === currentSession()?.token) void endSession();
+  if (detail.code === commonErrors.unauthenticated.code && sentToken === currentSignIn()?.token) void endSignIn();
   return new ServerRefusal(status, detail);
 }
 
 export async function api<R extends Route>(route: R, ...[input]: CallArguments<R>): Promise<RouteOutput<R>> {
-  const token = currentSession()?.token;
+  const token = currentSignIn()?.token;
   const { path, ...options } = requestFor(route, input, { token, language: currentLanguage() });
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);

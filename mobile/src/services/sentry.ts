@@ -1,5 +1,5 @@
 import { captureException, close, init, setUser, type ErrorEvent } from '@sentry/react-native';
-import { useSessionState } from './session';
+import { useSignInState } from './sign-in';
 
 export interface Reporter {
   send(error: unknown): void;
@@ -23,11 +23,11 @@ export function connectSentry(dsn: string): Reporter {
     beforeSend: withoutText,
   });
   const identify = (): void => {
-    const { session } = useSessionState.getState();
-    setUser(session && { id: session.userId });
+    const { signIn } = useSignInState.getState();
+    setUser(signIn && { id: signIn.userId });
   };
   identify();
-  const stopIdentifying = useSessionState.subscribe(identify);
+  const stopIdentifying = useSignInState.subscribe(identify);
   return {
     send: captureException,
     stop() {

@@ -8,7 +8,7 @@ import { REQUEST_TIMEOUT_MS } from './api';
 import { probe } from './connectivity';
 import { refreshEverything, refreshResources } from './query-client';
 import { SERVER_URL } from './server-url';
-import { currentSession, endSession } from './session';
+import { currentSignIn, endSignIn } from './sign-in';
 
 const RETRY_MS = 2000;
 
@@ -20,7 +20,7 @@ export const socket = io(SERVER_URL, {
   // WebSocket alone needs no sticky routing between servers.
   transports: ['websocket'],
   auth(send) {
-    sentToken = currentSession()?.token;
+    sentToken = currentSignIn()?.token;
     send({ token: sentToken, language: currentLanguage() });
   },
 });
@@ -55,8 +55,8 @@ export function stayConnected(): () => void {
   }
   function onConnectError(error: Error & { data?: ErrorDetail }): void {
     // Another tab may have changed the password, and handed over the new token since.
-    if (error.data?.code === commonErrors.unauthenticated.code && sentToken === currentSession()?.token)
-      void endSession();
+    if (error.data?.code === commonErrors.unauthenticated.code && sentToken === currentSignIn()?.token)
+      void endSignIn();
     else retryIfGivenUp();
   }
   function onDisconnect(reason: string): void {

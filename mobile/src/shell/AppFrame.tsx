@@ -10,7 +10,7 @@ import { watchConnectivity } from '@/services/connectivity';
 import { startCrashReports } from '@/services/crash-reports';
 import { prepareOfflineStart } from '@/services/offline-start';
 import { persistOptions, queryClient } from '@/services/query-client';
-import { followOtherTabs, restoreSession, useSessionState } from '@/services/session';
+import { followOtherTabs, restoreSignIn, useSignInState } from '@/services/sign-in';
 import { useFontsReady } from '@/theme/fonts';
 import { PaletteContext, paletteFor } from '@/theme/styles';
 import { Navigator } from './Navigator';
@@ -25,12 +25,12 @@ cleanUpOnSignOut();
 /** Holds the splash screen until the sign-in, language and font are ready. */
 export function AppFrame(): ReactElement | null {
   const palette = paletteFor(useColorScheme());
-  const memberId = useSessionState(({ session }) => session?.userId);
+  const memberId = useSignInState(({ signIn }) => signIn?.userId);
   const [isRestored, setRestored] = useState(false);
   const isReady = useFontsReady() && isRestored;
 
   useEffect(() => {
-    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setRestored(true));
+    void Promise.allSettled([restoreSignIn(), restoreLanguage()]).then(() => setRestored(true));
   }, []);
   useEffect(() => {
     if (!isReady) return;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useIsOnline } from '@/services/connectivity';
-import { useIsSignedIn } from '@/services/session';
+import { useIsSignedIn } from '@/services/sign-in';
 import { spacing } from '@/theme/metrics';
 import { Column } from '../layout/Stack';
-import { Notice } from '../Notice';
+import { Callout } from '../Callout';
 
 const strings = defineStrings({
   reading: ['오프라인이에요. 저장된 내용을 보여 드려요.', 'You are offline. Showing what was saved.'],
@@ -19,7 +19,7 @@ export function OfflineBanner({ isForm }: { isForm?: boolean }): ReactElement | 
   if (useIsOnline()) return null;
   return (
     <Column inset role="status" style={styles.banner}>
-      <Notice
+      <Callout
         tint="amber"
         icon="cloud-offline-outline"
         text={t(isSignedIn ? (isForm ? 'writing' : 'reading') : 'signedOut')}

@@ -1,13 +1,13 @@
 import { closePopup } from '@/components/overlays/store';
 import { keepPublicScreen } from '@/navigation/navigate';
 import { pushService } from '@/services/push';
-import { useSessionState } from '@/services/session';
+import { useSignInState } from '@/services/sign-in';
 
 /** Alerts and the open menu outlive their screens, so they are withdrawn however a sign-in ends. */
 export function cleanUpOnSignOut(): void {
-  useSessionState.subscribe(({ session }, before) => {
-    if (!before.session || before.session.userId === session?.userId) return;
-    if (!session) keepPublicScreen();
+  useSignInState.subscribe(({ signIn }, before) => {
+    if (!before.signIn || before.signIn.userId === signIn?.userId) return;
+    if (!signIn) keepPublicScreen();
     closePopup();
     void pushService.clear();
   });

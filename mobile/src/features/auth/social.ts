@@ -6,7 +6,7 @@ import { readDestination, saveDestination } from '@/navigation/destination';
 import { openLink } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { RETURN_TO, visitProviderPage } from '@/services/provider-page';
-import { enter } from './session';
+import { enter } from './sign-in';
 
 const STORAGE_KEY = 'social-sign-in';
 

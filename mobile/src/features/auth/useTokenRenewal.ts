@@ -4,18 +4,18 @@ import { useEffect } from 'react';
 import { useNow } from '@/lib/useNow';
 import { api } from '@/services/api';
 import { useIsOnline } from '@/services/connectivity';
-import { adoptToken, currentSession, useSessionState } from '@/services/session';
+import { adoptToken, currentSignIn, useSignInState } from '@/services/sign-in';
 
 /** Swaps the token for a fresh one once it is a day old, so that an active member stays signed in. */
 export function useTokenRenewal(): void {
-  const expiresAt = useSessionState((state) => state.session?.expiresAt ?? Infinity);
+  const expiresAt = useSignInState((state) => state.signIn?.expiresAt ?? Infinity);
   const isDue = expiresAt - useNow() < TOKEN_LIFETIME - DAY;
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (!isDue || !isOnline) return;
     api(authRoutes.renew).then(
-      ({ token, user }) => (currentSession()?.userId === user.id ? adoptToken(token) : undefined),
+      ({ token, user }) => (currentSignIn()?.userId === user.id ? adoptToken(token) : undefined),
       () => undefined,
     );
   }, [isDue, isOnline]);

@@ -3,7 +3,7 @@ import { isLive, type QuickPost } from '@hanin/contract/posts';
 import { excerpt } from '@hanin/contract/text';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Touchable } from '@/components/Touchable';
 import { ListingTile } from '@/features/listings/ListingTile';
 import { ArticleTile } from '@/features/magazine/ArticleTile';
@@ -31,7 +31,7 @@ export function UrgentPosts({ home }: { home: Home }): ReactElement | null {
     <Column gap="sm">
       {posts.map(({ id, text }) => (
         <Touchable key={id} role="link" onPress={() => push('QuickPostPage', { id })}>
-          <Notice tint="red" icon="alert-circle" text={`${tPost('urgent')} · ${excerpt(text, URGENT_LENGTH)}`} />
+          <Callout tint="red" icon="alert-circle" text={`${tPost('urgent')} · ${excerpt(text, URGENT_LENGTH)}`} />
         </Touchable>
       ))}
     </Column>

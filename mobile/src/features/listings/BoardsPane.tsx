@@ -3,7 +3,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { Column } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -35,7 +35,7 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
 
   const warning = (
     <Column style={styles.warning}>
-      <Notice tint="amber" icon="shield-outline" text={tListing('viewFirst')} />
+      <Callout tint="amber" icon="shield-outline" text={tListing('viewFirst')} />
     </Column>
   );
   return (

@@ -5,7 +5,7 @@ import { stringsNow } from '@/i18n/strings';
 import { failureOf, isRefusal, NetworkError, REQUEST_TIMEOUT_MS } from '@/services/api';
 import { memberStorage } from '@/services/member-storage';
 import { SERVER_URL } from '@/services/server-url';
-import { currentSession } from '@/services/session';
+import { currentSignIn } from '@/services/sign-in';
 import { dropHeld, heldPart } from './held-photos';
 import type { PhotoSource } from './photo-source';
 import { photoStrings } from './strings';
@@ -43,7 +43,7 @@ export async function uploadPhoto(
   onProgress?: (fraction: number) => void,
   signal?: AbortSignal,
 ): Promise<string> {
-  const token = currentSession()?.token;
+  const token = currentSignIn()?.token;
   const { path, method, headers } = requestFor(mediaRoutes.upload, {}, { token, language: currentLanguage() });
   const body = new FormData();
   body.append('file', await fileToUpload(localUri));

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/form/Input';
 import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
@@ -91,7 +91,7 @@ export function RegionSheet({ title, value, first = [], barred, onPick, onClose 
         {() => (
           <>
             {locating === 'failed' ? (
-              <Notice text={t('noPosition')} />
+              <Callout text={t('noPosition')} />
             ) : (
               <Button
                 kind="quiet"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
@@ -7,5 +7,5 @@ const strings = defineStrings({
 });
 
 export function HiddenNotice(): ReactElement {
-  return <Notice tint="amber" icon="eye-off-outline" text={useStrings(strings)('hidden')} />;
+  return <Callout tint="amber" icon="eye-off-outline" text={useStrings(strings)('hidden')} />;
 }

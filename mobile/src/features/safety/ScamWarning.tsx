@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { scamsIn, type Scam } from './scam-cues';
@@ -36,7 +36,7 @@ const strings = defineStrings({
 const MAX_WARNINGS = 2;
 
 export function ScamWarning({ scam }: { scam: Scam }): ReactElement {
-  return <Notice tint="amber" icon="shield-outline" text={useStrings(strings)(scam)} />;
+  return <Callout tint="amber" icon="shield-outline" text={useStrings(strings)(scam)} />;
 }
 
 /** Warnings for a listing, meetup or quick post. Its author sees none. */

@@ -1,6 +1,6 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Touchable } from '@/components/Touchable';
 import { MeContext } from '@/features/members/me';
 import { useDates } from '@/i18n/dates';
@@ -22,7 +22,7 @@ export function SuspensionBanner(): ReactElement | null {
   if (!until) return null;
   return (
     <Touchable role="link" onPress={() => push('Decisions')} style={styles.banner}>
-      <Notice tint="red" icon="alert-circle-outline" text={t('suspended', { when: dates.moment(until) })} />
+      <Callout tint="red" icon="alert-circle-outline" text={t('suspended', { when: dates.moment(until) })} />
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { confirmBlock } from '@/features/blocks/block';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { push } from '@/navigation/navigate';
-import { currentSession } from '@/services/session';
+import { currentSignIn } from '@/services/sign-in';
 
 const strings = defineStrings({ block: ['{name} 님 차단', 'Block {name}'] });
 
@@ -24,7 +24,7 @@ export function safetyItems({
   author,
   ...target
 }: Reported & { author: { id: string; nickname: string | null } }): MenuItem[] {
-  if (author.id === currentSession()?.userId) return [];
+  if (author.id === currentSignIn()?.userId) return [];
   const t = stringsNow(strings);
   const report: MenuItem = {
     label: stringsNow(commonStrings)('report'),

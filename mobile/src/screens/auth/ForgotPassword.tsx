@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Blank } from '@/components/state/Blank';
 import { Loaded } from '@/components/state/Loaded';
 import { useServerConfig } from '@/features/auth/config';
@@ -46,7 +46,7 @@ function RequestForm(): ReactElement {
         {...EMAIL_INPUT}
       />
       <Button label={t('send')} needsServer {...submit} />
-      {isSent && <Notice tint="green" icon="mail-outline" text={t('sent')} />}
+      {isSent && <Callout tint="green" icon="mail-outline" text={t('sent')} />}
     </Body>
   );
 }

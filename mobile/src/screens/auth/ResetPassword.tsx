@@ -4,11 +4,11 @@ import { Button } from '@/components/Button';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { toast } from '@/components/overlays/store';
 import { Blank } from '@/components/state/Blank';
 import { PasswordField } from '@/features/auth/PasswordField';
-import { enter } from '@/features/auth/session';
+import { enter } from '@/features/auth/sign-in';
 import { authStrings } from '@/features/auth/strings';
 import { commonStrings } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
@@ -62,7 +62,7 @@ export function ResetPassword(): ReactElement {
             isNew
             onSubmitEditing={submit.onPress}
           />
-          <Notice text={tAuth('othersSignedOut')} />
+          <Callout text={tAuth('othersSignedOut')} />
           <Button label={tCommon('save')} needsServer {...submit} />
         </Body>
       )}

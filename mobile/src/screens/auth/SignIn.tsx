@@ -8,7 +8,7 @@ import { Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { ProviderButtons } from '@/features/auth/ProviderButtons';
-import { enter } from '@/features/auth/session';
+import { enter } from '@/features/auth/sign-in';
 import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';

@@ -12,7 +12,7 @@ import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/auth/EnrolmentFields';
 import { PasswordField } from '@/features/auth/PasswordField';
-import { enter } from '@/features/auth/session';
+import { enter } from '@/features/auth/sign-in';
 import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';

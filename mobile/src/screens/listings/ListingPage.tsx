@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
@@ -95,7 +95,7 @@ function Details({ listing }: Props): ReactElement {
       <Divider />
       <MemberLine member={listing.author} detail={age} />
       <Divider />
-      {listing.board === 'realEstate' && <Notice tint="amber" icon="shield-outline" text={t('viewFirst')} />}
+      {listing.board === 'realEstate' && <Callout tint="amber" icon="shield-outline" text={t('viewFirst')} />}
       <Text selectable>{listing.body}</Text>
     </Body>
   );

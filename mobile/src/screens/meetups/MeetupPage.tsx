@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { JoinBar } from '@/features/meetups/JoinBar';
@@ -44,9 +44,9 @@ export function MeetupPage(): ReactElement {
       <Loaded query={query}>
         {(meetup) => (
           <Body>
-            {meetup.underReview && <Notice tint="amber" text={t('underReview')} />}
+            {meetup.underReview && <Callout tint="amber" text={t('underReview')} />}
             {(meetup.state === 'cancelled' || meetup.state === 'ended') && (
-              <Notice tint={meetup.state === 'ended' ? 'grey' : 'red'} text={t(meetup.state)} />
+              <Callout tint={meetup.state === 'ended' ? 'grey' : 'red'} text={t(meetup.state)} />
             )}
             <AfterSession meetupId={id} />
             <MeetupSummary meetup={meetup} />

@@ -2,7 +2,7 @@ import { memberRoutes, Whereabouts } from '@hanin/contract/members';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { WhereaboutsFields } from '@/features/auth/WhereaboutsFields';
 import { adoptMe } from '@/features/members/adopt-me';
 import { useMe } from '@/features/members/me';
@@ -45,7 +45,7 @@ export function EditWhereabouts(): ReactElement {
         <WhereaboutsFields />
       </FormProvider>
       {!!homeLockedUntil && (
-        <Notice icon="lock-closed-outline" text={t('locked', { time: dates.moment(homeLockedUntil) })} />
+        <Callout icon="lock-closed-outline" text={t('locked', { time: dates.moment(homeLockedUntil) })} />
       )}
     </FormScreen>
   );

@@ -4,7 +4,7 @@ import { Body, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { useNameOf } from '@/features/members/strings';
@@ -40,8 +40,8 @@ export function CasePage(): ReactElement {
         {(item) => (
           <Body>
             <CaseHeading item={item} />
-            {item.isOwn && <Notice text={t('own')} />}
-            {!!item.appeal && <Notice tint="amber" icon="chatbox-ellipses-outline" text={item.appeal} />}
+            {item.isOwn && <Callout text={t('own')} />}
+            {!!item.appeal && <Callout tint="amber" icon="chatbox-ellipses-outline" text={item.appeal} />}
             {item.reports.map((report) => (
               <Evidence key={report.id} report={report} />
             ))}

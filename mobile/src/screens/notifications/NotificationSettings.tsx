@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Toggle } from '@/components/form/Toggle';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Loaded } from '@/components/state/Loaded';
 import { PermissionCard } from '@/features/notifications/PermissionCard';
 import { kindStrings } from '@/features/notifications/strings';
@@ -60,8 +60,8 @@ export function NotificationSettings(): ReactElement {
             {OPTIONAL_KINDS.map((kind) => (
               <KindToggle key={kind} kind={kind} isOn={settings[kind]} />
             ))}
-            <Notice icon="shield-outline" text={t('safety')} />
-            <Notice text={t(pushService.canSchedule ? 'phone' : 'web')} />
+            <Callout icon="shield-outline" text={t('safety')} />
+            <Callout text={t(pushService.canSchedule ? 'phone' : 'web')} />
           </Body>
         )}
       </Loaded>

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { signOut } from '@/features/auth/session';
+import { signOut } from '@/features/auth/sign-in';
 import { useMe } from '@/features/members/me';
 import { SanctionList } from '@/features/safety/SanctionList';
 import { safetyStrings } from '@/features/safety/strings';

@@ -7,7 +7,7 @@ import { Labelled } from '@/components/form/Labelled';
 import { TextField } from '@/components/form/TextField';
 import { Toggle } from '@/components/form/Toggle';
 import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { blockMember } from '@/features/blocks/block';
@@ -91,7 +91,7 @@ export function ReportForm(): ReactElement {
       {!!subject?.nickname && (
         <Toggle label={t('block')} hint={t('anonymous')} value={alsoBlock} onChange={setAlsoBlock} />
       )}
-      {(targetType === 'message' || !!roomId) && <Notice text={t(targetType === 'message' ? 'around' : 'recent')} />}
+      {(targetType === 'message' || !!roomId) && <Callout text={t(targetType === 'message' ? 'around' : 'recent')} />}
       <TextField control={form.control} name="detail" label={t('detail')} limit={SAFETY_LIMITS.detail} />
     </FormScreen>
   );

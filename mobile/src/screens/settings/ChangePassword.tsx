@@ -1,10 +1,10 @@
 import { PasswordChange } from '@hanin/contract/passwords';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { toast } from '@/components/overlays/store';
 import { PasswordField } from '@/features/auth/PasswordField';
-import { changePassword } from '@/features/auth/session';
+import { changePassword } from '@/features/auth/sign-in';
 import { authStrings } from '@/features/auth/strings';
 import { settingsStrings } from '@/features/settings/strings';
 import { commonStrings } from '@/i18n/common';
@@ -31,7 +31,7 @@ export function ChangePassword(): ReactElement {
     >
       <PasswordField control={form.control} name="password" label={t('current')} />
       <PasswordField control={form.control} name="newPassword" label={tAuth('newPassword')} isNew />
-      <Notice text={tAuth('othersSignedOut')} />
+      <Callout text={tAuth('othersSignedOut')} />
     </FormScreen>
   );
 }

@@ -9,7 +9,7 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { confirm, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { PasswordField } from '@/features/auth/PasswordField';
-import { forgetMember } from '@/features/auth/session';
+import { forgetMember } from '@/features/auth/sign-in';
 import { useMe } from '@/features/members/me';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
 import { settingsStrings } from '@/features/settings/strings';

@@ -6,7 +6,7 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { ListRow } from '@/components/ListRow';
 import { openMenu, toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
-import { signOut, signOutEverywhere } from '@/features/auth/session';
+import { signOut, signOutEverywhere } from '@/features/auth/sign-in';
 import { confirmSignOut } from '@/features/auth/unsent';
 import { useMe } from '@/features/members/me';
 import { questionStrings } from '@/features/questions/strings';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { Notice } from '@/components/Notice';
+import { Callout } from '@/components/Callout';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -71,7 +71,7 @@ export function NoShows(): ReactElement {
         {(session) => (
           <Body>
             <SessionHeading session={session} />
-            <Notice text={session.canMarkNoShows ? t('explain', { points: POINTS.noShow }) : closed} />
+            <Callout text={session.canMarkNoShows ? t('explain', { points: POINTS.noShow }) : closed} />
             {session.attendees.map((attendee) => (
               <AttendeeRow key={attendee.member.id} session={session} attendee={attendee} />
             ))}

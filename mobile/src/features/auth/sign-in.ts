@@ -8,7 +8,7 @@ import { keyOf } from '@/lib/queries';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { clearScratchFiles } from '@/services/scratch-files';
-import { adoptToken, endSession } from '@/services/session';
+import { adoptToken, endSignIn } from '@/services/sign-in';
 import { socket } from '@/services/socket';
 
 export async function enter({ token, user }: SignedIn): Promise<void> {
@@ -19,7 +19,7 @@ export async function enter({ token, user }: SignedIn): Promise<void> {
 
 /** Ends the sign-in, and wipes the member's data and photos from the device. */
 export async function forgetMember(): Promise<void> {
-  await endSession({ forget: true });
+  await endSignIn({ forget: true });
   await Promise.allSettled([dropForgottenPhotos(), Image.clearDiskCache(), clearScratchFiles()]);
 }
 

@@ -4,45 +4,45 @@ import { openMemberStorage } from './member-storage';
 import { clearQueries, queryClient } from './query-client';
 import { loadToken, onTokenChangedElsewhere, saveToken } from './token-store';
 
-interface Session {
+interface SignIn {
   token: string;
   userId: string;
   expiresAt: number;
 }
 
-export const useSessionState = create<{ session: Session | null }>(() => ({ session: null }));
+export const useSignInState = create<{ signIn: SignIn | null }>(() => ({ signIn: null }));
 
-export function currentSession(): Session | null {
-  return useSessionState.getState().session;
+export function currentSignIn(): SignIn | null {
+  return useSignInState.getState().signIn;
 }
 
 export function useIsSignedIn(): boolean {
-  return useSessionState((state) => state.session !== null);
+  return useSignInState((state) => state.signIn !== null);
 }
 
 export async function adoptToken(token: string): Promise<void> {
   const { sub, exp } = jwtDecode<{ sub: string; exp: number }>(token);
-  if (sub !== currentSession()?.userId) await openMemberStorage(sub);
+  if (sub !== currentSignIn()?.userId) await openMemberStorage(sub);
   await saveToken(token);
-  useSessionState.setState({ session: { token, userId: sub, expiresAt: exp * 1000 } });
+  useSignInState.setState({ signIn: { token, userId: sub, expiresAt: exp * 1000 } });
 }
 
-export async function restoreSession(): Promise<void> {
+export async function restoreSignIn(): Promise<void> {
   const token = await loadToken();
   if (token) await adoptToken(token);
 }
 
 /** Drafts and the outbox stay for the member's return, unless `forget` is set. */
-export async function endSession({ forget = false } = {}): Promise<void> {
-  useSessionState.setState({ session: null });
+export async function endSignIn({ forget = false } = {}): Promise<void> {
+  useSignInState.setState({ signIn: null });
   await Promise.all([saveToken(null), clearQueries(), forget && openMemberStorage(null)]);
 }
 
 /** Keeps a second browser tab from showing, or acting as, a member who has left. */
 export function followOtherTabs(): void {
   onTokenChangedElsewhere(async (token) => {
-    if (!token || jwtDecode(token).sub !== currentSession()?.userId) {
-      useSessionState.setState({ session: null });
+    if (!token || jwtDecode(token).sub !== currentSignIn()?.userId) {
+      useSignInState.setState({ signIn: null });
       queryClient.clear();
     }
     if (token) await adoptToken(token);

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 /** A tinted line of warning or advice. */
-export function Notice({
+export function Callout({
   text,
   icon = 'information-circle-outline',
   tint = 'grey',
