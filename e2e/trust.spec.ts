@@ -7,7 +7,7 @@ import { inboxOf } from '../server/src/testing/notifications';
 import type { TestServer } from '../server/src/testing/test-server';
 import { button, choice, expect, field, snap, test, text } from './support/fixtures';
 
-const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const figure = (page: Page, name: string) => button(page, name);
 
 /** A meetup that ended two hours ago. */
 async function afterMeetup(server: TestServer) {
@@ -53,8 +53,12 @@ test('check 11: a rating updates the host’s average and score, and a second on
   await page.goto(`/users/${host.id}`);
   await expect(text(page, '처음이었는데 속도를 맞춰 주셔서 편했어요.')).toBeVisible();
   await expect(text(page, '티어가르텐 5km 가볍게 달려요')).toBeVisible();
-  await button(page, /점수는 어떻게/).click();
   await snap(page, 'profile');
+  await figure(page, '호스트 점수 25').click();
+  await expect(page.getByRole('dialog')).toContainText('참가자와 모임을 마칠 때마다+15');
+  await expect(page.getByRole('dialog')).not.toContainText('내 기록');
+  await figure(hostPage, '호스트 점수 25').click();
+  await expect(hostPage.getByRole('dialog')).toContainText('내 기록 1회');
 });
 
 test('a host marks and unmarks a no-show, and the member sees it at once', async ({ server, open }) => {

@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#fcfaf5" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#121714" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -24,13 +28,15 @@
         display: flex;
       }
       .scene {
-        flex: 1;
+        position: absolute;
+        inset: 0;
         display: flex;
         flex-direction: column;
         contain: strict;
       }
       .covered {
         content-visibility: hidden;
+        pointer-events: none;
       }
       @supports not (content-visibility: hidden) {
         .covered {

@@ -76,6 +76,14 @@ const SPOTS = {
       shape(ink.brick, 'M44 60h72l9 15H35z') +
       box(ink.paper, 68, 83, 24, 12, 2),
   ],
+  briefcase: [
+    'blue',
+    (ink) =>
+      stroke(ink.wood, 5, 'M66 46V34h28v12') +
+      box(ink.clay, 40, 46, 80, 58, 8) +
+      shape(ink.brick, 'M40 72V54q0-8 8-8h64q8 0 8 8v18q-40 12-80 0z') +
+      box(ink.gold, 73, 70, 14, 14, 3),
+  ],
   magazine: [
     'lilac',
     (ink) =>
@@ -134,4 +142,15 @@ export function spotSvg(name: SpotName, scheme: Scheme): string {
   const backdrop =
     shape(ink.sky, 'M16 104Q0 66 24 34 48 2 92 8q48 6 58 48 6 26-6 48z') + box(ink.far, 8, 102, 144, 6, 3);
   return svg(160, 120, backdrop + shapes(ink));
+}
+
+/** The same scene on a full square, to stand in for a missing photo. */
+export function spotSquareSvg(name: SpotName, scheme: Scheme): string {
+  const [hue, shapes] = SPOTS[name];
+  const ink = inksFor(hue, scheme);
+  return svg(
+    160,
+    160,
+    box(ink.sky, 0, 0, 160, 160) + box(ink.far, 0, 120, 160, 40) + moved('translate(0 22)', shapes(ink)),
+  );
 }

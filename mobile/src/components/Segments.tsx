@@ -46,7 +46,7 @@ export function Segments<Value extends string>({ values, value, labelOf, onChang
 }
 
 const useStyles = themedStyles((palette) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: palette.hairline },
   content: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
   tab: {
     minHeight: TOUCH_TARGET,

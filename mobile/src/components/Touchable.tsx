@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { keyPressFor } from './key-press';
+import { OpenRowContext } from './layout/pane';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,14 +17,17 @@ interface Props extends Omit<PressableProps, 'style'> {
 /** The base of everything that can be tapped: a button to assistive tools, with pressed, hover and disabled states. */
 export function Touchable({ style, role = 'button', feedback = 'dim', ...rest }: Props): ReactElement {
   const styles = useStyles();
+  const isOpen = feedback === 'row' && use(OpenRowContext);
   return (
     <Pressable
       role={role}
+      aria-current={isOpen || undefined}
       {...keyPressFor(role)}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         hovered && styles[`${feedback}Hovered`],
         pressed && styles[`${feedback}Pressed`],
+        isOpen && styles.open,
         rest.disabled && styles.disabled,
       ]}
       {...rest}
@@ -31,9 +36,9 @@ export function Touchable({ style, role = 'button', feedback = 'dim', ...rest }:
 }
 
 /** Shadows widen the tint without moving anything. */
-const rowTint = (color: string): ViewStyle => ({
+const rowTint = (color: string, reach: number = spacing.sm): ViewStyle => ({
   backgroundColor: color,
-  boxShadow: `-8px 0 0 ${color}, 8px 0 0 ${color}`,
+  boxShadow: `-${reach}px 0 0 ${color}, ${reach}px 0 0 ${color}`,
 });
 
 const useStyles = themedStyles((palette) => ({
@@ -43,5 +48,6 @@ const useStyles = themedStyles((palette) => ({
   washPressed: { backgroundColor: palette.pressed },
   rowHovered: rowTint(palette.hovered),
   rowPressed: rowTint(palette.pressed),
+  open: rowTint(palette.accentFill, spacing.gutter),
   disabled: { opacity: 0.45 },
 }));

@@ -8,7 +8,9 @@ import {
   type PartialState,
   type PathConfigMap,
 } from '@react-navigation/native';
+import { isWideNow } from '@/theme/window-width';
 import { FIRST_SCREEN, mayOpen, type Viewer } from './access';
+import { listOf } from './lists';
 import { SCREENS } from './screens';
 import type { ScreenName, TabName, Target } from './types';
 
@@ -68,5 +70,8 @@ export function stackFor(viewer: Viewer, target: Target): StackState {
   const first = routeOf([FIRST_SCREEN[viewer]]);
   if (!mayOpen(viewer, name)) return { routes: [first] };
   const route = routeOf(target);
+  // A wide window shows an item beside its list, also when the item is opened by its address.
+  const list = viewer === 'member' && isWideNow() && listOf(name);
+  if (list) return { routes: [...stackFor(viewer, [list]).routes, route] };
   return { routes: route.name === first.name ? [route] : [first, route] };
 }

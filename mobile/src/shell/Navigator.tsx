@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { use, useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { FIRST_SCREEN, mayOpen, type Viewer } from '@/navigation/access';
@@ -15,11 +15,16 @@ import { navigationRef, postponedTarget, startNavigating } from '@/navigation/na
 import { SCREENS } from '@/navigation/screens';
 import { DARK } from '@/theme/palette';
 import { PaletteContext } from '@/theme/styles';
-import { presentationOf, sceneLayout } from './scenes';
 import { componentOf } from './screen-components';
 import { SectionTabs } from './SectionTabs';
+import { Stack } from './stack';
 
-const Stack = createNativeStackNavigator();
+/** On a phone a form slides up as a modal, where a page is pushed from the side. */
+const FORM: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+};
 
 /** Keeps a browser's address bar and history in step with the stack. A phone's links arrive through `openLink`. */
 function linkingFor(viewer: Viewer): LinkingOptions<StackParams> {
@@ -46,14 +51,14 @@ export function Navigator({ viewer }: { viewer: Viewer }): ReactElement {
       documentTitle={{ enabled: false }}
       theme={{ ...theme, colors: { ...theme.colors, background: palette.page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={sceneLayout}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {viewer === 'member' && <Stack.Screen name={TABS_ROUTE} component={SectionTabs} />}
         {STACK_SCREENS.filter((name) => mayOpen(viewer, name)).map((name) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={() => componentOf(name)}
-            options={presentationOf(SCREENS[name].kind)}
+            options={SCREENS[name].kind === 'form' ? FORM : undefined}
           />
         ))}
       </Stack.Navigator>

@@ -5,52 +5,31 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useTotalUnread } from '@/features/chat/rooms';
-import { defineStrings, useStrings } from '@/i18n/strings';
 import { TAB_SCREENS } from '@/navigation/addresses';
 import { playSelectionHaptic } from '@/services/haptics';
 import { READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
-import { sceneLayout } from './scenes';
 import { componentOf } from './screen-components';
-
-const strings = defineStrings({
-  Home: ['홈', 'Home'],
-  Community: ['커뮤니티', 'Community'],
-  Meetups: ['모임', 'Meetups'],
-  Chats: ['채팅', 'Chats'],
-  OwnProfile: ['프로필', 'Profile'],
-  unread: ['{label}, 안 읽은 메시지 {count}개', '{label}, {count} unread'],
-});
-
-const ICONS = {
-  Home: 'home',
-  Meetups: 'people',
-  Community: 'newspaper',
-  Chats: 'chatbubbles',
-  OwnProfile: 'person',
-} as const;
+import { useSections } from './sections';
+import { tabLayout, useHasSideRail } from './stack';
 
 const Tabs = createBottomTabNavigator();
 
-function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
-  const t = useStrings(strings);
-  const unread = useTotalUnread();
+  const sections = useSections(state.routes[state.index]?.name);
+  if (useHasSideRail()) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TAB_SCREENS.map((name) => {
-          const icon = ICONS[name];
-          const isActive = state.routes[state.index]?.name === name;
-          const count = name === 'Chats' ? unread : 0;
+        {sections.map(({ name, label, spokenLabel, icon, isActive, count }) => {
           const tone = isActive ? 'accentStrong' : 'muted';
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={isActive}
-              aria-label={count > 0 ? t('unread', { label: t(name), count }) : t(name)}
+              aria-label={spokenLabel}
               style={styles.tab}
               onPress={() => {
                 playSelectionHaptic();
@@ -58,7 +37,7 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
               }}
             >
               {isActive && <View style={styles.line} />}
-              <Icon name={isActive ? icon : `${icon}-outline`} size={23} tone={tone} />
+              <Icon name={icon} size={23} tone={tone} />
               <Text
                 as={isActive ? 'kicker' : 'caption'}
                 tone={tone}
@@ -66,7 +45,7 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
                 maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
-                {t(name)}
+                {label}
               </Text>
               <CountBadge count={count} style={styles.badge} />
             </Touchable>
@@ -81,7 +60,7 @@ export function SectionTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={sceneLayout}
+      screenLayout={tabLayout}
       tabBar={(props) => <SectionBar {...props} />}
     >
       {TAB_SCREENS.map((name) => (
@@ -96,6 +75,6 @@ const useStyles = themedStyles((palette) => ({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: spacing.sm, gap: 2 },
   label: { fontSize: 11, letterSpacing: -0.2 },
-  line: { position: 'absolute', top: -1, width: 42, height: 2, backgroundColor: palette.accent },
+  line: { position: 'absolute', top: -1, left: 0, right: 0, height: 2, backgroundColor: palette.accentStrong },
   badge: { position: 'absolute', top: 4, left: '55%' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { Text } from '../Text';
 import { Column, Row } from './Stack';
 
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   },
   words: { alignItems: 'flex-start' },
   title: { maxWidth: '100%', alignItems: 'baseline' },
-  actions: { marginRight: -10 },
+  actions: { minHeight: TOUCH_TARGET, marginRight: -10 },
 });

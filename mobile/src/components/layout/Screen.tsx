@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme/styles';
 import { Overlays } from '../overlays/Overlays';
 import { OfflineBanner } from '../state/OfflineBanner';
 import { AboveKeyboard, FieldScroller } from './Keyboard';
+import { PaneContext } from './pane';
 
 /** A notice about the member's account, which every screen shows under its header. */
 export const AccountBannerContext = createContext<ReactNode>(null);
@@ -26,10 +27,11 @@ export function Screen({ header, footer, isForm, children }: Props): ReactElemen
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const fillsPane = use(PaneContext) !== 'whole' && !isForm;
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
       <AboveKeyboard>
-        <View style={styles.column}>
+        <View style={[styles.column, !fillsPane && styles.narrow]}>
           {header}
           <OfflineBanner isForm={isForm} />
           {use(AccountBannerContext)}
@@ -60,7 +62,8 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  column: { flex: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  narrow: { maxWidth: READING_WIDTH },
   content: { flex: 1 },
   body: { flexGrow: 1, padding: spacing.gutter, paddingBottom: spacing.block, gap: spacing.lg },
   bottomBar: {

@@ -7,6 +7,7 @@ import { themedStyles } from '@/theme/styles';
 import { IconButton, OverPictureContext } from '../IconButton';
 import { Text } from '../Text';
 import { GoBackContext } from './go-back';
+import { PaneContext } from './pane';
 
 interface Props {
   title?: ReactNode;
@@ -23,14 +24,20 @@ export function TitleBar({ title, modal, onBack, actions, overPicture = false }:
   const goBack = use(GoBackContext);
   const styles = useStyles();
   const t = useStrings(commonStrings);
+  // Going back would only lead to the list, which is already in view.
+  const isBesideList = use(PaneContext) === 'detail' && !onBack;
   return (
     <OverPictureContext value={overPicture}>
       <View style={[styles.bar, overPicture && styles.clear]}>
-        <IconButton
-          icon={modal ? 'close' : 'chevron-back'}
-          label={t(modal ? 'close' : 'back')}
-          onPress={onBack ?? goBack}
-        />
+        {isBesideList ? (
+          <View style={styles.actions} />
+        ) : (
+          <IconButton
+            icon={modal ? 'close' : 'chevron-back'}
+            label={t(modal ? 'close' : 'back')}
+            onPress={onBack ?? goBack}
+          />
+        )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
             <Text as="heading" role="heading" numberOfLines={1}>

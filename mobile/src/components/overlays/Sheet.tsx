@@ -5,9 +5,9 @@ import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { corner, READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
+import { useIsWide } from '@/theme/window-width';
 import { IconButton } from '../IconButton';
 import { AboveKeyboard } from '../layout/Keyboard';
-import { useIsWide } from '../layout/useIsWide';
 import { Text } from '../Text';
 import { DragToClose } from './DragToClose';
 

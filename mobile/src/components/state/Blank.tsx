@@ -22,7 +22,7 @@ const DRAWINGS: Partial<Record<IconName, SpotName>> = {
   'newspaper-outline': 'magazine',
   'notifications-outline': 'bell',
   'people-outline': 'people',
-  'pricetag-outline': 'market',
+  'pricetags-outline': 'market',
   'search-outline': 'search',
   'shield-checkmark-outline': 'shield',
   'star-outline': 'stars',

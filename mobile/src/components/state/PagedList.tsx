@@ -1,11 +1,12 @@
 import type { Page } from '@hanin/contract/route';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import type { PagesQuery } from '@/lib/queries';
 import { spacing } from '@/theme/metrics';
 import { Button } from '../Button';
+import { OpenItemContext, OpenRowContext } from '../layout/pane';
 import { shownData, Waiting } from './Loaded';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { VirtualList } from './VirtualList';
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const t = useStrings(commonStrings);
   const [isPulled, setPulled] = useState(false);
+  const openId = use(OpenItemContext);
   const footer = query.isFetchNextPageError ? (
     <Button kind="quiet" label={t('retry')} onPress={() => void query.fetchNextPage()} />
   ) : query.isFetchingNextPage ? (
@@ -62,7 +64,9 @@ export function PagedList<Item extends { id: string }>({
       data={items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={!flush && styles.spaced}>{renderItem(item, items?.[index - 1])}</View>
+        <View style={!flush && styles.spaced}>
+          <OpenRowContext value={item.id === openId}>{renderItem(item, items?.[index - 1])}</OpenRowContext>
+        </View>
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : <Waiting bare query={query} skeleton={skeleton} />}

@@ -42,7 +42,7 @@ export function RoomRow({ room, to }: { room: RowRoom; to: Target }): ReactEleme
   const activeAt = lastMessage?.createdAt ?? room.lastMessageAt;
   const isLounge = room.kind === 'lounge';
   return (
-    <Touchable role="link" onPress={() => push(...to)} style={styles.row}>
+    <Touchable feedback="row" role="link" onPress={() => push(...to)} style={styles.row}>
       {peer ? (
         <Avatar member={peer} size={FACE} />
       ) : (

@@ -52,6 +52,8 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
       </ChipStrip>
       <CommunityList
         key={board}
+        flush
+        skeleton="coverRows"
         query={listings}
         header={board === 'realEstate' ? warning : undefined}
         empty={{
@@ -66,4 +68,4 @@ export function BoardsPane({ q }: { q?: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ warning: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ warning: { paddingVertical: spacing.xs } });

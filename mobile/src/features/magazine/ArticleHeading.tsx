@@ -10,7 +10,7 @@ import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
 import { magazineStrings } from './strings';
 
-const TITLES = { tile: { as: 'title', numberOfLines: 3 }, page: { as: 'page', role: 'heading' } } as const;
+const TITLES = { tile: { as: 'rowTitle', numberOfLines: 3 }, page: { as: 'page', role: 'heading' } } as const;
 
 /** The city, a mark on a draft, the title and the byline. */
 export function ArticleHeading({ article, on }: { article: ArticleCard; on: keyof typeof TITLES }): ReactElement {
@@ -18,7 +18,7 @@ export function ArticleHeading({ article, on }: { article: ArticleCard; on: keyo
   const { regionId, title, author, state, publishedAt, updatedAt } = article;
   const age = useDates().ago((state === 'published' && publishedAt) || updatedAt, useNow());
   return (
-    <Column gap="xs" fill={on === 'tile'}>
+    <Column gap={on === 'page' ? 'xs' : undefined}>
       <Row wrap>
         <Text as="kicker" tone="accent">
           {useRegion(regionId)?.name}

@@ -1,14 +1,11 @@
 import { articleRoutes } from '@hanin/contract/magazine';
 import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { CommunityList } from '@/components/state/CommunityList';
 import { useMe } from '@/features/members/me';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
-import { spacing } from '@/theme/metrics';
 import { ArticleTile } from './ArticleTile';
 import { magazineStrings } from './strings';
 
@@ -23,18 +20,18 @@ export function MagazinePane(): ReactElement {
   const { role, currentRegionId } = useMe();
   const isEditor = role === 'editor';
   const desk = (
-    <Column style={styles.desk}>
-      <ListRow
-        disc
-        icon="create-outline"
-        label={tMagazine('editor')}
-        detail={t('editorHint')}
-        onPress={() => push('MagazineEditor')}
-      />
-    </Column>
+    <ListRow
+      disc
+      icon="create-outline"
+      label={tMagazine('editor')}
+      detail={t('editorHint')}
+      onPress={() => push('MagazineEditor')}
+    />
   );
   return (
     <CommunityList
+      flush
+      skeleton="coverRows"
       query={usePagedApi(articleRoutes.list, { query: { state: 'published', regionId: currentRegionId } })}
       header={isEditor ? desk : undefined}
       empty={{ icon: 'book-outline', title: tMagazine('none'), hint: isEditor ? undefined : t('readerHint') }}
@@ -43,5 +40,3 @@ export function MagazinePane(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ desk: { paddingBottom: spacing.md } });

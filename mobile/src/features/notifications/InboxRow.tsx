@@ -32,6 +32,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactElement {
   return (
     <Touchable
       role="link"
+      feedback="row"
       style={styles.row}
       onPress={() => openNotification({ link, inboxId: read ? undefined : id })}
     >

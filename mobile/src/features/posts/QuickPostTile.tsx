@@ -1,7 +1,7 @@
 import { postRoutes, type QuickPost } from '@hanin/contract/posts';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
+import { HairlineRow } from '@/components/HairlineRow';
+import { Column, Row } from '@/components/layout/Stack';
 import { LinkedText } from '@/components/LinkedText';
 import { deleteItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
@@ -30,16 +30,18 @@ export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?
     ...safetyItems({ targetType: 'post', targetId: id, author }),
   ];
   return (
-    <Card>
-      <MemberLine member={author} detail={age} end={<MenuButton quiet items={menu} />} />
-      {post.urgent && (
-        <Row>
-          <Tag tint="red" icon="alert-circle" label={t('urgent')} />
-        </Row>
-      )}
-      <LinkedText selectable text={post.text} />
-      <ScamWarnings authorId={author.id} texts={[post.text]} />
-      {post.photoUrl !== null && <PhotoStrip small urls={[post.photoUrl]} />}
-    </Card>
+    <HairlineRow>
+      <Column gap="xs">
+        <MemberLine member={author} detail={age} end={<MenuButton quiet items={menu} />} />
+        {post.urgent && (
+          <Row>
+            <Tag tint="red" icon="alert-circle" label={t('urgent')} />
+          </Row>
+        )}
+        <LinkedText selectable text={post.text} />
+        <ScamWarnings authorId={author.id} texts={[post.text]} />
+        {post.photoUrl !== null && <PhotoStrip small urls={[post.photoUrl]} />}
+      </Column>
+    </HairlineRow>
   );
 }

@@ -19,6 +19,8 @@ export function QuickPostsPane(): ReactElement {
   const now = useNow();
   return (
     <CommunityList
+      flush
+      skeleton="avatarRows"
       query={usePagedApi(postRoutes.list, { query: { regionId: useMe().currentRegionId } })}
       keep={(post) => isLive(post, now)}
       empty={{ icon: 'megaphone-outline', title: t('empty'), hint: t('emptyHint') }}

@@ -22,7 +22,7 @@ export function LatestReviews({ userId }: { userId: string }): ReactElement | nu
   const page = useApi(trustRoutes.reviews, { query: { hostId: userId, limit: PREVIEWED } }).data;
   if (!page?.items.length) return null;
   return (
-    <Section title={t('reviews')} action={page.nextCursor ? more : undefined}>
+    <Section flush title={t('reviews')} action={page.nextCursor ? more : undefined}>
       {page.items.map((review) => (
         <ReviewTile key={review.id} review={review} />
       ))}

@@ -22,7 +22,7 @@ export function QuestionRow({ question }: { question: QuestionCard }): ReactElem
   const age = useDates().ago(question.createdAt, useNow());
   const { author, helpful, photoUrl } = question;
   return (
-    <Touchable role="link" onPress={() => push('QuestionPage', { id: question.id })} style={styles.row}>
+    <Touchable role="link" feedback="row" onPress={() => push('QuestionPage', { id: question.id })} style={styles.row}>
       <Row gap="md">
         <Column fill>
           <Text as="kicker" tone="accent">

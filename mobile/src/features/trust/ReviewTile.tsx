@@ -1,6 +1,6 @@
 import type { Review } from '@hanin/contract/trust';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/Card';
+import { HairlineRow } from '@/components/HairlineRow';
 import { LinkedText } from '@/components/LinkedText';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { MemberLine } from '@/features/members/MemberLine';
@@ -13,10 +13,10 @@ export function ReviewTile({ review: { id, author, stars, comment, createdAt } }
   const items = safetyItems({ targetType: 'rating', targetId: id, author });
   const menu = items.length > 0 && <MenuButton quiet items={items} />;
   return (
-    <Card>
+    <HairlineRow>
       <MemberLine member={author} detail={useDates().ago(createdAt, useNow())} end={menu} />
       <Stars count={stars} />
       <LinkedText text={comment ?? ''} />
-    </Card>
+    </HairlineRow>
   );
 }

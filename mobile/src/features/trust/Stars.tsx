@@ -17,7 +17,7 @@ function Star({ lit, size }: { lit: boolean; size: number }): ReactElement {
 
 export function Stars({ count }: { count: number }): ReactElement {
   return (
-    <View role="img" aria-label={useStrings(trustStrings)('stars', { count })} style={styles.row}>
+    <View role="img" aria-label={useStrings(trustStrings)('stars', { count })} style={[styles.row, styles.spaced]}>
       {STARS.map((each) => (
         <Star key={each} lit={each <= count} size={14} />
       ))}
@@ -55,4 +55,8 @@ export function StarsField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 2 }, target: { padding: spacing.xs + 2 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 2 },
+  spaced: { marginVertical: spacing.xs },
+  target: { padding: spacing.xs + 2 },
+});

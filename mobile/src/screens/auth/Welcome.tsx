@@ -1,18 +1,21 @@
+import { welcomeSvg } from '@hanin/contract/drawings/welcome';
 import { STANDINGS } from '@hanin/contract/members';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Drawing, Spot } from '@/components/Drawing';
+import { HairlineRow } from '@/components/HairlineRow';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
-import { Column, Divider, Row } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { ProviderButtons } from '@/features/auth/ProviderButtons';
 import { authStrings } from '@/features/auth/strings';
-import { StandingTag } from '@/features/members/StandingTag';
+import { memberStrings } from '@/features/members/strings';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { push } from '@/navigation/navigate';
-import { corner } from '@/theme/metrics';
-import appIcon from '../../../assets/images/icon.png';
+import { spacing } from '@/theme/metrics';
+import { useScheme } from '@/theme/styles';
 
 const strings = defineStrings({
   tagline: ['어느 도시에 있든,\n오늘 만날 사람이 있어요', 'In any city, someone to meet today'],
@@ -23,12 +26,16 @@ const strings = defineStrings({
   adults: ['만 18세 이상만 이용할 수 있어요.', 'For adults aged 18 and over.'],
 });
 
+/** Shows what each of the three audiences gets from the app, before it asks for anything. */
 export function Welcome(): ReactElement {
   const t = useStrings(strings);
+  const tMember = useStrings(memberStrings);
   const footer = (
     <BottomBar>
-      <Button label={t('start')} onPress={() => push('SignUp')} />
-      <Button kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => push('SignIn')} />
+      <Row>
+        <Button fill kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => push('SignIn')} />
+        <Button fill={2} label={t('start')} onPress={() => push('SignUp')} />
+      </Row>
       <Text as="caption" tone="muted" center>
         {t('adults')}
       </Text>
@@ -37,26 +44,26 @@ export function Welcome(): ReactElement {
   return (
     <Screen footer={footer}>
       <Body>
-        <Column fill gap="lg" style={styles.middle}>
-          <Row gap="md">
-            <Image source={appIcon} aria-hidden style={styles.icon} />
-            <Text as="title" tone="accent" fill>
-              {useStrings(commonStrings)('appName')}
-            </Text>
-          </Row>
+        <View style={styles.edgeToEdge}>
+          <Drawing svg={welcomeSvg(useScheme())} style={styles.picture} />
+        </View>
+        <Column gap="xs">
+          <Text as="kicker" tone="accent">
+            {useStrings(commonStrings)('appName')}
+          </Text>
           <Text as="page" tone="accentStrong" role="heading">
             {t('tagline')}
           </Text>
+        </Column>
+        <Column>
           {STANDINGS.map((standing) => (
-            <Column key={standing} gap="lg">
-              <Divider />
-              <Column gap="xs">
-                <Row>
-                  <StandingTag standing={standing} />
-                </Row>
-                <Text>{t(standing)}</Text>
-              </Column>
-            </Column>
+            <HairlineRow
+              key={standing}
+              unlined
+              start={<Spot name={standing} width={80} />}
+              title={tMember(standing)}
+              detail={t(standing)}
+            />
           ))}
         </Column>
         <ProviderButtons />
@@ -66,6 +73,6 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  icon: { width: 44, height: 44, borderRadius: corner.small },
-  middle: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0 },
+  edgeToEdge: { marginTop: -spacing.gutter, marginHorizontal: -spacing.gutter, marginBottom: spacing.sm },
+  picture: { width: '100%', aspectRatio: 1.5 },
 });

@@ -3,7 +3,6 @@ import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/Segments';
-import { Text } from '@/components/Text';
 import { BoardsPane } from '@/features/listings/BoardsPane';
 import { MagazinePane } from '@/features/magazine/MagazinePane';
 import { useMe } from '@/features/members/me';
@@ -41,13 +40,8 @@ export function Community(): ReactElement {
   const tQuestion = useStrings(questionStrings);
   const search = useHeaderSearch(name === 'boards' ? t('boardsHint') : tQuestion('searchHint'));
   const isSearchable = name === 'questions' || name === 'boards';
-  const city = (
-    <Text as="detail" tone="muted">
-      {region?.name ?? ' '}
-    </Text>
-  );
   return (
-    <Screen header={<PageHeader title={t('title')} below={city} actions={isSearchable && search.button} />}>
+    <Screen header={<PageHeader title={t('title')} beside={region?.name} actions={isSearchable && search.button} />}>
       <Segments values={NAMES} value={name} labelOf={t} onChange={(pane) => setParams({ pane })} />
       {isSearchable && search.box}
       <Pane q={search.q} />

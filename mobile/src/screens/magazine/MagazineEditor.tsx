@@ -31,6 +31,8 @@ function Shelves(): ReactElement {
     <Screen header={<TitleBar title={tMagazine('editor')} />}>
       <Segments values={ARTICLE_STATES} value={state} labelOf={(each) => t(each, { city })} onChange={setState} />
       <CommunityList
+        flush
+        skeleton="coverRows"
         query={usePagedApi(articleRoutes.list, { query: { state, regionId: isDrafts ? undefined : currentRegionId } })}
         empty={
           isDrafts

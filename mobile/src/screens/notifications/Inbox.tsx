@@ -47,6 +47,7 @@ export function Inbox(): ReactElement {
       )}
       <PagedList
         flush
+        skeleton="avatarRows"
         query={inbox}
         renderItem={(item) => <InboxRow item={item} />}
         empty={

@@ -49,7 +49,7 @@ export function MemberProfile(): ReactElement {
   );
   return (
     <Screen header={<TitleBar title={t('profile')} actions={menu} />} footer={footer}>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton="profile">
         {(shown) => (
           <Body>
             <ProfileCard profile={shown} />

@@ -39,18 +39,19 @@ export function OwnProfile(): ReactElement {
       <Body>
         <ProfileCard profile={me} />
         <Row>
-          <Button fill kind="outline" label={tProfile('edit')} onPress={() => push('EditProfile')} />
-          <Button fill kind="outline" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
+          <Button small fill kind="outline" label={tProfile('edit')} onPress={() => push('EditProfile')} />
+          <Button small fill kind="outline" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
         </Row>
         {role === 'moderator' && (
-          <Button
+          <ListRow
+            disc
             icon="shield-checkmark-outline"
             label={tModeration('title')}
             onPress={() => push('ModerationQueue')}
           />
         )}
         {role === 'editor' && (
-          <Button icon="create-outline" label={tMagazine('editor')} onPress={() => push('MagazineEditor')} />
+          <ListRow disc icon="create-outline" label={tMagazine('editor')} onPress={() => push('MagazineEditor')} />
         )}
         <TrustPicture profile={me} record={record} />
         <Column>

@@ -16,6 +16,8 @@ export function Reviews(): ReactElement {
   return (
     <Screen header={<TitleBar title={t('reviews')} />}>
       <PagedList
+        flush
+        skeleton="avatarRows"
         query={usePagedApi(trustRoutes.reviews, { query: { hostId: id } })}
         renderItem={(review) => <ReviewTile review={review} />}
         empty={<Blank icon="star-outline" title={t('noReviews')} hint={t('noReviewsHint')} />}

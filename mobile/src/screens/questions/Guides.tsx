@@ -1,7 +1,7 @@
 import { guideRoutes, type Topic } from '@hanin/contract/questions';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { HairlineRow } from '@/components/HairlineRow';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -40,6 +40,8 @@ export function Guides(): ReactElement {
     <Screen header={<TitleBar title={tQuestion('guides')} />} footer={footer}>
       <TopicChips first value={topic} onChange={setTopic} />
       <PagedList
+        flush
+        skeleton="avatarRows"
         query={guides}
         empty={
           <Blank
@@ -50,13 +52,13 @@ export function Guides(): ReactElement {
           />
         }
         renderItem={(guide) => (
-          <Card>
+          <HairlineRow>
             <MemberLine
               member={guide}
               detail={t('helpfulCount', { count: guide.helpfulCount })}
               end={
                 guide.id !== me.id && (
-                  <Button kind="outline" label={tCommon('message')} onPress={() => openDirectChat(guide.id)} />
+                  <Button small kind="outline" label={tCommon('message')} onPress={() => openDirectChat(guide.id)} />
                 )
               }
             />
@@ -65,7 +67,7 @@ export function Guides(): ReactElement {
                 <Tag key={each} label={tQuestion(each)} />
               ))}
             </Row>
-          </Card>
+          </HairlineRow>
         )}
       />
     </Screen>

@@ -1,0 +1,45 @@
+import type { IconName } from '@/components/Icon';
+import { useTotalUnread } from '@/features/chat/rooms';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { TAB_SCREENS } from '@/navigation/addresses';
+import type { TabName } from '@/navigation/types';
+
+const strings = defineStrings({
+  Home: ['홈', 'Home'],
+  Community: ['커뮤니티', 'Community'],
+  Meetups: ['모임', 'Meetups'],
+  Chats: ['채팅', 'Chats'],
+  OwnProfile: ['프로필', 'Profile'],
+  unread: ['{label}, 안 읽은 메시지 {count}개', '{label}, {count} unread'],
+});
+
+const ICONS = {
+  Home: 'home',
+  Meetups: 'people',
+  Community: 'newspaper',
+  Chats: 'chatbubbles',
+  OwnProfile: 'person',
+} as const;
+
+interface SectionTab {
+  name: TabName;
+  label: string;
+  spokenLabel: string;
+  icon: IconName;
+  isActive: boolean;
+  /** Unread messages. */
+  count: number;
+}
+
+/** The five tabs, as both the tab bar and the side rail show them. */
+export function useSections(active: string | undefined): SectionTab[] {
+  const t = useStrings(strings);
+  const unread = useTotalUnread();
+  return TAB_SCREENS.map((name) => {
+    const label = t(name);
+    const isActive = name === active;
+    const count = name === 'Chats' ? unread : 0;
+    const spokenLabel = count > 0 ? t('unread', { label, count }) : label;
+    return { name, label, spokenLabel, icon: isActive ? ICONS[name] : `${ICONS[name]}-outline`, isActive, count };
+  });
+}
