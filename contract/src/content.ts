@@ -97,6 +97,8 @@ export const Snapshot = z.object({
   authorId: z.string(),
   text: z.string(),
   photoUrls: z.array(z.string()),
+  /** For a kind without a page of its own: the app path of the page that shows the item. */
+  link: z.string().optional(),
   conversation: z.array(SnapshotLine).optional(),
 });
 export type Snapshot = z.output<typeof Snapshot>;

@@ -38,10 +38,15 @@ export interface ContentKind {
      * The item as it is now, or null if the reporter could never see it.
      * A block or a removal since they saw it does not take the right to report away.
      */
-    snapshot(ctx: Context, reporter: Viewer, id: string): Promise<Snapshot | null>;
-    /** Runs in the transaction of the decision. The item may be gone by then. */
-    setHidden(ctx: Context, id: string, hidden: boolean): Promise<void>;
+    snapshot(ctx: Context, reporter: Pick<Viewer, 'id'>, id: string): Promise<Snapshot | null>;
+    /**
+     * Runs in the transaction of a report or a decision, also when nothing has changed. The item may be gone by then.
+     * `byModerator` is true while a decision hides the item, and false while only reports hide it or nothing does.
+     */
+    setHidden(ctx: Context, id: string, hidden: boolean, cause: { byModerator: boolean }): Promise<void>;
   };
+  /** The rows whose text a member wrote, hidden or not. A ban takes their titles off chat cards and notifications. */
+  writtenBy?(authorId: string): { key: PgColumn; where: SQL | undefined };
   /** For `chatCard`: the cards of those items that the viewer may see, in any order. */
   cards?(ctx: Context, viewerId: string, ids: string[]): Promise<ContentCard[]>;
   /** For `search`: a region's items that hold every word of `q`, newest first. */

@@ -36,10 +36,10 @@ export async function isHidden(ctx: Context, target: Target): Promise<boolean> {
 export async function enforceOnItem(ctx: Context, target: Target): Promise<void> {
   const { targetType, targetId } = target;
   const hiding = await casesHiding(ctx, target);
-  await kindOf(ctx, targetType).moderation.setHidden(ctx, targetId, hiding.length > 0);
+  const byModerator = hiding.some(({ state }) => state !== 'open');
+  await kindOf(ctx, targetType).moderation.setHidden(ctx, targetId, hiding.length > 0, { byModerator });
   // Reports alone leave the photos to those who still see the item.
-  const isDecided = hiding.some(({ state }) => state !== 'open');
-  if (hasAbility(targetType, 'photos')) await setPhotosTakenDown(ctx, { kind: targetType, id: targetId }, isDecided);
+  if (hasAbility(targetType, 'photos')) await setPhotosTakenDown(ctx, { kind: targetType, id: targetId }, byModerator);
 }
 
 /** Makes the account follow the sanctions that are in force against it. The caller holds `lockAccount`. */
