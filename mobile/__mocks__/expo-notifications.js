@@ -8,6 +8,7 @@ export const device = {
   timesAsked: 0,
   scheduled: [],
   shown: [],
+  badge: 0,
   lastTap: null,
   onTap: null,
   tap(request) {
@@ -38,6 +39,10 @@ export function requestPermissionsAsync() {
 
 export const scheduleNotificationAsync = async (request) =>
   void (request.trigger?.type === 'date' ? device.scheduled : device.shown).push(request);
+export const getAllScheduledNotificationsAsync = async () => [...device.scheduled];
+export const cancelScheduledNotificationAsync = async (identifier) =>
+  void (device.scheduled = device.scheduled.filter((request) => request.identifier !== identifier));
+export const setBadgeCountAsync = async (count) => void (device.badge = count);
 export const cancelAllScheduledNotificationsAsync = async () => void (device.scheduled = []);
 export const dismissAllNotificationsAsync = async () => void (device.shown = []);
 export const getLastNotificationResponse = () => device.lastTap;

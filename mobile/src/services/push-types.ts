@@ -15,7 +15,7 @@ export type PushPermission = 'granted' | 'unasked' | 'denied' | 'unsupported';
 
 /** Alerts outside the app's own screens. The local version raises them on the device; no vendor is involved. */
 export interface PushService {
-  /** Whether `schedule` has any effect. */
+  /** Whether the device can alert with the app closed. If not, `schedule` and background checks do nothing. */
   canSchedule: boolean;
   permission(): Promise<PushPermission>;
   /** Asks for permission, unless the member has already answered. */
@@ -26,6 +26,11 @@ export interface PushService {
   present(push: Push): Promise<void>;
   /** Makes these the only alerts that the device will raise by itself, with the app closed too. */
   schedule(pushes: ScheduledPush[]): Promise<void>;
-  /** Withdraws all that is scheduled or showing. */
+  /** Sets the number on the app's icon. */
+  setBadge(count: number): Promise<void>;
+  /** Names the work that a phone does now and then while the app is closed. Call it as the app's code loads. */
+  defineBackgroundCheck(check: () => Promise<void>): void;
+  setBackgroundChecks(isOn: boolean): Promise<void>;
+  /** Withdraws all that is scheduled or showing, clears the badge and stops the background checks. */
   clear(): Promise<void>;
 }

@@ -4,6 +4,7 @@ import type * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { stringsNow } from '@/i18n/strings';
+import { defineBackgroundCheck, setBackgroundChecks } from './background-check';
 import type { Push, PushPermission, PushService, ScheduledPush } from './push-types';
 
 type Library = typeof ExpoNotifications;
@@ -15,7 +16,7 @@ const MOST_SCHEDULED = 64;
 
 let library: Library | undefined;
 
-/** Loaded on first use, and never in Expo Go on Android, where importing it throws. */
+/** Loaded on first use, and never in Expo Go on Android, which has only a part of it. */
 function load(): Library | undefined {
   if (library || (Platform.OS === 'android' && isRunningInExpoGo())) return library;
   // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -62,15 +63,32 @@ function inTurn(change: (notifications: Library) => Promise<void>): Promise<void
   return done;
 }
 
+/** A change of time or wording makes a new identifier, so an alert whose identifier is scheduled needs no work. */
+const identifierOf = ({ at, link, title, body }: ScheduledPush): string => [at, link, title, body].join(' ');
+
 async function replaceScheduled(notifications: Library, pushes: ScheduledPush[]): Promise<void> {
-  await notifications.cancelAllScheduledNotificationsAsync();
-  if (pushes.length === 0 || (await permission()) !== 'granted') return;
-  for (const push of [...pushes].sort((a, b) => a.at - b.at).slice(0, MOST_SCHEDULED)) {
+  const scheduled = (await notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+  // An alert that is overdue stays while it is wanted: Android holds alerts back while the phone sleeps.
+  const wanted = new Set(pushes.map(identifierOf));
+  for (const identifier of scheduled)
+    if (!wanted.has(identifier)) await notifications.cancelScheduledNotificationAsync(identifier);
+
+  if ((await permission()) !== 'granted') return;
+  const coming = pushes.filter(({ at }) => at > Date.now()).sort((a, b) => a.at - b.at);
+  for (const push of coming.slice(0, MOST_SCHEDULED)) {
+    const identifier = identifierOf(push);
+    if (scheduled.includes(identifier)) continue;
     await notifications.scheduleNotificationAsync({
+      identifier,
       content: contentOf(push),
       trigger: { type: notifications.SchedulableTriggerInputTypes.DATE, date: push.at, channelId: CHANNEL },
     });
   }
+}
+
+/** Android marks the icon by itself while alerts are showing. Setting zero there would dismiss them, reminders too. */
+async function showBadge(notifications: Library, count: number): Promise<void> {
+  if (Platform.OS === 'ios') await notifications.setBadgeCountAsync(count);
 }
 
 export const pushService: PushService = {
@@ -107,9 +125,17 @@ export const pushService: PushService = {
 
   schedule: (pushes) => inTurn((notifications) => replaceScheduled(notifications, pushes)),
 
+  setBadge: (count) => inTurn((notifications) => showBadge(notifications, count)),
+
+  defineBackgroundCheck,
+
+  setBackgroundChecks: (isOn) => inTurn(() => setBackgroundChecks(isOn)),
+
   clear: () =>
     inTurn(async (notifications) => {
       await notifications.cancelAllScheduledNotificationsAsync();
       await notifications.dismissAllNotificationsAsync();
+      await showBadge(notifications, 0);
+      await setBackgroundChecks(false);
     }),
 };

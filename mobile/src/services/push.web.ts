@@ -38,6 +38,9 @@ export const pushService: PushService = {
   },
 
   schedule: () => Promise.resolve(),
+  setBadge: () => Promise.resolve(),
+  defineBackgroundCheck: () => undefined,
+  setBackgroundChecks: () => Promise.resolve(),
 
   async clear() {
     for (const alert of showing) alert.close();

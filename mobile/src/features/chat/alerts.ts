@@ -1,6 +1,6 @@
-import { chatRoutes, type Message } from '@hanin/contract/chat';
+import { chatRoutes, type Message, type Room } from '@hanin/contract/chat';
 import { excerpt } from '@hanin/contract/text';
-import { announce } from '@/features/notifications/announce';
+import { announce, type Announcement } from '@/features/notifications/announce';
 import { currentLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
 import { listedRoom } from './rooms';
@@ -8,15 +8,20 @@ import { messageText } from './wording';
 
 const PREVIEW_LENGTH = 100;
 
+export function messageAnnouncement(message: Message, room: Pick<Room, 'kind' | 'title'>): Announcement {
+  return {
+    id: message.id,
+    title: [message.sender?.nickname, room.kind === 'group' && room.title].filter(Boolean).join(' · '),
+    body: excerpt(messageText(message, currentLanguage()), PREVIEW_LENGTH),
+    link: `/rooms/${message.roomId}`,
+  };
+}
+
 /** Raises a local notification for someone else's message, unless its room is muted. */
 export async function alertAbout(message: Message): Promise<void> {
-  const { roomId, sender } = message;
+  const { roomId } = message;
   const room =
     listedRoom(({ id }) => id === roomId) ?? (await api(chatRoutes.room, { params: { id: roomId } }).catch(() => null));
   if (!room || room.muted) return;
-  await announce('message', {
-    title: [sender?.nickname, room.kind === 'group' && room.title].filter(Boolean).join(' · '),
-    body: excerpt(messageText(message, currentLanguage()), PREVIEW_LENGTH),
-    link: `/rooms/${roomId}`,
-  });
+  await announce('message', messageAnnouncement(message, room));
 }

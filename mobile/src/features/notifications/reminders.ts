@@ -6,7 +6,7 @@ import type { ScheduledPush } from '@/services/push-types';
 
 const strings = defineStrings({
   dayBefore: ['{day} {time}에 만나요.', 'See you on {day} at {time}.'],
-  soon: ['2시간 뒤, {time}에 시작해요.', 'Starts in two hours, at {time}.'],
+  soon: ['{day} {time}에 시작해요.', 'Starts at {time} on {day}.'],
 });
 
 const LEADS = [
@@ -21,10 +21,14 @@ interface UpcomingSession {
   timeZone: string;
 }
 
-/** The reminders still to come. They give the region's time and never the place, as a lock screen shows them. */
+/**
+ * The reminders of the sessions that have not started. They state the day and time in the region, which stays true
+ * if Android delivers one late. They never name the place, because a lock screen shows them.
+ */
 export function remindersFor(sessions: UpcomingSession[], language: Language, now: number): ScheduledPush[] {
   const dates = DATES[language];
   return sessions
+    .filter(({ startAt }) => Date.parse(startAt) > now)
     .flatMap(({ meetupId, title, startAt, timeZone }) => {
       const local = wallClock(startAt, timeZone);
       return LEADS.map(([wording, lead]) => ({
@@ -33,6 +37,5 @@ export function remindersFor(sessions: UpcomingSession[], language: Language, no
         body: strings[language](wording, { day: dates.day(local), time: dates.time(local) }),
         link: `/meetups/${meetupId}`,
       }));
-    })
-    .filter(({ at }) => at > now);
+    });
 }

@@ -1,5 +1,6 @@
 import { notificationRoutes, OPTIONAL_KINDS, type OptionalKind } from '@hanin/contract/notifications';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Toggle } from '@/components/form/Toggle';
 import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -11,7 +12,6 @@ import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { changeCached, useAction, useApi } from '@/lib/queries';
 import { useIsOnline } from '@/services/connectivity';
-import { pushService } from '@/services/push';
 
 const strings = defineStrings({
   meetup: ['신청, 승인, 변경, 취소, 평가', 'Requests, approvals, changes, cancellations and ratings'],
@@ -23,9 +23,13 @@ const strings = defineStrings({
     '신고 결과처럼 계정과 안전에 관한 알림은 항상 보내 드려요.',
     'Notices about your account and safety are always sent.',
   ],
-  phone: [
-    '모임 미리 알림은 앱이 꺼져 있어도 울려요. 다른 알림은 앱이 켜져 있을 때만 울리고, 놓친 소식은 알림함에 남아요.',
-    'Meetup reminders fire with the app closed. Other alerts reach only a running app; what you miss waits in the inbox.',
+  ios: [
+    '앱을 닫아 두면 알림이 몇 시간씩 늦거나 다음 날 올 수 있어요. 앱이 완전히 종료됐거나 저전력 모드일 때는 오지 않으니, 기다리는 소식이 있으면 앱을 열어 보세요. 모임 미리 알림은 제시간에 울려요.',
+    'While the app is closed, alerts can be hours late or come the next day. None come once the app has been quit, or in Low Power Mode, so open it when you expect news. Meetup reminders come on time.',
+  ],
+  android: [
+    '앱을 닫아 두면 빨라야 15분마다 새 소식을 확인해요. 절전 중에는 알림이 몇 시간씩 늦고 모임 미리 알림도 늦을 수 있으니, 기다리는 소식이 있으면 앱을 열어 보세요.',
+    'While the app is closed, it checks for news every 15 minutes at best. When the phone saves power, alerts can be hours late and reminders can be late too, so open the app when you expect news.',
   ],
   web: [
     '알림은 이 페이지가 열려 있을 때만 울려요. 놓친 소식은 알림함에 남아요.',
@@ -61,7 +65,7 @@ export function NotificationSettings(): ReactElement {
               <KindToggle key={kind} kind={kind} isOn={settings[kind]} />
             ))}
             <Callout icon="shield-outline" text={t('safety')} />
-            <Callout text={t(pushService.canSchedule ? 'phone' : 'web')} />
+            <Callout text={t(Platform.select({ ios: 'ios', android: 'android', default: 'web' }))} />
           </Body>
         )}
       </Loaded>

@@ -1,0 +1,66 @@
+import { alertRoutes, type Alerts } from '@hanin/contract/alerts';
+import { messageAnnouncement } from '@/features/chat/alerts';
+import { currentLanguage, restoreLanguage } from '@/i18n/language';
+import { defineStrings, stringsNow } from '@/i18n/strings';
+import { api } from '@/services/api';
+import { memberStorage } from '@/services/member-storage';
+import { pushService } from '@/services/push';
+import type { Push } from '@/services/push-types';
+import { currentSession, restoreSession } from '@/services/session';
+import { inboxAnnouncement, takeUnannounced } from './announce';
+import { remindersFor } from './reminders';
+
+const SINCE_KEY = 'alerts/since';
+const MOST_SINGLE_NOTICES = 5;
+
+const strings = defineStrings({
+  moreTitle: ['새 알림', 'New notifications'],
+  more: ['알림 {count}개가 더 있어요.', '{count} more are in your inbox.', 'One more is in your inbox.'],
+});
+
+type News = Pick<Alerts, 'badge' | 'sessions'> & { pushes: Push[] };
+
+/** After a night without a check, the latest few notices get an alert each, and the others share one. */
+function shortened(notices: Push[]): Push[] {
+  const t = stringsNow(strings);
+  const count = notices.length - MOST_SINGLE_NOTICES;
+  if (count <= 0) return notices;
+  const rest = { title: t('moreTitle'), body: t('more', { count }), link: '/notifications' };
+  return [...notices.slice(0, MOST_SINGLE_NOTICES), rest];
+}
+
+/** Fetches what is new, which from then on counts as announced. Null if the member has signed out meanwhile. */
+async function takeNews(): Promise<News | null> {
+  const userId = currentSession()?.userId;
+  const { notifications, rooms, badge, sessions, nextSince } = await api(alertRoutes.check, {
+    query: { since: memberStorage.get<string>(SINCE_KEY) },
+  });
+  if (currentSession()?.userId !== userId) return null;
+  void memberStorage.set(SINCE_KEY, nextSince);
+  const notices = takeUnannounced(notifications.flatMap((item) => inboxAnnouncement(item) ?? []));
+  const messages = takeUnannounced(rooms.map((room) => messageAnnouncement(room.message, room)));
+  // The alert that is raised last shows on top.
+  return { pushes: [...shortened(notices), ...messages].reverse(), badge, sessions };
+}
+
+/** Call when the app opens. Its bell and tabs show what has come so far, so that needs no alert later. */
+export function markNewsSeen(): void {
+  takeNews().catch(() => undefined);
+}
+
+/** The background check. The phone may start the app's code for it alone, with no screen and nothing loaded. */
+export async function checkForNews(): Promise<void> {
+  if (!currentSession()) await Promise.all([restoreSession(), restoreLanguage()]);
+  try {
+    const news = currentSession() && (await takeNews());
+    if (!news) return;
+    await Promise.all([
+      ...news.pushes.map(pushService.present),
+      pushService.setBadge(news.badge),
+      pushService.schedule(remindersFor(news.sessions, currentLanguage(), Date.now())),
+    ]);
+  } finally {
+    // The sign-in may have been ended from another device, which this request has just found out.
+    if (!currentSession()) await pushService.clear();
+  }
+}
