@@ -2,87 +2,74 @@
 // which catches what only the web accepts. Neither step needs a vendor SDK.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { EXPO_ENV } from '../../scripts/build.mjs';
+import { checkAndroidProject, checkIosProject, SETTINGS } from './native-requirements';
 
 const PLATFORMS = ['ios', 'android'];
-const IOS_REASONS = [
-  'NSCalendarsFullAccessUsageDescription',
-  'NSCalendarsUsageDescription',
-  'NSLocationWhenInUseUsageDescription',
-  'NSPhotoLibraryUsageDescription',
-];
-// The two storage permissions are the photo picker's, and apply up to Android 12.
-const ANDROID_PERMISSIONS = [
-  'ACCESS_COARSE_LOCATION',
-  'INTERNET',
-  'READ_EXTERNAL_STORAGE',
-  'VIBRATE',
-  'WRITE_EXTERNAL_STORAGE',
-];
-const SETTINGS = {
-  APP_ID: 'org.example.checked',
-  APP_SCHEME: 'checked',
-  APP_GOOGLE_MAPS_KEY: 'sample-key',
-  EXPO_PUBLIC_SERVER_URL: 'https://checked.example',
-};
+const COPIED = ['app.config.ts', 'assets', 'babel.config.js', 'index.ts', 'metro.config.js', 'package.json', 'src', 'tsconfig.json'];
 
-// Prebuild rewrites package.json, so it runs on a copy, placed where it finds the same node_modules.
+// The work is done on a copy with a .env of its own, placed where it finds the same node_modules.
 const copy = mkdtempSync(join(import.meta.dirname, '../.native-check-'));
 
-function expo(args: string[], cwd: string, settings = {}): void {
-  execFileSync('npx', ['expo', ...args], {
-    cwd,
-    env: { ...EXPO_ENV, ...settings, CI: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+/** Runs Expo as Xcode and Android Studio do: with none of our settings in its environment. */
+function expo(...args: string[]): void {
+  const env = Object.entries({ ...EXPO_ENV, CI: '1' }).filter(([name]) => !(name in SETTINGS));
+  execFileSync('npx', ['expo', ...args], { cwd: copy, env: Object.fromEntries(env), encoding: 'utf8', stdio: 'pipe' });
 }
 
-function read(suffix: string): string {
-  const name = readdirSync(copy, { recursive: true, encoding: 'utf8' }).find((file) => file.endsWith(suffix));
-  assert.ok(name, `prebuild wrote no ${suffix}`);
+function writeSettings(settings: Record<string, string>): void {
+  const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
+  writeFileSync(join(copy, '.env'), lines.join(''));
+}
+
+function read(pattern: RegExp): string {
+  const name = readdirSync(copy, { recursive: true, encoding: 'utf8' }).find((file) => pattern.test(file));
+  assert.ok(name, `Expo wrote no file that matches ${pattern}`);
   return readFileSync(join(copy, name), 'utf8');
 }
 
-const matches = (text: string, pattern: RegExp): string[] =>
-  [...text.matchAll(pattern)].map((match) => match[1] ?? '').sort();
-
 function checkProjects(): void {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) cpSync(name, join(copy, name), { recursive: true });
-  expo(['prebuild', '--no-install'], copy, SETTINGS);
+  writeSettings(SETTINGS);
+  expo('prebuild', '--no-install');
+  checkIosProject(read);
+  checkAndroidProject(read);
+  console.log('Both native projects have what their modules and the stores require.');
+}
 
-  const plist = read('/Info.plist');
-  assert.deepEqual(matches(plist, /<key>(NS\w+UsageDescription)</g), IOS_REASONS);
-  assert.match(plist, /<string>checked<\/string>/);
-  assert.match(read('.entitlements'), /applinks:checked\.example/);
-  assert.deepEqual(
-    matches(read('ko.lproj/InfoPlist.strings'), /(NS\w+UsageDescription)"? = "[^"]*[가-힣]/g),
-    IOS_REASONS,
-  );
-
-  const manifest = read('main/AndroidManifest.xml');
-  assert.deepEqual(
-    matches(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
-    ANDROID_PERMISSIONS,
-  );
-  for (const expected of ['android:scheme="checked"', 'android:host="checked.example"', 'sample-key'])
-    assert.ok(manifest.includes(expected), expected);
-  assert.match(read('app/build.gradle'), /applicationId 'org\.example\.checked'/);
-  console.log('Native projects: identifiers, links and permissions are as expected.');
+/** `export:embed` is the command that a release build runs, in Xcode and in Gradle. */
+function checkReleaseNeedsHttps(): void {
+  for (const [platform, address] of Object.entries({ ios: '', android: 'http://checked.example' })) {
+    writeSettings({ EXPO_PUBLIC_SERVER_URL: address });
+    assert.throws(
+      () => expo('export:embed', '--platform', platform, '--dev', 'false', '--entry-file', join(copy, 'index.ts'), '--bundle-output', 'refused.js'),
+      /needs an HTTPS server/,
+    );
+  }
+  console.log('A release build without an HTTPS server is refused.');
 }
 
 function checkBundles(): void {
-  const output = join(copy, 'dist');
+  writeSettings(SETTINGS);
   // On Linux, Hermes ships its compiler for x86-64 only.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  expo(['export', ...PLATFORMS.flatMap((name) => ['-p', name]), '--output-dir', output, ...bytecode], '.');
-  for (const platform of PLATFORMS)
-    console.log(`${platform}: ${readdirSync(join(output, '_expo/static/js', platform)).join(', ')}`);
+  expo('export', ...PLATFORMS.flatMap((name) => ['-p', name]), '--source-maps', ...bytecode);
+  for (const platform of PLATFORMS) {
+    const bundle = read(new RegExp(`^dist/.*/${platform}/index-\\w+\\.(hbc|js)$`));
+    assert.ok(bundle.includes(SETTINGS.EXPO_PUBLIC_SERVER_URL), `The ${platform} bundle lacks the address in .env`);
+    // Sentry finds the source map of a report through the debug id that the bundle and the map share.
+    const map: { debugId: string; sources: string[] } = JSON.parse(read(new RegExp(`^dist/.*/${platform}/index-.*\\.map$`)));
+    assert.ok(bundle.includes(`sentry-dbid-${map.debugId}`), `The ${platform} bundle lacks its source map's debug id`);
+    assert.ok(map.sources.some((source) => source.endsWith('/services/background-check.ts')));
+    console.log(`The ${platform} bundle builds, with the server's address and a matching source map.`);
+  }
 }
 
 try {
+  for (const name of COPIED) cpSync(name, join(copy, name), { recursive: true });
   checkProjects();
+  checkReleaseNeedsHttps();
   checkBundles();
 } finally {
   rmSync(copy, { recursive: true, force: true });
