@@ -1,4 +1,8 @@
 import { registerRootComponent } from 'expo';
+import { checkForNews } from '@/features/notifications/news';
+import { pushService } from '@/services/push';
 import { App } from '@/shell/App';
 
+// The phone may load this file for the background check alone, without ever drawing the app.
+pushService.defineBackgroundCheck(checkForNews);
 registerRootComponent(App);

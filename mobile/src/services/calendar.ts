@@ -1,3 +1,4 @@
+import { knownZone } from '@hanin/contract/time';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
@@ -21,7 +22,7 @@ export async function addToCalendar(entry: CalendarEntry): Promise<void> {
     title,
     startDate,
     endDate: new Date(startDate.getTime() + durationMin * 60_000),
-    timeZone,
+    timeZone: knownZone(timeZone),
     location,
     notes: url,
     ...(weekly && { recurrenceRule: { frequency: Calendar.Frequency.WEEKLY } }),

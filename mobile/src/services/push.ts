@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import type * as ExpoNotifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { stringsNow } from '@/i18n/strings';
@@ -53,14 +54,12 @@ function contentOf({ title, body, link, inboxId }: Push): ExpoNotifications.Noti
   return { title, body, sound: true, data: inboxId ? { link, inboxId } : { link } };
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** Changes run one after another, so a slow schedule cannot outlive the sign-out that followed it. */
 function inTurn(change: (notifications: Library) => Promise<void>): Promise<void> {
   const notifications = load();
-  const done = lastChange.then(() => notifications && change(notifications));
-  lastChange = done.catch(() => undefined);
-  return done;
+  return oneAtATime(() => notifications && change(notifications));
 }
 
 /** A change of time or wording makes a new identifier, so an alert whose identifier is scheduled needs no work. */

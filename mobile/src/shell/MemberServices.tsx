@@ -2,9 +2,11 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTokenRenewal } from '@/features/auth/useTokenRenewal';
 import { ChatProvider } from '@/features/chat/ChatProvider';
 import { dropForgottenPhotos } from '@/features/media/photos';
+import { BackgroundAlerts } from '@/features/notifications/BackgroundAlerts';
 import { useLiveNotifications } from '@/features/notifications/useLiveNotifications';
 import { useReminders } from '@/features/notifications/useReminders';
 import { useLanguage } from '@/i18n/language';
+import { pushService } from '@/services/push';
 import { stayConnected } from '@/services/socket';
 
 /** What runs for as long as a member is signed in. */
@@ -16,5 +18,5 @@ export function MemberServices({ children }: { children: ReactNode }): ReactElem
   useTokenRenewal();
   useLiveNotifications();
   useReminders();
-  return <ChatProvider>{children}</ChatProvider>;
+  return <ChatProvider>{pushService.canSchedule && <BackgroundAlerts />}{children}</ChatProvider>;
 }
