@@ -4,6 +4,8 @@ import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import { version } from './package.json';
 
+declare const __filename: string;
+
 // Expo compiles this file, but not the TypeScript that it imports.
 const { SHARED_SECTIONS }: typeof AppLinks = requireTypeScript('@hanin/contract/app-links', __filename);
 

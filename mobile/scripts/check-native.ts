@@ -2,7 +2,7 @@
 // which catches what only the web accepts. Neither step needs a vendor SDK.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { EXPO_ENV } from '../../scripts/build.mjs';
 import { checkAndroidProject, checkIosProject, SETTINGS } from './native-requirements';
@@ -11,7 +11,7 @@ const PLATFORMS = ['ios', 'android'];
 const COPIED = ['app.config.ts', 'assets', 'babel.config.js', 'index.ts', 'metro.config.js', 'package.json', 'src', 'tsconfig.json'];
 
 // The work is done on a copy with a .env of its own, placed where it finds the same node_modules.
-const copy = mkdtempSync(join(import.meta.dirname, '../.native-check-'));
+const copy = join(import.meta.dirname, '../.native-check-copy');
 
 /** Runs Expo as Xcode and Android Studio do: with none of our settings in its environment. */
 function expo(...args: string[]): void {
@@ -66,6 +66,7 @@ function checkBundles(): void {
   }
 }
 
+rmSync(copy, { recursive: true, force: true });
 try {
   for (const name of COPIED) cpSync(name, join(copy, name), { recursive: true });
   checkProjects();

@@ -14,6 +14,7 @@ import { pushService } from '@/services/push';
 import { SERVER_URL } from '@/services/server-url';
 import { endSession } from '@/services/session';
 import { saveToken } from '@/services/token-store';
+import '../index';
 import { currentAddress, launchApp, newMeetup, newMember } from './app';
 
 const shown = () => device.shown.map(({ content }) => content.body);

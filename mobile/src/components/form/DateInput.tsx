@@ -26,7 +26,7 @@ export function DateInput({ mode, label, value, timeZone = DEVICE_ZONE, onChange
       mode,
       value: start,
       timeZoneName: 'UTC',
-      onChange: ({ type }, date) => type === 'set' && date && commit(date),
+      onValueChange: (_event, date) => commit(date),
     });
   }
 
@@ -43,7 +43,7 @@ export function DateInput({ mode, label, value, timeZone = DEVICE_ZONE, onChange
             locale={language}
             timeZoneName="UTC"
             value={picked}
-            onChange={(_event, date) => date && setPicked(date)}
+            onValueChange={(_event, date) => setPicked(date)}
           />
           <Button
             label={t('save')}
