@@ -11,7 +11,7 @@ const SERVER_LAYERS = [
   ['trust'],
   ['chat'],
   ['meetups', 'questions', 'posts', 'listings', 'magazine'],
-  ['audiences', 'blocks', 'profiles', 'social', 'passwords', 'policies', 'support'],
+  ['alerts', 'audiences', 'blocks', 'profiles', 'social', 'passwords', 'policies', 'support'],
   ['moderation', 'home', 'account'],
 ];
 
@@ -35,7 +35,7 @@ const FEATURE_LAYERS = [
   ['trust'],
   ['meetups', 'questions', 'posts', 'listings', 'magazine'],
   ['chat'],
-  ['auth', 'profiles', 'moderation'],
+  ['alerts', 'auth', 'profiles', 'moderation'],
   ['home'],
 ];
 

@@ -21,7 +21,11 @@ const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).hostname
 const buildNumber = setting('APP_BUILD_NUMBER') ?? '1';
 if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('APP_BUILD_NUMBER must be a whole number, from 1 up.');
 
-const sentry = { organization: setting('APP_SENTRY_ORG'), project: setting('APP_SENTRY_PROJECT'), url: setting('APP_SENTRY_URL') };
+const sentry = {
+  organization: setting('APP_SENTRY_ORG'),
+  project: setting('APP_SENTRY_PROJECT'),
+  url: setting('APP_SENTRY_URL'),
+};
 /** With this plugin a release build uploads its source maps, and fails if it cannot. So it is added only when wanted. */
 const sourceMapUpload: ExpoConfig['plugins'] = sentry.project ? [['@sentry/react-native/expo', sentry]] : [];
 
@@ -125,7 +129,10 @@ const config: ExpoConfig = {
       { photosPermission: REASONS.photos.en, cameraPermission: REASONS.camera.en, microphonePermission: false },
     ],
     ['expo-calendar', { calendarPermission: REASONS.calendar.en, remindersPermission: REASONS.reminders.en }],
-    ['expo-notifications', { icon: './assets/images/notification.png', color: FOREST, enableRemoteNotifications: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification.png', color: FOREST, enableRemoteNotifications: false },
+    ],
     'expo-background-task',
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ...sourceMapUpload,

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { checkForNews } from '@/features/notifications/news';
+import { checkForNews } from '@/features/alerts/news';
 import { pushService } from '@/services/push';
 import { App } from '@/shell/App';
 

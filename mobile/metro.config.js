@@ -19,11 +19,16 @@ config.resolver.resolveRequest = (context, name, platform) => {
     : context.resolveRequest(context, name, platform);
 };
 
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const hasHttpsServer = serverUrl.startsWith('https://');
+// A release has the address compiled in, and Metro's cache would not notice that it has changed.
+if (hasHttpsServer) config.cacheVersion += serverUrl;
+
 // Xcode and Gradle both bundle through Metro, so this one check stops a release that could reach no server.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entryFiles, options, ...rest) => {
   const isPhoneRelease = !options.dev && ['ios', 'android'].includes(options.platform);
-  if (isPhoneRelease && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+  if (isPhoneRelease && !hasHttpsServer) {
     throw new Error(
       'A release build needs an HTTPS server. Set EXPO_PUBLIC_SERVER_URL in mobile/.env, then run `npx expo prebuild --clean`.',
     );

@@ -8,7 +8,16 @@ import { EXPO_ENV } from '../../scripts/build.mjs';
 import { checkAndroidProject, checkIosProject, SETTINGS } from './native-requirements';
 
 const PLATFORMS = ['ios', 'android'];
-const COPIED = ['app.config.ts', 'assets', 'babel.config.js', 'index.ts', 'metro.config.js', 'package.json', 'src', 'tsconfig.json'];
+const COPIED = [
+  'app.config.ts',
+  'assets',
+  'babel.config.js',
+  'index.ts',
+  'metro.config.js',
+  'package.json',
+  'src',
+  'tsconfig.json',
+];
 
 // The work is done on a copy with a .env of its own, placed where it finds the same node_modules.
 const copy = join(import.meta.dirname, '../.native-check-copy');
@@ -43,7 +52,18 @@ function checkReleaseNeedsHttps(): void {
   for (const [platform, address] of Object.entries({ ios: '', android: 'http://checked.example' })) {
     writeSettings({ EXPO_PUBLIC_SERVER_URL: address });
     assert.throws(
-      () => expo('export:embed', '--platform', platform, '--dev', 'false', '--entry-file', join(copy, 'index.ts'), '--bundle-output', 'refused.js'),
+      () =>
+        expo(
+          'export:embed',
+          '--platform',
+          platform,
+          '--dev',
+          'false',
+          '--entry-file',
+          join(copy, 'index.ts'),
+          '--bundle-output',
+          'refused.js',
+        ),
       /needs an HTTPS server/,
     );
   }
@@ -59,7 +79,9 @@ function checkBundles(): void {
     const bundle = read(new RegExp(`^dist/.*/${platform}/index-\\w+\\.(hbc|js)$`));
     assert.ok(bundle.includes(SETTINGS.EXPO_PUBLIC_SERVER_URL), `The ${platform} bundle lacks the address in .env`);
     // Sentry finds the source map of a report through the debug id that the bundle and the map share.
-    const map: { debugId: string; sources: string[] } = JSON.parse(read(new RegExp(`^dist/.*/${platform}/index-.*\\.map$`)));
+    const map: { debugId: string; sources: string[] } = JSON.parse(
+      read(new RegExp(`^dist/.*/${platform}/index-.*\\.map$`)),
+    );
     assert.ok(bundle.includes(`sentry-dbid-${map.debugId}`), `The ${platform} bundle lacks its source map's debug id`);
     assert.ok(map.sources.some((source) => source.endsWith('/services/background-check.ts')));
     console.log(`The ${platform} bundle builds, with the server's address and a matching source map.`);

@@ -32,9 +32,21 @@ const USAGE_STRINGS = [
 ];
 
 /** In the app's own manifest. The picker's camera asks for storage before Android 10. */
-const ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
 /** The modules' own manifests add CAMERA, POST_NOTIFICATIONS and RECEIVE_BOOT_COMPLETED, which must not be here. */
-const ANDROID_REMOVED = ['ACCESS_FINE_LOCATION', 'READ_CALENDAR', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_CALENDAR'];
+const ANDROID_REMOVED = [
+  'ACCESS_FINE_LOCATION',
+  'READ_CALENDAR',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_CALENDAR',
+];
 
 /** Gives the text of the first generated file whose path matches. */
 type Read = (path: RegExp) => string;
@@ -50,8 +62,14 @@ function assertContains(text: string, ...parts: string[]): void {
 export function checkIosProject(read: Read): void {
   const plist = read(/^ios\/\w+\/Info\.plist$/);
   // expo-dev-client adds the local network's string, and removes it again from a release build.
-  assert.deepEqual(matches(plist, /<key>(NS\w+UsageDescription)</g), [...USAGE_STRINGS, 'NSLocalNetworkUsageDescription'].sort());
-  assert.deepEqual(matches(read(/ko\.lproj\/InfoPlist\.strings$/), /(NS\w+UsageDescription)"? = "[^"]*[가-힣]/g), USAGE_STRINGS);
+  assert.deepEqual(
+    matches(plist, /<key>(NS\w+UsageDescription)</g),
+    [...USAGE_STRINGS, 'NSLocalNetworkUsageDescription'].sort(),
+  );
+  assert.deepEqual(
+    matches(read(/ko\.lproj\/InfoPlist\.strings$/), /(NS\w+UsageDescription)"? = "[^"]*[가-힣]/g),
+    USAGE_STRINGS,
+  );
   assertContains(
     plist,
     `<string>${SETTINGS.APP_SCHEME}</string>`,
@@ -88,5 +106,10 @@ export function checkAndroidProject(read: Read): void {
     ...SHARED_SECTIONS.map((section) => `android:host="checked.example" android:pathPrefix="/${section}/"`),
     SETTINGS.APP_GOOGLE_MAPS_KEY,
   );
-  assertContains(read(/app\/build\.gradle$/), `applicationId '${SETTINGS.APP_ID}'`, `versionCode ${SETTINGS.APP_BUILD_NUMBER}`, 'sentry.gradle');
+  assertContains(
+    read(/app\/build\.gradle$/),
+    `applicationId '${SETTINGS.APP_ID}'`,
+    `versionCode ${SETTINGS.APP_BUILD_NUMBER}`,
+    'sentry.gradle',
+  );
 }

@@ -33,7 +33,11 @@ async function memberWithClosedApp() {
 
 async function say(from, to, text) {
   const socket = io(SERVER_URL, { forceNew: true, transports: ['websocket'], auth: { token: from.token } });
-  const { message } = await socket.emitWithAck(chatEvents.send.name, { clientId: randomUUID(), toUserId: to.user.id, text });
+  const { message } = await socket.emitWithAck(chatEvents.send.name, {
+    clientId: randomUUID(),
+    toUserId: to.user.id,
+    text,
+  });
   socket.close();
   return message;
 }

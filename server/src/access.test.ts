@@ -28,7 +28,7 @@ const OPEN_TO = {
     GET /attendances, GET /attendances/hosted, POST /attendances/:id/leave,
     GET /ratings, GET /past-sessions/prompts, GET /past-sessions/:id,
     GET /notifications, GET /notifications/unread, POST /notifications/read,
-    GET /notification-settings, PATCH /notification-settings,
+    GET /notification-settings, PATCH /notification-settings, GET /alerts,
     GET /questions, GET /questions/similar, GET /questions/:id, DELETE /questions/:id, GET /answers, DELETE /answers/:id,
     GET /guides, GET /guides/me, GET /quick-posts, GET /quick-posts/:id, DELETE /quick-posts/:id,
     GET /listings, GET /listings/:id, DELETE /listings/:id, GET /articles, GET /articles/:id`),

@@ -1,4 +1,5 @@
 import { accountModule } from './modules/account/module';
+import { alertsModule } from './modules/alerts/module';
 import { appLinksModule } from './modules/app-links/module';
 import { audiencesModule } from './modules/audiences/module';
 import { authModule } from './modules/auth/module';
@@ -26,6 +27,7 @@ import type { Module } from './platform/module';
 
 export const MODULES: readonly Module[] = [
   accountModule,
+  alertsModule,
   appLinksModule,
   audiencesModule,
   authModule,

@@ -6,7 +6,12 @@ import { api } from './api';
 import { reportCrash, startCrashReports } from './crash-reports';
 
 jest.mock('./api', () => ({ api: jest.fn() }));
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), setUser: jest.fn(), captureException: jest.fn(), close: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  setUser: jest.fn(),
+  captureException: jest.fn(),
+  close: jest.fn(),
+}));
 
 test('a crash before the first answer goes to the remembered DSN, until the server withdraws it', async () => {
   const dsn = 'https://key@sentry.example/1';

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTokenRenewal } from '@/features/auth/useTokenRenewal';
 import { ChatProvider } from '@/features/chat/ChatProvider';
 import { dropForgottenPhotos } from '@/features/media/photos';
-import { BackgroundAlerts } from '@/features/notifications/BackgroundAlerts';
+import { BackgroundAlerts } from '@/features/alerts/BackgroundAlerts';
 import { useLiveNotifications } from '@/features/notifications/useLiveNotifications';
 import { useReminders } from '@/features/notifications/useReminders';
 import { useLanguage } from '@/i18n/language';
@@ -18,5 +18,10 @@ export function MemberServices({ children }: { children: ReactNode }): ReactElem
   useTokenRenewal();
   useLiveNotifications();
   useReminders();
-  return <ChatProvider>{pushService.canSchedule && <BackgroundAlerts />}{children}</ChatProvider>;
+  return (
+    <ChatProvider>
+      {pushService.canSchedule && <BackgroundAlerts />}
+      {children}
+    </ChatProvider>
+  );
 }

@@ -1,4 +1,9 @@
-import { notificationRoutes, type InboxItem, type NotificationSettings, type OptionalKind } from '@hanin/contract/notifications';
+import {
+  notificationRoutes,
+  type InboxItem,
+  type NotificationSettings,
+  type OptionalKind,
+} from '@hanin/contract/notifications';
 import { stringsNow } from '@/i18n/strings';
 import { keyOf } from '@/lib/queries';
 import { memberStorage } from '@/services/member-storage';

@@ -6,7 +6,7 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { readMessages } from '../chat/history';
 import { listRooms } from '../chat/room-list';
-import { listSchedule } from '../meetups/lists';
+import { listSchedule } from '../meetups/my-schedule';
 import { countUnread, listInbox } from '../notifications/inbox';
 import { readSettings } from '../notifications/settings';
 

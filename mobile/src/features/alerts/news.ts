@@ -7,8 +7,8 @@ import { memberStorage } from '@/services/member-storage';
 import { pushService } from '@/services/push';
 import type { Push } from '@/services/push-types';
 import { currentSession, restoreSession } from '@/services/session';
-import { inboxAnnouncement, takeUnannounced } from './announce';
-import { remindersFor } from './reminders';
+import { inboxAnnouncement, takeUnannounced } from '@/features/notifications/announce';
+import { remindersFor } from '@/features/notifications/reminders';
 
 const SINCE_KEY = 'alerts/since';
 const MOST_SINGLE_NOTICES = 5;

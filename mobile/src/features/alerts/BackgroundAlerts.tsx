@@ -6,7 +6,7 @@ import { useRooms } from '@/features/chat/rooms';
 import { useApi } from '@/lib/queries';
 import { pushService } from '@/services/push';
 import { markNewsSeen } from './news';
-import { usePushPermission } from './permission';
+import { usePushPermission } from '@/features/notifications/permission';
 
 /** Turns the background check on, and keeps the icon's badge right while the app is open. It draws nothing. */
 export function BackgroundAlerts(): null {
