@@ -65,7 +65,7 @@ export function buildWeb() {
     [...inputs, 'contract/src', 'package-lock.json'],
     () => {
       console.log('Building the web app. The first build takes a minute or two.');
-      execSync('npx expo export --platform web', {
+      execSync(`npx expo export --platform web${process.env.APP_SOURCE_MAPS ? ' --source-maps' : ''}`, {
         cwd: 'mobile',
         env: EXPO_ENV,
         stdio: ['ignore', 'ignore', 'inherit'],

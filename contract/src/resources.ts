@@ -3,6 +3,7 @@
  * resources when it tells the app to fetch again.
  */
 export type Resource =
+  | 'alerts'
   | 'answers'
   | 'articles'
   | 'attendances'

@@ -79,7 +79,7 @@ test('reminders follow a cancellation, and a check that fails loses nothing', as
   expect([device.scheduled, shown()]).toEqual([[], [expect.stringContaining('취소')]]);
 });
 
-test('many notices share one alert, and a sign-out from another device withdraws everything', async () => {
+test('many notifications share one alert, and a sign-out from another device withdraws everything', async () => {
   const [host, guest] = [await memberWithClosedApp(), await newMember()];
   const others = await Promise.all([newMember(), newMember()]);
   for (const meetup of [await newMeetup(host), await newMeetup(host)])

@@ -11,7 +11,7 @@ import { inboxAnnouncement, takeUnannounced } from '@/features/notifications/ann
 import { remindersFor } from '@/features/notifications/reminders';
 
 const SINCE_KEY = 'alerts/since';
-const MOST_SINGLE_NOTICES = 5;
+const MOST_INBOX_ALERTS = 5;
 
 const strings = defineStrings({
   moreTitle: ['새 알림', 'New notifications'],
@@ -20,13 +20,13 @@ const strings = defineStrings({
 
 type News = Pick<Alerts, 'badge' | 'sessions'> & { pushes: Push[] };
 
-/** After a night without a check, the latest few notices get an alert each, and the others share one. */
-function shortened(notices: Push[]): Push[] {
+/** After a night without a check, the latest few notifications get an alert each, and the others share one. */
+function shortened(fromInbox: Push[]): Push[] {
   const t = stringsNow(strings);
-  const count = notices.length - MOST_SINGLE_NOTICES;
-  if (count <= 0) return notices;
+  const count = fromInbox.length - MOST_INBOX_ALERTS;
+  if (count <= 0) return fromInbox;
   const rest = { title: t('moreTitle'), body: t('more', { count }), link: '/notifications' };
-  return [...notices.slice(0, MOST_SINGLE_NOTICES), rest];
+  return [...fromInbox.slice(0, MOST_INBOX_ALERTS), rest];
 }
 
 /** Fetches what is new, which from then on counts as announced. Null if the member has signed out meanwhile. */
@@ -37,10 +37,10 @@ async function takeNews(): Promise<News | null> {
   });
   if (currentSession()?.userId !== userId) return null;
   void memberStorage.set(SINCE_KEY, nextSince);
-  const notices = takeUnannounced(notifications.flatMap((item) => inboxAnnouncement(item) ?? []));
+  const fromInbox = takeUnannounced(notifications.flatMap((item) => inboxAnnouncement(item) ?? []));
   const messages = takeUnannounced(rooms.map((room) => messageAnnouncement(room.message, room)));
   // The alert that is raised last shows on top.
-  return { pushes: [...shortened(notices), ...messages].reverse(), badge, sessions };
+  return { pushes: [...shortened(fromInbox), ...messages].reverse(), badge, sessions };
 }
 
 /** Call when the app opens. Its bell and tabs show what has come so far, so that needs no alert later. */

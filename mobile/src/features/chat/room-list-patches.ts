@@ -17,7 +17,7 @@ function replaced(pages: RoomPage[], old: Room, room: Room): RoomPage[] {
     items: movesUp
       ? [...(index === 0 ? [room] : []), ...page.items.filter(({ id }) => id !== room.id)]
       : page.items.map((each) => (each.id === room.id ? room : each)),
-    totalUnread: page.totalUnread + room.unread - old.unread,
+    totalUnread: page.totalUnread + (room.muted ? 0 : room.unread - old.unread),
   }));
 }
 

@@ -31,7 +31,7 @@ test('a host learns of a request and a message until they are read, and never ge
   expect(await check(guest)).toMatchObject({ ...NOTHING, sessions: [] });
 
   await host.call(notificationRoutes.markRead, { body: {} });
-  await host.socket.emit(chatEvents.read, { roomId, seq });
+  await host.socket.emit(chatEvents.markRead, { roomId, seq });
   expect(await check(host)).toMatchObject(NOTHING);
 });
 

@@ -13,7 +13,7 @@ import { readSettings } from '../notifications/settings';
 type Answer = z.input<typeof Alerts>;
 type ListedRoom = Awaited<ReturnType<typeof listRooms>>['items'][number];
 
-/** A notice to a large region is stored some time after its date, so each check looks back over the end of the last. */
+/** A large region's notification is stored some time after its date, so each check overlaps the one before. */
 const OVERLAP = 10 * MINUTE;
 const LATEST_ROOMS = 50;
 /** System lines and deleted messages may follow the message that is worth an alert. */

@@ -78,7 +78,7 @@ const totalUnreadQuery = prepared((db) =>
     .select({ total: sql<number>`coalesce(sum(${unread}), 0)::int` })
     .from(rooms)
     .innerJoin(roomMembers, eq(roomMembers.roomId, rooms.id))
-    .where(and(isListed, gt(rooms.lastSeq, roomMembers.readSeq))),
+    .where(and(isListed, not(roomMembers.muted), gt(rooms.lastSeq, roomMembers.readSeq))),
 );
 
 const messagesByIdQuery = prepared((db) =>

@@ -1,6 +1,5 @@
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { meetupRoutes } from '@hanin/contract/meetups';
-import { PAGE_SIZE } from '@hanin/contract/route';
 import { done, handle, type Module } from '../../platform/module';
 import { skipSession, STEPS, takeStep, type Step } from './attendance';
 import { listAttendees, listHostedSeats } from './attendee-lists';
@@ -11,7 +10,8 @@ import { updateMeetup } from './editing';
 import { cancelMeetup, cancelSession, handOver, pinNotice } from './hosting';
 import { join } from './joining';
 import { endRequestsBetween, endRequestsOf } from './lapses';
-import { listMine, listMyUpcoming } from './lists';
+import { listMine } from './lists';
+import { listSchedule } from './my-schedule';
 import { exportMember, withdrawMember } from './member-data';
 import { serveSharePages } from './share-page';
 import { endDueSessions, sendReminders } from './sweeps';
@@ -24,19 +24,10 @@ export const meetupsModule: Module = {
     handle(meetupRoutes.mine, async ({ ctx, viewer, query }) => {
       return listMine(ctx, viewer.id, query);
     }),
-    handle(meetupRoutes.schedule, async ({ ctx, viewer }) => {
-      const cards = await listMyUpcoming(ctx, viewer.id, PAGE_SIZE.max);
-      return {
-        items: cards.map(({ sessionId, id, title, startAt, timeZone }) => ({
-          id: sessionId,
-          meetupId: id,
-          title,
-          startAt,
-          timeZone,
-        })),
-        nextCursor: null,
-      };
-    }),
+    handle(meetupRoutes.schedule, async ({ ctx, viewer }) => ({
+      items: await listSchedule(ctx, viewer.id),
+      nextCursor: null,
+    })),
     handle(meetupRoutes.detail, ({ ctx, viewer, params }) => readMeetup(ctx, viewer.id, params.id)),
     handle(meetupRoutes.create, ({ ctx, viewer, body }) => createMeetup(ctx, viewer.id, body)),
     handle(meetupRoutes.update, async ({ ctx, viewer, params, body }) => {

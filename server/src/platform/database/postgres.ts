@@ -7,6 +7,9 @@ import { OperatorError } from '../settings';
 import { createDatabase, type Database, type Driver } from './database';
 
 const MIGRATION_LOCK = 0x68616e69;
+const CERTIFICATE_FIX = `
+Its certificate could not be verified. Download your provider's CA certificate, end DATABASE_URL with
+?sslmode=verify-full&sslrootcert=/path/to/ca.pem, and use the host name that the certificate was issued for.`;
 
 export function createPool(url: string, max: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -27,7 +30,8 @@ export function createPool(url: string, max: number, log: Logger): pg.Pool {
 export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
   const pool = createPool(url, poolSize, log);
   const migrator = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Could not connect to the database in DATABASE_URL: ${error.message || error.code}`);
+    const fix = /certificate/i.test(error.message) ? CERTIFICATE_FIX : '';
+    throw new OperatorError(`Could not connect to the database in DATABASE_URL: ${error.message || error.code}${fix}`);
   });
   try {
     await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);

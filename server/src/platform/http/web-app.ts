@@ -29,7 +29,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     await http.register(fastifyStatic, {
       root: WEB_APP_DIR,
       wildcard: false,
-      globIgnore: ['**/*.br', '**/*.gz'],
+      globIgnore: ['**/*.br', '**/*.gz', '**/*.map'],
       preCompressed: true,
       cacheControl: false,
       setHeaders: (reply, path) =>
