@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { pushService } from '@/services/push';
 import { SERVER_URL } from '@/services/server-url';
-import { endSession } from '@/services/session';
+import { endSignIn } from '@/services/sign-in';
 import { saveToken } from '@/services/token-store';
 import '../index';
 import { currentAddress, launchApp, newMeetup, newMember } from './app';
@@ -24,7 +24,7 @@ const naming = (member) => expect.stringContaining(member.user.nickname);
 /** A phone that has a member's token in its keychain, and no screen or session in memory. */
 async function memberWithClosedApp() {
   const member = await newMember();
-  await endSession({ forget: true });
+  await endSignIn({ forget: true });
   await saveToken(member.token);
   await pushService.setBackgroundChecks(true);
   device.status = 'granted';

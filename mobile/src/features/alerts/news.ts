@@ -6,7 +6,7 @@ import { api } from '@/services/api';
 import { memberStorage } from '@/services/member-storage';
 import { pushService } from '@/services/push';
 import type { Push } from '@/services/push-types';
-import { currentSession, restoreSession } from '@/services/session';
+import { currentSignIn, restoreSignIn } from '@/services/sign-in';
 import { inboxAnnouncement, takeUnannounced } from '@/features/notifications/announce';
 import { remindersFor } from '@/features/notifications/reminders';
 
@@ -31,11 +31,11 @@ function shortened(fromInbox: Push[]): Push[] {
 
 /** Fetches what is new, which from then on counts as announced. Null if the member has signed out meanwhile. */
 async function takeNews(): Promise<News | null> {
-  const userId = currentSession()?.userId;
+  const userId = currentSignIn()?.userId;
   const { notifications, rooms, badge, sessions, nextSince } = await api(alertRoutes.check, {
     query: { since: memberStorage.get<string>(SINCE_KEY) },
   });
-  if (currentSession()?.userId !== userId) return null;
+  if (currentSignIn()?.userId !== userId) return null;
   void memberStorage.set(SINCE_KEY, nextSince);
   const fromInbox = takeUnannounced(notifications.flatMap((item) => inboxAnnouncement(item) ?? []));
   const messages = takeUnannounced(rooms.map((room) => messageAnnouncement(room.message, room)));
@@ -50,9 +50,9 @@ export function markNewsSeen(): void {
 
 /** The background check. The phone may start the app's code for it alone, with no screen and nothing loaded. */
 export async function checkForNews(): Promise<void> {
-  if (!currentSession()) await Promise.all([restoreSession(), restoreLanguage()]);
+  if (!currentSignIn()) await Promise.all([restoreSignIn(), restoreLanguage()]);
   try {
-    const news = currentSession() && (await takeNews());
+    const news = currentSignIn() && (await takeNews());
     if (!news) return;
     await Promise.all([
       ...news.pushes.map(pushService.present),
@@ -61,6 +61,6 @@ export async function checkForNews(): Promise<void> {
     ]);
   } finally {
     // The sign-in may have been ended from another device, which this request has just found out.
-    if (!currentSession()) await pushService.clear();
+    if (!currentSignIn()) await pushService.clear();
   }
 }
