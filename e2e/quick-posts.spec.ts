@@ -1,3 +1,5 @@
+import { notificationRoutes } from '@hanin/contract/notifications';
+import { postRoutes } from '@hanin/contract/posts';
 import { HOUR } from '@hanin/contract/time';
 import { quickPost } from '../server/src/testing/community';
 import { inboxOf } from '../server/src/testing/notifications';
@@ -64,3 +66,16 @@ test('check 9: a third urgent post is refused with the limit, and the draft stay
   await button(page.getByRole('dialog'), '삭제').click();
   await expect(text(page, '알렉산더 광장역')).toBeHidden();
 });
+
+for (const path of ['/', '/community?pane=posts']) {
+  test(`an urgent post appears on an open screen, also with its alerts off: ${path}`, async ({ server, open }) => {
+    const [author, reader] = [await server.member(), await server.member()];
+    await reader.call(notificationRoutes.changeSettings, { body: { urgent: false } });
+    await author.call(postRoutes.create, { body: { text: '날씨가 좋네요' } });
+    const page = await open(reader, path);
+    await expect(text(page, '날씨가 좋네요')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await author.call(postRoutes.create, { body: { text: '중앙역이 통제됐어요', urgent: true } });
+    await expect(text(page, '중앙역이 통제됐어요')).toBeVisible();
+  });
+}

@@ -4,7 +4,7 @@ import { PhotoUrl } from './media';
 import { MemberCard } from './members';
 import { MAX_PRICE_LENGTH } from './prices';
 import { RegionId } from './regions';
-import { Done, Id, IdParams, pageOf, paging, retryId, route } from './route';
+import { Done, Id, IdParams, pageOf, paging, readVersion, retryId, route } from './route';
 import { text } from './text';
 import { Instant } from './time';
 
@@ -47,11 +47,12 @@ export const NewListing = ListingFields.extend({
 });
 export type NewListing = z.output<typeof NewListing>;
 
-export const ListingChanges = ListingFields.extend({ state: z.enum(LISTING_STATES) }).partial();
+export const ListingChanges = ListingFields.extend({ state: z.enum(LISTING_STATES), ...readVersion }).partial();
 export type ListingChanges = z.output<typeof ListingChanges>;
 
 export const Listing = z.object({
   id: z.string(),
+  version: z.number(),
   board: z.enum(BOARDS),
   regionId: z.string(),
   title: z.string(),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { PhotoUrl } from './media';
 import { MemberCard } from './members';
 import { RegionId } from './regions';
-import { Done, IdParams, pageOf, paging, retryId, route } from './route';
+import { Done, IdParams, pageOf, paging, readVersion, retryId, route } from './route';
 import { text } from './text';
 import { Instant } from './time';
 
@@ -25,7 +25,7 @@ const ArticleFields = z.object({
 export const NewArticle = ArticleFields.extend({ ...retryId, state: ArticleFields.shape.state.default('draft') });
 export type NewArticle = z.output<typeof NewArticle>;
 
-export const ArticleChanges = ArticleFields.partial();
+export const ArticleChanges = ArticleFields.partial().extend(readVersion);
 export type ArticleChanges = z.output<typeof ArticleChanges>;
 
 export const ArticleCard = z.object({
@@ -41,7 +41,7 @@ export const ArticleCard = z.object({
 });
 export type ArticleCard = z.output<typeof ArticleCard>;
 
-export const Article = ArticleCard.extend({ bodyMarkdown: z.string() });
+export const Article = ArticleCard.extend({ bodyMarkdown: z.string(), version: z.number() });
 export type Article = z.output<typeof Article>;
 
 const PUBLIC_TEXT = ['title', 'bodyMarkdown'];

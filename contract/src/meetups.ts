@@ -4,7 +4,7 @@ import { defineErrors } from './errors';
 import { PhotoUrl } from './media';
 import { MemberCard, Standing, STANDINGS, TrustCard } from './members';
 import { Coordinates, RegionId } from './regions';
-import { Done, Id, IdParams, pageOf, paging, QueryFlag, retryId, route } from './route';
+import { Done, Id, IdParams, pageOf, paging, QueryFlag, readVersion, retryId, route } from './route';
 import { text } from './text';
 import { Instant, LocalDate, LocalDateTime } from './time';
 
@@ -56,7 +56,7 @@ export const NewMeetup = MeetupFields.extend({
 });
 export type NewMeetup = z.output<typeof NewMeetup>;
 
-export const MeetupChanges = MeetupFields.partial();
+export const MeetupChanges = MeetupFields.partial().extend(readVersion);
 export type MeetupChanges = z.output<typeof MeetupChanges>;
 
 /** What anyone may know of where a meetup is. */
@@ -85,6 +85,7 @@ export const MeetupCard = z.object({
 export type MeetupCard = z.output<typeof MeetupCard>;
 
 export const MeetupDetail = MeetupCard.extend({
+  version: z.number(),
   description: z.string(),
   joinQuestion: z.string().nullable(),
   /** Reports have taken it off the lists until a moderator decides. */
@@ -195,7 +196,7 @@ export const meetupRoutes = {
     method: 'PUT',
     path: '/meetups/:id/notice',
     summary: "Pin a notice in the meetup's chat. An empty text removes it",
-    body: z.object({ text: text(MEETUP_LIMITS.notice).nullable() }),
+    body: z.object({ text: text(MEETUP_LIMITS.notice).nullable(), ...readVersion }),
     publicText: ['text'],
   }),
   cancelSession: route({ ...change, path: '/sessions/:id/cancel', summary: 'Cancel one session' }),

@@ -3,7 +3,7 @@ import { defineErrors } from './errors';
 import { Email, Nickname } from './identity';
 import { LANGUAGES } from './language';
 import { RegionId } from './regions';
-import { IdParams, route } from './route';
+import { IdParams, readVersion, route } from './route';
 import { text } from './text';
 import { DAY, Instant, isCalendarDate, LocalDate } from './time';
 import { problem } from './validation';
@@ -57,6 +57,7 @@ export type Profile = z.output<typeof Profile>;
 
 /** The profile with the fields that only its owner gets. */
 export const Me = Profile.extend({
+  version: z.number(),
   email: z.string().nullable(),
   emailConfirmed: z.boolean(),
   birthDate: z.string(),
@@ -103,6 +104,7 @@ export const ProfileChanges = Whereabouts.extend({
   bio: text(BIO_LIMIT).nullable(),
   photoUrl: z.string().max(200).nullable(),
   language: z.enum(LANGUAGES),
+  ...readVersion,
 }).partial();
 
 export const memberErrors = defineErrors({

@@ -3,7 +3,7 @@ import { defineErrors } from './errors';
 import { PhotoUrl } from './media';
 import { MemberCard } from './members';
 import { RegionId } from './regions';
-import { Done, Id, IdParams, pageOf, paging, retryId, route } from './route';
+import { Done, Id, IdParams, pageOf, paging, readVersion, retryId, route } from './route';
 import { text } from './text';
 import { DAY, HOUR, Instant } from './time';
 
@@ -23,8 +23,14 @@ export const NewQuickPost = z.object({
 });
 export type NewQuickPost = z.output<typeof NewQuickPost>;
 
+export const QuickPostChanges = NewQuickPost.pick({ text: true, photoUrl: true })
+  .extend({ urgent: z.boolean(), ...readVersion })
+  .partial();
+export type QuickPostChanges = z.output<typeof QuickPostChanges>;
+
 export const QuickPost = z.object({
   id: z.string(),
+  version: z.number(),
   regionId: z.string(),
   text: z.string(),
   photoUrl: z.string().nullable(),
@@ -75,6 +81,16 @@ export const postRoutes = {
     publicText: ['text'],
     response: QuickPost,
     status: 201,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/quick-posts/:id',
+    access: 'write',
+    summary: 'Correct your quick post. It expires when it would have, and an urgent one is not announced again',
+    params: IdParams,
+    body: QuickPostChanges,
+    publicText: ['text'],
+    response: QuickPost,
   }),
   remove: route({
     method: 'DELETE',

@@ -3,7 +3,7 @@ import { defineErrors } from './errors';
 import { PhotoUrl } from './media';
 import { MemberCard, Standing } from './members';
 import { RegionId } from './regions';
-import { Done, Id, IdParams, pageOf, paging, QueryFlag, retryId, route } from './route';
+import { Done, Id, IdParams, pageOf, paging, QueryFlag, readVersion, retryId, route } from './route';
 import { text } from './text';
 import { DAY, Instant } from './time';
 
@@ -39,11 +39,12 @@ export const NewQuestion = QuestionFields.extend({
 });
 export type NewQuestion = z.output<typeof NewQuestion>;
 
-export const QuestionChanges = QuestionFields.partial();
+export const QuestionChanges = QuestionFields.partial().extend(readVersion);
 export type QuestionChanges = z.output<typeof QuestionChanges>;
 
 export const QuestionCard = z.object({
   id: z.string(),
+  version: z.number(),
   regionId: z.string(),
   audience: Audience,
   topic: Topic,
@@ -67,8 +68,12 @@ const AnswerFields = z.object({ body: text(QUESTION_LIMITS.answer) });
 export const NewAnswer = AnswerFields.extend({ ...retryId, questionId: Id });
 export type NewAnswer = z.output<typeof NewAnswer>;
 
+export const AnswerChanges = AnswerFields.extend(readVersion);
+export type AnswerChanges = z.output<typeof AnswerChanges>;
+
 export const Answer = z.object({
   id: z.string(),
+  version: z.number(),
   questionId: z.string(),
   /** Empty once its author has closed the account and erased their words. */
   body: z.string(),
@@ -169,6 +174,14 @@ export const answerRoutes = {
     query: z.object({ ...paging, questionId: Id }),
     response: pageOf(Answer),
   }),
+  detail: route({
+    method: 'GET',
+    path: '/answers/:id',
+    access: 'read',
+    summary: 'One answer',
+    params: IdParams,
+    response: Answer,
+  }),
   create: route({
     method: 'POST',
     path: '/answers',
@@ -184,7 +197,7 @@ export const answerRoutes = {
     method: 'PATCH',
     path: '/answers/:id',
     summary: 'Edit your answer',
-    body: AnswerFields,
+    body: AnswerChanges,
     publicText: ['body'],
     response: Answer,
   }),

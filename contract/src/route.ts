@@ -49,6 +49,9 @@ export const Id = z.guid().toLowerCase();
 export const IdParams = z.object({ id: Id });
 /** Spread into a create: repeating the same client-made id returns the first result. */
 export const retryId = { id: Id.optional() };
+
+/** An edit may carry the `version` of the item that was read, and is then refused if the item has changed since. */
+export const readVersion = { version: z.number().int().min(0).optional() };
 export const Done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 

@@ -25,7 +25,7 @@ interface Options<Item, Input, Output> {
   valuesOf(item: Item): NoInfer<Partial<Input>>;
   draftKey?: string;
   /** Asks the server for the current copy. */
-  read(): Promise<Item>;
+  read(): Promise<NoInfer<Item>>;
   write(changes: Partial<Output> & { version: number }): Promise<Item>;
 }
 

@@ -11,6 +11,7 @@ import { RegionField } from '@/features/regions/RegionField';
 import { useRegion } from '@/features/regions/regions';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
 import { listingStrings, useTermsWording } from './strings';
 
@@ -31,6 +32,7 @@ function PriceField({ control, board }: Props): ReactElement | null {
   const { field } = useController({ control, name: 'currency' });
   const localCurrency = useRegion(regionId)?.currency;
   const currency = field.value ?? localCurrency;
+  useFieldSummary(control, ['price', 'currency'], t('price'), (terms) => `${terms.price} (${terms.currency})`);
   if (!currency) return null;
   return (
     <AmountField

@@ -1,6 +1,7 @@
-import { ARTICLE_LIMITS, ARTICLE_STATES, articleRoutes, NewArticle, type Article } from '@hanin/contract/magazine';
+import { ARTICLE_LIMITS, ARTICLE_STATES, articleRoutes, type Article, type NewArticle } from '@hanin/contract/magazine';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
@@ -8,7 +9,7 @@ import { PhotoField } from '@/features/media/PhotoFields';
 import { RegionField } from '@/features/regions/RegionField';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useSchemaForm } from '@/lib/forms';
+import type { Form } from '@/lib/forms';
 import { keyOf } from '@/lib/queries';
 import { queryClient, refreshResources } from '@/services/query-client';
 import { BodyField } from './BodyField';
@@ -23,20 +24,19 @@ const strings = defineStrings({
 
 interface Props {
   title: string;
-  defaults: NewArticle;
-  draftKey: string;
+  form: Form<z.input<typeof NewArticle>, NewArticle>;
+  isPublished?: boolean;
   submit: (values: NewArticle) => Promise<Article>;
   onDone: (article: Article) => void;
 }
 
-export function ArticleForm({ title, defaults, draftKey, submit, onDone }: Props): ReactElement {
+export function ArticleForm({ title, form, isPublished, submit, onDone }: Props): ReactElement {
   const t = useStrings(strings);
   const tMagazine = useStrings(magazineStrings);
   const tCommon = useStrings(commonStrings);
-  const form = useSchemaForm(NewArticle, defaults, draftKey);
   const { control } = form;
-  const state = useWatch({ control, name: 'state' }) ?? defaults.state;
-  const publishLabel = defaults.state === 'published' ? tCommon('save') : tMagazine('publish');
+  const state = useWatch({ control, name: 'state' });
+  const publishLabel = isPublished ? tCommon('save') : tMagazine('publish');
   const submitLabel = state === 'draft' ? t('draft') : publishLabel;
 
   function finish(article: Article): void {

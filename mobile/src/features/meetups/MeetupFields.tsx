@@ -9,6 +9,7 @@ import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/Toggle';
 import { PlaceMap } from '@/components/map/PlaceMap';
+import { Text } from '@/components/Text';
 import { PhotosField } from '@/features/media/PhotoFields';
 import { memberStrings } from '@/features/members/strings';
 import { RegionField } from '@/features/regions/RegionField';
@@ -16,6 +17,7 @@ import { useRegion } from '@/features/regions/regions';
 import { commonStrings } from '@/i18n/common';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import { StartField } from './StartField';
 import { meetupStrings } from './strings';
 
@@ -65,6 +67,12 @@ export function MeetupFields({
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
   const pin = lat.field.value == null ? undefined : { lat: lat.field.value, lng: lng.field.value };
+  useFieldSummary(control, ['placeName', 'lat', 'lng'], t('map'), (place) => (
+    <>
+      <Text selectable>{place.placeName}</Text>
+      {region && <PlaceMap label={place.placeName} city={region} pin={{ lat: place.lat, lng: place.lng }} />}
+    </>
+  ));
 
   function movePin(to: { lat: number | null; lng: number | null }): void {
     lat.field.onChange(to.lat);

@@ -15,7 +15,7 @@ import { messageOf } from '@/services/api';
 import { addToCalendar } from '@/services/calendar';
 import { shareLink } from '@/services/share';
 import { linkTo } from './link';
-import { currentNotice, NoticeSheet } from './NoticeSheet';
+import { currentNotice, NoticeSheet, type PinnedText } from './NoticeSheet';
 import { meetupStrings } from './strings';
 
 const strings = defineStrings({
@@ -43,7 +43,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const tCommon = useStrings(commonStrings);
   const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
-  const [editedNotice, setEditedNotice] = useState<string>();
+  const [editedNotice, setEditedNotice] = useState<PinnedText>();
   const options = { refresh: ['meetups', 'home'] as const, onDone: () => toast(t('cancelled')) };
   const cancelAll = useAction(meetupRoutes.cancel, options);
   const cancelSession = useAction(meetupRoutes.cancelSession, options);

@@ -1,8 +1,7 @@
 import { chatRoutes } from '@hanin/contract/chat';
 import { MEETUP_LIMITS, meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
 import type { ReactElement } from 'react';
-import { TextSheet } from '@/components/form/TextSheet';
-import { commonStrings } from '@/i18n/common';
+import { EditTextSheet } from '@/components/form/TextSheet';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { api } from '@/services/api';
 import { meetupStrings } from './strings';
@@ -15,14 +14,22 @@ const strings = defineStrings({
   ],
 });
 
-/** Asks the server, since saving over an old copy would undo a later change. */
-export async function currentNotice({ chatId }: MeetupDetail): Promise<string> {
-  return (await api(chatRoutes.room, { params: { id: chatId ?? '' } })).notice ?? '';
+export interface PinnedText {
+  text: string;
+  /** The meetup's version, which a change to the notice raises too. */
+  version: number;
+}
+
+/** Reads the version before the text, so that a change between the two requests is caught on saving. */
+export async function currentNotice({ id }: MeetupDetail): Promise<PinnedText> {
+  const { chatId, version } = await api(meetupRoutes.detail, { params: { id } });
+  const { notice } = await api(chatRoutes.room, { params: { id: chatId ?? '' } });
+  return { text: notice ?? '', version };
 }
 
 interface Props {
   meetup: MeetupDetail;
-  notice: string;
+  notice: PinnedText;
   onClose: () => void;
 }
 
@@ -30,19 +37,21 @@ interface Props {
 export function NoticeSheet({ meetup, notice, onClose }: Props): ReactElement {
   const t = useStrings(strings);
   const title = useStrings(meetupStrings)('notice');
-  const save = useStrings(commonStrings)('save');
-  const submit = (text: string): Promise<unknown> =>
-    api(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text } });
+  async function write(text: string, version: number): Promise<PinnedText> {
+    await api(meetupRoutes.pinNotice, { params: { id: meetup.id }, body: { text, version } });
+    return { text, version: version + 1 };
+  }
   return (
-    <TextSheet
+    <EditTextSheet
       title={title}
       label={t('label')}
       hint={t('hint')}
       limit={MEETUP_LIMITS.notice}
-      initial={notice}
+      item={notice}
+      textOf={({ text }) => text}
       draftKey={`notice/${meetup.id}`}
-      submitLabel={save}
-      submit={submit}
+      read={() => currentNotice(meetup)}
+      write={write}
       onClose={onClose}
     />
   );

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import type { NamedRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import { useNow } from '@/lib/useNow';
 import { meetupStrings } from './strings';
 
@@ -34,6 +35,7 @@ export function StartField({ control, region }: Props): ReactElement {
   const now = useNow();
   const isWeekly = useWatch({ control, name: 'type' }) === 'recurring';
   const { field, fieldState } = useController({ control, name: 'startLocal' });
+  useFieldSummary(control, ['startLocal'], t('start'), ({ startLocal }) => startLocal.replace('T', ' '));
   const [day = '', time = ''] = field.value.split('T');
   const setDay = (next: string): void => field.onChange(`${next}T${time}`);
 

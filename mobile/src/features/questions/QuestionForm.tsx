@@ -21,7 +21,7 @@ import { PhotoField } from '@/features/media/PhotoFields';
 import { useRegion } from '@/features/regions/regions';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useSchemaForm } from '@/lib/forms';
+import type { Form } from '@/lib/forms';
 import { keyOf, useApi } from '@/lib/queries';
 import { queryClient, refreshResources } from '@/services/query-client';
 import { QuestionRow } from './QuestionRow';
@@ -64,20 +64,18 @@ function SimilarQuestions({ regionId, title }: { regionId: string; title: string
 interface Props {
   title: string;
   submitLabel: string;
-  defaults: z.input<typeof NewQuestion>;
-  draftKey: string;
+  form: Form<z.input<typeof NewQuestion>, NewQuestion>;
   suggestSimilar?: boolean;
   submit: (values: NewQuestion) => Promise<QuestionCard>;
   onDone: (question: QuestionCard) => void;
 }
 
-export function QuestionForm({ defaults, draftKey, suggestSimilar, onDone, ...screen }: Props): ReactElement {
+export function QuestionForm({ form, suggestSimilar, onDone, ...screen }: Props): ReactElement {
   const t = useStrings(strings);
   const tQuestion = useStrings(questionStrings);
-  const form = useSchemaForm(NewQuestion, defaults, draftKey);
   const { control } = form;
-  const title = useWatch({ control, name: 'title' });
-  const region = useRegion(defaults.regionId);
+  const [title, regionId] = useWatch({ control, name: ['title', 'regionId'] });
+  const region = useRegion(regionId);
 
   function finish(question: QuestionCard): void {
     queryClient.setQueryData(keyOf(questionRoutes.detail, { params: { id: question.id } }), question);
@@ -101,7 +99,7 @@ export function QuestionForm({ defaults, draftKey, suggestSimilar, onDone, ...sc
         label={useStrings(commonStrings)('title')}
         limit={QUESTION_LIMITS.title}
       />
-      {suggestSimilar && <SimilarQuestions regionId={defaults.regionId} title={title} />}
+      {suggestSimilar && <SimilarQuestions regionId={regionId} title={title} />}
       <ChoiceField control={control} name="topic" label={t('topic')} values={TOPICS} labelOf={tQuestion} />
       <TextField control={control} name="body" label={t('body')} limit={QUESTION_LIMITS.body} />
       <PhotoField control={control} name="photoUrl" label={t('photo')} />

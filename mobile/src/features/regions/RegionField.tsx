@@ -7,8 +7,9 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { useFieldSummary } from '@/lib/form-parts';
 import type { Bound } from '@/lib/forms';
-import { useRegion } from './regions';
+import { useRegionFinder } from './regions';
 import { RegionSheet, type RegionSheetProps } from './RegionSheet';
 
 const strings = defineStrings({ choose: ['도시 고르기', 'Choose a city'] });
@@ -30,7 +31,9 @@ export function RegionField<Values extends FieldValues>({
   const t = useStrings(strings);
   const styles = useControlStyles();
   const { field, fieldState } = useController({ control, name });
-  const region = useRegion(field.value);
+  const findRegion = useRegionFinder();
+  const region = findRegion(field.value);
+  useFieldSummary(control, [name], label, (values) => findRegion(values[name])?.name);
   const [isOpen, setOpen] = useState(false);
   const shown = region ? `${region.name} · ${region.countryName}` : t('choose');
 

@@ -6,8 +6,8 @@ import { adoptListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useSchemaForm } from '@/lib/forms';
-import { useApi } from '@/lib/queries';
+import { fetchFresh, useApi } from '@/lib/queries';
+import { useEditForm } from '@/lib/useEditForm';
 import { goBack } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
@@ -19,19 +19,27 @@ function finish(listing: Listing): void {
   goBack();
 }
 
+function valuesOf(listing: Listing): NewListing {
+  const { board, regionId, title, body, photoUrls, payText, price, currency, dealType } = listing;
+  return { board, regionId, title, body, photoUrls, payText, price: String(price ?? ''), currency, dealType };
+}
+
 function EditForm({ listing }: { listing: Listing }): ReactElement {
-  const { id, board, regionId, title, body, photoUrls, payText, price, currency, dealType } = listing;
-  const form = useSchemaForm(
-    NewListing,
-    { board, regionId, title, body, photoUrls, payText, price: String(price ?? ''), currency, dealType },
-    `listing/${id}`,
-  );
+  const { id, board } = listing;
+  const form = useEditForm({
+    schema: NewListing,
+    item: listing,
+    valuesOf,
+    draftKey: `listing/${id}`,
+    read: () => fetchFresh(listingRoutes.detail, { params: { id } }),
+    write: (body) => api(listingRoutes.update, { params: { id }, body }),
+  });
   return (
     <FormScreen
       title={useStrings(strings)('title')}
       form={form}
       submitLabel={useStrings(commonStrings)('save')}
-      submit={(changes) => api(listingRoutes.update, { params: { id }, body: changes })}
+      submit={form.save}
       onDone={finish}
     >
       <ListingFields control={form.control} board={board} />

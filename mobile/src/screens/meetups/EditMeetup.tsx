@@ -9,8 +9,8 @@ import { HostOnly } from '@/features/meetups/HostOnly';
 import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useSchemaForm } from '@/lib/forms';
-import { useApi } from '@/lib/queries';
+import { fetchFresh, useApi } from '@/lib/queries';
+import { useEditForm } from '@/lib/useEditForm';
 import { goBack } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
@@ -32,13 +32,20 @@ function valuesOf({ place, startAt, timeZone, ...meetup }: MeetupDetail): Partia
 
 function EditForm({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const { id } = meetup;
-  const form = useSchemaForm(NewMeetup, valuesOf(meetup), `meetup/${id}`);
+  const form = useEditForm({
+    schema: NewMeetup,
+    item: meetup,
+    valuesOf,
+    draftKey: `meetup/${id}`,
+    read: () => fetchFresh(meetupRoutes.detail, { params: { id } }),
+    write: (body) => api(meetupRoutes.update, { params: { id }, body }),
+  });
   return (
     <FormScreen
       title={useStrings(strings)('title')}
       form={form}
       submitLabel={useStrings(commonStrings)('save')}
-      submit={(body) => api(meetupRoutes.update, { params: { id }, body })}
+      submit={form.save}
       onDone={goBack}
     >
       <MeetupFields control={form.control} isNew={false} />

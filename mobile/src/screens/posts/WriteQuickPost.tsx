@@ -1,4 +1,4 @@
-import { NewQuickPost, POST_LIMITS, postRoutes, type QuickPost } from '@hanin/contract/posts';
+import { NewQuickPost, POST_LIMITS, postRoutes } from '@hanin/contract/posts';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -11,10 +11,9 @@ import { postStrings } from '@/features/posts/strings';
 import { useRegion } from '@/features/regions/regions';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { createOnce } from '@/lib/create-once';
+import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
 import { backTo } from '@/navigation/navigate';
-import { api } from '@/services/api';
 import { refreshResources } from '@/services/query-client';
 
 const strings = defineStrings({
@@ -26,16 +25,6 @@ const strings = defineStrings({
     'Pins it and notifies members in this city. You get {count} in 24 hours.',
   ],
 });
-
-/** A post cannot be edited, so an outdated first version is replaced. */
-function create(body: NewQuickPost): Promise<QuickPost> {
-  const post = (): Promise<QuickPost> => api(postRoutes.create, { body });
-  return createOnce(body, post, async (first) => {
-    if (first.text === body.text && first.urgent === body.urgent && first.photoUrl === body.photoUrl) return first;
-    await api(postRoutes.remove, { params: { id: first.id } });
-    return post();
-  });
-}
 
 function showFeed(): void {
   void refreshResources(['quick-posts', 'home', 'users']);
@@ -55,7 +44,7 @@ export function WriteQuickPost(): ReactElement {
       title={tPost('write')}
       form={form}
       submitLabel={useStrings(commonStrings)('post')}
-      submit={(values) => create({ ...values, regionId })}
+      submit={(values) => createEditable(postRoutes, { ...values, regionId })}
       onDone={showFeed}
     >
       <TextField

@@ -9,7 +9,8 @@ import { useMe } from '@/features/members/me';
 import { profileStrings } from '@/features/profiles/strings';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
-import { useSchemaForm } from '@/lib/forms';
+import { fetchFresh } from '@/lib/queries';
+import { useEditForm } from '@/lib/useEditForm';
 import { goBack, push } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { refreshResources } from '@/services/query-client';
@@ -24,14 +25,20 @@ const strings = defineStrings({
 export function EditProfile(): ReactElement {
   const t = useStrings(strings);
   const tCommon = useStrings(commonStrings);
-  const { nickname, bio, photoUrl } = useMe();
-  const form = useSchemaForm(ProfileChanges, { nickname: nickname ?? '', bio: bio ?? '', photoUrl }, 'profile');
+  const form = useEditForm({
+    schema: ProfileChanges,
+    item: useMe(),
+    valuesOf: ({ nickname, bio, photoUrl }) => ({ nickname: nickname ?? '', bio: bio ?? '', photoUrl }),
+    draftKey: 'profile',
+    read: () => fetchFresh(memberRoutes.me, {}),
+    write: (body) => api(memberRoutes.update, { body }),
+  });
   return (
     <FormScreen
       title={useStrings(profileStrings)('edit')}
       form={form}
       submitLabel={tCommon('save')}
-      submit={(body) => api(memberRoutes.update, { body })}
+      submit={form.save}
       onDone={() => {
         void refreshResources(['me', 'users']);
         goBack();

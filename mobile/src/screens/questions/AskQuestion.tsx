@@ -1,4 +1,4 @@
-import { questionRoutes } from '@hanin/contract/questions';
+import { NewQuestion, questionRoutes } from '@hanin/contract/questions';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useMe } from '@/features/members/me';
@@ -6,6 +6,7 @@ import { QuestionForm } from '@/features/questions/QuestionForm';
 import { questionStrings } from '@/features/questions/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { createEditable } from '@/lib/create-once';
+import { useSchemaForm } from '@/lib/forms';
 import { replace } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
 
@@ -15,21 +16,25 @@ export function AskQuestion(): ReactElement {
   const regionId = useMe().currentRegionId;
   const { audience } = useParams<'AskQuestion'>();
   const [id] = useState(() => uuid());
+  const form = useSchemaForm(
+    NewQuestion,
+    {
+      id,
+      regionId,
+      audience: audience === 'travellers' ? audience : 'residents',
+      topic: 'other',
+      title: '',
+      body: '',
+      photoUrl: null,
+    },
+    `question/${regionId}`,
+  );
   return (
     <QuestionForm
       suggestSimilar
       title={useStrings(questionStrings)('ask')}
       submitLabel={useStrings(strings)('submit')}
-      defaults={{
-        id,
-        regionId,
-        audience: audience === 'travellers' ? audience : 'residents',
-        topic: 'other',
-        title: '',
-        body: '',
-        photoUrl: null,
-      }}
-      draftKey={`question/${regionId}`}
+      form={form}
       submit={(body) => createEditable(questionRoutes, body)}
       onDone={(question) => replace('QuestionPage', { id: question.id })}
     />

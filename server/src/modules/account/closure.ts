@@ -18,6 +18,7 @@ const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
   nicknameKey: null,
   photoUrl: null,
   bio: null,
+  version: 1,
   hidden: false,
   language: 'ko',
   status: 'traveller',

@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';
 import { orRefuse, Refusal } from '../../platform/refusal';
+import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { findListing } from './lists';
@@ -18,7 +19,9 @@ export function announceListingChange(ctx: Context, authorId: string): void {
 }
 
 /** The columns that follow from what the author wrote. */
-function contentOf(input: NewListing): Omit<ListingRow, 'id' | 'authorId' | 'state' | 'hidden' | 'createdAt'> {
+function contentOf(
+  input: NewListing,
+): Omit<ListingRow, 'id' | 'version' | 'authorId' | 'state' | 'hidden' | 'createdAt'> {
   const { board, regionId, title, body } = input;
   const terms = termsFor(board, regionOf(regionId), input);
   const photoUrls = [...new Set(input.photoUrls)];
@@ -56,7 +59,7 @@ export function updateListing(ctx: Context, viewerId: string, id: string, change
   return changeOwn(ctx, viewerId, id, async (listing) => {
     await ctx.db
       .update(listings)
-      .set({ state: changes.state, ...contentOf({ ...listing, ...changes }) })
+      .set({ version: nextVersion(listing, changes), state: changes.state, ...contentOf({ ...listing, ...changes }) })
       .where(eq(listings.id, id));
     if (changes.photoUrls) await attachPhotos(ctx, viewerId, { kind: 'listing', id }, changes.photoUrls);
   });

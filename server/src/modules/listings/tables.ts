@@ -1,7 +1,7 @@
 import { BOARDS, DEAL_TYPES, LISTING_STATES } from '@hanin/contract/listings';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { idColumn, instant, oneOf, versionColumn } from '../../platform/database/columns';
 import { searchColumns, searchIndex } from '../../platform/database/search';
 import { users } from '../members/tables';
 
@@ -9,6 +9,7 @@ export const listings = pgTable(
   'listings',
   {
     id: idColumn(),
+    version: versionColumn(),
     authorId: uuid()
       .notNull()
       .references(() => users.id),

@@ -6,6 +6,7 @@ import { removeItems } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { orRefuse } from '../../platform/refusal';
+import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { readArticle } from './lists';
@@ -43,11 +44,16 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
   const now = ctx.clock.now();
   return ctx.transaction(async () => {
     await ctx.db.select({ id: articles.id }).from(articles).where(eq(articles.id, id)).for('no key update');
-    const { publishedAt, coverUrl, bodyMarkdown } = await readArticle(ctx, editor, id);
+    const { publishedAt, coverUrl, bodyMarkdown, version } = await readArticle(ctx, editor, id);
     const isFirstPublication = changes.state === 'published' && !publishedAt;
     const [row] = await ctx.db
       .update(articles)
-      .set({ ...changes, updatedAt: now, publishedAt: isFirstPublication ? now : undefined })
+      .set({
+        ...changes,
+        version: nextVersion({ version }, changes),
+        updatedAt: now,
+        publishedAt: isFirstPublication ? now : undefined,
+      })
       .where(eq(articles.id, id))
       .returning();
     const article = orRefuse(row);

@@ -1,13 +1,14 @@
 import { ARTICLE_STATES } from '@hanin/contract/magazine';
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { idColumn, instant, oneOf, versionColumn } from '../../platform/database/columns';
 import { users } from '../members/tables';
 
 export const articles = pgTable(
   'articles',
   {
     id: idColumn(),
+    version: versionColumn(),
     /** The editor who started it. */
     authorId: uuid()
       .notNull()

@@ -43,6 +43,7 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
   const meetup: Meetup = Object.assign({}, input, timing, searchFields(input.title, input.description), {
     id,
     hostId,
+    version: 1,
     writerId: null,
     chatId: await createGroup(ctx, { meetupId: id, title: input.title, regionId: input.regionId }),
     createdAt: now,

@@ -19,6 +19,7 @@ const meetupQuery = prepared((db) =>
   db
     .select({
       ...cardColumns,
+      version: meetups.version,
       description: meetups.description,
       joinQuestion: meetups.joinQuestion,
       underReview: sql<boolean>`${meetups.hidden} and ${meetups.phase} = 'active'`,

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
+import { nextVersion } from '../../platform/versions';
 import { renameGroup } from '../chat/groups';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
@@ -25,6 +26,7 @@ function retiming(ctx: Context, meetup: Meetup, { startLocal, weekday }: MeetupC
 
 export function updateMeetup(ctx: Context, viewerId: string, id: string, changes: MeetupChanges): Promise<void> {
   return asHost(ctx, viewerId, id, async (meetup) => {
+    const version = nextVersion(meetup, changes);
     const { startLocal, weekday, ...plain } = changes;
     if (plain.capacity !== undefined && plain.capacity < meetup.seatsTaken) {
       throw new Refusal(meetupErrors.capacity_below_attendees, {
@@ -45,6 +47,7 @@ export function updateMeetup(ctx: Context, viewerId: string, id: string, changes
 
     Object.assign(meetup, plain, timing);
     Object.assign(meetup, searchFields(meetup.title, meetup.description), {
+      version,
       writerId: null,
       endAt: endOf(meetup),
       joinQuestion: meetup.joinQuestion || null,

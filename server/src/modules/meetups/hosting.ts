@@ -3,6 +3,7 @@ import { meetupErrors } from '@hanin/contract/meetups';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
+import { nextVersion } from '../../platform/versions';
 import { setNotice } from '../chat/groups';
 import { postSystemLine } from '../chat/posting';
 import { accountStateAt } from '../members/account-state';
@@ -15,7 +16,7 @@ import { attendeesOf, NEWS, tell, tellGroup } from './notifications';
 import { closeMeetup, closeSession, scheduleNextWeek } from './schedule';
 import { swapHost } from './seats';
 import { requireNotStarted } from './state';
-import { attendances, type Meetup } from './tables';
+import { attendances, meetups, type Meetup } from './tables';
 
 /** A session that is under way counts as held, so its attendees can still rate it. The caller holds the lock. */
 export async function callOff(ctx: Context, meetup: Meetup): Promise<void> {
@@ -66,8 +67,17 @@ export function handOver(ctx: Context, viewerId: string, id: string, userId: str
   });
 }
 
-export function pinNotice(ctx: Context, viewerId: string, id: string, text: string | null): Promise<void> {
+export function pinNotice(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  { text, version }: { text: string | null; version?: number },
+): Promise<void> {
   return asHost(ctx, viewerId, id, async (meetup) => {
+    await ctx.db
+      .update(meetups)
+      .set({ version: nextVersion(meetup, { version }) })
+      .where(eq(meetups.id, id));
     await setNotice(ctx, meetup.chatId, text || null, viewerId);
     if (!text) return;
     await postSystemLine(ctx, meetup.chatId, NEWS.noticePinned);

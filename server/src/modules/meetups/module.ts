@@ -39,7 +39,7 @@ export const meetupsModule: Module = {
       handOver(ctx, viewer.id, params.id, body.userId).then(done),
     ),
     handle(meetupRoutes.pinNotice, ({ ctx, viewer, params, body }) =>
-      pinNotice(ctx, viewer.id, params.id, body.text).then(done),
+      pinNotice(ctx, viewer.id, params.id, body).then(done),
     ),
     handle(meetupRoutes.cancelSession, ({ ctx, viewer, params }) =>
       cancelSession(ctx, viewer.id, params.id).then(done),

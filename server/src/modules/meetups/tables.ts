@@ -3,7 +3,7 @@ import { CATEGORIES, MEETUP_TYPES, SESSION_STATES } from '@hanin/contract/meetup
 import { STANDINGS } from '@hanin/contract/members';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { idColumn, instant, oneOf, versionColumn } from '../../platform/database/columns';
 import { searchColumns, searchIndex } from '../../platform/database/search';
 import { rooms } from '../chat/tables';
 import { users } from '../members/tables';
@@ -24,6 +24,7 @@ export const meetups = pgTable(
   'meetups',
   {
     id: idColumn(),
+    version: versionColumn(),
     hostId: uuid()
       .notNull()
       .references(() => users.id),

@@ -52,6 +52,7 @@ const meQuery = prepared((db) =>
       photoUrl: users.photoUrl,
       bio: users.bio,
       email: users.email,
+      version: users.version,
       emailConfirmed: users.emailConfirmed,
       birthDate: sql<string>`${users.birthDate}::text`,
       language: users.language,

@@ -16,13 +16,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { ErasureChoices } from '../../platform/content';
-import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { idColumn, instant, oneOf, versionColumn } from '../../platform/database/columns';
 
 /** A deleted member keeps a row with nothing personal in it, so that their messages keep a sender. */
 export const users = pgTable(
   'users',
   {
     id: idColumn(),
+    version: versionColumn(),
     email: text(),
     /** The member typed a code that was mailed to `email`. */
     emailConfirmed: boolean().notNull().default(false),

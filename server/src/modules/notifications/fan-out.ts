@@ -26,6 +26,12 @@ async function membersIn(ctx: Context, regionId: string, after: string, limit: n
   return (await membersQuery(ctx).execute({ regionId, after, limit })).map(({ id }) => id);
 }
 
+async function deliverToMembers(ctx: Context, notification: StoredNotification, userIds: string[]): Promise<void> {
+  await deliver(ctx, notification, userIds);
+  // An urgent post appears on open screens at once, also for those who have switched its alerts off.
+  if (notification.kind === 'urgent') ctx.live.refresh(userIds, ['quick-posts', 'home']);
+}
+
 async function deliverNextBatch(ctx: Context): Promise<boolean> {
   const [waiting] = await ctx.db
     .select()
@@ -41,7 +47,7 @@ async function deliverNextBatch(ctx: Context): Promise<boolean> {
   await (last
     ? ctx.db.update(regionNotifications).set({ deliveredThrough: last }).where(row)
     : ctx.db.delete(regionNotifications).where(row));
-  await deliver(ctx, notification, userIds);
+  await deliverToMembers(ctx, notification, userIds);
   return true;
 }
 
@@ -55,7 +61,7 @@ export function deliverBatches(ctx: Context): Promise<void> {
 /** A large region is served after the commit, and nobody waits for it. */
 export async function deliverToRegion(ctx: Context, notification: StoredNotification, regionId: string): Promise<void> {
   const userIds = await membersIn(ctx, regionId, FIRST_ID, DELIVERED_AT_ONCE + 1);
-  if (userIds.length <= DELIVERED_AT_ONCE) return deliver(ctx, notification, userIds);
+  if (userIds.length <= DELIVERED_AT_ONCE) return deliverToMembers(ctx, notification, userIds);
   await ctx.db.insert(regionNotifications).values({ ...notification, regionId, deliveredThrough: FIRST_ID });
   ctx.afterCommit(() => void runInBackground(ctx, deliverBatches.name, () => deliverBatches(ctx)));
 }

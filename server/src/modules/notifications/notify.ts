@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { ContentType } from '@hanin/contract/content';
 import type { Localized, Slots } from '@hanin/contract/language';
 import type { NotificationKind } from '@hanin/contract/notifications';
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { deliver } from './delivery';
 import { deliverToRegion } from './fan-out';
-import { notifications, regionNotifications, type StoredNotification } from './tables';
+import { notifications, regionNotifications, type StoredNotification, type Wording } from './tables';
 
 export interface NewNotification {
   to: readonly string[];
@@ -49,6 +49,20 @@ export async function retractNotifications(ctx: Context, ...keys: string[]): Pro
     .where(inArray(notifications.about, keys))
     .returning({ userId: notifications.userId });
   ctx.live.refresh([...new Set(removed.map(({ userId }) => userId))], ['notifications']);
+}
+
+/** Changes the words of every notification with this `about`, delivered or not. */
+export async function rewordNotifications(ctx: Context, about: string, wording: Wording): Promise<void> {
+  await ctx.db.update(regionNotifications).set({ wording }).where(eq(regionNotifications.about, about));
+  const changed = await ctx.db
+    .update(notifications)
+    .set({ wording })
+    .where(eq(notifications.about, about))
+    .returning({ userId: notifications.userId });
+  ctx.live.refresh(
+    changed.map(({ userId }) => userId),
+    ['notifications'],
+  );
 }
 
 export const aboutItem = (type: ContentType, id: string): string => `${type}:${id}`;

@@ -4,11 +4,15 @@ import { and, eq, gt } from 'drizzle-orm';
 import { removeItemsInBatches, type ContentKind } from '../../platform/content';
 import { byAuthorIn, cardsFrom, type ContentSource } from '../../platform/content-lists';
 import { handle, type Module } from '../../platform/module';
+import type { RateRule } from '../../platform/rate-limit';
 import { retractNotificationsAbout } from '../notifications/notify';
 import { isListed, listQuickPosts, readQuickPost } from './lists';
-import { announcePostChange, createQuickPost, deleteQuickPost, removeExpiredPosts } from './posting';
+import { announcePostChange, correctQuickPost, createQuickPost, deleteQuickPost, removeExpiredPosts } from './posting';
 import { quickPosts, urgentUses } from './tables';
 import { forgetOldUrgentUses } from './urgent';
+
+/** Correcting an urgent post rewrites the alert of everyone in its region. */
+const CORRECTION_RATE: RateRule = { name: 'post-correction', points: 10, seconds: 3600 };
 
 const source: ContentSource<typeof quickPosts> = {
   type: 'post',
@@ -48,6 +52,14 @@ export const postsModule: Module = {
     handle(postRoutes.detail, ({ ctx, viewer, params }) => readQuickPost(ctx, viewer.id, params.id)),
     handle(postRoutes.create, async ({ ctx, viewer, body }) =>
       readQuickPost(ctx, viewer.id, await createQuickPost(ctx, viewer, body)),
+    ),
+    handle(
+      postRoutes.update,
+      async ({ ctx, viewer, params, body }) => {
+        await correctQuickPost(ctx, viewer.id, params.id, body);
+        return readQuickPost(ctx, viewer.id, params.id);
+      },
+      { rate: CORRECTION_RATE },
     ),
     handle(postRoutes.remove, async ({ ctx, viewer, params }) => {
       await deleteQuickPost(ctx, viewer.id, params.id);

@@ -1,22 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
-import { POST_LIMITS, type NewQuickPost } from '@hanin/contract/posts';
-import { lte } from 'drizzle-orm';
+import { POST_LIMITS, type NewQuickPost, type QuickPostChanges } from '@hanin/contract/posts';
+import { eq, lte } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import { removeItems, removeItemsInBatches } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
-import { Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
+import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
 import { readQuickPost } from './lists';
 import { quickPosts } from './tables';
-import { alertRegion, spendUrgentUse } from './urgent';
+import { alertRegion, correctAlert, spendUrgentUse } from './urgent';
 
 export function announcePostChange(ctx: Context, authorId: string): void {
   ctx.live.refresh([authorId], ['quick-posts', 'home']);
 }
+
+const rankOf = (post: { urgent: boolean; expiresAt: Date; createdAt: Date }): Date =>
+  post.urgent ? post.expiresAt : post.createdAt;
 
 /** Returns the post's id. */
 export function createQuickPost(ctx: Context, author: Viewer, input: NewQuickPost): Promise<string> {
@@ -24,7 +28,7 @@ export function createQuickPost(ctx: Context, author: Viewer, input: NewQuickPos
   const regionId = regionOf(input.regionId ?? author.currentRegionId).id;
   const createdAt = ctx.clock.now();
   const expiresAt = later(createdAt, POST_LIMITS.lifetime);
-  const rankAt = urgent ? expiresAt : createdAt;
+  const rankAt = rankOf({ urgent, expiresAt, createdAt });
   const post = { id, authorId: author.id, regionId, text, photoUrl, urgent, rankAt, expiresAt, createdAt };
 
   return ctx.transaction(async () => {
@@ -37,9 +41,38 @@ export function createQuickPost(ctx: Context, author: Viewer, input: NewQuickPos
   });
 }
 
-export async function deleteQuickPost(ctx: Context, viewerId: string, id: string): Promise<void> {
+async function requireAuthor(ctx: Context, viewerId: string, id: string): Promise<void> {
   const { author } = await readQuickPost(ctx, viewerId, id);
   if (author.id !== viewerId) throw new Refusal(commonErrors.forbidden);
+}
+
+/** Only making a post urgent counts towards the limit. Correcting one that is urgent already costs nothing. */
+export async function correctQuickPost(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  changes: QuickPostChanges,
+): Promise<void> {
+  await requireAuthor(ctx, viewerId, id);
+  const before = orRefuse((await ctx.db.select().from(quickPosts).where(eq(quickPosts.id, id)).for('update'))[0]);
+  const post = { ...before, ...changes };
+  await ctx.db
+    .update(quickPosts)
+    .set({ ...changes, version: nextVersion(before, changes), rankAt: rankOf(post) })
+    .where(eq(quickPosts.id, id));
+  if (changes.photoUrl !== undefined)
+    await attachPhotos(ctx, viewerId, { kind: 'post', id }, changes.photoUrl === null ? [] : [changes.photoUrl]);
+  if (before.urgent) {
+    await correctAlert(ctx, post);
+  } else if (post.urgent) {
+    await spendUrgentUse(ctx, viewerId);
+    if (!post.hidden) await alertRegion(ctx, post);
+  }
+  announcePostChange(ctx, viewerId);
+}
+
+export async function deleteQuickPost(ctx: Context, viewerId: string, id: string): Promise<void> {
+  await requireAuthor(ctx, viewerId, id);
   await removeItems(ctx, 'post', quickPosts, [id]);
   announcePostChange(ctx, viewerId);
 }

@@ -1,11 +1,12 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instant } from '../../platform/database/columns';
+import { idColumn, instant, versionColumn } from '../../platform/database/columns';
 import { users } from '../members/tables';
 
 export const quickPosts = pgTable(
   'quick_posts',
   {
     id: idColumn(),
+    version: versionColumn(),
     authorId: uuid()
       .notNull()
       .references(() => users.id),

@@ -1,5 +1,4 @@
 import { linkTo } from '@hanin/contract/content';
-import type { Localized } from '@hanin/contract/language';
 import { POST_LIMITS, postErrors } from '@hanin/contract/posts';
 import { excerpt } from '@hanin/contract/text';
 import { and, eq, gt, lte } from 'drizzle-orm';
@@ -8,10 +7,14 @@ import type { Context } from '../../platform/context';
 import { deleteInBatches } from '../../platform/database/batches';
 import { Refusal } from '../../platform/refusal';
 import { lockMember } from '../members/whereabouts';
-import { aboutItem, notifyRegion } from '../notifications/notify';
+import { aboutItem, notifyRegion, retractNotifications, rewordNotifications } from '../notifications/notify';
+import type { Wording } from '../notifications/tables';
 import { urgentUses, type quickPosts } from './tables';
 
-const ALERT: Localized = { ko: '긴급 소식: {text}', en: 'Urgent: {text}' };
+const alertFor = (text: string): Wording => ({
+  text: { ko: '긴급 소식: {text}', en: 'Urgent: {text}' },
+  slots: { text: excerpt(text, 80) },
+});
 
 /** Call in the post's transaction. The lock on the member's row makes simultaneous posts count one another. */
 export async function spendUrgentUse(ctx: Context, userId: string): Promise<void> {
@@ -33,10 +36,15 @@ export function alertRegion(
 ): Promise<void> {
   return notifyRegion(ctx, post.regionId, {
     kind: 'urgent',
-    text: ALERT,
-    slots: { text: excerpt(post.text, 80) },
+    ...alertFor(post.text),
     link: linkTo('post', post.id),
     actorId: post.authorId,
     about: aboutItem('post', post.id),
   });
+}
+
+/** Brings the alerts that members already have in line with the corrected post, without alerting them again. */
+export function correctAlert(ctx: Context, post: typeof quickPosts.$inferSelect): Promise<void> {
+  const about = aboutItem('post', post.id);
+  return post.urgent ? rewordNotifications(ctx, about, alertFor(post.text)) : retractNotifications(ctx, about);
 }

@@ -29,6 +29,7 @@ const answerColumns = {
   isResident,
   helpful,
   createdAt: answers.createdAt,
+  version: answers.version,
   editedAt: answers.editedAt,
   sortAt,
 };

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
-import { questionErrors, type NewAnswer } from '@hanin/contract/questions';
+import { questionErrors, type AnswerChanges, type NewAnswer } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
 import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { orRefuse, Refusal } from '../../platform/refusal';
+import { nextVersion } from '../../platform/versions';
 import { standingOf } from '../members/cards';
 import { aboutItem, retractNotificationsAbout } from '../notifications/notify';
 import { findAnswer } from './answer-lists';
@@ -44,10 +45,15 @@ async function lockAnswer(ctx: Context, id: string): Promise<{ authorId: string;
   return question && { authorId: row.authorId, question };
 }
 
-export function editAnswer(ctx: Context, userId: string, id: string, body: string): Promise<void> {
+export function editAnswer(ctx: Context, userId: string, id: string, changes: AnswerChanges): Promise<void> {
   return ctx.transaction(async () => {
     const { question } = ownedBy(userId, await lockAnswer(ctx, id));
-    await ctx.db.update(answers).set({ body, editedAt: ctx.clock.now() }).where(eq(answers.id, id));
+    // The lock is on the question, so the answer is read again now that it is held.
+    const [stored] = await ctx.db.select().from(answers).where(eq(answers.id, id));
+    await ctx.db
+      .update(answers)
+      .set({ body: changes.body, version: nextVersion(orRefuse(stored), changes), editedAt: ctx.clock.now() })
+      .where(eq(answers.id, id));
     announceQuestion(ctx, [userId, question.authorId]);
   });
 }

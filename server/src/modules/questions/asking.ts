@@ -5,6 +5,7 @@ import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { searchFields } from '../../platform/database/search';
+import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
 import { standingOf } from '../members/cards';
 import { regionOf } from '../regions/catalogue';
@@ -30,10 +31,16 @@ export function ask(ctx: Context, authorId: string, input: NewQuestion): Promise
 
 export function editQuestion(ctx: Context, userId: string, id: string, changes: QuestionChanges): Promise<void> {
   return ctx.transaction(async () => {
-    const { title, body } = { ...ownedBy(userId, await lockQuestion(ctx, id)), ...changes };
+    const question = ownedBy(userId, await lockQuestion(ctx, id));
+    const { title, body } = { ...question, ...changes };
     await ctx.db
       .update(questions)
-      .set({ ...changes, ...searchFields(title, body), editedAt: ctx.clock.now() })
+      .set({
+        ...changes,
+        ...searchFields(title, body),
+        version: nextVersion(question, changes),
+        editedAt: ctx.clock.now(),
+      })
       .where(eq(questions.id, id));
     if (changes.photoUrl !== undefined)
       await attachPhotos(ctx, userId, { kind: 'question', id }, changes.photoUrl === null ? [] : [changes.photoUrl]);

@@ -57,6 +57,7 @@ export const cardColumns = {
     ),
   underReview: questions.hidden,
   createdAt: questions.createdAt,
+  version: questions.version,
   editedAt: questions.editedAt,
 };
 

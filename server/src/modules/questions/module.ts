@@ -37,11 +37,17 @@ export const questionsModule: Module = {
       return readQuestion(ctx, viewer.id, params.id);
     }),
     handle(answerRoutes.list, ({ ctx, viewer, query }) => listAnswers(ctx, viewer.id, query)),
+    handle(answerRoutes.detail, async ({ ctx, viewer, params }) => {
+      const shown = orRefuse(await findAnswer(ctx, viewer.id, params.id));
+      // This refuses the answer too if its question is out of the member's sight.
+      await readQuestion(ctx, viewer.id, shown.questionId);
+      return shown;
+    }),
     handle(answerRoutes.create, async ({ ctx, viewer, body }) =>
       orRefuse(await findAnswer(ctx, viewer.id, await answer(ctx, viewer.id, body))),
     ),
     handle(answerRoutes.update, async ({ ctx, viewer, params, body }) => {
-      await editAnswer(ctx, viewer.id, params.id, body.body);
+      await editAnswer(ctx, viewer.id, params.id, body);
       return orRefuse(await findAnswer(ctx, viewer.id, params.id));
     }),
     handle(answerRoutes.remove, ({ ctx, viewer, params }) => deleteAnswer(ctx, viewer.id, params.id).then(done)),

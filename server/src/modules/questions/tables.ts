@@ -2,7 +2,7 @@ import { STANDINGS } from '@hanin/contract/members';
 import { QUESTION_AUDIENCES, TOPICS } from '@hanin/contract/questions';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
-import { idColumn, instant, oneOf } from '../../platform/database/columns';
+import { idColumn, instant, oneOf, versionColumn } from '../../platform/database/columns';
 import { searchColumns, searchIndex } from '../../platform/database/search';
 import { users } from '../members/tables';
 
@@ -16,6 +16,7 @@ const writingColumns = {
   body: text().notNull(),
   hidden: boolean().notNull().default(false),
   createdAt: instant().notNull(),
+  version: versionColumn(),
   editedAt: instant(),
 };
 

@@ -1,5 +1,12 @@
 import { sql, type HasDefault, type IsPrimaryKey, type NotNull, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { timestamp, uuid, type PgTimestampBuilderInitial, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
+import {
+  integer,
+  timestamp,
+  uuid,
+  type PgIntegerBuilderInitial,
+  type PgTimestampBuilderInitial,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 
 export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
   return uuid().primaryKey().defaultRandom();
@@ -8,6 +15,11 @@ export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial
 /** Milliseconds, as the clock gives them, so that a cursor round-trips exactly. */
 export function instant(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3 });
+}
+
+/** Counts an item's edits. `nextVersion` checks and raises it. */
+export function versionColumn(): HasDefault<NotNull<PgIntegerBuilderInitial<''>>> {
+  return integer().notNull().default(1);
 }
 
 /** A check that keeps a text column to the values of its enum. */
