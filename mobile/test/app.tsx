@@ -11,6 +11,8 @@ import { currentTarget, openLink } from '@/navigation/navigate';
 import { SERVER_URL } from '@/services/server-url';
 import { saveToken } from '@/services/token-store';
 import { App } from '@/shell/App';
+// The entry file also defines the background check.
+import '../index';
 
 configure({ asyncUtilTimeout: 20_000 });
 // A real server updates screens when it likes, outside any act().

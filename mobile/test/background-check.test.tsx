@@ -14,7 +14,6 @@ import { pushService } from '@/services/push';
 import { SERVER_URL } from '@/services/server-url';
 import { endSignIn } from '@/services/sign-in';
 import { saveToken } from '@/services/token-store';
-import '../index';
 import { currentAddress, launchApp, newMeetup, newMember } from './app';
 
 const shown = () => device.shown.map(({ content }) => content.body);
