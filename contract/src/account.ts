@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineErrors } from './errors';
 import { Password } from './identity';
 import { Me } from './members';
 import { Done, route } from './route';
@@ -10,6 +11,23 @@ export const Closure = z.object({
   password: Password.optional(),
   /** Also blank the text of the member's messages, questions and answers. */
   eraseText: z.boolean().default(false),
+});
+
+const DownloadFormat = z.enum(['json', 'zip']);
+export type DownloadFormat = z.output<typeof DownloadFormat>;
+
+/** The ZIP file holds the JSON file and the member's photos. */
+export const DOWNLOAD_FILES: Record<DownloadFormat, { name: string; type: string }> = {
+  json: { name: 'my-data.json', type: 'application/json' },
+  zip: { name: 'my-data.zip', type: 'application/zip' },
+};
+
+export const accountErrors = defineErrors({
+  download_expired: {
+    status: 403,
+    ko: '만료된 링크예요. 설정에서 다시 내려받아 주세요.',
+    en: 'This link has expired. Start the download again from Settings.',
+  },
 });
 
 export const accountRoutes = {
@@ -26,6 +44,14 @@ export const accountRoutes = {
     access: 'read',
     summary: 'Everything stored about you, by area',
     response: z.object({ exportedAt: Instant, profile: Me, areas: z.record(z.string(), z.unknown()) }),
+  }),
+  downloadLink: route({
+    method: 'POST',
+    path: '/me/export/links',
+    access: 'read',
+    summary: 'Get a path from which your data can be downloaded as a file, without a header, within two minutes',
+    body: z.object({ format: DownloadFormat }),
+    response: z.object({ path: z.string() }),
   }),
   close: route({
     method: 'DELETE',

@@ -11,7 +11,8 @@ export const SUPPORT_LIMITS = {
 } as const;
 
 /** The app's screens for writing to the staff, and for reading what was written. */
-export const SUPPORT_PATHS = { form: '/contact', inbox: '/support-requests' } as const;
+export const SUPPORT_FORM_PATH = '/contact';
+export const SUPPORT_INBOX_PATH = '/support-requests';
 
 export const NewSupportRequest = z.object({
   ...retryId,

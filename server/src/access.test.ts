@@ -14,12 +14,12 @@ const list = (text) => text.split(/,\s*/).map((entry) => entry.trim());
 const OPEN_TO = {
   anyone: list(`GET /config, GET /health, GET /health/ready, GET /regions, POST /auth/signup, POST /auth/login,
     POST /passwords/forgot, POST /passwords/reset, POST /social/start, POST /social/login, POST /social/signup,
-    POST /auth/claim-email`),
+    POST /auth/claim-email, POST /support-requests`),
   banned: list(`GET /me, DELETE /me, POST /auth/renew, POST /auth/logout, POST /auth/logout-all,
     GET /sanctions, POST /sanctions/:id/appeal`),
   suspended:
     list(`PATCH /me, GET /me/export, GET /me/record, POST /passwords/change, GET /users/:id, GET /users/:id/activity,
-    GET /me/email, PUT /me/email, POST /me/email/code, POST /me/email/confirm,
+    GET /me/email, PUT /me/email, POST /me/email/code, POST /me/email/confirm, POST /me/export/links,
     GET /home, GET /blocks, POST /blocks, DELETE /blocks/:userId, POST /reports, GET /reports, GET /reports/subject,
     GET /rooms, GET /rooms/:id, GET /rooms/with/:userId, GET /rooms/:id/messages, GET /rooms/:id/members,
     PUT /rooms/:id/mute, POST /rooms/:id/hide, POST /rooms/:id/leave, DELETE /messages/:id,
@@ -41,6 +41,7 @@ const OPEN_TO = {
     POST /quick-posts, PATCH /quick-posts/:id, POST /listings, PATCH /listings/:id`),
   editor: list('POST /articles, PATCH /articles/:id, DELETE /articles/:id'),
   moderator: list(`GET /moderation/cases, GET /moderation/cases/:id, POST /moderation/cases/:id/actions,
+    GET /support-requests, DELETE /support-requests/:id,
     GET /moderation/words, POST /moderation/words, DELETE /moderation/words/:id`),
 };
 

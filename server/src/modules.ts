@@ -22,6 +22,7 @@ import { profilesModule } from './modules/profiles/module';
 import { questionsModule } from './modules/questions/module';
 import { regionsModule } from './modules/regions/module';
 import { socialModule } from './modules/social/module';
+import { supportModule } from './modules/support/module';
 import { trustModule } from './modules/trust/module';
 import type { Module } from './platform/module';
 
@@ -50,5 +51,6 @@ export const MODULES: readonly Module[] = [
   questionsModule,
   regionsModule,
   socialModule,
+  supportModule,
   trustModule,
 ];

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { ContentType } from '@hanin/contract/content';
 import type { ClientEvent } from '@hanin/contract/events';
 import type { Language } from '@hanin/contract/language';
@@ -30,10 +31,13 @@ export interface RouteHandler {
   opensOwnTransaction?: true;
 }
 
-/** Binds a contract route to its work. Access, parsing and the response shape come from the route. */
+/**
+ * Binds a contract route to its work. Access, parsing and the response shape come from the route.
+ * A response too large to hold in memory is returned as a stream of its JSON, which is sent unchecked.
+ */
 export function handle<R extends Route>(
   route: R,
-  run: (call: Call<R>) => PromiseLike<z.input<R['response']>> | z.input<R['response']>,
+  run: (call: Call<R>) => PromiseLike<z.input<R['response']>> | z.input<R['response']> | Readable,
   options: Pick<RouteHandler, 'rate' | 'opensOwnTransaction'> = {},
 ): RouteHandler {
   return { route, run, ...options };
@@ -101,6 +105,6 @@ export interface Module {
   /** After `withdraw`, for a deleted account. */
   erase?(ctx: Context, userId: string, choices: ErasureChoices): Promise<void>;
 
-  /** This module's part of "download my data". */
+  /** This module's part of "download my data". Give each list that can grow as `readInBatches(…)`, to be streamed. */
   exportData?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
 }

@@ -9,7 +9,7 @@ import { serverForFile } from '../../testing/suite';
 const provider = await startMockProvider();
 afterAll(() => provider.mock.stop());
 const server = await serverForFile({
-  environment: { ...provider.settingsAs('APPLE'), APPLE_BUNDLE_ID: 'org.example.hanin' },
+  environment: { ...provider.settingsAs('APPLE'), APP_ID: 'org.example.hanin' },
 });
 const { proofFor, signUp, signIn } = socialSteps(server, provider);
 

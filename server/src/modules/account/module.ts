@@ -6,10 +6,11 @@ import { mailerOf } from '../../platform/mail';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
 import { confirmPassword } from '../auth/passwords';
-import { readMe } from '../members/queries';
 import { providersOf } from '../social/providers';
 import { registerAppleEvents } from './apple-events';
 import { closeAccount } from './closure';
+import { streamData } from './download';
+import { createDownloadLink, downloadKey, serveDownloads } from './download-links';
 
 const DOWNLOAD_RATE: RateRule = { name: 'download', points: 10, seconds: 3600 };
 
@@ -21,16 +22,16 @@ const configOf = perServer((ctx) => ({
 
 export const accountModule: Module = {
   name: 'account',
-  start: (ctx) => void configOf(ctx),
+  async start(ctx) {
+    configOf(ctx);
+    await downloadKey(ctx);
+  },
   routes: [
     handle(accountRoutes.config, ({ ctx }) => configOf(ctx)),
+    handle(accountRoutes.download, ({ ctx, viewer }) => streamData(ctx, viewer.id), { rate: DOWNLOAD_RATE }),
     handle(
-      accountRoutes.download,
-      async ({ ctx, viewer }) => {
-        const areas: Record<string, unknown> = {};
-        for (const module of ctx.modules) areas[module.name] = await module.exportData?.(ctx, viewer.id);
-        return { exportedAt: ctx.clock.now(), profile: await readMe(ctx, viewer.id), areas };
-      },
+      accountRoutes.downloadLink,
+      async ({ ctx, viewer, body }) => ({ path: await createDownloadLink(ctx, viewer, body.format) }),
       { rate: DOWNLOAD_RATE },
     ),
     handle(
@@ -43,5 +44,8 @@ export const accountModule: Module = {
       { opensOwnTransaction: true },
     ),
   ],
-  pages: registerAppleEvents,
+  pages(http, ctx) {
+    serveDownloads(http, ctx);
+    registerAppleEvents(http, ctx);
+  },
 };

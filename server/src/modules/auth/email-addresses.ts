@@ -1,6 +1,6 @@
 import { authErrors } from '@hanin/contract/auth';
 import { emailErrors, type EmailStatus } from '@hanin/contract/emails';
-import type { Language } from '@hanin/contract/language';
+import type { Language, Localized } from '@hanin/contract/language';
 import { and, eq, ne, not, sql } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
@@ -12,9 +12,15 @@ import { users } from '../members/tables';
 import { isBarred } from './barring';
 import { addressAwaitingCode, checkCode, forgetCode, sendCode } from './email-codes';
 import { requireSignIn } from './sign-ins';
+import { writeAs } from './viewers';
 
 /** A suspended or banned account keeps its address, or its member could use it to start afresh. */
 const canLoseAddress = sql`(not ${users.emailConfirmed} and ${users.accountState} = 'active')`;
+
+const CODE_NEEDED: Localized = {
+  ko: '내 주소라면 메일로 받은 인증번호를 입력해 주세요.',
+  en: 'If the address is yours, give the code that we mail to it.',
+};
 
 const addressTaken = (): Refusal => new Refusal(authErrors.email_taken, { field: 'email' });
 
@@ -27,6 +33,13 @@ export async function refuseBarredAddress(ctx: Context, email: string): Promise<
 async function requireClaimable(ctx: Context, email: string): Promise<void> {
   if ((await ctx.db.$count(users, and(eq(users.email, email), not(canLoseAddress)))) > 0) throw addressTaken();
   await refuseBarredAddress(ctx, email);
+}
+
+/** Tells a sign-up that a code would get it this address, by naming `emailCode` among the refusal's fields. */
+export async function refuseWithOfferToClaim(ctx: Context, email: string, language: Language): Promise<void> {
+  if (!mailerOf(ctx) || (await ctx.db.$count(users, and(eq(users.email, email), canLoseAddress))) === 0) return;
+  const fields = { email: authErrors.email_taken[language], emailCode: CODE_NEEDED[language] };
+  throw new Refusal(authErrors.email_taken, { fields });
 }
 
 /** Frees an address for someone who has proved that it is theirs, if its present account never confirmed it. */
@@ -48,7 +61,7 @@ function storeAddress(
   email: string,
   { confirmed }: { confirmed: boolean },
 ): Promise<void> {
-  return ctx.transaction(async () => {
+  return writeAs(ctx, viewer, 'read', async () => {
     if (confirmed) await releaseAddress(ctx, email, viewer.id);
     await ctx.db
       .update(users)
@@ -57,7 +70,7 @@ function storeAddress(
       .catch((error: unknown) => {
         throw violates(error, 'users_email') ? addressTaken() : error;
       });
-    // A password reset or a deletion that got to the member's row first has ended this sign-in, and wins.
+    // A password reset that got to the member's row first has ended this sign-in, and wins.
     await requireSignIn(ctx, viewer.signInId);
     await refuseBarredAddress(ctx, email);
     await forgetCode(ctx, viewer.id);
@@ -83,17 +96,17 @@ export async function changeAddress(ctx: Context, viewer: Viewer, email: string,
     if (present.codeSentTo !== email) await forgetCode(ctx, viewer.id);
   } else if (mailerOf(ctx)) {
     await requireClaimable(ctx, email);
-    await sendCode(ctx, { requester: viewer.id, email, language });
+    await sendCode(ctx, viewer, email, language);
   } else {
     await storeAddress(ctx, viewer, email, { confirmed: false });
   }
 }
 
-export async function sendCodeAgain(ctx: Context, userId: string, language: Language): Promise<void> {
-  const status = await readEmailStatus(ctx, userId);
+export async function sendCodeAgain(ctx: Context, viewer: Viewer, language: Language): Promise<void> {
+  const status = await readEmailStatus(ctx, viewer.id);
   const email = status.codeSentTo ?? (status.confirmed ? null : status.email);
   if (!email) throw new Refusal(emailErrors.nothing_to_confirm);
-  await sendCode(ctx, { requester: userId, email, language });
+  await sendCode(ctx, viewer, email, language);
 }
 
 export async function confirmAddress(ctx: Context, viewer: Viewer, code: string): Promise<void> {
@@ -103,5 +116,5 @@ export async function confirmAddress(ctx: Context, viewer: Viewer, code: string)
 /** For someone who wants to sign up, and finds their address on another's account. */
 export async function sendClaimCode(ctx: Context, email: string, language: Language): Promise<void> {
   await requireClaimable(ctx, email);
-  await sendCode(ctx, { requester: email, email, language });
+  await sendCode(ctx, null, email, language);
 }

@@ -4,6 +4,7 @@ import { EMAIL_CODE_DIGITS } from '@hanin/contract/identity';
 import { say, type Language, type Localized } from '@hanin/contract/language';
 import { MINUTE } from '@hanin/contract/time';
 import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { mailerOf } from '../../platform/mail';
@@ -11,6 +12,7 @@ import type { RateRule } from '../../platform/rate-limit';
 import { Refusal } from '../../platform/refusal';
 import { digestOf } from './one-time-codes';
 import { emailCodes } from './tables';
+import { writeAs } from './viewers';
 
 /** With five tries for each code, one requester gets fifty guesses a day at a million possibilities. */
 const CODE_RATE: RateRule = { name: 'email-code', points: 10, seconds: 86_400 };
@@ -60,11 +62,13 @@ export async function mailCode(
 }
 
 /** Mails a new code on request, and refuses if it could not be sent. Call it outside a transaction. */
-export async function sendCode(ctx: Context, recipient: Recipient): Promise<void> {
+export async function sendCode(ctx: Context, viewer: Viewer | null, email: string, language: Language): Promise<void> {
   if (!mailerOf(ctx)) throw new Refusal(emailErrors.mail_unavailable);
-  await ctx.limiter.consume(CODE_RATE, recipient.requester);
-  const code = await storeCode(ctx, recipient.requester, recipient.email);
-  if (!(await mailCode(ctx, recipient, code))) throw new Refusal(emailErrors.mail_failed);
+  const requester = viewer?.id ?? email;
+  await ctx.limiter.consume(CODE_RATE, requester);
+  const store = (): Promise<string> => storeCode(ctx, requester, email);
+  const code = await (viewer ? writeAs(ctx, viewer, 'read', store) : store());
+  if (!(await mailCode(ctx, { requester, email, language }, code))) throw new Refusal(emailErrors.mail_failed);
 }
 
 export async function addressAwaitingCode(ctx: Context, requester: string): Promise<string | null> {

@@ -109,7 +109,10 @@ test('a mail that cannot be sent is reported, and does not stop a sign-up', asyn
 test('the true owner signs up with the address, and the other account keeps all but the address', async () => {
   const member = await unconfirmedMember();
   const { email } = member;
-  await expect(server.member({ email })).rejects.toMatchObject({ code: 'email_taken' });
+  await expect(server.member({ email })).rejects.toMatchObject({
+    code: 'email_taken',
+    fields: { emailCode: expect.any(String) },
+  });
   await claim(email);
   const fields = { email, emailCode: await mail.nextCodeTo(email), password: 'the true owner' };
   await expect(server.member({ ...fields, emailCode: otherThan(fields.emailCode) })).rejects.toMatchObject({
@@ -151,6 +154,7 @@ test("a confirmed address cannot be taken, and neither can a banned member's", a
   await server.ctx.db.update(users).set({ accountState: 'banned' }).where(eq(users.id, banned.id));
   await expect(server.member({ email: banned.email, emailCode })).rejects.toMatchObject({ code: 'email_taken' });
   for (const { email } of [confirmed, banned]) {
+    await expect(server.member({ email })).rejects.not.toHaveProperty('fields.emailCode');
     await expect(claim(email)).rejects.toMatchObject({ code: 'email_taken' });
     await expect(change(other, email)).rejects.toMatchObject({ code: 'email_taken' });
   }

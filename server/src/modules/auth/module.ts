@@ -51,7 +51,7 @@ export const authModule: Module = {
     handle(
       emailRoutes.sendCode,
       async ({ ctx, viewer, language }) => {
-        await sendCodeAgain(ctx, viewer.id, language);
+        await sendCodeAgain(ctx, viewer, language);
         return readEmailStatus(ctx, viewer.id);
       },
       { opensOwnTransaction: true },

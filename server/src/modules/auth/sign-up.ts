@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { mailerOf } from '../../platform/mail';
 import { enrol } from '../members/enrolment';
-import { refuseBarredAddress, releaseAddress } from './email-addresses';
+import { refuseBarredAddress, refuseWithOfferToClaim, releaseAddress } from './email-addresses';
 import { checkCode, forgetCode, mailCode, storeCode } from './email-codes';
 import { hashPassword } from './passwords';
 import { startSignIn } from './sign-ins';
@@ -26,6 +26,7 @@ export async function signUpWithEmail(
 ): Promise<z.input<typeof SignedIn>> {
   const { email, emailCode } = body;
   if (emailCode) await checkCode(ctx, email, emailCode, 'emailCode');
+  else await refuseWithOfferToClaim(ctx, email, language);
   const credentials = { email, emailConfirmed: !!emailCode, passwordHash: await hashPassword(body.password) };
 
   return ctx.transaction(async () => {

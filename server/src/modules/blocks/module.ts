@@ -2,6 +2,7 @@ import { blockRoutes } from '@hanin/contract/blocks';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
 import { deleteInBatches } from '../../platform/database/batches';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { done, handle, type Module } from '../../platform/module';
 import { blocks } from '../members/tables';
 import { block, listBlocked, unblock } from './blocking';
@@ -22,9 +23,11 @@ export const blocksModule: Module = {
     await deleteInBatches(ctx, blocks, eq(blocks.blockerId, userId));
   },
   exportData: async (ctx, userId) => ({
-    blocks: await ctx.db
-      .select({ userId: blocks.blockedId, createdAt: blocks.createdAt })
-      .from(blocks)
-      .where(eq(blocks.blockerId, userId)),
+    blocks: readInBatches(ctx, {
+      select: { userId: blocks.blockedId, createdAt: blocks.createdAt },
+      from: blocks,
+      where: eq(blocks.blockerId, userId),
+      orderBy: [blocks.createdAt, blocks.blockedId],
+    }),
   }),
 };

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, isNull, ne, not, or, SQL, sql } from 'driz
 import type { ErasureChoices } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { deleteInBatches, forEachBatch, forEachRow } from '../../platform/database/batches';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { releasePhotos } from '../media/photos';
 import { readSettings } from './direct';
 import { removeFromGroup } from './groups';
@@ -68,26 +69,29 @@ export async function eraseChats(ctx: Context, userId: string, { eraseText }: Er
 export async function exportChats(ctx: Context, userId: string): Promise<Record<string, unknown>> {
   return {
     chatSettings: await readSettings(ctx, userId),
-    rooms: await ctx.db
-      .select({
+    rooms: readInBatches(ctx, {
+      select: {
         id: rooms.id,
         kind: rooms.kind,
         title: rooms.title,
         muted: roomMembers.muted,
         joinedAt: roomMembers.joinedAt,
-      })
-      .from(roomMembers)
-      .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
-      .where(and(eq(roomMembers.userId, userId), or(not(roomMembers.hiddenFromList), ne(rooms.kind, 'direct')))),
-    messages: await ctx.db
-      .select({
+      },
+      from: roomMembers,
+      innerJoin: [rooms, eq(rooms.id, roomMembers.roomId)],
+      where: and(eq(roomMembers.userId, userId), or(not(roomMembers.hiddenFromList), ne(rooms.kind, 'direct'))),
+      orderBy: [roomMembers.roomId],
+    }),
+    messages: readInBatches(ctx, {
+      select: {
         roomId: messages.roomId,
         text: messages.text,
         photoUrl: messages.photoUrl,
         createdAt: messages.createdAt,
-      })
-      .from(messages)
-      .where(writtenBy(userId))
-      .orderBy(messages.createdAt, messages.seq),
+      },
+      from: messages,
+      where: writtenBy(userId),
+      orderBy: [messages.createdAt, messages.seq, messages.roomId],
+    }),
   };
 }

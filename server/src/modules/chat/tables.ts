@@ -111,6 +111,7 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex('messages_in_order').on(table.roomId, table.seq),
     uniqueIndex('messages_once').on(table.senderId, table.clientId),
+    index('messages_by_sender').on(table.senderId, table.createdAt, table.seq, table.roomId),
     index('messages_changed')
       .on(table.roomId, table.changedAtSeq)
       .where(sql`${table.changedAtSeq} is not null`),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@hanin/contract/account';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { listingRoutes } from '@hanin/contract/listings';
 import fc from 'fast-check';
@@ -120,7 +121,9 @@ test('a hidden or blocked listing leaves the board, search, its page and chat ca
 
 test('closing an account removes its listings only', async () => {
   const [own, other] = [await postListing(seller), await postListing(buyer)];
-  expect(await listingsModule.exportData(ctx, seller.id)).toMatchObject({ listings: [{ id: own.id, price: 60 }] });
+  expect((await seller.call(accountRoutes.download)).areas.listings).toMatchObject({
+    listings: [{ id: own.id, price: 60 }],
+  });
   await deleteAccount(seller);
   expect(await idsOf()).toEqual([other.id]);
 });

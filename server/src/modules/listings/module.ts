@@ -4,6 +4,7 @@ import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
 import { removeItemsInBatches, type ContentKind } from '../../platform/content';
 import { byAuthorIn, cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { searchInPasses } from '../../platform/lists';
 import { handle, type Module } from '../../platform/module';
 import { orRefuse } from '../../platform/refusal';
@@ -62,6 +63,11 @@ export const listingsModule: Module = {
   ],
   content: [listingContent],
   exportData: async (ctx, userId) => ({
-    listings: await ctx.db.select(listingColumns).from(listings).where(eq(listings.authorId, userId)),
+    listings: readInBatches(ctx, {
+      select: listingColumns,
+      from: listings,
+      where: eq(listings.authorId, userId),
+      orderBy: [listings.createdAt, listings.id],
+    }),
   }),
 };

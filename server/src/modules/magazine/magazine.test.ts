@@ -8,7 +8,6 @@ import { writeArticle } from '../../testing/community';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
 import { TEST_PASSWORD } from '../../testing/test-server';
-import { magazineModule } from './module';
 import { articles } from './tables';
 
 const server = await serverForFile();
@@ -78,7 +77,7 @@ test('a repeated id makes one article, which goes with its author’s account', 
   const editor = await server.member({ role: 'editor' });
   const id = randomUUID();
   await Promise.all([1, 2].map(() => writeArticle(editor, { id })));
-  expect(await magazineModule.exportData(ctx, editor.id)).toMatchObject({ articles: [{ id }] });
+  expect((await editor.call(accountRoutes.download)).areas.magazine).toMatchObject({ articles: [{ id }] });
   await deleteAccount(editor);
   expect(await idsOf(reader)).toEqual([]);
 });

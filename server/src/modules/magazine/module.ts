@@ -1,7 +1,8 @@
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DONE } from '@hanin/contract/route';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { removeItemsInBatches } from '../../platform/content';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { handle, type Module } from '../../platform/module';
 import { createArticle, deleteArticle, updateArticle } from './editing';
 import { listArticles, readArticle } from './lists';
@@ -31,6 +32,12 @@ export const magazineModule: Module = {
     },
   ],
   exportData: async (ctx, userId) => ({
-    articles: await ctx.db.select().from(articles).where(eq(articles.authorId, userId)),
+    articles: readInBatches(ctx, {
+      select: getTableColumns(articles),
+      from: articles,
+      where: eq(articles.authorId, userId),
+      orderBy: [articles.id],
+      size: 10,
+    }),
   }),
 };

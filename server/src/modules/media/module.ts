@@ -1,14 +1,13 @@
 import { hasAbility } from '@hanin/contract/content';
 import { mediaErrors, mediaRoutes, PHOTO_LIMITS } from '@hanin/contract/media';
-import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { discardDuePhotos, readPhoto, storePhoto, urlOf } from './files';
+import { listOwnPhotos } from './member-photos';
 import { attachPhotos, erasePhotosOf, releasePhotos } from './photos';
 import { loadSigningKey, signPhotoUrl } from './signing';
-import { photos } from './tables';
 
 const UPLOAD_RATE: RateRule = { name: 'upload', points: 200, seconds: 3600 };
 /** Per address, with room for 50 people who scroll through photos on one café network. */
@@ -54,7 +53,6 @@ export const mediaModule: Module = {
   },
   erase: erasePhotosOf,
   async exportData(ctx, userId) {
-    const rows = await ctx.db.select({ id: photos.id }).from(photos).where(eq(photos.ownerId, userId));
-    return { photos: rows.map(({ id }) => ctx.publicUrl + signPhotoUrl(ctx, urlOf(id))) };
+    return { photos: listOwnPhotos(ctx, userId, (id) => ctx.publicUrl + signPhotoUrl(ctx, urlOf(id))) };
   },
 };

@@ -1,8 +1,9 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, getTableColumns } from 'drizzle-orm';
 import type { ErasureChoices } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { forEachBatch, forEachRow, ITEMS_PER_BATCH } from '../../platform/database/batches';
 import { searchFields } from '../../platform/database/search';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { removeFromGroup, setNotice, unpinNoticesBy } from '../chat/groups';
 import { photos } from '../media/tables';
 import { isGone } from '../members/visibility';
@@ -51,9 +52,19 @@ export async function eraseMember(ctx: Context, userId: string, { wasBanned }: E
 }
 
 export async function exportMember(ctx: Context, userId: string): Promise<Record<string, unknown>> {
-  const hosted = await ctx.db.select().from(meetups).where(eq(meetups.hostId, userId));
+  const { searchText, searchPairs, ...meetupColumns } = getTableColumns(meetups);
   return {
-    hostedMeetups: hosted.map(({ searchText, searchPairs, ...meetup }) => meetup),
-    attendances: await ctx.db.select().from(attendances).where(eq(attendances.userId, userId)),
+    hostedMeetups: readInBatches(ctx, {
+      select: meetupColumns,
+      from: meetups,
+      where: eq(meetups.hostId, userId),
+      orderBy: [meetups.id],
+    }),
+    attendances: readInBatches(ctx, {
+      select: getTableColumns(attendances),
+      from: attendances,
+      where: eq(attendances.userId, userId),
+      orderBy: [attendances.id],
+    }),
   };
 }

@@ -3,6 +3,7 @@ import { PAGE_SIZE } from '@hanin/contract/route';
 import { safetyRoutes } from '@hanin/contract/safety';
 import { and, eq, ne } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { done, handle, type Module } from '../../platform/module';
 import { announceMemberChange } from '../members/account-state';
 import { users } from '../members/tables';
@@ -61,10 +62,12 @@ export const moderationModule: Module = {
   content: [userContent],
   checkPublicText,
   async exportData(ctx, userId) {
-    const filed = await ctx.db
-      .select({ reason: reports.reason, detail: reports.detail, createdAt: reports.createdAt })
-      .from(reports)
-      .where(eq(reports.reporterId, userId));
+    const filed = readInBatches(ctx, {
+      select: { reason: reports.reason, detail: reports.detail, createdAt: reports.createdAt },
+      from: reports,
+      where: eq(reports.reporterId, userId),
+      orderBy: [reports.createdAt, reports.id],
+    });
     const { items } = await listSanctions(ctx, userId, { limit: PAGE_SIZE.max });
     return { reports: filed, decisions: safetyRoutes.mySanctions.response.shape.items.parse(items) };
   },

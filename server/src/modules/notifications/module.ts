@@ -1,7 +1,8 @@
 import { notificationRoutes } from '@hanin/contract/notifications';
-import { DONE } from '@hanin/contract/route';
+import { DONE, PAGE_SIZE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
-import { deleteInBatches } from '../../platform/database/batches';
+import type { Context } from '../../platform/context';
+import { deleteInBatches, pause } from '../../platform/database/batches';
 import { handle, type Module } from '../../platform/module';
 import { deliverBatches } from './fan-out';
 import { countUnread, dropOldNotifications, listInbox, markRead } from './inbox';
@@ -9,8 +10,15 @@ import { retractNotificationsAbout } from './notify';
 import { changeSettings, readSettings } from './settings';
 import { mutedKinds, notifications } from './tables';
 
-/** More than an inbox gathers in the time that it is kept. */
-const EXPORTED = 100_000;
+async function* exportInbox(ctx: Context, userId: string): AsyncGenerator<object[]> {
+  let cursor: string | undefined;
+  do {
+    await pause(ctx);
+    const page = await listInbox(ctx, userId, 'ko', { cursor, limit: PAGE_SIZE.max });
+    yield page.items.map(({ kind, text, read, createdAt }) => ({ kind, text, read, createdAt }));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
 
 export const notificationsModule: Module = {
   name: 'notifications',
@@ -34,9 +42,8 @@ export const notificationsModule: Module = {
     await ctx.db.delete(mutedKinds).where(eq(mutedKinds.userId, userId));
   },
   async exportData(ctx, userId) {
-    const { items } = await listInbox(ctx, userId, 'ko', { limit: EXPORTED });
     return {
-      notifications: items.map(({ kind, text, read, createdAt }) => ({ kind, text, read, createdAt })),
+      notifications: exportInbox(ctx, userId),
       notificationSettings: await readSettings(ctx, userId),
     };
   },

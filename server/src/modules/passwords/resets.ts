@@ -13,6 +13,7 @@ import { endAllSignIns, requireSignIn, startSignIn } from '../auth/sign-ins';
 import { users } from '../members/tables';
 import { lockMember } from '../members/whereabouts';
 import { passwordResets } from './tables';
+import { writeAs } from '../auth/viewers';
 
 type Answer = z.input<typeof SignedIn>;
 
@@ -46,7 +47,7 @@ function replaceHash(ctx: Context, userId: string, passwordHash: string): Promis
 
 export async function changePassword(ctx: Context, viewer: Viewer, password: string): Promise<Answer> {
   const passwordHash = await hashPassword(password);
-  return ctx.transaction(async () => {
+  return writeAs(ctx, viewer, 'read', async () => {
     // A reset that came while the old password was being checked has ended this sign-in, and wins.
     await lockMember(ctx, viewer.id);
     await requireSignIn(ctx, viewer.signInId);

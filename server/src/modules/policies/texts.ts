@@ -106,6 +106,13 @@ export const POLICIES = new Map<string, Policy>(
         ],
       ],
       [
+        ['운영진에게 보낸 문의', 'Messages to the staff'],
+        [
+          '문의 내용과 적어 주신 연락처는 운영진만 봐요. 계정과 연결하지 않고, 처리가 끝나거나 90일이 지나면 지워요.',
+          'Only moderators read your message and the contact that you give. They are not linked to an account, and are erased when the request is closed, or after 90 days.',
+        ],
+      ],
+      [
         ['오류 보고', 'Crash reports'],
         [
           '운영자가 켠 경우에만 회원 번호와 함께 Sentry로 보내요. 메시지 내용은 보내지 않아요.',
@@ -122,15 +129,15 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['탈퇴 후에도 남는 것', 'What is kept after deletion'],
         [
-          '메시지, 질문, 답변은 "탈퇴한 회원"의 글로 남아요. 탈퇴할 때 그 내용도 지우도록 고를 수 있어요. 영구 정지된 계정은 항상 지워져요. 내가 연 모임의 제목, 이름 없는 별점과 참석 기록, 신고 사실과 운영 조치 기록도 남아요. 신고된 내용의 사본(당시 닉네임과 사진 포함)과 내가 쓴 신고와 이의 신청의 내용은 처리가 끝난 뒤 90일 동안 보관해요. 영구 정지된 계정은 재가입을 막기 위해 이메일이나 소셜 식별자의 해시를 보관해요.',
-          'Messages, questions and answers stay as those of a "deleted user", unless you choose to erase their text or were banned. The titles of meetups that you hosted, unnamed stars and attendance, and the record of reports and moderation decisions stay. A copy of anything reported, with your nickname and photos at the time, and the text of your own reports and appeals, are kept until 90 days after its case closes. For a banned account we keep a hash of the email or social id, so that it cannot sign up again.',
+          '메시지, 질문, 답변은 "탈퇴한 회원"의 글로 남아요. 탈퇴할 때 그 내용도 지우도록 고를 수 있어요. 영구 정지된 계정은 항상 지워져요. 내가 연 모임의 제목, 이름 없는 별점과 참석 기록, 신고 사실과 운영 조치 기록도 남아요. 신고된 내용의 사본(당시 닉네임과 사진 포함)과 내가 쓴 신고와 이의 신청의 내용은 처리가 끝난 뒤 90일 동안 보관해요. 영구 정지된 계정은 재가입을 막기 위해 이메일이나 소셜 식별자의 해시를 보관해요. 소셜 로그인 식별자와 토큰은 그 서비스와 연결을 끊을 때까지, 길어도 31일 동안 남아요.',
+          'Messages, questions and answers stay as those of a "deleted user", unless you choose to erase their text or were banned. The titles of meetups that you hosted, unnamed stars and attendance, and the record of reports and moderation decisions stay. A copy of anything reported, with your nickname and photos at the time, and the text of your own reports and appeals, are kept until 90 days after its case closes. For a banned account we keep a hash of the email or social id, so that it cannot sign up again. A social id and its token stay until its provider has unlinked it, for 31 days at most.',
         ],
       ],
       [
         ['내 권리', 'Your rights'],
         [
-          '설정에서 내 데이터를 내려받거나 계정을 삭제할 수 있어요.',
-          'You can download your data or delete your account in Settings.',
+          '설정에서 이메일을 고치거나, 내 데이터와 사진을 내려받거나, 계정을 삭제할 수 있어요.',
+          'You can correct your email, download your data and photos, or delete your account in Settings.',
         ],
       ],
     ),

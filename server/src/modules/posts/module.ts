@@ -1,8 +1,9 @@
 import { postRoutes } from '@hanin/contract/posts';
 import { DONE } from '@hanin/contract/route';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, getTableColumns } from 'drizzle-orm';
 import { removeItemsInBatches, type ContentKind } from '../../platform/content';
 import { byAuthorIn, cardsFrom, type ContentSource } from '../../platform/content-lists';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
 import { retractNotificationsAbout } from '../notifications/notify';
@@ -72,7 +73,14 @@ export const postsModule: Module = {
     await ctx.db.delete(urgentUses).where(eq(urgentUses.userId, userId));
   },
   async exportData(ctx, userId) {
-    const rows = await ctx.db.select().from(quickPosts).where(eq(quickPosts.authorId, userId));
-    return { quickPosts: rows.map(({ rankAt, ...post }) => post) };
+    const { rankAt, ...columns } = getTableColumns(quickPosts);
+    return {
+      quickPosts: readInBatches(ctx, {
+        select: columns,
+        from: quickPosts,
+        where: eq(quickPosts.authorId, userId),
+        orderBy: [quickPosts.createdAt, quickPosts.id],
+      }),
+    };
   },
 };

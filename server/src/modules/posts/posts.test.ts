@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@hanin/contract/account';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { memberRoutes } from '@hanin/contract/members';
 import { postRoutes } from '@hanin/contract/posts';
@@ -137,7 +138,7 @@ test('the limit is 500 characters as a reader counts them', async () => {
 test("closing an account removes its posts and their words from others' inboxes", async () => {
   const [author, reader] = [await server.member(), await server.member()];
   const { id } = await urgent(author);
-  expect(await postsModule.exportData(ctx, author.id)).toMatchObject({ quickPosts: [{ id }] });
+  expect((await author.call(accountRoutes.download)).areas.posts).toMatchObject({ quickPosts: [{ id }] });
   await deleteAccount(author);
   expect([await feedOf(reader), await inboxOf(reader)]).toEqual([[], []]);
 });

@@ -1,8 +1,9 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, getTableColumns } from 'drizzle-orm';
 import type { ErasureChoices } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { forEachBatch, forEachRow } from '../../platform/database/batches';
 import { searchFields } from '../../platform/database/search';
+import { readInBatches } from '../../platform/database/read-in-batches';
 import { announceQuestionRemoval } from './asking';
 import { readGuideTopics } from './guides';
 import { answers, questions } from './tables';
@@ -25,10 +26,20 @@ export async function eraseAnswers(ctx: Context, userId: string, { eraseText }: 
 }
 
 export async function exportWritings(ctx: Context, userId: string): Promise<Record<string, unknown>> {
-  const asked = await ctx.db.select().from(questions).where(eq(questions.authorId, userId));
+  const { searchText, searchPairs, ...questionColumns } = getTableColumns(questions);
   return {
-    questions: asked.map(({ searchText, searchPairs, ...question }) => question),
-    answers: await ctx.db.select().from(answers).where(eq(answers.authorId, userId)),
+    questions: readInBatches(ctx, {
+      select: questionColumns,
+      from: questions,
+      where: eq(questions.authorId, userId),
+      orderBy: [questions.createdAt, questions.id],
+    }),
+    answers: readInBatches(ctx, {
+      select: getTableColumns(answers),
+      from: answers,
+      where: eq(answers.authorId, userId),
+      orderBy: [answers.createdAt, answers.id],
+    }),
     openToQuestionsOn: await readGuideTopics(ctx, userId),
   };
 }

@@ -110,7 +110,7 @@ export const kakaoAdminOf = perServer((ctx): { apiUrl: string; key: string } | n
 
 /** Apple addresses a notification to the Services ID, or to the app that the Services ID is grouped under. */
 export const appleAudiencesOf = perServer((ctx) =>
-  ['APPLE_CLIENT_ID', 'APPLE_BUNDLE_ID'].flatMap((name) => readOne(ctx.environment, name, z.string().optional()) ?? []),
+  ['APPLE_CLIENT_ID', 'APP_ID'].flatMap((name) => readOne(ctx.environment, name, z.string().optional()) ?? []),
 );
 
 const Scheme = z

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { ErrorBody } from '@hanin/contract/errors';
 import { resourceOf, type Route } from '@hanin/contract/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -79,6 +80,7 @@ export function registerRoute(
         ? authenticator.writeAs(viewer, route.access, run)
         : run(viewer));
       void reply.code(status).header('cache-control', 'no-store');
+      if (result instanceof Readable) return reply.type('application/json; charset=utf-8').send(result);
       // Parsing drops every field that the contract does not name, so a row can never leak whole.
       return compiled(route.response).parse(result);
     },

@@ -1,0 +1,1 @@
+CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id","created_at","seq","room_id");
