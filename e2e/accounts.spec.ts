@@ -3,22 +3,18 @@ import { authRoutes } from '@hanin/contract/auth';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { memberRoutes } from '@hanin/contract/members';
 import type { Page } from '@playwright/test';
-import { confirmEmail, startMailServer, type MailServer } from '../server/src/testing/mail-server';
+import { unzipSync } from 'fflate';
+import { confirmEmail } from '../server/src/testing/mail-server';
 import { hostMeetup, joinMeetup, PLACE } from '../server/src/testing/meetups';
+import { uploadPhoto } from '../server/src/testing/photos';
 import { TEST_PASSWORD } from '../server/src/testing/test-server';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
+import { withMail } from './support/mail';
 import { untilSaved } from './support/offline';
-import { signUpAsResident } from './support/onboarding';
+import { signIn, signUpAsResident } from './support/onboarding';
 
 const welcome = (page: Page) => button(page, '이메일로 시작하기');
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function signIn(page: Page, email: string, password = TEST_PASSWORD) {
-  await button(page, '로그인').click();
-  await field(page, '이메일').fill(email);
-  await field(page, '비밀번호').fill(password);
-  await field(page, '비밀번호').press('Enter');
-}
 
 test('a shared link survives sign-up', async ({ server, open }) => {
   const meetup = await hostMeetup(await server.member());
@@ -146,20 +142,57 @@ test('deleting the account frees the seat and leaves nothing in the browser', as
   await expect(text(page, '이메일이나 비밀번호가 맞지 않아요.')).toBeVisible();
 });
 
-test('without mail, a forgotten password points to the staff', async ({ open }) => {
+test('the photos can be downloaded before the account is deleted', async ({ server, open }) => {
+  const member = await server.member();
+  const photoUrl = await uploadPhoto(server, member);
+  const page = await open(member, '/settings/delete-account');
+  const download = page.waitForEvent('download');
+  await button(page, /^사진과 함께 내려받기/).click();
+  const files = unzipSync(await readFile(await (await download).path()));
+  expect(Object.keys(files)).toEqual(['my-data.json', photoUrl.replace('/media', 'photos')]);
+});
+
+test('a member who loses the reply to a password change is told to try the new one', async ({ server, open }) => {
+  const member = await server.member();
+  const page = await open(member, '/settings/password/edit', { serviceWorkers: 'block' });
+  await page.route('**/api/passwords/change', (route) => route.fetch().then(() => route.abort()));
+  await field(page, '지금 비밀번호').fill(TEST_PASSWORD);
+  await field(page, '새 비밀번호').fill('battery staple');
+  await button(page, '저장').click();
+  await expect(welcome(page)).toBeVisible();
+  await expect(text(page, '새 비밀번호부터 써 보세요')).toBeVisible();
+  await expect(text(page, '새 비밀번호부터 써 보세요')).toBeHidden();
+
+  await button(page, '로그인').click();
+  await expect(text(page, '새 비밀번호부터 써 보세요')).toBeVisible();
+  await snap(page, 'sign-in-after-lost-reply');
+  await button(page, '뒤로').click();
+  await signIn(page, member.email, 'battery staple');
+  await expect(tab(page, '모임')).toBeVisible();
+});
+
+test('without mail, a forgotten password reaches the staff through a form', async ({ server, open }) => {
+  const staff = await open(await server.member({ role: 'moderator' }), '/settings');
+  await button(staff, '받은 문의').click();
+  await expect(text(staff, '기다리는 문의가 없어요')).toBeVisible();
+
   const page = await open(null, '/sign-in');
   await snap(page, 'sign-in');
   await button(page, '비밀번호를 잊었어요').click();
   await expect(text(page, '운영진에게 재설정 링크를 요청해 주세요')).toBeVisible();
-});
+  await button(page, '운영진에게 문의하기').click();
+  await field(page, '답장 받을 연락처').fill('카카오톡 minji92');
+  await field(page, '계정의 이메일이나 닉네임 (선택)').fill('민지');
+  await field(page, '문의 내용').fill('비밀번호를 잊었어요. 지난주 순두부 번개에 갔던 사람이에요.');
+  await snap(page, 'contact-staff');
+  await button(page, '보내기').click();
+  await expect(text(page, '문의를 접수했어요')).toBeVisible();
 
-const withMail = test.extend<{ mail: MailServer }>({
-  mail: async ({}, use) => {
-    const mail = await startMailServer();
-    await use(mail);
-    await mail.close();
-  },
-  environment: ({ mail }, use) => use(mail.settings),
+  await expect(text(staff, '카카오톡 minji92')).toBeVisible();
+  await snap(staff, 'support-requests');
+  await button(staff, '처리 완료').click();
+  await button(staff.getByRole('dialog'), '처리 완료').click();
+  await expect(text(staff, '기다리는 문의가 없어요')).toBeVisible();
 });
 
 withMail('a mailed link sets a new password, once', async ({ server, mail, open }) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../../server/src/testing/test-server';
 import { button, choice, field } from './fixtures';
 
 export async function fillAccountStep(page: Page, email: string, birthDate = '1994.3.1') {
@@ -30,4 +31,12 @@ export async function startAsVisitor(page: Page, status: '여행자' | '이주 �
   await choice(page, status).click();
   await pickRegion(page, status === '여행자' ? '여행하는 도시' : '이주할 도시', '베를린');
   await field(page, '닉네임').fill(nickname);
+}
+
+/** From the welcome screen. */
+export async function signIn(page: Page, email: string, password = TEST_PASSWORD) {
+  await button(page, '로그인').click();
+  await field(page, '이메일').fill(email);
+  await field(page, '비밀번호').fill(password);
+  await field(page, '비밀번호').press('Enter');
 }

@@ -30,14 +30,14 @@ export interface Stop {
 }
 
 const WHO: [RegExp, Member][] = [
-  [/^moderation/, 'moderator'],
+  [/^(moderation|support-requests)/, 'moderator'],
   [/^articles($|.*(new|edit)$)/, 'editor'],
   [/^questions.*edit$|^whereabouts/, 'planner'],
   [/rate$|^users/, 'traveller'],
 ];
 
 const NEEDS_NO_ANSWER =
-  /new$|^(not-found|welcome|sign-|social|reset-password|report|profile\/edit|whereabouts|settings($|\/(language|password|delete)))/;
+  /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|profile\/edit|whereabouts|settings($|\/(language|email\/edit|password|delete)))/;
 
 export async function findItems(resident: Caller, moderator: Caller): Promise<Items> {
   const first = ({ items }: { items: { id: string }[] }): string => items[0].id;

@@ -37,6 +37,7 @@ export const SCREENS = {
     query: query<{ code?: string; error?: string }>(),
   },
   Welcome: { path: '/welcome', kind: 'page', openTo: 'visitors' },
+  ContactStaff: { path: '/contact', kind: 'form', openTo: 'anyone' },
   NotFound: { path: '/not-found', kind: 'page', openTo: 'anyone' },
 
   // Meetups
@@ -86,6 +87,7 @@ export const SCREENS = {
   // Reports and moderation
   ModerationQueue: { path: '/moderation', kind: 'page' },
   CasePage: { path: '/moderation/:id', kind: 'page' },
+  SupportRequests: { path: '/support-requests', kind: 'page' },
   WordFilter: { path: '/moderation/words', kind: 'page' },
   ReportForm: {
     path: '/report',
@@ -98,6 +100,8 @@ export const SCREENS = {
   BlockedMembers: { path: '/settings/blocked', kind: 'page' },
   Decisions: { path: '/settings/decisions', kind: 'page', openTo: 'membersAndBanned' },
   DeleteAccount: { path: '/settings/delete-account', kind: 'page', openTo: 'membersAndBanned' },
+  EmailSettings: { path: '/settings/email', kind: 'page' },
+  ChangeEmail: { path: '/settings/email/edit', kind: 'form' },
   GuideSettings: { path: '/settings/guide', kind: 'page' },
   LanguageSettings: { path: '/settings/language', kind: 'page' },
   MessageSettings: { path: '/settings/messages', kind: 'page' },

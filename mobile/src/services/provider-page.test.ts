@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { visitProviderPage } from './provider-page';
+import { openProviderPage } from './provider-page';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({
@@ -16,12 +16,12 @@ beforeEach(() => void jest.clearAllMocks());
 
 test('the return screen is opened once: by the caller on iOS, and by the link itself on Android', async () => {
   browser.mockResolvedValue({ type: 'success', url: 'hanin://social?code=a-b_c' });
-  const link = await visitProviderPage(PAGE);
+  const link = await openProviderPage(PAGE);
   expect(browser).toHaveBeenCalledWith(PAGE, 'hanin://social');
   expect(link).toBe(Platform.OS === 'ios' ? 'hanin://social?code=a-b_c' : null);
 });
 
 test('closing the browser leaves the member where they were', async () => {
   browser.mockResolvedValue({ type: 'cancel' } as never);
-  expect(await visitProviderPage(PAGE)).toBeNull();
+  expect(await openProviderPage(PAGE)).toBeNull();
 });

@@ -1,7 +1,10 @@
-import { closePopup } from '@/components/overlays/store';
+import { closePopup, toast } from '@/components/overlays/store';
 import { keepPublicScreen } from '@/navigation/navigate';
+import { stringsNow } from '@/i18n/strings';
 import { pushService } from '@/services/push';
 import { useSignInState } from '@/services/sign-in';
+import { authStrings } from './strings';
+import { useIsPasswordInDoubt } from './unanswered-password';
 
 /** Alerts and the open menu outlive their screens, so they are withdrawn however a sign-in ends. */
 export function cleanUpOnSignOut(): void {
@@ -9,6 +12,7 @@ export function cleanUpOnSignOut(): void {
     if (!before.signIn || before.signIn.userId === signIn?.userId) return;
     if (!signIn) keepPublicScreen();
     closePopup();
+    if (useIsPasswordInDoubt.getState()) toast(stringsNow(authStrings)('tryNewPassword'));
     void pushService.clear();
   });
 }

@@ -10,8 +10,10 @@ import { queryClient } from '@/services/query-client';
 import { clearScratchFiles } from '@/services/scratch-files';
 import { adoptToken, endSignIn } from '@/services/sign-in';
 import { socket } from '@/services/socket';
+import { explainLostReply, useIsPasswordInDoubt } from './unanswered-password';
 
-export async function enter({ token, user }: SignedIn): Promise<void> {
+export async function finishSignIn({ token, user }: SignedIn): Promise<void> {
+  useIsPasswordInDoubt.setState(false);
   queryClient.removeQueries({ predicate: (query) => query.meta?.constant !== true });
   queryClient.setQueryData(keyOf(memberRoutes.me, {}), user);
   await adoptToken(token);
@@ -39,7 +41,9 @@ export async function signOutEverywhere(): Promise<void> {
 export async function changePassword(body: z.input<typeof PasswordChange>): Promise<void> {
   socket.disconnect();
   try {
-    await adoptToken((await api(passwordRoutes.change, { body })).token);
+    const { token } = await api(passwordRoutes.change, { body }).catch(explainLostReply);
+    useIsPasswordInDoubt.setState(false);
+    await adoptToken(token);
   } finally {
     socket.connect();
   }

@@ -17,6 +17,14 @@ export const authStrings = defineStrings({
     'A new password signs you out on other devices.',
   ],
   passwordChanged: ['비밀번호를 바꿨어요.', 'Your password is changed.'],
+  tryNewPassword: [
+    '서버의 답을 받지 못했지만 비밀번호는 바뀌었을 수 있어요. 로그인할 때 새 비밀번호부터 써 보세요.',
+    'No reply came, but your password may have changed. When you sign in, try the new one first.',
+  ],
+  code: ['인증번호', 'Confirmation code'],
+  sendCode: ['인증번호 받기', 'Send a code'],
+  sendCodeAgain: ['인증번호 다시 받기', 'Send a new code'],
+  codeSent: ['인증번호를 메일로 보냈어요.', 'We mailed you a code.'],
 });
 
 export const EMAIL_INPUT = {
@@ -25,3 +33,5 @@ export const EMAIL_INPUT = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } as const;
+
+export const CODE_INPUT = { inputMode: 'numeric', autoComplete: 'one-time-code' } as const;

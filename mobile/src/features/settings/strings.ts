@@ -8,7 +8,9 @@ export const settingsStrings = defineStrings({
   ko: ['한국어', '한국어'],
   en: ['English', 'English'],
   changePassword: ['비밀번호 변경', 'Change password'],
-  download: ['내 데이터 내려받기', 'Download my data'],
+  changeEmail: ['이메일 변경', 'Change email'],
+  contactStaff: ['운영진에게 문의하기', 'Write to the staff'],
+  supportRequests: ['받은 문의', 'Support requests'],
   signOut: ['로그아웃', 'Sign out'],
   deleteAccount: ['계정 삭제', 'Delete account'],
 });

@@ -7,9 +7,11 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { Callout } from '@/components/Callout';
 import { toast } from '@/components/overlays/store';
 import { Blank } from '@/components/state/Blank';
+import { PasswordDoubtCallout } from '@/features/auth/PasswordDoubtCallout';
 import { PasswordField } from '@/features/auth/PasswordField';
-import { enter } from '@/features/auth/sign-in';
+import { finishSignIn } from '@/features/auth/sign-in';
 import { authStrings } from '@/features/auth/strings';
+import { explainLostReply } from '@/features/auth/unanswered-password';
 import { commonStrings } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -34,9 +36,9 @@ export function ResetPassword(): ReactElement {
 
   const submit = useSubmit(form, async ({ newPassword }) => {
     try {
-      const signedIn = await api(passwordRoutes.reset, { body: { token, newPassword } });
+      const signedIn = await api(passwordRoutes.reset, { body: { token, newPassword } }).catch(explainLostReply);
       hideLinkFragment();
-      await enter(signedIn);
+      await finishSignIn(signedIn);
     } catch (error) {
       if (isRefusal(error, passwordErrors.reset_expired)) return setExpiredToken(token);
       throw error;
@@ -63,6 +65,7 @@ export function ResetPassword(): ReactElement {
             onSubmitEditing={submit.onPress}
           />
           <Callout text={tAuth('othersSignedOut')} />
+          <PasswordDoubtCallout />
           <Button label={tCommon('save')} needsServer {...submit} />
         </Body>
       )}

@@ -6,9 +6,10 @@ import { useSubmit } from '@/components/form/useSubmit';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { PasswordDoubtCallout } from '@/features/auth/PasswordDoubtCallout';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { ProviderButtons } from '@/features/auth/ProviderButtons';
-import { enter } from '@/features/auth/sign-in';
+import { finishSignIn } from '@/features/auth/sign-in';
 import { authStrings, EMAIL_INPUT } from '@/features/auth/strings';
 import { useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
@@ -19,11 +20,12 @@ export function SignIn(): ReactElement {
   const t = useStrings(authStrings);
   const form = useSchemaForm(Credentials, { email: '', password: '' });
   const { control } = form;
-  const submit = useSubmit(form, (body) => api(authRoutes.signIn, { body }).then(enter));
+  const submit = useSubmit(form, (body) => api(authRoutes.signIn, { body }).then(finishSignIn));
 
   return (
     <Screen header={<TitleBar title={t('signIn')} />}>
       <Body>
+        <PasswordDoubtCallout />
         <TextField
           control={control}
           name="email"

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { Blank } from '@/components/state/Blank';
 import { Skeleton } from '@/components/state/Skeleton';
-import { enterSocially, resumeSocialSignIn } from '@/features/auth/social';
+import { finishSocialSignIn, resumeSocialSignIn } from '@/features/auth/social';
 import { commonStrings } from '@/i18n/common';
 import { currentLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -26,7 +26,7 @@ async function settle(code: string | undefined, error: string | undefined): Prom
   else {
     const { signedIn } = await api(socialRoutes.signIn, { body: proof });
     if (!signedIn) return { newcomer: proof };
-    await enterSocially(signedIn);
+    await finishSocialSignIn(signedIn);
   }
   return {};
 }

@@ -8,7 +8,7 @@ import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { BLANK_ENROLMENT, ConsentFields, FirstProfileFields } from '@/features/auth/EnrolmentFields';
-import { enterSocially } from '@/features/auth/social';
+import { finishSocialSignIn } from '@/features/auth/social';
 import { authStrings } from '@/features/auth/strings';
 import { useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
@@ -19,7 +19,7 @@ export function SocialSignUp({ proof, onBack }: { proof: SocialProof; onBack: ()
   const t = useStrings(authStrings);
   const form = useSchemaForm(Enrolment, BLANK_ENROLMENT);
   const submit = useSubmit(form, (enrolment) =>
-    api(socialRoutes.signUp, { body: { ...enrolment, ...proof } }).then(enterSocially),
+    api(socialRoutes.signUp, { body: { ...enrolment, ...proof } }).then(finishSocialSignIn),
   );
 
   const footer = (

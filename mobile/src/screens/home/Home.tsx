@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Loaded } from '@/components/state/Loaded';
+import { EmailPrompt } from '@/features/auth/EmailPrompt';
 import { Articles, HousingAndJobs, NewPosts, UrgentPosts } from '@/features/home/CommunitySections';
 import { MyMeetups, NearbyRegions, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
 import { BackToPlanning, FirstQuestion } from '@/features/home/PlannerPrompts';
@@ -83,6 +84,7 @@ export function Home(): ReactElement {
             refreshControl={<RefreshControl refreshing={isPulled && !query.isPaused} onRefresh={pull} />}
           >
             <UrgentPosts home={home} />
+            <EmailPrompt />
             <TripOver />
             <AfterSession />
             {SECTIONS[home.standing].map((Part, index) => (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Callout } from '@/components/Callout';
 import { toast } from '@/components/overlays/store';
+import { PasswordDoubtCallout } from '@/features/auth/PasswordDoubtCallout';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { changePassword } from '@/features/auth/sign-in';
 import { authStrings } from '@/features/auth/strings';
@@ -32,6 +33,7 @@ export function ChangePassword(): ReactElement {
       <PasswordField control={form.control} name="password" label={t('current')} />
       <PasswordField control={form.control} name="newPassword" label={tAuth('newPassword')} isNew />
       <Callout text={tAuth('othersSignedOut')} />
+      <PasswordDoubtCallout />
     </FormScreen>
   );
 }

@@ -12,6 +12,7 @@ import { PasswordField } from '@/features/auth/PasswordField';
 import { forgetMember } from '@/features/auth/sign-in';
 import { useMe } from '@/features/members/me';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
+import { DownloadRow } from '@/features/settings/DownloadRow';
 import { settingsStrings } from '@/features/settings/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
@@ -43,7 +44,7 @@ const strings = defineStrings({
 export function DeleteAccount(): ReactElement {
   const t = useStrings(strings);
   const title = useStrings(settingsStrings)('deleteAccount');
-  const { hasPassword } = useMe();
+  const { hasPassword, accountState } = useMe();
   const form = useSchemaForm(Closure, { password: hasPassword ? '' : undefined, eraseText: false });
   const { control } = form;
 
@@ -69,7 +70,7 @@ export function DeleteAccount(): ReactElement {
           </Column>
         ))}
         <Button kind="quiet" label={useStrings(policyStrings)('privacy')} onPress={() => openPolicy('privacy')} />
-        <Divider />
+        {accountState === 'banned' ? <Divider /> : <DownloadRow format="zip" />}
         <ToggleField control={control} name="eraseText" label={t('eraseText')} />
         {hasPassword && <PasswordField control={control} name="password" />}
       </Body>

@@ -28,6 +28,8 @@ const strings = defineStrings({
   reports: ['내 신고', 'My reports'],
   decisions: ['운영 조치와 이의 신청', 'Decisions and appeals'],
   account: ['계정', 'Account'],
+  email: ['이메일', 'Email'],
+  noEmail: ['새 주소를 등록해 주세요', 'Please add a new address'],
   here: ['이 기기에서 로그아웃', 'Sign out on this device'],
   everywhere: ['모든 기기에서 로그아웃', 'Sign out everywhere'],
   help: ['도움말과 정책', 'Help and policies'],
@@ -58,7 +60,7 @@ export function Settings(): ReactElement {
   const t = useStrings(strings);
   const tSettings = useStrings(settingsStrings);
   const tPolicy = useStrings(policyStrings);
-  const { email, hasPassword } = useMe();
+  const { email, hasPassword, role } = useMe();
   const language = tSettings(useLanguageState((state) => state.choice));
 
   function offerSignOut(): void {
@@ -91,13 +93,12 @@ export function Settings(): ReactElement {
           <LinkRow to={['Decisions']} icon="shield-outline" label={t('decisions')} />
         </Group>
         <Group title={t('account')}>
-          {!!email && (
-            <Text as="detail" tone="muted">
-              {email}
-            </Text>
+          {hasPassword && (
+            <LinkRow to={['EmailSettings']} icon="mail-outline" label={t('email')} detail={email ?? t('noEmail')} />
           )}
           {hasPassword && <LinkRow to={['ChangePassword']} icon="key-outline" label={tSettings('changePassword')} />}
-          <DownloadRow />
+          <DownloadRow format="json" />
+          <DownloadRow format="zip" />
           <ListRow disc icon="log-out-outline" label={tSettings('signOut')} end={null} onPress={offerSignOut} />
           <ListRow
             disc
@@ -108,6 +109,10 @@ export function Settings(): ReactElement {
           />
         </Group>
         <Group title={t('help')}>
+          {role === 'moderator' && (
+            <ListRow label={tSettings('supportRequests')} onPress={() => push('SupportRequests')} />
+          )}
+          <ListRow label={tSettings('contactStaff')} onPress={() => push('ContactStaff')} />
           {POLICIES.map((name) => (
             <ListRow key={name} label={tPolicy(name)} onPress={() => openPolicy(name)} />
           ))}

@@ -1,0 +1,1 @@
+export { BrandButton as AppleButton } from './BrandButton';
