@@ -72,3 +72,16 @@ withSentry("reports carry the member's id and none of their words", async ({ bro
     expect(receiver.bodies.join()).not.toContain(words);
   await page.context().close();
 });
+
+withSentry(
+  'a crash is reported before the server has answered, from the second start on',
+  async ({ browser, server, receiver }) => {
+    const { page, brokenPath } = await openToCrash(browser, server, await server.member());
+    await page.goto('/');
+    await expect.poll(() => page.evaluate(() => localStorage.getItem('sentry-dsn'))).toBe(receiver.dsn);
+    await page.route('**/api/config', () => undefined);
+    await page.goto(brokenPath);
+    await expect.poll(() => receiver.bodies.join()).toContain('"exception"');
+    await page.context().close();
+  },
+);
