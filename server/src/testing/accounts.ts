@@ -10,20 +10,18 @@ export function deleteAccount(member: Pick<TestMember, 'call'>, { eraseText = fa
   return member.call(accountRoutes.close, { body: { password: TEST_PASSWORD, eraseText } });
 }
 
-/** Reports the member, and returns the one call by which a moderator then bans them. */
-export async function prepareBan(server: TestServer, { id }: Pick<TestMember, 'id'>): Promise<() => Promise<unknown>> {
-  const [reporter, moderator] = await Promise.all([server.member(), server.member({ role: 'moderator' })]);
+/** Returns the id of the member's open case. */
+export async function reportMember(server: TestServer, { id }: Pick<TestMember, 'id'>): Promise<string> {
+  const reporter = await server.member();
   await reporter.call(safetyRoutes.report, { body: { targetType: 'user', targetId: id, reason: 'spam' } });
-  const params = singleRow(
-    await server.ctx.db
-      .select({ id: cases.id })
-      .from(cases)
-      .where(and(eq(cases.targetId, id), eq(cases.state, 'open'))),
-  );
-  return () => moderator.call(moderationRoutes.decide, { params, body: { action: 'ban', reason: 'spam' } });
+  const isTheirs = and(eq(cases.targetId, id), eq(cases.state, 'open'));
+  return singleRow(await server.ctx.db.select({ id: cases.id }).from(cases).where(isTheirs)).id;
+}
+
+export function banByCase(moderator: Pick<TestMember, 'call'>, id: string): Promise<unknown> {
+  return moderator.call(moderationRoutes.decide, { params: { id }, body: { action: 'ban', reason: 'spam' } });
 }
 
 export async function banMember(server: TestServer, member: Pick<TestMember, 'id'>): Promise<void> {
-  const ban = await prepareBan(server, member);
-  await ban();
+  await banByCase(await server.member({ role: 'moderator' }), await reportMember(server, member));
 }
