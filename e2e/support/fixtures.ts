@@ -13,7 +13,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   environment: [{}, { option: true }],
   server: async ({ environment }, use) => {
-    const server = await startTestServer({ environment });
+    const server = await startTestServer({ clockRuns: true, environment });
     await use(server);
     await server.close();
   },

@@ -5,11 +5,10 @@ import { resourceOf } from '@hanin/contract/route';
 import fc from 'fast-check';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
-import { BROKEN_BODIES, malformed, NASTY_TEXT, plausibleInput } from './testing/malformed-input';
+import { BROKEN_BODIES, malformed, NASTY_TEXT, plausibleInput, wellFormed } from './testing/malformed-input';
 import { hostMeetup, joinMeetup } from './testing/meetups';
 import { uploadPhoto } from './testing/photos';
 import { serverForFile } from './testing/suite';
-import { TEST_PASSWORD } from './testing/test-server';
 
 // Everything here comes from the tables of routes and events, so a new one is covered as it is.
 const SEED = Number(process.env.FUZZ_SEED ?? 2027);
@@ -19,10 +18,10 @@ const server = await serverForFile();
 const routes = server.ctx.modules.flatMap((module) => module.routes ?? []).map(({ route }) => route);
 const events = server.ctx.modules.flatMap((module) => module.events ?? []).map(({ event }) => event);
 
-/** Ids that the server has given out, by topic. */
+/** Ids that the server has given out, by resource. */
 const ids = new Map();
-const remember = (topic, id) =>
-  ids.set(topic, [id, ...(ids.get(topic) ?? []).filter((other) => other !== id)].slice(0, 4));
+const remember = (resource, id) =>
+  ids.set(resource, [id, ...(ids.get(resource) ?? []).filter((other) => other !== id)].slice(0, 4));
 
 async function newCast() {
   const [member, other, editor, moderator] = await Promise.all(
@@ -38,22 +37,14 @@ async function newCast() {
 }
 let cast = await newCast();
 
-function knownFor(topic) {
+function knownFor(resource) {
   return (field) => {
-    if (/regionId/i.test(field)) return ['de-berlin'];
     if (/photo|cover/i.test(field)) return [cast.photoUrl];
-    if (/password/i.test(field)) return [TEST_PASSWORD];
     if (/userId/i.test(field)) return ids.get('users');
-    if (field === 'id') return ids.get(topic) ?? [];
+    if (field === 'id') return ids.get(resource) ?? [];
     if (field === 'clientId') return [];
     if (/Id$/.test(field)) return ids.get(`${field.slice(0, -2)}s`) ?? [...ids.values()].flat();
-    if (/^(date|from|to)$|(Date|Day|On|From|Until)$/.test(field))
-      return field === 'birthDate' ? ['1990-05-05'] : ['2027-01-20'];
-    return (
-      { email: ['fuzz@example.com'], nickname: ['퍼저'], startLocal: ['2027-01-20T19:00'], cursor: [undefined] }[
-        field
-      ] ?? []
-    );
+    return wellFormed(field);
   };
 }
 

@@ -2,12 +2,13 @@ import { accountRoutes } from '@hanin/contract/account';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { chatRoutes } from '@hanin/contract/chat';
 import { requestFor } from '@hanin/contract/client';
+import { TARGET_TYPES } from '@hanin/contract/content';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { safetyRoutes } from '@hanin/contract/safety';
 import { expect, test } from 'vitest';
 import { hostMeetup, joinMeetup } from './testing/meetups';
-import { paramsFor, routesOf, writeOneOfEach } from './testing/scene';
+import { itemOf, paramsFor, routesOf, writeOneOfEach } from './testing/scene';
 import { serverForFile } from './testing/suite';
 import { TEST_PASSWORD } from './testing/test-server';
 
@@ -42,8 +43,6 @@ async function sanction(targetType, targetId, action) {
   await moderator.call(moderationRoutes.decide, { params: { id }, body: { action, reason: 'spam' } });
 }
 
-const KINDS = { meetup: 'meetups', question: 'questions', answer: 'answers', post: 'quick-posts', listing: 'listings' };
-
 test.each([
   ['차단한사람', (viewer, author) => viewer.call(blockRoutes.block, { body: { userId: author.id } })],
   ['차단당한쪽', (viewer, author) => author.call(blockRoutes.block, { body: { userId: viewer.id } })],
@@ -58,7 +57,7 @@ test.each([
   [
     '숨겨진내용',
     async (_viewer, _author, scene) => {
-      for (const [type, key] of Object.entries(KINDS)) await sanction(type, scene[key], 'hide');
+      for (const type of TARGET_TYPES) if (itemOf(scene, type) && type !== 'message') await sanction(type, itemOf(scene, type), 'hide');
     },
   ],
 ])('no route shows what is blocked, banned or hidden: %s', async (words, withdraw) => {

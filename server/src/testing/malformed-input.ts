@@ -1,9 +1,26 @@
 import fc from 'fast-check';
 import * as z from 'zod';
+import { TEST_PASSWORD } from './test-server';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 /** Real values for a field of this name, if there are any, so that a request gets past its lookups. */
 export type KnownValues = (field: string) => unknown[];
+
+/** Values for the fields whose format a JSON schema does not describe, by the field's name. */
+const FORMATS: [field: RegExp, value: unknown][] = [
+  [/regionId/i, 'de-berlin'],
+  [/photo|cover|screenshot/i, '/media/00000000-0000-4000-8000-000000000000.jpg'],
+  [/password/i, TEST_PASSWORD],
+  [/^birthDate$/, '1990-05-05'],
+  [/^(date|from|to)$|(Date|Day|On|From|Until)$/, '2027-01-20'],
+  [/^startLocal$/, '2027-01-20T19:00'],
+  [/^email$/, 'fuzz@example.com'],
+  [/^code$/, '123456'],
+  [/^nickname$/, '퍼저'],
+  [/^cursor$/, undefined],
+];
+
+export const wellFormed: KnownValues = (field) => FORMATS.find(([name]) => name.test(field))?.slice(1) ?? [];
 
 const nested = (depth: number): unknown => JSON.parse(`${'{"a":['.repeat(depth)}${']}'.repeat(depth)}`);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { chatEvents } from '@hanin/contract/chat';
+import { CONTENT_KINDS, type ContentType } from '@hanin/contract/content';
 import { listingRoutes } from '@hanin/contract/listings';
 import { articleRoutes } from '@hanin/contract/magazine';
 import { postRoutes } from '@hanin/contract/posts';
@@ -58,4 +59,9 @@ export function routesOf({ ctx }: TestServer): Route[] {
 /** Path parameters that point a route at the scene. */
 export function paramsFor({ path }: Route, scene: Scene): Record<string, string | undefined> {
   return { id: scene[path.split('/')[1] ?? ''] ?? randomUUID(), userId: scene.users };
+}
+
+/** The id of the scene's item of a kind. */
+export function itemOf(scene: Scene, type: ContentType): string | undefined {
+  return scene[CONTENT_KINDS[type].path?.slice(1) ?? `${type}s`];
 }

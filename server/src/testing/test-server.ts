@@ -55,20 +55,31 @@ export function signUpFields(fields: SignUpFields = {}): z.input<typeof SignUp> 
   };
 }
 
-/** The real server on a loopback port, with its own database and a clock that runs from `now`. */
+interface Options {
+  now?: string | number;
+  environment?: Environment;
+  /** For a browser, whose own clock runs. */
+  clockRuns?: boolean;
+}
+
+/** The real server on a loopback port, with its own database and a clock that is stopped at `now`. */
 export async function startTestServer({
   now = '2027-01-06T09:00Z',
   environment = {},
-}: { now?: string | number; environment?: Environment } = {}): Promise<TestServer> {
+  clockRuns = false,
+}: Options = {}): Promise<TestServer> {
   let offset = 0;
-  const setTime: TestServer['setTime'] = (at) => void (offset = new Date(at).getTime() - Date.now());
+  let readings = 0;
+  // A stopped clock still gains a millisecond at each reading, so that what happens later is dated later.
+  const elapsed = clockRuns ? Date.now : () => (readings += 1);
+  const setTime: TestServer['setTime'] = (at) => void (offset = new Date(at).getTime() - elapsed());
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'hanin-test-'));
   const DATABASE_URL = environment.DATABASE_URL ?? (POSTGRES_URL && (await createPostgresDatabase()));
   const logs: string[] = [];
   setTime(now);
   const app = await createApp({
     environment: { PORT: '0', RATE_LIMIT_SCALE: '1000', DATA_DIR, DATABASE_URL, ...environment },
-    clock: { now: () => new Date(Date.now() + offset) },
+    clock: { now: () => new Date(elapsed() + offset) },
     database: DATABASE_URL ? undefined : openFromTemplate,
     logTo: { write: (line) => void (logs.push(line) && line.startsWith('{"level":50') && process.stderr.write(line)) },
   });

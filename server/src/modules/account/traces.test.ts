@@ -13,34 +13,18 @@ import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/quest
 import { SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { trustRoutes } from '@hanin/contract/trust';
-import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { printResetLink } from '../../commands/reset-link';
-import { filesOf } from '../../platform/files/store';
 import { chatter } from '../../testing/chat';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { uploadPhoto } from '../../testing/photos';
-import { startTestServer, TEST_PASSWORD, type TestServer } from '../../testing/test-server';
+import { startTestServer, TEST_PASSWORD } from '../../testing/test-server';
+import { placesWith } from '../../testing/traces';
 
 const regionId = 'de-berlin';
 const PERSON = { email: 'leaver@example.com', nickname: '떠나는사람', birthDate: '1987-04-23' };
 /** Words in what always goes, and in what goes only when the member asks. */
 const [PERSONAL, SPOKEN] = ['개인적인글', '남기는말'];
-
-/** The tables, and `files` for the photo store, in which any of the texts appears. */
-async function placesWith(server: TestServer, ...texts: string[]): Promise<string[]> {
-  const { db } = server.ctx;
-  const tables = await db.execute<{ name: string }>(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
-  );
-  const contents = new Map<string, string>();
-  for (const { name } of tables.rows)
-    contents.set(name, JSON.stringify((await db.execute(sql`select t::text from ${sql.identifier(name)} t`)).rows));
-  const files = filesOf(server.ctx);
-  const stored = await Promise.all((await files.keys()).map(async (key) => `${key} ${await files.get(key)}`));
-  contents.set('files', stored.join()).set('log', server.logs.join());
-  return [...contents.keys()].filter((name) => texts.some((text) => contents.get(name)!.includes(text))).sort();
-}
 
 /** A member who has used every part of the app. */
 async function busyMember() {

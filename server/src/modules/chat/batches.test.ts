@@ -1,9 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
 import { chatEvents, chatRoutes, LOUNGE_CAPACITY } from '@hanin/contract/chat';
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { chatter, texts } from '../../testing/chat';
+import { countWaiting } from '../../testing/locks';
 import { serverForFile } from '../../testing/suite';
+import { POSTGRES_URL } from '../../testing/test-database';
 import { addToGroup, createGroup, removeFromGroup, setNotice } from './groups';
 
 const server = await serverForFile();
@@ -36,7 +37,8 @@ test('a removal that commits while messages wait for the room wins', async () =>
   await new Promise((underWay) => {
     removal = ctx.transaction(async () => {
       underWay(await removeFromGroup(ctx, roomId, guest.id));
-      await setTimeout(200);
+      // The embedded database has no locks to wait at: it runs the messages after this transaction.
+      if (POSTGRES_URL) await vi.waitUntil(() => countWaiting(ctx), 30_000);
     });
   });
   const [, refused] = await Promise.all([

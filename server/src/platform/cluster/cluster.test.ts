@@ -111,7 +111,7 @@ describe.skipIf(!POSTGRES_URL)('several servers on one PostgreSQL', () => {
     const socket = await (await first.member()).connect();
     third.ctx.live.signal('words', 'changed');
     await third.close();
-    await new Promise((resolve) => setTimeout(resolve, 1500));
+    await eventually(() => expect(first.ctx.cluster.peerCount()).toBe(1));
     expect([heard, socket.raw.connected, first.ctx.cluster.peerCount()]).toEqual([['changed'], true, 1]);
 
     await sql.query(`select pg_terminate_backend(pid) from (${PRESENT_LINKS}) links`);

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApp } from '../../app';
@@ -18,7 +18,8 @@ test('the database stays open for a request whose client has hung up', async () 
   app.http.get('/slow', async () => {
     steps.emit('started');
     await once(app.http.server, 'close');
-    await setTimeout(500);
+    // Between these queries, a server that did not wait for the request would close the database.
+    for (let turn = 0; turn < 20; turn += 1) await setImmediate().then(() => app.ctx.db.execute(sql`select`));
     ({ rows } = await app.ctx.db.execute(sql`select 1 as one`));
   });
 
