@@ -35,6 +35,11 @@ const writes = ctx.modules
   .filter(({ route }) => route.method !== 'GET' && route.access !== 'public')
   // An upload has no JSON body, and deleting twice is harmless. The second group of tests races both.
   .filter(({ route }) => route !== mediaRoutes.upload && route !== accountRoutes.close);
+const failuresLogged = () =>
+  server.logs
+    .splice(0)
+    .map((line) => JSON.parse(line).msg)
+    .filter((message) => /deadlock|failed/.test(message));
 const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** An input that the route's schemas accept, so that the request reaches the database. */
@@ -62,8 +67,14 @@ describe.skipIf(!POSTGRES_URL).each(['deletion', 'ban'])('writes that race a %s'
         else await closeAccount(ctx, member.id, { eraseText: true });
         isUnderWay();
         // Every request has found the sign-in valid, and they queue at the account's lock or for a connection.
-        await vi.waitUntil(() => allAdmitted.mock.calls.filter(([, key]) => key === member.id).length >= handlers.length, 30_000);
-        await vi.waitUntil(async () => (await countWaiting(ctx)) >= Math.min(handlers.filter(isHeld).length, 10), 30_000);
+        await vi.waitUntil(
+          () => allAdmitted.mock.calls.filter(([, key]) => key === member.id).length >= handlers.length,
+          30_000,
+        );
+        await vi.waitUntil(
+          async () => (await countWaiting(ctx)) >= Math.min(handlers.filter(isHeld).length, 10),
+          30_000,
+        );
       });
     });
     const outcomes = handlers.map(async ({ route }) => {
@@ -79,38 +90,45 @@ describe.skipIf(!POSTGRES_URL).each(['deletion', 'ban'])('writes that race a %s'
     );
   });
 
-  test.each([0, 1, 3, 6, 9])('nothing survives when it starts after %i of them have been answered', async (answered) => {
-    const marker = `흔적${randomUUID().slice(0, 8)}`;
-    const [member, host] = [await server.member(TRAVELLER), await server.member()];
-    const [caseId, socket, joinable] = [await reportMember(server, member), await member.connect(), await hostMeetup(host)];
-    const send = (address) => socket.emit(chatEvents.send, { ...address, clientId: randomUUID(), text: marker });
-    const own = await hostMeetup(member);
-    let settled = 0;
-    const racing = [
-      member.call(memberRoutes.update, { body: { nickname: marker, bio: marker } }),
-      member.call(audienceRoutes.enterLounge, { body: { regionId: 'de-berlin' } }),
-      hostMeetup(member, { description: marker }),
-      joinMeetup(member, joinable),
-      postListing(member, { title: marker }),
-      quickPost(member, { text: marker, urgent: true }),
-      askQuestion(member, { title: marker }),
-      uploadPhoto(server, member),
-      send({ toUserId: host.id }),
-      send({ roomId: own.chatId }),
-    ].map((write) => write.catch(() => undefined).finally(() => (settled += 1)));
-    await vi.waitUntil(() => settled >= answered, { interval: 1, timeout: 30_000 });
+  test.each([0, 1, 3, 6, 9])(
+    'nothing survives when it starts after %i of them have been answered',
+    async (answered) => {
+      const marker = `흔적${randomUUID().slice(0, 8)}`;
+      const [member, host] = [await server.member(TRAVELLER), await server.member()];
+      const [caseId, socket, joinable] = [
+        await reportMember(server, member),
+        await member.connect(),
+        await hostMeetup(host),
+      ];
+      const send = (address) => socket.emit(chatEvents.send, { ...address, clientId: randomUUID(), text: marker });
+      const own = await hostMeetup(member);
+      let settled = 0;
+      const racing = [
+        member.call(memberRoutes.update, { body: { nickname: marker, bio: marker } }),
+        member.call(audienceRoutes.enterLounge, { body: { regionId: 'de-berlin' } }),
+        hostMeetup(member, { description: marker }),
+        joinMeetup(member, joinable),
+        postListing(member, { title: marker }),
+        quickPost(member, { text: marker, urgent: true }),
+        askQuestion(member, { title: marker }),
+        uploadPhoto(server, member),
+        send({ toUserId: host.id }),
+        send({ roomId: own.chatId }),
+      ].map((write) => write.catch(() => undefined).finally(() => (settled += 1)));
+      await vi.waitUntil(() => settled >= answered, { interval: 1, timeout: 30_000 });
 
-    if (ending === 'ban') await banByCase(moderator, caseId);
-    else await Promise.all([1, 2].map(() => closeAccount(ctx, member.id, { eraseText: true })));
-    expect((await Promise.all(racing)).filter(Boolean).length).toBeGreaterThanOrEqual(answered);
+      if (ending === 'ban') await banByCase(moderator, caseId);
+      else await Promise.all([1, 2].map(() => closeAccount(ctx, member.id, { eraseText: true })));
+      expect((await Promise.all(racing)).filter(Boolean).length).toBeGreaterThanOrEqual(answered);
 
-    expect(await ctx.db.$count(meetups, and(eq(meetups.hostId, member.id), eq(meetups.phase, 'active')))).toBe(0);
-    expect((await host.call(meetupRoutes.detail, { params: joinable })).spotsLeft).toBe(joinable.spotsLeft);
-    const rooms = await ctx.db.select().from(roomMembers).where(eq(roomMembers.userId, member.id));
-    expect(rooms.filter(({ peerId }) => ending === 'deletion' || !peerId)).toEqual([]);
-    if (ending === 'deletion') expect(await placesWith(server, marker)).toEqual([]);
-    expect(server.logs.filter((line) => /deadlock|"level":50/.test(line))).toEqual([]);
-  });
+      expect(await ctx.db.$count(meetups, and(eq(meetups.hostId, member.id), eq(meetups.phase, 'active')))).toBe(0);
+      expect((await host.call(meetupRoutes.detail, { params: joinable })).spotsLeft).toBe(joinable.spotsLeft);
+      const rooms = await ctx.db.select().from(roomMembers).where(eq(roomMembers.userId, member.id));
+      expect(rooms.filter(({ peerId }) => ending === 'deletion' || !peerId)).toEqual([]);
+      if (ending === 'deletion') expect(await placesWith(server, marker)).toEqual([]);
+      expect(failuresLogged()).toEqual([]);
+    },
+  );
 });
 
 test.skipIf(!POSTGRES_URL)("members who are in one another's meetups can all leave at once", async () => {
@@ -122,5 +140,5 @@ test.skipIf(!POSTGRES_URL)("members who are in one another's meetups can all lea
   await Promise.all(members.map((member) => deleteAccount(member)));
   await server.advance(0);
   expect(await placesWith(server, '함께떠나는모임')).toEqual([]);
-  expect(server.logs.filter((line) => /deadlock|"level":50/.test(line))).toEqual([]);
+  expect(failuresLogged()).toEqual([]);
 });

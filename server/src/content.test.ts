@@ -41,8 +41,13 @@ test.each([
   async function cardsOf(kind) {
     const id = itemOf(scene, kind.type);
     const query = { regionId: 'de-berlin', q, authorId: author.id, limit: 20 };
-    const pages = await Promise.all([kind.search, kind.byAuthor].flatMap((list) => list?.(ctx, viewer.id, query) ?? []));
-    return [await kind.cards(ctx, viewer.id, [id]), ...pages.map(({ items }) => items.filter((item) => item.id === id))];
+    const pages = await Promise.all(
+      [kind.search, kind.byAuthor].flatMap((list) => list?.(ctx, viewer.id, query) ?? []),
+    );
+    return [
+      await kind.cards(ctx, viewer.id, [id]),
+      ...pages.map(({ items }) => items.filter((item) => item.id === id)),
+    ];
   }
 
   for (const kind of listed) {

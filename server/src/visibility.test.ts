@@ -57,7 +57,8 @@ test.each([
   [
     '숨겨진내용',
     async (_viewer, _author, scene) => {
-      for (const type of TARGET_TYPES) if (itemOf(scene, type) && type !== 'message') await sanction(type, itemOf(scene, type), 'hide');
+      for (const type of TARGET_TYPES)
+        if (itemOf(scene, type) && type !== 'message') await sanction(type, itemOf(scene, type), 'hide');
     },
   ],
 ])('no route shows what is blocked, banned or hidden: %s', async (words, withdraw) => {

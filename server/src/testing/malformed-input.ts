@@ -16,6 +16,7 @@ const FORMATS: [field: RegExp, value: unknown][] = [
   [/^startLocal$/, '2027-01-20T19:00'],
   [/^email$/, 'fuzz@example.com'],
   [/^code$/, '123456'],
+  [/^stars$/, 4],
   [/^nickname$/, '퍼저'],
   [/^cursor$/, undefined],
 ];

@@ -16,4 +16,3 @@ export async function placesWith(server: TestServer, ...texts: string[]): Promis
   contents.set('files', stored.join()).set('log', server.logs.join());
   return [...contents.keys()].filter((name) => texts.some((text) => contents.get(name)?.includes(text))).sort();
 }
-

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { singleRow } from '../../platform/database/rows';
 import { endAllSignIns } from '../auth/sign-ins';
 import { lockAccount } from '../members/account-locks';
 import { scheduleCleanup } from '../members/cleanup';
 import { users } from '../members/tables';
-import { lockMember } from '../members/whereabouts';
 
 /** Typed over every column but two, so that a new column of `users` has to be given its blank here. */
 const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
@@ -38,8 +38,8 @@ const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
 export function closeAccount(ctx: Context, userId: string, choices: { eraseText: boolean }): Promise<void> {
   return ctx.transaction(async () => {
     await lockAccount(ctx, userId);
-    // A sign-in holds this row while it starts, so none can start between here and the commit.
-    const { accountState } = await lockMember(ctx, userId);
+    // The strongest row lock also waits for a sign-in that is starting, and for a notification that is being stored.
+    const { accountState } = singleRow(await ctx.db.select().from(users).where(eq(users.id, userId)).for('update'));
     if (accountState === 'deleted') return;
     const wasBanned = accountState === 'banned';
     // What a ban hid would show again as a deleted user's, so it is erased whatever the member chose.

@@ -15,6 +15,7 @@ import { DAY, HOUR } from '@hanin/contract/time';
 import { trustRoutes } from '@hanin/contract/trust';
 import { expect, onTestFinished, test } from 'vitest';
 import { printResetLink } from '../../commands/reset-link';
+import { filesOf } from '../../platform/files/store';
 import { chatter } from '../../testing/chat';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { uploadPhoto } from '../../testing/photos';

@@ -37,7 +37,9 @@ test('readers lose a deleted member at once, even before a clean-up that failed 
   const first = server.ctx.modules.find((module) => module.withdraw);
   const failure = vi.spyOn(first, 'withdraw').mockRejectedValue(new Error('failing on purpose'));
   await deleteAccount(leaver, { eraseText: true });
-  expect(await placesWith(server, MARKER)).toEqual(expect.arrayContaining(['listings', 'meetups', 'messages', 'questions']));
+  expect(await placesWith(server, MARKER)).toEqual(
+    expect.arrayContaining(['listings', 'meetups', 'messages', 'questions']),
+  );
   expect(await showing()).toEqual([false, false, false, false, false]);
   expect((await reader.call(meetupRoutes.detail, { params: meetup })).state).toBe('cancelled');
   await expect(joinMeetup(await server.member(), meetup)).rejects.toMatchObject({ status: 404 });

@@ -55,11 +55,17 @@ export const users = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex('users_email').on(table.email),
+    // The unique indexes are partial on purpose. PostgreSQL treats a fully unique column as a key, and changing one
+    // would wait for every transaction that has stored a reference to the member, which ends in deadlocks.
+    uniqueIndex('users_email')
+      .on(table.email)
+      .where(sql`${table.email} is not null`),
     index('users_by_former_email')
       .on(table.formerEmail)
       .where(sql`${table.formerEmail} is not null`),
-    uniqueIndex('users_nickname').on(table.nicknameKey),
+    uniqueIndex('users_nickname')
+      .on(table.nicknameKey)
+      .where(sql`${table.nicknameKey} is not null`),
     index('users_by_current_region').on(table.currentRegionId, table.id),
     index('users_suspended')
       .on(table.suspendedUntil)

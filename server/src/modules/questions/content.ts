@@ -1,5 +1,5 @@
 import { linkTo } from '@hanin/contract/content';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
 import { byAuthorIn, cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
 import { retractNotificationsAbout } from '../notifications/notify';
@@ -50,7 +50,7 @@ export const answerContent: ContentKind = {
       .select({ id: answers.id, title: questions.title, questionId: questions.id })
       .from(answers)
       .innerJoin(questions, eq(questions.id, answers.questionId))
-      .where(and(inArray(answers.id, ids), answerIsVisible, isListed))
+      .where(and(inArray(answers.id, ids), ne(answers.body, ''), answerIsVisible, isListed))
       .execute({ viewerId });
     return rows.map(({ id, title, questionId }) => ({
       type: 'answer',
