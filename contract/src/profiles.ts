@@ -10,10 +10,11 @@ export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 export const Activity = z.object({
   id: z.string(),
   type: z.enum(['meetup', ...typesWith('profile')]),
+  /** Empty for someone else's session of a group that still meets, or of an unlisted meetup. */
   title: z.string(),
   regionId: z.string(),
   at: Instant,
-  /** The app path of the item. Null for someone else's visit to a group that still meets. */
+  /** The app path of the item. Null whenever the title is withheld. */
   link: z.string().nullable(),
 });
 export type Activity = z.output<typeof Activity>;

@@ -14,6 +14,7 @@ export type Resource =
   | 'guides'
   | 'health'
   | 'home'
+  | 'invites'
   | 'listings'
   | 'lounges'
   | 'me'

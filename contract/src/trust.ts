@@ -89,8 +89,11 @@ export const PastSession = SessionSummary.extend({
   canMarkNoShows: z.boolean(),
   /** The viewer's own rating, once given. */
   stars: z.number().nullable(),
-  /** For the host only; empty for others. */
-  attendees: z.array(z.object({ member: MemberCard, noShow: z.boolean() })),
+  comment: z.string().nullable(),
+  /** It was cancelled after its start, so it gives no points and has no no-shows. */
+  cancelled: z.boolean(),
+  /** For the host and co-hosts; empty for others. `arrived` means that they were ticked off on the day. */
+  attendees: z.array(z.object({ member: MemberCard, noShow: z.boolean(), arrived: z.boolean() })),
 });
 export type PastSession = z.output<typeof PastSession>;
 
@@ -153,7 +156,7 @@ export const trustRoutes = {
     method: 'PUT',
     path: '/past-sessions/:id/attendees/:userId',
     access: 'write',
-    summary: 'As the host, mark or unmark a no-show',
+    summary: 'As the host or a co-host, mark or unmark a no-show',
     params: IdParams.extend({ userId: Id }),
     body: z.object({ noShow: z.boolean() }),
     response: PastSession,

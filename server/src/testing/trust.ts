@@ -9,13 +9,15 @@ export async function endSession(
   attendees: { id: string }[],
   fields: Partial<SessionEnd> = {},
 ): Promise<string> {
+  const { endedAt = ctx.clock.now() } = fields;
   const session = {
     sessionId: randomUUID(),
     meetupId: randomUUID(),
     hostId: host.id,
     title: '토요일 아침 등산',
     regionId: 'de-berlin',
-    endedAt: ctx.clock.now(),
+    startedAt: endedAt,
+    endedAt,
     attendeeIds: attendees.map(({ id }) => id),
     ...fields,
   };

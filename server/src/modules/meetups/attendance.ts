@@ -1,79 +1,120 @@
 import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendances';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
-import { meetupErrors } from '@hanin/contract/meetups';
-import { and, eq } from 'drizzle-orm';
+import { PAGE_SIZE } from '@hanin/contract/route';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
+import { visibleTo } from '../members/visibility';
 import { requireApprovable } from './joining';
-import { withMeetupLock } from './lock';
-import { announceMeetupChange, NEWS, tell } from './notifications';
-import { fillSeats, moveAttendance } from './seats';
-import { requireHost, requireNotStarted } from './state';
-import { attendances, OPEN_STATES, sessions, type Attendance } from './tables';
+import { asOrganiser, withMeetupLock } from './lock';
+import { NEWS } from './news';
+import { announceMeetupChange, tell } from './notifications';
+import { attendancesOf, moveAttendance, settleWaitlist } from './seats';
+import { isOrganiser, requireHost, requireOrganiser, requireRunning } from './state';
+import { attendances, OPEN_STATES, type Attendance, type Meetup } from './tables';
 
 interface Transition {
-  by: 'host' | 'member';
+  by: 'organiser' | 'member';
   from: AttendanceState[];
   to: AttendanceState;
   news?: Localized;
+  /** The step is about the person, so it also closes their other attendances of the meetup that are in these states. */
+  closes?: AttendanceState[];
 }
 
-export type Step = 'approve' | 'decline' | 'remove' | 'readmit' | 'leave';
+type Step = 'approve' | 'decline' | 'remove' | 'readmit' | 'leave';
 
-export const STEPS: Record<Step, Transition> = {
-  approve: { by: 'host', from: ['pending'], to: 'approved', news: NEWS.approved },
-  decline: { by: 'host', from: ['pending', 'waitlisted'], to: 'declined', news: NEWS.declined },
-  remove: { by: 'host', from: ['approved'], to: 'removed', news: NEWS.removed },
-  readmit: { by: 'host', from: ['declined', 'removed'], to: 'left' },
+const STEPS: Record<Step, Transition> = {
+  approve: { by: 'organiser', from: ['pending'], to: 'approved', news: NEWS.approved },
+  decline: { by: 'organiser', from: ['pending', 'waitlisted'], to: 'declined', news: NEWS.declined },
+  remove: { by: 'organiser', from: ['approved'], to: 'removed', news: NEWS.removed, closes: [...OPEN_STATES] },
+  readmit: { by: 'organiser', from: ['declined', 'removed'], to: 'left', closes: ['declined', 'removed'] },
   leave: { by: 'member', from: [...OPEN_STATES], to: 'left' },
 };
 
-export async function takeStep(ctx: Context, viewerId: string, id: string, step: Step): Promise<Attendance> {
+interface Action {
+  step: Step;
+  viewerId: string;
+  /** Goes with a refusal. */
+  message?: string | null;
+}
+
+/** Refuses, if it does, before it has written anything. */
+async function apply(ctx: Context, meetup: Meetup, attendance: Attendance, action: Action): Promise<Attendance> {
+  const { step, viewerId, message } = action;
+  const { from, to, news, closes } = STEPS[step];
+  const { userId } = attendance;
+  if (!from.includes(attendance.state)) throw new Refusal(attendanceErrors.attendance_changed);
+  if (step === 'remove' && (await isOrganiser(ctx, userId, meetup))) requireHost(viewerId, meetup);
+  if (step === 'approve') {
+    requireRunning(meetup);
+    await requireApprovable(ctx, meetup, userId);
+  }
+
+  const next = { ...attendance, state: to, declineMessage: message || null, declinedBy: message ? viewerId : null };
+  const moved = await moveAttendance(ctx, meetup, attendance.state, next);
+  const others = closes
+    ? await ctx.db.select().from(attendances).where(and(attendancesOf(meetup.id, userId), inArray(attendances.state, closes)))
+    : [];
+  for (const other of others) await moveAttendance(ctx, meetup, other.state, { ...other, state: 'closed' });
+  if (news) await tell(ctx, meetup, [userId], news, { words: message ? { text: message, authorId: viewerId } : undefined });
+  return moved;
+}
+
+export async function takeStep(ctx: Context, id: string, action: Action): Promise<Attendance> {
   const read = async (): Promise<Attendance> =>
     orRefuse((await ctx.db.select().from(attendances).where(eq(attendances.id, id)))[0]);
-  const { by, from, to, news } = STEPS[step];
+  const { by, to } = STEPS[action.step];
 
   return withMeetupLock(ctx, (await read()).meetupId, async (meetup) => {
     // Read again under the lock: of two taps, the second finds the first one's result.
     const attendance = await read();
-    if (by === 'host') requireHost(viewerId, meetup);
-    else if (attendance.userId !== viewerId) throw new Refusal(commonErrors.forbidden);
+    if (by === 'organiser') await requireOrganiser(ctx, action.viewerId, meetup);
+    else if (attendance.userId !== action.viewerId) throw new Refusal(commonErrors.forbidden);
     if (attendance.state === to) return attendance;
-    if (!from.includes(attendance.state)) throw new Refusal(attendanceErrors.attendance_changed);
-    if (to === 'approved') await requireApprovable(ctx, meetup.id, attendance.userId);
 
-    const moved = await moveAttendance(ctx, meetup, attendance.state, { ...attendance, state: to });
-    if (news) await tell(ctx, meetup, [attendance.userId], news);
-    await fillSeats(ctx, meetup);
+    const moved = await apply(ctx, meetup, attendance, action);
+    await settleWaitlist(ctx, meetup);
     await announceMeetupChange(ctx, meetup, [attendance.userId]);
     return moved;
   });
 }
 
-export async function meetupOfSession(ctx: Context, sessionId: string): Promise<string> {
-  return orRefuse((await ctx.db.select().from(sessions).where(eq(sessions.id, sessionId)))[0]).meetupId;
-}
-
-/** Under the meetup's lock, so that a tap on last week's screen cannot reach this week's session. */
-export async function requireComing(ctx: Context, sessionId: string): Promise<void> {
-  const [session] = await ctx.db.select().from(sessions).where(eq(sessions.id, sessionId));
-  if (session?.state !== 'scheduled') throw new Refusal(meetupErrors.session_started);
-}
-
-export async function skipSession(ctx: Context, userId: string, sessionId: string, skipping: boolean): Promise<void> {
-  await withMeetupLock(ctx, await meetupOfSession(ctx, sessionId), async (meetup) => {
-    const own = and(
-      eq(attendances.meetupId, meetup.id),
-      eq(attendances.userId, userId),
-      eq(attendances.state, 'approved'),
-    );
-    orRefuse(
-      (await ctx.db.update(attendances).set({ skipping }).where(own).returning())[0],
-      meetupErrors.not_an_attendee,
-    );
-    await requireComing(ctx, sessionId);
-    if (skipping) requireNotStarted(ctx, meetup);
-    await announceMeetupChange(ctx, meetup);
+/** Approves requests in their order. One that has no seat, or can no longer be approved, stays as it is. */
+export function approveAll(
+  ctx: Context,
+  viewerId: string,
+  meetupId: string,
+  ids: string[] | undefined,
+): Promise<{ approved: number; notApproved: number }> {
+  return asOrganiser(ctx, viewerId, meetupId, async (meetup) => {
+    requireRunning(meetup);
+    const requests = await ctx.db
+      .select()
+      .from(attendances)
+      .where(
+        and(
+          eq(attendances.meetupId, meetupId),
+          eq(attendances.state, 'pending'),
+          visibleTo(viewerId, attendances.userId),
+          ids && inArray(attendances.id, ids),
+        ),
+      )
+      .orderBy(desc(attendances.promoted), attendances.joinedAt, attendances.id)
+      .limit(PAGE_SIZE.max);
+    let approved = 0;
+    for (const request of requests) {
+      try {
+        // Approving a membership closes that member's requests as a guest.
+        const isPending = await ctx.db.$count(attendances, and(eq(attendances.id, request.id), eq(attendances.state, 'pending')));
+        if (isPending) await apply(ctx, meetup, request, { step: 'approve', viewerId });
+        approved += 1;
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    await settleWaitlist(ctx, meetup);
+    return { approved, notApproved: requests.length - approved };
   });
 }

@@ -1,6 +1,6 @@
 import type { attendanceRoutes } from '@hanin/contract/attendances';
 import type { ParsedInput } from '@hanin/contract/route';
-import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
@@ -9,6 +9,7 @@ import { ascending } from '../../platform/paging';
 import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
+import { roleIn } from '../trust/organisers';
 import { recentNoShows } from '../trust/records';
 import { attendances, meetups } from './tables';
 
@@ -16,8 +17,8 @@ const { placeholder } = sql;
 
 const ofMeetup = eq(attendances.meetupId, placeholder('meetupId'));
 const isShown = and(
-  or(eq(meetups.hostId, VIEWER), eq(attendances.userId, VIEWER)),
-  // The host must see everyone who holds a seat, in order to remove them.
+  or(isNotNull(roleIn(placeholder('meetupId'), VIEWER)), eq(attendances.userId, VIEWER)),
+  // Hosts must see everyone who holds a seat, in order to remove them.
   or(eq(attendances.state, 'approved'), visibleTo(VIEWER, attendances.userId)),
 );
 
@@ -55,6 +56,8 @@ export async function listAttendees(
   const [page, counts] = await ctx.snapshot(() =>
     Promise.all([attendees(ctx, query, values, !!query.state), countsQuery(ctx).execute(values)]),
   );
+  // Those who moved up from the waitlist come first. The cursor has been taken already, so paging is not affected.
+  page.items.sort((a, b) => Number(b.promoted) - Number(a.promoted));
   return { ...page, counts: Object.fromEntries(counts.map(({ state, count }) => [state, count])) };
 }
 
@@ -64,15 +67,16 @@ export function listHostedSeats(
   userId: string,
 ): Promise<{ id: string; title: string }[]> {
   return ctx.db
-    .select({ id: attendances.id, title: meetups.title })
+    .selectDistinctOn([meetups.id], { id: attendances.id, title: meetups.title })
     .from(attendances)
     .innerJoin(meetups, eq(meetups.id, attendances.meetupId))
     .where(
       and(
         eq(attendances.userId, userId),
         eq(attendances.state, 'approved'),
-        eq(meetups.hostId, hostId),
-        eq(meetups.phase, 'active'),
+        isNotNull(roleIn(meetups.id, hostId)),
+        or(eq(meetups.hostId, hostId), isNull(roleIn(meetups.id, userId))),
+        inArray(meetups.phase, ['active', 'paused']),
       ),
     );
 }

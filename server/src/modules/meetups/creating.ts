@@ -1,27 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
-import type { NewMeetup } from '@hanin/contract/meetups';
+import { MEETUP_LIMITS, type NewMeetup } from '@hanin/contract/meetups';
+import { addDays } from '@hanin/contract/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { lockOn } from '../../platform/database/locks';
 import { placeholdersFor, prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
-import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
 import { addToGroup, createGroup } from '../chat/groups';
 import { attachPhotos } from '../media/photos';
 import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
+import { organisers } from '../trust/tables';
+import { requireWoman } from './audience';
 import { readMeetup, toDetail, type Detail } from './detail';
-import { NEWS, refreshScreens } from './notifications';
-import { nextReminder, timingOf } from './schedule';
+import { derivedFields } from './fields';
+import { NEWS } from './news';
+import { refreshScreens } from './notifications';
+import { usualSession } from './schedule';
 import { endOf } from './state';
 import { meetups, sessions, type Meetup } from './tables';
+import { occurrenceFrom, ruleOf } from './weekly-rule';
 
 const { placeholder } = sql;
 
 const insertMeetupQuery = prepared((db) => db.insert(meetups).values(placeholdersFor(meetups)));
 const insertSessionQuery = prepared((db) => db.insert(sessions).values(placeholdersFor(sessions)));
+const insertHostQuery = prepared((db) => db.insert(organisers).values(placeholdersFor(organisers)));
 const hostCardQuery = prepared((db) =>
   db
     .select(trustCard(placeholder('regionId')))
@@ -38,39 +44,48 @@ const hostIdQuery = prepared((db) =>
 async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<Detail> {
   const { id = randomUUID(), photoUrls, durationMin } = input;
   const now = ctx.clock.now();
-  const timing = timingOf(ctx, input, input.startLocal, input.weekday);
-  const { startAt } = timing;
-  const meetup: Meetup = Object.assign({}, input, timing, searchFields(input.title, input.description), {
-    id,
-    hostId,
-    version: 1,
-    writerId: null,
-    chatId: await createGroup(ctx, { meetupId: id, title: input.title, regionId: input.regionId }),
-    createdAt: now,
+  const { rule, firstDay } = ruleOf(now, input, input.startLocal, input.weekday);
+  if (input.womenOnly) await requireWoman(ctx, hostId);
+  const laterWeeks = input.type === 'recurring' ? MEETUP_LIMITS.weeksAhead - 1 : 0;
+  const startAt = occurrenceFrom(firstDay, rule);
+  const meetup: Meetup = {
+    ...input,
+    ...rule,
+    ...derivedFields(input),
+    ...{ id, hostId, startAt },
     endAt: endOf({ startAt, durationMin }),
-    joinQuestion: input.joinQuestion || null,
+    lastDay: addDays(firstDay, 7 * laterWeeks),
+    chatId: await createGroup(ctx, { meetupId: id, title: input.title, regionId: input.regionId }),
+    writerId: null,
+    authors: null,
+    handoverTo: null,
+    checkAt: null,
+    runningSince: now,
     seatsTaken: 1,
-    phase: 'active' as const,
+    hasPublicPage: true,
+    phase: 'active',
     hidden: false,
-  });
-  const session = {
-    id: randomUUID(),
-    meetupId: id,
-    startAt,
-    state: 'scheduled' as const,
-    remindAt: nextReminder(now, startAt),
+    takenDown: false,
+    version: 1,
+    createdAt: now,
   };
+  const session = usualSession(now, meetup, firstDay);
   const [cards] = await Promise.all([
-    hostCardQuery(ctx).execute(meetup),
+    hostCardQuery(ctx).execute({ ...meetup, now }),
     insertMeetupQuery(ctx).execute(meetup),
-    insertSessionQuery(ctx).execute(session),
+    insertSessionQuery(ctx).execute({ ...session, authors: JSON.stringify(session.authors) }),
+    insertHostQuery(ctx).execute({ meetupId: id, userId: hostId, role: 'host' }),
     addToGroup(ctx, meetup.chatId, hostId, { line: NEWS.opened }),
   ]);
+  const later = Array.from({ length: laterWeeks }, (_, week) => usualSession(now, meetup, addDays(firstDay, 7 * (week + 1))));
+  if (later.length > 0) await ctx.db.insert(sessions).values(later);
   if (photoUrls.length > 0) await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
-  const host = singleRow(cards);
+  if (!meetup.unlisted) for (const module of ctx.modules) await module.meetupListed?.(ctx, meetup);
   refreshScreens(ctx, [hostId]);
-  const row = Object.assign(meetup, { host, standing: host.standing, underReview: false, own: null });
-  return toDetail(now, hostId, row, [], [session]);
+
+  const host = singleRow(cards);
+  const row = { ...meetup, host, hostState: 'active' as const, standing: host.standing, faces: null, hasApprover: true };
+  return toDetail(now, hostId, { meetup: row, own: [], people: [], schedule: [session] });
 }
 
 /** Call it in a transaction. */

@@ -1,74 +1,118 @@
 import { meetupErrors, type MeetupChanges } from '@hanin/contract/meetups';
-import { wallClock } from '@hanin/contract/time';
-import { and, eq } from 'drizzle-orm';
+import { localDay, wallClock } from '@hanin/contract/time';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { searchFields } from '../../platform/database/search';
 import { Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { renameGroup } from '../chat/groups';
 import { attachPhotos } from '../media/photos';
 import { regionOf } from '../regions/catalogue';
+import { requireWoman } from './audience';
+import { changedFields, derivedFields, MEETUP_TEXTS, PLACE_FIELDS, writtenBy } from './fields';
 import { asHost } from './lock';
-import { NEWS, tellGroup } from './notifications';
-import { catchUp, comingSessionOf, nextReminder, timingOf, type Timing } from './schedule';
-import { fillSeats } from './seats';
-import { endOf, requireNotStarted } from './state';
-import { meetups, sessions, type Meetup } from './tables';
+import { NEWS } from './news';
+import { tellGroup } from './notifications';
+import { changeMeetup, changeSession, comingSessions, isScheduled, settleSchedule, updateGuestStays } from './schedule';
+import { settleWaitlist } from './seats';
+import { clearDefaultSeats, clearSkips, seatMembersByDefault } from './session-seats';
+import { hasStarted, requireNotStarted, requireRunning, retimed } from './state';
+import { attendances, type Meetup, type Session } from './tables';
+import { followsGroup, occurrenceFrom, ruleOf, usualDaysFrom } from './weekly-rule';
 
-/** The new timing, or nothing if the changes leave the schedule as it is. */
-function retiming(ctx: Context, meetup: Meetup, { startLocal, weekday }: MeetupChanges): Timing | undefined {
-  const current = wallClock(meetup.startAt, regionOf(meetup.regionId).timeZone);
-  const newWeekday = meetup.weekday !== null && weekday != null && weekday !== meetup.weekday;
-  if ((startLocal ?? current) === current && !newWeekday) return undefined;
+/** The new rule and its first day, or nothing if the changes leave the schedule as it is. */
+function newRule(ctx: Context, meetup: Meetup, coming: Session[], changes: MeetupChanges): ReturnType<typeof ruleOf> | undefined {
+  const { startLocal, weekday } = changes;
+  const shown = wallClock(meetup.startAt, regionOf(meetup.regionId).timeZone);
+  const usual = `${coming.find(followsGroup)?.usualDay ?? shown.slice(0, 10)}T${meetup.localTime}`;
+  const isNewWeekday = meetup.weekday !== null && weekday != null && weekday !== meetup.weekday;
+  // A client that sends the whole form back repeats the start that it was shown.
+  if ([undefined, shown, usual].includes(startLocal) && !isNewWeekday) return undefined;
   requireNotStarted(ctx, meetup);
-  return timingOf(ctx, meetup, startLocal ?? `${current.slice(0, 10)}T${meetup.localTime}`, weekday);
+  return ruleOf(ctx.clock.now(), meetup, startLocal ?? usual, weekday);
+}
+
+async function requireAllowed(ctx: Context, meetup: Meetup, coming: Session[], changes: MeetupChanges): Promise<void> {
+  const count = Math.max(meetup.seatsTaken, ...coming.map(({ goingCount }) => goingCount));
+  if (changes.capacity !== undefined && changes.capacity < count)
+    throw new Refusal(meetupErrors.capacity_below_attendees, { field: 'capacity', slots: { count } });
+  if (changedFields(['womenOnly'], meetup, changes).length === 0) return;
+  if (changes.womenOnly) await requireWoman(ctx, meetup.hostId);
+  // Switching it on would mislead those who join later, and switching it off would publish the members' gender.
+  if (await ctx.db.$count(attendances, eq(attendances.meetupId, meetup.id)))
+    throw new Refusal(meetupErrors.women_only_fixed, { field: 'womenOnly' });
+}
+
+/** Gives the group's time and place to the coming sessions that were not edited singly, and tells everyone. */
+async function updateSessions(ctx: Context, meetup: Meetup, coming: Session[], by: string, firstDay?: string): Promise<void> {
+  const { placeName, lat, lng, regionId } = meetup;
+  const { timeZone } = regionOf(regionId);
+  const weeks = coming.toSorted((a, b) => a.usualDay.localeCompare(b.usualDay));
+  const days = firstDay ? usualDaysFrom(firstDay, weeks) : [];
+  const [moved, relocated, onOtherDay]: [Session[], Session[], string[]] = [[], [], []];
+
+  for (const [index, session] of weeks.entries()) {
+    const usualDay = days[index] ?? session.usualDay;
+    if (session.isEdited) {
+      if (usualDay !== session.usualDay) await changeSession(ctx, session, { usualDay });
+      continue;
+    }
+    const times = retimed(ctx, session, firstDay ? occurrenceFrom(usualDay, meetup) : session.startAt, meetup.durationMin);
+    const isMoved = changedFields(['startAt', 'endAt'], session, times).length > 0;
+    const isRelocated = changedFields(PLACE_FIELDS, session, meetup).length > 0;
+    if (!isMoved && !isRelocated) continue;
+    if (isMoved && isScheduled(session)) moved.push(session);
+    if (isRelocated && isScheduled(session)) relocated.push(session);
+    if (localDay(times.startAt, timeZone) !== localDay(session.startAt, timeZone)) onOtherDay.push(session.id);
+    const authors = { ...session.authors, placeName: meetup.authors?.placeName ?? meetup.hostId };
+    await changeSession(ctx, session, { ...times, usualDay, placeName, lat, lng, authors });
+  }
+
+  meetup.lastDay = days.toSorted().at(-1) ?? meetup.lastDay;
+  await clearSkips(ctx, meetup, onOtherDay);
+  await updateGuestStays(ctx, meetup);
+  await settleSchedule(ctx, meetup);
+  if (moved.length > 0) await tellGroup(ctx, meetup, NEWS.moved, { by, session: moved[0], reached: moved });
+  if (relocated.length > 0) await tellGroup(ctx, meetup, NEWS.relocated, { by, reached: relocated });
+}
+
+async function switchRsvp(ctx: Context, meetup: Meetup, coming: Session[]): Promise<void> {
+  const idsAfter = (moment: Date): string[] => coming.filter(({ startAt }) => startAt > moment).map(({ id }) => id);
+  // Members count on their seat at the coming session, so `optIn` starts with the one after it.
+  if (meetup.rsvp === 'optIn') await clearDefaultSeats(ctx, idsAfter(meetup.startAt));
+  else await seatMembersByDefault(ctx, meetup, idsAfter(ctx.clock.now()));
+  await tellGroup(ctx, meetup, NEWS[meetup.rsvp], { by: meetup.hostId });
+}
+
+/** The caller holds the lock, and has checked that `editorId` may make these changes. */
+export async function applyMeetupChanges(ctx: Context, meetup: Meetup, editorId: string, changes: MeetupChanges): Promise<void> {
+  requireRunning(meetup);
+  const before = { ...meetup };
+  const version = nextVersion(meetup, changes);
+  const { startLocal, weekday, ...plain } = changes;
+  const coming = (await comingSessions(ctx, meetup)).filter((session) => isScheduled(session) || !hasStarted(ctx, session));
+  await requireAllowed(ctx, meetup, coming, changes);
+  const schedule = newRule(ctx, meetup, coming, changes);
+  const rewritten = changedFields(MEETUP_TEXTS, meetup, changes);
+  const hasNewPhotos = changedFields(['photoUrls'], meetup, changes).length > 0;
+
+  await changeMeetup(ctx, meetup, {
+    ...plain,
+    ...schedule?.rule,
+    ...derivedFields({ ...meetup, ...plain }),
+    version,
+    authors: { ...meetup.authors, ...writtenBy(editorId, rewritten) },
+    writerId: hasNewPhotos || rewritten.some((field) => field !== 'placeName') ? null : meetup.writerId,
+  });
+  if (hasNewPhotos) await attachPhotos(ctx, editorId, { kind: 'meetup', id: meetup.id }, meetup.photoUrls);
+  if (meetup.title !== before.title) await renameGroup(ctx, meetup.chatId, meetup.title);
+  await updateSessions(ctx, meetup, coming, editorId, schedule?.firstDay);
+  if (meetup.rsvp !== before.rsvp) await switchRsvp(ctx, meetup, coming);
+  await settleWaitlist(ctx, meetup);
 }
 
 export function updateMeetup(ctx: Context, viewerId: string, id: string, changes: MeetupChanges): Promise<void> {
   return asHost(ctx, viewerId, id, async (meetup) => {
-    const version = nextVersion(meetup, changes);
-    const { startLocal, weekday, ...plain } = changes;
-    if (plain.capacity !== undefined && plain.capacity < meetup.seatsTaken) {
-      throw new Refusal(meetupErrors.capacity_below_attendees, {
-        field: 'capacity',
-        slots: { count: meetup.seatsTaken },
-      });
-    }
-    // Ending a session early would let its host choose who attended it.
-    if (plain.durationMin !== undefined && plain.durationMin < meetup.durationMin) requireNotStarted(ctx, meetup);
-    const timing = retiming(ctx, meetup, changes);
-    const differs = (...fields: (keyof typeof plain)[]): boolean =>
-      fields.some((field) => plain[field] !== undefined && plain[field] !== meetup[field]);
-    const [isMoved, isRelocated, isRenamed] = [
-      timing || differs('durationMin'),
-      differs('placeName', 'lat', 'lng'),
-      differs('title'),
-    ];
-
-    Object.assign(meetup, plain, timing);
-    Object.assign(meetup, searchFields(meetup.title, meetup.description), {
-      version,
-      writerId: null,
-      endAt: endOf(meetup),
-      joinQuestion: meetup.joinQuestion || null,
-    });
-    await ctx.db.update(meetups).set(meetup).where(eq(meetups.id, id));
-    if (timing) {
-      const { startAt } = timing;
-      // Moving back onto a cancelled date brings that date back.
-      await ctx.db
-        .delete(sessions)
-        .where(and(eq(sessions.meetupId, id), eq(sessions.startAt, startAt), eq(sessions.state, 'cancelled')));
-      await ctx.db
-        .update(sessions)
-        .set({ startAt, remindAt: nextReminder(ctx.clock.now(), startAt) })
-        .where(comingSessionOf(meetup));
-    }
-    if (plain.photoUrls) await attachPhotos(ctx, viewerId, { kind: 'meetup', id }, plain.photoUrls);
-    if (isRenamed) await renameGroup(ctx, meetup.chatId, meetup.title);
-    if (isMoved) await tellGroup(ctx, meetup, NEWS.moved);
-    if (isRelocated) await tellGroup(ctx, meetup, NEWS.relocated);
-    await catchUp(ctx, meetup);
-    await fillSeats(ctx, meetup);
+    await applyMeetupChanges(ctx, meetup, viewerId, changes);
+    if (!meetup.hasPublicPage) await changeMeetup(ctx, meetup, { hasPublicPage: true });
   });
 }

@@ -50,6 +50,6 @@ function leaveIfStill(
       .select({ id: attendances.id })
       .from(attendances)
       .where(and(eq(attendances.meetupId, meetupId), eq(attendances.userId, userId), condition));
-    if (attendance) await takeStep(ctx, userId, attendance.id, 'leave');
+    if (attendance) await takeStep(ctx, attendance.id, { step: 'leave', viewerId: userId });
   });
 }

@@ -1,11 +1,12 @@
+import { MEETUP_LIMITS } from '@hanin/contract/meetups';
 import { addDays, DAY, wallClock, weekdayOf } from '@hanin/contract/time';
 import { later } from '../../platform/clock';
 import { cursorOf, parseCursor, type Paging } from '../../platform/paging';
 import { endOfDay } from '../regions/wall-clock';
 import { MODEL_SUNDAY } from './tables';
 
-/** A coming session began a day ago at most, so the one after it is further off than this. */
-const NO_LATER_SESSION_FOR = 5 * DAY;
+/** Every weekly group has sessions for at least this long, so nearer days need no search by weekday. */
+const ALWAYS_BOOKABLE = (MEETUP_LIMITS.weeksAhead - 3) * 7 * DAY;
 
 /** A stretch of the model week, from `startAt` or the cursor up to `until`. */
 type Span = Pick<Paging, 'cursor' | 'startAt'> & { until: Date };
@@ -23,7 +24,7 @@ export function laterWeekSpans(
   const days = [0, 1, 2, 3, 4, 5, 6]
     .map((offset) => addDays(from, offset))
     .filter(
-      (day) => day >= lastDay && (!to || day <= to) && endOfDay(day, timeZone) > later(now, NO_LATER_SESSION_FOR),
+      (day) => day >= lastDay && (!to || day <= to) && endOfDay(day, timeZone) > later(now, ALWAYS_BOOKABLE),
     );
 
   const spans: Span[] = [];

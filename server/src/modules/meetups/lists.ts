@@ -1,36 +1,43 @@
-import { type meetupRoutes, type MyMeetupRole } from '@hanin/contract/meetups';
+import type { meetupRoutes, MyMeetupRole } from '@hanin/contract/meetups';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { descending, mapPage } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { cardColumns, toCard, type Card } from './cards';
+import { admitsGenderOf, isAdmitted, isListedTo } from './audience';
+import { cardColumns, isComingSession, toCard, type Card } from './cards';
+import { isAmongOwn, viewerGoesTo } from './my-schedule';
 import { attendances, meetups, sessions } from './tables';
+import { hasComingSession } from './upcoming';
 
 const { placeholder } = sql;
 
-/** A weekly group always has one, even if the sweep has not yet moved its row on to the next week. */
-export const hasComingSession = or(gt(meetups.endAt, placeholder('now')), isNotNull(meetups.weekday));
-const isRunning = and(sql`${meetups.phase} = 'active'`, hasComingSession);
-
-function attendedIds(condition: SQL | undefined): SQL {
-  return sql`select ${attendances.meetupId} from ${attendances} where ${and(eq(attendances.userId, VIEWER), condition)}`;
+function isAttended(condition: SQL): SQL {
+  return sql`${meetups.id} in (select ${attendances.meetupId} from ${attendances} where ${attendances.userId} = ${VIEWER} and ${condition})`;
 }
 
 const MINE: Record<MyMeetupRole, SQL | undefined> = {
   hosting: eq(meetups.hostId, VIEWER),
-  joined: sql`${meetups.id} in (${attendedIds(eq(attendances.state, 'approved'))})`,
+  joined: isAttended(isAdmitted),
   pending: and(
-    sql`${meetups.id} in (${attendedIds(inArray(attendances.state, ['pending', 'waitlisted']))})`,
+    isAttended(inArray(attendances.state, ['pending', 'waitlisted'])),
+    admitsGenderOf(VIEWER),
     visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }),
   ),
 };
 
+const isHost = eq(users.id, meetups.hostId);
+
+/** Every session concerns a host, a member or an applicant for membership. Only their own concerns a guest. */
+const concernsViewer = sql`(${meetups.hostId} = ${VIEWER} or exists (select from ${attendances}
+  where ${attendances.meetupId} = ${meetups.id} and ${attendances.userId} = ${VIEWER}
+    and ${attendances.state} in ('pending', 'approved', 'waitlisted') and coalesce(${attendances.sessionId}, own.id) = own.id))`;
+
 const mine = pagedList((db, role: MyMeetupRole) => ({
-  select: db.select(cardColumns).from(meetups).innerJoin(users, eq(users.id, meetups.hostId)),
+  select: db.select(cardColumns).from(meetups).innerJoin(users, isHost).leftJoin(sessions, isComingSession(concernsViewer)),
   scope: [MINE[role]],
   order: descending(meetups, 'startAt'),
 }));
@@ -41,46 +48,27 @@ export async function listMine(
   query: ParsedInput<typeof meetupRoutes.mine>['query'],
 ): Promise<Page<Card>> {
   const now = ctx.clock.now();
-  return mapPage(await mine(ctx, query, { viewerId }, query.role), (row) => toCard(now, row));
+  return mapPage(await mine(ctx, query, { viewerId, now }, query.role), (row) => toCard(now, row));
 }
 
-const myUpcomingQuery = prepared((db) => {
-  const soonestIds = db
-    .select({ id: meetups.id })
+const myUpcomingQuery = prepared((db) =>
+  db
+    .select(cardColumns)
     .from(meetups)
-    .where(
-      and(
-        isRunning,
-        sql`${meetups.id} = any(array(select own.id from ${meetups} own where own.host_id = ${VIEWER}
-            and own.phase = 'active'
-          union all ${attendedIds(and(eq(attendances.state, 'approved'), eq(attendances.skipping, false)))}))`,
-      ),
-    )
-    .orderBy(meetups.startAt, meetups.id)
-    .limit(placeholder('limit'));
-  return db
-    .select({
-      ...cardColumns,
-      sessionId: sql<string>`(select ${sessions.id} from ${sessions}
-        where ${sessions.meetupId} = ${meetups.id} and ${sessions.state} = 'scheduled')`,
-    })
-    .from(meetups)
-    .innerJoin(users, eq(users.id, meetups.hostId))
-    .where(sql`${meetups.id} = any(array${soonestIds})`)
-    .orderBy(meetups.startAt, meetups.id);
-});
+    .innerJoin(users, isHost)
+    .innerJoin(sessions, isComingSession(viewerGoesTo(sql`own.id`)))
+    .where(isAmongOwn)
+    .orderBy(sessions.startAt, meetups.id)
+    .limit(placeholder('limit')),
+);
 
-/** What the member hosts or is going to, soonest first. */
-export async function listMyUpcoming(
-  ctx: Context,
-  viewerId: string,
-  limit: number,
-): Promise<(Card & { sessionId: string })[]> {
+/** The meetups that the member hosts or is going to, each with the next session that they go to, soonest first. */
+export async function listMyUpcoming(ctx: Context, viewerId: string, limit: number): Promise<Card[]> {
   const now = ctx.clock.now();
   return (await myUpcomingQuery(ctx).execute({ viewerId, now, limit })).map((row) => toCard(now, row));
 }
 
-/** Past this, "lively" needs no finer count. */
+/** A region with more meetups than this is shown as having this many. */
 const COUNT_CAP = 99;
 
 const regionCountsQuery = prepared((db) =>
@@ -92,7 +80,7 @@ const regionCountsQuery = prepared((db) =>
     .from(
       sql`unnest(${placeholder('regionIds')}::text[]) as wanted(id), lateral (select count(*)::int from (
         select 1 from ${meetups}
-        where ${and(sql`${meetups.regionId} = wanted.id`, isRunning, visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }))}
+        where ${and(sql`${meetups.regionId} = wanted.id`, hasComingSession, isListedTo(VIEWER))}
         limit ${COUNT_CAP}) capped) listed`,
     ),
 );

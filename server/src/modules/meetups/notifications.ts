@@ -1,96 +1,131 @@
-import type { AttendanceState } from '@hanin/contract/attendances';
+import { linkTo } from '@hanin/contract/content';
 import { fill, type Localized } from '@hanin/contract/language';
+import { linkToSession } from '@hanin/contract/sessions';
 import { wallClock } from '@hanin/contract/time';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { postSystemLine } from '../chat/posting';
-import { notify } from '../notifications/notify';
+import { users } from '../members/tables';
+import { notBlocked } from '../members/visibility';
+import { aboutItem, notify } from '../notifications/notify';
+import { notifications } from '../notifications/tables';
 import { regionOf } from '../regions/catalogue';
-import { attendances, OPEN_STATES, type Meetup } from './tables';
+import { attendances, OPEN_STATES, type Meetup, type Session } from './tables';
 
-/** `{when}` is the coming session's start. None of these may name the place. */
-export const NEWS = {
-  requested: { ko: '{name} 님이 참가를 신청했어요', en: '{name} asked to join' },
-  joined: { ko: '{name} 님이 들어왔어요', en: '{name} joined' },
-  // The same line for a removal, so that the group does not learn who was removed.
-  left: { ko: '{name} 님이 나갔어요', en: '{name} left' },
-  opened: { ko: '{name} 님이 모임을 열었어요', en: '{name} started the meetup' },
-  approved: { ko: '참가가 확정됐어요', en: 'You are in' },
-  declined: { ko: '이번 신청은 받아들여지지 않았어요', en: 'Your request was not accepted' },
-  removed: { ko: '호스트가 참가를 취소했어요', en: 'The host removed you' },
-  closed: {
-    ko: '모임이 끝나거나 취소되어 신청이 닫혔어요',
-    en: 'Your request closed, as the meetup ended or was cancelled',
-  },
-  seated: { ko: '자리가 나서 참가가 확정됐어요', en: 'A seat opened up and you are in' },
-  movedUp: { ko: '자리가 나서 호스트의 승인을 기다려요', en: 'A seat opened up. Your request now waits for the host' },
-  moved: { ko: '시간이 바뀌었어요: {when}', en: 'The time changed: {when}' },
-  relocated: { ko: '장소가 바뀌었어요. 모임 페이지에서 확인해 주세요', en: 'The place changed. See the meetup page' },
-  sessionCancelled: { ko: '{when} 회차가 취소됐어요', en: 'The session on {when} is cancelled' },
-  cancelled: { ko: '모임이 취소됐어요', en: 'The meetup is cancelled' },
-  handedOver: { ko: '이제 {name} 님이 호스트예요', en: '{name} is now the host' },
-  madeHost: { ko: '호스트를 넘겨받았어요', en: 'You are now the host' },
-  noticePinned: { ko: '새 공지가 올라왔어요', en: 'There is a new notice' },
-  reminder: { ko: '{when}에 시작해요', en: 'Starts on {when}' },
-} satisfies Record<string, Localized>;
+const { placeholder } = sql;
 
-function dated(news: Localized, meetup: Meetup): Localized {
-  if (!news.en.includes('{when}')) return news;
-  const local = wallClock(meetup.startAt, regionOf(meetup.regionId).timeZone);
+/** A start on the region's wall clock, in words. */
+export function wordedTime({ startAt, regionId }: Pick<Session, 'startAt' | 'regionId'>): Localized {
+  const local = wallClock(startAt, regionOf(regionId).timeZone);
   const [month, day, time] = [Number(local.slice(5, 7)), Number(local.slice(8, 10)), local.slice(11)];
-  return fill(news, { when: { ko: `${month}월 ${day}일 ${time}`, en: `${local.slice(0, 10)} at ${time}` } });
+  return { ko: `${month}월 ${day}일 ${time}`, en: `${local.slice(0, 10)} at ${time}` };
+}
+
+function dated(news: Localized, subject: Meetup | Session): Localized {
+  return news.en.includes('{when}') ? fill(news, { when: wordedTime(subject) }) : news;
 }
 
 interface Telling {
   actorId?: string;
-  kind?: 'meetup' | 'reminder';
-  /** Below the meetup's page. */
-  path?: string;
+  kind?: 'meetup' | 'reminder' | 'safety';
+  /** The session that it is about. Without one, it is about the meetup and its coming session. */
+  session?: Session;
+  link?: string;
+  /** What a host wrote to go with it, such as the reason for a cancellation. */
+  words?: { text: string; authorId: string };
 }
 
-export function tell(
-  ctx: Context,
-  meetup: Meetup,
-  to: string[],
-  news: Localized,
-  { actorId, kind = 'meetup', path = '' }: Telling = {},
-): Promise<void> {
-  const { ko, en } = dated(news, meetup);
-  return notify(ctx, {
-    to,
-    kind,
-    actorId,
-    link: `/meetups/${meetup.id}${path}`,
-    text: { ko: `‘{title}’ ${ko}`, en: `“{title}”: ${en}` },
-    slots: { title: meetup.title },
-  });
-}
+/** A member's words go in a slot that is named after them, so that they can be found and erased. */
+const slotOf = (authorId: string): string => `wordsBy${authorId.replaceAll('-', '')}`;
 
-const inStatesQuery = prepared((db, states: AttendanceState[]) =>
+const acrossBlockQuery = prepared((db) =>
   db
-    .select({ userId: attendances.userId, skipping: attendances.skipping })
-    .from(attendances)
-    .where(and(eq(attendances.meetupId, sql.placeholder('id')), inArray(attendances.state, states))),
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        sql`${users.id} = any(${placeholder('to')}::uuid[])`,
+        not(sql`(${notBlocked(placeholder('hostId'), users.id)} and ${notBlocked(placeholder('authorId'), users.id)})`),
+      ),
+    ),
 );
 
-export async function attendeesOf(ctx: Context, meetup: Meetup, { goingOnly = false } = {}): Promise<string[]> {
-  const rows = await inStatesQuery(ctx, ['approved']).execute({ id: meetup.id });
-  return rows.filter(({ skipping }) => !(goingOnly && skipping)).map(({ userId }) => userId);
+/** Notifies members. Those in a block with the host, or with the author of `words`, get the fact without their text. */
+export async function tell(ctx: Context, meetup: Meetup, to: string[], news: Localized, telling: Telling = {}): Promise<void> {
+  if (to.length === 0) return;
+  const { actorId, kind = 'meetup', session, words } = telling;
+  const { id, hostId, title } = meetup;
+  const link = telling.link ?? (session ? linkToSession(meetup, session.id) : linkTo('meetup', id));
+  const text = dated(news, session ?? meetup);
+  const blocked = to.some((userId) => userId !== hostId)
+    ? (await acrossBlockQuery(ctx).execute({ to, hostId, authorId: words?.authorId ?? hostId })).map((user) => user.id)
+    : [];
+  const common = { kind, actorId, link, about: aboutItem('meetup', id) };
+  await notify(ctx, {
+    ...common,
+    to: to.filter((userId) => !blocked.includes(userId)),
+    text: fill({ ko: `‘{title}’ ${text.ko}`, en: `“{title}”: ${text.en}` }, { words: words ? `{${slotOf(words.authorId)}}` : '' }),
+    slots: { title, ...(words && { [slotOf(words.authorId)]: { ko: `. ‘${words.text}’`, en: `: “${words.text}”` } }) },
+  });
+  if (blocked.length > 0) await notify(ctx, { ...common, to: blocked, text: fill(text, { words: '' }) });
 }
 
-/** A system line in the chat, and a notification to each attendee. */
-export async function tellGroup(ctx: Context, meetup: Meetup, news: Localized): Promise<void> {
-  await postSystemLine(ctx, meetup.chatId, dated(news, meetup));
-  await tell(ctx, meetup, await attendeesOf(ctx, meetup), news);
+/** Takes what a member wrote out of a meetup's notifications. */
+export async function eraseWordsBy(ctx: Context, meetupId: string, userId: string): Promise<void> {
+  await ctx.db
+    .update(notifications)
+    .set({ wording: sql`jsonb_set(${notifications.wording}, array['slots', ${slotOf(userId)}], '{"ko":"","en":""}')` })
+    .where(
+      and(
+        eq(notifications.about, aboutItem('meetup', meetupId)),
+        sql`${notifications.wording} -> 'slots' -> ${slotOf(userId)}::text is not null`,
+      ),
+    );
+}
+
+/** Tells the hosts of a newcomer or a request, with a link to the Attendee Manager. */
+export function tellOrganisers(ctx: Context, meetup: Meetup, to: string[], news: Localized, actorId: string): Promise<void> {
+  return tell(ctx, meetup, to, news, { actorId, link: `${linkTo('meetup', meetup.id)}/attendees` });
+}
+
+const involvedQuery = prepared((db) =>
+  db
+    .select({ userId: attendances.userId, state: attendances.state, sessionId: attendances.sessionId })
+    .from(attendances)
+    .where(and(eq(attendances.meetupId, placeholder('id')), inArray(attendances.state, OPEN_STATES))),
+);
+
+/** The approved members and guests. */
+export async function attendeesOf(ctx: Context, meetup: Meetup): Promise<string[]> {
+  const involved = await involvedQuery(ctx).execute({ id: meetup.id });
+  return involved.filter(({ state }) => state === 'approved').map(({ userId }) => userId);
+}
+
+interface GroupTelling extends Pick<Telling, 'session' | 'words'> {
+  /** Who made the change, and so needs no notification. */
+  by?: string;
+  /** For a change to the whole group: the sessions that it reached. Their guests are each told about their own. */
+  reached?: Session[];
+}
+
+/** Posts a line in the chat, and notifies the members, the applicants and the guests whom it concerns. */
+export async function tellGroup(ctx: Context, meetup: Meetup, news: Localized, telling: GroupTelling = {}): Promise<void> {
+  const { by, session, words, reached = session ? [session] : [] } = telling;
+  await postSystemLine(ctx, meetup.chatId, fill(dated(news, session ?? meetup), { words: '' }));
+  const involved = [{ userId: meetup.hostId, sessionId: null }, ...(await involvedQuery(ctx).execute({ id: meetup.id }))];
+  const peopleOf = (sessionId: string | null): string[] =>
+    involved.filter((each) => each.sessionId === sessionId && each.userId !== by).map(({ userId }) => userId);
+  await tell(ctx, meetup, peopleOf(null), news, { session, words });
+  for (const own of reached) await tell(ctx, meetup, peopleOf(own.id), news, { session: own, words });
 }
 
 export function refreshScreens(ctx: Context, userIds: string[]): void {
-  ctx.live.refresh(userIds, ['meetups', 'attendances', 'rooms', 'home']);
+  ctx.live.refresh(userIds, ['meetups', 'sessions', 'attendances', 'rooms', 'home']);
 }
 
 /** Refreshes the screens of everyone who has a stake in the meetup. */
 export async function announceMeetupChange(ctx: Context, meetup: Meetup, alsoTo: string[] = []): Promise<void> {
-  const involved = await inStatesQuery(ctx, [...OPEN_STATES]).execute({ id: meetup.id });
+  const involved = await involvedQuery(ctx).execute({ id: meetup.id });
   refreshScreens(ctx, [meetup.hostId, ...alsoTo, ...involved.map(({ userId }) => userId)]);
 }

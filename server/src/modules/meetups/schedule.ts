@@ -1,15 +1,17 @@
-import { MEETUP_LIMITS, meetupErrors } from '@hanin/contract/meetups';
-import { DAY, HOUR, weekdayOf } from '@hanin/contract/time';
-import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { MEETUP_LIMITS } from '@hanin/contract/meetups';
+import { DAY, HOUR } from '@hanin/contract/time';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { Refusal } from '../../platform/refusal';
-import { recordSessionEnd } from '../trust/records';
-import { announceMeetupChange, attendeesOf } from './notifications';
-import { closeRequests } from './seats';
+import { prepared } from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
+import { orRefuse } from '../../platform/refusal';
+import { NOW } from './audience';
+import { seatMembersByDefault } from './session-seats';
 import { endOf } from './state';
-import { attendances, meetups, sessions, type Meetup } from './tables';
-import { nextSessionStart, occurrenceFrom } from './weekly-rule';
+import { attendances, meetups, sessions, type Meetup, type Session } from './tables';
+import { nextUsualDay, occurrenceFrom } from './weekly-rule';
 
 const REMINDER_LEADS = [DAY, 2 * HOUR];
 
@@ -17,82 +19,98 @@ export function nextReminder(now: Date, startAt: Date): Date | null {
   return REMINDER_LEADS.map((lead) => later(startAt, -lead)).find((at) => at > now) ?? null;
 }
 
-export type Timing = Pick<Meetup, 'startAt' | 'weekday' | 'localTime'>;
-
-/** The first session and the weekly rule that a host's choice stands for. */
-export function timingOf(
-  ctx: Context,
-  meetup: Pick<Meetup, 'type' | 'regionId'>,
-  startLocal: string,
-  chosenWeekday?: number | null,
-): Timing {
-  const weekday = meetup.type === 'recurring' ? (chosenWeekday ?? weekdayOf(startLocal)) : null;
-  const localTime = startLocal.slice(11);
-  const startAt = occurrenceFrom(startLocal.slice(0, 10), { weekday, localTime, regionId: meetup.regionId });
-  const now = ctx.clock.now();
-  if (startAt <= now) throw new Refusal(meetupErrors.start_in_past, { field: 'startLocal' });
-  if (startAt > later(now, MEETUP_LIMITS.daysAhead * DAY))
-    throw new Refusal(meetupErrors.start_too_far, { field: 'startLocal' });
-  return { startAt, weekday, localTime };
+/** Changes a meetup's row, and the caller's copy with it. */
+export async function changeMeetup(ctx: Context, meetup: Meetup, change: Partial<Meetup>): Promise<void> {
+  Object.assign(meetup, change);
+  await ctx.db.update(meetups).set(change).where(eq(meetups.id, meetup.id));
 }
 
-export const comingSessionOf = (meetup: Meetup): ReturnType<typeof and> =>
-  and(eq(sessions.meetupId, meetup.id), eq(sessions.state, 'scheduled'));
-
-/** Ends the coming session as held or cancelled. */
-export async function closeSession(ctx: Context, meetup: Meetup, state: 'done' | 'cancelled'): Promise<void> {
-  const [session] = await ctx.db
-    .update(sessions)
-    .set({ state, remindAt: null })
-    .where(comingSessionOf(meetup))
-    .returning();
-  if (!session || state === 'cancelled') return;
-  const { id: meetupId, hostId, title, regionId } = meetup;
-  const endedAt = new Date(Math.min(meetup.endAt.getTime(), ctx.clock.now().getTime()));
-  await recordSessionEnd(ctx, {
-    sessionId: session.id,
-    meetupId,
-    hostId,
-    title,
-    regionId,
-    endedAt,
-    attendeeIds: await attendeesOf(ctx, meetup, { goingOnly: true }),
-  });
+/** Changes a session's row, and the caller's copy with it. Its version rises, and its reminders follow its start. */
+export async function changeSession(ctx: Context, session: Session, change: Partial<Session>): Promise<void> {
+  const { state, startAt } = { ...session, ...change };
+  const isRetimed = state !== session.state || Number(startAt) !== Number(session.startAt);
+  const remindAt = state === 'scheduled' ? nextReminder(ctx.clock.now(), startAt) : null;
+  const values = { ...change, version: session.version + 1, ...(isRetimed && { remindAt, hostArrival: null }) };
+  Object.assign(session, values);
+  await ctx.db.update(sessions).set(values).where(eq(sessions.id, session.id));
 }
 
-/** Everyone is going by default again. */
-export async function scheduleNextWeek(ctx: Context, meetup: Meetup): Promise<void> {
-  meetup.startAt = nextSessionStart(ctx.clock.now(), meetup);
-  meetup.endAt = endOf(meetup);
-  const { id, startAt, endAt } = meetup;
-  // The host may have cancelled this date earlier, before moving the schedule back.
-  const created = await ctx.db
-    .insert(sessions)
-    .values({ meetupId: id, startAt, remindAt: nextReminder(ctx.clock.now(), startAt) })
-    .onConflictDoNothing()
-    .returning();
-  if (created.length === 0) return scheduleNextWeek(ctx, meetup);
-  await ctx.db.update(meetups).set({ startAt, endAt }).where(eq(meetups.id, id));
+/** A session at the meetup's usual time and place. */
+export function usualSession(now: Date, meetup: Meetup, usualDay: string): Session {
+  const { id: meetupId, regionId, placeName, lat, lng, durationMin } = meetup;
+  const startAt = occurrenceFrom(usualDay, meetup);
+  const endAt = endOf({ startAt, durationMin });
+  return {
+    ...{ meetupId, regionId, usualDay, startAt, endAt, placeName, lat, lng },
+    id: randomUUID(),
+    plannedEndAt: endAt,
+    note: null,
+    cancelReason: null,
+    authors: { placeName: meetup.authors?.placeName ?? meetup.hostId },
+    isEdited: false,
+    state: 'scheduled',
+    goingCount: 1,
+    hostArrival: null,
+    remindAt: nextReminder(now, startAt),
+    reminded: false,
+    version: 1,
+  };
+}
+
+const sessionQuery = prepared((db) => db.select().from(sessions).where(eq(sessions.id, sql.placeholder('id'))));
+
+/** With a meetup, refuses a session of any other. */
+export async function findSession(ctx: Context, id: string, meetup?: Meetup): Promise<Session> {
+  return orRefuse((await sessionQuery(ctx).execute({ id })).find(({ meetupId }) => !meetup || meetupId === meetup.id));
+}
+
+const comingQuery = prepared((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.meetupId, sql.placeholder('id')), gt(sessions.endAt, NOW), sql`${sessions.state} <> 'done'`))
+    .orderBy(sessions.startAt),
+);
+
+/** The sessions that have not ended, cancelled ones included, soonest first. */
+export function comingSessions(ctx: Context, { id, phase, endAt }: Meetup): Promise<Session[]> {
+  // A session that has ended since this transaction caught up is still the coming one, until the next one records it.
+  const now = Math.min(Number(ctx.clock.now()), phase === 'active' ? Number(endAt) - 1 : Infinity);
+  return comingQuery(ctx)
+    .execute({ id, now: new Date(now) })
+    .then((rows) => rows.filter((session) => isScheduled(session) || session.endAt > ctx.clock.now()));
+}
+
+export const isScheduled = ({ state }: Pick<Session, 'state'>): boolean => state === 'scheduled';
+
+/** A guest stays in the chat until a day after their session. */
+export async function updateGuestStays(ctx: Context, meetup: Meetup): Promise<void> {
   await ctx.db
     .update(attendances)
-    .set({ skipping: false })
-    .where(and(eq(attendances.meetupId, id), eq(attendances.skipping, true)));
-}
-
-export async function closeMeetup(ctx: Context, meetup: Meetup, phase: 'ended' | 'cancelled'): Promise<void> {
-  meetup.phase = phase;
-  await ctx.db.update(meetups).set({ phase }).where(eq(meetups.id, meetup.id));
-  await announceMeetupChange(ctx, meetup, await closeRequests(ctx, meetup));
+    .set({ guestUntil: sql`${sessions.endAt} + interval '24 hours'` })
+    .from(sessions)
+    .where(and(eq(attendances.meetupId, meetup.id), eq(attendances.state, 'approved'), eq(sessions.id, attendances.sessionId)));
 }
 
 /**
- * Ends the coming session if its time has passed. Later weeks that passed while the server was off get no session,
- * and so earn nothing. The caller holds the meetup's lock.
+ * Call it after any change to a running meetup's sessions. It keeps twelve weeks ahead for a weekly group, at least one
+ * of them not cancelled, and points the meetup's row at the coming session.
  */
-export async function catchUp(ctx: Context, meetup: Meetup): Promise<void> {
-  if (meetup.phase !== 'active' || meetup.endAt > ctx.clock.now()) return;
-  await closeSession(ctx, meetup, 'done');
-  if (meetup.weekday === null) return closeMeetup(ctx, meetup, 'ended');
-  await scheduleNextWeek(ctx, meetup);
-  await announceMeetupChange(ctx, meetup);
+export async function settleSchedule(ctx: Context, meetup: Meetup): Promise<void> {
+  const now = ctx.clock.now();
+  const coming = await comingSessions(ctx, meetup);
+  const existing = coming.length;
+  let { lastDay } = meetup;
+  while (meetup.type === 'recurring' && (coming.length < MEETUP_LIMITS.weeksAhead || !coming.some(isScheduled))) {
+    lastDay = nextUsualDay(now, meetup, lastDay);
+    coming.push(usualSession(now, meetup, lastDay));
+  }
+  const added = coming.slice(existing);
+  if (added.length > 0) await ctx.db.insert(sessions).values(added);
+  await seatMembersByDefault(ctx, meetup, added.map(({ id }) => id));
+
+  const { startAt, endAt } = singleRow(coming.filter(isScheduled).sort((a, b) => Number(a.endAt) - Number(b.endAt)));
+  const cancelledEnd = coming.find((session) => !isScheduled(session))?.endAt;
+  const checkAt = cancelledEnd && (!meetup.checkAt || cancelledEnd < meetup.checkAt) ? cancelledEnd : meetup.checkAt;
+  await changeMeetup(ctx, meetup, { startAt, endAt, lastDay, checkAt });
 }

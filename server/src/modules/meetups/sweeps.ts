@@ -1,30 +1,56 @@
-import { and, eq, lte } from 'drizzle-orm';
-import { type Context } from '../../platform/context';
+import { HOUR } from '@hanin/contract/time';
+import { and, eq, lte, or, sql } from 'drizzle-orm';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
 import { forEachRow } from '../../platform/database/batches';
+import { unansweredMembers } from './answers';
+import { isActive } from './audience';
+import { catchUp } from './catch-up';
 import { lockRow, withMeetupLock } from './lock';
-import { attendeesOf, NEWS, tell } from './notifications';
-import { catchUp, nextReminder } from './schedule';
-import { meetups, sessions } from './tables';
+import { NEWS } from './news';
+import { announceMeetupChange, tell } from './notifications';
+import { nextReminder } from './schedule';
+import { moveAttendance } from './seats';
+import { attendances, meetups, sessions, sessionSeats, type Meetup, type Session } from './tables';
 
 export function endDueSessions(ctx: Context): Promise<void> {
-  const due = and(eq(meetups.phase, 'active'), lte(meetups.endAt, ctx.clock.now()));
+  const now = ctx.clock.now();
+  const due = and(isActive, or(lte(meetups.endAt, now), lte(meetups.checkAt, now)));
   return forEachRow(ctx, { key: meetups.id, where: due }, async (id) => catchUp(ctx, await lockRow(ctx, id)));
 }
 
-export function sendReminders(ctx: Context): Promise<void> {
+/** Takes guests out of the chat a day after their session. */
+export function endGuestVisits(ctx: Context): Promise<void> {
+  const isOver = and(sql`${attendances.state} = 'approved'`, lte(attendances.guestUntil, ctx.clock.now()));
+  return forEachRow(ctx, { key: attendances.meetupId, where: isOver }, (meetupId) =>
+    withMeetupLock(ctx, meetupId, async (meetup) => {
+      const guests = await ctx.db.select().from(attendances).where(and(eq(attendances.meetupId, meetupId), isOver));
+      for (const guest of guests) await moveAttendance(ctx, meetup, 'approved', { ...guest, state: 'closed' });
+      if (guests.length > 0) await announceMeetupChange(ctx, meetup, guests.map(({ userId }) => userId));
+    }),
+  );
+}
+
+async function remind(ctx: Context, meetup: Meetup, session: Session): Promise<void> {
   const now = ctx.clock.now();
-  const isDue = lte(sessions.remindAt, now);
+  await ctx.db.update(sessions).set({ remindAt: nextReminder(now, session.startAt) }).where(eq(sessions.id, session.id));
+  if (session.startAt <= now) return;
+  const seats = await ctx.db.select().from(sessionSeats).where(and(eq(sessionSeats.sessionId, session.id), sessionSeats.going));
+  const going = [meetup.hostId, ...seats.map(({ userId }) => userId)];
+  await tell(ctx, meetup, going, NEWS.reminder, { kind: 'reminder', session });
+
+  const isDayBefore = session.startAt > later(now, 2 * HOUR);
+  if (meetup.rsvp === 'optIn' && isDayBefore && session.goingCount < meetup.capacity)
+    await tell(ctx, meetup, await unansweredMembers(ctx, session), NEWS.pleaseAnswer, { session });
+}
+
+export function sendReminders(ctx: Context): Promise<void> {
+  const isDue = lte(sessions.remindAt, ctx.clock.now());
   return forEachRow(ctx, { key: sessions.meetupId, where: isDue }, (meetupId) =>
     withMeetupLock(ctx, meetupId, async (meetup) => {
-      // Of several processes, only the one whose update finds it still due sends it.
-      const claimed = await ctx.db
-        .update(sessions)
-        .set({ remindAt: nextReminder(now, meetup.startAt) })
-        .where(and(eq(sessions.meetupId, meetupId), isDue))
-        .returning();
-      if (claimed.length === 0 || meetup.startAt <= now) return;
-      const going = [meetup.hostId, ...(await attendeesOf(ctx, meetup, { goingOnly: true }))];
-      await tell(ctx, meetup, going, NEWS.reminder, { kind: 'reminder' });
+      // Of several processes, only the first to take the lock finds it still due.
+      const due = await ctx.db.select().from(sessions).where(and(eq(sessions.meetupId, meetupId), isDue));
+      for (const session of due) await remind(ctx, meetup, session);
     }),
   );
 }

@@ -1,6 +1,6 @@
 import type { meetupRoutes } from '@hanin/contract/meetups';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { eq, gt, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { searchValues } from '../../platform/database/search';
@@ -8,102 +8,110 @@ import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists
 import { ascending, mapPage, mergePages } from '../../platform/paging';
 import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
-import { VIEWER, visibleTo } from '../members/visibility';
+import { VIEWER } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
 import { endOfDay, momentOf } from '../regions/wall-clock';
-import { cardColumns, toCard, type Card } from './cards';
+import { isActive, isListedTo, NOW } from './audience';
+import { cardColumns, isComingSession, meetupColumns, toCard, toUnbookedCard, type Card } from './cards';
 import { laterWeekSpans } from './later-weeks';
-import { hasComingSession } from './lists';
-import { inModelWeek, meetups } from './tables';
-import { occurrenceFrom } from './weekly-rule';
+import { inModelWeek, meetups, sessions } from './tables';
 
 const { placeholder } = sql;
-const isActive = sql`${meetups.phase} = 'active'`;
-
-type Condition = Partial<Record<'scope' | 'filter', SQL>>;
 
 const FILTERS = {
-  type: { filter: eq(meetups.type, placeholder('type')) },
-  category: { filter: eq(meetups.category, placeholder('category')) },
-  hasSpots: { filter: lt(meetups.seatsTaken, meetups.capacity) },
-  forMe: { filter: sql`${standingOf(VIEWER, placeholder('regionId'))} = any(${meetups.audiences})` },
-  notEnded: { filter: gt(meetups.endAt, placeholder('now')) },
-  to: { scope: lt(meetups.startAt, placeholder('until')) },
-  laterWeek: {
-    scope: sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${placeholder('until')}`,
-    filter: lt(meetups.startAt, placeholder('from')),
-  },
-} satisfies Record<string, Condition>;
+  type: eq(meetups.type, placeholder('type')),
+  category: eq(meetups.category, placeholder('category')),
+  hasSpots: sql`(${meetups.seatsTaken} < ${meetups.capacity} or ${meetups.allowGuests})`,
+  forMe: sql`${standingOf(VIEWER, placeholder('regionId'))} = any(${meetups.audiences})`,
+};
 
-type Filter = keyof typeof FILTERS;
+interface Variant {
+  chosen: (keyof typeof FILTERS)[];
+  pass?: SearchPass;
+}
 
-const upcoming = pagedList((db, { filters, pass }: { filters: Filter[]; pass?: SearchPass }) => {
-  const conditions = filters.map((name): Condition => FILTERS[name]);
-  const isLater = filters.includes('laterWeek');
-  const columns = isLater ? { ...cardColumns, startAt: inModelWeek(meetups).mapWith(meetups.startAt) } : cardColumns;
+function filtersFor({ chosen }: Variant, hasFreeSeat: SQL): (SQL | false)[] {
+  return [...chosen.map((name) => FILTERS[name]), chosen.includes('hasSpots') && hasFreeSeat, isListedTo(VIEWER)];
+}
+
+const isHost = eq(users.id, meetups.hostId);
+const inRegion = eq(meetups.regionId, placeholder('regionId'));
+const sessionHasSeat = lt(sessions.goingCount, meetups.capacity);
+
+/** A weekly group always has a coming session, even if the sweep has not yet moved its row on. */
+export const hasComingSession = or(gt(meetups.endAt, NOW), isNotNull(meetups.weekday));
+
+/** Each meetup with its coming session. */
+const coming = pagedList((db, variant: Variant) => ({
+  select: db.select(cardColumns).from(meetups).innerJoin(users, isHost).leftJoin(sessions, isComingSession()),
+  scope: [inRegion, isActive],
+  filters: [hasComingSession, ...filtersFor(variant, sessionHasSeat)],
+  order: ascending(meetups, 'startAt'),
+  search: { table: meetups, pass: variant.pass, indexedIf: isActive },
+}));
+
+/** The meetup's sessions, under the name `own`, that start on or after the first day asked for and have not ended. */
+const sessionsFromFirstDay = sql`select from ${sessions} own where own.meetup_id = ${meetups.id}
+  and own.state = 'scheduled' and own.end_at > ${NOW} and own.start_at >= ${placeholder('from')}`;
+
+/** Each meetup with its first session on the days asked for. */
+const dated = pagedList((db, variant: Variant) => {
+  const columns = { ...cardColumns, id: sessions.meetupId, startAt: sessions.startAt };
   return {
-    select: db
-      .select(columns as typeof cardColumns)
-      .from(meetups)
-      .innerJoin(users, eq(users.id, meetups.hostId)),
-    scope: [eq(meetups.regionId, placeholder('regionId')), isActive, ...conditions.map(({ scope }) => scope)],
+    select: db.select(columns).from(sessions).innerJoin(meetups, eq(meetups.id, sessions.meetupId)).innerJoin(users, isHost),
+    scope: [eq(sessions.regionId, placeholder('regionId')), sql`${sessions.state} = 'scheduled'`, sql`${sessions.startAt} < ${placeholder('until')}`],
     filters: [
-      hasComingSession,
-      ...conditions.map(({ filter }) => filter),
-      visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }),
+      gt(sessions.endAt, NOW),
+      sql`not exists (${sessionsFromFirstDay} and own.end_at < ${sessions.endAt})`,
+      ...filtersFor(variant, sessionHasSeat),
     ],
     order: ascending(columns, 'startAt'),
-    search: { table: meetups, pass, indexedIf: isActive },
+    search: { table: meetups, pass: variant.pass, indexedIf: isActive },
   };
 });
 
-type Query = ParsedInput<typeof meetupRoutes.list>['query'];
-type Source = (pass?: SearchPass) => Promise<Page<Card>>;
+/** The weekly groups whose sessions do not yet reach the days asked for, found by their weekday. */
+const unbooked = pagedList((db, variant: Variant) => {
+  const columns = { ...meetupColumns, startAt: inModelWeek(meetups).mapWith(meetups.startAt) };
+  return {
+    select: db.select(columns).from(meetups).innerJoin(users, isHost),
+    scope: [inRegion, isActive, sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${placeholder('until')}`],
+    filters: [
+      sql`${meetups.lastDay} < ${placeholder('firstDay')}::date and not exists (${sessionsFromFirstDay})`,
+      ...filtersFor(variant, lt(meetups.seatsTaken, meetups.capacity)),
+    ],
+    order: ascending(columns, 'startAt'),
+    search: { table: meetups, pass: variant.pass, indexedIf: isActive },
+  };
+});
 
-/** Lists that are each in order of time. `from` and `to` are days in the region, both included. `date` stands for both. */
-function sourcesOf(ctx: Context, viewer: Viewer, query: Query): Source[] {
-  const { date, from = date, to = date, type, category, cursor, limit } = query;
+const NO_END = new Date('9999-01-01');
+
+/** One card for each meetup. `from` and `to` are days in the region, both included, and `date` stands for both. */
+export async function listUpcoming(
+  ctx: Context,
+  viewer: Viewer,
+  query: ParsedInput<typeof meetupRoutes.list>['query'],
+): Promise<Page<Card>> {
+  const { date, from = date, to = date, type, category, q, cursor, limit } = query;
   const { id: regionId, timeZone } = regionOf(query.regionId ?? viewer.currentRegionId);
   const now = ctx.clock.now();
   const chosen = (['type', 'category', 'hasSpots', 'forMe'] as const).filter((name) => query[name]);
-  const start = from ? momentOf(from, timeZone) : undefined;
-  const values = {
-    viewerId: viewer.id,
-    regionId,
-    now,
-    type,
-    category,
-    from: start,
-    until: to && endOfDay(to, timeZone),
-  };
-  if (query.q) Object.assign(values, searchValues(query.q, regionId));
+  const values = { viewerId: viewer.id, regionId, now, type, category, ...(q && searchValues(q, regionId)) };
+  if (!from && !to) {
+    const page = await searchInPasses(q, (pass) => coming(ctx, query, values, { chosen, pass }));
+    return mapPage(page, (row) => toCard(now, row));
+  }
 
-  const filters: Filter[] = [...chosen];
-  if (from || to) filters.push('notEnded');
-  if (to) filters.push('to');
-  const coming: Source = async (pass) =>
-    mapPage(await upcoming(ctx, { cursor, limit, startAt: start }, values, { filters, pass }), (row) =>
-      toCard(now, row),
-    );
-  if (!from) return [coming];
-
-  // Weekly groups whose coming session is before the days asked for, shown with the session that falls on them.
-  const later = laterWeekSpans(now, timeZone, { from, to, cursor }).map(
-    ({ until, ...paging }): Source =>
-      async (pass) => {
-        const page = await upcoming(
-          ctx,
-          { ...paging, limit },
-          { ...values, until },
-          { filters: [...chosen, 'laterWeek'], pass },
-        );
-        return mapPage(page, (row) => Object.assign(toCard(now, row), { startAt: occurrenceFrom(from, row) }));
-      },
-  );
-  return [coming, ...later];
-}
-
-export async function listUpcoming(ctx: Context, viewer: Viewer, query: Query): Promise<Page<Card>> {
-  const pages = await Promise.all(sourcesOf(ctx, viewer, query).map((source) => searchInPasses(query.q, source)));
-  return mergePages(pages, query.limit, ['asc', 'startAt']);
+  const startAt = from ? momentOf(from, timeZone) : new Date(0);
+  const days = { ...values, firstDay: from, from: startAt, until: to ? endOfDay(to, timeZone) : NO_END };
+  const booked = dated(ctx, { cursor, limit, startAt }, days, { chosen, pass: q ? 'indexed' : undefined });
+  const pages = await Promise.all([
+    booked.then((page) => mapPage(page, (row): Card => toCard(now, row))),
+    ...(from ? laterWeekSpans(now, timeZone, { from, to, cursor }) : []).map(async ({ until, ...paging }) => {
+      const page = await searchInPasses(q, (pass) => unbooked(ctx, { ...paging, limit }, { ...days, until }, { chosen, pass }));
+      return mapPage(page, (row) => toUnbookedCard(now, row, from ?? ''));
+    }),
+  ]);
+  return mergePages(pages, limit, ['asc', 'startAt']);
 }

@@ -1,17 +1,18 @@
 import type { Localized } from '@hanin/contract/language';
 import { PAGE_SIZE, type Page } from '@hanin/contract/route';
 import { TRUST_WINDOWS, type SessionPrompt } from '@hanin/contract/trust';
-import { and, desc, eq, exists, getTableColumns, gt, isNull, lte, not, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, getTableColumns, gt, isNull, lte, not, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { repeatInBatches } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
 import { VIEWER } from '../members/visibility';
-import { notify } from '../notifications/notify';
+import { aboutItem, notify } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
+import { organisersOf } from './organisers';
 import { isHostPresent, isOpen } from './sessions';
-import { participations, pastSessions, ratings, type PastSessionRow } from './tables';
+import { organisers, participations, pastSessions, ratings, type PastSessionRow } from './tables';
 
 const RATE: Localized = {
   ko: '‘{title}’ 모임은 어땠나요? 호스트를 평가해 주세요.',
@@ -48,13 +49,17 @@ const unratedQuery = prepared((db, oneMeetup: boolean) =>
     .limit(PAGE_SIZE.usual),
 );
 
+const cohosted = sql`array(select ${organisers.meetupId} from ${organisers}
+  where ${organisers.userId} = ${VIEWER} and ${organisers.role} = 'cohost')`;
+
 const justHostedQuery = prepared((db, oneMeetup: boolean) =>
   db
     .select()
     .from(pastSessions)
     .where(
       and(
-        eq(pastSessions.hostId, VIEWER),
+        or(eq(pastSessions.hostId, VIEWER), sql`${pastSessions.meetupId} = any(${cohosted})`),
+        not(pastSessions.cancelled),
         gt(pastSessions.endedAt, placeholder('since')),
         exists(db.select().from(participations).where(eq(participations.sessionId, pastSessions.id))),
         oneMeetup ? ofMeetup : undefined,
@@ -84,20 +89,20 @@ export async function listPrompts(ctx: Context, viewerId: string, meetupId?: str
 }
 
 async function prompt(ctx: Context, session: PastSessionRow): Promise<void> {
-  const guests = await ctx.db
+  const attendees = await ctx.db
     .select({ userId: participations.userId, stars: ratings.stars })
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .leftJoin(ratings, theirRating)
     .where(and(eq(participations.sessionId, session.id), isHostPresent));
-  const notification = { kind: 'meetup', slots: { title: session.title } } as const;
-  const unrated = guests.filter(({ stars }) => stars === null).map(({ userId }) => userId);
+  const notification = { kind: 'meetup', slots: { title: session.title }, about: aboutItem('meetup', session.meetupId) } as const;
+  const unrated = attendees.filter(({ stars }) => stars === null).map(({ userId }) => userId);
   if (isOpen(ctx, 'rating', session))
     await notify(ctx, { ...notification, to: unrated, text: RATE, link: `/sessions/${session.id}/rate` });
-  if (guests.length > 0 && isOpen(ctx, 'noShow', session))
+  if (attendees.length > 0 && !session.cancelled && isOpen(ctx, 'noShow', session))
     await notify(ctx, {
       ...notification,
-      to: [session.hostId],
+      to: [session.hostId, ...(await organisersOf(ctx, session.meetupId))],
       text: TAKE_ROLL,
       link: `/sessions/${session.id}/no-shows`,
     });
@@ -118,7 +123,7 @@ async function promptNextSession(ctx: Context): Promise<boolean> {
   return true;
 }
 
-/** Two hours after a session, asks its attendees for a rating and its host for no-shows, once. */
+/** Two hours after a session, asks its attendees for a rating and its hosts for no-shows, once. */
 export async function promptAfterSessions(ctx: Context): Promise<void> {
   await repeatInBatches(ctx, () => promptNextSession(ctx));
 }

@@ -16,7 +16,8 @@ import { memberCard } from '../members/cards';
 import { requireProfile } from '../members/queries';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
-import { notify } from '../notifications/notify';
+import { aboutItem, notify } from '../notifications/notify';
+import { discountRepeatedRating } from './counting';
 import { recomputeScores } from './scores';
 import { findOwnSession, isOpen, type OwnSession } from './sessions';
 import { pastSessions, ratings } from './tables';
@@ -44,20 +45,20 @@ export function rateHost(ctx: Context, raterId: string, input: NewRating): Promi
     await holdAccountState(ctx, (await read()).session.hostId);
     // Read again, since the host may have been deleting their account.
     const own = await read();
-    if (own.session.hostId === raterId) throw new Refusal(trustErrors.not_ratable);
+    if (!own.isOnRecord) throw new Refusal(trustErrors.not_ratable);
     if (!own.hasHost) throw new Refusal(trustErrors.host_gone);
     if (own.stars !== null) return earlierRating(ctx, raterId, input);
     if (!isOpen(ctx, 'rating', own.session)) throw new Refusal(trustErrors.rating_closed);
 
-    const { hostId, title } = own.session;
+    const { hostId, title, meetupId } = own.session;
     const [rating] = await ctx.db
       .insert(ratings)
       .values({ ...input, comment: input.comment || null, raterId, hostId, createdAt: ctx.clock.now() })
       .onConflictDoNothing()
       .returning();
     if (!rating) return earlierRating(ctx, raterId, input);
-    await recomputeScores(ctx, [hostId]);
-    await notify(ctx, { to: [hostId], kind: 'meetup', text: RATED, slots: { title }, link: linkTo('user', hostId) });
+    await recomputeScores(ctx, [hostId], () => discountRepeatedRating(ctx, rating, own.session));
+    await notify(ctx, { to: [hostId], kind: 'meetup', text: RATED, slots: { title }, link: linkTo('user', hostId), about: aboutItem('meetup', meetupId) });
     ctx.live.refresh([raterId], ['past-sessions']);
     return rating;
   });
@@ -76,7 +77,7 @@ const reviews = pagedList((db) => ({
     .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))
     .innerJoin(users, eq(users.id, ratings.raterId)),
   scope: [eq(ratings.hostId, sql.placeholder('hostId'))],
-  filters: [isNotNull(ratings.comment), visibleTo(VIEWER, ratings.raterId, { hidden: ratings.hidden })],
+  filters: [isNotNull(ratings.comment), eq(ratings.counts, true), visibleTo(VIEWER, ratings.raterId, { hidden: ratings.hidden })],
   order: descending(ratings, 'createdAt'),
 }));
 

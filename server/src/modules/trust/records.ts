@@ -2,6 +2,7 @@ import { TRUST_WINDOWS } from '@hanin/contract/trust';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { singleRow } from '../../platform/database/rows';
+import { countUnlessOverlapping } from './counting';
 import { recomputeScores, tally } from './scores';
 import { helpfulAnswers, participations, pastSessions } from './tables';
 
@@ -11,26 +12,34 @@ export interface SessionEnd {
   hostId: string;
   title: string;
   regionId: string;
+  startedAt: Date;
   endedAt: Date;
-  /** Those approved at the end who had not skipped it. */
+  /** It was cancelled after its start. */
+  cancelled?: boolean;
+  /** Those on its record. */
   attendeeIds: readonly string[];
+  /** Those of them who were ticked off as arrived. */
+  arrivedIds?: readonly string[];
 }
 
-/** Records a session that ended without being cancelled. A repeat changes nothing. */
-export function recordSessionEnd(ctx: Context, { sessionId, attendeeIds, ...session }: SessionEnd): Promise<void> {
+/** Records a session that took place, and updates the scores. A repeat changes nothing. */
+export function recordSessionEnd(ctx: Context, end: SessionEnd): Promise<void> {
+  const { sessionId, attendeeIds, arrivedIds = [], ...session } = end;
   return ctx.transaction(async () => {
     const [created] = await ctx.db
       .insert(pastSessions)
-      .values({ ...session, id: sessionId })
+      .values({ ...session, id: sessionId, counts: false })
       .onConflictDoNothing()
-      .returning({ id: pastSessions.id });
-    if (!created) return;
-    const guests = [...new Set(attendeeIds)].filter((userId) => userId !== session.hostId);
-    if (guests.length > 0)
-      await ctx.db
-        .insert(participations)
-        .values(guests.map((userId) => ({ sessionId, userId, endedAt: session.endedAt })));
-    await recomputeScores(ctx, [session.hostId, ...guests]);
+      .returning();
+    const others = [...new Set(attendeeIds)].filter((userId) => userId !== session.hostId);
+    // A session is hosted only if someone besides the host is on its record.
+    if (!created || others.length === 0) return;
+    const { endedAt } = session;
+    await ctx.db
+      .insert(participations)
+      .values(others.map((userId) => ({ sessionId, userId, endedAt, counts: false, arrived: arrivedIds.includes(userId) })));
+    const everyone = [session.hostId, ...others];
+    await recomputeScores(ctx, everyone, () => countUnlessOverlapping(ctx, created, everyone));
   });
 }
 

@@ -46,14 +46,14 @@ export function tally(table: SQLWrapper, where: SQL | undefined, aggregate: SQL 
 
 const recordsQuery = prepared((db) => {
   const took = eq(participations.userId, users.id);
-  const received = eq(ratings.hostId, users.id);
+  const received = and(eq(ratings.hostId, users.id), ratings.counts);
   return db
     .select({
       id: users.id,
-      attended: tally(participations, sql`${took} and not ${participations.noShow}`),
+      attended: tally(participations, sql`${took} and ${participations.counts} and not ${participations.noShow}`),
       noShows: tally(participations, sql`${took} and ${participations.noShow}`),
       helpfulAnswers: tally(helpfulAnswers, eq(helpfulAnswers.userId, users.id)),
-      hosted: tally(pastSessions, eq(pastSessions.hostId, users.id)),
+      hosted: tally(pastSessions, and(eq(pastSessions.hostId, users.id), pastSessions.counts)),
       ratingCount: tally(ratings, received),
       starsTotal: tally(ratings, received, sql`sum(${ratings.stars})`),
     })
@@ -68,14 +68,16 @@ export function readRecords(ctx: Context, userIds: string[]): Promise<(TrustReco
 /**
  * The only writer of scores and badges. Call it in the transaction that changed the history.
  * It locks first and counts in a later statement, so of two changes at once the second counts both.
+ * `whileLocked` is for a change that depends on the rest of these members' history.
  */
-export async function recomputeScores(ctx: Context, userIds: string[]): Promise<void> {
+export async function recomputeScores(ctx: Context, userIds: string[], whileLocked?: () => Promise<void>): Promise<void> {
   const locked = await ctx.db
     .select({ id: users.id })
     .from(users)
     .where(and(inArray(users.id, userIds), ne(users.accountState, 'deleted')))
     .orderBy(users.id)
     .for('no key update');
+  await whileLocked?.();
   const ids = locked.map(({ id }) => id);
   const changes = (await readRecords(ctx, ids)).map((record) => ({ id: record.id, ...scoresOf(record) }));
   await ctx.db

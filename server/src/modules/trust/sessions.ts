@@ -1,6 +1,7 @@
 import { linkTo } from '@hanin/contract/content';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
+import { sessionErrors } from '@hanin/contract/sessions';
 import { TRUST_WINDOWS, trustErrors, type PastSession } from '@hanin/contract/trust';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
@@ -11,8 +12,11 @@ import { orRefuse, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
-import { notify, retractNotifications } from '../notifications/notify';
+import { aboutItem, notify } from '../notifications/notify';
+import { notifications } from '../notifications/tables';
 import { regionOf } from '../regions/catalogue';
+import { recountAround } from './counting';
+import { roleIn } from './organisers';
 import { recomputeScores } from './scores';
 import { participations, pastSessions, ratings, type PastSessionRow } from './tables';
 
@@ -34,25 +38,32 @@ export function isOpen(ctx: Context, window: Window, { endedAt }: { endedAt: Dat
 /** For a query on `pastSessions`. A closed account takes its ratings along, and gets no new ones. */
 export const isHostPresent = sql<boolean>`(${sql`select ${users.accountState} <> 'deleted' from ${users} where ${users.id} = ${pastSessions.hostId}`})`;
 
+const isOnRecord = sql<boolean>`${isNotNull(participations.userId)}`;
+const isOrganiser = sql<boolean>`(${pastSessions.hostId} = ${VIEWER} or ${roleIn(pastSessions.meetupId, VIEWER)} is not null)`;
+
 const ownSessionQuery = prepared((db) =>
   db
-    .select({ session: pastSessions, stars: ratings.stars, hasHost: isHostPresent })
+    .select({ session: pastSessions, stars: ratings.stars, comment: ratings.comment, hasHost: isHostPresent, isOnRecord, isOrganiser })
     .from(pastSessions)
     .leftJoin(participations, and(eq(participations.sessionId, pastSessions.id), eq(participations.userId, VIEWER)))
     .leftJoin(ratings, and(eq(ratings.sessionId, pastSessions.id), eq(ratings.raterId, VIEWER)))
     .where(
       and(
         eq(pastSessions.id, sql.placeholder('id')),
-        or(eq(pastSessions.hostId, VIEWER), isNotNull(participations.userId)),
+        or(isOrganiser, isOnRecord),
       ),
     ),
 );
 
-/** A session that the viewer hosted or attended, with the stars that they gave. */
+/** A session that the viewer hosted or attended, with the rating that they gave. */
 export interface OwnSession {
   session: PastSessionRow;
   stars: number | null;
+  comment: string | null;
   hasHost: boolean;
+  isOnRecord: boolean;
+  /** The viewer hosted the session, or is now a host or co-host of its meetup. */
+  isOrganiser: boolean;
 }
 
 export async function findOwnSession(ctx: Context, viewerId: string, id: string): Promise<OwnSession | undefined> {
@@ -62,7 +73,7 @@ export async function findOwnSession(ctx: Context, viewerId: string, id: string)
 // Not filtered by blocks: the host answers for everyone who held a seat.
 const attendeesQuery = prepared((db) =>
   db
-    .select({ member: memberCard(pastSessions.regionId), noShow: participations.noShow })
+    .select({ member: memberCard(pastSessions.regionId), noShow: participations.noShow, arrived: participations.arrived })
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .innerJoin(users, eq(users.id, participations.userId))
@@ -73,16 +84,14 @@ const attendeesQuery = prepared((db) =>
 );
 
 export async function readSession(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof PastSession>> {
-  const { session, stars, hasHost } = orRefuse(await findOwnSession(ctx, viewerId, id));
-  const isHost = session.hostId === viewerId;
+  const { session, ...own } = orRefuse(await findOwnSession(ctx, viewerId, id));
   return {
     ...session,
     timeZone: regionOf(session.regionId).timeZone,
-    stars,
-    hasHost,
-    canRate: !isHost && hasHost && stars === null && isOpen(ctx, 'rating', session),
-    canMarkNoShows: isHost && isOpen(ctx, 'noShow', session),
-    attendees: isHost ? await attendeesQuery(ctx).execute({ id }) : [],
+    ...own,
+    canRate: own.isOnRecord && own.hasHost && own.stars === null && isOpen(ctx, 'rating', session),
+    canMarkNoShows: own.isOrganiser && !session.cancelled && isOpen(ctx, 'noShow', session),
+    attendees: own.isOrganiser ? await attendeesQuery(ctx).execute({ id }) : [],
   };
 }
 
@@ -93,25 +102,28 @@ export function markNoShow(
   noShow: boolean,
 ): Promise<void> {
   return ctx.transaction(async () => {
-    const { session } = orRefuse(await findOwnSession(ctx, viewerId, id));
-    if (session.hostId !== viewerId) throw new Refusal(commonErrors.forbidden);
+    const { session, ...own } = orRefuse(await findOwnSession(ctx, viewerId, id));
+    // A co-host cannot take back a mark on themselves.
+    if (!own.isOrganiser || userId === viewerId) throw new Refusal(commonErrors.forbidden);
+    if (session.cancelled) throw new Refusal(sessionErrors.session_cancelled);
     if (!isOpen(ctx, 'noShow', session)) throw new Refusal(trustErrors.no_shows_closed);
     const theirs = and(eq(participations.sessionId, id), eq(participations.userId, userId));
     const [before] = await ctx.db.select().from(participations).where(theirs).for('no key update');
     if (orRefuse(before).noShow === noShow) return;
 
-    await ctx.db.update(participations).set({ noShow }).where(theirs);
-    await recomputeScores(ctx, [userId]);
-    // Only the latest word stays in the inbox. It names no actor, so neither a block nor a setting hides it.
-    const about = `no-show:${id}:${userId}`;
-    await retractNotifications(ctx, about);
+    await ctx.db.update(participations).set({ noShow, counts: false }).where(theirs);
+    await recomputeScores(ctx, [userId], () => recountAround(ctx, session, userId));
+    // Only the latest notification stays in the inbox. It names no actor, so neither a block nor a setting hides it.
+    const once = `no-show:${id}:${userId}`;
+    await ctx.db.delete(notifications).where(and(eq(notifications.userId, userId), eq(notifications.once, once)));
     await notify(ctx, {
       to: [userId],
       kind: 'safety',
       text: noShow ? MARKED : UNMARKED,
       slots: { title: session.title },
       link: linkTo('meetup', session.meetupId),
-      about,
+      about: aboutItem('meetup', session.meetupId),
+      once,
     });
     ctx.live.refresh([viewerId], ['past-sessions']);
   });

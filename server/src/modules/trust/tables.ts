@@ -11,8 +11,27 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instant } from '../../platform/database/columns';
+import { idColumn, instant, oneOf } from '../../platform/database/columns';
 import { users } from '../members/tables';
+
+const ORGANISER_ROLES = ['host', 'cohost'] as const;
+
+/** Each meetup's host and co-hosts. The meetups module writes it. It is here so that trust and chat can read it. */
+export const organisers = pgTable(
+  'organisers',
+  {
+    meetupId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text({ enum: ORGANISER_ROLES }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.meetupId, table.userId] }),
+    index('organisers_by_user').on(table.userId, table.meetupId),
+    check('organisers_role', oneOf(table.role, ORGANISER_ROLES)),
+  ],
+);
 
 /** A session that took place, as it stood at its end. Later changes to the meetup do not rewrite it. */
 export const pastSessions = pgTable(
@@ -25,11 +44,17 @@ export const pastSessions = pgTable(
       .references(() => users.id),
     title: text().notNull(),
     regionId: text().notNull(),
+    startedAt: instant().notNull(),
     endedAt: instant().notNull(),
+    /** It was cancelled after its start. It can still be rated, but gives no points and has no no-shows. */
+    cancelled: boolean().notNull().default(false),
+    /** It counts as hosted. See `counting.ts`. */
+    counts: boolean().notNull().default(true),
     prompted: boolean().notNull().default(false),
   },
   (table) => [
     index('past_sessions_by_host').on(table.hostId, table.endedAt, table.id),
+    index('past_sessions_by_meetup').on(table.meetupId, table.endedAt),
     index('past_sessions_to_prompt')
       .on(table.endedAt)
       .where(sql`not ${table.prompted}`),
@@ -37,7 +62,7 @@ export const pastSessions = pgTable(
 );
 export type PastSessionRow = typeof pastSessions.$inferSelect;
 
-/** Those who were approved at a session's end and had not skipped it. The host has no row. */
+/** A session's record: those going at its start, and those who joined in its first half. The host has no row. */
 export const participations = pgTable(
   'participations',
   {
@@ -50,6 +75,10 @@ export const participations = pgTable(
     /** The session's, repeated so that one index serves a member's history. */
     endedAt: instant().notNull(),
     noShow: boolean().notNull().default(false),
+    /** They were ticked off as arrived on the day. */
+    arrived: boolean().notNull().default(false),
+    /** It counts as attended, unless it is a no-show. See `counting.ts`. */
+    counts: boolean().notNull().default(true),
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.userId] }),
@@ -70,6 +99,8 @@ export const ratings = pgTable(
     comment: text(),
     /** Hides the comment. The stars still count, so reports cannot raise a host's average. */
     hidden: boolean().notNull().default(false),
+    /** False if the member had already rated this host for an overlapping session. */
+    counts: boolean().notNull().default(true),
     createdAt: instant().notNull(),
   },
   (table) => [
