@@ -5,7 +5,8 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listings } from '../modules/listings/tables';
-import { meetups } from '../modules/meetups/tables';
+import { usualSession } from '../modules/meetups/schedule';
+import { meetups, sessions } from '../modules/meetups/tables';
 import { questions } from '../modules/questions/tables';
 import { postListing } from '../testing/community';
 import { hostMeetup } from '../testing/meetups';
@@ -65,22 +66,25 @@ test.each([
 
 test('a search of one day finds both its meetups and the weekly groups that meet again on it', async () => {
   const nextWeek = 7 * 24 * 3_600_000;
+  const model = await hostMeetup(member, { startLocal: '2027-06-19T09:00' });
   const rows = await multiply(
     meetups,
-    await hostMeetup(member, { startLocal: '2027-01-16T09:00' }),
+    model,
     (by, { startAt }, place) => {
       const isWeekly = place % 7 < 4;
       const start = startAt.getTime() + by - (isWeekly ? nextWeek : 0);
       return {
         startAt: new Date(start),
         endAt: new Date(start + 60_000),
-        ...(isWeekly && { type: 'recurring', weekday: 6 }),
+        ...(isWeekly && { type: 'recurring', weekday: 6, lastDay: '2027-06-12' }),
       };
     },
   );
+  const oneOffs = rows.filter(({ id, type }) => type === 'oneOff' && id !== model.id);
+  await db.insert(sessions).values(oneOffs.map((row) => usualSession(row.createdAt, row, row.lastDay)));
   await check(async (query) => {
     const expected = rows.filter(holds(query.q)).map(({ id }) => id);
-    expect((await everyPage(meetupRoutes.list, { ...query, date: '2027-01-16' })).sort()).toEqual(expected.sort());
+    expect((await everyPage(meetupRoutes.list, { ...query, date: '2027-06-19' })).sort()).toEqual(expected.sort());
   });
 });
 

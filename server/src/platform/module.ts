@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import type { ContentType } from '@hanin/contract/content';
 import type { ClientEvent } from '@hanin/contract/events';
 import type { Language } from '@hanin/contract/language';
+import type { MeetupCard } from '@hanin/contract/meetups';
 import type { ProfileChanges } from '@hanin/contract/members';
 import { DONE, type ParsedInput, type Route } from '@hanin/contract/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -90,6 +91,10 @@ export interface Module {
   checkPublicText?(ctx: Context, fields: Record<string, string>): Promise<void>;
   /** Runs in the transaction that stores a member's changes to their profile, and throws to refuse them. */
   profileChanged?(ctx: Context, userId: string, changes: z.output<typeof ProfileChanges>): Promise<void>;
+  /** A member's app has made a request while it was open. This runs on reads too, so it must not write. */
+  memberSeen?(ctx: Context, userId: string): void;
+  /** Runs in the transaction that creates a meetup, unless the meetup is unlisted. */
+  meetupListed?(ctx: Context, meetup: Pick<MeetupCard, 'id' | 'regionId' | 'category' | 'title' | 'womenOnly'> & { hostId: string }): Promise<void>;
   /** Runs in the transaction that stores a block, after it is stored. */
   blocked?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
   /** Runs in the transaction that deletes an account, while the member's row is still whole. Keep it to a few rows. */

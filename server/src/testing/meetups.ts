@@ -1,5 +1,7 @@
-import { attendanceRoutes, type Attendance } from '@hanin/contract/attendances';
+import { attendanceRoutes, type Attendance, type JoinRequest } from '@hanin/contract/attendances';
+import { hostingRoutes } from '@hanin/contract/hosting';
 import { meetupRoutes, type MeetupDetail, type NewMeetup } from '@hanin/contract/meetups';
+import { sessionRoutes, type Session } from '@hanin/contract/sessions';
 import type * as z from 'zod';
 import type { TestMember } from './test-server';
 
@@ -27,6 +29,25 @@ export function hostMeetup(host: Pick<TestMember, 'call'>, fields?: Fields): Pro
   return host.call(meetupRoutes.create, { body: meetupFields(fields) });
 }
 
-export function joinMeetup(member: Pick<TestMember, 'call'>, meetup: { id: string }): Promise<Attendance> {
-  return member.call(attendanceRoutes.join, { body: { meetupId: meetup.id } });
+export function joinMeetup(
+  member: Pick<TestMember, 'call'>,
+  meetup: { id: string },
+  fields: Partial<z.input<typeof JoinRequest>> = {},
+): Promise<Attendance> {
+  return member.call(attendanceRoutes.join, { body: { meetupId: meetup.id, ...fields } });
+}
+
+/** The meetup's coming sessions, as the member sees them. */
+export async function sessionsOf(member: Pick<TestMember, 'call'>, { id }: { id: string }): Promise<Session[]> {
+  return (await member.call(sessionRoutes.ofMeetup, { params: { id } })).items;
+}
+
+export function answerSession(member: Pick<TestMember, 'call'>, { id }: { id: string }, going: boolean): Promise<unknown> {
+  return member.call(meetupRoutes.skipSession, { params: { id }, body: { skipping: !going } });
+}
+
+/** The host offers the meetup to one of its members, who accepts. */
+export async function handOver(host: Pick<TestMember, 'call'>, { id }: { id: string }, heir: Pick<TestMember, 'id' | 'call'>): Promise<void> {
+  await host.call(meetupRoutes.handOver, { params: { id }, body: { userId: heir.id } });
+  await heir.call(hostingRoutes.acceptHandover, { params: { id } });
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceRoutes } from '@hanin/contract/attendances';
 import { chatEvents } from '@hanin/contract/chat';
+import { addDays, localDay } from '@hanin/contract/time';
 import { expect, test } from 'vitest';
-import { joinMeetup } from '../../src/testing/meetups';
+import { answerSession, hostMeetup, joinMeetup, sessionsOf } from '../../src/testing/meetups';
 import { createPostgresDatabase } from '../../src/testing/test-database';
 import { connectSocket } from '../../src/testing/test-socket';
 import { hostSoon, signUp, startProcess } from '../support/installation';
@@ -53,4 +54,22 @@ test('a seat race fills exactly, and a member removed on one process gets nothin
   await eventually(() => expect(JSON.stringify(kept.log)).toContain('3층'));
   expect(await say(removed, '저도요')).toMatchObject({ error: { code: 'not_in_room' } });
   expect(JSON.stringify(removed.log)).not.toContain('3층');
+});
+
+test("of guests and a member who race for a session's last seat, exactly one gets it", async ({ onTestFinished }) => {
+  const servers = await startTwo(onTestFinished);
+  const [host, member, ...guests] = await Promise.all(Array.from({ length: 18 }, (_, index) => signUp(servers[index % 2])));
+  const startLocal = `${addDays(localDay(Date.now(), 'UTC'), 2)}T19:00`;
+  const group = await hostMeetup(host, { type: 'recurring', capacity: 2, startLocal });
+  await joinMeetup(member, group);
+  for (const [week, session] of (await sessionsOf(host, group)).slice(0, 5).entries()) {
+    await answerSession(member, session, false);
+    const outcomes = await Promise.allSettled([
+      answerSession(member, session, true),
+      ...guests.map((guest) => joinMeetup(guest, group, { sessionId: session.id })),
+    ]);
+    expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(guests.map(() => 'meetup_full'));
+    const views = await Promise.all([member, ...guests].map(async (each) => (await sessionsOf(each, group))[week]));
+    expect(views.filter(({ viewer }) => viewer.going)).toMatchObject([{ goingCount: 2, spotsLeft: 0 }]);
+  }
 });

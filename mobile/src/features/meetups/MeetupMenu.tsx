@@ -83,7 +83,7 @@ export function MeetupMenu({ meetup }: { meetup: MeetupDetail }): ReactElement {
           danger: true,
           onPress: () =>
             ifSure(t('cancelSessionTitle', { day }), t('cancelSession'), () =>
-              cancelSession.mutate({ params: { id: hosting.id } }),
+              cancelSession.mutate({ params: { id: hosting.id }, body: {} }),
             ),
         },
       hosting && {

@@ -14,6 +14,7 @@ const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
   formerEmail: null,
   passwordHash: null,
   birthDate: null,
+  gender: null,
   nickname: null,
   nicknameKey: null,
   photoUrl: null,

@@ -17,7 +17,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { printResetLink } from '../../commands/reset-link';
 import { filesOf } from '../../platform/files/store';
 import { chatter } from '../../testing/chat';
-import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { handOver, hostMeetup, joinMeetup } from '../../testing/meetups';
 import { uploadPhoto } from '../../testing/photos';
 import { startTestServer, TEST_PASSWORD } from '../../testing/test-server';
 import { placesWith } from '../../testing/traces';
@@ -59,7 +59,7 @@ async function busyMember() {
   await member.call(meetupRoutes.pinNotice, { params: { id: hosted.id }, body: { text: PERSONAL } });
   const handedOver = await hostMeetup(member, { photoUrls: [await photo()] });
   await joinMeetup(friend, handedOver);
-  await member.call(meetupRoutes.handOver, { params: { id: handedOver.id }, body: { userId: friend.id } });
+  await handOver(member, handedOver, friend);
 
   await member.call(postRoutes.create, { body: { text: PERSONAL, urgent: true, photoUrl: await photo() } });
   const listing = await member.call(listingRoutes.create, {

@@ -135,7 +135,7 @@ export function toDetail(now: Date, viewerId: string, facts: Facts): Detail {
   const inState = (state: Attendance['state']): typeof people => people.filter((person) => person.state === state);
   const shown = (state: Attendance['state']): typeof people => inState(state).filter(({ isVisible }) => isVisible);
   const lastShown = (comingOf(now, schedule) ?? facts.meetup).startAt;
-  const usualDay = comingOf(now, schedule.filter(followsGroup))?.usualDay ?? localDay(meetup.startAt, meetup.timeZone);
+  const usualDay = localDay((comingOf(now, schedule.filter(followsGroup)) ?? meetup).startAt, meetup.timeZone);
 
   return Object.assign(meetup, {
     underReview: meetup.hidden && !isOver(meetup),

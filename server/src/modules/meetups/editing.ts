@@ -22,8 +22,9 @@ import { followsGroup, occurrenceFrom, ruleOf, usualDaysFrom } from './weekly-ru
 /** The new rule and its first day, or nothing if the changes leave the schedule as it is. */
 function newRule(ctx: Context, meetup: Meetup, coming: Session[], changes: MeetupChanges): ReturnType<typeof ruleOf> | undefined {
   const { startLocal, weekday } = changes;
-  const shown = wallClock(meetup.startAt, regionOf(meetup.regionId).timeZone);
-  const usual = `${coming.find(followsGroup)?.usualDay ?? shown.slice(0, 10)}T${meetup.localTime}`;
+  const { timeZone } = regionOf(meetup.regionId);
+  const shown = wallClock(meetup.startAt, timeZone);
+  const usual = `${localDay((coming.find(followsGroup) ?? meetup).startAt, timeZone)}T${meetup.localTime}`;
   const isNewWeekday = meetup.weekday !== null && weekday != null && weekday !== meetup.weekday;
   // A client that sends the whole form back repeats the start that it was shown.
   if ([undefined, shown, usual].includes(startLocal) && !isNewWeekday) return undefined;

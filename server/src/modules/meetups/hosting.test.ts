@@ -5,7 +5,7 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { deleteAccount } from '../../testing/accounts';
-import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { handOver, hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
@@ -79,7 +79,7 @@ test("a former host's photos go with their account, and the meetup carries on", 
   const meetup = await hostMeetup(leaver, { photoUrls: [theirs] });
   const params = { id: meetup.id };
   await joinMeetup(guest, meetup);
-  await leaver.call(meetupRoutes.handOver, { params, body: { userId: guest.id } });
+  await handOver(leaver, params, guest);
   const kept = await uploadPhoto(server, guest);
   await guest.call(meetupRoutes.update, { params, body: { photoUrls: [theirs, kept] } });
 

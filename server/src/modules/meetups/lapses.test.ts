@@ -2,7 +2,7 @@ import { attendanceRoutes } from '@hanin/contract/attendances';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { expect, test } from 'vitest';
-import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { handOver, hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 
@@ -47,6 +47,6 @@ test('a block takes no seat away', async () => {
 test('a handover ends the requests that the new host could not see', async () => {
   const { meetup, host, seated, first, second } = await meetupWithLine();
   await block(seated, first);
-  await host.call(meetupRoutes.handOver, { params: meetup, body: { userId: seated.id } });
+  await handOver(host, meetup, seated);
   expect(await stateIn(meetup, second)).toBe('pending');
 });

@@ -103,7 +103,7 @@ export async function settleSchedule(ctx: Context, meetup: Meetup): Promise<void
   let { lastDay } = meetup;
   while (meetup.type === 'recurring' && (coming.length < MEETUP_LIMITS.weeksAhead || !coming.some(isScheduled))) {
     lastDay = nextUsualDay(now, meetup, lastDay);
-    coming.push(usualSession(now, meetup, lastDay));
+    if (!coming.some(({ usualDay }) => usualDay === lastDay)) coming.push(usualSession(now, meetup, lastDay));
   }
   const added = coming.slice(existing);
   if (added.length > 0) await ctx.db.insert(sessions).values(added);

@@ -17,7 +17,7 @@ import { refreshScreens, tellGroup, wordedTime } from './notifications';
 import { recordSession } from './record';
 import { changeSession, comingSessions, isScheduled, settleSchedule, updateGuestStays } from './schedule';
 import { closeRequests } from './seats';
-import { clearSkips } from './session-seats';
+import { clearSkips, seatMembersByDefault } from './session-seats';
 import { durationOf, hasStarted, requireHost, requireNotStarted, requireScheduled, retimed } from './state';
 import type { Meetup, Session } from './tables';
 import { requireBookable } from './weekly-rule';
@@ -97,6 +97,7 @@ export function restoreSession(ctx: Context, viewerId: string, id: string): Prom
     requireNotStarted(ctx, session);
     await requireNoOverlap(ctx, meetup, session);
     await changeSession(ctx, session, { state: 'scheduled', cancelReason: null });
+    await seatMembersByDefault(ctx, meetup, [id]);
     await settleSchedule(ctx, meetup);
     await tellGroup(ctx, meetup, NEWS.sessionRestored, { by: viewerId, session });
   });

@@ -4,7 +4,7 @@ import { memberRoutes } from '@hanin/contract/members';
 import { addDays, DAY, HOUR } from '@hanin/contract/time';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { handOver, hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
 import { serverForFile } from '../../testing/suite';
 
@@ -105,7 +105,7 @@ test('a change of time or place is announced without the place, and other edits 
 test('handing over keeps both in their seats', async () => {
   const [meetup, guest] = [await weekly(), await server.member()];
   await joinMeetup(guest, meetup);
-  await host.call(meetupRoutes.handOver, { params: { id: meetup.id }, body: { userId: guest.id } });
+  await handOver(host, meetup, guest);
   expect(await detail(meetup)).toMatchObject({
     host: { id: guest.id },
     spotsLeft: 2,

@@ -31,6 +31,8 @@ export const users = pgTable(
     formerEmail: text(),
     passwordHash: text(),
     birthDate: date(),
+    /** Optional, self-declared and private. */
+    gender: text({ enum: ['female', 'male'] }),
     nickname: text(),
     /** The nickname without case, width, spaces or invisible characters. */
     nicknameKey: text(),

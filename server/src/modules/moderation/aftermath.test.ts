@@ -11,7 +11,7 @@ import { safetyRoutes } from '@hanin/contract/safety';
 import { expect, test } from 'vitest';
 import { chatter } from '../../testing/chat';
 import { postListing, quickPost } from '../../testing/community';
-import { hostMeetup, joinMeetup } from '../../testing/meetups';
+import { handOver, hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxOf } from '../../testing/notifications';
 import { uploadPhoto } from '../../testing/photos';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
@@ -66,7 +66,7 @@ test.each([
   const params = await hostMeetup(host);
   await joinMeetup(heir, params);
   await host.call(meetupRoutes.pinNotice, { params, body: { text: '회비는 이 계좌로 보내세요' } });
-  await host.call(meetupRoutes.handOver, { params, body: { userId: heir.id } });
+  await handOver(host, params, heir);
   const { viewer } = await host.call(meetupRoutes.detail, { params });
   if (hasLeft) await host.call(attendanceRoutes.leave, { params: { id: viewer.attendanceId } });
   expect((await heir.rooms()).items[0].notice).toContain('회비');
@@ -154,7 +154,7 @@ test("a former host answers for a meetup's text until the new host edits it", as
   const [host, heir] = [await server.member(), await server.member()];
   const params = await hostMeetup(host);
   await joinMeetup(heir, params);
-  await host.call(meetupRoutes.handOver, { params, body: { userId: heir.id } });
+  await handOver(host, params, heir);
   const report = ({ call }) =>
     call(safetyRoutes.report, { body: { targetType: 'meetup', targetId: params.id, reason: 'scam' } });
   await report(reporters[0]);

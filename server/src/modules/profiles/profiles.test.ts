@@ -1,4 +1,5 @@
 import { listingRoutes } from '@hanin/contract/listings';
+import { meetupRoutes } from '@hanin/contract/meetups';
 import { postRoutes } from '@hanin/contract/posts';
 import { profileRoutes, type ActivityKind } from '@hanin/contract/profiles';
 import { questionRoutes } from '@hanin/contract/questions';
@@ -32,9 +33,14 @@ test('a profile lists past sessions only, and does not lead to a group that the 
   expect([await activity(viewer, host, 'hosted'), await activity(viewer, guest, 'joined')]).toEqual([[], []]);
   const id = await end();
   const link = `/meetups/${meetup.id}`;
-  expect(await activity(viewer, host, 'hosted')).toMatchObject([{ id, type: 'meetup', link }]);
-  expect(await activity(viewer, guest, 'joined')).toMatchObject([{ id, link: null }]);
-  expect(await activity(guest, guest, 'joined')).toMatchObject([{ id, link }]);
+  const title = '토요일 아침 등산';
+  expect(await activity(viewer, host, 'hosted')).toMatchObject([{ id, type: 'meetup', title: '', link: null }]);
+  expect(await activity(viewer, guest, 'joined')).toMatchObject([{ id, title: '', link: null }]);
+  expect(await activity(guest, guest, 'joined')).toMatchObject([{ id, title, link }]);
+
+  await host.call(meetupRoutes.cancel, { params: meetup });
+  expect(await activity(viewer, host, 'hosted')).toMatchObject([{ id, title, link }]);
+  expect(await activity(viewer, guest, 'joined')).toMatchObject([{ id, title, link }]);
 });
 
 test('missed sessions, hidden meetups and blocked members leave the history', async () => {

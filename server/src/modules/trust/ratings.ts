@@ -101,7 +101,7 @@ export const ratingContent: ContentKind = {
       const [rating] = await ctx.db.select().from(ratings).where(eq(ratings.id, id));
       // Stars without a comment are never shown.
       if (!rating?.comment) return null;
-      return { authorId: rating.raterId, text: `${'★'.repeat(rating.stars)}\n${rating.comment}`, photoUrls: [] };
+      return { authorId: rating.raterId, text: `${'★'.repeat(rating.stars)}\n${rating.comment}`, photoUrls: [], link: `${linkTo('user', rating.hostId)}/reviews` };
     },
     async setHidden(ctx, id, hidden) {
       const changed = await ctx.db.update(ratings).set({ hidden }).where(eq(ratings.id, id)).returning();

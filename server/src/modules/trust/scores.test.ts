@@ -34,7 +34,7 @@ function expected(member: number, history: Held[], helpfulMarks: (number | null)
   const attended = history.filter(({ noShow }) => noShow.get(member) === false).length;
   const missed = history.filter(({ noShow }) => noShow.get(member) === true).length;
   const helpful = helpfulMarks.filter((mark) => mark === member).length;
-  const hosted = history.filter(({ host }) => host === member);
+  const hosted = history.filter(({ host, noShow }) => host === member && noShow.size > 0);
   const stars = hosted.flatMap((held) => [...held.stars.values()]);
   const ratingAvg = stars.length > 0 ? stars.reduce((sum, each) => sum + each) / stars.length : 0;
   return {

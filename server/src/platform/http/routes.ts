@@ -51,6 +51,8 @@ export function registerRoute(
   const { route } = handler;
   if (!route.access) throw new Error(`${route.method} ${route.path} declares no access level`);
   const status = route.status ?? 200;
+  // A phone checks for alerts and renews its token while the app is closed.
+  const isFromOpenApp = !['alerts', 'auth'].includes(resourceOf(route));
 
   http.route({
     method: route.method,
@@ -68,6 +70,7 @@ export function registerRoute(
     },
     async handler(request, reply) {
       const viewer = await admit(ctx, authenticator, handler, request);
+      if (viewer && isFromOpenApp) for (const module of ctx.modules) module.memberSeen?.(ctx, viewer.id);
       const language = languageOf(request.headers['accept-language']);
       const params = route.params && parseInput(route.params, request.params, language);
       const query = route.query && parseInput(route.query, request.query, language);
