@@ -48,7 +48,7 @@ export const meetupContent: ContentKind = {
       const [meetup] = await ctx.db
         .select()
         .from(meetups)
-        .where(and(eq(meetups.id, id), reporter.role === 'moderator' ? undefined : couldSee));
+        .where(and(eq(meetups.id, id), couldSee));
       if (!meetup) return null;
       const { title, description, areaName, feeText, joinQuestion } = meetup;
       const texts = [title, description, areaName, feeText, joinQuestion, ...(await sessionTexts(ctx, reporter.id, id))];
