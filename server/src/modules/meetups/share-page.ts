@@ -30,7 +30,7 @@ flex:1;flex-direction:column;max-width:520px;margin:0 auto;color:var(--text);fon
 .shared footer{padding:12px 20px;border-top:1px solid var(--line);text-align:center}.shared a{color:var(--accent)}
 .shared .button{display:block;margin-bottom:10px;padding:14px;border-radius:10px;background:var(--accent);
 color:var(--on-accent);font-weight:700;text-decoration:none}
-@media(prefers-color-scheme:dark){.shared{--text:#ecefe9;--muted:#a7b2aa;--tile:#2a2720;--accent:#a9d6b6;--on-accent:#121714;--line:#333b35}}
+@media(prefers-color-scheme:dark){.shared{--text:#eceae2;--muted:#a5b0a8;--tile:#2c2b23;--accent:#8cc49e;--on-accent:#0e1a12;--line:#2d352f}}
 </style>`;
 
 const ICONS = {
