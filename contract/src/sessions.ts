@@ -96,6 +96,7 @@ export const sessionErrors = defineErrors({
     ko: '참석 여부는 정기 모임에서만 답해요. 번개에 못 가게 되면 모임에서 나가 주세요.',
     en: 'Only weekly groups take answers. If you cannot come to a one-off, leave it.',
   },
+  not_going: { status: 404, ko: '참석하기로 한 일정이 없어요.', en: 'You are not going to any coming session.' },
   already_reminded: {
     status: 409,
     ko: '알림은 회차마다 한 번만 보낼 수 있어요.',

@@ -1,5 +1,5 @@
 import { linkTo } from '@hanin/contract/content';
-import { meetupErrors } from '@hanin/contract/meetups';
+import { sessionErrors } from '@hanin/contract/sessions';
 import ical from 'ical-generator';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
@@ -12,7 +12,7 @@ import { endOf } from './state';
  */
 export async function calendarFile(ctx: Context, viewerId: string, meetupId: string): Promise<string> {
   const going = (await listSessions(ctx, viewerId, meetupId)).filter(({ viewer }) => viewer.going);
-  if (going.length === 0) throw new Refusal(meetupErrors.not_an_attendee);
+  if (going.length === 0) throw new Refusal(sessionErrors.not_going);
   const events = going.map((session) => ({
     id: session.id,
     sequence: session.version,
