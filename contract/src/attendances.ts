@@ -42,20 +42,25 @@ export type Attendance = z.output<typeof Attendance>;
 export const Attendee = Attendance.extend({ member: TrustCard, recentNoShows: z.number() });
 export type Attendee = z.output<typeof Attendee>;
 
-export const JoinRequest = z.object({
-  ...retryId,
-  meetupId: Id,
-  note: text(JOIN_NOTE_LIMIT).optional(),
-  waitlist: z.boolean().optional(),
-  /** Asks for this one session of a weekly group, as a guest. */
-  sessionId: Id.nullish(),
-  /** Joins as a member, and skips the weeks before this session. */
-  fromSessionId: Id.nullish(),
-  inviteToken: z.string().max(100).nullish(),
-}).refine(({ sessionId, fromSessionId }) => !(sessionId && fromSessionId), {
-  ...problem({ ko: 'sessionId와 fromSessionId 중 하나만 보내 주세요.', en: 'Give either sessionId or fromSessionId.' }),
-  path: ['sessionId'],
-});
+export const JoinRequest = z
+  .object({
+    ...retryId,
+    meetupId: Id,
+    note: text(JOIN_NOTE_LIMIT).optional(),
+    waitlist: z.boolean().optional(),
+    /** Asks for this one session of a weekly group, as a guest. */
+    sessionId: Id.nullish(),
+    /** Joins as a member, and skips the weeks before this session. */
+    fromSessionId: Id.nullish(),
+    inviteToken: z.string().max(100).nullish(),
+  })
+  .refine(({ sessionId, fromSessionId }) => !(sessionId && fromSessionId), {
+    ...problem({
+      ko: 'sessionId와 fromSessionId 중 하나만 보내 주세요.',
+      en: 'Give either sessionId or fromSessionId.',
+    }),
+    path: ['sessionId'],
+  });
 
 export const attendanceErrors = defineErrors({
   meetup_full: { status: 409, ko: '정원이 모두 찼어요.', en: 'This meetup is full.' },
@@ -102,7 +107,14 @@ export const attendanceRoutes = {
     response: pageOf(z.object({ id: z.string(), title: z.string() })),
   }),
   approve: route({ ...step, path: '/attendances/:id/approve', access: 'write', summary: 'Approve a request' }),
-  decline: route({ ...step, path: '/attendances/:id/decline', access: 'write', summary: 'Decline a request', body: z.object({ message: text(DECLINE_MESSAGE_LIMIT).nullish() }), publicText: ['message'] }),
+  decline: route({
+    ...step,
+    path: '/attendances/:id/decline',
+    access: 'write',
+    summary: 'Decline a request',
+    body: z.object({ message: text(DECLINE_MESSAGE_LIMIT).nullish() }),
+    publicText: ['message'],
+  }),
   remove: route({ ...step, path: '/attendances/:id/remove', access: 'write', summary: 'Remove an attendee' }),
   readmit: route({
     ...step,

@@ -52,7 +52,9 @@ export function previewFacts(meetup: NonNullable<MeetupPreview['meetup']>, langu
     {
       topic: 'seats',
       title: t(meetup.type, { count: meetup.capacity - spotsLeft }),
-      detail: [t(spotsLeft > 0 ? 'spotsLeft' : 'full', { count: spotsLeft }), meetup.feeText].filter(Boolean).join(' · '),
+      detail: [t(spotsLeft > 0 ? 'spotsLeft' : 'full', { count: spotsLeft }), meetup.feeText]
+        .filter(Boolean)
+        .join(' · '),
     },
   ];
 }

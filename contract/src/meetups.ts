@@ -260,10 +260,17 @@ export const meetupRoutes = {
     access: 'read',
     summary: 'The coming sessions that you host or are going to, soonest first',
     response: pageOf(
-      MeetupCard.pick({ id: true, type: true, title: true, startAt: true, timeZone: true }).extend({ meetupId: z.string() }),
+      MeetupCard.pick({ id: true, type: true, title: true, startAt: true, timeZone: true }).extend({
+        meetupId: z.string(),
+      }),
     ),
   }),
-  cancel: route({ ...change, access: 'read', path: '/meetups/:id/cancel', summary: 'Cancel a meetup or a whole group' }),
+  cancel: route({
+    ...change,
+    access: 'read',
+    path: '/meetups/:id/cancel',
+    summary: 'Cancel a meetup or a whole group',
+  }),
   handOver: route({
     ...change,
     path: '/meetups/:id/handover',

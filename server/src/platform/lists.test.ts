@@ -67,19 +67,15 @@ test.each([
 test('a search of one day finds both its meetups and the weekly groups that meet again on it', async () => {
   const nextWeek = 7 * 24 * 3_600_000;
   const model = await hostMeetup(member, { startLocal: '2027-06-19T09:00' });
-  const rows = await multiply(
-    meetups,
-    model,
-    (by, { startAt }, place) => {
-      const isWeekly = place % 7 < 4;
-      const start = startAt.getTime() + by - (isWeekly ? nextWeek : 0);
-      return {
-        startAt: new Date(start),
-        endAt: new Date(start + 60_000),
-        ...(isWeekly && { type: 'recurring', weekday: 6, lastDay: '2027-06-12' }),
-      };
-    },
-  );
+  const rows = await multiply(meetups, model, (by, { startAt }, place) => {
+    const isWeekly = place % 7 < 4;
+    const start = startAt.getTime() + by - (isWeekly ? nextWeek : 0);
+    return {
+      startAt: new Date(start),
+      endAt: new Date(start + 60_000),
+      ...(isWeekly && { type: 'recurring', weekday: 6, lastDay: '2027-06-12' }),
+    };
+  });
   const oneOffs = rows.filter(({ id, type }) => type === 'oneOff' && id !== model.id);
   await db.insert(sessions).values(oneOffs.map((row) => usualSession(row.createdAt, row, row.lastDay)));
   await check(async (query) => {

@@ -94,7 +94,10 @@ export interface Module {
   /** A member's app has made a request while it was open. This runs on reads too, so it must not write. */
   memberSeen?(ctx: Context, userId: string): void;
   /** Runs in the transaction that creates a meetup, unless the meetup is unlisted. */
-  meetupListed?(ctx: Context, meetup: Pick<MeetupCard, 'id' | 'regionId' | 'category' | 'title' | 'womenOnly'> & { hostId: string }): Promise<void>;
+  meetupListed?(
+    ctx: Context,
+    meetup: Pick<MeetupCard, 'id' | 'regionId' | 'category' | 'title' | 'womenOnly'> & { hostId: string },
+  ): Promise<void>;
   /** Runs in the transaction that stores a block, after it is stored. */
   blocked?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
   /** Runs in the transaction that deletes an account, while the member's row is still whole. Keep it to a few rows. */

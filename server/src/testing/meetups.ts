@@ -42,12 +42,20 @@ export async function sessionsOf(member: Pick<TestMember, 'call'>, { id }: { id:
   return (await member.call(sessionRoutes.ofMeetup, { params: { id } })).items;
 }
 
-export function answerSession(member: Pick<TestMember, 'call'>, { id }: { id: string }, going: boolean): Promise<unknown> {
+export function answerSession(
+  member: Pick<TestMember, 'call'>,
+  { id }: { id: string },
+  going: boolean,
+): Promise<unknown> {
   return member.call(meetupRoutes.skipSession, { params: { id }, body: { skipping: !going } });
 }
 
 /** The host offers the meetup to one of its members, who accepts. */
-export async function handOver(host: Pick<TestMember, 'call'>, { id }: { id: string }, heir: Pick<TestMember, 'id' | 'call'>): Promise<void> {
+export async function handOver(
+  host: Pick<TestMember, 'call'>,
+  { id }: { id: string },
+  heir: Pick<TestMember, 'id' | 'call'>,
+): Promise<void> {
   await host.call(meetupRoutes.handOver, { params: { id }, body: { userId: heir.id } });
   await heir.call(hostingRoutes.acceptHandover, { params: { id } });
 }

@@ -58,7 +58,9 @@ test('a seat race fills exactly, and a member removed on one process gets nothin
 
 test("of guests and a member who race for a session's last seat, exactly one gets it", async ({ onTestFinished }) => {
   const servers = await startTwo(onTestFinished);
-  const [host, member, ...guests] = await Promise.all(Array.from({ length: 18 }, (_, index) => signUp(servers[index % 2])));
+  const [host, member, ...guests] = await Promise.all(
+    Array.from({ length: 18 }, (_, index) => signUp(servers[index % 2])),
+  );
   const startLocal = `${addDays(localDay(Date.now(), 'UTC'), 2)}T19:00`;
   const group = await hostMeetup(host, { type: 'recurring', capacity: 2, startLocal });
   await joinMeetup(member, group);

@@ -17,7 +17,10 @@ import { attendances, isMembership, sessions, sessionSeats, type Meetup, type Se
 export function answerSession(ctx: Context, userId: string, sessionId: string, isGoing: boolean): Promise<void> {
   return withSession(ctx, sessionId, async (meetup, session) => {
     const isGuest = and(eq(attendances.state, 'approved'), eq(attendances.sessionId, sessionId));
-    const [own] = await ctx.db.select().from(attendances).where(and(attendancesOf(meetup.id, userId), or(isMembership, isGuest)));
+    const [own] = await ctx.db
+      .select()
+      .from(attendances)
+      .where(and(attendancesOf(meetup.id, userId), or(isMembership, isGuest)));
     const attendance = orRefuse(own, meetupErrors.not_an_attendee);
     requireScheduled(session);
     requireRunning(meetup);
@@ -47,17 +50,28 @@ export function remindUnanswered(ctx: Context, viewerId: string, sessionId: stri
     requireNotStarted(ctx, session);
     if (session.reminded) throw new Refusal(sessionErrors.already_reminded);
     const members = (await unansweredMembers(ctx, session)).filter((userId) => userId !== viewerId);
-    await ctx.db.update(sessions).set({ reminded: members.length > 0 }).where(eq(sessions.id, sessionId));
+    await ctx.db
+      .update(sessions)
+      .set({ reminded: members.length > 0 })
+      .where(eq(sessions.id, sessionId));
     await tell(ctx, meetup, members, NEWS.pleaseAnswer, { session });
     return { count: members.length };
   });
 }
 
 /** Returns whether it changed. Only someone who is going can arrive, and only when the session is near. */
-async function setArrival(ctx: Context, meetup: Meetup, session: Session, userId: string, arrival: Arrival | null): Promise<boolean> {
+async function setArrival(
+  ctx: Context,
+  meetup: Meetup,
+  session: Session,
+  userId: string,
+  arrival: Arrival | null,
+): Promise<boolean> {
   const isHost = userId === meetup.hostId;
   const theirSeat = and(seatOf(session.id, userId), sessionSeats.going);
-  const [seat] = isHost ? [{ arrival: session.hostArrival }] : await ctx.db.select().from(sessionSeats).where(theirSeat);
+  const [seat] = isHost
+    ? [{ arrival: session.hostArrival }]
+    : await ctx.db.select().from(sessionSeats).where(theirSeat);
   requireScheduled(session);
   requireRunning(meetup);
   if (orRefuse(seat, meetupErrors.not_an_attendee).arrival === arrival) return false;
@@ -71,10 +85,18 @@ async function setArrival(ctx: Context, meetup: Meetup, session: Session, userId
 /** "I'm here" and "I'm late". */
 export function announceArrival(ctx: Context, userId: string, sessionId: string, arrival: Arrival): Promise<void> {
   return withSession(ctx, sessionId, async (meetup, session) => {
-    if (await setArrival(ctx, meetup, session, userId, arrival)) await postSystemLine(ctx, meetup.chatId, NEWS[arrival], userId);
+    if (await setArrival(ctx, meetup, session, userId, arrival))
+      await postSystemLine(ctx, meetup.chatId, NEWS[arrival], userId);
   });
 }
 
-export async function checkIn(ctx: Context, viewerId: string, { id, userId }: { id: string; userId: string }, arrived: boolean): Promise<void> {
-  await manageSession(ctx, viewerId, id, (meetup, session) => setArrival(ctx, meetup, session, userId, arrived ? 'here' : null));
+export async function checkIn(
+  ctx: Context,
+  viewerId: string,
+  { id, userId }: { id: string; userId: string },
+  arrived: boolean,
+): Promise<void> {
+  await manageSession(ctx, viewerId, id, (meetup, session) =>
+    setArrival(ctx, meetup, session, userId, arrived ? 'here' : null),
+  );
 }

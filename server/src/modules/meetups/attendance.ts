@@ -55,10 +55,14 @@ async function apply(ctx: Context, meetup: Meetup, attendance: Attendance, actio
   const next = { ...attendance, state: to, declineMessage: message || null, declinedBy: message ? viewerId : null };
   const moved = await moveAttendance(ctx, meetup, attendance.state, next);
   const others = closes
-    ? await ctx.db.select().from(attendances).where(and(attendancesOf(meetup.id, userId), inArray(attendances.state, closes)))
+    ? await ctx.db
+        .select()
+        .from(attendances)
+        .where(and(attendancesOf(meetup.id, userId), inArray(attendances.state, closes)))
     : [];
   for (const other of others) await moveAttendance(ctx, meetup, other.state, { ...other, state: 'closed' });
-  if (news) await tell(ctx, meetup, [userId], news, { words: message ? { text: message, authorId: viewerId } : undefined });
+  if (news)
+    await tell(ctx, meetup, [userId], news, { words: message ? { text: message, authorId: viewerId } : undefined });
   return moved;
 }
 
@@ -107,7 +111,10 @@ export function approveAll(
     for (const request of requests) {
       try {
         // Approving a membership closes that member's requests as a guest.
-        const isPending = await ctx.db.$count(attendances, and(eq(attendances.id, request.id), eq(attendances.state, 'pending')));
+        const isPending = await ctx.db.$count(
+          attendances,
+          and(eq(attendances.id, request.id), eq(attendances.state, 'pending')),
+        );
         if (isPending) await apply(ctx, meetup, request, { step: 'approve', viewerId });
         approved += 1;
       } catch (error) {

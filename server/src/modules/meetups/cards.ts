@@ -89,7 +89,8 @@ function withholdRemovedText(row: MeetupRow): void {
   const isHostGone = row.hostState === 'banned' || row.hostState === 'deleted';
   if (isHostGone) Object.assign(row, BLANK_MEETUP, !isOver(row) && { phase: 'cancelled' });
   if (row.hostState === 'banned') row.title = WITHHELD_TITLE;
-  if (row.takenDown) Object.assign(row, { description: '', areaName: null, feeText: null, joinQuestion: null, photoUrls: [] });
+  if (row.takenDown)
+    Object.assign(row, { description: '', areaName: null, feeText: null, joinQuestion: null, photoUrls: [] });
 }
 
 function stateAt(now: Date, row: MeetupRow): MeetupState {

@@ -19,16 +19,36 @@ export async function closeMeetup(ctx: Context, meetup: Meetup, phase: 'ended' |
 export async function dropMissedSessions(ctx: Context, meetup: Meetup, missed: SQL): Promise<string[]> {
   const own = and(eq(sessions.meetupId, meetup.id), missed);
   await dropSeats(ctx, and(own, eq(sessions.state, 'cancelled')));
-  const dropped = await ctx.db.delete(sessions).where(and(own, eq(sessions.state, 'scheduled'))).returning({ id: sessions.id });
-  return dropped.length > 0 ? closeRequests(ctx, meetup, dropped.map(({ id }) => id)) : [];
+  const dropped = await ctx.db
+    .delete(sessions)
+    .where(and(own, eq(sessions.state, 'scheduled')))
+    .returning({ id: sessions.id });
+  return dropped.length > 0
+    ? closeRequests(
+        ctx,
+        meetup,
+        dropped.map(({ id }) => id),
+      )
+    : [];
 }
 
 async function offerMembership(ctx: Context, meetup: Meetup, session: Session): Promise<void> {
   const guests = await ctx.db
     .select({ userId: attendances.userId })
     .from(attendances)
-    .where(and(eq(attendances.meetupId, meetup.id), eq(attendances.sessionId, session.id), eq(attendances.state, 'approved')));
-  await tell(ctx, meetup, guests.map(({ userId }) => userId), NEWS.becomeMember);
+    .where(
+      and(
+        eq(attendances.meetupId, meetup.id),
+        eq(attendances.sessionId, session.id),
+        eq(attendances.state, 'approved'),
+      ),
+    );
+  await tell(
+    ctx,
+    meetup,
+    guests.map(({ userId }) => userId),
+    NEWS.becomeMember,
+  );
 }
 
 /**

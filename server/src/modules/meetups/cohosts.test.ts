@@ -20,7 +20,8 @@ import { users } from '../members/tables';
 const server = await clubServer();
 
 const appoint = (host, { id }, member) => host.call(hostingRoutes.addCohost, { params: { id, userId: member.id } });
-const requests = async (host, { id }) => (await host.call(attendanceRoutes.list, { query: { meetupId: id, state: 'pending' } })).items;
+const requests = async (host, { id }) =>
+  (await host.call(attendanceRoutes.list, { query: { meetupId: id, state: 'pending' } })).items;
 const setAccount = ({ id }, values) => server.ctx.db.update(users).set(values).where(eq(users.id, id));
 const FORBIDDEN = { status: 403 };
 
@@ -30,7 +31,10 @@ test('up to five co-hosts run the group, but only the host ends it or changes th
   await host.call(attendanceRoutes.approve, { params: await joinMeetup(cohost, group) });
   await appoint(host, group, cohost);
   const seats = await Promise.all([second, ...others].map((member) => joinMeetup(member, group)));
-  expect(await cohost.call(hostingRoutes.approveAll, { params: group, body: {} })).toEqual({ approved: 5, notApproved: 0 });
+  expect(await cohost.call(hostingRoutes.approveAll, { params: group, body: {} })).toEqual({
+    approved: 5,
+    notApproved: 0,
+  });
   for (const member of [second, ...others.slice(1)]) await appoint(host, group, member);
   await expect(appoint(host, group, others[0])).rejects.toMatchObject({ code: 'too_many_cohosts' });
 
@@ -41,11 +45,16 @@ test('up to five co-hosts run the group, but only the host ends it or changes th
   await expect(cohost.call(meetupRoutes.cancel, { params: group })).rejects.toMatchObject(FORBIDDEN);
 
   await server.advance(4 * DAY);
-  const mark = (by, { id }) => by.call(trustRoutes.markNoShow, { params: { id: group.sessionId, userId: id }, body: { noShow: true } });
+  const mark = (by, { id }) =>
+    by.call(trustRoutes.markNoShow, { params: { id: group.sessionId, userId: id }, body: { noShow: true } });
   await mark(cohost, others[0]);
   await host.call(hostingRoutes.removeCohost, { params: { id: group.id, userId: cohost.id } });
   await expect(mark(cohost, second)).rejects.toMatchObject(FORBIDDEN);
-  expect(await Promise.all([host, cohost, others[0]].map(scoresOf))).toEqual([[0, 15], [10, 0], [-5, 0]]);
+  expect(await Promise.all([host, cohost, others[0]].map(scoresOf))).toEqual([
+    [0, 15],
+    [10, 0],
+    [-5, 0],
+  ]);
 });
 
 test("a handover needs the member's consent, and the offer ends when they leave", async () => {
@@ -56,7 +65,9 @@ test("a handover needs the member's consent, and the offer ends when they leave"
   expect(await pageOf(member, group)).toMatchObject({ host: { id: host.id }, handoverTo: member.id });
   await member.call(attendanceRoutes.leave, { params: seat });
   await joinMeetup(member, group);
-  await expect(member.call(hostingRoutes.acceptHandover, { params: group })).rejects.toMatchObject({ code: 'no_handover' });
+  await expect(member.call(hostingRoutes.acceptHandover, { params: group })).rejects.toMatchObject({
+    code: 'no_handover',
+  });
 });
 
 test('the request that moved up is marked and first, and returns to the head of the line if the seat goes', async () => {
@@ -85,7 +96,10 @@ test("an attendee hears privately that someone they blocked has joined, and neve
   for (const { id } of [newcomer, host]) await wary.call(blockRoutes.block, { body: { userId: id } });
   await host.call(meetupRoutes.update, { params: meetup, body: { title: '차단을 풀어 주세요', placeName: '새 장소' } });
   await joinMeetup(newcomer, meetup);
-  expect((await inboxTexts(wary)).sort()).toEqual([expect.stringMatching(/^장소가 바뀌었어요/), expect.stringMatching(/^차단한 회원이/)]);
+  expect((await inboxTexts(wary)).sort()).toEqual([
+    expect.stringMatching(/^장소가 바뀌었어요/),
+    expect.stringMatching(/^차단한 회원이/),
+  ]);
   expect(await inboxTexts(newcomer)).toEqual([]);
 });
 
@@ -109,7 +123,12 @@ const MARKER = '먼저입금';
 /** A group whose former host wrote in every field, and is now a co-host with an offer to take it back. */
 async function handedOverGroup() {
   const [writer, heir, member, applicant] = await server.people(4);
-  const texts = Object.fromEntries(['title', 'description', 'placeName', 'areaName', 'feeText', 'joinQuestion'].map((field) => [field, `${MARKER} ${field}`]));
+  const texts = Object.fromEntries(
+    ['title', 'description', 'placeName', 'areaName', 'feeText', 'joinQuestion'].map((field) => [
+      field,
+      `${MARKER} ${field}`,
+    ]),
+  );
   const photoUrls = [await uploadPhoto(server, writer)];
   const group = await hostMeetup(writer, { type: 'recurring', capacity: 3, ...texts, photoUrls });
   for (const each of [heir, member]) await joinMeetup(each, group, { note: '네' });
@@ -150,7 +169,12 @@ test("a ban takes a former host's text and photos out of the group, and lifting 
   await heir.call(meetupRoutes.update, { params: group, body: { description: '새 소개' } });
   await setAccount(writer, { accountState: 'active' });
   await server.advance(0);
-  expect(await pageOf(heir, group)).toMatchObject({ title: group.title, place: group.place, description: '새 소개', photoUrls });
+  expect(await pageOf(heir, group)).toMatchObject({
+    title: group.title,
+    place: group.place,
+    description: '새 소개',
+    photoUrls,
+  });
 });
 
 test("a co-host's notes, invitations and offer go with their account", async () => {

@@ -55,7 +55,10 @@ export function addCohost(ctx: Context, viewerId: string, id: string, userId: st
 export function removeCohost(ctx: Context, viewerId: string, id: string, userId: string): Promise<void> {
   return asOrganiser(ctx, viewerId, id, async (meetup) => {
     if (userId !== viewerId) requireHost(viewerId, meetup);
-    const removed = await ctx.db.delete(organisers).where(and(roleOf(id, userId), eq(organisers.role, 'cohost'))).returning();
+    const removed = await ctx.db
+      .delete(organisers)
+      .where(and(roleOf(id, userId), eq(organisers.role, 'cohost')))
+      .returning();
     if (removed.length > 0 && userId !== viewerId) await tell(ctx, meetup, [userId], NEWS.noLongerCohost);
   });
 }
@@ -83,7 +86,10 @@ export function dropHandover(ctx: Context, viewerId: string, id: string): Promis
 async function swapHost(ctx: Context, meetup: Meetup, successor: Attendance): Promise<void> {
   const { id: meetupId, hostId: formerId } = meetup;
   const { userId } = successor;
-  const [earlier] = await ctx.db.select().from(attendances).where(and(attendancesOf(meetupId, formerId), isNull(attendances.sessionId)));
+  const [earlier] = await ctx.db
+    .select()
+    .from(attendances)
+    .where(and(attendancesOf(meetupId, formerId), isNull(attendances.sessionId)));
   await saveAttendance(ctx, { ...successor, state: 'left', hasOrganised: true });
   await saveAttendance(ctx, {
     ...NEW_ATTENDANCE,

@@ -51,8 +51,19 @@ export const meetupContent: ContentKind = {
         .where(and(eq(meetups.id, id), couldSee));
       if (!meetup) return null;
       const { title, description, areaName, feeText, joinQuestion } = meetup;
-      const texts = [title, description, areaName, feeText, joinQuestion, ...(await sessionTexts(ctx, reporter.id, id))];
-      return { authorId: meetup.writerId ?? meetup.hostId, text: texts.filter(Boolean).join('\n\n'), photoUrls: meetup.photoUrls };
+      const texts = [
+        title,
+        description,
+        areaName,
+        feeText,
+        joinQuestion,
+        ...(await sessionTexts(ctx, reporter.id, id)),
+      ];
+      return {
+        authorId: meetup.writerId ?? meetup.hostId,
+        text: texts.filter(Boolean).join('\n\n'),
+        photoUrls: meetup.photoUrls,
+      };
     },
     setHidden: (ctx, id, hidden, { byModerator }) =>
       withMeetupLock(ctx, id, async (meetup) => {
@@ -61,7 +72,8 @@ export const meetupContent: ContentKind = {
         if (!hidden && (await ctx.db.$count(users, isHostDeleted))) return;
         if (byModerator && !meetup.takenDown) {
           await setNotice(ctx, meetup.chatId, null);
-          if (!isOver(meetup)) await tell(ctx, meetup, await attendeesOf(ctx, meetup), NEWS.takenDown, { kind: 'safety' });
+          if (!isOver(meetup))
+            await tell(ctx, meetup, await attendeesOf(ctx, meetup), NEWS.takenDown, { kind: 'safety' });
         }
         await changeMeetup(ctx, meetup, { hidden, takenDown: byModerator });
         await settleWaitlist(ctx, meetup);

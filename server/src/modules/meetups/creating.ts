@@ -77,14 +77,23 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
     insertHostQuery(ctx).execute({ meetupId: id, userId: hostId, role: 'host' }),
     addToGroup(ctx, meetup.chatId, hostId, { line: NEWS.opened }),
   ]);
-  const later = Array.from({ length: laterWeeks }, (_, week) => usualSession(now, meetup, addDays(firstDay, 7 * (week + 1))));
+  const later = Array.from({ length: laterWeeks }, (_, week) =>
+    usualSession(now, meetup, addDays(firstDay, 7 * (week + 1))),
+  );
   if (later.length > 0) await ctx.db.insert(sessions).values(later);
   if (photoUrls.length > 0) await attachPhotos(ctx, hostId, { kind: 'meetup', id }, photoUrls);
   if (!meetup.unlisted) for (const module of ctx.modules) await module.meetupListed?.(ctx, meetup);
   refreshScreens(ctx, [hostId]);
 
   const host = singleRow(cards);
-  const row = { ...meetup, host, hostState: 'active' as const, standing: host.standing, faces: null, hasApprover: true };
+  const row = {
+    ...meetup,
+    host,
+    hostState: 'active' as const,
+    standing: host.standing,
+    faces: null,
+    hasApprover: true,
+  };
   return toDetail(now, hostId, { meetup: row, own: [], people: [], schedule: [session] });
 }
 

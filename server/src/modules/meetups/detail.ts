@@ -50,7 +50,9 @@ const ownQuery = prepared((db) =>
       state: attendances.state,
       sessionId: attendances.sessionId,
       guestUntil: attendances.guestUntil,
-      declineMessage: sql<string | null>`case when ${visibleTo(VIEWER, attendances.declinedBy)} then ${attendances.declineMessage} end`,
+      declineMessage: sql<
+        string | null
+      >`case when ${visibleTo(VIEWER, attendances.declinedBy)} then ${attendances.declineMessage} end`,
     })
     .from(attendances)
     .where(and(eq(attendances.meetupId, MEETUP), eq(attendances.userId, VIEWER))),
@@ -106,7 +108,11 @@ const comingOf = (now: Date, schedule: Session[]): Session | undefined =>
   schedule.find((session) => isScheduled(session) && session.endAt > now);
 
 /** The viewer's part in the meetup, and the session that the page shows them. */
-function partOf(now: Date, viewerId: string, { meetup, own, people, schedule }: Facts): {
+function partOf(
+  now: Date,
+  viewerId: string,
+  { meetup, own, people, schedule }: Facts,
+): {
   role: MeetupRole | null;
   attendance: Facts['own'][number] | undefined;
   session: Session | undefined;
@@ -114,7 +120,8 @@ function partOf(now: Date, viewerId: string, { meetup, own, people, schedule }: 
   const seats = own.filter(({ state, guestUntil }) => state === 'approved' && (!guestUntil || guestUntil > now));
   const visits = schedule.filter(({ id }) => seats.some(({ sessionId }) => sessionId === id));
   const visit = comingOf(now, visits) ?? visits.at(-1);
-  if (visit) return { role: 'guest', attendance: seats.find(({ sessionId }) => sessionId === visit.id), session: visit };
+  if (visit)
+    return { role: 'guest', attendance: seats.find(({ sessionId }) => sessionId === visit.id), session: visit };
 
   const session = comingOf(now, schedule);
   if (meetup.host.id === viewerId) return { role: 'host', attendance: undefined, session };

@@ -29,11 +29,13 @@ export async function saveVisits(ctx: Context): Promise<void> {
     // Locking each member's row makes this wait for a deletion that is under way, and then leave that member out.
     await ctx.db
       .insert(organiserVisits)
-      .select(sql`select ${users.id}, visit.at
+      .select(
+        sql`select ${users.id}, visit.at
         from json_to_recordset(${JSON.stringify(batch)}::text::json) as visit(id uuid, at timestamptz)
         join ${users} on ${users.id} = visit.id and ${users.accountState} <> 'deleted'
         where exists (select from ${organisers} where ${organisers.userId} = ${users.id})
-        order by ${users.id} for key share of ${users}`)
+        order by ${users.id} for key share of ${users}`,
+      )
       .onConflictDoUpdate({
         target: organiserVisits.userId,
         set: { seenAt: sql`excluded.seen_at` },
@@ -50,9 +52,20 @@ export async function saveVisits(ctx: Context): Promise<void> {
  */
 async function dormantFrom(ctx: Context, meetup: Meetup): Promise<Date | null> {
   const hadCompany = exists(ctx.db.select().from(participations).where(eq(participations.sessionId, pastSessions.id)));
-  const held = and(eq(pastSessions.meetupId, meetup.id), gt(pastSessions.endedAt, meetup.runningSince), not(pastSessions.cancelled));
+  const held = and(
+    eq(pastSessions.meetupId, meetup.id),
+    gt(pastSessions.endedAt, meetup.runningSince),
+    not(pastSessions.cancelled),
+  );
   const latestEnds = async (condition: typeof held, limit: number): Promise<Date[]> =>
-    (await ctx.db.select({ at: pastSessions.endedAt }).from(pastSessions).where(condition).orderBy(desc(pastSessions.endedAt)).limit(limit)).map(({ at }) => at);
+    (
+      await ctx.db
+        .select({ at: pastSessions.endedAt })
+        .from(pastSessions)
+        .where(condition)
+        .orderBy(desc(pastSessions.endedAt))
+        .limit(limit)
+    ).map(({ at }) => at);
   const fourthLatest = (await latestEnds(held, DORMANT_WEEKS))[DORMANT_WEEKS - 1];
   if (!fourthLatest) return null;
 
@@ -78,6 +91,9 @@ export async function pauseIfDormant(ctx: Context, meetup: Meetup): Promise<void
     return;
   }
   await changeMeetup(ctx, meetup, { phase: 'paused', checkAt: null });
-  await ctx.db.update(sessions).set({ remindAt: null }).where(and(eq(sessions.meetupId, meetup.id), gt(sessions.endAt, now)));
+  await ctx.db
+    .update(sessions)
+    .set({ remindAt: null })
+    .where(and(eq(sessions.meetupId, meetup.id), gt(sessions.endAt, now)));
   await tellGroup(ctx, meetup, NEWS.paused, { reached: await comingSessions(ctx, meetup) });
 }

@@ -20,7 +20,12 @@ import { attendances, type Meetup, type Session } from './tables';
 import { followsGroup, occurrenceFrom, ruleOf, usualDaysFrom } from './weekly-rule';
 
 /** The new rule and its first day, or nothing if the changes leave the schedule as it is. */
-function newRule(ctx: Context, meetup: Meetup, coming: Session[], changes: MeetupChanges): ReturnType<typeof ruleOf> | undefined {
+function newRule(
+  ctx: Context,
+  meetup: Meetup,
+  coming: Session[],
+  changes: MeetupChanges,
+): ReturnType<typeof ruleOf> | undefined {
   const { startLocal, weekday } = changes;
   const { timeZone } = regionOf(meetup.regionId);
   const shown = wallClock(meetup.startAt, timeZone);
@@ -44,7 +49,13 @@ async function requireAllowed(ctx: Context, meetup: Meetup, coming: Session[], c
 }
 
 /** Gives the group's time and place to the coming sessions that were not edited singly, and tells everyone. */
-async function updateSessions(ctx: Context, meetup: Meetup, coming: Session[], by: string, firstDay?: string): Promise<void> {
+async function updateSessions(
+  ctx: Context,
+  meetup: Meetup,
+  coming: Session[],
+  by: string,
+  firstDay?: string,
+): Promise<void> {
   const { placeName, lat, lng, regionId } = meetup;
   const { timeZone } = regionOf(regionId);
   const weeks = coming.toSorted((a, b) => a.usualDay.localeCompare(b.usualDay));
@@ -57,7 +68,12 @@ async function updateSessions(ctx: Context, meetup: Meetup, coming: Session[], b
       if (usualDay !== session.usualDay) await changeSession(ctx, session, { usualDay });
       continue;
     }
-    const times = retimed(ctx, session, firstDay ? occurrenceFrom(usualDay, meetup) : session.startAt, meetup.durationMin);
+    const times = retimed(
+      ctx,
+      session,
+      firstDay ? occurrenceFrom(usualDay, meetup) : session.startAt,
+      meetup.durationMin,
+    );
     const isMoved = changedFields(['startAt', 'endAt'], session, times).length > 0;
     const isRelocated = changedFields(PLACE_FIELDS, session, meetup).length > 0;
     if (!isMoved && !isRelocated) continue;
@@ -85,12 +101,19 @@ async function switchRsvp(ctx: Context, meetup: Meetup, coming: Session[]): Prom
 }
 
 /** The caller holds the lock, and has checked that `editorId` may make these changes. */
-export async function applyMeetupChanges(ctx: Context, meetup: Meetup, editorId: string, changes: MeetupChanges): Promise<void> {
+export async function applyMeetupChanges(
+  ctx: Context,
+  meetup: Meetup,
+  editorId: string,
+  changes: MeetupChanges,
+): Promise<void> {
   requireRunning(meetup);
   const before = { ...meetup };
   const version = nextVersion(meetup, changes);
   const { startLocal, weekday, ...plain } = changes;
-  const coming = (await comingSessions(ctx, meetup)).filter((session) => isScheduled(session) || !hasStarted(ctx, session));
+  const coming = (await comingSessions(ctx, meetup)).filter(
+    (session) => isScheduled(session) || !hasStarted(ctx, session),
+  );
   await requireAllowed(ctx, meetup, coming, changes);
   const schedule = newRule(ctx, meetup, coming, changes);
   const rewritten = changedFields(MEETUP_TEXTS, meetup, changes);

@@ -33,7 +33,9 @@ export function changedFields<Field extends string>(
   stored: Record<NoInfer<Field>, unknown>,
   edit: Partial<Record<NoInfer<Field>, unknown>>,
 ): Field[] {
-  return fields.filter((field) => edit[field] !== undefined && !isDeepStrictEqual(edit[field] ?? '', stored[field] ?? ''));
+  return fields.filter(
+    (field) => edit[field] !== undefined && !isDeepStrictEqual(edit[field] ?? '', stored[field] ?? ''),
+  );
 }
 
 export function writtenBy(userId: string, fields: readonly string[]): Authors {

@@ -32,7 +32,10 @@ export async function callOff(ctx: Context, meetup: Meetup, words?: { text: stri
   const underWay = meetup.phase === 'active' && reached.find((session) => hasStarted(ctx, session));
   if (underWay) await recordSession(ctx, meetup, underWay, 'cancelled');
   const own = eq(sessions.meetupId, meetup.id);
-  await ctx.db.update(sessions).set({ state: 'cancelled', remindAt: null }).where(and(own, eq(sessions.state, 'scheduled')));
+  await ctx.db
+    .update(sessions)
+    .set({ state: 'cancelled', remindAt: null })
+    .where(and(own, eq(sessions.state, 'scheduled')));
   await dropSeats(ctx, own);
   await closeMeetup(ctx, meetup, 'cancelled');
   // Without its title, only the date tells attendees which meetup is meant.
@@ -58,7 +61,12 @@ export function resumeGroup(ctx: Context, viewerId: string, id: string): Promise
   });
 }
 
-export function pinNotice(ctx: Context, viewerId: string, id: string, notice: { text: string | null; version?: number }): Promise<void> {
+export function pinNotice(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  notice: { text: string | null; version?: number },
+): Promise<void> {
   return asOrganiser(ctx, viewerId, id, async (meetup) => {
     if (notice.text && meetup.takenDown) throw new Refusal(commonErrors.forbidden);
     await changeMeetup(ctx, meetup, { version: nextVersion(meetup, notice) });
@@ -66,7 +74,10 @@ export function pinNotice(ctx: Context, viewerId: string, id: string, notice: { 
     if (!notice.text) return;
     await postSystemLine(ctx, meetup.chatId, NEWS.noticePinned);
     const everyone = [meetup.hostId, ...(await attendeesOf(ctx, meetup))];
-    await tell(ctx, meetup, everyone, NEWS.noticePinned, { actorId: viewerId, link: `/rooms/${meetup.chatId}?notice=1` });
+    await tell(ctx, meetup, everyone, NEWS.noticePinned, {
+      actorId: viewerId,
+      link: `/rooms/${meetup.chatId}?notice=1`,
+    });
   });
 }
 
@@ -80,7 +91,9 @@ export function tellPastAttendees(ctx: Context, viewerId: string, id: string, pa
       .select({ id: users.id })
       .from(attendances)
       .innerJoin(users, eq(users.id, attendances.userId))
-      .where(and(eq(attendances.meetupId, pastId), isMembership, meetup.womenOnly ? eq(users.gender, 'female') : undefined));
+      .where(
+        and(eq(attendances.meetupId, pastId), isMembership, meetup.womenOnly ? eq(users.gender, 'female') : undefined),
+      );
     await notify(ctx, {
       to: members.map((member) => member.id),
       kind: 'meetup',

@@ -20,7 +20,8 @@ const { ctx } = server;
 
 const invite = (member, params) => member.call(inviteRoutes.create, { params, body: { approves: true } });
 const accept = (member, meetup, { token }) => joinMeetup(member, meetup, { inviteToken: token });
-const listed = async (member, query = {}) => (await member.call(meetupRoutes.list, { query })).items.map(({ id }) => id);
+const listed = async (member, query = {}) =>
+  (await member.call(meetupRoutes.list, { query })).items.map(({ id }) => id);
 const htmlOf = async ({ id }, token) => Object.values(await sharePage(ctx, id, token, 'ko')).join('');
 
 test("a host's invitation approves, a member's does not, and neither passes a block, a removal or capacity", async () => {
@@ -32,7 +33,10 @@ test("a host's invitation approves, a member's does not, and neither passes a bl
   await expect(invite(friend, meetup)).rejects.toMatchObject({ status: 403 });
 
   const seat = await accept(friend, meetup, hosts);
-  expect([seat.state, (await accept(acquaintance, meetup, await invite(friend, meetup))).state]).toEqual(['approved', 'pending']);
+  expect([seat.state, (await accept(acquaintance, meetup, await invite(friend, meetup))).state]).toEqual([
+    'approved',
+    'pending',
+  ]);
   await host.call(blockRoutes.block, { body: { userId: blocked.id } });
   await expect(accept(blocked, meetup, hosts)).rejects.toMatchObject({ code: 'not_found' });
   await accept(second, meetup, hosts);
@@ -58,14 +62,28 @@ test("a former co-host's invitation no longer approves", async () => {
 test('the signed-out page shows the meetup as text, and never its place or attendees', async () => {
   const [host, member, inviter] = await server.people(3);
   const photoUrl = await uploadPhoto(server, host);
-  const meetup = await hostMeetup(host, { type: 'recurring', title: '"><script>번개', description: '천천히 뛰어요', photoUrls: [photoUrl] });
+  const meetup = await hostMeetup(host, {
+    type: 'recurring',
+    title: '"><script>번개',
+    description: '천천히 뛰어요',
+    photoUrls: [photoUrl],
+  });
   for (const each of [member, inviter]) await joinMeetup(each, meetup);
   const { token } = await invite(inviter, meetup);
   const html = await htmlOf(meetup, token);
-  for (const text of ['&quot;&gt;&lt;script&gt;번개', '천천히 뛰어요', photoUrl, '매주 토요일', '베를린', '1자리 남음', inviter.user.nickname])
+  for (const text of [
+    '&quot;&gt;&lt;script&gt;번개',
+    '천천히 뛰어요',
+    photoUrl,
+    '매주 토요일',
+    '베를린',
+    '1자리 남음',
+    inviter.user.nickname,
+  ])
     expect(html).toContain(text);
   const json = JSON.stringify(await server.call(inviteRoutes.preview, { params: meetup, query: { invite: token } }));
-  for (const secret of [...Object.values(PLACE), host.user.nickname, member.user.nickname]) expect(html + json).not.toContain(String(secret));
+  for (const secret of [...Object.values(PLACE), host.user.nickname, member.user.nickname])
+    expect(html + json).not.toContain(String(secret));
   expect(html).not.toContain('<script');
 
   await ctx.db.update(meetups).set({ hasPublicPage: false }).where(eq(meetups.id, meetup.id));
@@ -79,7 +97,10 @@ test('the signed-out page shows the meetup as text, and never its place or atten
 
 test('a women-only meetup is made by, listed for and open to women, always by approval', async () => {
   const [host, woman, other] = await server.people(3);
-  await ctx.db.update(users).set({ gender: 'female' }).where(inArray(users.id, [host.id, woman.id]));
+  await ctx.db
+    .update(users)
+    .set({ gender: 'female' })
+    .where(inArray(users.id, [host.id, woman.id]));
   await expect(hostMeetup(other, { womenOnly: true })).rejects.toMatchObject({ code: 'women_only' });
   const meetup = await hostMeetup(host, { womenOnly: true });
   const link = await invite(host, meetup);
@@ -91,10 +112,17 @@ test('a women-only meetup is made by, listed for and open to women, always by ap
   const request = await accept(woman, meetup, link);
   expect(request.state).toBe('pending');
   await host.call(attendanceRoutes.approve, { params: request });
-  await expect(host.call(meetupRoutes.update, { params: meetup, body: { womenOnly: false } })).rejects.toMatchObject({ code: 'women_only_fixed' });
+  await expect(host.call(meetupRoutes.update, { params: meetup, body: { womenOnly: false } })).rejects.toMatchObject({
+    code: 'women_only_fixed',
+  });
   await server.advance(4 * DAY);
-  const history = async (viewer, params, kind) => (await viewer.call(profileRoutes.activity, { params, query: { kind } })).items.length;
-  expect([await history(host, woman, 'joined'), await history(woman, host, 'hosted'), await history(woman, woman, 'joined')]).toEqual([0, 0, 1]);
+  const history = async (viewer, params, kind) =>
+    (await viewer.call(profileRoutes.activity, { params, query: { kind } })).items.length;
+  expect([
+    await history(host, woman, 'joined'),
+    await history(woman, host, 'hosted'),
+    await history(woman, woman, 'joined'),
+  ]).toEqual([0, 0, 1]);
 });
 
 test("hosting again tells the earlier meetup's attendees once, and only its host can", async () => {
@@ -102,7 +130,8 @@ test("hosting again tells the earlier meetup's attendees once, and only its host
   const past = await hostMeetup(host);
   await joinMeetup(member, past);
   const next = await hostMeetup(host, { startLocal: '2027-01-16T19:00' });
-  const announce = (by, params) => by.call(hostingRoutes.tellPastAttendees, { params, body: { pastMeetupId: past.id } });
+  const announce = (by, params) =>
+    by.call(hostingRoutes.tellPastAttendees, { params, body: { pastMeetupId: past.id } });
   await announce(host, next);
   await announce(host, next);
   expect(await inboxOf(member)).toMatchObject([{ link: `/meetups/${next.id}` }]);

@@ -45,9 +45,18 @@ export function createInvite(
       approves: approves && canApprove && !meetup.womenOnly,
       createdAt: ctx.clock.now(),
     });
-    const own = await ctx.db.select().from(invites).where(and(eq(invites.meetupId, meetupId), eq(invites.authorId, authorId)));
+    const own = await ctx.db
+      .select()
+      .from(invites)
+      .where(and(eq(invites.meetupId, meetupId), eq(invites.authorId, authorId)));
     if (own.length > INVITES_PER_MEMBER) throw new Refusal(inviteErrors.too_many_invites);
-    return withUrl(ctx, orRefuse(own.find((invite) => invite.id === id), commonErrors.id_taken));
+    return withUrl(
+      ctx,
+      orRefuse(
+        own.find((invite) => invite.id === id),
+        commonErrors.id_taken,
+      ),
+    );
   });
 }
 
@@ -55,7 +64,9 @@ export async function listInvites(ctx: Context, viewerId: string, meetupId: stri
   const rows = await ctx.db
     .select()
     .from(invites)
-    .where(and(eq(invites.meetupId, meetupId), or(eq(invites.authorId, viewerId), isNotNull(roleIn(meetupId, viewerId)))))
+    .where(
+      and(eq(invites.meetupId, meetupId), or(eq(invites.authorId, viewerId), isNotNull(roleIn(meetupId, viewerId)))),
+    )
     .orderBy(desc(invites.createdAt));
   return rows.map((invite) => withUrl(ctx, invite));
 }
@@ -80,7 +91,13 @@ const inviteQuery = prepared((db) =>
     .from(invites)
     .innerJoin(meetups, eq(meetups.id, invites.meetupId))
     .innerJoin(users, eq(users.id, invites.authorId))
-    .where(and(eq(invites.meetupId, placeholder('meetupId')), eq(invites.token, placeholder('token')), not(isGone(invites.authorId)))),
+    .where(
+      and(
+        eq(invites.meetupId, placeholder('meetupId')),
+        eq(invites.token, placeholder('token')),
+        not(isGone(invites.authorId)),
+      ),
+    ),
 );
 
 /** The invitation behind a token, if it still works. `viewerId` is null for someone who is signed out. */

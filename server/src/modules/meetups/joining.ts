@@ -51,7 +51,9 @@ const joinerQuery = prepared((db) =>
     .where(and(isThisMeetup, visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }))),
 );
 
-const approverQuery = prepared((db) => db.select({ id: meetups.id }).from(meetups).where(and(isThisMeetup, hasApprover)));
+const approverQuery = prepared((db) =>
+  db.select({ id: meetups.id }).from(meetups).where(and(isThisMeetup, hasApprover)),
+);
 
 /** Refuses an applicant who could no longer ask to join. It does not tell the host why. */
 export async function requireApprovable(ctx: Context, meetup: Meetup, userId: string): Promise<void> {
@@ -72,7 +74,9 @@ async function decideState(
   request: Request & { userId: string; session: Session | undefined; standing: Standing; promised: number },
 ): Promise<'approved' | 'pending' | 'waitlisted'> {
   const { userId, session, inviteToken } = request;
-  const invite = inviteToken ? orRefuse(await findInvite(ctx, meetup.id, inviteToken, userId), inviteErrors.invite_ended) : null;
+  const invite = inviteToken
+    ? orRefuse(await findInvite(ctx, meetup.id, inviteToken, userId), inviteErrors.invite_ended)
+    : null;
   if (session) {
     if (!meetup.allowGuests) throw new Refusal(attendanceErrors.no_guests);
     if (session.goingCount >= meetup.capacity) throw new Refusal(attendanceErrors.meetup_full);
@@ -82,7 +86,10 @@ async function decideState(
   }
   const isWelcome = invite?.approves || !needsApproval(meetup, request.standing);
   if (isWelcome && (session || !isSpokenFor(meetup, request.promised))) return 'approved';
-  orRefuse((await approverQuery(ctx).execute({ id: meetup.id, now: ctx.clock.now() }))[0], attendanceErrors.requests_paused);
+  orRefuse(
+    (await approverQuery(ctx).execute({ id: meetup.id, now: ctx.clock.now() }))[0],
+    attendanceErrors.requests_paused,
+  );
   return 'pending';
 }
 
@@ -123,7 +130,9 @@ async function storeRequest(ctx: Context, userId: string, request: Request): Pro
     hasOrganised: earlier?.hasOrganised ?? false,
     joinedAt: ctx.clock.now(),
   });
-  const news = session ? { pending: NEWS.guestRequested, approved: NEWS.guestJoined } : { pending: NEWS.requested, approved: NEWS.joined };
+  const news = session
+    ? { pending: NEWS.guestRequested, approved: NEWS.guestJoined }
+    : { pending: NEWS.requested, approved: NEWS.joined };
   if (state !== 'waitlisted') await tellOrganisers(ctx, meetup, organiserIds, news[state], userId);
   return attendance;
 }

@@ -23,9 +23,7 @@ export function laterWeekSpans(
   const [lastDay = '', lastTime] = last ? wallClock(last.at, timeZone).split('T') : [];
   const days = [0, 1, 2, 3, 4, 5, 6]
     .map((offset) => addDays(from, offset))
-    .filter(
-      (day) => day >= lastDay && (!to || day <= to) && endOfDay(day, timeZone) > later(now, ALWAYS_BOOKABLE),
-    );
+    .filter((day) => day >= lastDay && (!to || day <= to) && endOfDay(day, timeZone) > later(now, ALWAYS_BOOKABLE));
 
   const spans: Span[] = [];
   for (const day of days) {

@@ -37,7 +37,11 @@ const concernsViewer = sql`(${meetups.hostId} = ${VIEWER} or exists (select from
     and ${attendances.state} in ('pending', 'approved', 'waitlisted') and coalesce(${attendances.sessionId}, own.id) = own.id))`;
 
 const mine = pagedList((db, role: MyMeetupRole) => ({
-  select: db.select(cardColumns).from(meetups).innerJoin(users, isHost).leftJoin(sessions, isComingSession(concernsViewer)),
+  select: db
+    .select(cardColumns)
+    .from(meetups)
+    .innerJoin(users, isHost)
+    .leftJoin(sessions, isComingSession(concernsViewer)),
   scope: [MINE[role]],
   order: descending(meetups, 'startAt'),
 }));

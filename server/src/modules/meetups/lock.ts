@@ -65,7 +65,12 @@ export async function withSession<Result>(ctx: Context, sessionId: string, work:
 }
 
 /** A change by the host or a co-host to one session of a running meetup. */
-export function manageSession<Result>(ctx: Context, viewerId: string, sessionId: string, work: SessionWork<Result>): Promise<Result> {
+export function manageSession<Result>(
+  ctx: Context,
+  viewerId: string,
+  sessionId: string,
+  work: SessionWork<Result>,
+): Promise<Result> {
   return withSession(ctx, sessionId, async (meetup, session) => {
     await requireOrganiser(ctx, viewerId, meetup);
     requireRunning(meetup);

@@ -14,7 +14,16 @@ import { leaveAll } from './lapses';
 import { withMeetupLock } from './lock';
 import { changeMeetup } from './schedule';
 import { BLANK_MEETUP, BLANK_SESSION, isOver } from './state';
-import { attendances, invites, meetups, OPEN_STATES, organiserVisits, sessions, sessionSeats, withheldTexts } from './tables';
+import {
+  attendances,
+  invites,
+  meetups,
+  OPEN_STATES,
+  organiserVisits,
+  sessions,
+  sessionSeats,
+  withheldTexts,
+} from './tables';
 import { ALL_TEXTS, removeTextBy, withholdTextBy, type TextField } from './withheld-text';
 
 /** The meetups that the member hosts, or has ever hosted or co-hosted. Only those can hold their text. */
@@ -42,7 +51,9 @@ export async function withdrawMember(ctx: Context, userId: string): Promise<void
 /** A meetup that others carry on keeps its title and place. Its description goes only if the member asks for that. */
 function erasedFields({ eraseText, wasBanned }: ErasureChoices): readonly TextField[] {
   if (wasBanned) return ALL_TEXTS;
-  return eraseText ? ['note', 'cancelReason', 'description', 'areaName', 'feeText', 'joinQuestion'] : ['note', 'cancelReason'];
+  return eraseText
+    ? ['note', 'cancelReason', 'description', 'areaName', 'feeText', 'joinQuestion']
+    : ['note', 'cancelReason'];
 }
 
 export async function eraseMember(ctx: Context, userId: string, choices: ErasureChoices): Promise<void> {
@@ -55,7 +66,11 @@ export async function eraseMember(ctx: Context, userId: string, choices: Erasure
         .where(and(eq(attendances.meetupId, id), eq(attendances.declinedBy, userId)));
       if (meetup.hostId !== userId) return;
       // What a ban hid stays hidden.
-      await changeMeetup(ctx, meetup, { ...BLANK_MEETUP, ...searchFields(), ...(choices.wasBanned && { hidden: true }) });
+      await changeMeetup(ctx, meetup, {
+        ...BLANK_MEETUP,
+        ...searchFields(),
+        ...(choices.wasBanned && { hidden: true }),
+      });
       await ctx.db.update(sessions).set(BLANK_SESSION).where(eq(sessions.meetupId, id));
       await ctx.db.update(attendances).set({ question: null }).where(eq(attendances.meetupId, id));
     }),
@@ -70,8 +85,11 @@ export async function exportMember(ctx: Context, userId: string): Promise<Record
   const { declineMessage, declinedBy, question, questionBy, ...attendance } = getTableColumns(attendances);
   const session = { meetupId: sessions.meetupId, startAt: sessions.startAt };
   const isTheirs = (field: string): SQL => sql`${sessions.authors} ->> ${field}::text = ${userId}`;
-  const texts = SESSION_TEXTS.map((field) => [field, sql`case when ${isTheirs(field)} then ${sessions[field]} end`] as const);
-  const inOrganised = (meetupId: SQLWrapper): SQL => sql`${meetupId} in (select ${meetups.id} from ${meetups} where ${organisedBy(userId)})`;
+  const texts = SESSION_TEXTS.map(
+    (field) => [field, sql`case when ${isTheirs(field)} then ${sessions[field]} end`] as const,
+  );
+  const inOrganised = (meetupId: SQLWrapper): SQL =>
+    sql`${meetupId} in (select ${meetups.id} from ${meetups} where ${organisedBy(userId)})`;
   return {
     hostedMeetups: readInBatches(ctx, {
       select: meetup,
@@ -115,6 +133,7 @@ export async function exportMember(ctx: Context, userId: string): Promise<Record
       where: eq(invites.authorId, userId),
       orderBy: [invites.id],
     }),
-    lastVisitAsHost: (await ctx.db.select().from(organiserVisits).where(eq(organiserVisits.userId, userId)))[0]?.seenAt ?? null,
+    lastVisitAsHost:
+      (await ctx.db.select().from(organiserVisits).where(eq(organiserVisits.userId, userId)))[0]?.seenAt ?? null,
   };
 }

@@ -44,7 +44,9 @@ const meetupHandlers = [
     return readMeetup(ctx, viewer.id, params.id);
   }),
   handle(meetupRoutes.cancel, ({ ctx, viewer, params }) => cancelMeetup(ctx, viewer.id, params.id).then(done)),
-  handle(meetupRoutes.pinNotice, ({ ctx, viewer, params, body }) => pinNotice(ctx, viewer.id, params.id, body).then(done)),
+  handle(meetupRoutes.pinNotice, ({ ctx, viewer, params, body }) =>
+    pinNotice(ctx, viewer.id, params.id, body).then(done),
+  ),
 ];
 
 const sessionHandlers = [
@@ -52,37 +54,59 @@ const sessionHandlers = [
   handle(sessionRoutes.toAnswer, ({ ctx, viewer }) => listSessionsToAnswer(ctx, viewer.id).then(asPage)),
   handle(sessionRoutes.detail, ({ ctx, viewer, params }) => readSession(ctx, viewer.id, params.id)),
   handle(sessionRoutes.attendees, ({ ctx, viewer, params }) => listSessionAttendees(ctx, viewer.id, params.id)),
-  handle(sessionRoutes.calendar, async ({ ctx, viewer, params }) => ({ ics: await calendarFile(ctx, viewer.id, params.id) })),
+  handle(sessionRoutes.calendar, async ({ ctx, viewer, params }) => ({
+    ics: await calendarFile(ctx, viewer.id, params.id),
+  })),
   handle(sessionRoutes.update, async ({ ctx, viewer, params, body }) => {
     await updateSession(ctx, viewer.id, params.id, body);
     return readSession(ctx, viewer.id, params.id);
   }),
-  handle(meetupRoutes.cancelSession, ({ ctx, viewer, params, body }) => cancelSession(ctx, viewer, params.id, body.reason).then(done)),
+  handle(meetupRoutes.cancelSession, ({ ctx, viewer, params, body }) =>
+    cancelSession(ctx, viewer, params.id, body.reason).then(done),
+  ),
   handle(sessionRoutes.restore, ({ ctx, viewer, params }) => restoreSession(ctx, viewer.id, params.id).then(done)),
-  handle(meetupRoutes.skipSession, ({ ctx, viewer, params, body }) => answerSession(ctx, viewer.id, params.id, !body.skipping).then(done)),
+  handle(meetupRoutes.skipSession, ({ ctx, viewer, params, body }) =>
+    answerSession(ctx, viewer.id, params.id, !body.skipping).then(done),
+  ),
   handle(sessionRoutes.remind, ({ ctx, viewer, params }) => remindUnanswered(ctx, viewer.id, params.id)),
-  handle(sessionRoutes.arrive, ({ ctx, viewer, params, body }) => announceArrival(ctx, viewer.id, params.id, body.arrival).then(done)),
-  handle(sessionRoutes.checkIn, ({ ctx, viewer, params, body }) => checkIn(ctx, viewer.id, params, body.arrived).then(done)),
+  handle(sessionRoutes.arrive, ({ ctx, viewer, params, body }) =>
+    announceArrival(ctx, viewer.id, params.id, body.arrival).then(done),
+  ),
+  handle(sessionRoutes.checkIn, ({ ctx, viewer, params, body }) =>
+    checkIn(ctx, viewer.id, params, body.arrived).then(done),
+  ),
 ];
 
 const attendanceHandlers = [
   handle(attendanceRoutes.join, ({ ctx, viewer, body }) => join(ctx, viewer.id, body)),
   handle(attendanceRoutes.list, ({ ctx, viewer, query }) => listAttendees(ctx, viewer.id, query)),
-  handle(attendanceRoutes.hosted, ({ ctx, viewer, query }) => listHostedSeats(ctx, viewer.id, query.userId).then(asPage)),
+  handle(attendanceRoutes.hosted, ({ ctx, viewer, query }) =>
+    listHostedSeats(ctx, viewer.id, query.userId).then(asPage),
+  ),
   handle(attendanceRoutes.decline, ({ ctx, viewer, params, body }) =>
     takeStep(ctx, params.id, { step: 'decline', viewerId: viewer.id, message: body.message }),
   ),
   ...(['approve', 'remove', 'readmit', 'leave'] as const).map((step) =>
-    handle(attendanceRoutes[step], ({ ctx, viewer, params }) => takeStep(ctx, params.id, { step, viewerId: viewer.id })),
+    handle(attendanceRoutes[step], ({ ctx, viewer, params }) =>
+      takeStep(ctx, params.id, { step, viewerId: viewer.id }),
+    ),
   ),
   handle(hostingRoutes.approveAll, ({ ctx, viewer, params, body }) => approveAll(ctx, viewer.id, params.id, body.ids)),
 ];
 
 const hostingHandlers = [
-  handle(hostingRoutes.addCohost, ({ ctx, viewer, params }) => addCohost(ctx, viewer.id, params.id, params.userId).then(done)),
-  handle(hostingRoutes.removeCohost, ({ ctx, viewer, params }) => removeCohost(ctx, viewer.id, params.id, params.userId).then(done)),
-  handle(meetupRoutes.handOver, ({ ctx, viewer, params, body }) => offerHandover(ctx, viewer.id, params.id, body.userId).then(done)),
-  handle(hostingRoutes.acceptHandover, ({ ctx, viewer, params }) => acceptHandover(ctx, viewer.id, params.id).then(done)),
+  handle(hostingRoutes.addCohost, ({ ctx, viewer, params }) =>
+    addCohost(ctx, viewer.id, params.id, params.userId).then(done),
+  ),
+  handle(hostingRoutes.removeCohost, ({ ctx, viewer, params }) =>
+    removeCohost(ctx, viewer.id, params.id, params.userId).then(done),
+  ),
+  handle(meetupRoutes.handOver, ({ ctx, viewer, params, body }) =>
+    offerHandover(ctx, viewer.id, params.id, body.userId).then(done),
+  ),
+  handle(hostingRoutes.acceptHandover, ({ ctx, viewer, params }) =>
+    acceptHandover(ctx, viewer.id, params.id).then(done),
+  ),
   handle(hostingRoutes.dropHandover, ({ ctx, viewer, params }) => dropHandover(ctx, viewer.id, params.id).then(done)),
   handle(hostingRoutes.resume, ({ ctx, viewer, params }) => resumeGroup(ctx, viewer.id, params.id).then(done)),
   handle(hostingRoutes.tellPastAttendees, ({ ctx, viewer, params, body }) =>

@@ -52,7 +52,13 @@ const acrossBlockQuery = prepared((db) =>
 );
 
 /** Notifies members. Those in a block with the host, or with the author of `words`, get the fact without their text. */
-export async function tell(ctx: Context, meetup: Meetup, to: string[], news: Localized, telling: Telling = {}): Promise<void> {
+export async function tell(
+  ctx: Context,
+  meetup: Meetup,
+  to: string[],
+  news: Localized,
+  telling: Telling = {},
+): Promise<void> {
   if (to.length === 0) return;
   const { actorId, kind = 'meetup', session, words } = telling;
   const { id, hostId, title } = meetup;
@@ -65,7 +71,10 @@ export async function tell(ctx: Context, meetup: Meetup, to: string[], news: Loc
   await notify(ctx, {
     ...common,
     to: to.filter((userId) => !blocked.includes(userId)),
-    text: fill({ ko: `‘{title}’ ${text.ko}`, en: `“{title}”: ${text.en}` }, { words: words ? `{${slotOf(words.authorId)}}` : '' }),
+    text: fill(
+      { ko: `‘{title}’ ${text.ko}`, en: `“{title}”: ${text.en}` },
+      { words: words ? `{${slotOf(words.authorId)}}` : '' },
+    ),
     slots: { title, ...(words && { [slotOf(words.authorId)]: { ko: `. ‘${words.text}’`, en: `: “${words.text}”` } }) },
   });
   if (blocked.length > 0) await notify(ctx, { ...common, to: blocked, text: fill(text, { words: '' }) });
@@ -85,7 +94,13 @@ export async function eraseWordsBy(ctx: Context, meetupId: string, userId: strin
 }
 
 /** Tells the hosts of a newcomer or a request, with a link to the Attendee Manager. */
-export function tellOrganisers(ctx: Context, meetup: Meetup, to: string[], news: Localized, actorId: string): Promise<void> {
+export function tellOrganisers(
+  ctx: Context,
+  meetup: Meetup,
+  to: string[],
+  news: Localized,
+  actorId: string,
+): Promise<void> {
   return tell(ctx, meetup, to, news, { actorId, link: `${linkTo('meetup', meetup.id)}/attendees` });
 }
 
@@ -110,10 +125,18 @@ interface GroupTelling extends Pick<Telling, 'session' | 'words'> {
 }
 
 /** Posts a line in the chat, and notifies the members, the applicants and the guests whom it concerns. */
-export async function tellGroup(ctx: Context, meetup: Meetup, news: Localized, telling: GroupTelling = {}): Promise<void> {
+export async function tellGroup(
+  ctx: Context,
+  meetup: Meetup,
+  news: Localized,
+  telling: GroupTelling = {},
+): Promise<void> {
   const { by, session, words, reached = session ? [session] : [] } = telling;
   await postSystemLine(ctx, meetup.chatId, fill(dated(news, session ?? meetup), { words: '' }));
-  const involved = [{ userId: meetup.hostId, sessionId: null }, ...(await involvedQuery(ctx).execute({ id: meetup.id }))];
+  const involved = [
+    { userId: meetup.hostId, sessionId: null },
+    ...(await involvedQuery(ctx).execute({ id: meetup.id })),
+  ];
   const peopleOf = (sessionId: string | null): string[] =>
     involved.filter((each) => each.sessionId === sessionId && each.userId !== by).map(({ userId }) => userId);
   await tell(ctx, meetup, peopleOf(null), news, { session, words });

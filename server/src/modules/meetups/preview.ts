@@ -19,19 +19,32 @@ const previewQuery = prepared((db) =>
     .innerJoin(users, eq(users.id, meetups.hostId))
     .leftJoin(sessions, isComingSession())
     .where(
-      and(eq(meetups.id, sql.placeholder('id')), isActive, hasComingSession, visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden })),
+      and(
+        eq(meetups.id, sql.placeholder('id')),
+        isActive,
+        hasComingSession,
+        visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden }),
+      ),
     ),
 );
 
 /** What a meetup's link shows to someone who is not signed in. The contract drops every field that it does not name. */
-export async function readPreview(ctx: Context, id: string, token: string | undefined): Promise<z.input<typeof MeetupPreview>> {
+export async function readPreview(
+  ctx: Context,
+  id: string,
+  token: string | undefined,
+): Promise<z.input<typeof MeetupPreview>> {
   const now = ctx.clock.now();
   const [row] = await previewQuery(ctx).execute({ id, now, viewerId: null });
   if (!row || row.womenOnly) return { status: row ? 'womenOnly' : 'unavailable', meetup: null, invite: null };
   const { city, cityKo } = regionOf(row.regionId);
   return {
     status: 'shown',
-    meetup: { ...toCard(now, row), city: { ko: cityKo, en: city }, ...(!row.hasPublicPage && { description: '', photoUrls: [] }) },
+    meetup: {
+      ...toCard(now, row),
+      city: { ko: cityKo, en: city },
+      ...(!row.hasPublicPage && { description: '', photoUrls: [] }),
+    },
     invite: (token && (await findInvite(ctx, id, token, null))) || null,
   };
 }

@@ -22,12 +22,16 @@ test('the record is those going at the start and those who join in the first hal
   const seats = [await joinMeetup(leaver, meetup), await joinMeetup(removed, meetup)];
   server.setTime('2027-01-09T18:20Z');
   await joinMeetup(prompt, meetup);
-  await host.call(sessionRoutes.checkIn, { params: { id: meetup.sessionId, userId: prompt.id }, body: { arrived: true } });
+  await host.call(sessionRoutes.checkIn, {
+    params: { id: meetup.sessionId, userId: prompt.id },
+    body: { arrived: true },
+  });
   server.setTime('2027-01-09T18:50Z');
   await joinMeetup(tardy, meetup);
   await leaver.call(attendanceRoutes.leave, { params: seats[0] });
   await host.call(attendanceRoutes.remove, { params: seats[1] });
-  const onRecord = async () => (await startedSessions(server.ctx, meetup.id))[0].people.map(({ userId }) => userId).sort();
+  const onRecord = async () =>
+    (await startedSessions(server.ctx, meetup.id))[0].people.map(({ userId }) => userId).sort();
   const expected = [host, leaver, removed, prompt].map(({ id }) => id).sort();
   expect(await onRecord()).toEqual(expected);
 
@@ -38,37 +42,51 @@ test('the record is those going at the start and those who join in the first hal
   await mark(host, meetup, leaver);
   await rate(removed, meetup, 1);
   await expect(rate(tardy, meetup, 5)).rejects.toMatchObject({ code: 'not_ratable' });
-  expect(await Promise.all([host, leaver, removed, prompt, tardy].map(scoresOf))).toEqual([[0, 5], [-5, 0], [10, 0], [10, 0], [0, 0]]);
+  expect(await Promise.all([host, leaver, removed, prompt, tardy].map(scoresOf))).toEqual([
+    [0, 5],
+    [-5, 0],
+    [10, 0],
+    [10, 0],
+    [0, 0],
+  ]);
 });
 
 test('a session under way can be lengthened by three hours in all', async () => {
   const [host] = await server.people(1);
   const group = await hostMeetup(host, { type: 'recurring' });
   server.setTime('2027-01-09T18:20Z');
-  const lengthen = (durationMin) => host.call(sessionRoutes.update, { params: { id: group.sessionId }, body: { durationMin } });
+  const lengthen = (durationMin) =>
+    host.call(sessionRoutes.update, { params: { id: group.sessionId }, body: { durationMin } });
   await host.call(meetupRoutes.update, { params: group, body: { durationMin: 180 } });
   await lengthen(240);
   await expect(lengthen(241)).rejects.toMatchObject({ code: 'lengthened_too_much' });
 });
 
-test.each(['oneOff', 'recurring'])('a %s session cancelled after its start gives no points, but can be rated', async (type) => {
-  const [host, member] = await server.people(2);
-  const meetup = await hostMeetup(host, { type });
-  await joinMeetup(member, meetup);
-  server.setTime('2027-01-09T18:20Z');
-  await host.call(meetupRoutes.cancelSession, { params: { id: meetup.sessionId }, body: {} });
-  await server.advance(HOUR);
-  await expect(mark(host, meetup, member)).rejects.toMatchObject({ code: 'session_cancelled' });
-  await rate(member, meetup, 3);
-  expect([await scoresOf(host), await scoresOf(member)]).toEqual([[0, 0], [0, 0]]);
-  expect((await host.call(memberRoutes.me)).ratingCount).toBe(1);
-});
+test.each(['oneOff', 'recurring'])(
+  'a %s session cancelled after its start gives no points, but can be rated',
+  async (type) => {
+    const [host, member] = await server.people(2);
+    const meetup = await hostMeetup(host, { type });
+    await joinMeetup(member, meetup);
+    server.setTime('2027-01-09T18:20Z');
+    await host.call(meetupRoutes.cancelSession, { params: { id: meetup.sessionId }, body: {} });
+    await server.advance(HOUR);
+    await expect(mark(host, meetup, member)).rejects.toMatchObject({ code: 'session_cancelled' });
+    await rate(member, meetup, 3);
+    expect([await scoresOf(host), await scoresOf(member)]).toEqual([
+      [0, 0],
+      [0, 0],
+    ]);
+    expect((await host.call(memberRoutes.me)).ratingCount).toBe(1);
+  },
+);
 
 test('overlapping meetups count once, with their ratings, and one held alone not at all', async () => {
   const [host, friend] = await server.people(2);
   await hostMeetup(host, { startLocal: '2027-01-08T19:00' });
   const meetups = [];
-  for (let minute = 0; minute < 6; minute += 1) meetups.push(await hostMeetup(host, { startLocal: `2027-01-09T19:0${minute}` }));
+  for (let minute = 0; minute < 6; minute += 1)
+    meetups.push(await hostMeetup(host, { startLocal: `2027-01-09T19:0${minute}` }));
   for (const meetup of meetups) await joinMeetup(friend, meetup);
   await server.advance(4 * DAY);
   for (const meetup of meetups) await rate(friend, meetup, 5);

@@ -9,7 +9,12 @@ import { meetups, sessions, sessionSeats, type Meetup, type Session } from './ta
 const SESSIONS_LISTED = 12;
 
 /** Ends a session that has started, and hands its record to the trust module. Returns who is on it. */
-export async function recordSession(ctx: Context, meetup: Meetup, session: Session, state: 'done' | 'cancelled'): Promise<string[]> {
+export async function recordSession(
+  ctx: Context,
+  meetup: Meetup,
+  session: Session,
+  state: 'done' | 'cancelled',
+): Promise<string[]> {
   await changeSession(ctx, session, { state });
   const seats = await ctx.db.delete(sessionSeats).where(eq(sessionSeats.sessionId, session.id)).returning();
   const attendeeIds = seats.filter(({ onRecord }) => onRecord).map(({ userId }) => userId);
@@ -41,7 +46,9 @@ export async function startedSessions(ctx: Context, meetupId: string): Promise<S
     .select({ id: sessions.id, startAt: sessions.startAt, hostId: meetups.hostId })
     .from(sessions)
     .innerJoin(meetups, and(eq(meetups.id, sessions.meetupId), isActive))
-    .where(and(eq(sessions.meetupId, meetupId), eq(sessions.state, 'scheduled'), lte(sessions.startAt, ctx.clock.now())))
+    .where(
+      and(eq(sessions.meetupId, meetupId), eq(sessions.state, 'scheduled'), lte(sessions.startAt, ctx.clock.now())),
+    )
     .orderBy(sessions.startAt)
     .limit(1);
   const ended = await ctx.db
@@ -53,7 +60,11 @@ export async function startedSessions(ctx: Context, meetupId: string): Promise<S
   const started = [...underWay, ...ended];
   const ids = started.map(({ id }) => id);
   const people = await ctx.db
-    .select({ sessionId: participations.sessionId, userId: participations.userId, came: not(participations.noShow).mapWith(Boolean) })
+    .select({
+      sessionId: participations.sessionId,
+      userId: participations.userId,
+      came: not(participations.noShow).mapWith(Boolean),
+    })
     .from(participations)
     .where(inArray(participations.sessionId, ids))
     .unionAll(

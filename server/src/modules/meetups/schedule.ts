@@ -57,7 +57,12 @@ export function usualSession(now: Date, meetup: Meetup, usualDay: string): Sessi
   };
 }
 
-const sessionQuery = prepared((db) => db.select().from(sessions).where(eq(sessions.id, sql.placeholder('id'))));
+const sessionQuery = prepared((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('id'))),
+);
 
 /** With a meetup, refuses a session of any other. */
 export async function findSession(ctx: Context, id: string, meetup?: Meetup): Promise<Session> {
@@ -89,7 +94,13 @@ export async function updateGuestStays(ctx: Context, meetup: Meetup): Promise<vo
     .update(attendances)
     .set({ guestUntil: sql`${sessions.endAt} + interval '24 hours'` })
     .from(sessions)
-    .where(and(eq(attendances.meetupId, meetup.id), eq(attendances.state, 'approved'), eq(sessions.id, attendances.sessionId)));
+    .where(
+      and(
+        eq(attendances.meetupId, meetup.id),
+        eq(attendances.state, 'approved'),
+        eq(sessions.id, attendances.sessionId),
+      ),
+    );
 }
 
 /**
@@ -107,7 +118,11 @@ export async function settleSchedule(ctx: Context, meetup: Meetup): Promise<void
   }
   const added = coming.slice(existing);
   if (added.length > 0) await ctx.db.insert(sessions).values(added);
-  await seatMembersByDefault(ctx, meetup, added.map(({ id }) => id));
+  await seatMembersByDefault(
+    ctx,
+    meetup,
+    added.map(({ id }) => id),
+  );
 
   const { startAt, endAt } = singleRow(coming.filter(isScheduled).sort((a, b) => Number(a.endAt) - Number(b.endAt)));
   const cancelledEnd = coming.find((session) => !isScheduled(session))?.endAt;

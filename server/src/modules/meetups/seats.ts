@@ -127,9 +127,7 @@ async function release(ctx: Context, meetup: Meetup, attendance: Attendance): Pr
 }
 
 const endVisitsQuery = prepared((db) =>
-  db
-    .update(attendances)
-    .set({ state: 'closed' })
+  db.update(attendances).set({ state: 'closed' })
     .where(sql`${attendances.meetupId} = ${placeholder('meetupId')} and ${attendances.userId} = ${placeholder('userId')}
       and ${attendances.sessionId} is not null and ${attendances.state} in ('pending', 'approved')`),
 );
@@ -175,7 +173,8 @@ export async function settleWaitlist(ctx: Context, meetup: Meetup): Promise<void
     const mustAsk = needsApproval(meetup, standing);
     await moveAttendance(ctx, meetup, 'waitlisted', { ...attendance, state: mustAsk ? 'pending' : 'approved' });
     await tell(ctx, meetup, [attendance.userId], mustAsk ? NEWS.movedUp : NEWS.seated);
-    if (mustAsk) await tellOrganisers(ctx, meetup, await organisersOf(ctx, meetup.id), NEWS.requestMovedUp, attendance.userId);
+    if (mustAsk)
+      await tellOrganisers(ctx, meetup, await organisersOf(ctx, meetup.id), NEWS.requestMovedUp, attendance.userId);
   }
   // If the seat went to someone else, they return to the line. They asked first, so that puts them at its head.
   for (const { attendance } of line.slice(free).filter((entry) => entry.attendance.promoted)) {

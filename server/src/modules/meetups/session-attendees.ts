@@ -58,14 +58,17 @@ export async function listSessionAttendees(
   id: string,
 ): Promise<z.input<typeof sessionRoutes.attendees.response>> {
   const values = { viewerId, id, now: ctx.clock.now() };
-  const [[found], others] = await ctx.snapshot(() => Promise.all([hostQuery(ctx).execute(values), peopleQuery(ctx).execute(values)]));
+  const [[found], others] = await ctx.snapshot(() =>
+    Promise.all([hostQuery(ctx).execute(values), peopleQuery(ctx).execute(values)]),
+  );
   const host = orRefuse(found);
   const everyone = [{ ...host, attendanceId: null, role: 'host', answer: 'going', attended: 0 } as const, ...others];
   const role = everyone.find(({ member }) => member.id === viewerId)?.role;
   if (!role) throw new Refusal(commonErrors.forbidden);
   // Hosts see everyone, across a block too, because they must be able to remove them.
   const items = everyone.filter(
-    ({ isVisible, answer }) => role === 'host' || role === 'cohost' || (isVisible && (role === 'member' || answer === 'going')),
+    ({ isVisible, answer }) =>
+      role === 'host' || role === 'cohost' || (isVisible && (role === 'member' || answer === 'going')),
   );
   return { items, nextCursor: null, reminded: host.reminded };
 }

@@ -31,7 +31,13 @@ async function requireNoOverlap(ctx: Context, meetup: Meetup, session: Session):
 
 type TimeAndPlace = Omit<SessionChanges, 'note' | 'version'>;
 
-async function editOneWeek(ctx: Context, meetup: Meetup, session: Session, by: string, changes: TimeAndPlace): Promise<void> {
+async function editOneWeek(
+  ctx: Context,
+  meetup: Meetup,
+  session: Session,
+  by: string,
+  changes: TimeAndPlace,
+): Promise<void> {
   const { timeZone } = regionOf(meetup.regionId);
   const before = { ...session };
   const { startLocal, durationMin = durationOf(session), ...place } = changes;
@@ -46,7 +52,8 @@ async function editOneWeek(ctx: Context, meetup: Meetup, session: Session, by: s
   await changeSession(ctx, session, { ...times, ...place, authors, isEdited: true });
   if (isMoved) {
     await requireNoOverlap(ctx, meetup, session);
-    if (localDay(session.startAt, timeZone) !== localDay(before.startAt, timeZone)) await clearSkips(ctx, meetup, [session.id]);
+    if (localDay(session.startAt, timeZone) !== localDay(before.startAt, timeZone))
+      await clearSkips(ctx, meetup, [session.id]);
     await updateGuestStays(ctx, meetup);
     await settleSchedule(ctx, meetup);
     const news = hasNewStart ? fill(NEWS.sessionMoved, { before: wordedTime(before) }) : NEWS.moved;
@@ -68,13 +75,22 @@ export function updateSession(ctx: Context, viewerId: string, id: string, change
   });
 }
 
-export function cancelSession(ctx: Context, viewer: Viewer, id: string, reason: string | null | undefined): Promise<void> {
+export function cancelSession(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  reason: string | null | undefined,
+): Promise<void> {
   return manageSession(ctx, viewer.id, id, async (meetup, session) => {
     requireScheduled(session);
     // A suspended host may cancel, but may not write to the group.
     if (reason && viewer.accountState === 'suspended') throw new Refusal(commonErrors.suspended, { field: 'reason' });
     const words = reason ? { text: reason, authorId: viewer.id } : undefined;
-    if (reason) await changeSession(ctx, session, { cancelReason: reason, authors: { ...session.authors, cancelReason: viewer.id } });
+    if (reason)
+      await changeSession(ctx, session, {
+        cancelReason: reason,
+        authors: { ...session.authors, cancelReason: viewer.id },
+      });
     if (meetup.type === 'oneOff') {
       requireHost(viewer.id, meetup);
       return callOff(ctx, meetup, words);

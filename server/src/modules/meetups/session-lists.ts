@@ -25,7 +25,13 @@ const isComing = and(isActive, gt(sessions.endAt, NOW), sql`${sessions.state} <>
 const LISTS = {
   one: and(eq(sessions.id, ID), isPageVisible, isPageOpenToGender),
   ofMeetup: and(eq(sessions.meetupId, ID), isComing),
-  toAnswer: and(isAmongOwn, isMember, isComing, eq(sessions.state, 'scheduled'), sql`${sessions.startAt} < ${NOW} + interval '168 hours'`),
+  toAnswer: and(
+    isAmongOwn,
+    isMember,
+    isComing,
+    eq(sessions.state, 'scheduled'),
+    sql`${sessions.startAt} < ${NOW} + interval '168 hours'`,
+  ),
 };
 
 /** A block hides a host's note as it hides their messages. */
@@ -38,7 +44,13 @@ const sessionsQuery = prepared((db, list: keyof typeof LISTS) =>
       session: sessions,
       note: unlessBlocked('note'),
       cancelReason: unlessBlocked('cancelReason'),
-      meetup: { hostId: meetups.hostId, type: meetups.type, title: meetups.title, capacity: meetups.capacity, takenDown: meetups.takenDown },
+      meetup: {
+        hostId: meetups.hostId,
+        type: meetups.type,
+        title: meetups.title,
+        capacity: meetups.capacity,
+        takenDown: meetups.takenDown,
+      },
       seat: sessionSeats,
       guest: { id: visit.id, state: visit.state, until: visit.guestUntil },
       isMember,
@@ -82,7 +94,12 @@ async function read(ctx: Context, list: keyof typeof LISTS, viewerId: string, id
   });
 }
 
-const pageQuery = prepared((db) => db.select({ isPageOpenToGender }).from(meetups).where(and(eq(meetups.id, ID), isPageVisible)));
+const pageQuery = prepared((db) =>
+  db
+    .select({ isPageOpenToGender })
+    .from(meetups)
+    .where(and(eq(meetups.id, ID), isPageVisible)),
+);
 
 /** Refuses as the meetup's own page does. A group that is paused or over has no coming sessions. */
 export async function listSessions(ctx: Context, viewerId: string, meetupId: string): Promise<SessionItem[]> {

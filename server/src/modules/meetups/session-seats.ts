@@ -5,7 +5,15 @@ import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
 import { NOW } from './audience';
-import { attendances, isMembership, sessions, sessionSeats, type Attendance, type Meetup, type Session } from './tables';
+import {
+  attendances,
+  isMembership,
+  sessions,
+  sessionSeats,
+  type Attendance,
+  type Meetup,
+  type Session,
+} from './tables';
 
 // The only code that gives or frees a seat at a session, so that `sessions.goingCount` always matches the rows.
 // It all runs under the meetup's lock.
@@ -84,16 +92,23 @@ export async function sayNotGoing(ctx: Context, sessionId: string, userId: strin
   await recount(ctx, eq(sessions.id, sessionId));
 }
 
-const dayOfSession = (id: SQL | string): SQL => sql`(select first.usual_day from ${sessions} first where first.id = ${id})`;
+const dayOfSession = (id: SQL | string): SQL =>
+  sql`(select first.usual_day from ${sessions} first where first.id = ${id})`;
 
 /** Gives a new member the group's default seats. Returns the sessions that guests have already filled. */
-export async function seatNewMember(ctx: Context, meetup: Meetup, { userId, fromSessionId }: Attendance): Promise<Session[]> {
+export async function seatNewMember(
+  ctx: Context,
+  meetup: Meetup,
+  { userId, fromSessionId }: Attendance,
+): Promise<Session[]> {
   const coming = (): SQL | undefined => hasSeats(meetup.id, ctx.clock.now());
   if (fromSessionId) {
     await ctx.db
       .insert(sessionSeats)
-      .select(sql`select ${sessions.id}, ${userId}::uuid, false, true, false, null from ${sessions}
-        where ${coming()} and ${sessions.usualDay} < ${dayOfSession(fromSessionId)}`)
+      .select(
+        sql`select ${sessions.id}, ${userId}::uuid, false, true, false, null from ${sessions}
+        where ${coming()} and ${sessions.usualDay} < ${dayOfSession(fromSessionId)}`,
+      )
       .onConflictDoUpdate({ target: [sessionSeats.sessionId, sessionSeats.userId], set: { answered: true } });
   }
   if (meetup.rsvp === 'optIn') return [];
@@ -108,12 +123,20 @@ export async function seatNewMember(ctx: Context, meetup: Meetup, { userId, from
 }
 
 /** Frees a leaver's seats at one session or at all. They stay on the record of a session that has started. */
-export async function releaseSeats(ctx: Context, meetup: Meetup, userId: string, sessionId?: string | null): Promise<void> {
+export async function releaseSeats(
+  ctx: Context,
+  meetup: Meetup,
+  userId: string,
+  sessionId?: string | null,
+): Promise<void> {
   const now = ctx.clock.now();
   const which = and(hasSeats(meetup.id, now), sessionId ? eq(sessions.id, sessionId) : undefined);
   const theirs = eq(sessionSeats.userId, userId);
   await ctx.db.delete(sessionSeats).where(and(theirs, atSessions(and(which, gt(sessions.startAt, now)))));
-  await ctx.db.update(sessionSeats).set({ going: false, answered: false }).where(and(theirs, atSessions(which)));
+  await ctx.db
+    .update(sessionSeats)
+    .set({ going: false, answered: false })
+    .where(and(theirs, atSessions(which)));
   await recount(ctx, which);
 }
 
@@ -140,7 +163,10 @@ export async function clearSkips(ctx: Context, meetup: Meetup, sessionIds: strin
   if (sessionIds.length === 0) return;
   const theirs = inArray(sessionSeats.sessionId, sessionIds);
   await ctx.db.delete(sessionSeats).where(and(theirs, not(sessionSeats.going)));
-  await ctx.db.update(sessionSeats).set({ arrival: null }).where(and(theirs, sql`${sessionSeats.arrival} is not null`));
+  await ctx.db
+    .update(sessionSeats)
+    .set({ arrival: null })
+    .where(and(theirs, sql`${sessionSeats.arrival} is not null`));
   await seatMembersByDefault(ctx, meetup, sessionIds);
 }
 

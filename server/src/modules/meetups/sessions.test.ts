@@ -14,7 +14,8 @@ async function weekly(host, fields = {}) {
   const group = await hostMeetup(host, { type: 'recurring', ...fields });
   return [group, await sessionsOf(host, group)];
 }
-const goingOf = async (member, group, weeks = 3) => (await sessionsOf(member, group)).slice(0, weeks).map(({ viewer }) => viewer.going);
+const goingOf = async (member, group, weeks = 3) =>
+  (await sessionsOf(member, group)).slice(0, weeks).map(({ viewer }) => viewer.going);
 const edit = (host, params, body) => host.call(sessionRoutes.update, { params, body });
 const told = (text) => expect.arrayContaining([expect.stringContaining(text)]);
 
@@ -38,7 +39,10 @@ test('in an optIn group joining is no answer, and the host reminds the silent on
   expect(await goingOf(keen, group)).toEqual([true, false, false]);
   const { items } = await host.call(sessionRoutes.attendees, { params: first });
   expect(Object.fromEntries(items.map(({ member, answer }) => [member.id, answer]))).toEqual({
-    [host.id]: 'going', [keen.id]: 'going', [busy.id]: 'notGoing', [silent.id]: 'none',
+    [host.id]: 'going',
+    [keen.id]: 'going',
+    [busy.id]: 'notGoing',
+    [silent.id]: 'none',
   });
 
   expect(await host.call(sessionRoutes.remind, { params: first })).toEqual({ count: 1 });
@@ -83,7 +87,10 @@ test('a new member is not going to a week that guests have filled, and a guest w
   await joinMeetup(guest, group, { waitlist: true });
   expect(await goingOf(guest, group)).toEqual([false, true, false]);
   await newcomer.call(attendanceRoutes.leave, { params: seat });
-  expect([await goingOf(guest, group), (await pageOf(guest, group)).viewer.role]).toEqual([[true, true, true], 'member']);
+  expect([await goingOf(guest, group), (await pageOf(guest, group)).viewer.role]).toEqual([
+    [true, true, true],
+    'member',
+  ]);
 
   await host.call(meetupRoutes.update, { params: group, body: { allowGuests: false, capacity: 5 } });
   await expect(joinMeetup(newcomer, group, { sessionId: weeks[0].id })).rejects.toMatchObject({ code: 'no_guests' });
@@ -103,7 +110,10 @@ test('a move to another day keeps seats, clears skips while seats remain, and te
 
   await host.call(meetupRoutes.update, { params: group, body: { startLocal: '2027-01-10T10:00' } });
   expect(await Promise.all([early, late, planner, guest].map((each) => goingOf(each, group)))).toEqual([
-    [true, true, true], [false, true, true], [false, false, true], [true, false, false],
+    [true, true, true],
+    [false, true, true],
+    [false, false, true],
+    [true, false, false],
   ]);
   for (const each of [late, guest, waiting]) expect(await inboxTexts(each)).toEqual(told('1월 10일 10:00'));
 });
@@ -113,12 +123,19 @@ test('editing the group leaves alone the weeks that were edited or cancelled sin
   const [group, weeks] = await weekly(host);
   await joinMeetup(member, group);
   const { version } = await edit(host, weeks[1], { placeName: '다른 산', version: 1 });
-  await expect(edit(host, weeks[1], { note: '늦은 수정', version: version - 1 })).rejects.toMatchObject({ code: 'edit_conflict' });
-  await expect(edit(host, weeks[1], { startLocal: '2027-01-09T19:30' })).rejects.toMatchObject({ code: 'session_overlaps' });
+  await expect(edit(host, weeks[1], { note: '늦은 수정', version: version - 1 })).rejects.toMatchObject({
+    code: 'edit_conflict',
+  });
+  await expect(edit(host, weeks[1], { startLocal: '2027-01-09T19:30' })).rejects.toMatchObject({
+    code: 'session_overlaps',
+  });
   await host.call(meetupRoutes.cancelSession, { params: weeks[2], body: { reason: '비 예보' } });
   expect(await inboxTexts(member)).toEqual(told('비 예보'));
 
-  await host.call(meetupRoutes.update, { params: group, body: { startLocal: '2027-01-09T08:00', placeName: '새 집결지' } });
+  await host.call(meetupRoutes.update, {
+    params: group,
+    body: { startLocal: '2027-01-09T08:00', placeName: '새 집결지' },
+  });
   expect((await sessionsOf(member, group)).slice(0, 4)).toMatchObject([
     { startAt: '2027-01-09T07:00:00.000Z', place: { name: '새 집결지' } },
     { startAt: weeks[1].startAt, place: { name: '다른 산' } },
@@ -146,7 +163,9 @@ test('a card stands for the session of the day asked for, and a far day says whe
   await host.call(meetupRoutes.cancelSession, { params: weeks[1], body: {} });
   expect(await cards({ q: '맛집' })).toMatchObject([{ sessionId: weeks[0].id }]);
   expect(await cards({ date: '2027-01-16' })).toEqual([]);
-  expect(await cards({ date: '2027-03-27' })).toMatchObject([{ sessionId: weeks[11].id, state: 'open', bookingOpensAt: null }]);
+  expect(await cards({ date: '2027-03-27' })).toMatchObject([
+    { sessionId: weeks[11].id, state: 'open', bookingOpensAt: null },
+  ]);
   expect(await cards({ date: '2027-04-03' })).toMatchObject([
     { sessionId: null, state: 'open', startAt: '2027-04-03T17:00:00.000Z', bookingOpensAt: '2027-01-09T19:00:00.000Z' },
   ]);

@@ -59,23 +59,32 @@ function pictureOf({ id, category, photoUrls }: NonNullable<MeetupPreview['meetu
 }
 
 function article({ status, meetup, invite }: MeetupPreview, language: Language): string {
-  if (!meetup) return `<section><h1>${INVITE_WORDING[status === 'womenOnly' ? status : 'unavailable'][language]}</h1></section>`;
+  if (!meetup)
+    return `<section><h1>${INVITE_WORDING[status === 'womenOnly' ? status : 'unavailable'][language]}</h1></section>`;
   const facts = previewFacts(meetup, language).map(
     ({ topic, title, detail }) =>
       `<div class="fact"><svg viewBox="0 0 24 24" aria-hidden="true"><path d="${ICONS[topic]}"/></svg>` +
       `<p><b>${escapeHtml(title)}</b><small>${escapeHtml(detail)}</small></p></div>`,
   );
-  const from = invite?.from ? `<p>${escapeHtml(say(INVITE_WORDING.invitedBy, language, { name: invite.from }))}</p>` : '';
+  const from = invite?.from
+    ? `<p>${escapeHtml(say(INVITE_WORDING.invitedBy, language, { name: invite.from }))}</p>`
+    : '';
   return `<img src="${escapeHtml(pictureOf(meetup))}" alt=""><section>${from}<h1>${escapeHtml(meetup.title)}</h1>
     ${facts.join('')}<p>${escapeHtml(meetup.description)}</p></section>`;
 }
 
 /** The parts that go into the web app's page. */
-export async function sharePage(ctx: Context, id: string, token: string | undefined, language: Language): Promise<{ head: string; body: string }> {
+export async function sharePage(
+  ctx: Context,
+  id: string,
+  token: string | undefined,
+  language: Language,
+): Promise<{ head: string; body: string }> {
   const preview = MeetupPreview.parse(await readPreview(ctx, id, token));
   const t = (key: keyof typeof INVITE_WORDING): string => INVITE_WORDING[key][language];
   // The links stay on this address, so that the app knows where to return after signing up.
-  const linkFor = (next: string): string => escapeHtml(`?${new URLSearchParams({ ...(token && { invite: token }), next })}`);
+  const linkFor = (next: string): string =>
+    escapeHtml(`?${new URLSearchParams({ ...(token && { invite: token }), next })}`);
   return {
     head: `${openGraphTags(ctx, preview)}<meta name="robots" content="noindex">${STYLE}`,
     body: `<main class="shared" lang="${language}"><article>${article(preview, language)}</article><footer>
@@ -95,6 +104,10 @@ export function serveSharePages(http: FastifyInstance, ctx: Context): void {
       const { head, body } = await sharePage(ctx, id, token, languageOf(request.headers['accept-language']));
       page = page.replace('<div id="root">', (root) => root + body).replace('</head>', (end) => head + end);
     }
-    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').header('vary', 'accept-language').send(page);
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .header('vary', 'accept-language')
+      .send(page);
   });
 }

@@ -62,7 +62,8 @@ export function retimed(ctx: Context, session: Session, startAt: Date, durationM
   const endAt = endOf({ startAt, durationMin });
   if (!hasStarted(ctx, session)) return { startAt, endAt, plannedEndAt: endAt };
   const { plannedEndAt } = session;
-  if (Number(startAt) !== Number(session.startAt) || endAt < session.endAt) throw new Refusal(meetupErrors.session_started);
+  if (Number(startAt) !== Number(session.startAt) || endAt < session.endAt)
+    throw new Refusal(meetupErrors.session_started);
   if (endAt > later(plannedEndAt, SESSION_LIMITS.lengthenBy))
     throw new Refusal(sessionErrors.lengthened_too_much, { field: 'durationMin' });
   return { startAt, endAt, plannedEndAt };
@@ -93,7 +94,13 @@ export const BLANK_MEETUP = {
   photoUrls: [],
 } satisfies Partial<Meetup>;
 
-export const BLANK_SESSION = { placeName: '', lat: 0, lng: 0, note: null, cancelReason: null } satisfies Partial<Session>;
+export const BLANK_SESSION = {
+  placeName: '',
+  lat: 0,
+  lng: 0,
+  note: null,
+  cancelReason: null,
+} satisfies Partial<Session>;
 
 /** Stands in for a title that a banned member wrote. Rooms and histories store it, so it holds both languages. */
 export const WITHHELD_TITLE = '가려진 모임 (Hidden meetup)';

@@ -24,18 +24,32 @@ export function endGuestVisits(ctx: Context): Promise<void> {
   const isOver = and(sql`${attendances.state} = 'approved'`, lte(attendances.guestUntil, ctx.clock.now()));
   return forEachRow(ctx, { key: attendances.meetupId, where: isOver }, (meetupId) =>
     withMeetupLock(ctx, meetupId, async (meetup) => {
-      const guests = await ctx.db.select().from(attendances).where(and(eq(attendances.meetupId, meetupId), isOver));
+      const guests = await ctx.db
+        .select()
+        .from(attendances)
+        .where(and(eq(attendances.meetupId, meetupId), isOver));
       for (const guest of guests) await moveAttendance(ctx, meetup, 'approved', { ...guest, state: 'closed' });
-      if (guests.length > 0) await announceMeetupChange(ctx, meetup, guests.map(({ userId }) => userId));
+      if (guests.length > 0)
+        await announceMeetupChange(
+          ctx,
+          meetup,
+          guests.map(({ userId }) => userId),
+        );
     }),
   );
 }
 
 async function remind(ctx: Context, meetup: Meetup, session: Session): Promise<void> {
   const now = ctx.clock.now();
-  await ctx.db.update(sessions).set({ remindAt: nextReminder(now, session.startAt) }).where(eq(sessions.id, session.id));
+  await ctx.db
+    .update(sessions)
+    .set({ remindAt: nextReminder(now, session.startAt) })
+    .where(eq(sessions.id, session.id));
   if (session.startAt <= now) return;
-  const seats = await ctx.db.select().from(sessionSeats).where(and(eq(sessionSeats.sessionId, session.id), sessionSeats.going));
+  const seats = await ctx.db
+    .select()
+    .from(sessionSeats)
+    .where(and(eq(sessionSeats.sessionId, session.id), sessionSeats.going));
   const going = [meetup.hostId, ...seats.map(({ userId }) => userId)];
   await tell(ctx, meetup, going, NEWS.reminder, { kind: 'reminder', session });
 
@@ -49,7 +63,10 @@ export function sendReminders(ctx: Context): Promise<void> {
   return forEachRow(ctx, { key: sessions.meetupId, where: isDue }, (meetupId) =>
     withMeetupLock(ctx, meetupId, async (meetup) => {
       // Of several processes, only the first to take the lock finds it still due.
-      const due = await ctx.db.select().from(sessions).where(and(eq(sessions.meetupId, meetupId), isDue));
+      const due = await ctx.db
+        .select()
+        .from(sessions)
+        .where(and(eq(sessions.meetupId, meetupId), isDue));
       for (const session of due) await remind(ctx, meetup, session);
     }),
   );

@@ -3,7 +3,20 @@ import { CATEGORIES, MEETUP_TYPES, RSVP_MODES, SESSION_STATES } from '@hanin/con
 import { STANDINGS } from '@hanin/contract/members';
 import { ARRIVALS } from '@hanin/contract/sessions';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { boolean, check, date, doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf, versionColumn } from '../../platform/database/columns';
 import { searchColumns, searchIndex } from '../../platform/database/search';
 import { rooms } from '../chat/tables';
@@ -174,7 +187,10 @@ export const sessionSeats = pgTable(
     onRecord: boolean().notNull(),
     arrival: text({ enum: ARRIVALS }),
   },
-  (table) => [primaryKey({ columns: [table.sessionId, table.userId] }), index('session_seats_by_user').on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.userId] }),
+    index('session_seats_by_user').on(table.userId),
+  ],
 );
 
 /** The states in which a member still has a stake in the meetup. */
@@ -211,7 +227,11 @@ export const attendances = pgTable(
     joinedAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex('attendances_once').on(table.meetupId, table.userId, sql`coalesce(${table.sessionId}, ${table.meetupId})`),
+    uniqueIndex('attendances_once').on(
+      table.meetupId,
+      table.userId,
+      sql`coalesce(${table.sessionId}, ${table.meetupId})`,
+    ),
     index('attendances_by_user').on(table.userId, table.state),
     index('attendances_of_guests')
       .on(table.guestUntil)
@@ -238,7 +258,10 @@ export const invites = pgTable(
     approves: boolean().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [uniqueIndex('invites_by_token').on(table.meetupId, table.token), index('invites_by_author').on(table.authorId)],
+  (table) => [
+    uniqueIndex('invites_by_token').on(table.meetupId, table.token),
+    index('invites_by_author').on(table.authorId),
+  ],
 );
 
 /** When a host or co-host last had the app open, to the hour. */

@@ -58,8 +58,16 @@ const sessionsFromFirstDay = sql`select from ${sessions} own where own.meetup_id
 const dated = pagedList((db, variant: Variant) => {
   const columns = { ...cardColumns, id: sessions.meetupId, startAt: sessions.startAt };
   return {
-    select: db.select(columns).from(sessions).innerJoin(meetups, eq(meetups.id, sessions.meetupId)).innerJoin(users, isHost),
-    scope: [eq(sessions.regionId, placeholder('regionId')), sql`${sessions.state} = 'scheduled'`, sql`${sessions.startAt} < ${placeholder('until')}`],
+    select: db
+      .select(columns)
+      .from(sessions)
+      .innerJoin(meetups, eq(meetups.id, sessions.meetupId))
+      .innerJoin(users, isHost),
+    scope: [
+      eq(sessions.regionId, placeholder('regionId')),
+      sql`${sessions.state} = 'scheduled'`,
+      sql`${sessions.startAt} < ${placeholder('until')}`,
+    ],
     filters: [
       gt(sessions.endAt, NOW),
       sql`not exists (${sessionsFromFirstDay} and own.end_at < ${sessions.endAt})`,
@@ -75,7 +83,11 @@ const unbooked = pagedList((db, variant: Variant) => {
   const columns = { ...meetupColumns, startAt: inModelWeek(meetups).mapWith(meetups.startAt) };
   return {
     select: db.select(columns).from(meetups).innerJoin(users, isHost),
-    scope: [inRegion, isActive, sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${placeholder('until')}`],
+    scope: [
+      inRegion,
+      isActive,
+      sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${placeholder('until')}`,
+    ],
     filters: [
       sql`${meetups.lastDay} < ${placeholder('firstDay')}::date and not exists (${sessionsFromFirstDay})`,
       ...filtersFor(variant, lt(meetups.seatsTaken, meetups.capacity)),
@@ -109,7 +121,9 @@ export async function listUpcoming(
   const pages = await Promise.all([
     booked.then((page) => mapPage(page, (row): Card => toCard(now, row))),
     ...(from ? laterWeekSpans(now, timeZone, { from, to, cursor }) : []).map(async ({ until, ...paging }) => {
-      const page = await searchInPasses(q, (pass) => unbooked(ctx, { ...paging, limit }, { ...days, until }, { chosen, pass }));
+      const page = await searchInPasses(q, (pass) =>
+        unbooked(ctx, { ...paging, limit }, { ...days, until }, { chosen, pass }),
+      );
       return mapPage(page, (row) => toUnbookedCard(now, row, from ?? ''));
     }),
   ]);

@@ -78,7 +78,11 @@ export async function recountAround(ctx: Context, session: PastSessionRow, userI
  * Of a member's ratings of one host for overlapping sessions, the first counts. It need not be for the session that
  * counts, or a host could escape bad ratings by holding a second meetup at the same time.
  */
-export async function discountRepeatedRating(ctx: Context, rating: typeof ratings.$inferSelect, session: Span): Promise<void> {
+export async function discountRepeatedRating(
+  ctx: Context,
+  rating: typeof ratings.$inferSelect,
+  session: Span,
+): Promise<void> {
   const [earlier] = await ctx.db
     .select({ id: ratings.id })
     .from(ratings)

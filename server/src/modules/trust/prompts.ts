@@ -95,7 +95,11 @@ async function prompt(ctx: Context, session: PastSessionRow): Promise<void> {
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .leftJoin(ratings, theirRating)
     .where(and(eq(participations.sessionId, session.id), isHostPresent));
-  const notification = { kind: 'meetup', slots: { title: session.title }, about: aboutItem('meetup', session.meetupId) } as const;
+  const notification = {
+    kind: 'meetup',
+    slots: { title: session.title },
+    about: aboutItem('meetup', session.meetupId),
+  } as const;
   const unrated = attendees.filter(({ stars }) => stars === null).map(({ userId }) => userId);
   if (isOpen(ctx, 'rating', session))
     await notify(ctx, { ...notification, to: unrated, text: RATE, link: `/sessions/${session.id}/rate` });

@@ -58,7 +58,14 @@ export function rateHost(ctx: Context, raterId: string, input: NewRating): Promi
       .returning();
     if (!rating) return earlierRating(ctx, raterId, input);
     await recomputeScores(ctx, [hostId], () => discountRepeatedRating(ctx, rating, own.session));
-    await notify(ctx, { to: [hostId], kind: 'meetup', text: RATED, slots: { title }, link: linkTo('user', hostId), about: aboutItem('meetup', meetupId) });
+    await notify(ctx, {
+      to: [hostId],
+      kind: 'meetup',
+      text: RATED,
+      slots: { title },
+      link: linkTo('user', hostId),
+      about: aboutItem('meetup', meetupId),
+    });
     ctx.live.refresh([raterId], ['past-sessions']);
     return rating;
   });
@@ -77,7 +84,11 @@ const reviews = pagedList((db) => ({
     .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))
     .innerJoin(users, eq(users.id, ratings.raterId)),
   scope: [eq(ratings.hostId, sql.placeholder('hostId'))],
-  filters: [isNotNull(ratings.comment), eq(ratings.counts, true), visibleTo(VIEWER, ratings.raterId, { hidden: ratings.hidden })],
+  filters: [
+    isNotNull(ratings.comment),
+    eq(ratings.counts, true),
+    visibleTo(VIEWER, ratings.raterId, { hidden: ratings.hidden }),
+  ],
   order: descending(ratings, 'createdAt'),
 }));
 
@@ -101,7 +112,12 @@ export const ratingContent: ContentKind = {
       const [rating] = await ctx.db.select().from(ratings).where(eq(ratings.id, id));
       // Stars without a comment are never shown.
       if (!rating?.comment) return null;
-      return { authorId: rating.raterId, text: `${'★'.repeat(rating.stars)}\n${rating.comment}`, photoUrls: [], link: `${linkTo('user', rating.hostId)}/reviews` };
+      return {
+        authorId: rating.raterId,
+        text: `${'★'.repeat(rating.stars)}\n${rating.comment}`,
+        photoUrls: [],
+        link: `${linkTo('user', rating.hostId)}/reviews`,
+      };
     },
     async setHidden(ctx, id, hidden) {
       const changed = await ctx.db.update(ratings).set({ hidden }).where(eq(ratings.id, id)).returning();

@@ -37,7 +37,9 @@ export function recordSessionEnd(ctx: Context, end: SessionEnd): Promise<void> {
     const { endedAt } = session;
     await ctx.db
       .insert(participations)
-      .values(others.map((userId) => ({ sessionId, userId, endedAt, counts: false, arrived: arrivedIds.includes(userId) })));
+      .values(
+        others.map((userId) => ({ sessionId, userId, endedAt, counts: false, arrived: arrivedIds.includes(userId) })),
+      );
     const everyone = [session.hostId, ...others];
     await recomputeScores(ctx, everyone, () => countUnlessOverlapping(ctx, created, everyone));
   });

@@ -70,7 +70,11 @@ export function readRecords(ctx: Context, userIds: string[]): Promise<(TrustReco
  * It locks first and counts in a later statement, so of two changes at once the second counts both.
  * `whileLocked` is for a change that depends on the rest of these members' history.
  */
-export async function recomputeScores(ctx: Context, userIds: string[], whileLocked?: () => Promise<void>): Promise<void> {
+export async function recomputeScores(
+  ctx: Context,
+  userIds: string[],
+  whileLocked?: () => Promise<void>,
+): Promise<void> {
   const locked = await ctx.db
     .select({ id: users.id })
     .from(users)

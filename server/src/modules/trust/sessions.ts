@@ -43,16 +43,18 @@ const isOrganiser = sql<boolean>`(${pastSessions.hostId} = ${VIEWER} or ${roleIn
 
 const ownSessionQuery = prepared((db) =>
   db
-    .select({ session: pastSessions, stars: ratings.stars, comment: ratings.comment, hasHost: isHostPresent, isOnRecord, isOrganiser })
+    .select({
+      session: pastSessions,
+      stars: ratings.stars,
+      comment: ratings.comment,
+      hasHost: isHostPresent,
+      isOnRecord,
+      isOrganiser,
+    })
     .from(pastSessions)
     .leftJoin(participations, and(eq(participations.sessionId, pastSessions.id), eq(participations.userId, VIEWER)))
     .leftJoin(ratings, and(eq(ratings.sessionId, pastSessions.id), eq(ratings.raterId, VIEWER)))
-    .where(
-      and(
-        eq(pastSessions.id, sql.placeholder('id')),
-        or(isOrganiser, isOnRecord),
-      ),
-    ),
+    .where(and(eq(pastSessions.id, sql.placeholder('id')), or(isOrganiser, isOnRecord))),
 );
 
 /** A session that the viewer hosted or attended, with the rating that they gave. */
@@ -73,7 +75,11 @@ export async function findOwnSession(ctx: Context, viewerId: string, id: string)
 // Not filtered by blocks: the host answers for everyone who held a seat.
 const attendeesQuery = prepared((db) =>
   db
-    .select({ member: memberCard(pastSessions.regionId), noShow: participations.noShow, arrived: participations.arrived })
+    .select({
+      member: memberCard(pastSessions.regionId),
+      noShow: participations.noShow,
+      arrived: participations.arrived,
+    })
     .from(participations)
     .innerJoin(pastSessions, eq(pastSessions.id, participations.sessionId))
     .innerJoin(users, eq(users.id, participations.userId))
