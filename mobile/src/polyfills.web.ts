@@ -1,2 +1,2 @@
-// Browsers have all that the native twin adds.
+// Browsers need none of the phone's polyfills.
 export {};

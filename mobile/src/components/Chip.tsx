@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   onPress: () => void;
-  /** Left out, the chip is a plain button. */
+  /** When this is left out, the chip is a plain button and not a choice. */
   selected?: boolean;
   icon?: IconName;
 }
@@ -39,7 +39,7 @@ export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
   );
 }
 
-/** Chips that scroll sideways from edge to edge. `first` keeps them off the line above. */
+/** Chips that scroll sideways from edge to edge. `first` adds space above the strip. */
 export function ChipStrip({ first, children }: { first?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();

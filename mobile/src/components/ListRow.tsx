@@ -18,7 +18,7 @@ interface Props {
   tone?: Tone;
   /** Makes the row one option of a single choice. */
   chosen?: boolean;
-  /** In place of the chevron. */
+  /** Shown at the end of the row, in place of the arrow. */
   end?: ReactNode;
   disabled?: boolean;
 }

@@ -1,6 +1,6 @@
 import type { Role } from 'react-native';
 
-/** Phones activate every role from an attached keyboard by themselves. */
+/** On a phone the system already lets an attached keyboard press every kind of control. */
 export function keyPressFor(_role: Role): object | undefined {
   return undefined;
 }

@@ -36,7 +36,7 @@ export function keyOf<R extends Route>(route: R, input: RouteInput<R>): readonly
   return [resourceOf(route), route.path, input];
 }
 
-/** `meta.persist: false` keeps a result off the disk; `meta.constant` spares it the refetch on reconnect. */
+/** `meta.persist: false` keeps a result off the disk; `meta.constant` stops it being refetched after a reconnect. */
 type Options<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime' | 'meta' | 'placeholderData' | 'gcTime'>;
 
 export function useApi<R extends Route>(
@@ -106,7 +106,7 @@ interface ActionOptions<R extends Route> {
   onDone?: (result: RouteOutput<R>) => void;
 }
 
-/** A write behind a button. A failure shows as a toast, and either way the screen is brought up to date. */
+/** Runs a write for a button. A failure shows as a toast. Whether it succeeds or fails, its data is refetched. */
 export function useAction<R extends Route>(
   route: R,
   { refresh = [], optimistic, onDone }: ActionOptions<R> = {},

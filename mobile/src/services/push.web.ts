@@ -9,7 +9,7 @@ async function permission(): Promise<PushPermission> {
   return Notification.permission === 'default' ? 'unasked' : Notification.permission;
 }
 
-/** A browser alerts only while the page is open in a background tab. In front, the bell and the badges tell. */
+/** A browser alerts only while the page is open in a background tab. In the front tab, the bell and the badges are enough. */
 export const pushService: PushService = {
   canSchedule: false,
   permission,
@@ -26,7 +26,7 @@ export const pushService: PushService = {
 
   async present(push) {
     if (!document.hidden || (await permission()) !== 'granted') return;
-    // The tag folds the copies that several tabs raise into one.
+    // Every open tab raises the same alert. With one tag, the browser shows it once.
     const alert = new Notification(push.title, { body: push.body, tag: push.inboxId ?? push.link });
     showing.add(alert);
     alert.onclose = () => showing.delete(alert);

@@ -12,10 +12,10 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: KEEP_FOR,
-      // A refusal will not change, and a timeout has used up the reader's patience.
+      // Only a server error is retried. A refusal would be repeated, and a timeout has already taken 15 seconds.
       retry: (failures, error) => failures < 1 && error instanceof ServerRefusal && error.status >= 500,
     },
-    // A write fails at once when offline. Only chat queues.
+    // A write fails at once when offline. Only chat messages wait for a connection.
     mutations: { networkMode: 'always' },
   },
 });
@@ -45,7 +45,7 @@ export async function refreshResources(resources: readonly Resource[]): Promise<
   await queryClient.invalidateQueries(filters);
 }
 
-/** A fetch that is under way may predate what was missed. It finishes, so that its screen shows, and then runs again. */
+/** Refetches after a reconnect. A running fetch may be out of date already, so it is allowed to finish and then repeated. */
 export async function refreshEverything(): Promise<void> {
   const underWay = new Set<unknown>(queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' }));
   await queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.constant !== true }, { cancelRefetch: false });

@@ -6,7 +6,7 @@ const SAVE_AFTER_MS = 500;
 /** Android cannot read back a value above 2 MB, and a Hangul character takes three bytes. */
 const MOST_CHARACTERS = 650_000;
 
-/** When not all fits, constant lists are kept first, then what was fetched last. */
+/** If the cache is too large, it keeps constant lists such as the regions first, and then the most recent answers. */
 function serialize(client: PersistedClient): string {
   const whole = JSON.stringify(client);
   if (whole.length <= MOST_CHARACTERS) return whole;

@@ -32,7 +32,7 @@ export async function restoreSignIn(): Promise<void> {
   if (token) await adoptToken(token);
 }
 
-/** Drafts and the outbox stay for the member's return, unless `forget` is set. */
+/** Signs this device out. Drafts and unsent messages are kept for the next sign-in, unless `forget` is set. */
 export async function endSignIn({ forget = false } = {}): Promise<void> {
   useSignInState.setState({ signIn: null });
   await Promise.all([saveToken(null), clearQueries(), forget && openMemberStorage(null)]);

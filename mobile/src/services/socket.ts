@@ -17,7 +17,7 @@ let sentToken: string | undefined;
 /** The one connection, which feeds every room and every live screen. */
 export const socket = io(SERVER_URL, {
   autoConnect: false,
-  // WebSocket alone needs no sticky routing between servers.
+  // Without HTTP polling, a load balancer need not send each client to the same server every time.
   transports: ['websocket'],
   auth(send) {
     sentToken = currentSignIn()?.token;
@@ -50,7 +50,7 @@ export function stayConnected(): () => void {
 
   function onConnect(): void {
     if (!onlineManager.isOnline()) void probe();
-    // Whatever was announced while there was no connection is lost.
+    // Events sent while the socket was disconnected are lost, so the cached data may be out of date.
     void refreshEverything();
   }
   function onConnectError(error: Error & { data?: ErrorDetail }): void {

@@ -19,11 +19,11 @@ export function wallClockOf({ mode, value }: Pick<DateInputProps, 'mode' | 'valu
   return mode === 'date' ? `${value}T12:00` : `2000-01-01T${value}`;
 }
 
-/** What both twins of `DateInput` show at rest. */
+/** What `DateInput` shows, on a phone and on the web, while it is not being edited. */
 export function DateFace({ mode, label, value }: Omit<DateInputProps, 'onChange'>): ReactElement {
   const dates = useDates();
   const local = wallClockOf({ mode, value });
-  // While a year is being typed, a browser can report one that is no date.
+  // While a year is being typed, a browser can report a value that is not a valid date.
   const isChosen = !Number.isNaN(Date.parse(`${local}Z`)) && local.length === 16;
   return (
     <Row style={useControlStyles().box}>

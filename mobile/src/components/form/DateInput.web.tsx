@@ -15,7 +15,7 @@ const COVER = {
   cursor: 'pointer',
 } as const;
 
-/** The browser's own control words dates in the browser's language, so it shows only while it is typed in. */
+/** The browser's date input ignores the app's language, so it is visible only while the member types in it. */
 export function DateInput({ mode, label, value, onChange }: DateInputProps): ReactElement {
   const palette = usePalette();
   const [isTyping, setTyping] = useState(false);

@@ -33,7 +33,7 @@ export interface BlankProps {
   /** The subject. A common one has a drawing of its own, and any other is shown on a drawn signpost. */
   icon: IconName;
   title: string;
-  /** What to do next. Left out, it is whatever follows the title's first sentence. */
+  /** What to do next. By default, the title is split after its first sentence and the rest is the hint. */
   hint?: string;
   action?: ButtonProps;
 }

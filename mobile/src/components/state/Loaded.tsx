@@ -18,7 +18,7 @@ export function shownData<Data>({ data, error }: Query<Data>): Data | undefined 
   return isWithheld(error) ? undefined : data;
 }
 
-/** Whatever else on the screen failed with it, such as a count, gets its second try too. */
+/** Retrying also refetches the screen's other failed queries, such as a count. */
 function retry(query: Query<unknown>): void {
   query.refetch();
   void queryClient.refetchQueries(

@@ -31,7 +31,7 @@ export function itemsOf<Item>({ query, keep }: Pick<PagedListProps<Item>, 'query
   return shownData(query)?.pages.flatMap((page) => (keep ? page.items.filter(keep) : page.items));
 }
 
-/** A list says only once that its end is near. If a refetch is under way then, or cuts in, the next page follows it. */
+/** A list reports only once that its end is near, so a request for the next page is remembered until any refetch ends. */
 async function readNextPage(query: PagesQuery<unknown>): Promise<void> {
   const pages = query.data?.pages.length;
   let latest = query;
