@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 // Every screen in every state. SCREENSHOT_DIR saves a picture of each in both languages, both schemes and three
 // sizes. TOUR_SCREENS and TOUR_LOOKS narrow that by regular expression, as in `^settings` and `dark-320`.
 import { commonErrors } from '@hanin/contract/errors';
@@ -9,6 +10,9 @@ import { stopsFor, type Stop } from './support/tour';
 import { enlargeText, inspect, wear, type Look } from './support/tour/inspect';
 import { longestScene } from './support/tour/longest';
 import { emptyScene, sampleScene, type Scene } from './support/tour/scenes';
+
+// The app's package is not an ES module, so Playwright can load its files only through `require`.
+const { SCREENS } = createRequire(import.meta.url)('../mobile/src/navigation/screens.ts');
 
 const { SCREENSHOT_DIR, TOUR_SCREENS = '' } = process.env;
 
@@ -106,7 +110,7 @@ for (const { title, scene: setUp, visit, always } of TOURS) {
       test.setTimeout(SCREENSHOT_DIR ? 0 : 900_000);
       const { locale, look, letters } = READERS[language];
       const scene = await setUp(server, letters);
-      const stops = stopsFor(scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
+      const stops = stopsFor(SCREENS, scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
 
       for (const as of new Set(stops.map((stop) => stop.as))) {
         const page = await open(as && scene.cast[as], 'about:blank', { locale, serviceWorkers: 'block' });

@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Waiting } from '@/components/state/Loaded';
 import { currentTarget, goBack } from '@/navigation/navigate';
+import { SCREENS } from '@/navigation/screens';
 import { componentOf } from '@/screens/deferred';
 import { endSignIn } from '@/services/sign-in';
 import { tourOf } from '../../e2e/support/tour';
@@ -19,7 +20,7 @@ function describeStop(stop) {
 }
 
 test('every address shows its own screen, with its data from the real server', async () => {
-  const stops = await tourOf(async (name) => (await sampleMember(name)).call);
+  const stops = await tourOf(SCREENS, async (name) => (await sampleMember(name)).call);
   for (const as of new Set(stops.map((stop) => stop.as))) {
     const app = await launchApp(as && (await sampleMember(as)).token);
     await screen.findAllByRole('heading');

@@ -5,7 +5,7 @@ import { meetupRoutes } from '@hanin/contract/meetups';
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { postRoutes } from '@hanin/contract/posts';
 import { questionRoutes } from '@hanin/contract/questions';
-import { SCREENS, type ScreenEntry } from '../../../mobile/src/navigation/screens';
+import type { ScreenEntry } from '../../../mobile/src/navigation/screens';
 import type { Caller } from '../../../server/src/api-client';
 
 export type Member = 'resident' | 'traveller' | 'planner' | 'editor' | 'moderator';
@@ -58,8 +58,8 @@ export async function findItems(resident: Caller, moderator: Caller): Promise<It
 }
 
 /** A stop for every screen of the app, and for the other faces of some. */
-export function stopsFor({ ids, stranger }: Items): Stop[] {
-  const routes = Object.entries<ScreenEntry>(SCREENS).map(([screen, entry]): Omit<Stop, 'loads'> => {
+export function stopsFor(screens: Record<string, ScreenEntry>, { ids, stranger }: Items): Stop[] {
+  const routes = Object.entries(screens).map(([screen, entry]): Omit<Stop, 'loads'> => {
     const name = entry.path.slice(1).replace(/:(\w+)/g, '[$1]');
     const needsSignIn = entry.openTo !== 'visitors' && entry.openTo !== 'anyone';
     const path = name.replace('[id]', () => ids[name.split('/')[0]]).replace('[userId]', stranger);
@@ -83,6 +83,9 @@ export function stopsFor({ ids, stranger }: Items): Stop[] {
 }
 
 /** The stops on a server with the sample content. */
-export async function tourOf(callAs: (member: Member) => Promise<Caller>): Promise<Stop[]> {
-  return stopsFor(await findItems(await callAs('resident'), await callAs('moderator')));
+export async function tourOf(
+  screens: Record<string, ScreenEntry>,
+  callAs: (member: Member) => Promise<Caller>,
+): Promise<Stop[]> {
+  return stopsFor(screens, await findItems(await callAs('resident'), await callAs('moderator')));
 }
