@@ -29,7 +29,8 @@ for (const { list, name, submit } of FORMS) {
     await field(page, name).fill('고쳐서 쓴 내용이에요');
     await button(page, submit).click();
     await expect(field(page, name)).toBeHidden();
-    await expect(text(page, '고쳐서 쓴 내용이에요')).toBeVisible();
+    // Home, in the tab behind, shows a quick post too.
+    await expect(text(page, '고쳐서 쓴 내용이에요').last()).toBeVisible();
     const { items } = await member.call(list, { query: {} });
     expect(items.map((item) => item.title ?? item.text)).toEqual(['고쳐서 쓴 내용이에요']);
   });

@@ -34,6 +34,10 @@ const strings = defineStrings({
     '메시지, 질문, 답변은 "탈퇴한 회원"의 글로 남아요. 신고된 내용의 사본은 정해진 기간 동안 보관해요.',
     'Messages, questions and answers stay as those of a "deleted user". Copies of anything reported are kept for a set time.',
   ],
+  articles: [
+    '발행한 기사는 이름 없이 매거진에 남아요. 이 항목을 고르면 기사도 지워져요.',
+    'Your published articles stay in the magazine without your name. Choosing this deletes them too.',
+  ],
   eraseText: ['내 메시지, 질문, 답변의 내용도 지우기', 'Also erase the text of my messages, questions and answers'],
   sure: ['정말 계정을 삭제할까요?', 'Delete your account?'],
   final: ['삭제한 계정은 되돌릴 수 없어요.', 'This cannot be undone.'],
@@ -44,7 +48,7 @@ const strings = defineStrings({
 export function DeleteAccount(): ReactElement {
   const t = useStrings(strings);
   const title = useStrings(settingsStrings)('deleteAccount');
-  const { hasPassword, accountState } = useMe();
+  const { hasPassword, accountState, role } = useMe();
   const form = useSchemaForm(Closure, { password: hasPassword ? '' : undefined, eraseText: false });
   const { control } = form;
 
@@ -71,7 +75,12 @@ export function DeleteAccount(): ReactElement {
         ))}
         <Button kind="quiet" label={useStrings(policyStrings)('privacy')} onPress={() => openPolicy('privacy')} />
         {accountState === 'banned' ? <Divider /> : <DownloadRow format="zip" />}
-        <ToggleField control={control} name="eraseText" label={t('eraseText')} />
+        <ToggleField
+          control={control}
+          name="eraseText"
+          label={t('eraseText')}
+          hint={role === 'editor' ? t('articles') : undefined}
+        />
         {hasPassword && <PasswordField control={control} name="password" />}
       </Body>
     </Screen>

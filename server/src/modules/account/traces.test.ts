@@ -74,6 +74,7 @@ async function busyMember() {
       state: 'published',
     },
   });
+  const magazinePhotoIds = photoIds.slice(-2);
   await friend.say({ toUserId: member.id, about: { type: 'listing', id: listing.id } }, '아직 있나요?');
   await member.say({ toUserId: friend.id, photoUrl: await photo() }, SPOKEN);
   await member.say(await member.call(audienceRoutes.enterLounge, { body: { regionId } }), SPOKEN);
@@ -97,7 +98,7 @@ async function busyMember() {
     await server.advance(0);
   }
   const identifying = [...Object.values(PERSON), whereabouts.homeRegionId, trip.to, ...photoIds];
-  return { server, member, friend, identifying, close };
+  return { server, member, friend, identifying, magazinePhotoIds, close };
 }
 
 test('after deletion, no table, file or log holds the email, nickname, photos or erased text', async () => {
@@ -114,7 +115,9 @@ test.each([
   ['suspend', ['answers', 'messages', 'questions']],
   ['ban', []],
 ])('after a %s, only what the privacy page names is kept, and evidence goes in time', async (action, kept) => {
-  const { server, member, friend, identifying, close } = await busyMember();
+  const { server, member, friend, identifying: everything, magazinePhotoIds, close } = await busyMember();
+  // A published article keeps its photos, unless its editor was banned.
+  const identifying = everything.filter((text) => action === 'ban' || !magazinePhotoIds.includes(text));
   const moderator = await server.member({ role: 'moderator' });
   await friend.call(safetyRoutes.report, { body: { targetType: 'user', targetId: member.id, reason: 'scam' } });
   const [{ id }] = (await moderator.call(moderationRoutes.queue, { query: {} })).items;

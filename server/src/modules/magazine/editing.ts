@@ -57,7 +57,7 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
       .where(eq(articles.id, id))
       .returning();
     const article = orRefuse(row);
-    // A photo goes with the account of the editor who added it, and its absence must not stop other changes.
+    // A photo can go with the account of the editor who added it, and its absence must not stop other changes.
     if (article.coverUrl !== coverUrl || article.bodyMarkdown !== bodyMarkdown)
       await keepPhotos(ctx, editor.id, id, article);
     announceChange(ctx, editor.id);

@@ -18,11 +18,12 @@ import { articles } from './tables';
 const { placeholder } = sql;
 const { authorId: _authorId, bodyMarkdown, ...ownColumns } = getTableColumns(articles);
 const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
+const isVisible = visibleTo(VIEWER, articles.authorId, { afterDeletion: 'anonymous' });
 
 const shelf = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
   select: db.select(cardColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),
   scope: [byRegion && eq(articles.regionId, placeholder('regionId')), eq(articles.state, state)],
-  filters: [visibleTo(VIEWER, articles.authorId)],
+  filters: [isVisible],
   order: descending(articles, state === 'published' ? 'publishedAt' : 'updatedAt'),
 }));
 
@@ -43,7 +44,7 @@ const articleQuery = prepared((db) =>
     .select({ ...cardColumns, bodyMarkdown })
     .from(articles)
     .innerJoin(users, eq(users.id, articles.authorId))
-    .where(and(eq(articles.id, placeholder('id')), visibleTo(VIEWER, articles.authorId))),
+    .where(and(eq(articles.id, placeholder('id')), isVisible)),
 );
 
 export async function readArticle(ctx: Context, viewer: Viewer, id: string): Promise<z.input<typeof Article>> {

@@ -3,7 +3,7 @@ import { accountRoutes } from '@hanin/contract/account';
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { beforeEach, expect, test } from 'vitest';
-import { deleteAccount } from '../../testing/accounts';
+import { banMember, deleteAccount } from '../../testing/accounts';
 import { writeArticle } from '../../testing/community';
 import { uploadPhoto } from '../../testing/photos';
 import { serverForFile } from '../../testing/suite';
@@ -73,18 +73,42 @@ test('the cover and the images in the body last as long as the article names the
   expect(await statuses()).toEqual([404, 404, 404]);
 });
 
-test('a repeated id makes one article, which goes with its author’s account', async () => {
+test('a repeated id makes one article, which goes when its author asks for their writing to be erased', async () => {
   const editor = await server.member({ role: 'editor' });
   const id = randomUUID();
   await Promise.all([1, 2].map(() => writeArticle(editor, { id })));
   expect((await editor.call(accountRoutes.download)).areas.magazine).toMatchObject({ articles: [{ id }] });
-  await deleteAccount(editor);
+  await deleteAccount(editor, { eraseText: true });
   expect(await idsOf(reader)).toEqual([]);
+});
+
+test("a departed editor's published articles stay with their photos but no name, and their drafts go", async () => {
+  const leaver = await server.member({ role: 'editor' });
+  const [published, draft] = await Promise.all(
+    ['published', 'draft'].map(async (state) =>
+      writeArticle(leaver, { state, coverUrl: await uploadPhoto(server, leaver) }),
+    ),
+  );
+  await deleteAccount(leaver);
+  await server.advance(HOUR);
+  expect((await reader.call(articleRoutes.list, { query: {} })).items).toMatchObject([
+    { id: published.id, author: { nickname: null } },
+  ]);
+  expect(await idsOf(editor, { state: 'draft' })).toEqual([]);
+  expect([await statusOf(published.coverUrl), await statusOf(draft.coverUrl)]).toEqual([200, 404]);
+  expect(await edit(published, { bodyMarkdown: '동료가 고쳤어요' })).toMatchObject({ coverUrl: published.coverUrl });
+});
+
+test("a banned editor's articles and their photos are not shown", async () => {
+  const banned = await server.member({ role: 'editor' });
+  const { coverUrl } = await writeArticle(banned, { coverUrl: await uploadPhoto(server, banned) });
+  await banMember(server, banned);
+  expect([await idsOf(reader), await statusOf(coverUrl)]).toEqual([[], 404]);
 });
 
 test('an article can be taken back after the editor who gave it a photo has left', async () => {
   const [article, leaver] = [await writeArticle(editor), await server.member({ role: 'editor' })];
   const { coverUrl, bodyMarkdown } = await edit(article, { coverUrl: await uploadPhoto(server, leaver) }, leaver);
-  await leaver.call(accountRoutes.close, { body: { password: TEST_PASSWORD } });
+  await leaver.call(accountRoutes.close, { body: { password: TEST_PASSWORD, eraseText: true } });
   expect(await edit(article, { coverUrl, bodyMarkdown, state: 'draft' })).toMatchObject({ state: 'draft' });
 });

@@ -1,6 +1,6 @@
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DONE } from '@hanin/contract/route';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { removeItemsInBatches } from '../../platform/content';
 import { readInBatches } from '../../platform/database/read-in-batches';
 import { handle, type Module } from '../../platform/module';
@@ -28,7 +28,14 @@ export const magazineModule: Module = {
   content: [
     {
       type: 'article',
-      eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'article', articles, eq(articles.authorId, userId)),
+      // Published articles stay for their region, unless the editor asks for their writing to be erased.
+      eraseByAuthor: (ctx, userId, { eraseText }) =>
+        removeItemsInBatches(
+          ctx,
+          'article',
+          articles,
+          and(eq(articles.authorId, userId), eraseText ? undefined : eq(articles.state, 'draft')),
+        ),
     },
   ],
   exportData: async (ctx, userId) => ({

@@ -8,7 +8,7 @@ import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { filesOf } from '../../platform/files/store';
 import { writeAs } from '../auth/viewers';
-import { isGone } from '../members/visibility';
+import { isGone, LEFT_OUT } from '../members/visibility';
 import { encodePhoto } from './encoding';
 import { TAKEN_DOWN } from './photos';
 import { isSigned } from './signing';
@@ -52,6 +52,11 @@ const servableQuery = prepared((db, signed: boolean) => {
     .select()
     .from(photoUses)
     .where(and(eq(photoUses.photoId, sql.placeholder('id')), signed ? undefined : isPublicUse));
+  const inArticle = db
+    .select()
+    .from(photoUses)
+    .where(and(eq(photoUses.photoId, sql.placeholder('id')), eq(photoUses.kind, 'article')));
+  const staysInMagazine = and(exists(inArticle), not(isGone(photos.ownerId, LEFT_OUT.anonymous)));
   return db
     .select({ id: photos.id })
     .from(photos)
@@ -59,7 +64,7 @@ const servableQuery = prepared((db, signed: boolean) => {
       and(
         eq(photos.id, sql.placeholder('id')),
         or(eq(photos.isDraft, true), exists(uses)),
-        signed ? undefined : not(isGone(photos.ownerId)),
+        signed ? undefined : or(not(isGone(photos.ownerId)), staysInMagazine),
       ),
     );
 });

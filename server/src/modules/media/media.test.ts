@@ -135,7 +135,7 @@ test('evidence outlives its owner, behind a signature', async () => {
   const [reported, other] = [await uploadPhoto(server, leaver), await uploadPhoto(server, leaver)];
   await attachPhotos(ctx, leaver.id, { kind: 'listing', id: 'l1' }, [reported, other]);
   await holdPhotos(ctx, { kind: 'evidence', id: 'r1' }, [reported]);
-  await ctx.transaction(() => erasePhotosOf(ctx, leaver.id));
+  await ctx.transaction(() => erasePhotosOf(ctx, leaver.id, { eraseText: false }));
   await server.advance(0);
   expect([await statusOf(reported), await statusOf(signPhotoUrl(ctx, reported)), await isOnDisk(other)]).toEqual([
     404,

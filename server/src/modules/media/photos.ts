@@ -1,6 +1,7 @@
 import type { TypeWith } from '@hanin/contract/content';
 import { mediaErrors } from '@hanin/contract/media';
-import { and, eq, inArray, ne, not, notExists, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, notExists, notInArray, type SQL } from 'drizzle-orm';
+import type { ErasureChoices } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { forEachBatch } from '../../platform/database/batches';
 import { Refusal } from '../../platform/refusal';
@@ -93,10 +94,11 @@ export async function setPhotosTakenDown(ctx: Context, use: PhotoUse, isTakenDow
     .where(ofUse(use));
 }
 
-/** Evidence outlives the account. */
-export function erasePhotosOf(ctx: Context, userId: string): Promise<void> {
+/** Evidence outlives the account, and so do the magazine's photos unless the member's writing is erased. */
+export function erasePhotosOf(ctx: Context, userId: string, { eraseText }: ErasureChoices): Promise<void> {
+  const keptUses = eraseText ? ['evidence'] : ['evidence', 'article'];
   return forEachBatch(ctx, { key: photos.id, where: eq(photos.ownerId, userId) }, async (ids) => {
-    await ctx.db.delete(photoUses).where(and(ne(photoUses.kind, 'evidence'), inArray(photoUses.photoId, ids)));
+    await ctx.db.delete(photoUses).where(and(notInArray(photoUses.kind, keptUses), inArray(photoUses.photoId, ids)));
     await discardUnused(ctx, inArray(photos.id, ids));
   });
 }

@@ -23,7 +23,7 @@ export function isGone(userId: SQLWrapper | string, condition: SQL = sql`true`):
 }
 
 /** For each thing that a deletion can do to an item: which banned or deleted authors' items are left out. */
-const LEFT_OUT = {
+export const LEFT_OUT = {
   /** The item is deleted with the account. */
   removed: sql`true`,
   /** The item stays without a name. If its text is to be erased, it is left out until that is done. */

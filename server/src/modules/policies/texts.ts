@@ -122,15 +122,15 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['탈퇴하면 지워지는 것', 'What deletion removes'],
         [
-          '프로필, 이메일, 생년월일, 사진, 게시글, 동네 소식, 후기 글, 내가 쓴 매거진 기사가 지워져요.',
-          'Your profile, email, birth date, photos, listings, quick posts, rating comments and any magazine articles.',
+          '프로필, 이메일, 생년월일, 사진, 게시글, 동네 소식, 후기 글, 발행하지 않은 매거진 기사가 지워져요.',
+          'Your profile, email, birth date, photos, listings, quick posts, rating comments and unpublished magazine articles.',
         ],
       ],
       [
         ['탈퇴 후에도 남는 것', 'What is kept after deletion'],
         [
-          '메시지, 질문, 답변은 "탈퇴한 회원"의 글로 남아요. 탈퇴할 때 그 내용도 지우도록 고를 수 있어요. 영구 정지된 계정은 항상 지워져요. 내가 연 모임의 제목, 이름 없는 별점과 참석 기록, 신고 사실과 운영 조치 기록도 남아요. 신고된 내용의 사본(당시 닉네임과 사진 포함)과 내가 쓴 신고와 이의 신청의 내용은 처리가 끝난 뒤 90일 동안 보관해요. 영구 정지된 계정은 재가입을 막기 위해 이메일이나 소셜 식별자의 해시를 보관해요. 소셜 로그인 식별자와 토큰은 그 서비스와 연결을 끊을 때까지, 길어도 31일 동안 남아요.',
-          'Messages, questions and answers stay as those of a "deleted user", unless you choose to erase their text or were banned. The titles of meetups that you hosted, unnamed stars and attendance, and the record of reports and moderation decisions stay. A copy of anything reported, with your nickname and photos at the time, and the text of your own reports and appeals, are kept until 90 days after its case closes. For a banned account we keep a hash of the email or social id, so that it cannot sign up again. A social id and its token stay until its provider has unlinked it, for 31 days at most.',
+          '메시지, 질문, 답변과 발행한 매거진 기사(사진 포함)는 "탈퇴한 회원"의 글로 남아요. 탈퇴할 때 그 내용도 지우도록 고를 수 있어요. 영구 정지된 계정은 항상 지워져요. 내가 연 모임의 제목, 이름 없는 별점과 참석 기록, 신고 사실과 운영 조치 기록도 남아요. 신고된 내용의 사본(당시 닉네임과 사진 포함)과 내가 쓴 신고와 이의 신청의 내용은 처리가 끝난 뒤 90일 동안 보관해요. 영구 정지된 계정은 재가입을 막기 위해 이메일이나 소셜 식별자의 해시를 보관해요. 소셜 로그인 식별자와 토큰은 그 서비스와 연결을 끊을 때까지, 길어도 31일 동안 남아요.',
+          'Messages, questions, answers and published magazine articles, with the articles’ photos, stay as those of a "deleted user", unless you choose to erase their text or were banned. The titles of meetups that you hosted, unnamed stars and attendance, and the record of reports and moderation decisions stay. A copy of anything reported, with your nickname and photos at the time, and the text of your own reports and appeals, are kept until 90 days after its case closes. For a banned account we keep a hash of the email or social id, so that it cannot sign up again. A social id and its token stay until its provider has unlinked it, for 31 days at most.',
         ],
       ],
       [

@@ -150,3 +150,18 @@ test('the report form does not quote an expired post that the sweep has yet to d
   server.setTime(post.expiresAt);
   await expect(subject()).rejects.toMatchObject({ status: 404 });
 });
+
+test('a correction rewords the alert and uses no urgent post, but making a post urgent does', async () => {
+  const [author, reader] = [await server.member(), await server.member()];
+  const correct = (post, body, member = author) => member.call(postRoutes.update, { params: post, body });
+  const alerts = async () => (await inboxOf(reader)).map(({ text }) => text).sort();
+  const [plain, post] = [await quickPost(author, { text: '도로 통제' }), await urgent(author, { text: '지하철 파엄' })];
+  await correct(plain, { urgent: true });
+  expect(await correct(post, { text: '지하철 파업' })).toMatchObject({ urgent: true, expiresAt: post.expiresAt });
+  expect(await alerts()).toEqual(['긴급 소식: 도로 통제', '긴급 소식: 지하철 파업']);
+
+  await correct(plain, { urgent: false });
+  expect(await alerts()).toEqual(['긴급 소식: 지하철 파업']);
+  await expect(correct(plain, { urgent: true })).rejects.toMatchObject({ code: 'urgent_limit' });
+  await expect(correct(post, { text: '남의 글' }, reader)).rejects.toMatchObject({ status: 403 });
+});
