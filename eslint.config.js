@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 /** A server module may import those in earlier rows, and none in its own or a later one. */
 const SERVER_LAYERS = [
   ['app-links', 'covers', 'health', 'regions'],
-  ['members'],
+  ['maps', 'members'],
   ['auth', 'notifications', 'media'],
   ['trust'],
   ['chat'],

@@ -107,9 +107,9 @@ test('a tap on a map that is partly off screen drops the pin under the finger', 
   const tap = { x: before.x + 250, y: before.y + 50 };
   await page.mouse.click(tap.x, tap.y, { delay: 100 });
 
-  const pin = await map.locator('path[stroke-width="3"]').boundingBox();
+  const pin = await map.getByTestId('map-pin').boundingBox();
   expect(await map.boundingBox()).toEqual(before);
-  expect(Math.hypot(pin.x + pin.width / 2 - tap.x, pin.y + pin.height / 2 - tap.y)).toBeLessThan(3);
+  expect(Math.hypot(pin.x + pin.width / 2 - tap.x, pin.y + pin.height - tap.y)).toBeLessThan(3);
 });
 
 test('on a desktop every category shows without scrolling sideways', async ({ server, open }) => {

@@ -127,3 +127,20 @@ for (const { title, scene: setUp, visit, always } of TOURS) {
     });
   }
 }
+
+const BESIDE_A_LIST = /^(meetups|chats|moderation|(meetups|rooms|moderation)\/\W?id\W?)$/;
+
+test('the screens that share a wide window pass axe and fit', async ({ server, open }) => {
+  const look: Look = { scheme: 'light', size: 'desktop' };
+  const scene = await sampleScene(server);
+  const stops = stopsFor(scene).filter(({ name }) => BESIDE_A_LIST.test(name));
+  expect(stops).toHaveLength(6);
+  for (const { as, href, name } of stops) {
+    const page = await open(as && scene.cast[as], 'about:blank', { serviceWorkers: 'block' });
+    await wear(page, look);
+    await arrive(page, href);
+    await settle(page);
+    await inspect(page, look, 'wide/ko', name);
+    await page.close();
+  }
+});

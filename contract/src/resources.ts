@@ -17,6 +17,7 @@ export type Resource =
   | 'invites'
   | 'listings'
   | 'lounges'
+  | 'maps'
   | 'me'
   | 'media'
   | 'meetups'

@@ -17,9 +17,15 @@ test('a host creates a meetup, approves a request and chats, through the native 
   await press('모임 만들기');
   await type('제목', `${Platform.OS}에서 여는 저녁 번개`);
   await type('장소 이름', '역 앞 국밥집');
-  // Android has no map without the operator's key.
-  if (Platform.OS === 'android') await press('베를린 중심으로 표시하기');
-  else
+  // Without the operator's key, Android shows the app's own map.
+  if (Platform.OS === 'android') {
+    const map = await screen.findByLabelText('만날 위치');
+    fireEvent(map, 'layout', { nativeEvent: { layout: { width: 350 } } });
+    await waitFor(() => screen.UNSAFE_getByProps({ content: '베를린 중심' }));
+    const touch = { nativeEvent: { locationX: 140, locationY: 110, pageX: 160, pageY: 500, touches: [] } };
+    fireEvent(map, 'responderGrant', touch);
+    fireEvent(map, 'responderRelease', touch);
+  } else
     fireEvent(screen.UNSAFE_getByType('MapView'), 'press', {
       nativeEvent: { coordinate: { latitude: 52.5, longitude: 13.4 } },
     });

@@ -20,7 +20,7 @@ const OPEN_TO = {
   suspended:
     list(`PATCH /me, GET /me/export, GET /me/record, POST /passwords/change, GET /users/:id, GET /users/:id/activity,
     GET /me/email, PUT /me/email, POST /me/email/code, POST /me/email/confirm, POST /me/export/links,
-    GET /home, GET /blocks, POST /blocks, DELETE /blocks/:userId, POST /reports, GET /reports, GET /reports/subject,
+    GET /home, GET /maps, GET /blocks, POST /blocks, DELETE /blocks/:userId, POST /reports, GET /reports, GET /reports/subject,
     GET /rooms, GET /rooms/:id, GET /rooms/with/:userId, GET /rooms/:id/messages, GET /rooms/:id/members,
     PUT /rooms/:id/mute, POST /rooms/:id/hide, POST /rooms/:id/leave, DELETE /messages/:id,
     GET /chat-settings, PUT /chat-settings, event read, event room:join, event room:leave,

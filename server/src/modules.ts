@@ -10,6 +10,7 @@ import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
 import { listingsModule } from './modules/listings/module';
 import { magazineModule } from './modules/magazine/module';
+import { mapsModule } from './modules/maps/module';
 import { mediaModule } from './modules/media/module';
 import { meetupsModule } from './modules/meetups/module';
 import { membersModule } from './modules/members/module';
@@ -39,6 +40,7 @@ export const MODULES: readonly Module[] = [
   homeModule,
   listingsModule,
   magazineModule,
+  mapsModule,
   mediaModule,
   meetupsModule,
   membersModule,

@@ -74,17 +74,16 @@ export async function enlargeText(page: Page, scale: number): Promise<void> {
 const SHARED_STATES = /^(loading|error|offline)/;
 const LAYOUTS = ['home', 'meetups', 'questions/[id]', 'listings/[id]/edit', 'rooms/[id]', 'sign-in'];
 
-/** Checks the open screen in its usual look. With SCREENSHOT_DIR, it also fits and pictures every other look. */
+/** Checks the open screen in its usual look, and sample content at 1280 px too. With SCREENSHOT_DIR, it pictures every look. */
 export async function inspect(page: Page, usual: Look, folder: string, name: string): Promise<void> {
   if (SCREENSHOT_DIR || !SHARED_STATES.test(folder) || LAYOUTS.includes(name))
     expect.soft(await seriousViolations(page), `${folder} ${name} passes axe`).toEqual([]);
-  for (const look of SCREENSHOT_DIR ? EVERY_LOOK : [usual]) {
+  const looks: Look[] = folder.startsWith('sample') ? [usual, { ...usual, size: 'desktop' }] : [usual];
+  for (const look of SCREENSHOT_DIR ? EVERY_LOOK : looks) {
     const path = `${folder}-${look.scheme}-${look.size}/${name.replace(/\W+/g, '-')}`;
-    if (SCREENSHOT_DIR) {
-      await wear(page, look);
-      await page.screenshot({ path: `${SCREENSHOT_DIR}/${path}.png` });
-    }
+    if (look !== usual) await wear(page, look);
+    if (SCREENSHOT_DIR) await page.screenshot({ path: `${SCREENSHOT_DIR}/${path}.png` });
     expect.soft(await page.evaluate(spilledText), `${path} fits`).toEqual([]);
   }
-  if (SCREENSHOT_DIR) await wear(page, usual);
+  if (SCREENSHOT_DIR || looks.length > 1) await wear(page, usual);
 }

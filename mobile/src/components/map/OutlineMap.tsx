@@ -1,85 +1,99 @@
-import 'leaflet/dist/leaflet.css';
-import * as Leaflet from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { usePalette } from '@/theme/styles';
-import { landWithin } from './land';
-import type { PlaceMapProps } from './types';
+import { mapRoutes } from '@hanin/contract/maps';
+import { DAY } from '@hanin/contract/time';
+import { useState, type ReactElement } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { useLanguage } from '@/i18n/language';
+import { defineStrings, useStrings } from '@/i18n/strings';
+import { useApi } from '@/lib/queries';
+import { corner, spacing } from '@/theme/metrics';
+import { themedStyles } from '@/theme/styles';
+import { Icon } from '../Icon';
+import { IconButton, OverPictureContext } from '../IconButton';
+import { movedCamera, placeAt, type Camera, type Point } from './geometry';
+import { zoomWithBearings, type NamedPlace } from './labels';
+import { MapDrawing } from './MapDrawing';
+import { MAP_HEIGHT, type PlaceMapProps } from './types';
+import { MIDDLE, useMapControls } from './useMapControls';
 
-const RING_KM = [2, 5, 10, 20];
+const strings = defineStrings({
+  centre: ['{city} 중심', '{city} centre'],
+  zoomIn: ['지도 확대', 'Zoom in'],
+  zoomOut: ['지도 축소', 'Zoom out'],
+  recentre: ['도시 중심 보기', 'Show the city centre'],
+});
 
-/** The web's map: coastlines, the city centre, distance rings and a scale. It contacts no tile service. */
-export default function OutlineMap({ label, city, area, pin, onPick }: PlaceMapProps): ReactElement {
-  const palette = usePalette();
-  const container = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<Leaflet.Map>();
-  const movable = onPick !== undefined;
-  const pick = useEffectEvent((at: Leaflet.LatLng) => onPick?.({ lat: at.lat, lng: at.wrap().lng }));
-  const focus = useEffectEvent(() => pin ?? area ?? city);
-  const { lat, lng, name } = city;
+const FIRST_ZOOM = { wholeCity: 11, neighbourhood: 12.5, streets: 15 };
 
-  useEffect(() => {
-    if (!container.current) return;
-    const handlers = { dragging: movable, zoomControl: movable, touchZoom: movable, keyboard: movable };
-    const created = Leaflet.map(container.current, {
-      ...handlers,
-      scrollWheelZoom: false,
-      doubleClickZoom: false,
-      attributionControl: false,
-      zoomAnimation: false,
-      minZoom: 7,
-      maxZoom: 16,
-    });
-    created.setView(focus(), movable ? 11 : 12);
-    const line = { interactive: false, color: palette.outline, weight: 1 };
-    const landInView = (): Leaflet.LatLngTuple[][] => landWithin(created.getBounds().pad(1));
-    const land = Leaflet.polygon(landInView(), { ...line, fillColor: palette.warm, fillOpacity: 1 }).addTo(created);
-    created.on('moveend', () => land.setLatLngs(landInView()));
-    for (const km of RING_KM)
-      Leaflet.circle([lat, lng], { ...line, radius: km * 1000, fill: false, dashArray: '4 4' }).addTo(created);
-    const caption = Object.assign(document.createElement('span'), { textContent: name });
-    Leaflet.circleMarker([lat, lng], { ...line, radius: 3, color: palette.muted, fillOpacity: 1 })
-      .bindTooltip(caption, { permanent: true, direction: 'bottom', offset: [0, 10], opacity: 0.85 })
-      .addTo(created);
-    Leaflet.control.scale({ imperial: false }).addTo(created);
-    // Leaflet focuses the map on a press, which would scroll it from under the finger.
-    container.current.addEventListener('pointerdown', () => container.current?.focus({ preventScroll: true }));
-    created.on('click', ({ latlng }) => pick(latlng));
-    created.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && pick(created.getCenter()));
-    setMap(created);
-    // After a resize Leaflet reports a move on a timer, which outlives the map.
-    return () => void created.off('moveend').remove();
-  }, [lat, lng, name, movable, palette]);
+/** The app's own map, for the web and for Android without a key. It needs nothing but our server. */
+export function OutlineMap({ label, city, area, pin, onPick }: PlaceMapProps): ReactElement {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const isKorean = useLanguage() === 'ko';
+  const map = useApi(mapRoutes.region, { query: { regionId: city.id } }, { staleTime: DAY }).data;
+  const [width, setWidth] = useState(0);
+  const frame = { width, height: onPick ? MAP_HEIGHT.picking : MAP_HEIGHT.shown };
+  const places: NamedPlace[] = [
+    { lat: city.lat, lng: city.lng, name: t('centre', { city: city.name }), isCentre: true },
+    ...(map?.labels ?? []).map(({ nameKo, ...place }) => (isKorean && nameKo ? { ...place, name: nameKo } : place)),
+  ];
 
-  useEffect(() => {
-    const spot = pin ?? area;
-    if (!map?.getPane('mapPane') || !spot) return;
-    const mark = pin
-      ? Leaflet.circleMarker(pin, {
-          interactive: false,
-          radius: 9,
-          color: palette.card,
-          weight: 3,
-          fillColor: palette.accentStrong,
-          fillOpacity: 1,
-        })
-      : Leaflet.circle(spot, {
-          interactive: false,
-          radius: area?.radiusM ?? 0,
-          color: palette.accent,
-          weight: 1,
-          fillOpacity: 0.25,
-        });
-    mark.addTo(map);
-    if (!movable && !map.getCenter().equals(spot)) map.panTo(spot, { animate: false });
-    return () => void mark.remove();
-  }, [map, pin, area, movable, palette]);
+  // The camera follows the place until the member touches the map.
+  const [chosenCamera, setCamera] = useState<Camera>();
+  const focus = pin ?? area ?? city;
+  function firstZoom(): number {
+    if (pin && map?.tiles) return FIRST_ZOOM.streets;
+    const closest = onPick ? FIRST_ZOOM.wholeCity : FIRST_ZOOM.neighbourhood;
+    return map?.labels.length ? zoomWithBearings(places, focus, frame, closest) : closest;
+  }
+  const camera = chosenCamera ?? { centre: focus, zoom: firstZoom() };
+  const move = (to: Point, levels: number): void => setCamera((before = camera) => movedCamera(before, to, levels));
+  const controls = useMapControls(frame, move, (point) => {
+    setCamera(camera);
+    onPick?.(placeAt(camera, point));
+  });
 
   return (
-    <div
-      ref={container}
-      role={movable ? 'application' : 'img'}
-      aria-label={label}
-      style={{ height: '100%', background: palette.skyFill, cursor: movable ? 'crosshair' : 'default' }}
-    />
+    <View
+      style={[styles.frame, { height: frame.height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View
+        accessible
+        aria-label={label}
+        {...(onPick ? { ...controls, role: 'application', tabIndex: 0 } : { role: 'img' })}
+        style={[styles.surface, onPick && styles.movable]}
+      >
+        {width > 0 && <MapDrawing {...{ map, places, camera, frame, city, area, pin }} />}
+      </View>
+      {onPick && (
+        <OverPictureContext value>
+          {chosenCamera && (
+            <View style={styles.crosshair}>
+              <Icon name="add-outline" tone="muted" />
+            </View>
+          )}
+          <View style={styles.buttons}>
+            <IconButton icon="add" label={t('zoomIn')} onPress={() => move(MIDDLE, 1)} />
+            <IconButton icon="remove" label={t('zoomOut')} onPress={() => move(MIDDLE, -1)} />
+            <IconButton
+              icon="business-outline"
+              label={t('recentre')}
+              onPress={() => setCamera({ centre: city, zoom: FIRST_ZOOM.wholeCity })}
+            />
+          </View>
+        </OverPictureContext>
+      )}
+    </View>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  frame: { borderRadius: corner.large, backgroundColor: palette.sunken },
+  surface: { flex: 1, overflow: 'hidden', borderRadius: corner.large, outlineOffset: 2 },
+  movable: Platform.select({
+    web: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' } as ViewStyle,
+    default: {},
+  }),
+  crosshair: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  buttons: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+}));

@@ -1,12 +1,12 @@
 import type { Area } from '@hanin/contract/meetups';
 import type { Coordinates } from '@hanin/contract/regions';
 
-export const MAP_HEIGHT = { shown: 160, picking: 240 } as const;
+export const MAP_HEIGHT = { shown: 180, picking: 280 } as const;
 
 export interface PlaceMapProps {
   label: string;
-  /** The region's centre and name, for bearings. */
-  city: Coordinates & { name: string };
+  /** The region, whose centre and towns give bearings. */
+  city: Coordinates & { id: string; name: string };
   /** An approximate circle, drawn when there is no pin. */
   area?: Area;
   pin?: Coordinates;

@@ -11,6 +11,7 @@ import type { Logger } from 'pino';
 import type { Authenticator } from '../access';
 import type { Context } from '../context';
 import { crashReportOrigins } from '../crash-reports';
+import { mapTileOrigins } from '../map-tiles';
 import type { RateRule } from '../rate-limit';
 import { Refusal, toRefusal } from '../refusal';
 import type { Settings } from '../settings';
@@ -92,7 +93,7 @@ export async function registerHttp(http: FastifyInstance, ctx: Context, authenti
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       contentSecurityPolicy: {
         directives: {
-          imgSrc: ["'self'", 'data:', 'blob:'],
+          imgSrc: ["'self'", 'data:', 'blob:', ...mapTileOrigins(ctx.environment)],
           connectSrc: ["'self'", 'data:', 'blob:', ...crashReportOrigins(ctx.environment)],
           upgradeInsecureRequests: null,
         },
