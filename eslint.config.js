@@ -7,7 +7,8 @@ import typescript from 'typescript-eslint';
 const SERVER_LAYERS = [
   ['app-links', 'covers', 'health', 'regions'],
   ['maps', 'members'],
-  ['auth', 'notifications', 'media'],
+  ['auth'],
+  ['notifications', 'media'],
   ['trust'],
   ['chat'],
   ['meetups', 'questions', 'posts', 'listings', 'magazine'],
