@@ -89,10 +89,13 @@ test('three reports hide a meetup and it appears in the queue', async ({ server,
   await expect(desk.getByRole('link', { name: new RegExp(`자동 숨김.*신고 3건.*${meetup.title}`) })).toBeVisible();
 
   await button(desk, '금칙어').click();
+  await field(desk, '문장 시험해 보기').fill('카!지노 가실 분');
+  await expect(text(desk, '이 문장은 올릴 수 있어요.')).toBeVisible();
   await button(desk, '막는 표현 추가').click();
-  await field(desk, '표현').fill('다단계');
+  await field(desk, '표현').fill('다단계, 카지노');
   await button(desk, '추가').click();
   await expect(button(desk, '다단계')).toBeVisible();
+  await expect(text(desk, '이 문장은 막혀요: 카!지노 (카지노)')).toBeVisible();
   await snap(desk, 'words');
 });
 

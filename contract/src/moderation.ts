@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { SnapshotLine, TARGET_TYPES } from './content';
 import { defineErrors } from './errors';
 import { ACCOUNT_STATES } from './members';
-import { Done, IdParams, pageOf, paging, route } from './route';
+import { IdParams, pageOf, paging, route } from './route';
 import { REPORT_REASONS, SANCTIONS } from './safety';
 import { text } from './text';
 import { HOUR, Instant } from './time';
@@ -26,7 +26,6 @@ export const TRANSITIONS: Record<CaseState, Partial<Record<CaseAction, CaseState
 };
 
 export const NOTE_LIMIT = { max: 500, multiline: true } as const;
-export const WORD_LIMIT = { min: 2, max: 30 } as const;
 
 const Reason = z.enum(REPORT_REASONS);
 
@@ -93,10 +92,6 @@ export type CaseFile = z.output<typeof CaseFile>;
 
 export const QUEUES = ['waiting', 'appeals', 'closed'] as const;
 
-/** A `spared` word contains a refused one innocently, as 시발점 does. */
-export const WORD_KINDS = ['refused', 'spared'] as const;
-export const FilterWord = z.object({ word: text(WORD_LIMIT), kind: z.enum(WORD_KINDS) });
-
 export const moderationErrors = defineErrors({
   case_decided: {
     status: 409,
@@ -142,28 +137,5 @@ export const moderationRoutes = {
     params: IdParams,
     body: Decision,
     response: CaseFile,
-  }),
-  words: route({
-    method: 'GET',
-    path: '/moderation/words',
-    access,
-    summary: 'The word filter',
-    response: pageOf(z.object({ id: z.string(), word: z.string(), kind: z.enum(WORD_KINDS) })),
-  }),
-  addWord: route({
-    method: 'POST',
-    path: '/moderation/words',
-    access,
-    summary: 'Add a word to the filter',
-    body: FilterWord,
-    response: Done,
-  }),
-  removeWord: route({
-    method: 'DELETE',
-    path: '/moderation/words/:id',
-    access,
-    summary: 'Take a word off the filter',
-    params: IdParams,
-    response: Done,
   }),
 };

@@ -48,7 +48,7 @@ const OPEN_TO = {
   editor: list('POST /articles, PATCH /articles/:id, DELETE /articles/:id'),
   moderator: list(`GET /moderation/cases, GET /moderation/cases/:id, POST /moderation/cases/:id/actions,
     GET /support-requests, DELETE /support-requests/:id,
-    GET /moderation/words, POST /moderation/words, DELETE /moderation/words/:id`),
+    GET /moderation/words, POST /moderation/words, POST /moderation/words/check, DELETE /moderation/words/:id`),
 };
 
 const ADMITTED = {

@@ -6,12 +6,12 @@ import { BOARDS, LISTING_LIMITS } from '@hanin/contract/listings';
 import { ARTICLE_LIMITS } from '@hanin/contract/magazine';
 import { MEETUP_LIMITS, meetupRoutes } from '@hanin/contract/meetups';
 import { BIO_LIMIT, memberRoutes } from '@hanin/contract/members';
-import { moderationRoutes, WORD_LIMIT } from '@hanin/contract/moderation';
 import { POST_LIMITS } from '@hanin/contract/posts';
 import { guideRoutes, QUESTION_LIMITS, TOPICS } from '@hanin/contract/questions';
 import { SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
 import { HOUR } from '@hanin/contract/time';
 import { RATING_COMMENT_LIMIT, trustRoutes } from '@hanin/contract/trust';
+import { WORD_LIMIT, wordFilterRoutes } from '@hanin/contract/word-filter';
 import { regionOf } from '../../../server/src/modules/regions/catalogue';
 import { chatter, type Chatter } from '../../../server/src/testing/chat';
 import { postListing, quickPost, writeArticle } from '../../../server/src/testing/community';
@@ -82,7 +82,7 @@ export async function longestScene(server: TestServer, letters: string): Promise
       detail: longest(SAFETY_LIMITS.detail),
     },
   });
-  await moderator.call(moderationRoutes.addWord, { body: { word: longest(WORD_LIMIT, '0'), kind: 'refused' } });
+  await moderator.call(wordFilterRoutes.add, { body: { word: longest(WORD_LIMIT, '0'), kind: 'refused' } });
 
   for (const guide of [resident, local]) await guide.call(guideRoutes.save, { body: { topics: [...TOPICS] } });
   const question = { regionId, title: longest(QUESTION_LIMITS.title), body: longest(QUESTION_LIMITS.body) };

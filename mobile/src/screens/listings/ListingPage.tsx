@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { LinkedText } from '@/components/LinkedText';
 import { Callout } from '@/components/Callout';
 import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
@@ -19,6 +20,7 @@ import { MemberLine } from '@/features/members/MemberLine';
 import { useRegion } from '@/features/regions/regions';
 import { HiddenNotice } from '@/features/safety/HiddenNotice';
 import { safetyItems } from '@/features/safety/report';
+import { ScamWarnings } from '@/features/safety/ScamWarning';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
@@ -96,7 +98,8 @@ function Details({ listing }: Props): ReactElement {
       <MemberLine member={listing.author} detail={age} />
       <Divider />
       {listing.board === 'realEstate' && <Callout tint="amber" icon="shield-outline" text={t('viewFirst')} />}
-      <Text selectable>{listing.body}</Text>
+      <ScamWarnings authorId={listing.author.id} texts={[listing.title, listing.payText, listing.body]} />
+      <LinkedText selectable text={listing.body} />
     </Body>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Divider } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { LinkedText } from '@/components/LinkedText';
 import { Blank } from '@/components/state/Blank';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { PagedList } from '@/components/state/PagedList';
@@ -44,7 +45,7 @@ function Asked({ question }: { question: QuestionCard }): ReactElement {
         </Text>
       </Column>
       <MemberLine member={question.author} detail={useWrittenWhen(question)} />
-      {!!question.body && <Text selectable>{question.body}</Text>}
+      {!!question.body && <LinkedText selectable text={question.body} />}
       <PhotoStrip urls={question.photoUrl ? [question.photoUrl] : []} />
       <Divider />
       {question.answerCount > 0 && (

@@ -5,6 +5,7 @@ import { memberRoutes } from '@hanin/contract/members';
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
 import { DAY } from '@hanin/contract/time';
+import { wordFilterRoutes } from '@hanin/contract/word-filter';
 import { expect, test } from 'vitest';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { inboxTexts } from '../../testing/notifications';
@@ -135,10 +136,10 @@ test('the word filter names the word, spares innocent ones, and can be edited', 
     fields: { title: expect.stringContaining('시발') },
   });
   await titled('새 출발의 시발점, 3시 발표');
-  await moderator.call(moderationRoutes.addWord, { body: { word: '다단계', kind: 'refused' } });
+  await moderator.call(wordFilterRoutes.add, { body: { word: '다단계', kind: 'refused' } });
   await expect(titled('다단계 설명회')).rejects.toMatchObject({ code: 'filtered_word' });
-  const { id } = (await moderator.call(moderationRoutes.words)).items.find(({ word }) => word === '다단계');
-  await moderator.call(moderationRoutes.removeWord, { params: { id } });
+  const { id } = (await moderator.call(wordFilterRoutes.list)).items.find(({ word }) => word === '다단계');
+  await moderator.call(wordFilterRoutes.remove, { params: { id } });
   expect((await titled('다단계 설명회')).title).toBe('다단계 설명회');
 });
 

@@ -12,7 +12,7 @@ import { liftSuspensions } from './enforcement';
 import { listCases, readCase } from './queue';
 import { describeSubject, fileReport, listMyReports } from './reporting';
 import { reports } from './tables';
-import { addStarterWords, addWord, checkPublicText, listWords, removeWord } from './word-filter';
+import { addStarterWords, checkPublicText, wordFilterHandlers } from './words/word-filter';
 
 const userContent: ContentKind = {
   type: 'user',
@@ -54,9 +54,7 @@ export const moderationModule: Module = {
       await decide(ctx, viewer.id, params.id, body);
       return readCase(ctx, viewer.id, params.id);
     }),
-    handle(moderationRoutes.words, async ({ ctx }) => ({ items: await listWords(ctx), nextCursor: null })),
-    handle(moderationRoutes.addWord, ({ ctx, body }) => addWord(ctx, body).then(done)),
-    handle(moderationRoutes.removeWord, ({ ctx, params }) => removeWord(ctx, params.id).then(done)),
+    ...wordFilterHandlers,
   ],
   sweeps: [liftSuspensions, purgeEvidence],
   content: [userContent],
