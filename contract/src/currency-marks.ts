@@ -29,7 +29,7 @@ const TABLE: [marks: string, usual: string, alsoFits?: string][] = [
   ['엔 엔화 円 yen jp 일본 日元', 'JPY'],
   ['위안 위안화 위엔 인민폐 rmb yuan 人民币 cn 중국', 'CNY'],
   ['元 圓 块 塊 콰이', 'CNY', 'TWD HKD MOP SGD'],
-  ['us 미국 미화 미불 美元', 'USD'],
+  ['us u$ 미국 미화 미불 美元', 'USD'],
   ['ca can 캐나다 캐불 캐달', 'CAD'],
   ['c$', 'CAD', 'NIO'],
   ['a$ au 호주 호불 호달', 'AUD'],
@@ -54,6 +54,9 @@ const TABLE: [marks: string, usual: string, alsoFits?: string][] = [
   ['cfpf', 'XPF'],
   ['cg', 'XCG'],
   ['kr 크로나 크로네 krona kronor krone kroner', 'SEK NOK DKK ISK'],
+  ['스웨덴', 'SEK'],
+  ['노르웨이', 'NOK'],
+  ['덴마크', 'DKK'],
   ['kč 코루나 korun 체코', 'CZK'],
   ['zł zl 즈워티 즐로티 złoty złotych zloty 폴란드', 'PLN'],
   ['ft 포린트 forint 헝가리', 'HUF'],
@@ -110,10 +113,10 @@ export function splitCurrencyMarks(text: string, currency: string): MarkedAmount
   let figure = text;
   for (;;) {
     const leading = marks.find(({ mark }) => figure.startsWith(mark));
-    const entry = leading ?? marks.find(({ mark }) => figure.endsWith(mark) || figure.endsWith(`${mark}.`));
+    const entry = leading ?? marks.find(({ mark }) => figure.endsWith(mark));
     if (!entry) break;
     found.push(entry);
-    figure = leading ? figure.slice(entry.mark.length) : figure.slice(0, figure.lastIndexOf(entry.mark));
+    figure = leading ? figure.slice(entry.mark.length) : figure.slice(0, -entry.mark.length);
     // The full stop of "Rs.500" ends an abbreviation, while that of "$.50" or "USD .50" is a decimal point.
     if (leading && /^([a-z]{2}|sfr|dhs|ksh|s\/)$/.test(entry.mark)) figure = figure.replace(/^\./, '');
   }

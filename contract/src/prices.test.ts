@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decimalsOf, formatPrice, readPrice } from './prices';
+import { decimalsOf, formatPrice } from './prices';
+import { readPrice } from './typed-prices';
 
 test.each([
   ['KRW', '500,000', '₩500,000'],
@@ -71,6 +72,8 @@ test.each([
   ['EUR', 'Free', 0],
   ['EUR', '12,- €', 12],
   ['THB', '500바트', 500],
+  ['KRW', '5만 원입니다.', 50_000],
+  ['SEK', '500:-', 500],
   ['THB', '500 บาท', 500],
   ['JPY', '3万5千円', 35_000],
   ['VND', '500k', 500_000],

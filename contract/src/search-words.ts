@@ -19,14 +19,19 @@ export function foldForSearch(text: string): string {
 }
 
 /** Many particles have one form after a consonant and another after a vowel: 집을, but 비자를. */
-const AFTER_CONSONANT = '이랑 이나 이든 으로 으로는 으로도 을 은 이 과'.split(' ');
-const AFTER_VOWEL = '랑 를 는 가 와'.split(' ');
+const AFTER_CONSONANT = '이랑 이란 이나 이든 으로 으로는 으로도 을 은 이 과'.split(' ');
+const AFTER_VOWEL = '랑 나 란 를 는 가 와'.split(' ');
 const AFTER_VOWEL_OR_RIEUL = '로 로는 로도'.split(' ');
-const AFTER_ANY = '에 에는 에도 에서 에서는 에서도 에서의 에게 한테 까지 부터 처럼 보다 하고 마다 의 도 만'.split(' ');
+const AFTER_ANY =
+  '에 에는 에도 에서 에서는 에서도 에서의 에게 한테 까지 부터 처럼 보다 하고 마다 인가요 인데 의 도 만'.split(' ');
 /** After a single syllable most particles are more likely the end of a noun, as in 요가, 지도 and 회의. These are not. */
 const NEVER_ENDS_A_NOUN = /^(을|를|은|는|에|..+)$/;
+/** Everyday nouns of one syllable, after which an ending is a particle all the same. */
+const SHORT_NOUNS = /^[집방차돈짐약책밥옷술쌀폰]$/;
 /** Nouns that end like a particle, and whose remainder is another common word: 고양 is a city. */
 const WHOLE_NOUNS = ['고양이', '어린이', '하와이'];
+
+const PLURAL = /([가-힣]{2})들$/;
 
 const RIEUL = 8;
 
@@ -42,14 +47,14 @@ function withoutParticle(word: string): string {
   if (WHOLE_NOUNS.includes(word)) return word;
   for (let length = Math.min(3, word.length - 1); length > 0; length -= 1) {
     const [stem, ending] = [word.slice(0, -length), word.slice(-length)];
-    const isClearStem = stem.length > 1 && !/\d$/.test(stem);
+    const isClearStem = (stem.length > 1 && !/\d$/.test(stem)) || SHORT_NOUNS.test(stem);
     if (particlesAfter(stem).includes(ending) && (isClearStem || NEVER_ENDS_A_NOUN.test(ending))) return stem;
   }
   return word;
 }
 
 /** Letters and digits with what joins them (K-pop, it's) and the marks that belong to a name (C++, C#, 100%). */
-const WORD = /\b[a-z](?:\+\+|#)|[\p{L}\p{M}\p{N}]+(?:[-.'’&_][\p{L}\p{M}\p{N}]+)*%?/giu;
+const WORD = /\b[a-z](?:\+\+|#)|[\p{L}\p{M}\p{N}]+(?:[-.'’&_+][\p{L}\p{M}\p{N}]+)*%?/giu;
 
 /**
  * The folded words that a text must contain to match a search. `#비자를 연장!` gives 비자 and 연장.
@@ -62,7 +67,7 @@ export function searchWords(query: string): string[] {
     .filter(Boolean);
   const words = pieces
     .flatMap((piece) => piece.match(WORD) ?? [])
-    .map((word) => withoutParticle(foldForSearch(word)))
+    .map((word) => withoutParticle(foldForSearch(word)).replace(PLURAL, '$1'))
     .filter(Boolean);
   // A search for nothing but an emoji or a mark looks for just that.
   return [...new Set(words.length > 0 ? words : pieces)];

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { Linking, StyleSheet, Text as NativeText } from 'react-native';
+import { Linking, StyleSheet, Text as NativeText, type TextStyle } from 'react-native';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { findLinks, hostOf, type FoundLink } from '@/lib/links';
 import { closePopup, confirm, toast } from './overlays/store';
@@ -24,10 +24,15 @@ async function showHostThenOpen(url: string): Promise<void> {
 }
 
 /** The children of a `Text`, in which the links are underlined and can be pressed. */
-export function withLinks(text: string, links: FoundLink[], onPress: (url: string) => void): ReactNode[] {
+export function withLinks(
+  text: string,
+  links: FoundLink[],
+  onPress: (url: string) => void,
+  style?: TextStyle,
+): ReactNode[] {
   const parts = links.flatMap(({ start, end, url }, index) => [
     text.slice(links[index - 1]?.end ?? 0, start),
-    <NativeText key={start} role="link" style={styles.link} onPress={() => onPress(url)}>
+    <NativeText key={start} role="link" style={[styles.link, style]} onPress={() => onPress(url)}>
       {text.slice(start, end)}
     </NativeText>,
   ]);

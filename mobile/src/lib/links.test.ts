@@ -10,6 +10,9 @@ test.each([
   'https://example.com/2027년-비자-안내',
   'https://example.com/maps/@52.5,13.4,15z',
   'https://한국.kr/a',
+  'https://example.com/?q=H마트',
+  'https://example.com/독일비자2027후기',
+  'https://example.com/wiki/東京',
   'https://example.com/~kim',
   'https://example.com/?q=한인%20마트',
 ])('%s is one whole link', (url) => {
@@ -26,6 +29,9 @@ test.each([
   ['https://example.com/a😊', 'https://example.com/a'],
   ['https://example.com/을 보세요', 'https://example.com/'],
   ['여기www.example.com으로', 'https://www.example.com'],
+  ['홈페이지-www.example.com', 'https://www.example.com'],
+  ['https://example.com/aです。', 'https://example.com/a'],
+  ['https://example.com/a에서/확인', 'https://example.com/a'],
   ['example.com', 'https://example.com'],
   ['HTTPS://Example.COM/A', 'https://example.com/A'],
   ['ｗｗｗ．ｅｘａｍｐｌｅ．ｃｏｍ', 'https://www.example.com'],
@@ -40,6 +46,13 @@ test.each([
   'tel:110',
   'kim@example.com',
 ])('%s is no link in a member’s text', (text) => expect(urlsIn(text)).toEqual([]));
+
+test('a comma separates two addresses', () => {
+  expect(urlsIn('https://example.com/a,https://example.org/b')).toEqual([
+    'https://example.com/a',
+    'https://example.org/b',
+  ]);
+});
 
 test('contacts are found when asked for', () => {
   expect(urlsIn('tel:+82-2-3210-0404로, kim@example.com으로', true)).toEqual([

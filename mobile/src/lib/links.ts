@@ -17,23 +17,36 @@ const linkifier = new LinkifyIt({ fuzzyLink: true })
   .add('//', null)
   .add('tel:', { validate: (text, at) => PHONE_NUMBER.exec(text.slice(at))?.[0].length ?? 0 });
 
+/** How many characters on each side of a word are looked at. */
+const CONTEXT = 24;
+const PARTICLE = /^(에|으?로|이?랑|이?나|[을를은는이가도와과의요]|입니다|이에요|예요|인데|부터|까지|참고|참조)/;
 const PARTICLE_AT_END = /(에서[는도]?|입니다|이에요|^으?로|^[을를은는에])$/;
 const blank = (text: string): string => ' '.repeat(text.length);
 
+/** Whether a Korean, Japanese or Chinese word is part of an address, judged by the text on both sides of it. */
+function isInsideAddress(word: string, before: string, after: string): boolean {
+  if (/([/=#_+-]|_\(|%20)$/.test(before)) return true;
+  if (!/\S$/.test(before) || PARTICLE.test(word)) return false;
+  const addressGoesOn = /^(\w*[/&#_+%-]\S|\?\w+=|\.(html?|pdf|jpg|png)\b)/.test(after);
+  // A name that mixes scripts, as in ?q=H마트 and /비자2027후기.
+  const endsMixedName = /=[A-Z]$|[/=_-][가-힣]+\w+$/.test(before);
+  return addressGoesOn || endsMixedName;
+}
+
 /**
  * Korean puts particles straight after an address, so the library cannot tell where it ends. This blanks out the
- * Hangul that stands beside an address, and keeps the Hangul inside one. Every character keeps its position.
+ * words that stand beside an address, and keeps those inside one. Every character keeps its position.
  */
 function separateFromProse(text: string): string {
   return text
     .replace(/[０-９Ａ-Ｚａ-ｚ．／：]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[ㄱ-ㅣ]+|[~^]+(?![\w%])|\p{Extended_Pictographic}/gu, blank)
-    .replace(/[가-힣]+/g, (word: string, at: number, all: string) => {
-      const before = all.slice(Math.max(0, at - 3), at);
-      const after = all.slice(at + word.length, at + word.length + 12);
-      const continues = /^([/&#_+%-]\S|\?\w+=|\.(html?|pdf|jpg|png)\b)/.test(after);
-      if (continues && /\S$/.test(before)) return word;
-      return /([/=#_+-]|_\(|%20)$/.test(before) ? word.replace(PARTICLE_AT_END, blank) : blank(word);
+    .replace(/[ㄱ-ㅣ]+|[~^]+(?![\w%])|\p{Extended_Pictographic}|([,;]|[가-힣][-/])(?=https?:|www\.)/gu, blank)
+    .replace(/[가-힣ぁ-ー一-鿿]+/g, (word: string, at: number, all: string) => {
+      const [before, after] = [
+        all.slice(Math.max(0, at - CONTEXT), at),
+        all.slice(at + word.length, at + word.length + CONTEXT),
+      ];
+      return isInsideAddress(word, before, after) ? word.replace(PARTICLE_AT_END, blank) : blank(word);
     });
 }
 

@@ -1,4 +1,5 @@
-import { formatPrice, readPrice } from '@hanin/contract/prices';
+import { formatPrice } from '@hanin/contract/prices';
+import { readPrice } from '@hanin/contract/typed-prices';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useLanguage } from '@/i18n/language';

@@ -37,11 +37,11 @@ const rules: RenderRules = {
       children
     ),
   // Editors are staff, so their links open without the question that a member's link asks.
-  text: ({ key, content }, _children, parents, _styles, inherited) => (
+  text: ({ key, content }, _children, parents, styles, inherited) => (
     <NativeText key={key} style={inherited}>
       {parents.some(({ type }) => type === 'link')
         ? content
-        : withLinks(content, findLinks(content, true), openOutside)}
+        : withLinks(content, findLinks(content, true), openOutside, styles.link)}
     </NativeText>
   ),
   // A tap on a photo opens the viewer, so a link around one is dropped.

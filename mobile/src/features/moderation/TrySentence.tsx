@@ -32,7 +32,11 @@ export function TrySentence(): ReactElement {
   const words = data?.matches.map(({ word, written }) => (word === written ? word : `${written} (${word})`)).join(', ');
   return (
     <>
-      <Labelled label={t('label')} hint={t('hint', TRIED_SENTENCE_LIMIT)} error={error ? messageOf(error) : undefined}>
+      <Labelled
+        label={t('label')}
+        hint={t('hint', { max: TRIED_SENTENCE_LIMIT.max })}
+        error={error ? messageOf(error) : undefined}
+      >
         <Input aria-label={t('label')} autoCorrect={false} value={typed} onChangeText={setTyped} />
       </Labelled>
       {words === '' && <Callout tint="green" icon="checkmark-circle-outline" text={t('passes')} />}

@@ -54,6 +54,23 @@ test.each([
   });
 });
 
+test('a price in another currency is refused by name, on posting and on editing', async () => {
+  const mismatch = { code: 'currency_mismatch', fields: { price: expect.stringMatching(/KRW.*EUR/) } };
+  await expect(postListing(seller, { price: '5만원' })).rejects.toMatchObject(mismatch);
+  const listing = await postListing(seller);
+  await expect(edit(listing, { price: '₩50,000' })).rejects.toMatchObject(mismatch);
+  expect(await edit(listing, { price: '5만원', currency: 'krw' })).toMatchObject({ price: 50_000, currency: 'KRW' });
+});
+
+test.each(['비자를 연장', '#맛집', 'cafe', 'CAFÉ에서'])(
+  'a search for %s looks past particles, marks and accents',
+  async (q) => {
+    const { id } = await postListing(seller, { title: '비자 연장 서류', body: '맛집 Café 앞에서 드려요' });
+    await postListing(seller);
+    expect(await idsOf({ q })).toEqual([id]);
+  },
+);
+
 test('any price comes back exactly', async () => {
   const listing = await postListing(seller);
   await fc.assert(

@@ -1,5 +1,5 @@
 import { listingErrors, type Board, type Terms } from '@hanin/contract/listings';
-import { readPrice } from '@hanin/contract/prices';
+import { readPrice } from '@hanin/contract/typed-prices';
 import type { Region } from '@hanin/contract/regions';
 import { Refusal } from '../../platform/refusal';
 import { REGIONS } from '../regions/catalogue';

@@ -1,6 +1,7 @@
 import { TARGET_TYPES, type Snapshot } from '@hanin/contract/content';
-import { CASE_ACTIONS, CASE_STATES, WORD_KINDS } from '@hanin/contract/moderation';
+import { CASE_ACTIONS, CASE_STATES } from '@hanin/contract/moderation';
 import { REPORT_REASONS, SANCTIONS } from '@hanin/contract/safety';
+import { WORD_KINDS } from '@hanin/contract/word-filter';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, oneOf } from '../../platform/database/columns';

@@ -1,6 +1,6 @@
 import type { questionRoutes } from '@hanin/contract/questions';
 import type { ParsedInput } from '@hanin/contract/route';
-import { foldText } from '@hanin/contract/text';
+import { searchWords } from '@hanin/contract/search-words';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
@@ -51,8 +51,8 @@ export function listSimilar(
   viewer: Viewer,
   query: ParsedInput<typeof questionRoutes.similar>['query'],
 ): Promise<Card[]> {
-  const words = query.title.replace(FILLER, ' ').split(' ');
-  const pairs = [...new Set(words.flatMap((word) => pairsOf(foldText(word))))];
+  const words = searchWords(query.title.replace(FILLER, ' '));
+  const pairs = [...new Set(words.flatMap(pairsOf))];
   return similarQuery(ctx).execute({
     viewerId: viewer.id,
     regionId: regionOf(query.regionId ?? viewer.currentRegionId).id,

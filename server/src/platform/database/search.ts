@@ -1,4 +1,4 @@
-import { foldText } from '@hanin/contract/text';
+import { foldForSearch, searchWords } from '@hanin/contract/search-words';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { index, text, type IndexBuilder, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
@@ -24,7 +24,7 @@ export function pairsOf(folded: string): string[] {
 
 /** The search columns of a row. Spacing is dropped, so 맛집탐방 finds 맛집 탐방. Pass public text only. */
 export function searchFields(...texts: string[]): { searchText: string; searchPairs: string[] } {
-  const folded = texts.map(foldText);
+  const folded = texts.map(foldForSearch);
   return { searchText: folded.join('\n'), searchPairs: [...new Set(folded.flatMap(pairsOf))] };
 }
 
@@ -40,7 +40,7 @@ export function inSearchIndex(table: Searchable, indexedIf?: SQL): SQL {
 }
 
 export function searchValues(query = '', regionId?: string): { searchKeys: string[]; searchPatterns: string[] } {
-  const words = query.split(/\s+/).map(foldText).filter(Boolean);
+  const words = searchWords(query);
   return {
     searchKeys: words.flatMap(pairsOf).concat(regionId ?? []),
     searchPatterns: words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),

@@ -1,0 +1,90 @@
+import { splitCurrencyMarks } from './currency-marks';
+import { readFigure } from './figures';
+import { fill, type Localized } from './language';
+import { decimalsOf, MAX_PRICE_LENGTH } from './prices';
+import { withoutInvisible } from './text';
+
+/** Twelve whole digits and three decimals are the most that a JSON number holds exactly. */
+const MAX_PRICE = 999_999_999_999;
+/** K is the symbol of these currencies, so `500k` cannot be taken for 500,000 there. */
+const WRITTEN_WITH_K = ['MMK', 'PGK', 'ZMW', 'MWK'];
+
+const FREE = /^(무료|나눔|무료나눔|무나|공짜|free)$/;
+
+const PROBLEMS = {
+  unreadable: {
+    ko: '금액으로 읽을 수 없어요. 1,200이나 3만 5천처럼 금액만 적어 주세요.',
+    en: 'That is not an amount. Write only the amount, such as 1,200.',
+  },
+  ambiguous: {
+    ko: '두 가지 금액으로 읽혀요. 1억 5천만, 3만 5천처럼 단위를 끝까지 적어 주세요.',
+    en: 'That can be read as two different amounts. Write every unit, as in 1억 5천만, or use digits alone.',
+  },
+  range: { ko: '범위가 아닌 금액 하나만 적어 주세요.', en: 'Write one amount, not a range or a list.' },
+  negative: { ko: '금액은 0보다 작을 수 없어요.', en: 'An amount cannot be below zero.' },
+  tooLarge: { ko: '금액이 너무 커요. 1조 미만으로 적어 주세요.', en: 'That is too large. Stay below one trillion.' },
+  noDecimals: { ko: '{currency} 금액에는 소수점을 쓸 수 없어요.', en: 'An amount in {currency} has no decimals.' },
+  tooManyDecimals: {
+    ko: '{currency} 금액은 소수점 아래 {decimals}자리까지 쓸 수 있어요.',
+    en: 'An amount in {currency} has at most {decimals} decimals.',
+  },
+  twoCurrencies: {
+    ko: '서로 다른 통화가 함께 적혀 있어요. 하나만 남겨 주세요.',
+    en: 'That names two currencies. Keep one.',
+  },
+  otherCurrency: {
+    ko: '금액에 적은 통화({named})와 고른 통화({currency})가 달라요. 통화를 바꾸거나 금액을 고쳐 주세요.',
+    en: 'The amount is written in {named}, but the currency is {currency}. Change one of them.',
+  },
+} satisfies Record<string, Localized>;
+
+type PriceReading =
+  | { amount: number }
+  | {
+      amount: null;
+      /** Why the text was not read, as a sentence for the member. */
+      reason: Localized;
+      /** When the text names another currency: the one that it means, or those that it could mean. */
+      namedCurrencies: string[];
+    };
+
+/**
+ * Reads a number, or a price as people type it: `500,000`, `12,50 €`, `3만5천원`, `무료`.
+ * It never rounds, and never drops a mark that names another currency.
+ */
+export function readPrice(given: string | number, currency: string): PriceReading {
+  const decimals = decimalsOf(currency);
+
+  function refuse(problem: keyof typeof PROBLEMS, namedCurrencies: string[] = []): PriceReading {
+    const reason = fill(PROBLEMS[problem], { currency, decimals, named: namedCurrencies.join('/') });
+    return { amount: null, reason, namedCurrencies };
+  }
+
+  function check(amount: number): PriceReading {
+    if (amount < 0) return refuse('negative');
+    if (amount > MAX_PRICE) return refuse('tooLarge');
+    if (Number(amount.toFixed(decimals)) === amount) return { amount };
+    return refuse(decimals === 0 ? 'noDecimals' : 'tooManyDecimals');
+  }
+
+  if (typeof given === 'number') return check(given);
+  if (given.length > MAX_PRICE_LENGTH) return refuse('unreadable');
+  // Korean Windows keyboards type a backslash for the won sign.
+  const typed = withoutInvisible(given).normalize('NFKC').toLowerCase().replace('\\', '₩');
+  // A space between digits may only group thousands: "10 20" and "100, 200" are two amounts.
+  if (/\d\s+(?!\d{3}(?!\d))\d|\d{4}\s+\d|\d,\s+[1-9]|\d\D*[-~–〜/]\D*\d/.test(typed)) return refuse('range');
+  const compact = typed.replace(/[\s'’]/g, '').replace(/(정|입니다|이요|요)?[.!]*$/, '');
+  if (FREE.test(compact)) return { amount: 0 };
+  if (/^\D*[-−]\D*\d/.test(compact)) return refuse('negative');
+
+  const { figure, currencies } = splitCurrencyMarks(compact, currency);
+  // German, Swiss and Swedish prices end in a dash when they have no cents: 12,-
+  const whole = figure.replace(/[.,:][-–]+$/, '');
+  const amount = readFigure(
+    WRITTEN_WITH_K.includes(currency) ? whole : whole.replace(/(\d)k$/, '$1천'),
+    decimals === 3,
+  );
+  if (typeof amount === 'string') return refuse(amount);
+  if (currencies.length === 0) return refuse('twoCurrencies');
+  return currencies.includes(currency) ? check(amount) : refuse('otherCurrency', currencies);
+}
