@@ -96,9 +96,9 @@ test('only the author edits, closes, reopens and deletes, and an edit leaves the
   const listing = await postListing(seller, { photoUrls });
   await expect(edit(listing, { state: 'closed' }, buyer)).rejects.toMatchObject({ status: 403 });
   await expect(buyer.call(listingRoutes.remove, { params: listing })).rejects.toMatchObject({ status: 403 });
-  expect(await edit(listing, { state: 'closed' })).toEqual({ ...listing, state: 'closed' });
+  expect(await edit(listing, { state: 'closed' })).toEqual({ ...listing, state: 'closed', version: 2 });
   expect([await idsOf(), await idsOf({ state: 'active' })]).toEqual([[listing.id], []]);
-  expect(await edit(listing, { state: 'active' })).toEqual(listing);
+  expect(await edit(listing, { state: 'active' })).toEqual({ ...listing, version: 3 });
 
   const foreign = await uploadPhoto(server, buyer);
   await expect(edit(listing, { title: '바뀜', photoUrls: [foreign] })).rejects.toMatchObject({ code: 'unknown_photo' });
