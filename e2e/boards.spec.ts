@@ -20,6 +20,7 @@ test('check 10: three reports take a listing off the board and into the queue', 
   await page.getByRole('radio', { name: '사기' }).click();
   await button(page, '신고 보내기').click();
   await expect(text(page, '신고를 접수했어요')).toBeVisible();
+  await button(page, '확인').click();
   await button(page, '뒤로').first().click();
   await expect(text(page, '원목 책상')).toBeVisible();
   await expect(text(page, title)).toBeHidden();

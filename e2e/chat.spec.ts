@@ -213,6 +213,7 @@ test("a group's menu leads to reporting and blocking one of its members", async 
   await choice(page, '이 회원도 차단하기').click();
   await button(page, '신고 보내기').click();
   await expect(text(page, '신고를 접수했어요')).toBeVisible();
+  await button(page, '확인').click();
   await button(page, '뒤로').click();
   await expect(composer(page)).toBeVisible();
   await expect(text(page, '번호 알려 줘요')).toHaveCount(0);

@@ -64,6 +64,10 @@ export const Room = z.object({
   meetupId: z.string().nullable(),
   regionId: z.string().nullable(),
   peer: MemberCard.nullable(),
+  /** The other member of a direct room was banned, which closes it. */
+  peerBanned: z.boolean(),
+  /** After a ban for a scam or harassment: until when `GET /rooms/:id/saved` gives the conversation. */
+  savableUntil: Instant.nullable(),
   notice: z.string().nullable(),
   muted: z.boolean(),
   memberCount: z.number(),

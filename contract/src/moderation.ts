@@ -1,35 +1,38 @@
 import * as z from 'zod';
-import { SnapshotLine, TARGET_TYPES } from './content';
+import { CASE_ACTIONS, CASE_STATES } from './case-rules';
+import { CONTENT_KINDS, SnapshotLine, TARGET_TYPES, type ContentType } from './content';
 import { defineErrors } from './errors';
 import { ACCOUNT_STATES } from './members';
 import { IdParams, pageOf, paging, route } from './route';
-import { REPORT_REASONS, SANCTIONS } from './safety';
+import { REPORT_REASONS, SANCTIONS, SharedSession, TargetInRoom } from './safety';
 import { text } from './text';
 import { HOUR, Instant } from './time';
 
 /** Cases should be decided within this time. */
 export const DECISION_AIM = 24 * HOUR;
 
-export const CASE_STATES = ['open', 'dismissed', 'actioned', 'appealed', 'upheld', 'reversed'] as const;
-export type CaseState = (typeof CASE_STATES)[number];
-export const CASE_ACTIONS = ['dismiss', ...SANCTIONS, 'uphold', 'reverse'] as const;
-export type CaseAction = (typeof CASE_ACTIONS)[number];
-
-/** What a moderator can do in each state, and where it leads. */
-export const TRANSITIONS: Record<CaseState, Partial<Record<CaseAction, CaseState>>> = {
-  open: { dismiss: 'dismissed', hide: 'actioned', suspend: 'actioned', ban: 'actioned' },
-  dismissed: { reverse: 'open' },
-  actioned: { reverse: 'reversed' },
-  appealed: { uphold: 'upheld', reverse: 'reversed' },
-  upheld: { reverse: 'reversed' },
-  reversed: {},
-};
-
+export const MESSAGE_TO_MEMBER_LIMIT = { max: 200 } as const;
 export const NOTE_LIMIT = { max: 500, multiline: true } as const;
 
 const Reason = z.enum(REPORT_REASONS);
 
-export const Decision = z.object({ action: z.enum(CASE_ACTIONS), reason: Reason, note: text(NOTE_LIMIT).optional() });
+export const Decision = z.object({
+  action: z.enum(CASE_ACTIONS),
+  reason: Reason,
+  /** For other moderators. */
+  note: text(NOTE_LIMIT).optional(),
+  /** For the member concerned. */
+  message: text(MESSAGE_TO_MEMBER_LIMIT).optional(),
+  /** Whether a suspension or a ban also hides the item. `hidesByDefault` gives the default. */
+  hideItem: z.boolean().optional(),
+  /** Whether hiding a profile also replaces its nickname. It does by default. */
+  replaceNickname: z.boolean().optional(),
+  /** Closes the member's other open cases with the same decision. */
+  closeOthers: z.boolean().optional(),
+  /** The case's `version` and its `current.fingerprint`, as the moderator saw them. */
+  version: z.int32().optional(),
+  fingerprint: z.string().max(100).optional(),
+});
 export type Decision = z.output<typeof Decision>;
 
 export const CaseReport = z.object({
@@ -41,35 +44,59 @@ export const CaseReport = z.object({
   authorNickname: z.string().nullable(),
   photoUrls: z.array(z.string()),
   conversation: z.array(SnapshotLine),
+  screenshotUrls: z.array(z.string()),
+  session: SharedSession.nullable(),
+  /** A moderator opened the case with this snapshot. It is no member's report. */
+  isOpening: z.boolean(),
   createdAt: Instant,
 });
 export type CaseReport = z.output<typeof CaseReport>;
 
-export const Case = z.object({
+const CaseSummary = z.object({
   id: z.string(),
   targetType: z.enum(TARGET_TYPES),
-  targetId: z.string(),
+  title: z.string().nullable(),
   state: z.enum(CASE_STATES),
   /** The gravest reason reported, and after a decision the moderator's. */
   reason: Reason,
   action: z.enum(SANCTIONS).nullable(),
+  queuedAt: Instant,
+});
+export type CaseSummary = z.output<typeof CaseSummary>;
+
+export const Case = CaseSummary.extend({
+  targetId: z.string(),
   autoHidden: z.boolean(),
   appeal: z.string().nullable(),
-  queuedAt: Instant,
   reports: z.array(CaseReport),
 });
 export type Case = z.output<typeof Case>;
 
+export const Account = z.object({
+  id: z.string(),
+  nickname: z.string().nullable(),
+  accountState: z.enum(ACCOUNT_STATES),
+  createdAt: Instant,
+});
+export type Account = z.output<typeof Account>;
+
+const Author = Account.extend({ blockedBy: z.number() });
+
 export const CaseFile = Case.extend({
-  author: z.object({
-    id: z.string(),
-    nickname: z.string().nullable(),
-    accountState: z.enum(ACCOUNT_STATES),
-    blockedBy: z.number(),
-  }),
-  pastCases: z.array(
-    Case.pick({ id: true, targetType: true, state: true, reason: true, action: true, queuedAt: true }),
-  ),
+  /** Rises with each decision, each appeal, and each report that reopens the case or makes it graver. */
+  version: z.number(),
+  link: z.string().nullable(),
+  hidesItem: z.boolean(),
+  message: z.string().nullable(),
+  /** The case whose decision closed this one too. That is the one to change. */
+  closedWithId: z.string().nullable(),
+  /** The item as it is now, or null if it is gone. `isChanged` says that it differs from a report's snapshot. */
+  current: z
+    .object({ text: z.string(), photoUrls: z.array(z.string()), fingerprint: z.string(), isChanged: z.boolean() })
+    .nullable(),
+  author: Author,
+  pastCases: z.array(CaseSummary),
+  otherOpenCases: z.number(),
   reports: z.array(
     CaseReport.extend({
       reporter: z.object({ nickname: z.string().nullable(), upheld: z.number(), dismissed: z.number() }),
@@ -79,16 +106,40 @@ export const CaseFile = Case.extend({
     z.object({
       id: z.string(),
       moderator: z.string().nullable(),
+      byOperator: z.boolean(),
+      /** The moderator had reported or opened the case themselves. */
+      wasReporter: z.boolean(),
       action: z.enum(CASE_ACTIONS),
       reason: Reason,
       note: z.string().nullable(),
+      message: z.string().nullable(),
       createdAt: Instant,
     }),
   ),
-  /** You reported it, so another moderator must decide. */
+  /** You reported or opened it. */
   isOwn: z.boolean(),
+  /** The first other case in your queue. */
+  nextCaseId: z.string().nullable(),
 });
 export type CaseFile = z.output<typeof CaseFile>;
+
+export const MemberFile = Author.extend({
+  suspendedUntil: Instant.nullable(),
+  formerNicknames: z.array(z.string()),
+  caseCount: z.number(),
+  sanctionCount: z.number(),
+  /** The latest cases about the member, and the latest of what they have published. */
+  cases: z.array(CaseSummary),
+  content: z.array(
+    z.object({
+      type: z.enum(Object.keys(CONTENT_KINDS) as ContentType[]),
+      id: z.string(),
+      title: z.string(),
+      link: z.string(),
+      at: Instant,
+    }),
+  ),
+});
 
 export const QUEUES = ['waiting', 'appeals', 'closed'] as const;
 
@@ -98,10 +149,15 @@ export const moderationErrors = defineErrors({
     ko: '그 사이에 이 건의 상태가 바뀌었어요.',
     en: 'This case has changed in the meantime.',
   },
+  item_changed: {
+    status: 409,
+    ko: '그 사이에 작성자가 내용을 고쳤어요. 지금 내용을 읽고 다시 결정해 주세요.',
+    en: 'The author has just changed the item. Read it as it is now, and decide again.',
+  },
   own_case: {
     status: 403,
-    ko: '내가 관련된 건은 다른 운영진이 처리해야 해요.',
-    en: 'Another moderator must decide a case that involves you.',
+    ko: '나에 대한 신고는 다른 운영진이 처리해야 해요.',
+    en: 'Another moderator must decide a case about you.',
   },
 });
 
@@ -121,6 +177,37 @@ export const moderationRoutes = {
     }),
     response: pageOf(Case),
   }),
+  open: route({
+    method: 'POST',
+    path: '/moderation/cases',
+    access,
+    summary: "Open an item's case, or get the one that it has. The item must be one that you could report",
+    body: TargetInRoom,
+    response: CaseFile,
+  }),
+  waiting: route({
+    method: 'GET',
+    path: '/moderation/waiting',
+    access,
+    summary: 'How many cases wait for you, up to 1,000',
+    response: z.object({ count: z.number() }),
+  }),
+  findMembers: route({
+    method: 'GET',
+    path: '/moderation/members',
+    access,
+    summary: 'Up to 20 members whose present or recent nickname holds `q`, closest first',
+    query: z.object({ q: text({ min: 1, max: 40 }) }),
+    response: pageOf(Account),
+  }),
+  member: route({
+    method: 'GET',
+    path: '/moderation/members/:id',
+    access,
+    summary: "A member's account, cases and recent public content",
+    params: IdParams,
+    response: MemberFile,
+  }),
   file: route({
     method: 'GET',
     path: '/moderation/cases/:id',
@@ -133,7 +220,7 @@ export const moderationRoutes = {
     method: 'POST',
     path: '/moderation/cases/:id/actions',
     access,
-    summary: 'Decide a case, or reverse a decision',
+    summary: 'Decide a case, or raise, lower or reverse its decision',
     params: IdParams,
     body: Decision,
     response: CaseFile,

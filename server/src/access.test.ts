@@ -21,6 +21,7 @@ const OPEN_TO = {
     list(`PATCH /me, GET /me/export, GET /me/record, POST /passwords/change, GET /users/:id, GET /users/:id/activity,
     GET /me/email, PUT /me/email, POST /me/email/code, POST /me/email/confirm, POST /me/export/links,
     GET /home, GET /maps, GET /blocks, POST /blocks, DELETE /blocks/:userId, POST /reports, GET /reports, GET /reports/subject,
+    POST /reports/subject, GET /sanctions/bans, GET /rooms/:id/saved,
     GET /rooms, GET /rooms/:id, GET /rooms/with/:userId, GET /rooms/:id/messages, GET /rooms/:id/members,
     PUT /rooms/:id/mute, POST /rooms/:id/hide, POST /rooms/:id/leave, DELETE /messages/:id,
     GET /chat-settings, PUT /chat-settings, event read, event room:join, event room:leave,
@@ -47,6 +48,7 @@ const OPEN_TO = {
     POST /quick-posts, PATCH /quick-posts/:id, POST /listings, PATCH /listings/:id`),
   editor: list('POST /articles, PATCH /articles/:id, DELETE /articles/:id'),
   moderator: list(`GET /moderation/cases, GET /moderation/cases/:id, POST /moderation/cases/:id/actions,
+    POST /moderation/cases, GET /moderation/waiting, GET /moderation/members, GET /moderation/members/:id,
     GET /support-requests, DELETE /support-requests/:id,
     GET /moderation/words, POST /moderation/words, POST /moderation/words/check, DELETE /moderation/words/:id`),
 };

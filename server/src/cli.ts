@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
+import { CASE_ACTIONS, type CaseAction } from '@hanin/contract/case-rules';
 import { ROLES, type Role } from '@hanin/contract/members';
-import { Argument, Command } from 'commander';
+import { REPORT_REASONS } from '@hanin/contract/safety';
+import { Argument, Command, Option } from 'commander';
 import { runAdminTask } from './commands/admin';
 import { demo } from './commands/demo';
 import { restore } from './commands/restore';
@@ -26,6 +28,31 @@ admin
   .description('print a link with which a member sets a new password')
   .argument('<member>', MEMBER)
   .action((member: string) => runAdminTask(process.env, 'printResetLink', member).then(console.log));
+admin
+  .command('cases')
+  .description('list the waiting cases about moderators, which they cannot decide themselves')
+  .option('--all', 'list every waiting case')
+  .action((options: { all?: boolean }) => runAdminTask(process.env, 'listWaitingCases', options).then(console.log));
+admin
+  .command('case')
+  .description('print a case with its evidence')
+  .argument('<id>')
+  .action((id: string) => runAdminTask(process.env, 'showCase', id).then(console.log));
+admin
+  .command('decide')
+  .description('decide a case, or change its decision')
+  .argument('<id>')
+  .addArgument(new Argument('<action>').choices(CASE_ACTIONS))
+  .addOption(new Option('--reason <reason>', "the case's own by default").choices(REPORT_REASONS))
+  .option('--message <text>', 'a sentence that the member reads')
+  .option('--note <text>', 'a note for moderators')
+  .option('--hide-item', 'with a suspension or ban, hide the reported item')
+  .option('--no-hide-item', 'leave it visible')
+  .option('--no-replace-nickname', 'when hiding a profile, leave its nickname')
+  .option('--close-others', "close the member's other open cases in the same way")
+  .action((id: string, action: CaseAction, options: object) =>
+    runAdminTask(process.env, 'decideCase', id, { ...options, action }).then(console.log),
+  );
 admin
   .command('backup')
   .description('save the database and photos to a new folder; the server may keep running')

@@ -37,7 +37,7 @@ const WHO: [RegExp, Member][] = [
 ];
 
 const NEEDS_NO_ANSWER =
-  /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|profile\/edit|whereabouts|settings($|\/(language|email\/edit|password|delete)))/;
+  /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|safety|moderation\/members$|profile\/edit|whereabouts|settings($|\/(language|email\/edit|password|delete)))/;
 
 export async function findItems(resident: Caller, moderator: Caller): Promise<Items> {
   const first = ({ items }: { items: { id: string }[] }): string => items[0].id;

@@ -88,6 +88,10 @@ export const SCREENS = {
   ModerationQueue: { path: '/moderation', kind: 'page' },
   CasePage: { path: '/moderation/:id', kind: 'page' },
   SupportRequests: { path: '/support-requests', kind: 'page' },
+  FindMember: { path: '/moderation/members', kind: 'page' },
+  MemberFile: { path: '/moderation/members/:userId', kind: 'page' },
+  SafetyAdvice: { path: '/safety', kind: 'page', query: query<{ about?: string }>() },
+  SavedConversation: { path: '/rooms/:id/saved', kind: 'page' },
   WordFilter: { path: '/moderation/words', kind: 'page' },
   ReportForm: {
     path: '/report',

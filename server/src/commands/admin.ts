@@ -8,10 +8,11 @@ import { rootCause } from '../platform/database/failures';
 import { callHolder } from '../platform/database/folder-claim';
 import { OperatorError, readEnvironment, Settings, type Environment } from '../platform/settings';
 import { backUp } from './backup';
+import { decideCase, listWaitingCases, showCase } from './cases';
 import { grantRole } from './grant';
 import { printResetLink } from './reset-link';
 
-const TASKS = { grantRole, printResetLink, backUp };
+const TASKS = { listWaitingCases, showCase, decideCase, grantRole, printResetLink, backUp };
 
 type TaskName = keyof typeof TASKS;
 type Arguments<Name extends TaskName> = (typeof TASKS)[Name] extends (ctx: Context, ...args: infer Rest) => unknown

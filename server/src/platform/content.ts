@@ -81,6 +81,17 @@ export async function announceRemoval(ctx: Context, type: ContentType, ids: stri
   if (ids.length > 0) for (const module of ctx.modules) await module.itemsRemoved?.(ctx, type, ids);
 }
 
+/** Calls `work` with the ids of the items that a member wrote, a batch of one kind at a time. */
+export async function forEachBatchWrittenBy(
+  ctx: Context,
+  authorId: string,
+  work: (ctx: Context, type: ContentType, ids: string[]) => Promise<void>,
+): Promise<void> {
+  for (const { type, writtenBy } of contentKinds(ctx))
+    if (writtenBy)
+      await forEachBatch(ctx, { ...writtenBy(authorId), size: ITEMS_PER_BATCH }, (ids) => work(ctx, type, ids));
+}
+
 type ItemTable = PgTable & { id: PgColumn };
 
 /** Deletes items and all that refers to them. Call it in a transaction. */

@@ -4,11 +4,13 @@ import { createContext, use, useEffect, useState, type ReactElement, type ReactN
 import { toast } from '@/components/overlays/store';
 import { applyBlockChange, onBlockChange } from '@/features/blocks/block-changes';
 import { useMe } from '@/features/members/me';
+import { keepBannedContentOff } from '@/features/safety/banned-members';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { storageOf } from '@/services/member-storage';
 import { onServerEvent } from '@/services/socket';
 import { alertAbout } from './alerts';
 import { ChatClient } from './chat-client';
+import { forgetMessagesOf } from './forget-banned';
 import type { OutboxEntry } from './outbox';
 import { messageArrived, messageChanged, roomRead } from './room-list-patches';
 import { keepRoomsPatched, patchRooms } from './rooms';
@@ -36,6 +38,7 @@ function run(client: ChatClient, userId: string): () => void {
     onServerEvent(chatEvents.wasRead, (mark) => mark.userId === userId && patchRooms(roomRead(mark))),
     onServerEvent(blockEvents.changed, applyBlockChange),
     onBlockChange((change) => client.timelines.applyBlock(change)),
+    keepBannedContentOff(userId, (memberIds) => forgetMessagesOf(client.timelines, memberIds)),
     // The member may have left the room by the time that the refusal comes.
     client.outbox.store.subscribe(
       (now, before) => countRefused(now) > countRefused(before) && toast(stringsNow(strings)('refused')),

@@ -16,6 +16,7 @@ import { openReport } from '@/features/safety/report';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { spacing } from '@/theme/metrics';
+import { BannedPeerBar } from './BannedPeerBar';
 import { useChatClient } from './ChatProvider';
 import { Composer } from './Composer';
 import { openMessageMenu } from './message-menu';
@@ -80,7 +81,9 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
 
   const refusal = suspendedUntil ? commonErrors.suspended : peer?.nickname === null ? chatErrors.recipient_gone : null;
   const closedBecause = refusal?.[language] ?? obstacle;
-  const footer = closedBecause ? (
+  const footer = room?.peerBanned ? (
+    <BannedPeerBar room={room} />
+  ) : closedBecause ? (
     <BottomBar>
       <Text as="detail" tone="muted" center>
         {closedBecause}
@@ -105,7 +108,7 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
     <Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
       {!!room?.meetupId && <MeetingPoint meetupId={room.meetupId} />}
       {!!room?.notice && <PinnedNotice text={room.notice} />}
-      {room?.stranger && peer && (
+      {room?.stranger && !room.peerBanned && peer && (
         <View style={styles.stranger}>
           <StrangerCard
             stranger={room.stranger}

@@ -1,13 +1,11 @@
-import { attendanceRoutes } from '@hanin/contract/attendances';
 import { chatRoutes, type Room } from '@hanin/contract/chat';
-import { meetupRoutes } from '@hanin/contract/meetups';
-import { confirm, openMenu, toast } from '@/components/overlays/store';
-import { confirmLeaving } from '@/features/meetups/leaving';
+import { openMenu, toast } from '@/components/overlays/store';
 import { openReport, safetyItems } from '@/features/safety/report';
 import { defineStrings, stringsNow } from '@/i18n/strings';
 import { backTo, push } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { attempt } from './attempt';
+import { leaveRoom } from './leave-room';
 import { chatStrings } from './wording';
 
 const strings = defineStrings({
@@ -16,33 +14,11 @@ const strings = defineStrings({
   hide: ['채팅방 숨기기', 'Hide this chat'],
   hidden: ['채팅방을 숨겼어요. 새 메시지가 오면 다시 보여요.', 'Chat hidden. It comes back with the next message.'],
   leave: ['나가기', 'Leave'],
-  askLounge: ['라운지에서 나갈까요?', 'Leave the lounge?'],
-  historyLost: ['지난 대화는 다시 들어와도 볼 수 없어요.', 'You will not see its history again, even if you return.'],
-  hostStays: [
-    '호스트는 나갈 수 없어요. 대신 채팅방을 숨길 수 있어요.',
-    'The host cannot leave, but can hide the chat.',
-  ],
   reportMeetup: ['모임 신고', 'Report the meetup'],
   reportMember: ['회원 신고·차단', 'Report or block a member'],
 });
 
 const toChats = (): void => backTo('Chats');
-
-async function leaveLounge(id: string): Promise<void> {
-  const t = stringsNow(strings);
-  if (!(await confirm({ title: t('askLounge'), message: t('historyLost'), confirmLabel: t('leave'), danger: true })))
-    return;
-  await api(chatRoutes.leave, { params: { id } });
-  toChats();
-}
-
-async function leaveGroup(meetupId: string): Promise<void> {
-  const meetup = await api(meetupRoutes.detail, { params: { id: meetupId } });
-  if (meetup.viewer.isHost) return toast(stringsNow(strings)('hostStays'));
-  if (!(await confirmLeaving(meetup))) return;
-  await api(attendanceRoutes.leave, { params: { id: meetup.viewer.attendanceId ?? '' } });
-  toChats();
-}
 
 export function openRoomMenu(room: Room): void {
   const t = stringsNow(strings);
@@ -70,13 +46,13 @@ export function openRoomMenu(room: Room): void {
     !!meetupId && {
       label: t('reportMeetup'),
       icon: 'flag-outline',
-      onPress: () => openReport({ targetType: 'meetup', targetId: meetupId }),
+      onPress: () => openReport({ targetType: 'meetup', targetId: meetupId, roomId: id }),
     },
     !peer && {
       label: t('leave'),
       icon: 'exit-outline',
       danger: true,
-      onPress: attempt(() => (meetupId ? leaveGroup(meetupId) : leaveLounge(id))),
+      onPress: attempt(async () => (await leaveRoom(room)) && toChats()),
     },
   ]);
 }

@@ -2,6 +2,7 @@ import type { Message, Room } from '@hanin/contract/chat';
 import { say, type Language } from '@hanin/contract/language';
 import { useNameOf } from '@/features/members/strings';
 import { useRegion } from '@/features/regions/regions';
+import { safetyStrings } from '@/features/safety/strings';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
@@ -21,10 +22,13 @@ export function messageText({ system, sender, state, text }: Message, language: 
   return state === 'shown' ? (text ?? t('photo')) : t(state);
 }
 
-export function useRoomTitle(room: Pick<Room, 'kind' | 'title' | 'regionId' | 'peer'>): string {
+export function useRoomTitle(
+  room: Pick<Room, 'kind' | 'title' | 'regionId' | 'peer'> & { peerBanned?: boolean },
+): string {
   const t = useStrings(chatStrings);
+  const tSafety = useStrings(safetyStrings);
   const nameOf = useNameOf();
   const region = useRegion(room.regionId ?? undefined);
-  if (room.kind === 'direct') return nameOf(room.peer);
+  if (room.kind === 'direct') return room.peerBanned ? tSafety('bannedMember') : nameOf(room.peer);
   return room.kind === 'lounge' && region ? t('lounge', { city: region.name }) : room.title;
 }

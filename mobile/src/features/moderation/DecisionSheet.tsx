@@ -1,11 +1,20 @@
-import { Decision, moderationRoutes, NOTE_LIMIT, type Case, type CaseAction } from '@hanin/contract/moderation';
-import { REPORT_REASONS, SANCTIONS } from '@hanin/contract/safety';
-import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { hidesByDefault, isSanction, type CaseAction } from '@hanin/contract/case-rules';
+import {
+  Decision,
+  MESSAGE_TO_MEMBER_LIMIT,
+  moderationErrors,
+  moderationRoutes,
+  NOTE_LIMIT,
+  type CaseFile,
+} from '@hanin/contract/moderation';
+import { REPORT_REASONS } from '@hanin/contract/safety';
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/Toggle';
 import { Column } from '@/components/layout/Stack';
 import { Sheet } from '@/components/overlays/Sheet';
 import { toast } from '@/components/overlays/store';
@@ -13,75 +22,132 @@ import { Text } from '@/components/Text';
 import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/navigation/navigate';
-import { api, messageOf } from '@/services/api';
-import { refreshResources } from '@/services/query-client';
-import { moderationStrings } from './strings';
+import { goBack, replace } from '@/navigation/navigate';
+import { api, isRefusal, messageOf } from '@/services/api';
+import { playSuccessHaptic } from '@/services/haptics';
+import { refreshEverything } from '@/services/query-client';
+import { DecisionEffects } from './DecisionEffects';
 
 const strings = defineStrings({
   reason: ['사유', 'Reason'],
-  reasonHint: ['조치를 받는 회원에게는 사유만 보여요.', 'A sanctioned member sees only the reason.'],
+  hideItem: ['{item}도 숨기기', 'Also hide the item: {item}'],
+  replaceNickname: ['닉네임도 가리기', 'Also replace the nickname'],
+  closeOthers: [
+    '이 회원의 다른 신고 {count}건도 같이 처리',
+    "Also close this member's {count} other open cases",
+    "Also close this member's other open case",
+  ],
+  closeOthersHint: [
+    '같은 결정으로 마무리하고, 신고한 회원들에게 알려요.',
+    'They get the same decision, and their reporters are told.',
+  ],
+  message: ['회원에게 전할 말 (선택)', 'Message to the member (optional)'],
+  messageHint: ['누가 신고했는지 짐작할 수 없게 써 주세요.', 'Write nothing that hints at who reported them.'],
   note: ['운영 메모 (선택)', 'Note for moderators (optional)'],
-  dismiss: [
-    '위반이 아닌 것으로 마무리하고, 자동으로 숨겨진 내용은 다시 보여요.',
-    'Closes the case as no breach. Anything auto-hidden shows again.',
-  ],
-  hide: ['신고된 내용이 다른 회원에게 보이지 않아요.', 'Other members no longer see the reported item.'],
-  suspend: ['이 회원은 7일 동안 읽기만 할 수 있어요.', 'The member can only read for 7 days.'],
-  ban: [
-    '이 회원은 앱을 쓸 수 없고, 같은 계정으로 다시 가입할 수도 없어요.',
-    'The member loses access, and cannot sign up again with that identity.',
-  ],
-  uphold: ['이의 신청을 받아들이지 않고 조치를 유지해요.', 'Declines the appeal. The decision stands.'],
-  reverse: ['앞서 내린 결정을 취소해요.', 'Undoes the earlier decision.'],
   confirm: ['확정', 'Confirm'],
-  done: ['처리했어요.', 'Done.'],
+  done: ['처리했어요. 남은 신고가 없어요.', 'Done. No cases are left.'],
+  next: ['처리했어요. 다음 신고예요.', 'Done. Here is the next case.'],
 });
 
-export function DecisionSheet({
-  item,
-  action,
-  onClose,
-}: {
-  item: Case;
+interface Props {
+  item: CaseFile;
   action: CaseAction;
+  title: string;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function DecisionSheet({ item, action, title, onClose }: Props): ReactElement {
   const t = useStrings(strings);
-  const { reasonName } = useSafetyNames();
-  const { control, handleSubmit, setError } = useSchemaForm(Decision, { action, reason: item.reason, note: '' });
+  const { reasonName, targetName } = useSafetyNames();
+  const defaults: Decision = {
+    action,
+    reason: item.reason,
+    note: '',
+    message: (action === item.action && item.message) || '',
+    hideItem: isSanction(action) && hidesByDefault(item, action),
+    replaceNickname: true,
+    closeOthers: false,
+    version: item.version,
+    fingerprint: item.current?.fingerprint,
+  };
+  const { control, handleSubmit } = useSchemaForm(Decision, defaults);
   const { isSubmitting } = useFormState({ control });
-  // The sheet stays until the server has answered, so that a failure does not cost the note.
+  const decision = { ...defaults, ...useWatch({ control }) };
+  const [failure, setFailure] = useState<string>();
+
+  function moveOn({ state, nextCaseId }: CaseFile): void {
+    playSuccessHaptic();
+    onClose();
+    if (state === 'open') return;
+    if (nextCaseId) replace('CasePage', { id: nextCaseId });
+    else goBack();
+    toast(t(nextCaseId ? 'next' : 'done'));
+  }
+
+  function showRefusal(error: unknown): void {
+    // After a failure the sheet stays, so that nothing typed is lost. After a change the case has to be read again.
+    if (!isRefusal(error, moderationErrors.case_decided) && !isRefusal(error, moderationErrors.item_changed))
+      return setFailure(messageOf(error));
+    onClose();
+    toast(messageOf(error));
+  }
+
   const submit = handleSubmit((body) =>
     api(moderationRoutes.decide, { params: { id: item.id }, body })
-      .then(
-        () => {
-          onClose();
-          goBack();
-          toast(t('done'));
-        },
-        (error: unknown) => setError('note', { message: messageOf(error) }),
-      )
-      .finally(() => void refreshResources(['moderation'])),
+      .then(moveOn, showRefusal)
+      .finally(() => void refreshEverything()),
   );
+
+  const mayChooseHiding = action === 'suspend' || (action === 'ban' && item.targetType === 'meetup');
   return (
-    <Sheet title={useStrings(moderationStrings)(action)} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Column gap="md">
-          <Text tone="muted">{t(action)}</Text>
-          {SANCTIONS.some((each) => each === action) && (
+          {isSanction(action) && (
             <ChoiceField
               control={control}
               name="reason"
               label={t('reason')}
-              hint={t('reasonHint')}
               values={REPORT_REASONS}
               labelOf={reasonName}
+            />
+          )}
+          {mayChooseHiding && (
+            <ToggleField
+              control={control}
+              name="hideItem"
+              label={t('hideItem', { item: targetName(item.targetType) })}
+            />
+          )}
+          {item.targetType === 'user' && action !== 'ban' && decision.hideItem && (
+            <ToggleField control={control} name="replaceNickname" label={t('replaceNickname')} />
+          )}
+          {item.otherOpenCases > 0 && (isSanction(action) || action === 'dismiss') && (
+            <ToggleField
+              control={control}
+              name="closeOthers"
+              label={t('closeOthers', { count: item.otherOpenCases })}
+              hint={t('closeOthersHint')}
+            />
+          )}
+          <DecisionEffects item={item} decision={decision} />
+          {action !== 'dismiss' && item.state !== 'dismissed' && (
+            <TextField
+              control={control}
+              name="message"
+              label={t('message')}
+              hint={t('messageHint')}
+              limit={MESSAGE_TO_MEMBER_LIMIT}
             />
           )}
           <TextField control={control} name="note" label={t('note')} limit={NOTE_LIMIT} />
         </Column>
       </ScrollView>
+      {!!failure && (
+        <Text as="detail" tone="danger" role="alert">
+          {failure}
+        </Text>
+      )}
       <Button needsServer label={t('confirm')} busy={isSubmitting} onPress={() => void submit()} />
     </Sheet>
   );

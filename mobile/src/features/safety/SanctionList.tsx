@@ -1,16 +1,20 @@
 import { SAFETY_LIMITS, safetyRoutes, type Sanction } from '@hanin/contract/safety';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { TextSheet } from '@/components/form/TextSheet';
-import { Row } from '@/components/layout/Stack';
+import { HairlineRow } from '@/components/HairlineRow';
+import { Column, Row } from '@/components/layout/Stack';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useMe } from '@/features/members/me';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, usePagedApi } from '@/lib/queries';
+import { openLink } from '@/navigation/navigate';
+import { Effects } from './Effects';
+import { Excerpt } from './Excerpt';
 import { openPolicy, policyStrings } from './policies';
 import { safetyStrings, useSafetyNames } from './strings';
 
@@ -20,6 +24,12 @@ const strings = defineStrings({
   appealed: ['이의 신청 검토 중', 'Appeal under review'],
   upheld: ['이의 신청 기각', 'Appeal declined'],
   reversed: ['조치 취소됨', 'Reversed'],
+  message: ['운영진이 남긴 말', 'From the moderator'],
+  open: ['{item} 보기', 'Open: {item}'],
+  inherited: [
+    '같은 이메일이나 소셜 계정으로 쓰던 이전 계정이 받은 조치예요.',
+    'This was decided about an earlier account with the same email or social identity.',
+  ],
   appeal: ['이의 신청', 'Appeal'],
   why: ['조치가 잘못됐다고 생각하는 이유', 'Why the decision is wrong'],
   once: ['한 번만 보낼 수 있어요.', 'You can send this only once.'],
@@ -38,21 +48,35 @@ function SanctionTile({ sanction }: { sanction: Sanction }): ReactElement {
   const dates = useDates();
   const [isAppealing, setAppealing] = useState(false);
   const appeal = useAction(safetyRoutes.appeal);
-  const { id, state, suspendedUntil } = sanction;
+  const { id, state, suspendedUntil, title, link, message } = sanction;
+  const item = targetName(sanction.targetType);
+  const mayBrowse = useMe().accountState !== 'banned';
   return (
-    <Card>
-      <Row wrap>
-        <Text as="label">{tSafety(sanction.action)}</Text>
-        <Tag label={t(state)} tint={state === 'reversed' ? 'green' : state === 'appealed' ? 'amber' : 'red'} />
-      </Row>
-      <Text>{t('rule', { item: targetName(sanction.targetType), reason: reasonName(sanction.reason) })}</Text>
-      <Text as="detail" tone="muted">
-        {dates.moment(sanction.decidedAt)}
-        {suspendedUntil && state !== 'reversed' && ` · ${tSafety('until', { when: dates.moment(suspendedUntil) })}`}
-      </Text>
-      {state === 'standing' && (
-        <Button kind="outline" needsServer label={t('appeal')} onPress={() => setAppealing(true)} />
-      )}
+    <HairlineRow>
+      <Column gap="sm">
+        <Row wrap>
+          <Text as="title">{tSafety(sanction.action)}</Text>
+          <Tag label={t(state)} tint={state === 'reversed' ? 'green' : state === 'appealed' ? 'amber' : 'red'} />
+        </Row>
+        <Column>
+          {!!title && <Text as="label">{title}</Text>}
+          <Text>{t('rule', { item, reason: reasonName(sanction.reason) })}</Text>
+          <Text as="detail" tone="muted">
+            {dates.moment(sanction.decidedAt)}
+            {suspendedUntil && state !== 'reversed' && ` · ${tSafety('until', { when: dates.moment(suspendedUntil) })}`}
+          </Text>
+        </Column>
+        {!!message && <Excerpt caption={t('message')} text={message} />}
+        {state !== 'reversed' && <Effects terms={sanction} more={[sanction.isInherited && t('inherited')]} />}
+        <Row wrap>
+          {!!link && mayBrowse && (
+            <Button small kind="outline" label={t('open', { item })} onPress={() => openLink(link)} />
+          )}
+          {state === 'standing' && (
+            <Button small kind="outline" needsServer label={t('appeal')} onPress={() => setAppealing(true)} />
+          )}
+        </Row>
+      </Column>
       {isAppealing && (
         <TextSheet
           title={t('appeal')}
@@ -65,7 +89,7 @@ function SanctionTile({ sanction }: { sanction: Sanction }): ReactElement {
           onClose={() => setAppealing(false)}
         />
       )}
-    </Card>
+    </HairlineRow>
   );
 }
 
@@ -73,6 +97,7 @@ export function SanctionList(): ReactElement {
   const t = useStrings(strings);
   return (
     <PagedList
+      flush
       query={usePagedApi(safetyRoutes.mySanctions, { query: {} })}
       header={
         <Button

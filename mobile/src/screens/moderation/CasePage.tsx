@@ -1,91 +1,90 @@
-import { moderationRoutes } from '@hanin/contract/moderation';
+import { isWaiting } from '@hanin/contract/case-rules';
+import { moderationRoutes, type CaseFile } from '@hanin/contract/moderation';
 import type { ReactElement } from 'react';
+import { Callout } from '@/components/Callout';
+import { IconButton } from '@/components/IconButton';
 import { Body, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { Column } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { ListRow } from '@/components/ListRow';
-import { Callout } from '@/components/Callout';
-import { Loaded } from '@/components/state/Loaded';
+import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
-import { useNameOf } from '@/features/members/strings';
+import { AccountRow } from '@/features/moderation/AccountRow';
 import { CaseActions } from '@/features/moderation/CaseActions';
-import { CaseHeading } from '@/features/moderation/CaseHeading';
+import { CaseLog } from '@/features/moderation/CaseLog';
+import { CaseRow, CaseStatus } from '@/features/moderation/CaseRow';
 import { Evidence } from '@/features/moderation/Evidence';
+import { NOT_SAVED } from '@/features/moderation/queries';
 import { moderationStrings } from '@/features/moderation/strings';
+import { Excerpt } from '@/features/safety/Excerpt';
 import { useSafetyNames } from '@/features/safety/strings';
-import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
-import { push } from '@/navigation/navigate';
+import { openLink, push } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
-  author: ['작성자', 'Author'],
-  background: ['{count}명이 차단함 · 지난 신고 {past}건', 'Blocked by {count} · earlier cases: {past}'],
-  log: ['처리 기록', 'Log'],
-  own: ['내가 신고한 건이라 다른 운영진이 처리해야 해요.', 'You reported this, so another moderator must decide it.'],
+  appeal: ['회원의 이의 신청', "The member's appeal"],
+  others: ['이 회원의 다른 신고', "This member's other cases"],
+  purged: ['보관 기간이 지나 내용이 삭제됐어요.', 'The evidence has been purged.'],
+  openItem: ['원래 화면에서 보기', 'See it in place'],
 });
 
-export function CasePage(): ReactElement {
+/** A chat is closed to moderators, and so is the page of a hidden item. */
+function linkThatOpens(item: CaseFile): string | null {
+  const isShown = item.current && !item.action && !(item.autoHidden && isWaiting(item));
+  const hasAuthor = item.author.accountState === 'active' || item.author.accountState === 'suspended';
+  return isShown && hasAuthor && item.targetType !== 'message' ? item.link : null;
+}
+
+function CaseBody({ item }: { item: CaseFile }): ReactElement {
   const t = useStrings(strings);
   const tModeration = useStrings(moderationStrings);
   const { reasonName, targetName } = useSafetyNames();
-  const nameOf = useNameOf();
-  const dates = useDates();
-  const { id } = useParams<'CasePage'>();
-  const query = useApi(moderationRoutes.file, { params: { id } }, { meta: { persist: false } });
+  const { author, pastCases, reports } = item;
   return (
-    <Screen header={<TitleBar title={tModeration('title')} />} footer={query.data && <CaseActions item={query.data} />}>
-      <Loaded query={query}>
-        {(item) => (
-          <Body>
-            <CaseHeading item={item} />
-            {item.isOwn && <Callout text={t('own')} />}
-            {!!item.appeal && <Callout tint="amber" icon="chatbox-ellipses-outline" text={item.appeal} />}
-            {item.reports.map((report) => (
-              <Evidence key={report.id} report={report} />
-            ))}
-            <Section title={t('author')}>
-              <ListRow
-                icon="person-outline"
-                label={item.author.nickname ?? item.reports[0]?.authorNickname ?? nameOf(null)}
-                detail={t('background', { count: item.author.blockedBy, past: item.pastCases.length })}
-                onPress={() => push('MemberProfile', { id: item.author.id })}
-              />
-              {item.pastCases.map((past) => (
-                <ListRow
-                  key={past.id}
-                  label={`${reasonName(past.reason)} · ${targetName(past.targetType)}`}
-                  detail={[
-                    tModeration(past.state),
-                    past.action && tModeration(past.action),
-                    dates.moment(past.queuedAt),
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
-                  onPress={() => push('CasePage', { id: past.id })}
-                />
-              ))}
-            </Section>
-            {item.log.length > 0 && (
-              <Section title={t('log')}>
-                {item.log.map((entry) => (
-                  <Text key={entry.id} as="detail">
-                    {[
-                      dates.moment(entry.createdAt),
-                      nameOf({ nickname: entry.moderator }),
-                      tModeration(entry.action),
-                      reasonName(entry.reason),
-                      entry.note,
-                    ]
-                      .filter(Boolean)
-                      .join(' · ')}
-                  </Text>
-                ))}
-              </Section>
-            )}
-          </Body>
-        )}
+    <Body>
+      <Column gap="xs">
+        <Text as="title" role="heading" aria-level={2}>
+          {reasonName(item.reason)} · {targetName(item.targetType)}
+        </Text>
+        <CaseStatus item={item} />
+        <AccountRow
+          unlined
+          account={{ ...author, nickname: author.nickname ?? reports[0]?.authorNickname ?? null }}
+          facts={tModeration('blockedBy', { count: author.blockedBy })}
+          onPress={() => push('MemberFile', { userId: author.id })}
+        />
+      </Column>
+      {!!item.appeal && <Excerpt caption={t('appeal')} text={item.appeal} />}
+      {reports.some(({ snapshot }) => snapshot === null) && <Callout text={t('purged')} />}
+      <Evidence item={item} />
+      {item.log.length > 0 && <CaseLog log={item.log} />}
+      {pastCases.length > 0 && (
+        <Section flush title={t('others')}>
+          {pastCases.map((other) => (
+            <CaseRow key={other.id} item={other} />
+          ))}
+        </Section>
+      )}
+    </Body>
+  );
+}
+
+export function CasePage(): ReactElement {
+  const t = useStrings(strings);
+  const { id } = useParams<'CasePage'>();
+  const query = useApi(moderationRoutes.file, { params: { id } }, { ...NOT_SAVED, gcTime: 0 });
+  const item = shownData(query);
+  const link = item && linkThatOpens(item);
+  const actions = !!link && <IconButton icon="open-outline" label={t('openItem')} onPress={() => openLink(link)} />;
+  return (
+    <Screen
+      header={<TitleBar title={useStrings(moderationStrings)('title')} actions={actions} />}
+      footer={item && <CaseActions item={item} />}
+    >
+      <Loaded query={query} skeleton="page">
+        {(loaded) => <CaseBody item={loaded} />}
       </Loaded>
     </Screen>
   );

@@ -3,16 +3,16 @@ import { REPORT_REASONS, type ReportReason } from '@hanin/contract/safety';
 import { TARGET_TYPES, type TargetType } from '@hanin/contract/content';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ChipStrip } from '@/components/Chip';
 import { FilterChips } from '@/components/FilterChips';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
-import { Text } from '@/components/Text';
-import { CaseHeading } from '@/features/moderation/CaseHeading';
+import { CaseRow } from '@/features/moderation/CaseRow';
+import { NOT_SAVED } from '@/features/moderation/queries';
 import { moderationStrings } from '@/features/moderation/strings';
 import { useSafetyNames } from '@/features/safety/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -34,16 +34,16 @@ export function ModerationQueue(): ReactElement {
   const [queue, setQueue] = useState<(typeof QUEUES)[number]>('waiting');
   const [reason, setReason] = useState<ReportReason>();
   const [targetType, setTargetType] = useState<TargetType>();
-  // Evidence stays off the device's disk.
-  const cases = usePagedApi(
-    moderationRoutes.queue,
-    { query: { queue, reason, targetType } },
-    { meta: { persist: false } },
-  );
+  const cases = usePagedApi(moderationRoutes.queue, { query: { queue, reason, targetType } }, NOT_SAVED);
 
-  const words = <Button kind="quiet" label={tModeration('words')} onPress={() => push('WordFilter')} />;
+  const actions = (
+    <>
+      <IconButton icon="search-outline" label={tModeration('findMember')} onPress={() => push('FindMember')} />
+      <Button kind="quiet" label={tModeration('words')} onPress={() => push('WordFilter')} />
+    </>
+  );
   return (
-    <Screen header={<TitleBar title={tModeration('title')} actions={words} />}>
+    <Screen header={<TitleBar title={tModeration('title')} actions={actions} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
       <ChipStrip>
         <FilterChips values={REPORT_REASONS} value={reason} labelOf={reasonName} onChange={setReason} />
@@ -52,14 +52,11 @@ export function ModerationQueue(): ReactElement {
         <FilterChips values={TARGET_TYPES} value={targetType} labelOf={targetName} onChange={setTargetType} />
       </ChipStrip>
       <PagedList
+        flush
+        skeleton="textRows"
         query={cases}
         empty={<Blank icon="shield-checkmark-outline" title={t('empty')} hint={t('emptyHint')} />}
-        renderItem={(item) => (
-          <Card onPress={() => push('CasePage', { id: item.id })}>
-            <CaseHeading item={item} />
-            <Text numberOfLines={3}>{item.reports[0]?.snapshot ?? tModeration('purged')}</Text>
-          </Card>
-        )}
+        renderItem={(item) => <CaseRow item={item} />}
       />
     </Screen>
   );

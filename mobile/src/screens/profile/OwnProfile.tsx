@@ -1,6 +1,7 @@
 import { trustRoutes } from '@hanin/contract/trust';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { CountBadge } from '@/components/CountBadge';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Body, Screen } from '@/components/layout/Screen';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { magazineStrings } from '@/features/magazine/strings';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
+import { useWaitingCases } from '@/features/moderation/queries';
 import { moderationStrings } from '@/features/moderation/strings';
 import { Bell } from '@/features/notifications/Bell';
 import { ProfileCard } from '@/features/profiles/ProfileCard';
@@ -28,6 +30,7 @@ export function OwnProfile(): ReactElement {
   const me = useMe();
   const { role } = me;
   const record = useApi(trustRoutes.record, {}).data;
+  const waiting = useWaitingCases();
   const actions = (
     <>
       <Bell />
@@ -47,6 +50,7 @@ export function OwnProfile(): ReactElement {
             disc
             icon="shield-checkmark-outline"
             label={tModeration('title')}
+            end={waiting > 0 ? <CountBadge count={waiting} /> : undefined}
             onPress={() => push('ModerationQueue')}
           />
         )}

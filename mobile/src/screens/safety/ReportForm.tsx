@@ -1,19 +1,14 @@
-import { NewReport, REPORT_REASONS, SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
+import { hasVictim } from '@hanin/contract/case-rules';
+import { NewReport, safetyRoutes, type ReportReason } from '@hanin/contract/safety';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Labelled } from '@/components/form/Labelled';
-import { TextField } from '@/components/form/TextField';
 import { Toggle } from '@/components/form/Toggle';
-import { ListRow } from '@/components/ListRow';
-import { Callout } from '@/components/Callout';
 import { toast } from '@/components/overlays/store';
-import { Text } from '@/components/Text';
 import { blockMember } from '@/features/blocks/block';
 import { offerRemoval } from '@/features/blocks/offer-removal';
-import { useNameOf } from '@/features/members/strings';
-import { useSafetyNames } from '@/features/safety/strings';
+import { ReportSent } from '@/features/moderation/ReportSent';
+import { ReportFields } from '@/features/safety/ReportFields';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { useApi } from '@/lib/queries';
@@ -21,82 +16,59 @@ import { goBack } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
 import { api } from '@/services/api';
 import { refreshEverything } from '@/services/query-client';
-import { corner, spacing } from '@/theme/metrics';
-import { themedStyles } from '@/theme/styles';
 
 const strings = defineStrings({
   title: ['신고하기', 'Report'],
-  whose: ['{name} 님의 {item}', '{item} · {name}'],
-  reason: ['어떤 문제가 있나요?', 'What is wrong?'],
-  detail: ['자세한 내용 (선택)', 'Details (optional)'],
-  around: [
-    '이 메시지와 앞뒤 5개가 운영진에게 함께 전달돼요.',
-    'This message and five on each side go to the moderators.',
-  ],
-  recent: [
-    '이 회원과 나눈 최근 대화가 운영진에게 함께 전달돼요.',
-    'Your recent messages with this member go to the moderators.',
-  ],
   block: ['이 회원도 차단하기', 'Also block this member'],
   anonymous: ['상대방은 누가 신고했는지 알 수 없어요', 'They will not learn who reported them'],
   send: ['신고 보내기', 'Send report'],
   sent: ['신고를 접수했어요. 결과는 알림으로 알려 드릴게요.', 'Report sent. We will tell you the outcome.'],
 });
 
-export function ReportForm(): ReactElement {
-  const styles = useStyles();
-  const t = useStrings(strings);
-  const nameOf = useNameOf();
-  const { reasonName, targetName } = useSafetyNames();
-  const { targetType, targetId, roomId } = useParams<'ReportForm'>();
-  const subject = useApi(safetyRoutes.subject, { query: { targetType, targetId } }, { meta: { persist: false } }).data;
-  const form = useSchemaForm(NewReport, { targetType, targetId, roomId, detail: '' });
-  const reason = useController({ control: form.control, name: 'reason' });
-  const [alsoBlock, setAlsoBlock] = useState(false);
+/** Asked once for each opening of the form, since asking again would replace what the server holds. */
+const ONCE = { staleTime: 'static', gcTime: 0, meta: { persist: false, constant: true } } as const;
 
-  async function submit(body: NewReport): Promise<void> {
-    await api(safetyRoutes.report, { body });
+export function ReportForm(): ReactElement {
+  const t = useStrings(strings);
+  const { targetType, targetId, roomId } = useParams<'ReportForm'>();
+  const target = { targetType, targetId, roomId };
+  const subject = useApi(safetyRoutes.holdSubject, { body: target }, ONCE).data;
+  const [id] = useState(() => uuid());
+  const form = useSchemaForm(NewReport, { id, targetType, targetId, detail: '', photoUrls: [] }, `report/${targetId}`);
+  const [alsoBlock, setAlsoBlock] = useState(false);
+  const [sentFor, setSentFor] = useState<ReportReason>();
+
+  async function submit(values: NewReport): Promise<ReportReason> {
+    try {
+      await api(safetyRoutes.report, { body: { ...values, ...target } });
+    } finally {
+      // The block protects the member, so it goes through even if the report is refused.
+      if (alsoBlock && subject) await blockMember(subject.authorId);
+    }
     // This report may be the one that hides the item.
     void refreshEverything();
-    if (alsoBlock && subject) await blockMember(subject.authorId);
+    return values.reason;
   }
-  function leave(): void {
-    goBack();
+
+  function finish(reason: ReportReason): void {
+    const isAboutPerson = targetType === 'user' || targetType === 'message';
+    const mayWantBlock = isAboutPerson && !alsoBlock && !!subject?.nickname && !subject.isBlocked;
+    if (hasVictim(reason) || mayWantBlock || subject?.rooms.length) setSentFor(reason);
+    else goBack();
     toast(t('sent'));
     if (alsoBlock && subject) void offerRemoval({ id: subject.authorId, nickname: subject.nickname });
   }
 
+  if (sentFor)
+    return (
+      <ReportSent reason={sentFor} subject={subject && { ...subject, isBlocked: subject.isBlocked || alsoBlock }} />
+    );
   return (
-    <FormScreen title={t('title')} form={form} submitLabel={t('send')} submit={submit} onDone={leave}>
-      {subject && (
-        <View style={styles.subject}>
-          <Text as="detail" tone="muted">
-            {t('whose', { name: nameOf(subject), item: targetName(targetType) })}
-          </Text>
-          {!!subject.excerpt && subject.excerpt !== subject.nickname && <Text>{subject.excerpt}</Text>}
-        </View>
-      )}
-      <Labelled label={t('reason')} error={reason.fieldState.error?.message}>
-        <View role="radiogroup" aria-label={t('reason')}>
-          {REPORT_REASONS.map((each) => (
-            <ListRow
-              key={each}
-              label={reasonName(each)}
-              chosen={each === reason.field.value}
-              onPress={() => reason.field.onChange(each)}
-            />
-          ))}
-        </View>
-      </Labelled>
-      {!!subject?.nickname && (
+    <FormScreen title={t('title')} form={form} submitLabel={t('send')} submit={submit} onDone={finish}>
+      <ReportFields control={form.control} target={target} subject={subject} />
+      {!!subject?.nickname && !subject.isBlocked && (
         <Toggle label={t('block')} hint={t('anonymous')} value={alsoBlock} onChange={setAlsoBlock} />
       )}
-      {(targetType === 'message' || !!roomId) && <Callout text={t(targetType === 'message' ? 'around' : 'recent')} />}
-      <TextField control={form.control} name="detail" label={t('detail')} limit={SAFETY_LIMITS.detail} />
     </FormScreen>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  subject: { padding: spacing.md, borderRadius: corner.small, backgroundColor: palette.sunken },
-}));

@@ -125,7 +125,11 @@ test.each([
   await close(false);
 
   expect(await placesWith(server, PERSON.email, PERSON.birthDate)).toEqual([]);
-  expect(await placesWith(server, ...identifying)).toEqual(['files', 'photo_uses', 'photos', 'reports']);
+  // A ban for a scam also keeps the nickname for the warning, and the conversations that its victims can save.
+  const forVictims = action === 'ban' ? ['former_nicknames', 'kept_messages', 'kept_senders', 'notifications'] : [];
+  expect(await placesWith(server, ...identifying)).toEqual(
+    ['files', 'photo_uses', 'photos', 'reports', ...forVictims].sort(),
+  );
   await server.advance(SAFETY_LIMITS.evidenceDays * DAY + HOUR);
   await server.advance(0);
   expect(await placesWith(server, ...identifying, PERSONAL)).toEqual([]);

@@ -9,7 +9,7 @@ import { mailerOf } from '../../platform/mail';
 import { Refusal } from '../../platform/refusal';
 import { announceMemberChange } from '../members/account-state';
 import { users } from '../members/tables';
-import { isBarred } from './barring';
+import { inheritSanctions, isBarred } from './barring';
 import { addressAwaitingCode, checkCode, forgetCode, sendCode } from './email-codes';
 import { requireSignIn } from './sign-ins';
 import { writeAs } from './viewers';
@@ -73,6 +73,7 @@ function storeAddress(
     // A password reset that got to the member's row first has ended this sign-in, and wins.
     await requireSignIn(ctx, viewer.signInId);
     await refuseBarredAddress(ctx, email);
+    await inheritSanctions(ctx, viewer.id, email);
     await forgetCode(ctx, viewer.id);
     announceMemberChange(ctx, viewer.id);
   });

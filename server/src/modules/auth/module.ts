@@ -3,8 +3,9 @@ import { emailRoutes } from '@hanin/contract/emails';
 import { DONE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
+import { barringKey } from '../members/keyed-hash';
 import { users } from '../members/tables';
-import { barIfBanned, barringKey } from './barring';
+import { rememberIdentity } from './barring';
 import { changeAddress, confirmAddress, readEmailStatus, sendClaimCode, sendCodeAgain } from './email-addresses';
 import { dropExpiredCodes, forgetCode } from './email-codes';
 import { requirePassword, signInWithPassword } from './passwords';
@@ -76,7 +77,7 @@ export const authModule: Module = {
   sweeps: [endExpiredSignIns, dropExpiredCodes],
   async closing(ctx, userId) {
     const [user] = await ctx.db.select({ email: users.email }).from(users).where(eq(users.id, userId));
-    if (user?.email) await barIfBanned(ctx, userId, user.email);
+    if (user?.email) await rememberIdentity(ctx, userId, user.email);
     await forgetCode(ctx, userId);
   },
 };

@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { mailerOf } from '../../platform/mail';
 import { enrol } from '../members/enrolment';
+import { inheritSanctions } from './barring';
 import { refuseBarredAddress, refuseWithOfferToClaim, releaseAddress } from './email-addresses';
 import { checkCode, forgetCode, mailCode, storeCode } from './email-codes';
 import { hashPassword } from './passwords';
@@ -37,6 +38,7 @@ export async function signUpWithEmail(
     const userId = await enrol(ctx, body, credentials, language);
     // Checked after the insert, which waits for a deletion that is freeing this address.
     await refuseBarredAddress(ctx, email);
+    await inheritSanctions(ctx, userId, email);
     if (!credentials.emailConfirmed && mailerOf(ctx)) await askToConfirm(ctx, userId, email, language);
     return startSignIn(ctx, userId);
   });

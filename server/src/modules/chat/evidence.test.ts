@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { chatter, texts } from '../../testing/chat';
 import { serverForFile } from '../../testing/suite';
 import { eraseChats, exportChats } from './member-data';
-import { messageModeration, recentConversation, recentlyMessagedBy } from './evidence';
+import { messagedSince, messageModeration, recentConversation } from './evidence';
 import { addToGroup, createGroup, removeFromGroup } from './groups';
 
 const server = await serverForFile();
@@ -47,7 +47,7 @@ test('what came before a block can be reported, and what never arrived or was de
   expect(snapshots).toMatchObject([{ authorId: author.id, text: '환전해요' }, null, null]);
   expect(texts(await recentConversation(ctx, reporter.id, author.id))).toEqual(['환전해요']);
   expect(await recentConversation(ctx, (await server.member()).id, author.id, kept.roomId)).toEqual([]);
-  expect(await recentlyMessagedBy(ctx, author.id)).toEqual([reporter.id]);
+  expect(await messagedSince(ctx, author.id, [kept.roomId], new Date(0))).toMatchObject([{ userId: reporter.id }]);
 });
 
 test('a hidden message shows no text until it is restored', async () => {

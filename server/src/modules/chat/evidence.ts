@@ -1,5 +1,4 @@
 import type { SnapshotLine } from '@hanin/contract/content';
-import { DAY } from '@hanin/contract/time';
 import { and, asc, desc, eq, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
 import type { Context } from '../../platform/context';
@@ -11,7 +10,6 @@ import { messages, pastStays, roomMembers, rooms } from './tables';
 
 const AROUND = 5;
 const RECENT_LINES = 20;
-const RECENT_MS = 30 * DAY;
 
 /** The message reached the member when it was sent, whatever has happened between them since. */
 function reached(userId: string): SQL | undefined {
@@ -68,6 +66,7 @@ export const messageModeration: ContentKind['moderation'] = {
       authorId: line.senderId,
       text: line.text ?? '',
       photoUrls: line.photoUrl ? [line.photoUrl] : [],
+      link: `/rooms/${line.roomId}`,
       conversation: [...before, { ...line, reported: true }, ...after].map(withoutPlace),
     };
   },
@@ -89,18 +88,37 @@ export async function recentConversation(
   return (await linesSeenBy(ctx, reporterId, which, RECENT_LINES)).map(withoutPlace);
 }
 
-/** The members to whom this one delivered a direct message in the last 30 days. */
-export async function recentlyMessagedBy(ctx: Context, userId: string): Promise<string[]> {
-  const rows = await ctx.db
-    .selectDistinct({ id: roomMembers.userId })
-    .from(messages)
-    .innerJoin(roomMembers, and(eq(roomMembers.roomId, messages.roomId), eq(roomMembers.peerId, userId)))
-    .where(
-      and(
-        eq(messages.senderId, userId),
-        gt(messages.createdAt, new Date(ctx.clock.now().getTime() - RECENT_MS)),
-        notWithheldFrom(roomMembers.userId),
-      ),
+/** The latest messages of a meetup's chat that the reporter could see. There are none if the room is another's. */
+export async function recentGroupChat(
+  ctx: Context,
+  reporterId: string,
+  meetupId: string,
+  roomId: string,
+): Promise<SnapshotLine[]> {
+  if ((await ctx.db.$count(rooms, and(eq(rooms.id, roomId), eq(rooms.meetupId, meetupId)))) === 0) return [];
+  return (await linesSeenBy(ctx, reporterId, [eq(messages.roomId, roomId)], RECENT_LINES)).map(withoutPlace);
+}
+
+/** The recipients in these direct rooms to whom the sender has delivered a message since a time, and when last. */
+export async function messagedSince(
+  ctx: Context,
+  senderId: string,
+  roomIds: string[],
+  since: Date,
+): Promise<{ userId: string; roomId: string; firstAt: Date; lastAt: Date }[]> {
+  const delivered = and(
+    eq(messages.roomId, rooms.id),
+    eq(messages.senderId, roomMembers.peerId),
+    notWithheldFrom(roomMembers.userId),
+  );
+  const lastAt: SQL<Date | null> =
+    sql`(select ${messages.createdAt} from ${messages} where ${delivered} order by ${messages.seq} desc limit 1)`.mapWith(
+      messages.createdAt,
     );
-  return rows.map(({ id }) => id);
+  const rows = await ctx.db
+    .select({ userId: roomMembers.userId, roomId: rooms.id, firstAt: rooms.createdAt, lastAt })
+    .from(roomMembers)
+    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+    .where(and(eq(roomMembers.peerId, senderId), inArray(roomMembers.roomId, roomIds), gt(rooms.lastMessageAt, since)));
+  return rows.flatMap((row) => (row.lastAt && row.lastAt > since ? [{ ...row, lastAt: row.lastAt }] : []));
 }

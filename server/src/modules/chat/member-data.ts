@@ -1,20 +1,22 @@
 import { chatEvents } from '@hanin/contract/chat';
 import { and, eq, inArray, isNotNull, isNull, ne, not, or, SQL, sql } from 'drizzle-orm';
-import type { ErasureChoices } from '../../platform/content';
+import { forEachBatchWrittenBy, type ErasureChoices } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { deleteInBatches, forEachBatch, forEachRow } from '../../platform/database/batches';
 import { readInBatches } from '../../platform/database/read-in-batches';
 import { releasePhotos } from '../media/photos';
+import { isBanned } from '../members/account-state';
 import { readSettings } from './direct';
 import { removeFromGroup } from './groups';
-import { ROOMS_LAST_SEQ, WIPED } from './retraction';
+import { dropCards, ROOMS_LAST_SEQ, WIPED } from './retraction';
+import { keepBeforeErasing } from './saved-conversation';
 import { chatSettings, messages, pastStays, roomMembers, rooms } from './tables';
 
 const writtenBy = (userId: string): ReturnType<typeof and> =>
   and(eq(messages.senderId, userId), isNull(messages.system));
 
 /** A ban or a deletion changes all of a member's messages at once, so screens that show their rooms must reload. */
-export function outdateRoomsOf(ctx: Context, userId: string): Promise<void> {
+function outdateRoomsOf(ctx: Context, userId: string): Promise<void> {
   const present = ctx.db.select({ id: roomMembers.roomId }).from(roomMembers).where(eq(roomMembers.userId, userId));
   const former = ctx.db.select({ id: pastStays.roomId }).from(pastStays).where(eq(pastStays.userId, userId));
   const theirRooms = { key: rooms.id, where: inArray(rooms.id, present.union(former)), size: 50 };
@@ -27,6 +29,12 @@ export function outdateRoomsOf(ctx: Context, userId: string): Promise<void> {
     for (const { roomId, userIds } of readers) ctx.live.send(userIds, chatEvents.outdated, { roomId });
     ctx.live.refresh([...new Set(readers.flatMap(({ userIds }) => userIds))], ['rooms']);
   });
+}
+
+/** A card on someone else's message quotes its item's title, which goes when the item's author is banned. */
+export async function withdrawFromChats(ctx: Context, userId: string): Promise<void> {
+  if (await isBanned(ctx, userId)) await forEachBatchWrittenBy(ctx, userId, dropCards);
+  await outdateRoomsOf(ctx, userId);
 }
 
 async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText: boolean): Promise<void> {
@@ -51,7 +59,11 @@ async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText
 }
 
 /** Messages stay for those who got them, from a "deleted user", unless the member asked to erase them. */
-export async function eraseChats(ctx: Context, userId: string, { eraseText }: ErasureChoices): Promise<void> {
+export async function eraseChats(
+  ctx: Context,
+  userId: string,
+  { eraseText, wasBanned }: ErasureChoices,
+): Promise<void> {
   // Leaving comes first: it waits for a message that is being stored, and no later one can be.
   await forEachRow(ctx, { key: roomMembers.roomId, where: eq(roomMembers.userId, userId) }, (roomId) =>
     removeFromGroup(ctx, roomId, userId),
@@ -59,10 +71,15 @@ export async function eraseChats(ctx: Context, userId: string, { eraseText }: Er
   await deleteInBatches(ctx, pastStays, eq(pastStays.userId, userId));
   await ctx.db.delete(chatSettings).where(eq(chatSettings.userId, userId));
 
+  // The deletion may have cut the ban's own clean-up short.
+  if (wasBanned) await forEachBatchWrittenBy(ctx, userId, dropCards);
+
   const sent = eq(messages.senderId, userId);
-  await forEachBatch(ctx, { key: messages.clientId, where: sent }, (clientIds) =>
-    anonymiseMessages(ctx, and(sent, inArray(messages.clientId, clientIds)), eraseText),
-  );
+  await forEachBatch(ctx, { key: messages.clientId, where: sent }, async (clientIds) => {
+    const batch = and(sent, inArray(messages.clientId, clientIds));
+    await keepBeforeErasing(ctx, userId, batch);
+    await anonymiseMessages(ctx, batch, eraseText);
+  });
 }
 
 /** What the member wrote. What others wrote to them is those members' data. */

@@ -4,7 +4,7 @@ import { done, handle, onEvent, type Module } from '../../platform/module';
 import { findDirectRoom, readSettings, saveSettings } from './direct';
 import { messageModeration } from './evidence';
 import { readMessages } from './history';
-import { eraseChats, exportChats, outdateRoomsOf } from './member-data';
+import { eraseChats, exportChats, withdrawFromChats } from './member-data';
 import { sendMessage } from './posting';
 import { deleteMessage, dropCards } from './retraction';
 import { hideRoom, leaveLounge, setMuted } from './room-actions';
@@ -44,6 +44,6 @@ export const chatModule: Module = {
   ],
   content: [{ type: 'message', moderation: messageModeration, eraseByAuthor: eraseChats }],
   itemsRemoved: dropCards,
-  withdraw: outdateRoomsOf,
+  withdraw: withdrawFromChats,
   exportData: exportChats,
 };

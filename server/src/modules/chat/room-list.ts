@@ -8,9 +8,10 @@ import { singleRow } from '../../platform/database/rows';
 import { descending, toPage, type Paging } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
 import { users } from '../members/tables';
-import { notBlocked, VIEWER } from '../members/visibility';
+import { VIEWER, visibleTo } from '../members/visibility';
 import { isOpenTo, ROOM } from './membership';
 import { cardInRoom, messageColumns, messageIsVisible, signed } from './message-rows';
+import { peerBanColumns } from './saved-conversation';
 import { messages, roomMembers, rooms } from './tables';
 
 type RoomRow = z.input<typeof Room>;
@@ -53,9 +54,10 @@ const roomsQuery = prepared((db, one: boolean) =>
       meetupId: rooms.meetupId,
       regionId: rooms.regionId,
       peer: cardInRoom,
+      ...peerBanColumns,
       notice: sql<
         string | null
-      >`case when ${rooms.noticeAuthorId} is null or ${notBlocked(VIEWER, rooms.noticeAuthorId)} then ${rooms.notice} end`,
+      >`case when ${rooms.noticeAuthorId} is null or ${visibleTo(VIEWER, rooms.noticeAuthorId)} then ${rooms.notice} end`,
       muted: roomMembers.muted,
       memberCount: sql<number>`(select count(*)::int from ${roomMembers} others where others.room_id = ${rooms.id})`,
       unread,

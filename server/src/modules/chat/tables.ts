@@ -66,7 +66,13 @@ export const roomMembers = pgTable(
     hiddenFromList: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.roomId, table.userId] }), index('room_members_by_user').on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.roomId, table.userId] }),
+    index('room_members_by_user').on(table.userId),
+    index('room_members_by_peer')
+      .on(table.peerId, table.roomId)
+      .where(sql`${table.peerId} is not null`),
+  ],
 );
 
 /** What a former member could see, which they may still report. */
@@ -132,4 +138,30 @@ export const chatSettings = pgTable(
     acceptFrom: text({ enum: CHAT_POLICIES }).notNull(),
   },
   (table) => [check('chat_settings_accept_from', oneOf(table.acceptFrom, CHAT_POLICIES))],
+);
+
+/** Members whose one-to-one conversations are kept for the other side, even if they delete their account. */
+export const keptSenders = pgTable('kept_senders', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  nickname: text(),
+  /** Set by a ban. While it is null, a case about the member waits, and nobody can read what is kept. */
+  savableUntil: instant(),
+});
+
+/** A kept sender's one-to-one messages, as they were before the deletion of the account erased them. */
+export const keptMessages = pgTable(
+  'kept_messages',
+  {
+    messageId: uuid()
+      .primaryKey()
+      .references(() => messages.id),
+    senderId: uuid()
+      .notNull()
+      .references(() => keptSenders.userId),
+    text: text(),
+    photoUrls: text().array().notNull(),
+  },
+  (table) => [index('kept_messages_by_sender').on(table.senderId)],
 );

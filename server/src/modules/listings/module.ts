@@ -24,6 +24,7 @@ const listingContent: ContentKind = {
   cards: cardsFrom(source),
   search: searchIn(source),
   byAuthor: byAuthorIn(source),
+  writtenBy: (userId) => ({ key: listings.id, where: eq(listings.authorId, userId) }),
   eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'listing', listings, eq(listings.authorId, userId)),
   moderation: {
     async snapshot(ctx, _reporter, id) {

@@ -16,7 +16,10 @@ const shownPhotoUrl = sql<
   string | null
 >`case when not ${users.hidden} and ${users.accountState} <> 'banned' then ${users.photoUrl} end`;
 
-const identity = { id: users.id, nickname: users.nickname, photoUrl: shownPhotoUrl };
+/** A nickname is text that its member wrote, so a ban takes it away like the rest. */
+export const shownNickname = sql<string | null>`case when ${users.accountState} <> 'banned' then ${users.nickname} end`;
+
+const identity = { id: users.id, nickname: shownNickname, photoUrl: shownPhotoUrl };
 const scores = {
   participationScore: users.participationScore,
   hostingScore: users.hostingScore,

@@ -1,13 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { contentKinds } from '../../platform/content';
-import { perServer, type Context } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { singleRow } from '../../platform/database/rows';
-import { runInBackground } from '../../platform/sweeps';
+import { jobRunner } from '../../platform/jobs';
 import { accountCleanups, users } from './tables';
-
-/** A request waits this long for its clean-up. That covers all but the largest accounts, which finish afterwards. */
-const REQUEST_WAITS_MS = 5000;
 
 type Cleanup = typeof accountCleanups.$inferSelect;
 
@@ -26,31 +22,20 @@ async function runHooks(ctx: Context, { userId, accountState, erasure }: Cleanup
   await ctx.db.update(users).set({ isErasingText: false }).where(eq(users.id, userId));
 }
 
-const runningCleanups = perServer(() => new Map<string, Promise<void>>());
-
-function start(ctx: Context, cleanup: Cleanup): Promise<void> {
-  const running = runningCleanups(ctx);
-  const work =
-    running.get(cleanup.id) ??
-    runInBackground(ctx, 'account clean-up', async () => {
-      await runHooks(ctx, cleanup);
-      await ctx.db.delete(accountCleanups).where(eq(accountCleanups.id, cleanup.id));
-    }).finally(() => running.delete(cleanup.id));
-  running.set(cleanup.id, work);
-  return work;
-}
+const cleanups = jobRunner('account clean-up', async (ctx, cleanup: Cleanup) => {
+  await runHooks(ctx, cleanup);
+  await ctx.db.delete(accountCleanups).where(eq(accountCleanups.id, cleanup.id));
+});
 
 /** Call it in the transaction that suspends, bans or deletes an account. The modules' hooks run after the commit. */
 export async function scheduleCleanup(ctx: Context, values: typeof accountCleanups.$inferInsert): Promise<void> {
   const cleanup = singleRow(await ctx.db.insert(accountCleanups).values(values).returning());
-  ctx.afterCommit(() => Promise.race([start(ctx, cleanup), setTimeout(REQUEST_WAITS_MS, null, { ref: false })]));
+  cleanups.runAfterCommit(ctx, cleanup);
 }
 
 /** A sweep that takes up what a crash or a failure left. If another process is at the same work, no harm is done. */
 export async function resumeCleanups(ctx: Context): Promise<void> {
-  for (const cleanup of await ctx.db.select().from(accountCleanups)) await start(ctx, cleanup);
+  for (const cleanup of await ctx.db.select().from(accountCleanups)) await cleanups.run(ctx, cleanup);
 }
 
-export async function awaitCleanups(ctx: Context): Promise<void> {
-  await Promise.all(runningCleanups(ctx).values());
-}
+export const awaitCleanups = cleanups.awaitRunning;

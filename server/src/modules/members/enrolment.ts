@@ -8,6 +8,7 @@ import { violates } from '../../platform/database/failures';
 import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { regionOf } from '../regions/catalogue';
+import { refuseReservedNickname } from './nicknames';
 import { refuseTakenNickname } from './profile';
 import { users } from './tables';
 import { recordWhereabouts } from './whereabouts';
@@ -51,6 +52,7 @@ export async function enrol(
         return refuseTakenNickname(error);
       });
     const { id } = singleRow(rows);
+    await refuseReservedNickname(ctx, id, nickname);
     if (trip || moveMonth) await recordWhereabouts(ctx, id, { trip, moveMonth });
     return id;
   });

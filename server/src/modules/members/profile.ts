@@ -10,6 +10,7 @@ import { Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { regionOf } from '../regions/catalogue';
 import { announceMemberChange } from './account-state';
+import { prepareRename } from './nicknames';
 import { users } from './tables';
 import { lockMember, recordWhereabouts } from './whereabouts';
 
@@ -33,6 +34,7 @@ export async function updateProfile(ctx: Context, viewer: Viewer, changes: Chang
   await ctx.transaction(async () => {
     const version = nextVersion(await lockMember(ctx, viewer.id), changes);
     await recordWhereabouts(ctx, viewer.id, changes);
+    if (changes.nickname) await prepareRename(ctx, viewer.id, changes.nickname);
     const { trip, moveMonth, ...columns } = changes;
     await ctx.db
       .update(users)

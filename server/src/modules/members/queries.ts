@@ -49,6 +49,7 @@ const meQuery = prepared((db) =>
   db
     .select({
       ...profileColumns,
+      nickname: users.nickname,
       photoUrl: users.photoUrl,
       bio: users.bio,
       email: users.email,

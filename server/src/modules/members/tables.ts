@@ -128,3 +128,37 @@ export const accountCleanups = pgTable('account_cleanups', {
   /** Present for a deletion. */
   erasure: jsonb().$type<ErasureChoices>(),
 });
+
+/** Nicknames that members gave up lately, so that a scam warning can give the one that a victim knew. */
+export const formerNicknames = pgTable(
+  'former_nicknames',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    nickname: text().notNull(),
+    nicknameKey: text().notNull(),
+    usedUntil: instant().notNull(),
+  },
+  (table) => [
+    index('former_nicknames_by_user').on(table.userId, table.usedUntil),
+    index('former_nicknames_by_age').on(table.usedUntil),
+  ],
+);
+
+/** Nicknames that a moderation case keeps from being taken. */
+export const reservedNicknames = pgTable(
+  'reserved_nicknames',
+  {
+    /** The keyed hash of the folded nickname. */
+    hash: text().notNull(),
+    caseId: uuid().notNull(),
+    /** The one member who may still use it. */
+    allowedUserId: uuid(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.hash, table.caseId] }),
+    index('reserved_nicknames_by_case').on(table.caseId),
+  ],
+);

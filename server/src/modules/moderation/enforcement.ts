@@ -1,31 +1,35 @@
+import { hasVictim, isInForce, isWaiting } from '@hanin/contract/case-rules';
 import { hasAbility } from '@hanin/contract/content';
-import type { CaseState } from '@hanin/contract/moderation';
-import { and, eq, inArray, lte, ne } from 'drizzle-orm';
+import { SAFETY_LIMITS } from '@hanin/contract/safety';
+import { DAY } from '@hanin/contract/time';
+import { and, desc, eq, isNull, lte, ne } from 'drizzle-orm';
+import { later } from '../../platform/clock';
 import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
+import {
+  predecessorsOf,
+  restrictAccount,
+  restrictIdentitiesOf,
+  strictestOf,
+  successorsOf,
+  type Restriction,
+} from '../auth/barring';
 import { signIns } from '../auth/tables';
+import { dropCards } from '../chat/retraction';
+import { keepConversationsOf, stopSavingConversationsOf } from '../chat/saved-conversation';
 import { setPhotosTakenDown } from '../media/photos';
+import { lockAccount } from '../members/account-locks';
 import { announceMemberChange } from '../members/account-state';
 import { scheduleCleanup } from '../members/cleanup';
 import { users } from '../members/tables';
-import { cases, type CaseRow } from './tables';
+import { ofTarget, type Target } from './cases';
+import { cases, sanctionIsInForce, type CaseRow } from './tables';
 
-export type Target = Pick<CaseRow, 'targetType' | 'targetId'>;
-
-/** The states in which a sanction is in force. */
-export const IN_FORCE: CaseState[] = ['actioned', 'appealed', 'upheld'];
-
-export const ofTarget = ({ targetType, targetId }: Target): ReturnType<typeof and> =>
-  and(eq(cases.targetId, targetId), eq(cases.targetType, targetType));
-
-function hides({ state, action, autoHidden, targetType }: CaseRow): boolean {
-  if (state === 'open') return autoHidden;
-  // A suspension ends by itself, so it must not leave a profile hidden.
-  return IN_FORCE.includes(state) && (action === 'hide' || targetType !== 'user');
-}
+export const isHiddenByDecision = (item: CaseRow): boolean => isInForce(item) && item.hidesItem;
 
 async function casesHiding(ctx: Context, target: Target): Promise<CaseRow[]> {
-  return (await ctx.db.select().from(cases).where(ofTarget(target))).filter(hides);
+  const all = await ctx.db.select().from(cases).where(ofTarget(target));
+  return all.filter((item) => isHiddenByDecision(item) || (isWaiting(item) && item.autoHidden));
 }
 
 export async function isHidden(ctx: Context, target: Target): Promise<boolean> {
@@ -36,33 +40,58 @@ export async function isHidden(ctx: Context, target: Target): Promise<boolean> {
 export async function enforceOnItem(ctx: Context, target: Target): Promise<void> {
   const { targetType, targetId } = target;
   const hiding = await casesHiding(ctx, target);
-  const byModerator = hiding.some(({ state }) => state !== 'open');
+  const byModerator = hiding.some(isHiddenByDecision);
   await kindOf(ctx, targetType).moderation.setHidden(ctx, targetId, hiding.length > 0, { byModerator });
-  // Reports alone leave the photos to those who still see the item.
+  // Reports alone leave the photos and chat cards to those who still see the item.
   if (hasAbility(targetType, 'photos')) await setPhotosTakenDown(ctx, { kind: targetType, id: targetId }, byModerator);
+  if (byModerator) await dropCards(ctx, targetType, [targetId]);
 }
 
-/** Makes the account follow the sanctions that are in force against it. The caller holds `lockAccount`. */
-export async function enforceOnAccount(ctx: Context, userId: string): Promise<void> {
-  const inForce = await ctx.db
+/** The suspensions and bans that are in force against a member, latest first. */
+export function accountSanctionsOf(ctx: Context, userId: string): Promise<CaseRow[]> {
+  return ctx.db
     .select()
     .from(cases)
-    .where(and(eq(cases.authorId, userId), inArray(cases.state, IN_FORCE)));
-  const until = new Date(Math.max(0, ...inForce.map(({ suspendedUntil }) => suspendedUntil?.getTime() ?? 0)));
-  const accountState = inForce.some(({ action }) => action === 'ban')
-    ? 'banned'
-    : until > ctx.clock.now()
-      ? 'suspended'
-      : 'active';
+    .where(and(eq(cases.authorId, userId), sanctionIsInForce, ne(cases.action, 'hide'), isNull(cases.closedWithId)))
+    .orderBy(desc(cases.decidedAt));
+}
 
-  await ctx.db
-    .update(users)
-    .set({ accountState, suspendedUntil: accountState === 'suspended' ? until : null })
-    .where(and(eq(users.id, userId), ne(users.accountState, 'deleted')));
-  if (accountState !== 'active') await scheduleCleanup(ctx, { userId, accountState });
-  announceMemberChange(ctx, userId);
-  ctx.live.refresh([userId], ['sanctions']);
-  if (accountState === 'banned')
+/** Locks an account and those that have taken its identities, which a decision about it can also change. */
+export async function lockAccountsOf(ctx: Context, userId: string): Promise<void> {
+  await lockAccount(ctx, userId);
+  for (const successorId of await successorsOf(ctx, userId)) await lockAccountsOf(ctx, successorId);
+}
+
+/** A deleted account passes its sanctions on. A ban also erases the text that the member had left without a name. */
+async function restrictDeletedAccount(ctx: Context, userId: string, restriction: Restriction): Promise<void> {
+  await restrictIdentitiesOf(ctx, userId, restriction);
+  if (restriction.isBarred) {
+    await ctx.db.update(users).set({ isErasingText: true }).where(eq(users.id, userId));
+    await scheduleCleanup(ctx, { userId, accountState: 'deleted', erasure: { eraseText: true, wasBanned: true } });
+  }
+  for (const successorId of await successorsOf(ctx, userId)) {
+    // The update above waited for a sign-up that was under way, whose account is not locked yet.
+    await lockAccount(ctx, successorId);
+    await enforceOnAccount(ctx, successorId);
+  }
+}
+
+/** Makes the account follow the sanctions that are in force against it. The caller holds `lockAccountsOf`. */
+export async function enforceOnAccount(ctx: Context, userId: string): Promise<void> {
+  const own = await accountSanctionsOf(ctx, userId);
+  const restriction = strictestOf(ctx.clock.now(), [
+    ...own.map(({ action, suspendedUntil }) => ({ isBarred: action === 'ban', suspendedUntil })),
+    ...(await predecessorsOf(ctx, userId)),
+  ]);
+
+  const bannedAt = own.find(({ action, sanctionReason }) => action === 'ban' && hasVictim(sanctionReason))?.decidedAt;
+  if (bannedAt) await keepConversationsOf(ctx, userId, later(bannedAt, SAFETY_LIMITS.evidenceDays * DAY));
+  else await stopSavingConversationsOf(ctx, userId);
+
+  if ((await ctx.db.$count(users, and(eq(users.id, userId), eq(users.accountState, 'deleted')))) > 0)
+    return restrictDeletedAccount(ctx, userId, restriction);
+  await restrictAccount(ctx, userId, restriction);
+  if (restriction.isBarred)
     ctx.live.disconnect((await ctx.db.select().from(signIns).where(eq(signIns.userId, userId))).map(({ id }) => id));
 }
 

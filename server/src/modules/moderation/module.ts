@@ -1,53 +1,55 @@
 import { moderationRoutes } from '@hanin/contract/moderation';
 import { PAGE_SIZE } from '@hanin/contract/route';
 import { safetyRoutes } from '@hanin/contract/safety';
-import { and, eq, ne } from 'drizzle-orm';
-import type { ContentKind } from '../../platform/content';
+import { and, eq, not } from 'drizzle-orm';
 import { readInBatches } from '../../platform/database/read-in-batches';
 import { done, handle, type Module } from '../../platform/module';
-import { announceMemberChange } from '../members/account-state';
-import { users } from '../members/tables';
-import { appeal, decide, listSanctions, purgeEvidence } from './decisions';
+import type { RateRule } from '../../platform/rate-limit';
+import { readSavedConversation } from '../chat/saved-conversation';
+import { readCase } from './case-file';
+import { decide } from './decisions';
 import { liftSuspensions } from './enforcement';
-import { listCases, readCase } from './queue';
-import { describeSubject, fileReport, listMyReports } from './reporting';
+import { awaitFollowUps, resumeFollowUps } from './follow-ups';
+import { findMembers, readMemberFile } from './member-file';
+import { listMyReports } from './my-reports';
+import { userContent } from './profiles';
+import { countWaiting, listCases } from './queue';
+import { fileReport, openCase } from './reporting';
+import { forgetFormerMembers, keepForWaitingCases, purgeEvidence } from './retention';
+import { appeal, listRecentBans, listSanctions } from './sanctions';
+import { dropExpiredHolds } from './snapshots';
+import { describeSubject, holdSubject } from './subjects';
 import { reports } from './tables';
 import { addStarterWords, checkPublicText, wordFilterHandlers } from './words/word-filter';
 
-const userContent: ContentKind = {
-  type: 'user',
-  moderation: {
-    async snapshot(ctx, _reporter, id) {
-      const [user] = await ctx.db
-        .select()
-        .from(users)
-        .where(and(eq(users.id, id), ne(users.accountState, 'deleted')));
-      return user
-        ? {
-            authorId: id,
-            text: [user.nickname, user.bio].filter(Boolean).join('\n'),
-            photoUrls: user.photoUrl ? [user.photoUrl] : [],
-          }
-        : null;
-    },
-    async setHidden(ctx, id, hidden) {
-      await ctx.db.update(users).set({ hidden }).where(eq(users.id, id));
-      announceMemberChange(ctx, id);
-    },
-  },
-};
+/** Each opening of the report form stores a snapshot. */
+const HOLD_RATE: RateRule = { name: 'report-form', points: 200, seconds: 3600 };
 
 export const moderationModule: Module = {
   name: 'moderation',
   start: addStarterWords,
   routes: [
-    handle(safetyRoutes.report, ({ ctx, viewer, body }) => fileReport(ctx, viewer, body)),
-    handle(safetyRoutes.subject, ({ ctx, viewer, query }) => describeSubject(ctx, viewer, query)),
+    handle(safetyRoutes.report, ({ ctx, viewer, body }) => fileReport(ctx, viewer.id, body)),
+    handle(safetyRoutes.subject, ({ ctx, viewer, query }) => describeSubject(ctx, viewer.id, query)),
+    handle(safetyRoutes.holdSubject, ({ ctx, viewer, body }) => holdSubject(ctx, viewer.id, body), { rate: HOLD_RATE }),
     handle(safetyRoutes.myReports, ({ ctx, viewer, query }) => listMyReports(ctx, viewer.id, query)),
     handle(safetyRoutes.mySanctions, ({ ctx, viewer, query }) => listSanctions(ctx, viewer.id, query)),
     handle(safetyRoutes.appeal, ({ ctx, viewer, params, body }) =>
       appeal(ctx, viewer.id, params.id, body.text).then(done),
     ),
+    handle(safetyRoutes.recentBans, ({ ctx, query }) => listRecentBans(ctx, query.since)),
+    handle(safetyRoutes.savedConversation, ({ ctx, viewer, params, query }) =>
+      readSavedConversation(ctx, viewer.id, params.id, query),
+    ),
+    handle(moderationRoutes.open, async ({ ctx, viewer, body }) =>
+      readCase(ctx, viewer.id, await openCase(ctx, viewer.id, body)),
+    ),
+    handle(moderationRoutes.waiting, ({ ctx, viewer }) => countWaiting(ctx, viewer.id)),
+    handle(moderationRoutes.findMembers, async ({ ctx, viewer, query }) => ({
+      items: await findMembers(ctx, viewer.id, query.q),
+      nextCursor: null,
+    })),
+    handle(moderationRoutes.member, ({ ctx, viewer, params }) => readMemberFile(ctx, viewer.id, params.id)),
     handle(moderationRoutes.queue, ({ ctx, viewer, query }) => listCases(ctx, viewer.id, query)),
     handle(moderationRoutes.file, ({ ctx, viewer, params }) => readCase(ctx, viewer.id, params.id)),
     handle(moderationRoutes.decide, async ({ ctx, viewer, params, body }) => {
@@ -56,14 +58,16 @@ export const moderationModule: Module = {
     }),
     ...wordFilterHandlers,
   ],
-  sweeps: [liftSuspensions, purgeEvidence],
+  sweeps: [liftSuspensions, resumeFollowUps, dropExpiredHolds, purgeEvidence, forgetFormerMembers],
+  stop: awaitFollowUps,
+  closing: keepForWaitingCases,
   content: [userContent],
   checkPublicText,
   async exportData(ctx, userId) {
     const filed = readInBatches(ctx, {
       select: { reason: reports.reason, detail: reports.detail, createdAt: reports.createdAt },
       from: reports,
-      where: eq(reports.reporterId, userId),
+      where: and(eq(reports.reporterId, userId), not(reports.isOpening)),
       orderBy: [reports.createdAt, reports.id],
     });
     const { items } = await listSanctions(ctx, userId, { limit: PAGE_SIZE.max });

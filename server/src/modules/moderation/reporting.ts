@@ -1,185 +1,147 @@
-import { createHash } from 'node:crypto';
-import type { Snapshot } from '@hanin/contract/content';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { commonErrors } from '@hanin/contract/errors';
-import type { Page } from '@hanin/contract/route';
-import { SAFETY_LIMITS, safetyErrors, type NewReport, type Report, type ReportReason } from '@hanin/contract/safety';
-import { excerpt } from '@hanin/contract/text';
+import { SAFETY_LIMITS, safetyErrors, type NewReport, type TargetInRoom } from '@hanin/contract/safety';
 import { DAY } from '@hanin/contract/time';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import type * as z from 'zod';
-import type { Viewer } from '../../platform/access';
+import { and, countDistinct, desc, eq, getTableColumns, gt, not } from 'drizzle-orm';
 import { later } from '../../platform/clock';
-import { kindOf } from '../../platform/content';
 import type { Context } from '../../platform/context';
-import { violates } from '../../platform/database/failures';
 import { lockOn } from '../../platform/database/locks';
 import { singleRow } from '../../platform/database/rows';
-import { pagedList } from '../../platform/lists';
-import { descending, type Paging } from '../../platform/paging';
 import { orRefuse, Refusal } from '../../platform/refusal';
-import { recentConversation } from '../chat/evidence';
-import { holdPhotos } from '../media/photos';
-import { users } from '../members/tables';
-import { VIEWER, visibleTo } from '../members/visibility';
-import { enforceOnItem, isHidden, ofTarget, type Target } from './enforcement';
-import { refreshQueue, tellAuthor } from './notifications';
-import { cases, reports, type CaseRow } from './tables';
+import { attachPhotos, holdPhotos } from '../media/photos';
+import { reserveNickname } from '../members/nicknames';
+import { addReason, createCase, findGatheringCase, fingerprintOf, isUrgent, ofTarget, titleOf } from './cases';
+import { enforceOnItem, isHiddenByDecision } from './enforcement';
+import { readMyReport, reportState, type ReportRow } from './my-reports';
+import { refreshQueue, tellAuthor, tellModerators } from './notifications';
+import { dropHold, gatherEvidence, linesNotIn, photosIn } from './snapshots';
+import { asSeenBy, sharedSessions } from './subjects';
+import { cases, reports, waits, type CaseRow, type Evidence } from './tables';
 
-type ReportRow = z.input<typeof Report>;
+type Earlier = typeof reports.$inferSelect & Pick<ReportRow, 'state'>;
 
-const TIERS: Record<ReportReason, number> = {
-  underage: 0,
-  harassment: 1,
-  scam: 1,
-  spam: 2,
-  inappropriate: 2,
-  other: 2,
-};
-const TIER_SPAN = 100 * 365 * DAY;
+/** The key under which a report holds its screenshots. Members choose reports' ids, so it is set apart from others. */
+export const screenshotsOf = (reportId: string): string => `screenshots ${reportId}`;
 
-/** Gravity first and age second, as one time, so that the queue pages like every other list. */
-export function rankOf(reason: ReportReason, queuedAt: Date): Date {
-  return later(queuedAt, TIERS[reason] * TIER_SPAN);
-}
-
-const reportColumns = {
-  id: reports.id,
-  targetType: cases.targetType,
-  targetId: cases.targetId,
-  reason: reports.reason,
-  state: sql<
-    ReportRow['state']
-  >`case when ${cases.state} = 'open' then 'open' when ${cases.state} in ('dismissed', 'reversed') then 'dismissed' else 'actioned' end`,
-  createdAt: reports.createdAt,
-};
-
-async function takeSnapshot(
-  ctx: Context,
-  viewer: Viewer,
-  target: Target,
-): Promise<Snapshot & { nickname: string | null; isVisible: boolean }> {
-  const snapshot = orRefuse(await kindOf(ctx, target.targetType).moderation.snapshot(ctx, viewer, target.targetId));
-  if (snapshot.authorId === viewer.id) throw new Refusal(safetyErrors.own_content);
-  const author = await ctx.db
-    .select({
-      nickname: users.nickname,
-      isVisible: visibleTo(viewer.id, users.id),
-    })
-    .from(users)
-    .where(eq(users.id, snapshot.authorId));
-  return { ...snapshot, ...singleRow(author) };
-}
-
-/** The right to report outlasts a block or a hiding, but the right to read does not. */
-export async function describeSubject(
-  ctx: Context,
-  viewer: Viewer,
-  target: Target,
-): Promise<{ authorId: string; nickname: string | null; excerpt: string | null }> {
-  const { authorId, nickname, text, isVisible } = await takeSnapshot(ctx, viewer, target);
-  return { authorId, nickname, excerpt: isVisible && !(await isHidden(ctx, target)) ? excerpt(text, 80) : null };
-}
-
-/** An item that has changed hands gets a second case, so that each member answers for their own text. */
-async function caseFor(ctx: Context, { targetType, targetId, reason }: NewReport, authorId: string): Promise<CaseRow> {
-  const [open] = await ctx.db
-    .select()
-    .from(cases)
-    .where(and(ofTarget({ targetType, targetId }), eq(cases.authorId, authorId), eq(cases.state, 'open')));
-  if (open && TIERS[open.reason] <= TIERS[reason]) return open;
-  if (open)
-    return singleRow(
-      await ctx.db
-        .update(cases)
-        .set({ reason, rank: rankOf(reason, open.queuedAt) })
-        .where(eq(cases.id, open.id))
-        .returning(),
-    );
-  const queuedAt = ctx.clock.now();
-  return singleRow(
-    await ctx.db
-      .insert(cases)
-      .values({ targetType, targetId, authorId, reason, queuedAt, rank: rankOf(reason, queuedAt) })
-      .returning(),
+function saysTheSame({ reason, detail, snapshot }: Earlier, report: NewReport): boolean {
+  return isDeepStrictEqual(
+    [reason, detail, snapshot?.screenshotUrls ?? [], snapshot?.session?.id],
+    [report.reason, report.detail || null, report.photoUrls ?? [], report.sessionId ?? undefined],
   );
 }
 
+/** A retry has its first attempt's id. Without that, a repeat adds nothing if the item and the chat are as they were. */
+function isRepeatOf(earlier: Earlier, report: NewReport, evidence: Evidence | null, gathering?: CaseRow): boolean {
+  if (!saysTheSame(earlier, report)) return false;
+  if (earlier.id === report.id) return true;
+  if (!evidence) return earlier.state === 'open';
+  return (
+    earlier.caseId === gathering?.id &&
+    earlier.fingerprint === fingerprintOf(evidence) &&
+    linesNotIn(earlier.snapshot?.conversation, evidence.conversation).length === 0
+  );
+}
+
+async function requireWithinLimit(ctx: Context, reporterId: string): Promise<void> {
+  const count = SAFETY_LIMITS.reportsPerDay;
+  const today = and(
+    eq(reports.reporterId, reporterId),
+    gt(reports.createdAt, later(ctx.clock.now(), -DAY)),
+    not(reports.isOpening),
+  );
+  if ((await ctx.db.$count(reports, today)) >= count)
+    throw new Refusal(safetyErrors.report_limit, { slots: { count, seconds: 3600 } });
+}
+
+async function namedSession(ctx: Context, reporterId: string, report: NewReport): Promise<Evidence['session']> {
+  if (!report.sessionId) return undefined;
+  const [session] = await sharedSessions(ctx, [reporterId, report.targetId], report.sessionId);
+  if (!session) throw new Refusal(safetyErrors.unshared_session, { field: 'sessionId' });
+  return { ...session, at: session.at.toISOString() };
+}
+
+type NewRow = Omit<typeof reports.$inferInsert, 'caseId' | 'fingerprint' | 'createdAt'> & { snapshot: Evidence };
+
+async function storeReport(ctx: Context, { id: caseId }: CaseRow, row: NewRow): Promise<void> {
+  const stored = await ctx.db
+    .insert(reports)
+    .values({ ...row, caseId, fingerprint: fingerprintOf(row.snapshot), createdAt: ctx.clock.now() })
+    .onConflictDoNothing()
+    .returning({ id: reports.id });
+  orRefuse(stored[0], commonErrors.id_taken);
+  await holdPhotos(ctx, { kind: 'evidence', id: caseId }, photosIn(row.snapshot));
+}
+
+/** A member counts once, however many reports they have added. */
 async function hideIfEnough(ctx: Context, item: CaseRow): Promise<void> {
   // Its author may have deleted it and posted again under the same id.
-  if (item.autoHidden) return enforceOnItem(ctx, item);
-  const open = ctx.db
-    .select({ id: cases.id })
-    .from(cases)
-    .where(and(ofTarget(item), eq(cases.state, 'open')));
-  const counting = await ctx.db.$count(reports, and(inArray(reports.caseId, open), eq(reports.counts, true)));
-  if (counting < SAFETY_LIMITS.reportsToHide) return;
+  if (item.autoHidden || isHiddenByDecision(item)) return enforceOnItem(ctx, item);
+  const { reporters } = singleRow(
+    await ctx.db
+      .select({ reporters: countDistinct(reports.reporterId) })
+      .from(reports)
+      .innerJoin(cases, eq(cases.id, reports.caseId))
+      .where(and(ofTarget(item), waits(cases.state), reports.counts, not(reports.isAnswered))),
+  );
+  if (reporters < SAFETY_LIMITS.reportsToHide) return;
   await ctx.db.update(cases).set({ autoHidden: true }).where(eq(cases.id, item.id));
   await enforceOnItem(ctx, item);
   await tellAuthor(ctx, item, 'review');
 }
 
-export function fileReport(ctx: Context, viewer: Viewer, report: NewReport): Promise<ReportRow> {
-  const { targetType, targetId, reason, roomId } = report;
-  const own = eq(reports.reporterId, viewer.id);
-  return ctx
-    .transaction(async (): Promise<ReportRow> => {
-      await lockOn(ctx, `reporter ${viewer.id}`);
-      await lockOn(ctx, targetId);
-      const earlier = await ctx.db
-        .select({ ...reportColumns, fingerprint: reports.fingerprint })
-        .from(reports)
-        .innerJoin(cases, eq(cases.id, reports.caseId))
-        .where(and(own, ofTarget(report)));
-      const repeat = earlier.find(({ id, state }) => state === 'open' || id === report.id);
-      if (repeat) return repeat;
+/** Runs in the request's transaction. */
+export async function fileReport(ctx: Context, reporterId: string, report: NewReport): Promise<ReportRow> {
+  const { reason, photoUrls = [] } = report;
+  await lockOn(ctx, `reporter ${reporterId}`);
+  await lockOn(ctx, report.targetId);
+  const earlier = await ctx.db
+    .select({ ...getTableColumns(reports), state: reportState })
+    .from(reports)
+    .innerJoin(cases, eq(cases.id, reports.caseId))
+    .where(and(eq(reports.reporterId, reporterId), ofTarget(report), not(reports.isOpening)))
+    .orderBy(desc(reports.createdAt));
+  const found = await gatherEvidence(ctx, reporterId, report);
+  const gathering = found ? await findGatheringCase(ctx, report, found.authorId) : undefined;
+  const repeat = earlier.find((each) => isRepeatOf(each, report, found, gathering));
+  if (repeat) return readMyReport(ctx, reporterId, repeat.id);
 
-      const createdAt = ctx.clock.now();
-      if (
-        (await ctx.db.$count(reports, and(own, gt(reports.createdAt, later(createdAt, -DAY))))) >=
-        SAFETY_LIMITS.reportsPerDay
-      ) {
-        throw new Refusal(safetyErrors.report_limit, { slots: { count: SAFETY_LIMITS.reportsPerDay, seconds: 3600 } });
-      }
-      const { isVisible, ...snapshot } = await takeSnapshot(ctx, viewer, report);
-      if (targetType === 'user' && roomId)
-        snapshot.conversation = await recentConversation(ctx, viewer.id, targetId, roomId);
-      const fingerprint = createHash('sha256')
-        .update(JSON.stringify([snapshot.text, snapshot.photoUrls]))
-        .digest('base64url');
-      const counts = !earlier.some((each) => each.state === 'dismissed' && each.fingerprint === fingerprint);
+  await requireWithinLimit(ctx, reporterId);
+  const evidence = orRefuse(found);
+  const item = await (gathering ? addReason(ctx, gathering, reason) : createCase(ctx, report, evidence, reason));
+  // A member whose first attempt seemed to fail may add to the form and send it again under the same id.
+  const id = report.id && !earlier.some((each) => each.id === report.id) ? report.id : randomUUID();
+  const isReadable = (await asSeenBy(ctx, reporterId, report, evidence)).excerpt !== null;
+  await storeReport(ctx, item, {
+    id,
+    reporterId,
+    reason,
+    detail: report.detail || null,
+    title: isReadable ? titleOf(report.targetType, evidence) : null,
+    snapshot: { ...evidence, screenshotUrls: photoUrls, session: await namedSession(ctx, reporterId, report) },
+    counts: !earlier.some((each) => each.state === 'dismissed' && each.fingerprint === fingerprintOf(evidence)),
+  });
+  if (photoUrls.length > 0) await attachPhotos(ctx, reporterId, { kind: 'evidence', id: screenshotsOf(id) }, photoUrls);
+  await dropHold(ctx, reporterId, report);
+  // If this ends in a warning by name, no innocent member may have taken that name meanwhile.
+  if (reason === 'scam' && evidence.nickname)
+    await reserveNickname(ctx, evidence.nickname, { caseId: item.id, allowedUserId: item.authorId });
 
-      const item = await caseFor(ctx, report, snapshot.authorId);
-      const values = {
-        id: report.id,
-        caseId: item.id,
-        reporterId: viewer.id,
-        reason,
-        detail: report.detail || null,
-        snapshot,
-        fingerprint,
-        counts,
-        createdAt,
-      };
-      const { id } = singleRow(await ctx.db.insert(reports).values(values).returning({ id: reports.id }));
-      await holdPhotos(ctx, { kind: 'evidence', id: item.id }, [
-        ...snapshot.photoUrls,
-        ...(snapshot.conversation ?? []).flatMap((line) => line.photoUrl ?? []),
-      ]);
-      await hideIfEnough(ctx, item);
-      await refreshQueue(ctx);
-      return { id, targetType, targetId, reason, state: 'open', createdAt };
-    })
-    .catch((error: unknown) => {
-      throw violates(error, 'reports_pkey') ? new Refusal(commonErrors.id_taken) : error;
-    });
+  await hideIfEnough(ctx, item);
+  if (item !== gathering && isUrgent(reason)) await tellModerators(ctx, item, 'urgent', reporterId);
+  await refreshQueue(ctx, item);
+  ctx.live.refresh([reporterId], ['reports']);
+  return readMyReport(ctx, reporterId, id);
 }
 
-const myReports = pagedList((db) => ({
-  select: db.select(reportColumns).from(reports).innerJoin(cases, eq(cases.id, reports.caseId)),
-  scope: [eq(reports.reporterId, VIEWER)],
-  order: descending(reports, 'createdAt'),
-}));
-
-export function listMyReports(ctx: Context, viewerId: string, paging: Paging): Promise<Page<ReportRow>> {
-  return myReports(ctx, paging, { viewerId });
+/** A moderator opens the case of an item that they could report, or gets the one that it has. Returns its id. */
+export async function openCase(ctx: Context, moderatorId: string, target: TargetInRoom): Promise<string> {
+  await lockOn(ctx, target.targetId);
+  const snapshot = orRefuse(await gatherEvidence(ctx, moderatorId, target));
+  const existing = await findGatheringCase(ctx, target, snapshot.authorId);
+  if (existing) return existing.id;
+  const item = await createCase(ctx, target, snapshot, 'other');
+  await storeReport(ctx, item, { reporterId: moderatorId, reason: 'other', snapshot, counts: false, isOpening: true });
+  await refreshQueue(ctx, item);
+  return item.id;
 }

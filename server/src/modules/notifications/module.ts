@@ -1,12 +1,15 @@
 import { notificationRoutes } from '@hanin/contract/notifications';
 import { DONE, PAGE_SIZE } from '@hanin/contract/route';
 import { eq } from 'drizzle-orm';
+import { forEachBatchWrittenBy } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { deleteInBatches, pause } from '../../platform/database/batches';
 import { handle, type Module } from '../../platform/module';
+import { isBanned } from '../members/account-state';
 import { deliverBatches } from './fan-out';
 import { countUnread, dropOldNotifications, listInbox, markRead } from './inbox';
 import { retractNotificationsAbout } from './notify';
+import { blankQuotesFrom } from './quotes';
 import { changeSettings, readSettings } from './settings';
 import { mutedKinds, notifications } from './tables';
 
@@ -37,7 +40,11 @@ export const notificationsModule: Module = {
   ],
   sweeps: [deliverBatches, dropOldNotifications],
   itemsRemoved: retractNotificationsAbout,
-  async erase(ctx, userId) {
+  async withdraw(ctx, userId) {
+    if (await isBanned(ctx, userId)) await forEachBatchWrittenBy(ctx, userId, blankQuotesFrom);
+  },
+  async erase(ctx, userId, { wasBanned }) {
+    if (wasBanned) await forEachBatchWrittenBy(ctx, userId, blankQuotesFrom);
     await deleteInBatches(ctx, notifications, eq(notifications.userId, userId));
     await ctx.db.delete(mutedKinds).where(eq(mutedKinds.userId, userId));
   },

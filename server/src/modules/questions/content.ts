@@ -22,6 +22,7 @@ export const questionContent: ContentKind = {
   cards: cardsFrom(source),
   search: searchIn(source),
   byAuthor: byAuthorIn(source),
+  writtenBy: (userId) => ({ key: questions.id, where: eq(questions.authorId, userId) }),
   eraseByAuthor: eraseQuestions,
   moderation: {
     async snapshot(ctx, _reporter, id) {
@@ -63,7 +64,13 @@ export const answerContent: ContentKind = {
   moderation: {
     async snapshot(ctx, _reporter, id) {
       const [answer] = await ctx.db.select().from(answers).where(eq(answers.id, id));
-      return answer ? { authorId: answer.authorId, text: answer.body, photoUrls: [] } : null;
+      if (!answer) return null;
+      return {
+        authorId: answer.authorId,
+        text: answer.body,
+        photoUrls: [],
+        link: linkTo('question', answer.questionId),
+      };
     },
     setHidden: setAnswerHidden,
   },

@@ -5,7 +5,7 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
-import { barIfBanned, isBarred } from '../auth/barring';
+import { inheritSanctions, isBarred, rememberIdentity } from '../auth/barring';
 import { digestOf } from '../auth/one-time-codes';
 import { startSignIn } from '../auth/sign-ins';
 import { enrol } from '../members/enrolment';
@@ -57,7 +57,9 @@ export function signUpWithCode(ctx: Context, body: z.output<typeof SocialSignUp>
       .values({ provider, subject, refreshToken, userId, signedInAt: ctx.clock.now() })
       .onConflictDoNothing()
       .returning();
-    await refuseBarred(ctx, orRefuse(linked, socialErrors.social_expired));
+    const identity = orRefuse(linked, socialErrors.social_expired);
+    await refuseBarred(ctx, identity);
+    await inheritSanctions(ctx, userId, nameOf(identity));
     // An unlink that still waits from this person's earlier account would now cut off the new one.
     await dropUnlink(ctx, { provider, subject, refreshToken });
     return startSignIn(ctx, userId);
@@ -66,7 +68,7 @@ export function signUpWithCode(ctx: Context, body: z.output<typeof SocialSignUp>
 
 export async function eraseIdentities(ctx: Context, userId: string): Promise<void> {
   for (const identity of await ctx.db.delete(socialIdentities).where(eq(socialIdentities.userId, userId)).returning()) {
-    await barIfBanned(ctx, userId, nameOf(identity));
+    await rememberIdentity(ctx, userId, nameOf(identity));
     await queueUnlink(ctx, identity);
   }
 }
