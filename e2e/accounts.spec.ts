@@ -195,6 +195,15 @@ test('without mail, a forgotten password reaches the staff through a form', asyn
   await expect(text(staff, '기다리는 문의가 없어요')).toBeVisible();
 });
 
+test('the support page leads to the same form', async ({ open }) => {
+  const page = await open(null, '/policies/support');
+  await page.getByRole('link', { name: '운영진에게 문의하기' }).click();
+  await field(page, '답장 받을 연락처').fill('minji@example.com');
+  await field(page, '문의 내용').fill('가입이 안 돼요.');
+  await button(page, '보내기').click();
+  await expect(welcome(page)).toBeVisible();
+});
+
 withMail('a mailed link sets a new password, once', async ({ server, mail, open }) => {
   const member = await server.member();
   const { email } = member;
