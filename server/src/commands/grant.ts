@@ -1,3 +1,4 @@
+import { linkTo } from '@hanin/contract/content';
 import type { Role } from '@hanin/contract/members';
 import { eq } from 'drizzle-orm';
 import { announceMemberChange } from '../modules/members/account-state';
@@ -9,5 +10,5 @@ export async function grantRole(ctx: Context, emailOrNickname: string, role: Rol
   const { id, nickname } = await findMember(ctx, emailOrNickname);
   await ctx.db.update(users).set({ role }).where(eq(users.id, id));
   announceMemberChange(ctx, id);
-  return `${nickname} now has the role ${role}. Their profile is ${ctx.publicUrl}/users/${id}`;
+  return `${nickname} now has the role ${role}. Their profile is ${ctx.publicUrl}${linkTo('user', id)}`;
 }

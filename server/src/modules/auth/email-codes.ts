@@ -7,6 +7,7 @@ import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { deleteInBatches } from '../../platform/database/batches';
 import { mailerOf } from '../../platform/mail';
 import type { RateRule } from '../../platform/rate-limit';
 import { Refusal } from '../../platform/refusal';
@@ -94,5 +95,5 @@ export async function forgetCode(ctx: Context, requester: string): Promise<void>
 }
 
 export async function dropExpiredCodes(ctx: Context): Promise<void> {
-  await ctx.db.delete(emailCodes).where(lte(emailCodes.expiresAt, ctx.clock.now()));
+  await deleteInBatches(ctx, emailCodes, lte(emailCodes.expiresAt, ctx.clock.now()));
 }

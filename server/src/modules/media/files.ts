@@ -4,6 +4,7 @@ import { and, eq, exists, inArray, isNull, lte, not, notInArray, notLike, or, sq
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { pause } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { filesOf } from '../../platform/files/store';
@@ -90,7 +91,10 @@ export async function discardDuePhotos(ctx: Context): Promise<void> {
     .set({ isDiscarded: true })
     .where(inArray(photos.id, batch))
     .returning({ id: photos.id });
-  for (const { id } of due) await removePhoto(ctx, id);
+  for (const { id } of due) {
+    await pause(ctx);
+    await removePhoto(ctx, id);
+  }
 }
 
 /** The store's keys of the photos that something uses, without their thumbnails. */

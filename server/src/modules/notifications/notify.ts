@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { ContentType } from '@hanin/contract/content';
 import type { Localized, Slots } from '@hanin/contract/language';
 import type { NotificationKind } from '@hanin/contract/notifications';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { repeatInBatches } from '../../platform/database/batches';
 import { deliver } from './delivery';
 import { deliverToRegion } from './fan-out';
 import { notifications, regionNotifications, type StoredNotification, type Wording } from './tables';
+
+const RETRACTIONS_PER_BATCH = 500;
 
 export interface NewNotification {
   to: readonly string[];
@@ -40,15 +43,32 @@ export function notifyRegion(ctx: Context, regionId: string, notification: Omit<
   return deliverToRegion(ctx, toStored(ctx, notification), regionId);
 }
 
+async function removeFromInboxes(ctx: Context, which: SQL | undefined): Promise<void> {
+  const removed = await ctx.db.delete(notifications).where(which).returning({ userId: notifications.userId });
+  ctx.live.refresh([...new Set(removed.map(({ userId }) => userId))], ['notifications']);
+}
+
 /** Removes every notification whose `about` is one of these keys, delivered or not. */
 export async function retractNotifications(ctx: Context, ...keys: string[]): Promise<void> {
   // This waits for a batch that is being delivered, whose rows the next statement then sees.
   await ctx.db.delete(regionNotifications).where(inArray(regionNotifications.about, keys));
-  const removed = await ctx.db
-    .delete(notifications)
-    .where(inArray(notifications.about, keys))
-    .returning({ userId: notifications.userId });
-  ctx.live.refresh([...new Set(removed.map(({ userId }) => userId))], ['notifications']);
+  await removeFromInboxes(ctx, inArray(notifications.about, keys));
+}
+
+/** Removes a notification that a whole region received, in short transactions. Call it outside any transaction. */
+export function retractInBatches(ctx: Context, about: string): Promise<void> {
+  const isAbout = eq(notifications.about, about);
+  return repeatInBatches(ctx, async () => {
+    const recipients = ctx.db
+      .select({ id: notifications.userId })
+      .from(notifications)
+      .where(isAbout)
+      .limit(RETRACTIONS_PER_BATCH);
+    const userIds = (await recipients).map(({ id }) => id);
+    if (userIds.length === 0) return false;
+    await removeFromInboxes(ctx, and(isAbout, inArray(notifications.userId, userIds)));
+    return true;
+  });
 }
 
 /** Changes the words of every notification with this `about`, delivered or not. */

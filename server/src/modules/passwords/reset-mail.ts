@@ -21,12 +21,16 @@ const BODY: Localized = {
 
 /** An unconfirmed address may be a stranger's, so it gets nothing. */
 async function mailIfConfirmed(ctx: Context, email: string, language: Language): Promise<void> {
-  const [user] = await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.email, email), eq(users.emailConfirmed, true)));
-  if (!user) return;
-  const link = await createResetLink(ctx, user.id, email);
+  const link = await ctx.transaction(async () => {
+    // The lock keeps the link, which records the address, from being stored after the account has been deleted.
+    const [user] = await ctx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.email, email), eq(users.emailConfirmed, true)))
+      .for('share');
+    return user && createResetLink(ctx, user.id, email);
+  });
+  if (!link) return;
   const text = say(BODY, language, { link, minutes: RESET_LIFETIME / MINUTE });
   await mailerOf(ctx)?.({ to: email, subject: SUBJECT[language], text });
 }

@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { deleteInBatches } from '../../platform/database/batches';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { forgetCode } from '../auth/email-codes';
 import { digestOf, newCode } from '../auth/one-time-codes';
@@ -71,5 +72,5 @@ export async function resetPassword(ctx: Context, token: string, password: strin
 }
 
 export async function dropExpiredResets(ctx: Context): Promise<void> {
-  await ctx.db.delete(passwordResets).where(lte(passwordResets.expiresAt, ctx.clock.now()));
+  await deleteInBatches(ctx, passwordResets, lte(passwordResets.expiresAt, ctx.clock.now()));
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
 import { POST_LIMITS, type NewQuickPost, type QuickPostChanges } from '@hanin/contract/posts';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import { removeItems, removeItemsInBatches } from '../../platform/content';
@@ -10,6 +10,7 @@ import { insertOnce } from '../../platform/database/insert-once';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
+import { aboutItem, retractInBatches } from '../notifications/notify';
 import { regionOf } from '../regions/catalogue';
 import { readQuickPost } from './lists';
 import { quickPosts } from './tables';
@@ -77,6 +78,10 @@ export async function deleteQuickPost(ctx: Context, viewerId: string, id: string
   announcePostChange(ctx, viewerId);
 }
 
-export function removeExpiredPosts(ctx: Context): Promise<void> {
-  return removeItemsInBatches(ctx, 'post', quickPosts, lte(quickPosts.expiresAt, ctx.clock.now()));
+export async function removeExpiredPosts(ctx: Context): Promise<void> {
+  const isExpired = lte(quickPosts.expiresAt, ctx.clock.now());
+  // An urgent post has an alert for every member of its region, which is too much to delete in one transaction.
+  const urgent = await ctx.db.select({ id: quickPosts.id }).from(quickPosts).where(and(isExpired, quickPosts.urgent));
+  for (const { id } of urgent) await retractInBatches(ctx, aboutItem('post', id));
+  await removeItemsInBatches(ctx, 'post', quickPosts, isExpired);
 }

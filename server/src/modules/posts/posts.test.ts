@@ -111,6 +111,16 @@ test('an urgent post alerts those who are in the region now, and deleting it tak
   expect(await inboxOf(visitor)).toEqual([]);
 });
 
+test('an urgent post that expires takes its own alert back, and no other', async () => {
+  const [author, reader] = [await server.member(), await server.member()];
+  await urgent(author);
+  await server.advance(DAY);
+  const later = await urgent(author);
+  expect(await inboxOf(reader)).toHaveLength(2);
+  await server.advance(DAY);
+  expect(await inboxOf(reader)).toMatchObject([{ link: `/quick-posts/${later.id}` }]);
+});
+
 test('a hidden post leaves feeds and inboxes, and only its author can open it', async () => {
   const [author, reader] = [await server.member(), await server.member()];
   const post = await urgent(author);

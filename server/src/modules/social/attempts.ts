@@ -4,6 +4,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { deleteInBatches } from '../../platform/database/batches';
 import { Refusal } from '../../platform/refusal';
 import { newCode } from '../auth/one-time-codes';
 import { identify, logProviderFailure, providerPage } from './openid';
@@ -52,6 +53,6 @@ export async function finishAttempt(ctx: Context, provider: Provider, answer: UR
 }
 
 export async function dropAbandonedAttempts(ctx: Context): Promise<void> {
-  await ctx.db.delete(socialAttempts).where(lte(socialAttempts.expiresAt, ctx.clock.now()));
-  await ctx.db.delete(socialCodes).where(lte(socialCodes.expiresAt, ctx.clock.now()));
+  await deleteInBatches(ctx, socialAttempts, lte(socialAttempts.expiresAt, ctx.clock.now()));
+  await deleteInBatches(ctx, socialCodes, lte(socialCodes.expiresAt, ctx.clock.now()));
 }

@@ -11,6 +11,7 @@ import { eq, lte } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { deleteInBatches } from '../../platform/database/batches';
 import { pagedList } from '../../platform/lists';
 import { ascending, type Paging } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
@@ -68,7 +69,9 @@ export async function closeRequest(ctx: Context, id: string): Promise<void> {
 }
 
 export async function dropOldRequests(ctx: Context): Promise<void> {
-  await ctx.db
-    .delete(supportRequests)
-    .where(lte(supportRequests.createdAt, later(ctx.clock.now(), -SUPPORT_LIMITS.keptFor)));
+  await deleteInBatches(
+    ctx,
+    supportRequests,
+    lte(supportRequests.createdAt, later(ctx.clock.now(), -SUPPORT_LIMITS.keptFor)),
+  );
 }

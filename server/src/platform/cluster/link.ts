@@ -44,6 +44,9 @@ export function keepLink(io: Server, url: string, log: Logger, events: LinkEvent
     ...connection,
     max: 2,
     idleTimeoutMillis: 0,
+    // The listening connection never writes, so without this it would not find out that the network has dropped it.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: TIMEOUT_MS,
     // A relayed event is of no use after a restart, so it need not wait for the disk.
     onConnect: (client) => client.query('set synchronous_commit = off'),
   });
@@ -66,6 +69,7 @@ export function keepLink(io: Server, url: string, log: Logger, events: LinkEvent
   pool.on('connect', (client) => {
     client.on('notification', () => (isListening = true));
     client.on('error', endLink);
+    // The pool also ends a connection whose query failed, which is our only sign that a large value was not sent.
     client.on('end', () => {
       // The adapter never gives a lost connection back, which would leave the pool with no room for another.
       if (inUse.has(client)) client.release(true);
