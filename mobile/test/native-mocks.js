@@ -36,6 +36,7 @@ jest.mock('expo/src/environment/ExpoGo', () => ({
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 // Only Metro has `require.context`.

@@ -100,8 +100,7 @@ export function useEditForm<Item extends { version: number }, Input extends Fiel
     setConflicts(merged.conflicts.map((names) => conflictOver(names, merged.mine, valuesOf(current))));
     if (merged.conflicts.length > 0) throw new SubmitStopped();
     if (merged.changed.length === 0) return current;
-    // A copy that version 1.0.0 cached has no version, and 0 matches none.
-    const changes = { ...(pick(values, merged.changed) as Partial<Output>), version: current.version ?? 0 };
+    const changes = { ...(pick(values, merged.changed) as Partial<Output>), version: current.version };
     return write(changes).catch(async (error: unknown) => {
       if (!isRefusal(error, commonErrors.edit_conflict) || attempt === SAVE_ATTEMPTS) throw error;
       adopt(await read());

@@ -1,4 +1,4 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { create } from 'zustand';
 
 /** A development build is launched by a link of this kind, which names no screen. */
@@ -10,6 +10,8 @@ const useLatestLink = create(() => ({ fragment: '' }));
 export function followIncomingLinks(open: (link: string) => void): () => void {
   function receive(url: string | null): void {
     if (!url || url.includes(DEVELOPMENT_LAUNCH)) return;
+    // Android can rebuild the app in a process that lives on, and would then offer the same link again.
+    clearInitialURL();
     useLatestLink.setState({ fragment: url.split('#')[1] ?? '' });
     open(url);
   }

@@ -3,7 +3,7 @@ import type { Resource } from '@hanin/contract/resources';
 import { DAY } from '@hanin/contract/time';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+import { CACHE_VERSION } from './cache-format';
 import { persister } from './query-persister';
 
 const KEEP_FOR = 7 * DAY;
@@ -23,7 +23,7 @@ export const queryClient = new QueryClient({
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
   maxAge: KEEP_FOR,
-  buster: Constants.expoConfig?.version,
+  buster: CACHE_VERSION,
   dehydrateOptions: {
     // A failed refetch keeps its last copy, unless the server said that the member may not have it.
     shouldDehydrateQuery: ({ state, meta }) =>

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import throttle from 'just-throttle';
+import { upgradeCache } from './cache-format';
 
 const SAVE_AFTER_MS = 500;
 /** Android cannot read back a value above 2 MB, and a Hangul character takes three bytes. */
@@ -22,19 +24,16 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
-const disk = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', throttleTime: 0, serialize });
+const disk = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'queries',
+  throttleTime: 0,
+  serialize,
+  deserialize: (json) => upgradeCache(JSON.parse(json)),
+});
 
-let latest: PersistedClient;
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-/** The library's own throttle writes at the start of its interval, which is just when a tap opens a screen. */
 export const persister: Persister = {
   ...disk,
-  persistClient(client) {
-    latest = client;
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      void disk.persistClient(latest);
-    }, SAVE_AFTER_MS);
-  },
+  // React Query's own throttle writes at the start of its interval, which is just when a tap opens a screen.
+  persistClient: throttle(disk.persistClient, SAVE_AFTER_MS, { leading: false }),
 };

@@ -1,3 +1,4 @@
+import { linkTo } from '@hanin/contract/content';
 import type { Language } from '@hanin/contract/language';
 import { DAY, HOUR, wallClock } from '@hanin/contract/time';
 import { DATES } from '@/i18n/dates';
@@ -35,7 +36,7 @@ export function remindersFor(sessions: UpcomingSession[], language: Language, no
         at: Date.parse(startAt) - lead,
         title,
         body: strings[language](wording, { day: dates.day(local), time: dates.time(local) }),
-        link: `/meetups/${meetupId}`,
+        link: linkTo('meetup', meetupId),
       }));
     });
 }
