@@ -133,7 +133,7 @@ const BESIDE_A_LIST = /^(meetups|chats|moderation|(meetups|rooms|moderation)\/\W
 test('the screens that share a wide window pass axe and fit', async ({ server, open }) => {
   const look: Look = { scheme: 'light', size: 'desktop' };
   const scene = await sampleScene(server);
-  const stops = stopsFor(scene).filter(({ name }) => BESIDE_A_LIST.test(name));
+  const stops = stopsFor(SCREENS, scene).filter(({ name }) => BESIDE_A_LIST.test(name));
   expect(stops).toHaveLength(6);
   for (const { as, href, name } of stops) {
     const page = await open(as && scene.cast[as], 'about:blank', { serviceWorkers: 'block' });

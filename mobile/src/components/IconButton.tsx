@@ -46,5 +46,13 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     borderRadius: corner.round,
   },
-  disc: { position: 'absolute', width: 38, height: 38, borderRadius: corner.round, backgroundColor: palette.card },
+  disc: {
+    position: 'absolute',
+    width: 38,
+    height: 38,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
 }));

@@ -33,8 +33,8 @@ export function Welcome(): ReactElement {
   const footer = (
     <BottomBar>
       <Row>
-        <Button fill kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => push('SignIn')} />
-        <Button fill={2} label={t('start')} onPress={() => push('SignUp')} />
+        <Button kind="outline" label={useStrings(authStrings)('signIn')} onPress={() => push('SignIn')} />
+        <Button fill label={t('start')} onPress={() => push('SignUp')} />
       </Row>
       <Text as="caption" tone="muted" center>
         {t('adults')}

@@ -42,7 +42,7 @@ export function Inbox(): ReactElement {
     <Screen header={<TitleBar title={t('title')} actions={settings} />}>
       {hasUnread && (
         <View style={styles.readAll}>
-          <Button kind="quiet" needsServer label={t('readAll')} onPress={() => markRead.mutate({ body: {} })} />
+          <Button small kind="quiet" needsServer label={t('readAll')} onPress={() => markRead.mutate({ body: {} })} />
         </View>
       )}
       <PagedList
