@@ -7,7 +7,7 @@ import { Provider } from './social';
 import { Instant } from './time';
 
 export const Closure = z.object({
-  /** Needed where the account has one. */
+  /** Required if the account has a password. */
   password: Password.optional(),
   /** Also blank the text of the member's messages, questions and answers. */
   eraseText: z.boolean().default(false),

@@ -3,10 +3,10 @@ import { defineErrors } from './errors';
 import { route } from './route';
 
 export const PHOTO_LIMITS = {
-  /** What the app compresses to, and the longest side that the server keeps. */
+  /** The longest side in pixels. Both the app and the server scale larger photos down to it. */
   side: 1600,
   compressedBytes: 1_000_000,
-  /** What the server accepts from other clients. */
+  /** The largest upload. The app sends far less, but other clients may not compress. */
   uploadBytes: 15 * 1024 * 1024,
   pixels: 60_000_000,
   thumbnailSide: 480,
@@ -14,7 +14,7 @@ export const PHOTO_LIMITS = {
 
 export const PHOTO_PATH = /^\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(\.small)?\.jpg(?:\?.*)?$/;
 
-/** A path that `POST /media` gave. A signature on it is dropped. */
+/** A path that `POST /media` returned. If it has a signature, that is removed. */
 export const PhotoUrl = z
   .string()
   .max(300)

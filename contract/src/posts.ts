@@ -15,7 +15,7 @@ export const POST_LIMITS = {
 
 export const NewQuickPost = z.object({
   ...retryId,
-  /** The member's current region unless given. */
+  /** The default is the member's current region. */
   regionId: RegionId.optional(),
   text: text(POST_LIMITS.text),
   photoUrl: PhotoUrl.nullish(),

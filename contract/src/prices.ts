@@ -1,6 +1,7 @@
 export const MAX_PRICE_LENGTH = 40;
 
-// ISO 4217. Engines disagree on some of these, and the app must read a price as the server does.
+// Decimal places follow ISO 4217. They are listed here because JavaScript engines disagree about some currencies, and
+// the app must read a price exactly as the server does.
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 

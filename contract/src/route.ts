@@ -14,7 +14,7 @@ export type Access = 'public' | 'account' | 'read' | 'write' | 'editor' | 'moder
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  /** Below `/api`. */
+  /** The path after `/api`. */
   path: `/${Resource}` | `/${Resource}/${string}`;
   access: Access;
   summary: string;
@@ -24,7 +24,7 @@ export interface Route {
   /** Body fields that other members will read, which the word filter checks. */
   publicText?: readonly string[];
   response: z.ZodType;
-  /** 200 unless given. */
+  /** The status of a successful response. The default is 200. */
   status?: 201;
 }
 
@@ -47,7 +47,9 @@ export type RouteOutput<R extends Route> = z.output<R['response']>;
 
 export const Id = z.guid().toLowerCase();
 export const IdParams = z.object({ id: Id });
-/** Spread into a create: repeating the same client-made id returns the first result. */
+/**
+ * Add this to the body of a route that creates an item. A request that repeats an `id` returns the first one's item.
+ */
 export const retryId = { id: Id.optional() };
 
 /** An edit may carry the `version` of the item that was read, and is then refused if the item has changed since. */

@@ -7,7 +7,7 @@ export const PROVIDERS = ['kakao', 'naver', 'google', 'apple'] as const;
 export const Provider = z.enum(PROVIDERS);
 export type Provider = z.output<typeof Provider>;
 
-/** Which of our two apps the browser returns to. A caller never names an address. */
+/** The app that the browser returns to after the provider's page. Callers cannot name an address of their own. */
 export const RETURN_TARGETS = ['web', 'phone'] as const;
 /** The app's screen that the browser returns to, with `code` or `error` in its query. */
 export const SOCIAL_RETURN_SCREEN = 'social';

@@ -2,7 +2,7 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 import { problem, REQUIRED } from './validation';
 
-/** Above the longest emoji in common use; it stops piles of combining marks. */
+/** This is enough for the longest common emoji, and stops text that piles combining marks on one character. */
 const BYTES_PER_CHARACTER = 32;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 /** Control characters, lone surrogates and direction overrides. */

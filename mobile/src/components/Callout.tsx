@@ -18,7 +18,7 @@ export function Callout({
 }): ReactElement {
   const [tone, fill] = TINTS[tint];
   return (
-    <View style={[styles.notice, { backgroundColor: usePalette()[fill] }]}>
+    <View style={[styles.callout, { backgroundColor: usePalette()[fill] }]}>
       <Icon name={icon} size={16} tone={tone} />
       <Text as="detail" tone={tone} fill>
         {text}
@@ -28,7 +28,7 @@ export function Callout({
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  callout: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -20,7 +20,7 @@ export function useIsSignedIn(): boolean {
   return useSignInState((state) => state.signIn !== null);
 }
 
-export async function adoptToken(token: string): Promise<void> {
+export async function signInWithToken(token: string): Promise<void> {
   const { sub, exp } = jwtDecode<{ sub: string; exp: number }>(token);
   if (sub !== currentSignIn()?.userId) await openMemberStorage(sub);
   await saveToken(token);
@@ -29,7 +29,7 @@ export async function adoptToken(token: string): Promise<void> {
 
 export async function restoreSignIn(): Promise<void> {
   const token = await loadToken();
-  if (token) await adoptToken(token);
+  if (token) await signInWithToken(token);
 }
 
 /** Signs this device out. Drafts and unsent messages are kept for the next sign-in, unless `forget` is set. */
@@ -45,6 +45,6 @@ export function followOtherTabs(): void {
       useSignInState.setState({ signIn: null });
       queryClient.clear();
     }
-    if (token) await adoptToken(token);
+    if (token) await signInWithToken(token);
   });
 }

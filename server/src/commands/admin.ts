@@ -52,7 +52,10 @@ async function askServer(server: Socket, request: Request): Promise<string> {
   return reply.result;
 }
 
-/** Runs a task on the installation that the settings name. A server that holds the embedded database runs it for us. */
+/**
+ * Runs a task on the installation that the settings name. If a running server has the embedded database open, the task
+ * is sent to that server.
+ */
 export async function runAdminTask<Name extends TaskName>(
   environment: Environment,
   name: Name,

@@ -12,7 +12,7 @@ import { diskStore } from '../platform/files/disk';
 import { filesOf } from '../platform/files/store';
 import { OperatorError } from '../platform/settings';
 
-/** Every table as it stood at one moment. */
+/** Writes every table from one snapshot of the database. */
 function writeTables(ctx: Context, folder: string): Promise<Pick<Manifest, 'migrations' | 'tables'>> {
   return ctx.snapshot(async () => {
     const applied = await ctx.db.execute<{ hash: string }>(
@@ -24,7 +24,7 @@ function writeTables(ctx: Context, folder: string): Promise<Pick<Manifest, 'migr
   });
 }
 
-/** With the wrong DATA_DIR or S3_URL, a backup of PostgreSQL would otherwise look whole without its photos. */
+/** Checks that the store has the photos in use. With a wrong DATA_DIR or S3_URL, a backup would silently lack them. */
 async function checkPhotos(ctx: Context): Promise<string> {
   const kept = await keptPhotoFiles(ctx);
   const stored = new Set(await filesOf(ctx).keys());
@@ -43,7 +43,7 @@ export async function backUp(ctx: Context, folder: string): Promise<string> {
     const warning = await checkPhotos(ctx);
     await mkdir(join(folder, 'tables'), { recursive: true, mode: 0o700 });
     const database = await writeTables(ctx, join(folder, 'tables'));
-    // Photos come second, so that every one that the rows use had been stored by then.
+    // Photos are copied after the tables, so that the backup has every photo that its rows refer to.
     const photoFiles = await copyFiles(filesOf(ctx), diskStore(folder));
     const manifest: Manifest = { format: 1, madeAt, ...database, photoFiles };
     await writeManifest(folder, manifest);

@@ -5,7 +5,10 @@ import { users } from '../modules/members/tables';
 import type { Context } from '../platform/context';
 import { OperatorError } from '../platform/settings';
 
-/** What reads as an address is never tried as a nickname, so that no one can pose as another's address. */
+/**
+ * Finds a member by email address or nickname. Text that looks like an address is never tried as a nickname, so a
+ * member cannot pose as another by using their address as a nickname.
+ */
 export async function findMember(ctx: Context, emailOrNickname: string): Promise<typeof users.$inferSelect> {
   const email = Email.safeParse(emailOrNickname).data;
   const [user] = await ctx.db

@@ -26,7 +26,7 @@ async function runMigrations(db: Db, migrations: MigrationMeta[]): Promise<void>
   for (const statement of migrations.flatMap((migration) => migration.sql)) await db.execute(sql.raw(statement));
 }
 
-/** Foreign keys are dropped meanwhile and checked as they return, so the order of the tables does not matter. */
+/** Foreign keys are dropped for the load and added back afterwards, so the order of the tables does not matter. */
 async function loadTables(db: Db, { tables }: Manifest, folder: string): Promise<void> {
   const { rows: keys } = await db.execute<{ drop: string; add: string }>(sql`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,

@@ -13,7 +13,8 @@ export async function serveUntilStopped(app: App): Promise<string> {
       : error;
   });
   app.answerCalls?.((caller) => void answerAdmin(app.ctx, caller));
-  // Node ignores this signal of a file-size limit, so that the write fails instead. The folder lock's exit hook would not.
+  // A write past the file-size limit should fail without ending the process. The folder lock's library would exit on
+  // this signal unless we listen to it too.
   process.on('SIGXFSZ', () => undefined);
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM'])

@@ -15,7 +15,7 @@ export interface Viewer {
 export type MemberAccess = Exclude<Access, 'public'>;
 
 export interface Authenticator {
-  /** The sign-in that a token stands for, if its signature and expiry hold. */
+  /** The id of the token's sign-in, or null if the token is forged or has expired. */
   signInOf(token: string): Promise<string | null>;
   /** Null once the sign-in has ended. `fresh` reads the database even if the answer is cached. */
   viewerOf(signInId: string, fresh: boolean): Promise<Viewer | null>;
@@ -23,7 +23,7 @@ export interface Authenticator {
   writeAs<Result>(viewer: Viewer, access: MemberAccess, work: (viewer: Viewer) => Promise<Result>): Promise<Result>;
 }
 
-/** The one check behind every route and socket event. */
+/** Refuses a caller who lacks the access level. Every route and socket event is checked here. */
 export function requireAccess(access: MemberAccess, viewer: Viewer | null): Viewer {
   if (!viewer) throw new Refusal(commonErrors.unauthenticated);
   if (access === 'account') return viewer;

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { perServer, type Context } from './context';
 import { runInBackground } from './sweeps';
 
-/** A request waits this long for its job. That covers all but the largest, which finish afterwards. */
+/** A request waits at most this long for its job. A job that takes longer finishes after the response. */
 const REQUEST_WAITS_MS = 5000;
 
 interface JobRunner<Job> {

@@ -2,7 +2,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 import { rootCause } from './database/failures';
 import type { Settings } from './settings';
 
-/** Drizzle's errors quote query parameters and PostgreSQL's quote values, so neither text is logged. */
+/** Leaves out the messages of Drizzle's and PostgreSQL's errors, because they can quote members' data. */
 function describeError(error: unknown): object {
   const cause = rootCause(error);
   if (!(cause instanceof Error)) return { type: typeof cause };

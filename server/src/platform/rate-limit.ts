@@ -10,7 +10,7 @@ import { Refusal } from './refusal';
 import type { Settings } from './settings';
 import { rateCounts } from './tables';
 
-/** A cap on request rate. Product rules, such as two urgent posts a day, are not these. */
+/** A limit on the rate of requests. Product rules, such as two urgent posts a day, are enforced by their modules. */
 export interface RateRule {
   name: string;
   points: number;
@@ -26,7 +26,7 @@ export const WRITE_RATE: RateRule = { name: 'write', points: 120, seconds: 60 };
 export const EVENT_RATE: RateRule = { name: 'event', points: 300, seconds: 30 };
 export const CONNECT_RATE: RateRule = { name: 'connect', points: 120, seconds: 60 };
 
-/** A rule this long guards something rare, such as password guesses, and PostgreSQL counts it exactly. */
+/** Rules with at least this long a period, such as the one for password guesses, are counted exactly in PostgreSQL. */
 const STORED_FROM_SECONDS = 600;
 /** Shorter rules are counted in memory, and each process tells the others its counts this often. */
 const SHARE_EVERY_MS = 100;
@@ -47,7 +47,7 @@ function after(seconds: number): Localized {
 type Tally = [rule: RateRule, key: string, uses: number];
 
 export function createRateLimiter(settings: Settings, cluster: Cluster, log: Logger): RateLimiter {
-  // Its own connections: a count must outlive the rollback of the request that it counts.
+  // The limiter has its own connections, so that a request is still counted if its transaction rolls back.
   const pool = settings.DATABASE_URL ? createPool(settings.DATABASE_URL, 2, log) : undefined;
   const limiters = new Map<string, RateLimiterMemory | RateLimiterPostgres>();
   const unshared = new Map<string, Tally>();
@@ -90,7 +90,7 @@ export function createRateLimiter(settings: Settings, cluster: Cluster, log: Log
   return {
     async consume(rule, key) {
       try {
-        // A key may hold an email and an address, which have no place in the table.
+        // A stored key is hashed, because it may contain an email address and an IP address.
         await limiterOf(rule).consume(isStored(rule) ? createHash('sha256').update(key).digest('base64url') : key);
       } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;

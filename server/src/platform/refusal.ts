@@ -13,7 +13,7 @@ interface RefusalDetails {
   fields?: Record<string, string>;
 }
 
-/** An expected "no", thrown by rules and sent to the caller in their language. */
+/** An expected failure, such as a broken rule. The caller gets its message in their own language. */
 export class Refusal extends Error {
   constructor(
     readonly kind: ErrorKind,
@@ -29,7 +29,7 @@ export class Refusal extends Error {
   }
 }
 
-/** Unwraps a lookup, or answers 404. */
+/** Returns the value, or refuses the request if there is none. The refusal is a 404 unless `kind` names another. */
 export function orRefuse<Value>(value: Value | null | undefined, kind: ErrorKind = commonErrors.not_found): Value {
   if (value == null) throw new Refusal(kind);
   return value;

@@ -7,7 +7,7 @@ const INTERVAL_MS = 5000;
 const SWEEPS_AT_ONCE = 3;
 
 export interface Sweeper {
-  /** Runs every sweep once, in order, each after any run of it that is under way. */
+  /** Runs every sweep once, in order. If a sweep is already running, it finishes first and then runs again. */
   run(): Promise<void>;
   stop(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../platform/database/database';
-import { adoptPglite } from '../platform/database/embedded';
+import { databaseFromPglite } from '../platform/database/embedded';
 import { MIGRATIONS_DIR } from '../platform/paths';
 
 /** Set by `scripts/with-postgres.sh`. Without it, tests run on the embedded database. */
@@ -29,10 +29,10 @@ export async function openFromTemplate(log: Logger): Promise<Database> {
   hash.update(readFileSync(join(MIGRATIONS_DIR, 'meta/_journal.json')));
   const template = join(tmpdir(), `hanin-template-${hash.digest('hex').slice(0, 16)}.tar`);
   if (existsSync(template))
-    return adoptPglite(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }), log);
+    return databaseFromPglite(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }), log);
 
   const client = await PGlite.create();
-  const database = await adoptPglite(client, log);
+  const database = await databaseFromPglite(client, log);
   const draft = `${template}.${randomUUID()}`;
   writeFileSync(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
   renameSync(draft, template);

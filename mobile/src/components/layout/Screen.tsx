@@ -10,7 +10,7 @@ import { OfflineBanner } from '../state/OfflineBanner';
 import { AboveKeyboard, FieldScroller } from './Keyboard';
 import { PaneContext } from './pane';
 
-/** A notice about the member's account, which every screen shows under its header. */
+/** A banner about the member's account, which every screen shows under its header. */
 export const AccountBannerContext = createContext<ReactNode>(null);
 
 interface Props {

@@ -8,7 +8,7 @@ import { keyOf } from '@/lib/queries';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { clearScratchFiles } from '@/services/scratch-files';
-import { adoptToken, endSignIn } from '@/services/sign-in';
+import { signInWithToken, endSignIn } from '@/services/sign-in';
 import { socket } from '@/services/socket';
 import { explainLostReply, useIsPasswordInDoubt } from './unanswered-password';
 
@@ -16,7 +16,7 @@ export async function finishSignIn({ token, user }: SignedIn): Promise<void> {
   useIsPasswordInDoubt.setState(false);
   queryClient.removeQueries({ predicate: (query) => query.meta?.constant !== true });
   queryClient.setQueryData(keyOf(memberRoutes.me, {}), user);
-  await adoptToken(token);
+  await signInWithToken(token);
 }
 
 /** Ends the sign-in, and wipes the member's data and photos from the device. */
@@ -43,7 +43,7 @@ export async function changePassword(body: z.input<typeof PasswordChange>): Prom
   try {
     const { token } = await api(passwordRoutes.change, { body }).catch(explainLostReply);
     useIsPasswordInDoubt.setState(false);
-    await adoptToken(token);
+    await signInWithToken(token);
   } finally {
     socket.connect();
   }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useNow } from '@/lib/useNow';
 import { api } from '@/services/api';
 import { useIsOnline } from '@/services/connectivity';
-import { adoptToken, currentSignIn, useSignInState } from '@/services/sign-in';
+import { signInWithToken, currentSignIn, useSignInState } from '@/services/sign-in';
 
 /** Swaps the token for a fresh one once it is a day old, so that an active member stays signed in. */
 export function useTokenRenewal(): void {
@@ -15,7 +15,7 @@ export function useTokenRenewal(): void {
   useEffect(() => {
     if (!isDue || !isOnline) return;
     api(authRoutes.renew).then(
-      ({ token, user }) => (currentSignIn()?.userId === user.id ? adoptToken(token) : undefined),
+      ({ token, user }) => (currentSignIn()?.userId === user.id ? signInWithToken(token) : undefined),
       () => undefined,
     );
   }, [isDue, isOnline]);

@@ -12,7 +12,7 @@ export function rememberListing(listing: Listing): void {
 }
 
 /** Shows a listing that was just saved wherever it belongs. */
-export function adoptListing(listing: Listing): void {
+export function showSavedListing(listing: Listing): void {
   rememberListing(listing);
   void refreshResources(['listings', ...LISTING_RESOURCES]);
 }

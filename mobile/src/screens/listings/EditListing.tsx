@@ -2,7 +2,7 @@ import { listingRoutes, NewListing, type Listing } from '@hanin/contract/listing
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PendingScreen } from '@/components/state/PendingScreen';
-import { adoptListing } from '@/features/listings/cache';
+import { showSavedListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -15,7 +15,7 @@ import { api } from '@/services/api';
 const strings = defineStrings({ title: ['글 수정', 'Edit listing'] });
 
 function finish(listing: Listing): void {
-  adoptListing(listing);
+  showSavedListing(listing);
   goBack();
 }
 

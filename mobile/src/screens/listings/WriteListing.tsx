@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useBoard } from '@/features/listings/board';
-import { adoptListing } from '@/features/listings/cache';
+import { showSavedListing } from '@/features/listings/cache';
 import { ListingFields } from '@/features/listings/ListingFields';
 import { listingStrings } from '@/features/listings/strings';
 import { useMe } from '@/features/members/me';
@@ -18,7 +18,7 @@ const strings = defineStrings({ title: ['{board} 글쓰기', 'Post in {board}'] 
 const BLANK = { title: '', body: '', payText: '', price: '', currency: null, dealType: 'rent' } as const;
 
 function open(listing: Listing): void {
-  adoptListing(listing);
+  showSavedListing(listing);
   replace('ListingPage', { id: listing.id });
 }
 

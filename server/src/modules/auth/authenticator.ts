@@ -6,12 +6,12 @@ import { MEMBER_CHANGED } from '../members/account-state';
 import { signInOfToken } from './tokens';
 import { readViewerRows, toViewer, type ViewerRow, writeAs } from './viewers';
 
-/** Changes clear the cache at once. This bounds only what no signal announces, such as an admin command. */
+/** A change to a member clears their cache entry at once. This limit matters only for changes that send no signal. */
 const CACHE_TTL_MS = 5000;
 
 export function createAuthenticator(ctx: Context): Authenticator {
-  // Each row is stamped with the count of changes seen before it was read. A change to its member
-  // after that outdates it, even one that arrives while the query is still under way.
+  // A cached row's `stamp` is the number of changes seen before its query began. The row is out of date if its member
+  // has changed since then, even if the change arrived while the query was running.
   const rows = new LRUCache<string, { row: ViewerRow; stamp: number }>({ max: 50_000, ttl: CACHE_TTL_MS });
   const changedAt = new LRUCache<string, number>({ ttl: 12 * CACHE_TTL_MS, ttlAutopurge: true });
   // Requests that arrive together share one query, which starts after the last of them and so is fresh for all.

@@ -16,7 +16,7 @@ export interface Restriction {
   suspendedUntil: Date | null;
 }
 
-/** Several restrictions as one. A suspension that is over counts for nothing. */
+/** Combines restrictions into the strictest one. A suspension that has ended is ignored. */
 export function strictestOf(now: Date, restrictions: Restriction[]): Restriction {
   const isBarred = restrictions.some((each) => each.isBarred);
   const until = new Date(Math.max(0, ...restrictions.map(({ suspendedUntil }) => suspendedUntil?.getTime() ?? 0)));

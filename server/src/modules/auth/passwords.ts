@@ -43,7 +43,8 @@ export async function signInWithPassword(
 ): Promise<z.input<typeof SignedIn>> {
   const user = await accountWith(ctx, email, password);
   return ctx.transaction(async () => {
-    // A new password or a deletion that came during the check wins. A later one waits here, and ends this sign-in.
+    // Refuse if the password changed or the account was deleted during the check. A change that comes later waits for
+    // this lock, and then ends the new sign-in.
     if ((await lockMember(ctx, user.id)).passwordHash !== user.passwordHash)
       throw new Refusal(authErrors.wrong_credentials);
     return startSignIn(ctx, user.id);
@@ -59,7 +60,7 @@ export async function confirmPassword(ctx: Context, userId: string, password: st
   throw new Refusal(authErrors.wrong_password, { field: 'password' });
 }
 
-/** As `confirmPassword`, for what a social account cannot do. */
+/** As `confirmPassword`, but it also refuses an account that has no password. */
 export async function requirePassword(ctx: Context, userId: string, password: string): Promise<void> {
   if (!(await confirmPassword(ctx, userId, password))) throw new Refusal(passwordErrors.no_password);
 }

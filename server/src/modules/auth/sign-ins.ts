@@ -28,7 +28,7 @@ export async function renewSignIn(ctx: Context, signInId: string): Promise<Answe
   return answer(ctx, await ctx.db.update(signIns).set({ expiresAt }).where(eq(signIns.id, signInId)).returning());
 }
 
-/** For slow work, during which the sign-in that asked for it may have ended. */
+/** Refuses if the sign-in has ended. Call it after slow work, during which that may have happened. */
 export async function requireSignIn(ctx: Context, signInId: string): Promise<void> {
   orRefuse((await ctx.db.select().from(signIns).where(eq(signIns.id, signInId)))[0], commonErrors.unauthenticated);
 }

@@ -9,7 +9,7 @@ interface Claims {
 }
 
 export const signingKey = perServer((ctx) => loadSecret(ctx, 'sign-in'));
-/** A signature that held once still holds, so only the expiry is checked again. */
+/** The tokens whose signature has been verified. Only their expiry is checked again. */
 const verified = perServer(() => new LRUCache<string, Claims>({ max: 50_000 }));
 
 export async function signToken(

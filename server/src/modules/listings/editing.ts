@@ -14,7 +14,7 @@ import { findListing } from './lists';
 import { listings, type ListingRow } from './tables';
 import { termsFor } from './terms';
 
-export function announceListingChange(ctx: Context, authorId: string): void {
+export function refreshListingScreens(ctx: Context, authorId: string): void {
   ctx.live.refresh([authorId], ['listings', 'home']);
 }
 
@@ -35,7 +35,7 @@ export function createListing(ctx: Context, authorId: string, input: NewListing)
   return ctx.transaction(async () => {
     if (!(await insertOnce(ctx, listings, row))) return id;
     if (photoUrls.length > 0) await attachPhotos(ctx, authorId, { kind: 'listing', id }, photoUrls);
-    announceListingChange(ctx, authorId);
+    refreshListingScreens(ctx, authorId);
     return id;
   });
 }
@@ -51,7 +51,7 @@ function changeOwn(
     if (author.id !== viewerId) throw new Refusal(commonErrors.forbidden);
     const [listing] = await ctx.db.select().from(listings).where(eq(listings.id, id)).for('update');
     await work(orRefuse(listing));
-    announceListingChange(ctx, viewerId);
+    refreshListingScreens(ctx, viewerId);
   });
 }
 

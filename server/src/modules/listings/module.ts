@@ -8,7 +8,7 @@ import { readInBatches } from '../../platform/database/read-in-batches';
 import { searchInPasses } from '../../platform/lists';
 import { handle, type Module } from '../../platform/module';
 import { orRefuse } from '../../platform/refusal';
-import { announceListingChange, createListing, deleteListing, updateListing } from './editing';
+import { refreshListingScreens, createListing, deleteListing, updateListing } from './editing';
 import { findListing, listingColumns, listingIsVisible, listListings } from './lists';
 import { listings } from './tables';
 
@@ -36,7 +36,7 @@ const listingContent: ContentKind = {
     },
     async setHidden(ctx, id, hidden) {
       const [listing] = await ctx.db.update(listings).set({ hidden }).where(eq(listings.id, id)).returning();
-      if (listing) announceListingChange(ctx, listing.authorId);
+      if (listing) refreshListingScreens(ctx, listing.authorId);
     },
   },
 };

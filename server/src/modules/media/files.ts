@@ -77,7 +77,10 @@ export async function readPhoto(ctx: Context, name: string, query: Record<string
   return photo ? filesOf(ctx).get(`${id}${size}.jpg`) : null;
 }
 
-/** The files go outside any transaction, since the store may be slow. The row goes last, so a crash loses none. */
+/**
+ * Deletes photos that are due. Files are deleted outside any transaction, because the store may be slow. Each row is
+ * deleted after its files, so that a crash leaves no file without a row.
+ */
 export async function discardDuePhotos(ctx: Context): Promise<void> {
   const isDue = lte(photos.discardAt, ctx.clock.now());
   const batch = ctx.db

@@ -8,7 +8,7 @@ type Pixels = Awaited<ReturnType<typeof decode>>;
 
 const TIMEOUT_MS = 30_000;
 
-/** As text, since the server is bundled into one file. */
+/** The worker's code is a string, because the server is bundled into one file. */
 const WORKER = `
   const { parentPort, workerData: { library, buffer } } = require('node:worker_threads');
   require(library)({ buffer }).then((pixels) => parentPort.postMessage(pixels, [pixels.data.buffer]));`;

@@ -23,7 +23,7 @@ const ofUses = (kind: PhotoUse['kind'], ids: string[]): SQL | undefined =>
   and(inArray(photoUses.kind, [kind, TAKEN_DOWN + kind]), inArray(photoUses.itemId, ids));
 const ofUse = ({ kind, id }: PhotoUse): SQL | undefined => ofUses(kind, [id]);
 
-/** Takes the photos' row locks, which orders this against the sweep and against a release. */
+/** The update locks the photos' rows, so that neither the sweep nor `releasePhotos` can discard them meanwhile. */
 async function addUses(ctx: Context, use: PhotoUse, ids: string[], ownerId?: string): Promise<number> {
   if (ids.length === 0) return 0;
   const kept = await ctx.db

@@ -18,7 +18,9 @@ function signatureOf(ctx: Context, id: string | undefined, expires: number): str
   return createHmac('sha256', keyOf(ctx).bytes).update(`${id} ${expires}`).digest('base64url');
 }
 
-/** Good for one to two days, for the photo and its thumbnail. It stays the same all day, so caches work. */
+/**
+ * The signature works for one to two days, for the photo and its thumbnail. It stays the same all day, so caches work.
+ */
 export function signPhotoUrl(ctx: Context, url: string): string {
   const expires = (Math.floor(ctx.clock.now().getTime() / DAY) + 2) * DAY;
   return `${url.replace(/\?.*/, '')}?expires=${expires}&signature=${signatureOf(ctx, photoIdOf(url), expires)}`;

@@ -16,7 +16,7 @@ import { notifications } from './tables';
 import { worded } from './wording';
 
 const byActor = eq(users.id, notifications.actorId);
-/** A later block or ban also takes back what was already delivered. */
+/** A notification is hidden if the member who caused it has since been blocked or banned. */
 const shown = or(
   isNull(notifications.actorId),
   visibleTo(VIEWER, notifications.actorId, { afterDeletion: 'anonymous' }),

@@ -10,7 +10,7 @@ import { Refusal } from '../../platform/refusal';
 import { users } from '../members/tables';
 import { createResetLink } from './resets';
 
-/** Counted for every address, known or not, so that a refusal tells nothing either. */
+/** Unknown addresses are counted too, so that reaching the limit does not reveal who has an account. */
 const MAILBOX_RATE: RateRule = { name: 'reset-mail', points: 3, seconds: 900 };
 
 const SUBJECT: Localized = { ko: '비밀번호 재설정 링크예요', en: 'Reset your password' };

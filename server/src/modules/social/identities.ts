@@ -30,7 +30,7 @@ async function refuseBarred(ctx: Context, identity: Identity): Promise<void> {
   if (await isBarred(ctx, nameOf(identity))) throw new Refusal(socialErrors.identity_barred);
 }
 
-/** Null for someone new, whose code then stays good for `signUpWithCode`. */
+/** Returns null if the person has no account yet. Their code can then still be used with `signUpWithCode`. */
 export function signInWithCode(ctx: Context, proof: SocialProof): Promise<Answer | null> {
   return ctx.transaction(async () => {
     const [row] = await ctx.db.select().from(socialCodes).where(provenBy(ctx, proof)).for('update');

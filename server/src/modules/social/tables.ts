@@ -27,7 +27,9 @@ export const socialIdentities = pgTable(
   ],
 );
 
-/** Someone is at the provider's page. It is kept here because Apple's return by form post brings no cookie. */
+/**
+ * Sign-ins that are at the provider's page. A cookie could not hold them, because Apple returns by a cross-site POST.
+ */
 export const socialAttempts = pgTable('social_visits', {
   state: text().primaryKey(),
   provider: text({ enum: PROVIDERS }).notNull(),
@@ -38,7 +40,7 @@ export const socialAttempts = pgTable('social_visits', {
   expiresAt: instant().notNull(),
 });
 
-/** The provider has vouched for someone, and the app has yet to trade its one-time code. */
+/** Identities that a provider has confirmed, until the app exchanges its one-time code for a sign-in. */
 export const socialCodes = pgTable('social_codes', {
   digest: text().primaryKey(),
   ...identityColumns,

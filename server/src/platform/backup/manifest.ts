@@ -16,7 +16,7 @@ export type Manifest = z.output<typeof Manifest>;
 
 const fileOf = (folder: string): string => join(folder, 'manifest.json');
 
-/** Written last, so that a backup that was cut short cannot pass for a whole one. */
+/** Call this last. A backup that was interrupted then has no manifest, and cannot be mistaken for a complete one. */
 export function writeManifest(folder: string, manifest: Manifest): Promise<void> {
   return writeFile(fileOf(folder), JSON.stringify(manifest, null, 2), { flush: true });
 }

@@ -12,7 +12,7 @@ const BATCH_ROWS = 1000;
 
 const fileOf = (folder: string, table: string): string => join(folder, `${table}.jsonl.gz`);
 
-/** Read from the catalogue, so that no module can leave a table out of a backup. */
+/** The names come from PostgreSQL itself, so that a backup cannot miss a module's table. */
 export async function tableNames(db: Db): Promise<string[]> {
   const { rows } = await db.execute<{ name: string }>(
     sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,

@@ -20,7 +20,10 @@ export const PRESENT_LINKS = `
   where locktype = 'advisory' and classid = 0 and objid = ${PRESENCE_LOCK} and pid <> pg_backend_pid()
     and database = (select oid from pg_database where datname = current_database())`;
 
-/** A stretch of time in which this process loses no event. Any failure ends it, which the other processes notice. */
+/**
+ * This process's connection to the others. No event is lost while it lasts. Any failure ends it, and the other
+ * processes can see that it has ended.
+ */
 export interface Link {
   /** The PostgreSQL process id of the connection that holds its lock. */
   id: number;
@@ -84,7 +87,10 @@ export function keepLink(io: Server, url: string, log: Logger, events: LinkEvent
     sequencer.add({ stream: String(from), seq }, () => events.receive(from, JSON.parse(value))),
   );
 
-  /** The adapter does not say when it has sent something. A query that queues behind its own does. */
+  /**
+   * Resolves once the event has gone to PostgreSQL. The adapter does not report that, so this waits for an empty query
+   * that is queued behind the adapter's own.
+   */
   async function emit(name: string, ...values: unknown[]): Promise<void> {
     io.serverSideEmit(name, ...values);
     await pool.query('select');

@@ -11,8 +11,8 @@ const FIRST_LINK_WAIT_MS = 30_000;
 type Envelope = [channel: string, data: unknown];
 
 /**
- * Joins the processes on this database. One that is alone publishes nothing, so a newcomer says
- * hello and serves only once each of the others has answered that it now publishes.
+ * Joins the other processes on this database. A process that is alone publishes nothing. So a new process first sends
+ * "hello", and starts serving once the others have answered "welcome", which means that they now publish.
  */
 export async function joinCluster(io: Server, url: string, log: Logger): Promise<Cluster> {
   const channels = new EventEmitter();
@@ -25,7 +25,7 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
   let outbox: Envelope[] = [];
   let sending: Promise<void> | undefined;
 
-  /** What is published while a batch is on its way shares the next one. */
+  /** Events that are published while one batch is being sent go together in the next batch. */
   async function sendOutbox(): Promise<void> {
     await Promise.resolve();
     while (outbox.length > 0) {
@@ -55,7 +55,7 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
     if (channel === 'hello') {
       peers.add(from);
       publish('welcome', from);
-      // It went on serving while its link was down.
+      // The sender kept serving while its link was down, so we have missed its events from that time.
       if (data) changes.emit('missed');
     } else if (channel === 'welcome') {
       if (data !== link?.id) return;
@@ -72,7 +72,7 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
       awaited.add(peer);
     }
     publish('hello', hasServed);
-    // A peer that answers later than this makes us catch up then.
+    // If a process answers after this wait, we assume that we have missed some of its events.
     if (awaited.size > 0)
       await once(changes, 'welcomed', { signal: AbortSignal.timeout(WELCOME_WAIT_MS) }).catch(() => undefined);
     if (link !== fresh) return;
@@ -81,7 +81,7 @@ export async function joinCluster(io: Server, url: string, log: Logger): Promise
     hasServed = true;
   }
 
-  /** A process that left without a goodbye may have committed what it never published. */
+  /** Looks for processes that have died. They may have committed changes without publishing the events for them. */
   async function checkPeers(): Promise<void> {
     const known = [...peers];
     const present = await link?.listPeers();

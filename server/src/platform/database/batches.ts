@@ -14,7 +14,7 @@ export const ITEMS_PER_BATCH = 20;
 
 /** Lets waiting requests run. Throws an `AbortError` if the server is closing. */
 export async function pause(ctx: Context): Promise<void> {
-  // A request takes several turns of the event loop, and should not wait for a batch at each of them.
+  // A request needs several turns of the event loop. With only one turn here, it would wait for several batches.
   for (let turn = 0; turn < 4; turn += 1) await setImmediate();
   ctx.stopping.throwIfAborted();
 }

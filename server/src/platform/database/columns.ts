@@ -12,7 +12,7 @@ export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial
   return uuid().primaryKey().defaultRandom();
 }
 
-/** Milliseconds, as the clock gives them, so that a cursor round-trips exactly. */
+/** A time in whole milliseconds, like JavaScript's. A finer one would not fit exactly in a paging cursor. */
 export function instant(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3 });
 }

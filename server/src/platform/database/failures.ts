@@ -22,7 +22,7 @@ export function isDeadlock(error: unknown): boolean {
   return detailsOf(error).code === '40P01';
 }
 
-/** Trying again soon should work: the database or the photo store is away, or this request lost a deadlock. */
+/** Whether a retry may work: the database or the photo store is unreachable, or this request lost a deadlock. */
 export function isTransient(error: unknown): boolean {
   const { code, message } = detailsOf(error);
   return (

@@ -8,7 +8,7 @@ import { setTimeout } from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
 import { OperatorError } from '../settings';
 
-/** For a lock whose holder cannot be asked: one from before a reboot, or from another container. */
+/** A lock expires after this long if its holder cannot be reached, as after a reboot or from another container. */
 const LOCK_STALE_MS = 10_000;
 /** Time for a server that was just told to stop to finish doing so. */
 const HANDOVER_MS = 2000;
@@ -17,7 +17,9 @@ const ON_WINDOWS = process.platform === 'win32';
 
 /** The sole right to open an embedded database. Two processes on one folder would corrupt it. */
 export interface FolderClaim {
-  /** Takes the calls that other processes make through `callHolder`. Without it, they are hung up on. */
+  /**
+   * Handles the connections that other processes open with `callHolder`. Until this is called, they are closed at once.
+   */
   answerCalls(listener: (caller: Socket) => void): void;
   release(): Promise<void>;
 }
@@ -46,7 +48,7 @@ function removeAddress(folder: string, address: string): void {
   rmdirSync(dirname(address));
 }
 
-/** The system answers for a holder that is busy, and refuses for one that was killed. */
+/** The operating system accepts a connection even if the holder is busy, and refuses it if the holder was killed. */
 async function holderState(folder: string): Promise<'alive' | 'dead' | 'unknown'> {
   try {
     (await callHolder(folder)).destroy();
@@ -79,7 +81,7 @@ async function hold(folder: string): Promise<FolderClaim> {
 async function tryToClaim(folder: string): Promise<FolderClaim | 'alive' | 'unknown'> {
   let endTurn: (() => Promise<void>) | undefined;
   try {
-    // One claimant at a time, or the second could clear the lock that the first has just taken.
+    // Only one process may try at a time. Otherwise a second one could clear the lock that the first has just taken.
     endTurn = await lockfile.lock(`${folder}.claim`, { realpath: false, stale: 2000 });
     const state = await holderState(folder);
     if (state === 'alive') return state;

@@ -9,7 +9,7 @@ export const searchColumns = { searchText: text().notNull(), searchPairs: text()
 type SearchColumns = Record<'id' | 'regionId' | keyof typeof searchColumns, PgColumn>;
 export type Searchable = PgTable & SearchColumns;
 
-/** The region counts as one more pair, so that a word costs nothing for being common elsewhere. */
+/** The region's id is indexed with the pairs, so that a search does not read matches from other regions. */
 export const searchKeys = (table: SearchColumns): SQL => sql`(${table.searchPairs} || ${table.regionId})`;
 
 export function searchIndex(name: string, table: SearchColumns): IndexBuilder {

@@ -15,7 +15,10 @@ function defaultRate({ method, access }: Route): RateRule {
   return access === 'public' ? PUBLIC_READ_RATE : READ_RATE;
 }
 
-/** Checks rate and access. The rate comes first, on the cached member, so that a flood never reaches the database. */
+/**
+ * Checks the request rate and then access. The rate check uses the cached member, so that a flood of requests never
+ * reaches the database.
+ */
 async function admit(
   ctx: Context,
   authenticator: Authenticator,
@@ -57,7 +60,7 @@ export function registerRoute(
   http.route({
     method: route.method,
     url: `/api${route.path}`,
-    // Only the OpenAPI document reads this. The handler parses, so that access is checked first.
+    // Only the OpenAPI document uses these schemas. The handler parses the input itself, after checking access.
     schema: {
       summary: route.summary,
       description: `Access: ${route.access}`,

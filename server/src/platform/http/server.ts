@@ -20,7 +20,7 @@ import { registerRoute } from './routes';
 import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
-/** A page of a list stays under this, and costs less to send than to compress. */
+/** Smaller responses, such as a page of a list, are quicker to send than to compress. */
 const COMPRESS_FROM_BYTES = 32 * 1024;
 /** An instant refusal would let a flooding client keep the process busy with its next request. */
 const OVER_RATE_PAUSE_MS = 250;
@@ -54,7 +54,7 @@ export function createHttpServer(settings: Settings, log: Logger): FastifyInstan
   });
   http.setErrorHandler(sendError);
   http.setValidatorCompiler(() => () => true);
-  // As bytes at once. Text would be measured for compression, measured again for its length, and then encoded.
+  // Fastify would scan a string three times: to decide on compression, to count its length and to encode it.
   http.setSerializerCompiler(() => (data) => Buffer.from(JSON.stringify(data)) as unknown as string);
 
   // Many clients name JSON as the type of every POST, with or without a body.
@@ -66,7 +66,7 @@ export function createHttpServer(settings: Settings, log: Logger): FastifyInstan
 }
 
 export async function registerHttp(http: FastifyInstance, ctx: Context, authenticator: Authenticator): Promise<void> {
-  // Sign-in travels in a header and never in a cookie, so another origin gains nothing by calling.
+  // Any origin may call. The token is sent in a header and never in a cookie, so another site cannot act as a member.
   await http.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await http.register(multipart);
   await http.register(swagger, {

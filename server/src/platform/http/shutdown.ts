@@ -41,7 +41,7 @@ export function prepareShutdown(http: FastifyInstance): (closeSockets?: () => Pr
   const handlers = trackHandlers(http);
 
   return async (closeSockets) => {
-    // Node closes only those that are idle at the start, not those that finish a request later.
+    // Node closes only the connections that are idle now, and not those that finish a request later.
     const tidy = setInterval(() => http.server.closeIdleConnections(), 50);
     const deadline = setTimeout(GRACE_MS, undefined, { ref: false });
     void deadline.then(() => connections.forEach((connection) => connection.destroy()));

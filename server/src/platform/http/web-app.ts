@@ -8,7 +8,7 @@ import { WEB_APP_DIR } from '../paths';
 import { Refusal } from '../refusal';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
-/** Compressed twins, and the crash reporter, which is fetched only where the operator uses it. */
+/** The service worker skips compressed copies, source maps, and the crash reporter, which most sites never load. */
 const NOT_KEPT_OFFLINE = /\.(br|gz|map)$|\/sentry-/;
 
 /** The script that tells the service worker which files make up this build. */

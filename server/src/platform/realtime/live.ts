@@ -8,7 +8,7 @@ import { compiled } from '../compiled';
 import type { Database } from '../database/database';
 import { createSequencer, type Position } from './sequencer';
 
-/** Apps that must catch up are let go at this pace, so that they do not all return at once. */
+/** After missed events, sockets are closed at this rate, so that the apps do not all reconnect at once. */
 const CATCH_UPS_PER_SECOND = 1000;
 
 export const memberChannel = (userId: string): string => `member:${userId}`;
@@ -16,7 +16,9 @@ export const signInChannel = (signInId: string): string => `sign-in:${signInId}`
 
 /** What the server tells connected apps, on any process. Inside a transaction, each call waits for the commit. */
 export interface Live {
-  /** Sends an event to every device of these members. Those with a position arrive in its order. */
+  /**
+   * Sends an event to every device of these members. Events that have a `position` arrive in the order of its `seq`.
+   */
   send<E extends ServerEvent>(
     userIds: readonly string[],
     event: E,
@@ -28,7 +30,7 @@ export interface Live {
   disconnect(signInIds: readonly string[]): void;
   /** Tells every process, this one included, that something it may have cached has changed. */
   signal(name: string, key: string): void;
-  /** A null key means that signals may have been missed, so everything is suspect. */
+  /** A null key means that signals may have been missed, so the listener should drop its whole cache. */
   onSignal(name: string, listener: (key: string | null) => void): void;
 }
 

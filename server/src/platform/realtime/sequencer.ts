@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 
-/** No event is held longer. Those still missing before it are taken for lost, and apps fetch them on seeing the gap. */
+/** The longest that an event waits for earlier ones. After that it is delivered, and apps fetch whatever is missing. */
 const GAP_WAIT_MS = 1000;
-/** For the first event seen in a stream, where there is no telling whether an earlier one is on its way. */
+/** How long the first event seen in a stream waits, in case an earlier one is still on its way. */
 const FIRST_WAIT_MS = 200;
 
 /** An event's place in a stream whose events are numbered 1, 2, 3… as they commit. */
@@ -22,7 +22,7 @@ export interface Sequencer {
   add(position: Position, deliver: () => void): void;
 }
 
-/** An event from another process arrives later than one from this process, and so can be overtaken. */
+/** Puts events back in order. They can arrive out of order, because those from another process take longer. */
 export function createSequencer(): Sequencer {
   const streams = new LRUCache<string, Stream>({ max: 50_000 });
 

@@ -32,7 +32,7 @@ function languageOfSocket({ handshake }: Socket): Language {
   return languageOf(handshake.auth.language ?? handshake.headers['accept-language']);
 }
 
-/** Refusing costs time too. While we do not read, a flood backs up in its sender's own buffers. */
+/** Stops reading from a client that is over its rate, because even refusing its events takes the server's time. */
 function pauseReading({ conn }: Socket): void {
   const { socket } = conn.transport as unknown as { socket?: Pausable };
   if (!socket || socket.isPaused) return;
@@ -110,7 +110,7 @@ export function registerSockets(
     );
 
     socket.onAny((name: unknown, ...args: unknown[]) => {
-      // With no acknowledgement, the app sends it again once it has reconnected.
+      // The event is left unacknowledged, so the app sends it again after it has reconnected.
       if (isClosing) return;
       const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (reply: unknown) => void) : undefined;
       track(answer(socket, handlers.get(name), args[0]).then(acknowledge));
@@ -120,7 +120,8 @@ export function registerSockets(
   return async () => {
     isClosing = true;
     await Promise.all(underWay);
-    // Closing the transports, unlike disconnecting, tells apps to reconnect. Each sends what it holds first.
+    // Apps reconnect after a closed transport, but not after a disconnect. A transport sends its queued events before
+    // it closes.
     for (const { conn } of io.of('/').sockets.values()) conn.close();
     await setImmediate();
     io.engine.close();
