@@ -7,6 +7,8 @@ import { printResetLink } from '../../commands/reset-link';
 import { serverForFile } from '../../testing/suite';
 import { TEST_PASSWORD, type TestMember } from '../../testing/test-server';
 
+// Test files share loaded modules, and a copy that an earlier file loaded would not see the mock.
+vi.hoisted(() => vi.resetModules());
 vi.mock('@node-rs/argon2', { spy: true });
 
 const server = await serverForFile();
