@@ -28,14 +28,17 @@ test('a message is reported with a block; its sender is suspended, appeals and i
   await snap(victimPage, 'report');
   await button(victimPage, '신고 보내기').click();
   await expect(text(victimPage, '신고를 접수했어요')).toBeVisible();
+  await button(victimPage, '확인').click();
   await expect(text(victimPage, '아직 대화가 없어요')).toBeVisible();
 
   const senderPage = await open(sender, `/meetups/${meetup.id}`);
   const desk = await open(await server.member({ role: 'moderator' }), '/moderation');
+  await expect(text(desk, '사기 · 메시지')).toBeVisible();
   await snap(desk, 'queue');
   await desk.getByRole('link', { name: /사기 · 메시지/ }).click();
   await expect(text(desk, '1명이 차단함')).toBeVisible();
   await snap(desk, 'case');
+  await button(desk, '다른 조치').click();
   await button(desk, '7일 정지').click();
   await snap(desk, 'decision');
   await field(desk, '운영 메모 (선택)').fill('환전 권유');
@@ -86,7 +89,7 @@ test('three reports hide a meetup and it appears in the queue', async ({ server,
   const desk = await open(await server.member({ role: 'moderator' }), '/meetups');
   await expect(text(desk, '아직 모임이 없어요')).toBeVisible();
   await desk.goto('/moderation');
-  await expect(desk.getByRole('link', { name: new RegExp(`자동 숨김.*신고 3건.*${meetup.title}`) })).toBeVisible();
+  await expect(desk.getByRole('link', { name: new RegExp(`${meetup.title}.*자동 숨김.*신고 3건`) })).toBeVisible();
 
   await button(desk, '금칙어').click();
   await field(desk, '문장 시험해 보기').fill('카!지노 가실 분');

@@ -3,10 +3,7 @@ import { Callout } from '@/components/Callout';
 import { defineStrings, useStrings } from '@/i18n/strings';
 
 const strings = defineStrings({
-  hidden: [
-    '신고로 숨겨진 글이에요. 지금은 나에게만 보여요. 운영진의 결정은 알림으로 알려 드려요.',
-    "This was hidden after reports. Only you can see it. The moderators' decision comes as a notification.",
-  ],
+  hidden: ['신고로 숨겨진 글이에요. 지금은 나에게만 보여요.', 'This was hidden after reports. Only you can see it.'],
 });
 
 export function HiddenNotice(): ReactElement {

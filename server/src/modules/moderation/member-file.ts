@@ -1,7 +1,7 @@
 import { typesWith } from '@hanin/contract/content';
 import type { Account, MemberFile } from '@hanin/contract/moderation';
 import { foldText } from '@hanin/contract/text';
-import { and, desc, eq, inArray, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import { kindOf, type DatedCard } from '../../platform/content';
 import type { Context } from '../../platform/context';
@@ -56,7 +56,7 @@ async function recentContent(ctx: Context, authorId: string): Promise<DatedCard[
   const hosted = await ctx.db
     .select({ id: meetups.id, regionId: meetups.regionId, at: meetups.createdAt })
     .from(meetups)
-    .where(eq(meetups.hostId, authorId))
+    .where(and(eq(meetups.hostId, authorId), not(meetups.unlisted)))
     .orderBy(desc(meetups.startAt))
     .limit(SHOWN);
   const cards = await kindOf(ctx, 'meetup').cards(

@@ -8,6 +8,7 @@ import type { Context } from '../../platform/context';
 import { deleteInBatches, forEachBatch, ITEMS_PER_BATCH, repeatInBatches } from '../../platform/database/batches';
 import { messagedSince } from '../chat/evidence';
 import { roomMembers } from '../chat/tables';
+import { organisedBy } from '../meetups/member-data';
 import { attendances, meetups } from '../meetups/tables';
 import { holdAccountState } from '../members/account-locks';
 import { formerNicknamesOf, nicknameOf, reserveNickname } from '../members/nicknames';
@@ -27,7 +28,7 @@ const WARNINGS = {
     en: `“{nickname}”, who recently messaged you, was banned for a scam. ${WHAT_TO_DO.en}`,
   },
   joined: {
-    ko: `내가 신청한 모임을 열었던 ‘{nickname}’ 님이 사기로 이용 정지됐어요. ${WHAT_TO_DO.ko}`,
+    ko: `내가 신청한 모임을 운영하던 ‘{nickname}’ 님이 사기로 이용 정지됐어요. ${WHAT_TO_DO.ko}`,
     en: `“{nickname}”, whose meetup you joined or asked to join, was banned for a scam. ${WHAT_TO_DO.en}`,
   },
 } satisfies Record<string, Localized>;
@@ -83,7 +84,7 @@ async function directContacts(ctx: Context, userId: string, roomIds: string[], s
   }));
 }
 
-/** Those who asked lately, those who still held a seat at the ban, and anyone to whom a meetup was handed over. */
+/** Those who asked lately, those who still held a seat at the ban, and the host, if that is someone else. */
 async function meetupContacts(ctx: Context, ban: CaseRow, meetupIds: string[], since: Date): Promise<Contact[]> {
   const isAhead = gt(meetups.endAt, ban.decidedAt ?? since);
   const joiners = await ctx.db
@@ -140,10 +141,12 @@ async function warnEveryone(ctx: Context, ban: CaseRow): Promise<void> {
   await forEachBatch(ctx, { key: roomMembers.roomId, where: eq(roomMembers.peerId, authorId), size }, (roomIds) =>
     warn(WARNINGS.messaged, () => directContacts(ctx, authorId, roomIds, since)),
   );
-  for (const where of [eq(meetups.hostId, authorId), eq(meetups.writerId, authorId)])
-    await forEachBatch(ctx, { key: meetups.id, where, size }, (meetupIds) =>
-      warn(WARNINGS.joined, () => meetupContacts(ctx, ban, meetupIds, since)),
-    );
+  // A deletion erases the record of what the member organised, but a meetup that they handed over still names them.
+  const hasLeft = (await nicknameOf(ctx, authorId)) === null;
+  const where = hasLeft ? or(eq(meetups.hostId, authorId), eq(meetups.writerId, authorId)) : organisedBy(authorId);
+  await forEachBatch(ctx, { key: meetups.id, where, size }, (meetupIds) =>
+    warn(WARNINGS.joined, () => meetupContacts(ctx, ban, meetupIds, since)),
+  );
 }
 
 /** Replaces each warning with a correction that gives the same nickname. */

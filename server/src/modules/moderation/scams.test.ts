@@ -154,9 +154,11 @@ test.each(['before', 'after'])(
   },
 );
 
-test("after 30 days nobody is warned, and a deleted account's hash stays only if a case waits", async () => {
+test("after 30 days only those who still hold a seat are warned, and a deleted account's hash stays only if a case waits", async () => {
   const [scammer, contact, innocent, accused] = await Promise.all([1, 2, 3, 4].map(() => chatter(server)));
   await scammer.say({ toUserId: contact.id }, '오래전 인사');
+  const seated = await server.member();
+  await joinMeetup(seated, await hostMeetup(scammer, { startLocal: '2027-10-01T19:00' }));
   const waiting = await desk.caseOn('user', accused);
   for (const member of [innocent, accused]) await close(member);
   const hashes = () =>
@@ -167,6 +169,7 @@ test("after 30 days nobody is warned, and a deleted account's hash stays only if
   await renewDesk();
   await ban(scammer);
   expect(await warningsOf(contact)).toEqual([]);
+  expect(await warningsOf(seated)).toHaveLength(1);
   expect(await hashes()).toEqual([0, 1]);
   await desk.decide(waiting, 'dismiss');
   await server.advance(0);

@@ -59,7 +59,7 @@ export function sharedSessions(
     );
   // The chat's title is the meetup's as members may read it now, which matters after its writer is banned.
   return ctx.db
-    .select({ id: pastSessions.id, title: rooms.title, at: pastSessions.endedAt })
+    .select({ id: pastSessions.id, title: rooms.title, at: pastSessions.startedAt })
     .from(pastSessions)
     .innerJoin(meetups, eq(meetups.id, pastSessions.meetupId))
     .innerJoin(rooms, eq(rooms.id, meetups.chatId))

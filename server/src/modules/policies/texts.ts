@@ -106,6 +106,13 @@ export const POLICIES = new Map<string, Policy>(
         ],
       ],
       [
+        ['신고와 사기 경고', 'Reports and scam warnings'],
+        [
+          '신고에 첨부된 내용과 스크린샷은 운영진과 서버 관리자만 보고, 처리가 끝나고 90일 뒤에 지워요. 누군가 신고 화면을 열면 그 내용의 사본을 1시간 동안 보관해요. 바꾸기 전의 닉네임은 30일 동안 보관해요. 사기로 영구 정지되면 피해를 볼 수 있는 회원들에게 닉네임을 알리고, 다른 사람이 그 닉네임을 쓰지 못하도록 해시를 보관해요. 사기나 괴롭힘으로 영구 정지되면 1:1 대화 상대는 90일 동안 그 대화를 읽고 저장할 수 있어요.',
+          "Only moderators and the server's operator see what a report attaches, screenshots included, and it is erased 90 days after the case closes. When someone opens the report form, we hold a copy of the item for one hour. A nickname that you change is kept for 30 days. After a ban for a scam, we give the nickname to the members at risk, and keep a hash of it so that nobody else can take it. After a ban for a scam or harassment, each person who had a one-to-one chat with the member can read and save it for 90 days.",
+        ],
+      ],
+      [
         ['운영진에게 보낸 문의', 'Messages to the staff'],
         [
           '문의 내용과 적어 주신 연락처는 운영진만 봐요. 계정과 연결하지 않고, 처리가 끝나거나 90일이 지나면 지워요.',
@@ -129,8 +136,15 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['탈퇴 후에도 남는 것', 'What is kept after deletion'],
         [
-          '메시지, 질문, 답변과 발행한 매거진 기사(사진 포함)는 "탈퇴한 회원"의 글로 남아요. 탈퇴할 때 그 내용도 지우도록 고를 수 있어요. 영구 정지된 계정은 항상 지워져요. 내가 연 모임의 제목, 이름 없는 별점과 참석 기록, 신고 사실과 운영 조치 기록도 남아요. 신고된 내용의 사본(당시 닉네임과 사진 포함)과 내가 쓴 신고와 이의 신청의 내용은 처리가 끝난 뒤 90일 동안 보관해요. 영구 정지된 계정은 재가입을 막기 위해 이메일이나 소셜 식별자의 해시를 보관해요. 소셜 로그인 식별자와 토큰은 그 서비스와 연결을 끊을 때까지, 길어도 31일 동안 남아요.',
-          'Messages, questions, answers and published magazine articles, with the articles’ photos, stay as those of a "deleted user", unless you choose to erase their text or were banned. The titles of meetups that you hosted, unnamed stars and attendance, and the record of reports and moderation decisions stay. A copy of anything reported, with your nickname and photos at the time, and the text of your own reports and appeals, are kept until 90 days after its case closes. For a banned account we keep a hash of the email or social id, so that it cannot sign up again. A social id and its token stay until its provider has unlinked it, for 31 days at most.',
+          '메시지, 질문, 답변과 발행한 매거진 기사(사진 포함)는 "탈퇴한 회원"의 글로 남아요. 탈퇴할 때 그 내용도 지우도록 고를 수 있어요. 영구 정지된 계정은 항상 지워져요. 내가 연 모임의 제목, 이름 없는 별점과 참석 기록, 신고 사실과 운영 조치 기록도 남아요. 신고된 내용의 사본(당시 닉네임과 사진 포함)과 내가 쓴 신고와 이의 신청의 내용은 처리가 끝난 뒤 90일 동안 보관해요. 소셜 로그인 식별자와 토큰은 그 서비스와 연결을 끊을 때까지, 길어도 31일 동안 남아요.',
+          'Messages, questions, answers and published magazine articles, with the articles’ photos, stay as those of a "deleted user", unless you choose to erase their text or were banned. The titles of meetups that you hosted, unnamed stars and attendance, and the record of reports and moderation decisions stay. A copy of anything reported, with your nickname and photos at the time, and the text of your own reports and appeals, are kept until 90 days after its case closes. A social id and its token stay until its provider has unlinked it, for 31 days at most.',
+        ],
+      ],
+      [
+        ['탈퇴와 이용 제한', 'Deletion and sanctions'],
+        [
+          '탈퇴해도 이용 제한은 풀리지 않아요. 탈퇴한 계정의 이메일이나 소셜 식별자는 원래 값 대신 비밀 키로 만든 해시만 30일 동안 보관해요. 신고를 검토 중이거나 정지 중이면 끝날 때까지, 영구 정지라면 정지가 유지되는 동안 보관해요. 같은 이메일이나 소셜 계정으로 만든 새 계정에는 정지가 이어지고, 영구 정지라면 가입할 수 없어요. 신고를 검토 중이거나 사기나 괴롭힘으로 영구 정지된 뒤에 탈퇴하면, 내용을 지우도록 골랐더라도 닉네임과 1:1 대화는 검토가 끝날 때까지, 또는 위의 90일 동안 남아요.',
+          "Deleting an account does not end a sanction. Of a deleted account's email or social id we keep only a keyed hash, for 30 days. We keep it longer only while a case waits, a suspension runs or a ban stands. A suspension follows that email or social id into a new account, and a ban bars it. If you delete the account while a case about you waits, or after a ban for a scam or harassment, your nickname and one-to-one messages stay until the case is decided, or for the 90 days above, even if you chose to erase your text.",
         ],
       ],
       [
