@@ -11,8 +11,14 @@ import { announceMemberChange } from '../members/account-state';
 import { users } from '../members/tables';
 import { inheritSanctions, isBarred } from './barring';
 import { addressAwaitingCode, checkCode, forgetCode, sendCode } from './email-codes';
+import { isPasswordOf } from './passwords';
 import { requireSignIn } from './sign-ins';
 import { writeAs } from './viewers';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
 
 /** A suspended or banned account keeps its address, or its member could use it to start afresh. */
 const canLoseAddress = sql`(not ${users.emailConfirmed} and ${users.accountState} = 'active')`;
@@ -20,6 +26,11 @@ const canLoseAddress = sql`(not ${users.emailConfirmed} and ${users.accountState
 const CODE_NEEDED: Localized = {
   ko: '내 주소라면 메일로 받은 인증번호를 입력해 주세요.',
   en: 'If the address is yours, give the code that we mail to it.',
+};
+
+const OWN_ACCOUNT: Localized = {
+  ko: '이 이메일과 비밀번호로 만든 계정이 이미 있어요. 그 계정으로 로그인해 주세요.',
+  en: 'You already have an account with this address and password. Please sign in to it.',
 };
 
 const addressTaken = (): Refusal => new Refusal(authErrors.email_taken, { field: 'email' });
@@ -40,6 +51,24 @@ export async function refuseWithOfferToClaim(ctx: Context, email: string, langua
   if (!mailerOf(ctx) || (await ctx.db.$count(users, and(eq(users.email, email), canLoseAddress))) === 0) return;
   const fields = { email: authErrors.email_taken[language], emailCode: CODE_NEEDED[language] };
   throw new Refusal(authErrors.email_taken, { fields });
+}
+
+/**
+ * Stops people from taking an address from their own earlier account. With one address and one password for both,
+ * signing in would always open the later account, and the earlier one would be lost.
+ */
+export async function refuseClaimOnOwnAccount(
+  ctx: Context,
+  requester: string,
+  { email, password }: Credentials,
+  language: Language,
+): Promise<void> {
+  const [holder] = await ctx.db
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(and(eq(users.email, email), canLoseAddress));
+  if (holder?.passwordHash && (await isPasswordOf(ctx, requester, holder.passwordHash, password)))
+    throw new Refusal(authErrors.email_taken, { fields: { email: OWN_ACCOUNT[language] } });
 }
 
 /** Frees an address for someone who has proved that it is theirs, if its present account never confirmed it. */
@@ -91,12 +120,14 @@ export async function readEmailStatus(ctx: Context, userId: string): Promise<Ema
  * With mail, the present address stays until the new one is confirmed, so that a typo loses nothing.
  * Naming the present address calls off a change that is waiting.
  */
-export async function changeAddress(ctx: Context, viewer: Viewer, email: string, language: Language): Promise<void> {
+export async function changeAddress(ctx: Context, viewer: Viewer, change: Credentials, language: Language): Promise<void> {
+  const { email } = change;
   const present = await readEmailStatus(ctx, viewer.id);
   if (email === present.email) {
     if (present.codeSentTo !== email) await forgetCode(ctx, viewer.id);
   } else if (mailerOf(ctx)) {
     await requireClaimable(ctx, email);
+    await refuseClaimOnOwnAccount(ctx, viewer.id, change, language);
     await sendCode(ctx, viewer, email, language);
   } else {
     await storeAddress(ctx, viewer, email, { confirmed: false });

@@ -28,8 +28,8 @@ const reset = (link) =>
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
 /** A member who has not typed the code that sign-up mailed. */
-async function unconfirmedMember() {
-  const member = await server.member();
+async function unconfirmedMember(fields?) {
+  const member = await server.member(fields);
   return { ...member, code: await mail.nextCodeTo(member.email) };
 }
 
@@ -136,8 +136,17 @@ test('the true owner signs up with the address, and the other account keeps all 
   await expect(signIn(email)).rejects.toMatchObject({ status: 401 });
 });
 
+test('nobody loses an account by claiming its address with the same password', async () => {
+  const { id, email } = await unconfirmedMember();
+  const refusal = { code: 'email_taken', fields: { email: expect.stringContaining('그 계정으로 로그인') } };
+  await claim(email);
+  await expect(server.member({ email, emailCode: await mail.nextCodeTo(email) })).rejects.toMatchObject(refusal);
+  await expect(change(await confirmedMember(), email)).rejects.toMatchObject(refusal);
+  expect(await signIn(email)).toMatchObject({ id, email });
+});
+
 test('of two members who prove one address at once, one gets it', async () => {
-  const [holder, claimant] = [await unconfirmedMember(), await confirmedMember()];
+  const [holder, claimant] = [await unconfirmedMember({ password: 'not the same' }), await confirmedMember()];
   await change(claimant, holder.email);
   const code = await mail.nextCodeTo(holder.email);
   const tries = await Promise.allSettled([confirm(claimant, code), confirm(holder, holder.code)]);

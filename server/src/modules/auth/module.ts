@@ -44,7 +44,7 @@ export const authModule: Module = {
       emailRoutes.change,
       async ({ ctx, viewer, body, language }) => {
         await requirePassword(ctx, viewer.id, body.password);
-        await changeAddress(ctx, viewer, body.email, language);
+        await changeAddress(ctx, viewer, body, language);
         return readEmailStatus(ctx, viewer.id);
       },
       { opensOwnTransaction: true },

@@ -51,12 +51,22 @@ export async function signInWithPassword(
   });
 }
 
+/** Each call counts as one of the requester's limited tries. */
+export async function isPasswordOf(
+  ctx: Context,
+  requester: string,
+  passwordHash: string,
+  password: string | undefined,
+): Promise<boolean> {
+  await ctx.limiter.consume(CONFIRM_RATE, requester);
+  return !!password && verify(passwordHash, password);
+}
+
 /** Asks a signed-in member for their password again. Returns false if the account has none. */
 export async function confirmPassword(ctx: Context, userId: string, password: string | undefined): Promise<boolean> {
   const [user] = await ctx.db.select({ passwordHash: users.passwordHash }).from(users).where(eq(users.id, userId));
   if (!user?.passwordHash) return false;
-  await ctx.limiter.consume(CONFIRM_RATE, userId);
-  if (password && (await verify(user.passwordHash, password))) return true;
+  if (await isPasswordOf(ctx, userId, user.passwordHash, password)) return true;
   throw new Refusal(authErrors.wrong_password, { field: 'password' });
 }
 

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { mailerOf } from '../../platform/mail';
 import { enrol } from '../members/enrolment';
 import { inheritSanctions } from './barring';
-import { refuseBarredAddress, refuseWithOfferToClaim, releaseAddress } from './email-addresses';
+import { refuseBarredAddress, refuseClaimOnOwnAccount, refuseWithOfferToClaim, releaseAddress } from './email-addresses';
 import { checkCode, forgetCode, mailCode, storeCode } from './email-codes';
 import { hashPassword } from './passwords';
 import { startSignIn } from './sign-ins';
@@ -26,8 +26,12 @@ export async function signUpWithEmail(
   language: Language,
 ): Promise<z.input<typeof SignedIn>> {
   const { email, emailCode } = body;
-  if (emailCode) await checkCode(ctx, email, emailCode, 'emailCode');
-  else await refuseWithOfferToClaim(ctx, email, language);
+  if (emailCode) {
+    await checkCode(ctx, email, emailCode, 'emailCode');
+    await refuseClaimOnOwnAccount(ctx, email, body, language);
+  } else {
+    await refuseWithOfferToClaim(ctx, email, language);
+  }
   const credentials = { email, emailConfirmed: !!emailCode, passwordHash: await hashPassword(body.password) };
 
   return ctx.transaction(async () => {
