@@ -30,6 +30,11 @@ function regionsWith(
   );
 }
 
+/** The regions that have exactly this name or alias. */
+export function regionsNamed(wanted: string): FoundRegion[] {
+  return (['keys', 'aliasKeys'] as const).flatMap((names) => regionsWith(names, (key) => key === wanted));
+}
+
 function regionsOfTowns(towns: Town[], within?: Area): FoundRegion[] {
   return towns
     .filter((town) => isIn(town, within))

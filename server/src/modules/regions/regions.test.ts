@@ -62,6 +62,17 @@ test.each([
   ['쿠파티노', 'us-san-jose'],
   ['베를ㄹ', 'de-berlin'],
   ['ｐａｒｉｓ', 'fr-paris'],
+  ['분당', 'kr-seoul'],
+  ['일산', 'kr-seoul'],
+  ['강남구', 'kr-seoul'],
+  ['용인', 'kr-suwon'],
+  ['마산', 'kr-changwon'],
+  ['성남시 분당구', 'kr-seoul'],
+  ['런던 뉴몰든', 'gb-london'],
+  ['독일 베를린 미테', 'de-berlin'],
+  ['파리 15구', 'fr-paris'],
+  ['캐나다 런던 근처', 'ca-london'],
+  ['somewhere near San Diego', 'us-san-diego'],
 ])('%s finds %s first', async (query, id) => {
   expect((await find(query))[0]?.id).toBe(id);
 });

@@ -1,11 +1,11 @@
 import type { FoundRegion } from '@hanin/contract/regions';
 import { LRUCache } from 'lru-cache';
 import { AREAS, isIn, type Area } from './areas';
-import { matchesAsSpelled, matchesLoosely } from './matches';
+import { matchesAsSpelled, matchesLoosely, regionsNamed } from './matches';
 import { placeKey } from './place-key';
 
 /** Words for a kind of place, as in 뉴욕시, 텍사스주 and Quebec City. */
-const KIND_OF_PLACE = /(?<=..)(특별시|광역시|시티|[시주도성현섬군市]|[ -](city|state|province|si|shi|do))$/i;
+const KIND_OF_PLACE = /(?<=..)(특별시|광역시|시티|[시주도성현섬군구동市]|[ -](city|state|province|si|shi|do))$/i;
 /** Each reading can cost a few passes over the list of towns. */
 const MAX_READINGS = 4;
 
@@ -33,23 +33,33 @@ function readingsWithArea(words: string[], within?: Area): Reading[] {
   );
 }
 
+const withoutKind = (name: string): string => name.replace(KIND_OF_PLACE, '');
+
+/** The keys of a search's words twice: as they were typed, and without their words for a kind of place. */
+function wordListsOf(query: string): string[][] {
+  const words = query.split(/[\s,]+/);
+  return [words, words.map(withoutKind)].map((list) => list.map(placeKey).filter(Boolean));
+}
+
 function readingsOf(query: string): Reading[] {
-  const wordsOf = (tidy: (word: string) => string): string[] =>
-    query
-      .split(/[\s,]+/)
-      .map(tidy)
-      .map(placeKey)
-      .filter(Boolean);
-  const withoutKind = (name: string): string => name.replace(KIND_OF_PLACE, '');
   const readings: Reading[] = [
     { wanted: placeKey(query) },
     { wanted: placeKey(withoutKind(query)) },
-    ...readingsWithArea(wordsOf((word) => word)),
-    ...readingsWithArea(wordsOf(withoutKind)),
+    ...wordListsOf(query).flatMap((words) => readingsWithArea(words)),
   ];
   const isFirst = (reading: Reading): boolean =>
     readings.find(({ wanted, within }) => wanted === reading.wanted && within === reading.within) === reading;
   return readings.filter((reading) => reading.wanted && isFirst(reading)).slice(0, MAX_READINGS);
+}
+
+/** For a city that is named with words that we do not know, as in 파리 15구 and downtown Toronto. */
+function regionsNamedInPart(words: string[]): FoundRegion[] {
+  const areas = AREAS.filter(({ keys }) => keys.some((key) => words.includes(key)));
+  // A city's name has up to three words.
+  const names = words.flatMap((_word, at) => [3, 2, 1].map((length) => words.slice(at, at + length).join('')));
+  const named = [...new Set(names.flatMap(regionsNamed))];
+  const inAreas = named.filter((region) => areas.some((area) => isIn(region, area)));
+  return inAreas.length > 0 ? inAreas : named;
 }
 
 async function search(query: string): Promise<FoundRegion[]> {
@@ -61,7 +71,7 @@ async function search(query: string): Promise<FoundRegion[]> {
       if (best.size > 0) return [...best.values()];
     }
   }
-  return [];
+  return wordListsOf(query).map(regionsNamedInPart).find((found) => found.length > 0) ?? [];
 }
 
 const results = new LRUCache<string, FoundRegion[]>({ max: 2000 });
