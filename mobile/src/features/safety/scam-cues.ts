@@ -1,6 +1,6 @@
 import { foldText, withoutInvisible } from '@hanin/contract/text';
 
-const MESSENGER = '카톡|카카오톡|(?<!온|오프|가이드|데드|인|아이)라인|위챗|왓츠앱|와츠앱|잘로|(?<!호|모|피스)텔레';
+const MESSENGER = '카톡|카카오톡?|바이버|(?<!온|오프|가이드|데드|인|아이)라인|위챗|왓츠앱|와츠앱|잘로|(?<!호|모|피스)텔레';
 
 /**
  * Signs of the scams that Korean consular notices describe, matched in text without its spaces.
@@ -18,7 +18,8 @@ const CUES = {
     [
       '텔레그램|telegram|오픈(채팅|카톡|톡)|옾[챗톡]|카톡(주세요|해|하세요)',
       `(${MESSENGER}|whatsapp|wechat|kakao(talk)?|(?<!on|off|dead|air)line)(아이디|id|:|@|친?추|으?로.{0,4}(연락|문의|오세|와|주세|얘기|이야기|대화|넘어|옮|보내))`,
-      '(on|via)(whatsapp|wechat|kakao)|open\\.kakao\\.com|(t|wa|line)\\.me/',
+      `(연락|문의)[은는:]?(${MESSENGER})|(카톡|위챗)[은는]?[a-z][a-z\\d_.]{3}|${foldText('ㅋㅌ')}(아이디|id|:|으?로|주세요)`,
+      '(on|via)(whatsapp|wechat|kakao|viber|zalo)|open\\.kakao\\.com|(t|wa|line)\\.me/',
     ].join('|'),
   ),
 };
@@ -30,16 +31,30 @@ const BANK_WORD =
 const IBAN = /\b[a-z]{2}\d\d ?[a-z\d]{4}(?: ?\d){9,26}/;
 const LONG_NUMBER = /\+?\d(?:(?: ?- ?|[ .])?\d){7,}/g;
 const PHONE_OR_DATE =
-  /^\+|^01\d\D*\d{3,4}\D*\d{4}$|^01[5-7]\d\D+\d{7,8}$|^\d{3}\D+\d{3}\D+\d{4}$|^20\d\d\D\d\d?\D\d\d?(\D|$)|^\d\d?\.\d\d?\.20\d\d|(\D000)+$/;
+  /^\+|^01[5-7]\d\D+\d{7,8}$|^\d{3}\D+\d{3}\D+\d{4}$|^20\d\d\D\d\d?\D\d\d?(\D|$)|^\d\d?\.\d\d?\.20\d\d|(\D000)+$/;
+/** Korean banks group an account's digits like this, and no phone number or date does. */
+const KOREAN_ACCOUNT = /(^|[^\w/=-])([1-9]\d{2,3}-\d{2,3}-\d{6,7}|\d{6}-\d\d-\d{6}|\d{3}-\d{6}-\d{5}|3\d\d-\d{4}-\d{4}-\d\d)(?![\w-])/;
+
+/** Most countries' phone numbers have ten or eleven digits and start with 0, however they are grouped. */
+const isPhoneOrDate = (number: string): boolean =>
+  PHONE_OR_DATE.test(number) || /^0\d{9,10}$/.test(number.replace(/\D/g, ''));
 
 function hasAccountNumber(text: string): boolean {
   const plain = withoutInvisible(text).normalize('NFKC').toLowerCase();
-  if (IBAN.test(plain)) return true;
-  return BANK_WORD.test(plain) && (plain.match(LONG_NUMBER) ?? []).some((number) => !PHONE_OR_DATE.test(number));
+  if (IBAN.test(plain) || KOREAN_ACCOUNT.test(plain)) return true;
+  return BANK_WORD.test(plain) && (plain.match(LONG_NUMBER) ?? []).some((number) => !isPhoneOrDate(number));
 }
 
 export function scamsIn(text: string): Scam[] {
-  const folded = foldText(text);
-  const found = Object.entries(CUES).flatMap(([scam, cue]) => (cue.test(folded) ? (scam as Scam) : []));
+  let folded = '';
+  // A cue that starts on the last syllable of a longer word is there by chance, as 고수익 is in 그리고 수익.
+  const lastSyllables = new Set<number>();
+  for (const word of text.split(/\s+/).map(foldText)) {
+    folded += word;
+    if (/[가-힣]{2}$/.test(word)) lastSyllables.add(folded.length - 1);
+  }
+  const hasCue = (cue: RegExp): boolean =>
+    [...folded.matchAll(new RegExp(cue, 'g'))].some(({ index }) => !lastSyllables.has(index));
+  const found = Object.entries(CUES).flatMap(([scam, cue]) => (hasCue(cue) ? (scam as Scam) : []));
   return hasAccountNumber(text) ? ['account', ...found] : found;
 }

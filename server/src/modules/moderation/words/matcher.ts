@@ -17,14 +17,14 @@ export interface WordMatch {
   written: string;
 }
 
-/** Latin letters may be repeated (fuuuck), and a vowel may be starred out (f*ck). */
+/** Latin letters may be repeated (fuuuck), and those inside a word may be starred out (f**k). */
 function patternOf(word: string): RegExp {
   const source = word
     .replace(/\s/g, '')
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(/([a-z])\1*/g, (run: string, letter: string, at: number) => {
+    .replace(/([a-z])\1*/g, (run: string, letter: string, at: number, whole: string) => {
       const repeated = `${letter}{${run.length},${run.length + MAX_REPEATS}}`;
-      return at > 0 && 'aeiou'.includes(letter) ? `(?:${repeated}|\\*)` : repeated;
+      return at > 0 && at + run.length < whole.length ? `(?:${repeated}|\\*{${run.length}})` : repeated;
     });
   return new RegExp(source, 'g');
 }

@@ -27,6 +27,8 @@ const LOOK_ALIKES: Record<string, string> = {
 
 /** Loose Hangul letters and drawn-out vowels, as in 시ㅡ발 and 씨이발. */
 const PADDING = /[\u1100-\u11ff이]/;
+/** A few other characters between two syllables, as in 씨ab발. */
+const FILLER = /(?<=[가-힣])[^가-힣\s]{1,3}(?=[가-힣])/g;
 
 /** Text without differences of case, width or accents. Spaces and marks stay, since they show where words end. */
 export function plainText(text: string): string {
@@ -46,10 +48,10 @@ export interface Spelling {
   positions: number[];
 }
 
-function spell(text: string, read: (character: string, position: number) => string): Spelling {
+function spell(text: string, read: (character: string) => string): Spelling {
   const spelling: Spelling = { characters: '', positions: [] };
   for (const [position, character] of text.split('').entries()) {
-    const kept = read(character, position);
+    const kept = read(character);
     spelling.characters += kept;
     if (kept) spelling.positions.push(position);
   }
@@ -57,17 +59,15 @@ function spell(text: string, read: (character: string, position: number) => stri
 }
 
 const ifLetter = (character: string): string => (/\p{L}/u.test(character) ? character : '');
+const undisguise = (character: string): string =>
+  PADDING.test(character) ? '' : (LOOK_ALIKES[character] ?? ifLetter(character));
 
 /** The ways in which the filter reads a `plainText`, each of which sees through one kind of disguise. */
 export function spellingsOf(text: string): Record<'unspaced' | 'letters' | 'undisguised', Spelling> {
-  function undisguise(character: string, position: number): string {
-    const isInsideHangul = /^[가-힣].[가-힣]$/.test(text.slice(position - 1, position + 2));
-    if (PADDING.test(character) || (isInsideHangul && !/[가-힣]/.test(character))) return '';
-    return LOOK_ALIKES[character] ?? ifLetter(character);
-  }
+  const withoutFillers = text.replace(FILLER, (filler) => ' '.repeat(filler.length));
   return {
     unspaced: spell(text, (character) => character.trim()),
     letters: spell(text, ifLetter),
-    undisguised: spell(text, undisguise),
+    undisguised: spell(withoutFillers, undisguise),
   };
 }

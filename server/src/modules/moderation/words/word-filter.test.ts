@@ -25,6 +25,16 @@ test.each(['시!발', '씨1발', '씨a발', '씨\u200b발'.normalize('NFD'), '1 
   },
 );
 
+test.each(['화성매매 아파트', '역시발이 편해요', '뉴욕시발 버스', '상추씨팔아요', '짱깨끗해요', '3시ICN발'])(
+  'in %s the letters meet by chance',
+  (text) => expect(matchesIn(text)).toEqual([]),
+);
+
+test.each(['야 이 2 개새끼야', '2병신같네', '씨ab발', 'F**K', '오늘시발짜증나', '이거병신아님?', '헐시발', '출장성매매'])(
+  'a number, a filler or missing spaces do not hide the word in %s',
+  (text) => expect(matchesIn(text)).toHaveLength(1),
+);
+
 test('a list adds each of its words, and a phrase is found however it is spaced', async () => {
   await add('카지노， 도박\n고수익  알바,');
   expect(await check('온라인카지노, 불법도박사이트, 고 수 익   알바')).toEqual(
