@@ -14,7 +14,15 @@ const UNITS = [
   ['백', 100],
   ['십', 10],
 ] as const;
-const SAME_UNITS: Record<string, string> = { 億: '억', 亿: '억', 万: '만', 萬: '만', 千: '천', 百: '백', 十: '십' };
+/** Chinese and Japanese numerals, and in the same order their Korean readings. */
+const HAN_NUMERALS = '一二三四五六七八九十百千万萬億亿';
+const HAN_READINGS = '일이삼사오육칠팔구십백천만만억억';
+/** Arabic, Persian, Devanagari, Bengali, Thai, Lao, Burmese and Khmer. In hex, each digit's code ends with its value. */
+const LOCAL_DIGITS = /[\u0660-\u0669\u06f0-\u06f9०-९০-৯๐-๙໐-໙၀-၉០-៩]/g;
+
+export function withPlainDigits(text: string): string {
+  return text.replace(LOCAL_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
 
 /**
  * In speech the last unit is often left out: 1억 5천 is 1억 5천만, and 3만5 is 3만5천. Both also have a literal reading.
@@ -41,11 +49,12 @@ function readUnits(text: string, level: number, dotIsDecimal: boolean): number {
 }
 
 /** Takes text without spaces. `dotIsDecimal` reads `1.200` as 1.2, and not as twelve hundred. */
-export function readFigure(text: string, dotIsDecimal: boolean): number | 'ambiguous' | 'unreadable' {
+export function readFigure(typed: string, dotIsDecimal: boolean): number | 'ambiguous' | 'unreadable' {
+  const text = Array.from(typed, (character) => HAN_READINGS[HAN_NUMERALS.indexOf(character)] ?? character).join('');
   // 이삼만 means "twenty or thirty thousand", so a Korean digit never joins another digit.
   if (/[영일이삼사오육칠팔구][\d영일이삼사오육칠팔구]|\d[영일이삼사오육칠팔구]/.test(text)) return 'unreadable';
   const figure = Array.from(text, (character) =>
-    KOREAN_DIGITS.includes(character) ? KOREAN_DIGITS.indexOf(character) : (SAME_UNITS[character] ?? character),
+    KOREAN_DIGITS.includes(character) ? KOREAN_DIGITS.indexOf(character) : character,
   ).join('');
   const value = readUnits(figure, 0, dotIsDecimal);
   if (Number.isNaN(value)) return 'unreadable';

@@ -88,6 +88,19 @@ test.each([
   ['DKK', '500 kr.', 500],
   ['EGP', '500파운드', 500],
   ['PLN', '1 200 ZŁ', 1200],
+  ['KRW', '가격: 5만원에 팝니다^^', 50_000],
+  ['EUR', '무료로 드려요', 0],
+  ['EUR', '12유로 50센트', 12.5],
+  ['USD', '$1.2M', 1_200_000],
+  ['VND', '5,5 triệu đồng', 5_500_000],
+  ['IDR', 'Rp 500rb', 500_000],
+  ['INR', '5 lakh', 500_000],
+  ['THB', '๕๐๐ บาท', 500],
+  ['AED', '٥٠٠ درهم', 500],
+  ['JPY', '五千円', 5000],
+  ['JPY', '\\5000', 5000],
+  ['KRW', '50000.00', 50_000],
+  ['KWD', '1200.500 KD', 1200.5],
 ])('%s %s is %d', (currency, typed, amount) => {
   expect(readPrice(typed, currency)).toEqual({ amount });
 });
@@ -109,6 +122,9 @@ test.each([
   ['1억 5천', 'two different amounts'],
   ['3만5', 'two different amounts'],
   ['10 20', 'one amount'],
+  ['50유로 (네고 가능)', 'a condition'],
+  ['개당 5유로', 'a condition'],
+  ['5tr500', 'not an amount'],
   ['3만~5만', 'one amount'],
   ['1000/50', 'one amount'],
   ['-€5', 'below zero'],
@@ -121,6 +137,24 @@ test.each([
   ['50¢', 'not an amount'],
 ])('the refusal of %s says "%s"', (typed, cause) => {
   expect(readPrice(typed, 'EUR')).toMatchObject({ reason: { en: expect.stringContaining(cause) } });
+});
+
+test.each(['10,0000', '1000,000원', '1,0000만', '50,00', '500.00'])('the zeros of %s are never dropped', (typed) => {
+  expect(readPrice(typed, 'KRW')).toMatchObject({ reason: { en: expect.stringContaining('grouped in threes') } });
+});
+
+test.each(['월 800유로', '월세: 800', '한 달에 800유로예요', '800€/월', '€800 per month', '800 pcm'])(
+  '%s is a rent, and no other price',
+  (typed) => {
+    expect(readPrice(typed, 'EUR', { isRent: true })).toEqual({ amount: 800 });
+    expect(readPrice(typed, 'EUR').amount).toBeNull();
+  },
+);
+
+test.each(['주 350불', '$350pw', '$350/week', '보증금 1000'])('%s is not taken for a monthly rent', (typed) => {
+  expect(readPrice(typed, 'AUD', { isRent: true })).toMatchObject({
+    reason: { en: expect.stringContaining('a period') },
+  });
 });
 
 const anyCurrency = fc.constantFrom(...Intl.supportedValuesOf('currency'));

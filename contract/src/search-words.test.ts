@@ -43,3 +43,16 @@ test('a text is found by any of its words', () => {
     { seed: 7, numRuns: 500 },
   );
 });
+
+test.each([
+  ['공항까지는', ['공항']],
+  ['학교에서부터 친구와의', ['학교', '친구']],
+  ['집으로는 역에서도', ['집', '역']],
+  ['비자는요?', ['비자']],
+  ['비자에 대해', ['비자']],
+  ['맛집좀ㅠㅠ', ['맛집']],
+  ['#독일_맛집', ['독일', '맛집']],
+  ['제주도에 고양이를', ['제주도', '고양이']],
+])('stacked particles and chatter come off %s', (query, words) => {
+  expect(searchWords(query)).toEqual(words);
+});

@@ -19,17 +19,21 @@ export function foldForSearch(text: string): string {
 }
 
 /** Many particles have one form after a consonant and another after a vowel: 집을, but 비자를. */
-const AFTER_CONSONANT = '이랑 이란 이나 이든 으로 으로는 으로도 을 은 이 과'.split(' ');
-const AFTER_VOWEL = '랑 나 란 를 는 가 와'.split(' ');
-const AFTER_VOWEL_OR_RIEUL = '로 로는 로도'.split(' ');
+const AFTER_CONSONANT = '이랑 이란 이나 이든 이요 이라도 이라는 으로 으로서 을 은 이 과'.split(' ');
+const AFTER_VOWEL = '랑 나 란 라도 라는 를 는 가 와'.split(' ');
+const AFTER_VOWEL_OR_RIEUL = '로 로서'.split(' ');
 const AFTER_ANY =
-  '에 에는 에도 에서 에서는 에서도 에서의 에게 한테 까지 부터 처럼 보다 하고 마다 인가요 인데 의 도 만'.split(' ');
+  '에 에서 에선 에다 에게 에게서 한테 한테서 께 께서 까지 부터 처럼 보다 밖에 하고 마다 인가요 인데 의 도 만 요 좀'.split(
+    ' ',
+  );
 /** After a single syllable most particles are more likely the end of a noun, as in 요가, 지도 and 회의. These are not. */
 const NEVER_ENDS_A_NOUN = /^(을|를|은|는|에|..+)$/;
 /** Everyday nouns of one syllable, after which an ending is a particle all the same. */
 const SHORT_NOUNS = /^[집방차돈짐약책밥옷술쌀폰]$/;
 /** Nouns that end like a particle, and whose remainder is another common word: 고양 is a city. */
 const WHOLE_NOUNS = ['고양이', '어린이', '하와이'];
+/** Particles that another may follow, as in 공항까지는 and 친구와의. */
+const TAKES_ANOTHER = /^([에로와과만은는]|..+)$/;
 
 const PLURAL = /([가-힣]{2})들$/;
 
@@ -53,6 +57,12 @@ function withoutParticle(word: string): string {
   return word;
 }
 
+function withoutParticles(word: string): string {
+  const once = withoutParticle(word);
+  const twice = withoutParticle(once);
+  return TAKES_ANOTHER.test(once.slice(twice.length)) ? twice : once;
+}
+
 /** Letters and digits with what joins them (K-pop, it's) and the marks that belong to a name (C++, C#, 100%). */
 const WORD = /\b[a-z](?:\+\+|#)|[\p{L}\p{M}\p{N}]+(?:[-.'’&_+][\p{L}\p{M}\p{N}]+)*%?/giu;
 
@@ -62,12 +72,17 @@ const WORD = /\b[a-z](?:\+\+|#)|[\p{L}\p{M}\p{N}]+(?:[-.'’&_+][\p{L}\p{M}\p{N}
  */
 export function searchWords(query: string): string[] {
   const pieces = query
+    .normalize('NFC')
+    // "About" (비자에 대해) and the letters that stand for laughter or tears (맛집ㅠㅠ) are not what is looked for.
+    .replace(/에 ?[대관](해서?|한)(?![가-힣])/g, '에')
+    .replace(/([가-힣])[ㄱ-ㅣ]+/g, '$1 ')
+    .replace(/#\S+/g, (hashtag) => hashtag.replaceAll('_', ' '))
     .split(/[\sㆍ]+/)
     .map(foldText)
     .filter(Boolean);
   const words = pieces
     .flatMap((piece) => piece.match(WORD) ?? [])
-    .map((word) => withoutParticle(foldForSearch(word)).replace(PLURAL, '$1'))
+    .map((word) => withoutParticles(foldForSearch(word)).replace(PLURAL, '$1'))
     .filter(Boolean);
   // A search for nothing but an emoji or a mark looks for just that.
   return [...new Set(words.length > 0 ? words : pieces)];

@@ -16,6 +16,12 @@ test.each([
   '3/25/1995',
   'MARCH 25th, 1995',
   '25-Mar-1995',
+  '1995·3·25',
+  '1995ㅡ03ㅡ25',
+  '1995 0325',
+  '1995.03.25 토요일',
+  '1995년 3월 25일 (양력)',
+  'Saturday, 25th of March 1995',
 ])('%s is 25 March 1995', (typed) => {
   expect(LocalDate.parse(typed)).toBe('1995-03-25');
 });
@@ -27,6 +33,7 @@ test.each([
   ['95.3.1', 'all four digits'],
   ['1995-02-30', 'not a real date'],
   ['01031995', 'year, month, day'],
+  ['음력 1995.3.25', 'lunar'],
   ['어제', 'year, month, day'],
 ])('the refusal of the date %s says "%s"', (typed, cause) => {
   expect(messageOf(LocalDate, typed)).toContain(cause);
@@ -38,6 +45,10 @@ test.each([
   '2027. 7. 10. 오후 7:30',
   '2027년 7월 10일 (토) 오후 7시 반',
   'Jul 10, 2027, 7:30 PM',
+  '2027년7월10일19시30',
+  '2027.7.10(토)19:30',
+  '2027.7.10 토요일 저녁 7시 반',
+  '2027-07-10 7:30p.m.',
 ])('%s is half past seven in the evening', (typed) => {
   expect(LocalDateTime.parse(typed)).toBe('2027-07-10T19:30');
 });

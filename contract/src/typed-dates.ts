@@ -20,6 +20,7 @@ const PROBLEMS = {
     ko: '어느 쪽이 월이고 일인지 알 수 없어요. 19950301처럼 연도, 월, 일 순서로 써 주세요.',
     en: 'We cannot tell the month from the day. Write year, month, day, like 19950301.',
   },
+  lunar: { ko: '음력이 아닌 양력 날짜로 써 주세요.', en: 'Write the date in the solar calendar, not the lunar one.' },
   noSuchDate: { ko: '달력에 없는 날짜나 시간이에요.', en: 'That is not a real date or time.' },
   noTime: { ko: '날짜와 시간을 모두 정해 주세요.', en: 'Give both a date and a time, like 2027-07-10 19:00.' },
   hasZone: { ko: '시간대 표시 없이 현지 시간으로 써 주세요.', en: 'Write the local time, without a time zone.' },
@@ -27,18 +28,23 @@ const PROBLEMS = {
 
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');
 
-const YEAR_FIRST = /^(\d{4})(?:(\d\d)(\d\d)|[-./,년年 ]+(\d\d?)[-./,월月 ]+(\d\d?))[.일日생 ]*$/;
+const YEAR_FIRST = /^(\d{4})(?:[-./ ]?(\d\d) ?(\d\d)|[-./,년年 ]+(\d\d?)[-./,월月 ]+(\d\d?))[.일日생 ]*$/;
 const YEAR_LAST = /^(\d\d?)[-./ ]+(\d\d?)[-./, ]+(\d{4})\.?$/;
 const NAMED_MONTH = /^(?:([a-z]{3,})[-. ]*(\d\d?)|(\d\d?)[-. ]*([a-z]{3,}))[-., ]+(\d{4})$/;
 const SHORT_YEAR = /^(\d{6}|\d\d?\D+\d\d?\D+\d\d?\D*)$/;
+const WEEKDAY =
+  /\([월화수목금토일]\)|\(?([월화수목금토일]요일|\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b)[).,]*/;
 const TIME =
-  /[t ](?:(오전|오후) ?)?(\d\d?)(?::(\d\d)(?::00(?:\.0+)?)?|시(?: ?(\d\d?)분| ?(반))?|(?= ?[ap]m))(?: ?([ap]m))?$/;
+  /[t 일](?:(오전|아침|오후|저녁|[ap]m) ?)?(\d\d?)(?:[:h](\d\d)(?::00(?:\.0+)?)?|시(?: ?(\d\d?)분?| ?(반))?|(?= ?[ap]m))(?: ?([ap]m))?$/;
+const AFTER_NOON = ['오후', '저녁', 'pm'];
 
 function tidy(text: string): string {
   return withoutInvisible(text)
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[‐-―−]/g, '-')
+    .replace(/[‐-―−_\\·・。ー\u1173\u119e]/g, '-') // The last two are Hangul's ㅡ and ㆍ.
+    .replace(/([ap])\.m\.?/, '$1m')
+    .replace(')', ') ')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -54,8 +60,11 @@ function calendarDate(...yearMonthDay: (string | number)[]): DateReading {
 export function readDate(typed: string): DateReading {
   if (typed.length > MAX_LENGTH) return PROBLEMS.unreadable;
   const text = tidy(typed)
-    .replace(/ ?\([월화수목금토일]\)$/, '')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1');
+    .replace(WEEKDAY, '')
+    .replace(/\(?양력\)?/, '')
+    .replace(/(\d)(st|nd|rd|th)\b( of)?/, '$1')
+    .trim();
+  if (/음력|\(음\)/.test(text)) return PROBLEMS.lunar;
 
   const yearFirst = YEAR_FIRST.exec(text);
   if (yearFirst) {
@@ -88,11 +97,13 @@ export function readDateTime(typed: string): DateReading {
   const date = readDate(text.slice(0, time.index).replace(/,$/, ''));
   if (typeof date !== 'string') return date;
 
-  const [, koreanHalfOfDay, typedHour, afterColon, koreanMinutes, halfPast, englishHalfOfDay] = time;
-  const halfOfDay = koreanHalfOfDay ?? englishHalfOfDay;
+  const [, halfOfDayBefore, typedHour, afterColon, koreanMinutes, halfPast, halfOfDayAfter] = time;
+  const halfOfDay = halfOfDayBefore ?? halfOfDayAfter;
   const minute = halfPast ? 30 : Number(afterColon ?? koreanMinutes ?? 0);
   let hour = Number(typedHour);
-  if (hour > (halfOfDay ? 12 : 23) || minute > 59) return PROBLEMS.noSuchDate;
-  if (halfOfDay) hour = (hour % 12) + (halfOfDay === '오후' || halfOfDay === 'pm' ? 12 : 0);
+  // 저녁 12시 is not noon, and could be either end of the day.
+  const lastHour = halfOfDay === '저녁' ? 11 : halfOfDay ? 12 : 23;
+  if (hour > lastHour || minute > 59) return PROBLEMS.noSuchDate;
+  if (halfOfDay) hour = (hour % 12) + (AFTER_NOON.includes(halfOfDay) ? 12 : 0);
   return `${date}T${twoDigits(hour)}:${twoDigits(minute)}`;
 }

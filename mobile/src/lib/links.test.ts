@@ -14,6 +14,12 @@ test.each([
   'https://example.com/독일비자2027후기',
   'https://example.com/wiki/東京',
   'https://example.com/~kim',
+  'https://example.com/@김철수',
+  'https://example.com/wiki/분류:독일',
+  'https://example.com/wiki/2027년',
+  'https://example.com/wiki/한옥마을',
+  'https://example.com/2027이민/안내',
+  'https://example.com/?q=3번출구&이름=김',
   'https://example.com/?q=한인%20마트',
 ])('%s is one whole link', (url) => {
   for (const text of [url, `여기 ${url} 보세요`, `(${url})`, `링크는${url}.`]) expect(urlsIn(text)).toEqual([url]);
@@ -32,6 +38,10 @@ test.each([
   ['홈페이지-www.example.com', 'https://www.example.com'],
   ['https://example.com/aです。', 'https://example.com/a'],
   ['https://example.com/a에서/확인', 'https://example.com/a'],
+  ['https://example.com/wiki/베를린을 보세요', 'https://example.com/wiki/베를린'],
+  ['https://example.com/a→여기', 'https://example.com/a'],
+  ['https://example.com/a\u200b', 'https://example.com/a'],
+  ['example.co.th', 'https://example.co.th'],
   ['example.com', 'https://example.com'],
   ['HTTPS://Example.COM/A', 'https://example.com/A'],
   ['ｗｗｗ．ｅｘａｍｐｌｅ．ｃｏｍ', 'https://www.example.com'],
@@ -43,6 +53,7 @@ test.each([
   'javascript:alert(1)',
   'intent://example',
   'https://exаmple.com',
+  'https://example.com@example.org',
   'tel:110',
   'kim@example.com',
 ])('%s is no link in a member’s text', (text) => expect(urlsIn(text)).toEqual([]));

@@ -42,6 +42,8 @@ test.each([
   ['1. 2027. 3. 1. 개강', '2027. 3. 1. 개강'],
   ['3. 1.(월) 개강', '3. 1.(월) 개강'],
   ['1. 3.5유로', '3.5유로'],
+  ['안녕하세요~~^^ 반가워요~~', '안녕하세요~~^^ 반가워요~~'],
+  ['~~50€~~30€', '50€'],
 ])('%s shows %s in one piece', (source, shown) => {
   render(<MarkdownText source={source} />);
   expect(screen.getByText(shown)).toBeOnTheScreen();

@@ -5,14 +5,19 @@ import { MarkdownIt } from 'react-native-markdown-display';
 
 export const OUTSIDE_ADDRESS = /^(https?:\/\/|tel:|mailto:)/i;
 
-/** CommonMark leaves the asterisks of `**주의:**3일` as text, for the colon inside them. Here only a space does that. */
+/**
+ * CommonMark leaves the asterisks of `**주의:**3일` as text, for the colon inside them.
+ * Here only a space does that, and the same goes for `~~`.
+ */
 function boldBesidePunctuation(parser: Parser): void {
   parser.inline.State = class extends parser.inline.State {
     scanDelims(start: number, canSplitWord: boolean): { can_open: boolean; can_close: boolean; length: number } {
       const run = super.scanDelims(start, canSplitWord);
-      if (this.src[start] !== '*' || run.length < 2) return run;
+      if (this.src[start] === '_' || run.length < 2) return run;
       const isText = (at: number): boolean => at < this.posMax && /\S/.test(this.src[at] ?? '');
-      return { ...run, can_open: isText(start + run.length), can_close: isText(start - 1) };
+      // Tildes after a Korean word draw it out (안녕하세요~~^^), and strike nothing through.
+      const isDrawnOut = /^[가-힣ㄱ-ㅣ!^]~+[^\d~]/.test(this.src.slice(start - 1, start + run.length + 1));
+      return { ...run, can_open: isText(start + run.length) && !isDrawnOut, can_close: isText(start - 1) };
     }
   };
 }

@@ -1,6 +1,7 @@
 import { foldText, withoutInvisible } from '@hanin/contract/text';
 
-const MESSENGER = '카톡|카카오톡?|바이버|(?<!온|오프|가이드|데드|인|아이)라인|위챗|왓츠앱|와츠앱|잘로|(?<!호|모|피스)텔레';
+const MESSENGER =
+  '카톡|카카오톡?|바이버|(?<!온|오프|가이드|데드|인|아이)라인|위챗|왓츠앱|와츠앱|잘로|(?<!호|모|피스)텔레';
 
 /**
  * Signs of the scams that Korean consular notices describe, matched in text without its spaces.
@@ -33,7 +34,8 @@ const LONG_NUMBER = /\+?\d(?:(?: ?- ?|[ .])?\d){7,}/g;
 const PHONE_OR_DATE =
   /^\+|^01[5-7]\d\D+\d{7,8}$|^\d{3}\D+\d{3}\D+\d{4}$|^20\d\d\D\d\d?\D\d\d?(\D|$)|^\d\d?\.\d\d?\.20\d\d|(\D000)+$/;
 /** Korean banks group an account's digits like this, and no phone number or date does. */
-const KOREAN_ACCOUNT = /(^|[^\w/=-])([1-9]\d{2,3}-\d{2,3}-\d{6,7}|\d{6}-\d\d-\d{6}|\d{3}-\d{6}-\d{5}|3\d\d-\d{4}-\d{4}-\d\d)(?![\w-])/;
+const KOREAN_ACCOUNT =
+  /(^|[^\w/=-])([1-9]\d{2,3}-\d{2,3}-\d{6,7}|\d{6}-\d\d-\d{6}|\d{3}-\d{6}-\d{5}|3\d\d-\d{4}-\d{4}-\d\d)(?![\w-])/;
 
 /** Most countries' phone numbers have ten or eleven digits and start with 0, however they are grouped. */
 const isPhoneOrDate = (number: string): boolean =>

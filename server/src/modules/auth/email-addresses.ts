@@ -120,7 +120,12 @@ export async function readEmailStatus(ctx: Context, userId: string): Promise<Ema
  * With mail, the present address stays until the new one is confirmed, so that a typo loses nothing.
  * Naming the present address calls off a change that is waiting.
  */
-export async function changeAddress(ctx: Context, viewer: Viewer, change: Credentials, language: Language): Promise<void> {
+export async function changeAddress(
+  ctx: Context,
+  viewer: Viewer,
+  change: Credentials,
+  language: Language,
+): Promise<void> {
   const { email } = change;
   const present = await readEmailStatus(ctx, viewer.id);
   if (email === present.email) {

@@ -5,7 +5,12 @@ import type { Context } from '../../platform/context';
 import { mailerOf } from '../../platform/mail';
 import { enrol } from '../members/enrolment';
 import { inheritSanctions } from './barring';
-import { refuseBarredAddress, refuseClaimOnOwnAccount, refuseWithOfferToClaim, releaseAddress } from './email-addresses';
+import {
+  refuseBarredAddress,
+  refuseClaimOnOwnAccount,
+  refuseWithOfferToClaim,
+  releaseAddress,
+} from './email-addresses';
 import { checkCode, forgetCode, mailCode, storeCode } from './email-codes';
 import { hashPassword } from './passwords';
 import { startSignIn } from './sign-ins';

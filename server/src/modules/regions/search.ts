@@ -71,7 +71,11 @@ async function search(query: string): Promise<FoundRegion[]> {
       if (best.size > 0) return [...best.values()];
     }
   }
-  return wordListsOf(query).map(regionsNamedInPart).find((found) => found.length > 0) ?? [];
+  return (
+    wordListsOf(query)
+      .map(regionsNamedInPart)
+      .find((found) => found.length > 0) ?? []
+  );
 }
 
 const results = new LRUCache<string, FoundRegion[]>({ max: 2000 });

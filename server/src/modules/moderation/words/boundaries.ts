@@ -10,7 +10,8 @@ export interface Occurrence {
 }
 
 /** Exclamations and modifiers, which are often written onto the front of another word. */
-const LEAD_INS = '아|야|와|어|하|이런|저런|너|개|쌍|존나|진짜|정말|완전|미친|에이|아오|아니|그냥|걍|뭐|왜|넌|[이그저]거|오늘|불법|온라인';
+const LEAD_INS =
+  '아|야|와|어|하|이런|저런|너|개|쌍|존나|진짜|정말|완전|미친|에이|아오|아니|그냥|걍|뭐|왜|넌|[이그저]거|오늘|불법|온라인';
 /** Particles, verb endings and words for a person, which are written onto the end of one. */
 const ENDINGS =
   '[이가은는을를도만의에아야들임]|[다네냐]|이[다네냐야지고라나]|인가|으?로|놈|년|새끼|새기|같[가-힣]+|[하한할해했합][가-힣]*|입니다|요|뭐|아[님니닌냐][가-힣]*';
@@ -46,7 +47,8 @@ function isKoreanWord({ word, before, written, after }: Occurrence): boolean {
   const mayBeCounted = word.startsWith('시') || written !== word || !endsWord;
   if (!namesPerson && mayBeCounted && COUNTER.test(word) && AFTER_NUMBER.test(before)) return false;
   if (YEAR_NAME.test(written + after) && ABOUT_YEARS.test(before + after)) return false;
-  const endsOtherWord = ENDS_SHORT_NOUN.test(before + word.charAt(0)) || DEPARTURE.test(word.slice(-1) + after.slice(0, 4));
+  const endsOtherWord =
+    ENDS_SHORT_NOUN.test(before + word.charAt(0)) || DEPARTURE.test(word.slice(-1) + after.slice(0, 4));
   if (!namesPerson && !startsWord && written === word && endsOtherWord) return false;
 
   // Korean joins words freely (불법도박, 도박사이트), so one boundary is enough. Only two syllables meet by chance often.

@@ -30,9 +30,17 @@ test.each(['화성매매 아파트', '역시발이 편해요', '뉴욕시발 버
   (text) => expect(matchesIn(text)).toEqual([]),
 );
 
-test.each(['야 이 2 개새끼야', '2병신같네', '씨ab발', 'F**K', '오늘시발짜증나', '이거병신아님?', '헐시발', '출장성매매'])(
-  'a number, a filler or missing spaces do not hide the word in %s',
-  (text) => expect(matchesIn(text)).toHaveLength(1),
+test.each([
+  '야 이 2 개새끼야',
+  '2병신같네',
+  '씨ab발',
+  'F**K',
+  '오늘시발짜증나',
+  '이거병신아님?',
+  '헐시발',
+  '출장성매매',
+])('a number, a filler or missing spaces do not hide the word in %s', (text) =>
+  expect(matchesIn(text)).toHaveLength(1),
 );
 
 test('a list adds each of its words, and a phrase is found however it is spaced', async () => {
