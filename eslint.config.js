@@ -12,7 +12,7 @@ const SERVER_LAYERS = [
   ['trust'],
   ['chat'],
   ['meetups', 'questions', 'posts', 'listings', 'magazine'],
-  ['alerts', 'audiences', 'blocks', 'profiles', 'social', 'passwords', 'policies', 'support'],
+  ['alerts', 'audiences', 'bills', 'blocks', 'polls', 'profiles', 'social', 'passwords', 'policies', 'support'],
   ['moderation', 'home', 'account'],
 ];
 

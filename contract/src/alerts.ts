@@ -10,7 +10,7 @@ export const ALERT_LIMITS = { notifications: 50, rooms: 10 } as const;
 export const Alerts = z.object({
   /** Unread notifications, newest first. */
   notifications: z.array(InboxItem.pick({ id: true, kind: true, text: true, link: true })),
-  /** Rooms that are not muted, latest first, each with its last unread message. */
+  /** Rooms, each with its last unread message. A muted room is here only with a message that mentions you. */
   rooms: z.array(Room.pick({ kind: true, title: true }).extend({ message: Message })),
   /** The sessions that the phone should have reminders for. It is empty if the member switched reminders off. */
   sessions: meetupRoutes.schedule.response.shape.items,

@@ -3,6 +3,7 @@ import { alertsModule } from './modules/alerts/module';
 import { appLinksModule } from './modules/app-links/module';
 import { audiencesModule } from './modules/audiences/module';
 import { authModule } from './modules/auth/module';
+import { billsModule } from './modules/bills/module';
 import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
 import { coversModule } from './modules/covers/module';
@@ -18,6 +19,7 @@ import { moderationModule } from './modules/moderation/module';
 import { notificationsModule } from './modules/notifications/module';
 import { passwordsModule } from './modules/passwords/module';
 import { policiesModule } from './modules/policies/module';
+import { pollsModule } from './modules/polls/module';
 import { postsModule } from './modules/posts/module';
 import { profilesModule } from './modules/profiles/module';
 import { questionsModule } from './modules/questions/module';
@@ -33,6 +35,7 @@ export const MODULES: readonly Module[] = [
   appLinksModule,
   audiencesModule,
   authModule,
+  billsModule,
   blocksModule,
   chatModule,
   coversModule,
@@ -48,6 +51,7 @@ export const MODULES: readonly Module[] = [
   notificationsModule,
   passwordsModule,
   policiesModule,
+  pollsModule,
   postsModule,
   profilesModule,
   questionsModule,

@@ -38,6 +38,8 @@ describe.each(readdirSync(SAMPLES).filter((name) => /^\d/.test(name)))('what ver
     expect(meetup.place.name).toBe(facts.placeName);
     const { items } = await callerFor(url, token)(chatRoutes.messages, { params: { id: meetup.chatId } });
     expect(items.at(-1).text).toBe(facts.text);
+    const found = await callerFor(url, token)(chatRoutes.search, { query: { q: facts.text } });
+    expect(found.items).toMatchObject([{ text: facts.text, photoUrls: [], reactions: [] }]);
   }
 
   test('its data folder opens', async () => {

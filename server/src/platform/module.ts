@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { Room } from '@hanin/contract/chat';
 import type { ContentType } from '@hanin/contract/content';
 import type { ClientEvent } from '@hanin/contract/events';
 import type { Language } from '@hanin/contract/language';
@@ -98,6 +99,8 @@ export interface Module {
     ctx: Context,
     meetup: Pick<MeetupCard, 'id' | 'regionId' | 'category' | 'title' | 'womenOnly'> & { hostId: string },
   ): Promise<void>;
+  /** The pictures of meetups in whose chats the viewer is. */
+  meetupCovers?(ctx: Context, viewerId: string, meetupIds: string[]): Promise<NonNullable<Room['cover']>[]>;
   /** Runs in the transaction that stores a block, after it is stored. */
   blocked?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
   /** Runs in the transaction that deletes an account, while the member's row is still whole. Keep it to a few rows. */

@@ -4,10 +4,14 @@ import {
   chatRoutes,
   type Message,
   type MessagePage,
+  type MessageRange,
   type Outgoing,
   type RoomPage,
 } from '@hanin/contract/chat';
 import type { Ack } from '@hanin/contract/events';
+import type { MeetupDetail } from '@hanin/contract/meetups';
+import { HOUR, wallClock } from '@hanin/contract/time';
+import { hostMeetup, joinMeetup } from './meetups';
 import type { TestMember, TestServer } from './test-server';
 import type { TestSocket } from './test-socket';
 
@@ -19,7 +23,7 @@ export interface Chatter extends TestMember {
   say(to: Partial<Outgoing>, text: string): Promise<Message>;
   /** The texts that have come live. */
   heard(): Promise<string[]>;
-  history(roomId: string, query?: { after?: number; before?: number; limit?: number }): Promise<MessagePage>;
+  history(roomId: string, query?: Partial<MessageRange>): Promise<MessagePage>;
   rooms(): Promise<RoomPage>;
 }
 
@@ -42,4 +46,15 @@ export async function chatter(server: TestServer, fields?: Parameters<TestServer
     history: (id, query = {}) => member.call(chatRoutes.messages, { params: { id }, query }),
     rooms: () => member.call(chatRoutes.rooms, { query: {} }),
   };
+}
+
+type Group = Record<'host' | 'ann' | 'ben', Chatter> & { meetup: MeetupDetail; roomId: string };
+
+/** A meetup in Berlin that starts in an hour, with its host and two members connected. */
+export async function groupOfThree(server: TestServer): Promise<Group> {
+  const [host, ann, ben] = await Promise.all([chatter(server), chatter(server), chatter(server)]);
+  const startLocal = wallClock(server.ctx.clock.now().getTime() + HOUR, 'Europe/Berlin');
+  const meetup = await hostMeetup(host, { startLocal, capacity: 10 });
+  for (const member of [ann, ben]) await joinMeetup(member, meetup);
+  return { host, ann, ben, meetup, roomId: meetup.chatId ?? '' };
 }

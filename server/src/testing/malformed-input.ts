@@ -7,7 +7,7 @@ type JsonSchema = z.core.JSONSchema.JSONSchema;
 export type KnownValues = (field: string) => unknown[];
 
 /** Values for the fields whose format a JSON schema does not describe, by the field's name. */
-const FORMATS: [field: RegExp, value: unknown][] = [
+const FORMATS: [field: RegExp, ...values: unknown[]][] = [
   [/regionId/i, 'de-berlin'],
   [/photo|cover|screenshot/i, '/media/00000000-0000-4000-8000-000000000000.jpg'],
   [/password/i, TEST_PASSWORD],
@@ -18,6 +18,10 @@ const FORMATS: [field: RegExp, value: unknown][] = [
   [/^code$/, '123456'],
   [/^stars$/, 4],
   [/^nickname$/, '퍼저'],
+  [/^emoji$/, '👍'],
+  [/^currency$/, 'EUR'],
+  [/^closesAt$/, '2027-01-20T19:00:00Z'],
+  [/^choices$/, '순두부', '칼국수', 0],
   [/^cursor$/, undefined],
 ];
 

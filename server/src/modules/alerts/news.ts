@@ -4,7 +4,7 @@ import { MINUTE } from '@hanin/contract/time';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { readMessages } from '../chat/history';
+import { listLatest } from '../chat/history';
 import { listRooms } from '../chat/room-list';
 import { listSchedule } from '../meetups/my-schedule';
 import { countUnread, listInbox } from '../notifications/inbox';
@@ -16,8 +16,6 @@ type ListedRoom = Awaited<ReturnType<typeof listRooms>>['items'][number];
 /** A large region's notification is stored some time after its date, so each check overlaps the one before. */
 const OVERLAP = 10 * MINUTE;
 const LATEST_ROOMS = 50;
-/** System lines and deleted messages may follow the message that is worth an alert. */
-const LATEST_MESSAGES = 20;
 
 async function withUnreadMessage(
   ctx: Context,
@@ -26,10 +24,10 @@ async function withUnreadMessage(
   since: Date,
 ): Promise<Answer['rooms']> {
   const found: Answer['rooms'] = [];
-  const withNews = rooms.filter((room) => !room.muted && room.unread > 0 && room.lastMessageAt > since);
+  const withNews = rooms.filter((room) => (room.muted ? room.unreadMentions : room.unread) > 0 && room.lastMessageAt > since);
   for (const room of withNews.slice(0, ALERT_LIMITS.rooms)) {
-    const { items } = await readMessages(ctx, viewerId, room.id, { limit: LATEST_MESSAGES });
-    const message = items.findLast((each) => !each.system && each.state === 'shown' && each.senderId !== viewerId);
+    const { items } = await listLatest(ctx, viewerId, room.id, { kind: room.muted ? 'mentions' : 'received', limit: 1 });
+    const [message] = items;
     if (message && message.seq > room.readSeq && message.createdAt > since) found.push({ ...room, message });
   }
   return found;

@@ -1,32 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { chatEvents } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
+import { foldForSearch } from '@hanin/contract/search-words';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
 import { audience, isOpenTo, ROOM } from './membership';
-import { messageColumns, signed, type MessageRow } from './message-rows';
+import { messageColumns, type MessageRow } from './message-rows';
 import { messages, roomMembers, rooms } from './tables';
+import { toView, type MessageView } from './views';
 
 export type Draft = Pick<MessageRow, 'id' | 'clientId'> &
-  Partial<Pick<MessageRow, 'senderId' | 'text' | 'photoUrl' | 'replyToSeq' | 'about' | 'system'>>;
+  Partial<Omit<MessageRow, 'roomId' | 'seq' | 'revision' | 'sender' | 'state' | 'takenDown' | 'createdAt'>>;
 
 const SENDER = sql`draft."senderId"`;
 const NOW = sql`${sql.placeholder('now')}::timestamptz`;
 
 // The drafts that may be stored: not repeats, and from a sender who is in the room and has someone to write to.
 const admitted = sql`
-  select draft.*, row_number() over (order by draft.place) as rank,
+  select draft.*, row_number() over (order by draft.ordinality) as rank,
     array(
       select ${roomMembers.userId} from ${roomMembers}
       where ${roomMembers.roomId} = ${ROOM} and draft.system is null and not ${notBlocked(SENDER, roomMembers.userId)}
     ) as withheld_from
   from rows from (
     json_to_recordset(${sql.placeholder('drafts')}::text::json)
-    as (id uuid, "clientId" uuid, "senderId" uuid, text text, "photoUrl" text, "replyToSeq" int, about jsonb, system jsonb)
-  ) with ordinality as draft(id, "clientId", "senderId", text, "photoUrl", "replyToSeq", about, system, place)
+    as (id uuid, "clientId" uuid, "senderId" uuid, kind text, text text, "searchText" text, "photoUrls" text[],
+      mentions uuid[], "mentionsEveryone" boolean, "replyToSeq" int, about jsonb, poll jsonb, bill jsonb, system jsonb)
+  ) with ordinality as draft
   where (draft.system is not null or (
     select ${roomMembers.peerId} is null
       or exists (select from ${users} where ${users.id} = ${roomMembers.peerId} and ${users.accountState} not in ('banned', 'deleted'))
@@ -46,15 +49,28 @@ const advanced = sql`
   where id = ${ROOM} and revision = (select revision from ${rooms} where id = ${ROOM}) and exists (select from admitted)
   returning answered, last_seq - (select count(*) from admitted) as previous_seq`;
 
-// A delivered message brings the room back to the lists of those who had hidden it.
+const isDelivered = sql`exists (select from admitted where user_id <> all(withheld_from))`;
+
+// A delivered message brings the room to the top of a member's list, even if they had hidden it. A withheld one leaves
+// the room where it was. Most sends change no row here.
 const relisted = sql`
-  update ${roomMembers} set hidden_from_list = false
-  where room_id = ${ROOM} and hidden_from_list and exists (select from advanced)
-    and exists (select from admitted where user_id <> all(withheld_from))`;
+  update ${roomMembers} set
+    hidden_from_list = hidden_from_list and not ${isDelivered},
+    last_shown_at = case when not ${isDelivered}
+      then coalesce(last_shown_at, (select last_message_at from ${rooms} where id = ${ROOM})) end
+  where room_id = ${ROOM} and exists (select from advanced)
+    and (hidden_from_list or last_shown_at is not null or user_id = any(array(select unnest(withheld_from) from admitted)))`;
+
+// Nobody is mentioned in a direct room, where a mention would only serve to get past a mute.
+const mentionedMembers = sql`case when "mentionsEveryone" or cardinality(mentions) > 0 then array(
+  select user_id from ${roomMembers} where room_id = ${ROOM} and peer_id is null and user_id = any(mentions)
+  order by array_position(mentions, user_id)) end`;
 
 const stored = sql`
-  insert into ${messages} (id, room_id, seq, client_id, sender_id, text, photo_url, reply_to_seq, about, system, withheld_from, created_at)
-  select id, ${ROOM}::uuid, previous_seq + rank, "clientId", "senderId", text, "photoUrl", "replyToSeq", about, system, withheld_from, ${NOW}
+  insert into ${messages} (id, room_id, seq, client_id, sender_id, kind, text, search_text, photo_url, more_photo_urls,
+    mentions, mentions_everyone, reply_to_seq, about, poll, bill, system, withheld_from, created_at)
+  select id, ${ROOM}::uuid, previous_seq + rank, "clientId", "senderId", kind, text, "searchText", "photoUrls"[1], "photoUrls"[2:],
+    ${mentionedMembers}, "mentionsEveryone" is true, "replyToSeq", about, poll, bill, system, withheld_from, ${NOW}
   from admitted, advanced
   returning *`;
 
@@ -80,20 +96,36 @@ const appendQuery = prepared((db) =>
     .orderBy(messages.seq),
 );
 
+function withSearchText(draft: Draft): Draft & { searchText?: string } {
+  const { text, poll } = draft;
+  return text ? { ...draft, searchText: [text, ...(poll?.choices ?? [])].map(foldForSearch).join('\n') } : draft;
+}
+
+interface Stored {
+  row: MessageRow & { isFirstAnswer: boolean };
+  recipients: string[];
+}
+
 /**
- * Numbers and stores drafts in one statement, then sends them on in order. It leaves out repeats and drafts
- * whose sender may not write there. It stores none if the room changed meanwhile, which `lockRoom` rules out.
+ * Numbers and stores drafts in one statement. It leaves out repeats and drafts whose sender may not write there.
+ * It stores none if the room changed meanwhile, which `lockRoom` rules out.
  */
-export async function append(ctx: Context, roomId: string, drafts: Draft[]): Promise<MessageRow[]> {
-  const rows = await appendQuery(ctx).execute({ roomId, drafts: JSON.stringify(drafts), now: ctx.clock.now() });
+export async function store(ctx: Context, roomId: string, drafts: Draft[]): Promise<Stored[]> {
+  const json = JSON.stringify(drafts.map(withSearchText));
+  const rows = await appendQuery(ctx).execute({ roomId, drafts: json, now: ctx.clock.now() });
   const members = rows[0]?.audience?.split(',') ?? [];
-  for (const row of rows) {
-    const recipients = members.filter((userId) => !row.withheldFrom.includes(userId));
-    ctx.live.send(recipients, chatEvents.arrived, signed(ctx, row), { stream: roomId, seq: row.seq });
+  return rows.map((row) => ({ row, recipients: members.filter((userId) => !row.withheldFrom.includes(userId)) }));
+}
+
+/** Stores drafts, and sends them on in order. */
+export async function append(ctx: Context, roomId: string, drafts: Draft[]): Promise<MessageView[]> {
+  return (await store(ctx, roomId, drafts)).map(({ row, recipients }) => {
+    const message = toView(ctx, row);
+    ctx.live.send(recipients, chatEvents.arrived, message, { stream: roomId, seq: row.seq });
     // The stranger card goes, and the read mark is no longer kept back.
     if (row.isFirstAnswer) ctx.live.refresh(recipients, ['rooms']);
-  }
-  return rows;
+    return message;
+  });
 }
 
 /** As `postSystemLine`, for a caller that holds the room's lock. */
@@ -102,6 +134,7 @@ export async function appendSystemLine(
   roomId: string,
   line: Localized,
   aboutUserId?: string,
+  kind?: 'joined' | 'left',
 ): Promise<void> {
-  await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: aboutUserId, system: line }]);
+  await append(ctx, roomId, [{ id: randomUUID(), clientId: randomUUID(), senderId: aboutUserId, kind, system: line }]);
 }

@@ -4,7 +4,7 @@ import type { ContentKind } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { users } from '../members/tables';
 import { pairOf } from './direct';
-import { notWithheldFrom } from './message-rows';
+import { notWithheldFrom, photosOfMessage, wordsOfMessage } from './message-rows';
 import { setMessageHidden } from './retraction';
 import { messages, pastStays, roomMembers, rooms } from './tables';
 
@@ -24,7 +24,7 @@ function reached(userId: string): SQL | undefined {
   );
 }
 
-type Line = SnapshotLine & { roomId: string; seq: number };
+type Line = Omit<SnapshotLine, 'photoUrl'> & { roomId: string; seq: number; photoUrls: string[] };
 
 async function linesSeenBy(
   ctx: Context,
@@ -39,8 +39,8 @@ async function linesSeenBy(
       seq: messages.seq,
       senderId: users.id,
       nickname: users.nickname,
-      text: messages.text,
-      photoUrl: messages.photoUrl,
+      text: wordsOfMessage,
+      photoUrls: photosOfMessage,
       sentAt: messages.createdAt,
     })
     .from(messages)
@@ -53,7 +53,10 @@ async function linesSeenBy(
     .map((row) => ({ ...row, sentAt: row.sentAt.toISOString(), reported: false }));
 }
 
-const withoutPlace = ({ roomId, seq, ...line }: Line): SnapshotLine => line;
+/** A line of evidence holds one photo, so an album takes a line for each. */
+function toEvidence({ roomId, seq, photoUrls: [first, ...more], ...line }: Line): SnapshotLine[] {
+  return [{ ...line, photoUrl: first ?? null }, ...more.map((photoUrl) => ({ ...line, text: null, photoUrl }))];
+}
 
 export const messageModeration: ContentKind['moderation'] = {
   async snapshot(ctx, reporter, id) {
@@ -65,9 +68,9 @@ export const messageModeration: ContentKind['moderation'] = {
     return {
       authorId: line.senderId,
       text: line.text ?? '',
-      photoUrls: line.photoUrl ? [line.photoUrl] : [],
+      photoUrls: line.photoUrls,
       link: `/rooms/${line.roomId}`,
-      conversation: [...before, { ...line, reported: true }, ...after].map(withoutPlace),
+      conversation: [...before, { ...line, reported: true }, ...after].flatMap(toEvidence),
     };
   },
   setHidden: setMessageHidden,
@@ -85,7 +88,7 @@ export async function recentConversation(
 ): Promise<SnapshotLine[]> {
   const direct = sql`(select ${rooms.id} from ${rooms} where ${rooms.pair} = ${pairOf(reporterId, otherId)})`;
   const which = [eq(messages.roomId, roomId ?? direct), inArray(messages.senderId, [reporterId, otherId])];
-  return (await linesSeenBy(ctx, reporterId, which, RECENT_LINES)).map(withoutPlace);
+  return (await linesSeenBy(ctx, reporterId, which, RECENT_LINES)).flatMap(toEvidence);
 }
 
 /** The latest messages of a meetup's chat that the reporter could see. There are none if the room is another's. */
@@ -96,7 +99,7 @@ export async function recentGroupChat(
   roomId: string,
 ): Promise<SnapshotLine[]> {
   if ((await ctx.db.$count(rooms, and(eq(rooms.id, roomId), eq(rooms.meetupId, meetupId)))) === 0) return [];
-  return (await linesSeenBy(ctx, reporterId, [eq(messages.roomId, roomId)], RECENT_LINES)).map(withoutPlace);
+  return (await linesSeenBy(ctx, reporterId, [eq(messages.roomId, roomId)], RECENT_LINES)).flatMap(toEvidence);
 }
 
 /** The recipients in these direct rooms to whom the sender has delivered a message since a time, and when last. */

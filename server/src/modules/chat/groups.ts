@@ -42,7 +42,7 @@ export async function createGroup(ctx: Context, group: Group): Promise<string> {
 async function changeGroup(
   ctx: Context,
   roomId: string,
-  change: { title: string } | { notice: string | null; noticeAuthorId: string | null },
+  change: Partial<typeof rooms.$inferInsert>,
 ): Promise<void> {
   await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
   const members = await ctx.db
@@ -60,8 +60,8 @@ export function renameGroup(ctx: Context, roomId: string, title: string): Promis
 }
 
 /** Every member sees the notice, whenever they joined. */
-export function setNotice(ctx: Context, roomId: string, text: string | null, authorId?: string): Promise<void> {
-  return changeGroup(ctx, roomId, { notice: text || null, noticeAuthorId: authorId ?? null });
+export function setNotice(ctx: Context, roomId: string, text: string | null, authorId?: string, seq?: number): Promise<void> {
+  return changeGroup(ctx, roomId, { notice: text || null, noticeAuthorId: authorId ?? null, noticeSeq: seq ?? null });
 }
 
 /** Call it once the member has left their rooms. */
@@ -105,18 +105,20 @@ export function addToGroup(
       throw new Refusal(chatErrors.room_full);
     await Promise.all([
       enterQuery(ctx).execute({ roomId, userId, muted, lastSeq, now: ctx.clock.now() }),
-      line && appendSystemLine(ctx, roomId, line, userId),
+      line && appendSystemLine(ctx, roomId, line, userId, 'joined'),
     ]);
     ctx.live.refresh([userId], ['rooms']);
   });
 }
 
-export function removeFromGroup(ctx: Context, roomId: string, userId: string): Promise<void> {
+/** `line` is a system line that tells those who stay. */
+export function removeFromGroup(ctx: Context, roomId: string, userId: string, line?: Localized): Promise<void> {
   return ctx.transaction(async () => {
     const { lastSeq } = await lockRoom(ctx, roomId);
     const [membership] = await ctx.db.delete(roomMembers).where(membershipOf(roomId, userId)).returning();
     if (!membership) return;
     await ctx.db.insert(pastStays).values({ roomId, userId, joinedSeq: membership.joinedSeq, leftSeq: lastSeq });
+    if (line) await appendSystemLine(ctx, roomId, line, userId, 'left');
     ctx.live.send([userId], chatEvents.closed, { roomId });
     ctx.live.refresh([userId], ['rooms']);
   });

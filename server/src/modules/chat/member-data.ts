@@ -6,11 +6,13 @@ import { deleteInBatches, forEachBatch, forEachRow } from '../../platform/databa
 import { readInBatches } from '../../platform/database/read-in-batches';
 import { releasePhotos } from '../media/photos';
 import { isBanned } from '../members/account-state';
+import { MARKED_AS_CHANGED } from './changes';
 import { readSettings } from './direct';
 import { removeFromGroup } from './groups';
-import { dropCards, ROOMS_LAST_SEQ, WIPED } from './retraction';
+import { goesWithAccount, notWithheldFrom, photosOfMessage } from './message-rows';
+import { dropCards, wipeMessages } from './retraction';
 import { keepBeforeErasing } from './saved-conversation';
-import { chatSettings, messages, pastStays, roomMembers, rooms } from './tables';
+import { billShares, chatSettings, messages, pastStays, responses, roomMembers, rooms } from './tables';
 
 const writtenBy = (userId: string): ReturnType<typeof and> =>
   and(eq(messages.senderId, userId), isNull(messages.system));
@@ -42,7 +44,7 @@ async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText
   // Photos go even where the text stays, since they can show who the member was.
   const withPhoto = await ctx.db
     .update(messages)
-    .set({ photoUrl: null })
+    .set({ photoUrl: null, morePhotoUrls: null })
     .where(and(written, isNotNull(messages.photoUrl)))
     .returning({ id: messages.id });
   await releasePhotos(
@@ -50,12 +52,13 @@ async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText
     'message',
     withPhoto.map(({ id }) => id),
   );
-  await ctx.db
-    .update(messages)
-    .set(WIPED)
-    .where(and(written, eraseText ? undefined : isNull(messages.text)));
+  const toWipe = await ctx.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(written, eraseText ? undefined : goesWithAccount));
+  await wipeMessages(ctx, toWipe.map(({ id }) => id));
   // Apps that hold these messages replace them at their next catch-up, and so drop the nickname.
-  await ctx.db.update(messages).set({ changedAtSeq: ROOMS_LAST_SEQ }).where(which);
+  await ctx.db.update(messages).set(MARKED_AS_CHANGED).where(which);
 }
 
 /** Messages stay for those who got them, from a "deleted user", unless the member asked to erase them. */
@@ -69,6 +72,7 @@ export async function eraseChats(
     removeFromGroup(ctx, roomId, userId),
   );
   await deleteInBatches(ctx, pastStays, eq(pastStays.userId, userId));
+  await deleteInBatches(ctx, responses, eq(responses.userId, userId));
   await ctx.db.delete(chatSettings).where(eq(chatSettings.userId, userId));
 
   // The deletion may have cut the ban's own clean-up short.
@@ -92,6 +96,7 @@ export async function exportChats(ctx: Context, userId: string): Promise<Record<
         kind: rooms.kind,
         title: rooms.title,
         muted: roomMembers.muted,
+        pinned: roomMembers.pinned,
         joinedAt: roomMembers.joinedAt,
       },
       from: roomMembers,
@@ -101,14 +106,36 @@ export async function exportChats(ctx: Context, userId: string): Promise<Record<
     }),
     messages: readInBatches(ctx, {
       select: {
+        id: messages.id,
         roomId: messages.roomId,
         text: messages.text,
         photoUrl: messages.photoUrl,
+        photoUrls: photosOfMessage,
+        poll: messages.poll,
+        bill: messages.bill,
         createdAt: messages.createdAt,
       },
       from: messages,
       where: writtenBy(userId),
       orderBy: [messages.createdAt, messages.seq, messages.roomId],
+    }),
+    reactionsAndVotes: readInBatches(ctx, {
+      select: { messageId: responses.messageId, emoji: responses.emoji, choices: responses.choices, createdAt: responses.createdAt },
+      from: responses,
+      where: eq(responses.userId, userId),
+      orderBy: [responses.messageId, responses.kind],
+    }),
+    billShares: readInBatches(ctx, {
+      select: {
+        messageId: billShares.messageId,
+        amount: billShares.amount,
+        currency: sql<string>`${messages.bill} ->> 'currency'`,
+        state: billShares.state,
+      },
+      from: billShares,
+      innerJoin: [messages, eq(messages.id, billShares.messageId)],
+      where: and(eq(billShares.userId, userId), notWithheldFrom(userId)),
+      orderBy: [billShares.messageId],
     }),
   };
 }

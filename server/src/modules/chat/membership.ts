@@ -5,6 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import { orRefuse } from '../../platform/refusal';
 import { blocks, users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
+import { roleIn } from '../trust/organisers';
 import { roomMembers, rooms } from './tables';
 
 export const ROOM = sql.placeholder('roomId');
@@ -26,20 +27,26 @@ export function audience(condition?: SQL): SQL<string | null> {
 
 export interface Membership {
   kind: Room['kind'];
+  meetupId: string | null;
   peerId: string | null;
   facesStranger: boolean;
   joinedSeq: number;
+  readSeq: number;
   lastSeq: number;
+  revision: number;
 }
 
 const membershipQuery = prepared((db) =>
   db
     .select({
       kind: rooms.kind,
+      meetupId: rooms.meetupId,
       peerId: roomMembers.peerId,
       facesStranger,
       joinedSeq: roomMembers.joinedSeq,
+      readSeq: roomMembers.readSeq,
       lastSeq: rooms.lastSeq,
+      revision: rooms.revision,
     })
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
@@ -48,6 +55,12 @@ const membershipQuery = prepared((db) =>
 
 export async function requireMembership(ctx: Context, viewerId: string, roomId: string): Promise<Membership> {
   return orRefuse((await membershipQuery(ctx).execute({ viewerId, roomId }))[0], chatErrors.not_in_room);
+}
+
+/** Null for anyone but the host and co-hosts of the room's meetup. */
+export async function roleInRoom(ctx: Context, roomId: string, userId: string): Promise<'host' | 'cohost' | null> {
+  const [room] = await ctx.db.select({ role: roleIn(rooms.meetupId, userId) }).from(rooms).where(eq(rooms.id, roomId));
+  return room?.role ?? null;
 }
 
 export function membershipOf(roomId: string, userId: string): SQL | undefined {
@@ -59,10 +72,10 @@ const lockQuery = prepared((db) =>
     .update(rooms)
     .set({ revision: sql`${rooms.revision} + 1` })
     .where(eq(rooms.id, ROOM))
-    .returning({ kind: rooms.kind, lastSeq: rooms.lastSeq }),
+    .returning({ kind: rooms.kind, lastSeq: rooms.lastSeq, revision: rooms.revision }),
 );
 
 /** Holds the room until the transaction ends. A batch of messages that read the room before this is not stored. */
-export async function lockRoom(ctx: Context, roomId: string): Promise<Pick<Membership, 'kind' | 'lastSeq'>> {
+export async function lockRoom(ctx: Context, roomId: string): Promise<Pick<Membership, 'kind' | 'lastSeq' | 'revision'>> {
   return orRefuse((await lockQuery(ctx).execute({ roomId }))[0], chatErrors.not_in_room);
 }

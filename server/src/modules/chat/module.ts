@@ -3,13 +3,16 @@ import { say } from '@hanin/contract/language';
 import { done, handle, onEvent, type Module } from '../../platform/module';
 import { findDirectRoom, readSettings, saveSettings } from './direct';
 import { messageModeration } from './evidence';
-import { readMessages } from './history';
+import { listLatest, readMessages } from './history';
 import { eraseChats, exportChats, withdrawFromChats } from './member-data';
 import { sendMessage } from './posting';
-import { deleteMessage, dropCards } from './retraction';
-import { hideRoom, leaveLounge, setMuted } from './room-actions';
+import { listResponders, react } from './responses';
+import { deleteMessage, dropCards, takeDownMessage } from './retraction';
+import { hideRoom, leaveLounge, setRoomOption } from './room-actions';
 import { listMembers, readRoom } from './room-detail';
 import { listRooms } from './room-list';
+import { searchMessages } from './search';
+import { indexMessages } from './search-index';
 import { markRead, signalTyping } from './signals';
 
 export const chatModule: Module = {
@@ -22,13 +25,21 @@ export const chatModule: Module = {
       return { peer, roomId, obstacle: obstacle && say(obstacle, language) };
     }),
     handle(chatRoutes.messages, ({ ctx, viewer, params, query }) => readMessages(ctx, viewer.id, params.id, query)),
+    handle(chatRoutes.shared, ({ ctx, viewer, params, query }) => listLatest(ctx, viewer.id, params.id, query)),
+    handle(chatRoutes.search, ({ ctx, viewer, query }) => searchMessages(ctx, viewer.id, query)),
     handle(chatRoutes.members, ({ ctx, viewer, params, query }) => listMembers(ctx, viewer.id, params.id, query)),
     handle(chatRoutes.mute, ({ ctx, viewer, params, body }) =>
-      setMuted(ctx, viewer.id, params.id, body.muted).then(done),
+      setRoomOption(ctx, viewer.id, params.id, body).then(done),
     ),
+    handle(chatRoutes.pin, ({ ctx, viewer, params, body }) => setRoomOption(ctx, viewer.id, params.id, body).then(done)),
     handle(chatRoutes.hide, ({ ctx, viewer, params }) => hideRoom(ctx, viewer.id, params.id).then(done)),
     handle(chatRoutes.leave, ({ ctx, viewer, params }) => leaveLounge(ctx, viewer.id, params.id).then(done)),
     handle(chatRoutes.deleteMessage, ({ ctx, viewer, params }) => deleteMessage(ctx, viewer.id, params.id)),
+    handle(chatRoutes.takeDown, ({ ctx, viewer, params }) => takeDownMessage(ctx, viewer.id, params.id)),
+    handle(chatRoutes.react, ({ ctx, viewer, params, body }) => react(ctx, viewer.id, params.id, body.emoji)),
+    handle(chatRoutes.reactions, ({ ctx, viewer, params, query }) =>
+      listResponders(ctx, viewer.id, { id: params.id, kind: 'reaction' }, query),
+    ),
     handle(chatRoutes.settings, ({ ctx, viewer }) => readSettings(ctx, viewer.id)),
     handle(chatRoutes.saveSettings, ({ ctx, viewer, body }) => saveSettings(ctx, viewer.id, body)),
   ],
@@ -42,6 +53,7 @@ export const chatModule: Module = {
     onEvent(chatEvents.enter, done),
     onEvent(chatEvents.exit, done),
   ],
+  sweeps: [indexMessages],
   content: [{ type: 'message', moderation: messageModeration, eraseByAuthor: eraseChats }],
   itemsRemoved: dropCards,
   withdraw: withdrawFromChats,

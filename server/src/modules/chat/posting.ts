@@ -12,9 +12,10 @@ import { writeAs } from '../auth/viewers';
 import { attachPhotos } from '../media/photos';
 import { append, appendSystemLine, type Draft } from './append';
 import { hasBlocked, openDirectRoom } from './direct';
-import { lockRoom, membershipOf } from './membership';
-import { findMessage, type MessageRow } from './message-rows';
+import { lockRoom, membershipOf, roleInRoom } from './membership';
+import { findMessage } from './message-rows';
 import { messages, roomMembers } from './tables';
+import { toView, type MessageView } from './views';
 
 const BATCH_LIMIT = 100;
 
@@ -22,12 +23,19 @@ interface Waiting {
   id: string;
   sender: Viewer;
   outgoing: Outgoing;
-  resolve(message: MessageRow): void;
+  resolve(message: MessageView): void;
   reject(error: unknown): void;
 }
 
-function draftOf({ id, sender, outgoing: { clientId, text, photoUrl, replyToSeq } }: Waiting): Draft {
-  return { id, senderId: sender.id, clientId, text: text || null, photoUrl, replyToSeq };
+function photosOf({ photoUrl, photoUrls }: Outgoing): string[] | undefined {
+  if (photoUrls?.length) return [...new Set(photoUrls)];
+  return photoUrl ? [photoUrl] : undefined;
+}
+
+function draftOf({ id, sender, outgoing }: Waiting): Draft {
+  const { clientId, text, mentions, mentionsEveryone, replyToSeq } = outgoing;
+  const photoUrls = photosOf(outgoing);
+  return { id, senderId: sender.id, clientId, text: text || null, photoUrls, mentions, mentionsEveryone, replyToSeq };
 }
 
 /** A subject that has gone since the message was written costs it only the card. */
@@ -48,29 +56,30 @@ async function whyRefused(ctx: Context, roomId: string, senderId: string): Promi
 }
 
 /** Stores one message under the room's lock, or says why not. */
-async function storeAlone(ctx: Context, waiting: Waiting): Promise<MessageRow> {
+async function storeAlone(ctx: Context, waiting: Waiting): Promise<MessageView> {
   const { id, sender, outgoing } = waiting;
-  const findRepeat = (): Promise<MessageRow | undefined> =>
-    findMessage(ctx, eq(messages.senderId, sender.id), eq(messages.clientId, outgoing.clientId));
+  const draft = draftOf(waiting);
   try {
     return await writeAs(ctx, sender, chatEvents.send.access, async () => {
       const roomId = outgoing.roomId ?? (await openDirectRoom(ctx, sender.id, orRefuse(outgoing.toUserId)));
       const about = outgoing.about && (await cardOf(ctx, sender, outgoing.about));
-      if (outgoing.photoUrl) await attachPhotos(ctx, sender.id, { kind: 'message', id }, [outgoing.photoUrl]);
+      if (outgoing.mentionsEveryone && !(await roleInRoom(ctx, roomId, sender.id))) throw new Refusal(chatErrors.hosts_only);
+      if (draft.photoUrls) await attachPhotos(ctx, sender.id, { kind: 'message', id }, draft.photoUrls);
       await lockRoom(ctx, roomId);
-      const [message] = await append(ctx, roomId, [{ ...draftOf(waiting), about }]);
+      const [message] = await append(ctx, roomId, [{ ...draft, about }]);
       if (!message) throw await whyRefused(ctx, roomId, sender.id);
       return message;
     });
   } catch (error) {
     // A repeat gets the first result, even if its sender has since been removed.
-    const repeat = await findRepeat();
+    const repeat = await findMessage(ctx, eq(messages.senderId, sender.id), eq(messages.clientId, outgoing.clientId));
     if (!repeat) throw error;
-    return repeat;
+    // It comes without the reactions since, so it must not pass for the latest copy.
+    return toView(ctx, repeat.state === 'shown' ? { ...repeat, revision: 0 } : repeat);
   }
 }
 
-const isPlain = ({ outgoing }: Waiting): boolean => !!outgoing.roomId && !outgoing.photoUrl && !outgoing.about;
+const isPlain = ({ outgoing }: Waiting): boolean => !!outgoing.roomId && !photosOf(outgoing) && !outgoing.about && !outgoing.mentionsEveryone;
 
 /** Stores the plain messages at the head of the queue together. Returns those that have to go one by one. */
 async function storeTogether(ctx: Context, roomId: string, batch: Waiting[]): Promise<Waiting[]> {
@@ -106,7 +115,7 @@ async function drain(ctx: Context, key: string, queue: Waiting[]): Promise<void>
  * A room has one write in flight. The messages that arrive meanwhile wait in order, and share the next commit.
  * Never call this in a transaction, since the queue stores other members' messages too.
  */
-export function sendMessage(ctx: Context, sender: Viewer, outgoing: Outgoing): Promise<MessageRow> {
+export function sendMessage(ctx: Context, sender: Viewer, outgoing: Outgoing): Promise<MessageView> {
   return new Promise((resolve, reject) => {
     const key = outgoing.roomId ?? `${sender.id} to ${outgoing.toUserId}`;
     const running = queuesOf(ctx).get(key);

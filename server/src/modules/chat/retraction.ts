@@ -1,20 +1,36 @@
-import { chatErrors, chatEvents, DELETE_WITHIN_MS } from '@hanin/contract/chat';
+import { chatErrors, DELETE_WITHIN_MS } from '@hanin/contract/chat';
 import { hasPage, linkTo, type ContentType } from '@hanin/contract/content';
-import { and, eq, inArray, isNotNull, isNull, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
-import { isBanned } from '../members/account-state';
-import { users } from '../members/tables';
-import { notBlocked } from '../members/visibility';
-import { isOpenTo, lockRoom } from './membership';
+import { changeMessage, MARKED_AS_CHANGED, requireReadable } from './changes';
+import { setNotice } from './groups';
+import { roleInRoom } from './membership';
 import { findMessage, notWithheldFrom, type MessageRow } from './message-rows';
-import { messages, roomMembers, rooms } from './tables';
+import { PREVIEW_REACH } from './room-list';
+import { messages, responses, roomMembers, rooms, billShares } from './tables';
+import { toView, type MessageView } from './views';
 
-export const WIPED = { state: 'deleted', text: null, photoUrl: null, about: null } as const;
+const WIPED = {
+  state: 'deleted',
+  text: null,
+  searchText: null,
+  searchKeys: null,
+  photoUrl: null,
+  morePhotoUrls: null,
+  mentions: null,
+  about: null,
+  poll: null,
+  bill: null,
+} as const;
 
-/** The `changedAtSeq` for an update of messages in several rooms. */
-export const ROOMS_LAST_SEQ = sql`(select ${rooms.lastSeq} from ${rooms} where ${rooms.id} = ${messages.roomId})`;
+/** Empties messages for good, along with what members added to them. */
+export async function wipeMessages(ctx: Context, ids: string[]): Promise<void> {
+  await ctx.db.update(messages).set(WIPED).where(inArray(messages.id, ids));
+  await ctx.db.delete(responses).where(inArray(responses.messageId, ids));
+  await ctx.db.delete(billShares).where(inArray(billShares.messageId, ids));
+}
 
 /** Takes the cards that lead to these items' pages off every message, once the items are gone. */
 export async function dropCards(ctx: Context, type: ContentType, ids: string[]): Promise<void> {
@@ -22,63 +38,70 @@ export async function dropCards(ctx: Context, type: ContentType, ids: string[]):
   const links = ids.map((id) => linkTo(type, id));
   await ctx.db
     .update(messages)
-    .set({ about: null, changedAtSeq: ROOMS_LAST_SEQ })
+    .set({ about: null, ...MARKED_AS_CHANGED })
     .where(and(sql`${messages.about} is not null`, inArray(sql`${messages.about} ->> 'link'`, links)));
 }
 
-/** Changes a message that is not deleted, and tells those who may see it. Runs in a transaction. */
-async function change(
-  ctx: Context,
-  { id, roomId }: MessageRow,
-  values: Partial<typeof messages.$inferInsert>,
-): Promise<MessageRow> {
-  const { lastSeq } = await lockRoom(ctx, roomId);
+/** Moves the room, in each member's list, to the time of the last message that still shows for them. */
+async function reorderLists(ctx: Context, roomId: string): Promise<void> {
+  const lastShownAt = sql`select ${messages.createdAt} from ${messages}
+    where ${messages.roomId} = ${rooms.id} and ${messages.seq} > ${rooms.lastSeq} - ${PREVIEW_REACH}
+      and ${messages.state} = 'shown' and not ${messages.takenDown} and ${notWithheldFrom(roomMembers.userId)}
+    order by ${messages.seq} desc limit 1`;
+  const lastShownAtIfEarlier = sql`(select nullif(coalesce((${lastShownAt}), ${roomMembers.joinedAt}), ${rooms.lastMessageAt})
+    from ${rooms} where ${rooms.id} = ${roomId})`;
   await ctx.db
-    .update(messages)
-    .set({ ...values, changedAtSeq: lastSeq })
-    .where(and(eq(messages.id, id), ne(messages.state, 'deleted')));
-  const message = orRefuse(await findMessage(ctx, eq(messages.id, id)));
-  if (message.state === 'shown' && message.senderId && (await isBanned(ctx, message.senderId))) return message;
-
-  // A direct room keeps its history for a blocked member, so they hear of changes to it too.
-  const isInOpenDirectRoom = and(isNotNull(roomMembers.peerId), isOpenTo(users.id));
-  const readers = await ctx.db
-    .select({ id: users.id })
-    .from(messages)
-    .innerJoin(roomMembers, and(eq(roomMembers.roomId, messages.roomId), lt(roomMembers.joinedSeq, messages.seq)))
-    .innerJoin(users, and(eq(users.id, roomMembers.userId), ne(users.accountState, 'banned')))
+    .update(roomMembers)
+    .set({ lastShownAt: lastShownAtIfEarlier })
     .where(
-      and(
-        eq(messages.id, id),
-        notWithheldFrom(users.id),
-        or(notBlocked(messages.senderId, users.id), isInOpenDirectRoom),
-      ),
+      and(eq(roomMembers.roomId, roomId), sql`${roomMembers.lastShownAt} is distinct from ${lastShownAtIfEarlier}`),
     );
-  ctx.live.send(
-    readers.map((reader) => reader.id),
-    chatEvents.changed,
-    message,
-  );
-  return message;
+}
+
+async function changeState(
+  ctx: Context,
+  message: MessageRow,
+  values: Partial<typeof messages.$inferInsert>,
+): Promise<MessageView> {
+  const { roomId, seq } = message;
+  const changed = await changeMessage(ctx, message, { values });
+  await reorderLists(ctx, roomId);
+  const isPinned = and(eq(rooms.id, roomId), eq(rooms.noticeSeq, seq));
+  if (changed.state !== 'shown' && message.kind === 'notice' && (await ctx.db.$count(rooms, isPinned)) > 0)
+    await setNotice(ctx, roomId, null);
+  return changed;
 }
 
 /** Nothing of the message stays, except in the snapshot of a report made before. */
-export function deleteMessage(ctx: Context, senderId: string, id: string): Promise<MessageRow> {
+export function deleteMessage(ctx: Context, senderId: string, id: string): Promise<MessageView> {
   return ctx.transaction(async () => {
     const message = orRefuse(
       await findMessage(ctx, eq(messages.id, id), eq(messages.senderId, senderId), isNull(messages.system)),
     );
-    if (message.state === 'deleted') return message;
+    // One that a host took down is already gone for everyone, and must stay for a report.
+    if (message.state === 'deleted' || message.takenDown) return toView(ctx, message);
     if (ctx.clock.now().getTime() - message.createdAt.getTime() > DELETE_WITHIN_MS)
       throw new Refusal(chatErrors.too_late_to_delete);
     await announceRemoval(ctx, 'message', [id]);
-    return change(ctx, message, WIPED);
+    const deleted = await changeState(ctx, message, { state: 'deleted' });
+    await wipeMessages(ctx, [id]);
+    return deleted;
   });
+}
+
+/** Hides a message from its whole group. The row stays as it is, so a later report still has it as evidence. */
+export async function takeDownMessage(ctx: Context, viewerId: string, id: string): Promise<MessageView> {
+  const message = await requireReadable(ctx, viewerId, id);
+  const role = await roleInRoom(ctx, message.roomId, viewerId);
+  if (!role) throw new Refusal(chatErrors.hosts_only);
+  if (role === 'cohost' && (await roleInRoom(ctx, message.roomId, orRefuse(message.senderId))) === 'host')
+    throw new Refusal(chatErrors.hosts_message);
+  return message.state === 'deleted' ? toView(ctx, message) : changeState(ctx, message, { takenDown: true });
 }
 
 export function setMessageHidden(ctx: Context, id: string, hidden: boolean): Promise<void> {
   return ctx.transaction(async () => {
     const message = await findMessage(ctx, eq(messages.id, id));
-    if (message) await change(ctx, message, { state: hidden ? 'hidden' : 'shown' });
+    if (message) await changeState(ctx, message, { state: hidden ? 'hidden' : 'shown' });
   });
 }

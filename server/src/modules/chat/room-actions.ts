@@ -5,9 +5,9 @@ import { removeFromGroup } from './groups';
 import { lockRoom, membershipOf, requireMembership } from './membership';
 import { roomMembers } from './tables';
 
-export async function setMuted(ctx: Context, userId: string, roomId: string, muted: boolean): Promise<void> {
+export async function setRoomOption(ctx: Context, userId: string, roomId: string, option: { muted: boolean } | { pinned: boolean }): Promise<void> {
   await requireMembership(ctx, userId, roomId);
-  await ctx.db.update(roomMembers).set({ muted }).where(membershipOf(roomId, userId));
+  await ctx.db.update(roomMembers).set(option).where(membershipOf(roomId, userId));
   ctx.live.refresh([userId], ['rooms']);
 }
 

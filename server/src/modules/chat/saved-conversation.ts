@@ -8,7 +8,7 @@ import type { Paging } from '../../platform/paging';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { holdPhotos, releasePhotos, signPhotoUrl } from '../media/photos';
 import { users } from '../members/tables';
-import { notWithheldFrom } from './message-rows';
+import { notWithheldFrom, photosOfMessage, wordsOfMessage } from './message-rows';
 import { keptMessages, keptSenders, messages, roomMembers, rooms } from './tables';
 
 // A ban takes a member's messages out of every room. After a ban for a scam or harassment, each person whom they wrote
@@ -27,8 +27,6 @@ export const peerBanColumns = {
   peerBanned: sql<boolean>`coalesce(${users.accountState} = 'banned' or ${savableUntil} is not null, false)`,
   savableUntil,
 };
-
-const photosOfMessage = sql<string[]>`array_remove(array[${messages.photoUrl}], null)`;
 
 /** With a date, the member's conversations can be saved until then. With null they are only kept, unread. */
 export async function keepConversationsOf(ctx: Context, userId: string, until: Date | null): Promise<void> {
@@ -51,7 +49,7 @@ export async function keepBeforeErasing(ctx: Context, senderId: string, which: S
   const kept = await ctx.db.select().from(keptSenders).where(eq(keptSenders.userId, senderId)).for('key share');
   if (kept.length === 0) return;
   const rows = await ctx.db
-    .select({ messageId: messages.id, text: messages.text, photoUrls: photosOfMessage })
+    .select({ messageId: messages.id, text: wordsOfMessage, photoUrls: photosOfMessage })
     .from(messages)
     .innerJoin(rooms, eq(rooms.id, messages.roomId))
     .where(and(which, eq(rooms.kind, 'direct'), isNull(messages.system), ne(messages.state, 'deleted')));
@@ -107,7 +105,7 @@ export async function readSavedConversation(
       id: messages.id,
       seq: messages.seq,
       senderId: messages.senderId,
-      text: sql<string | null>`coalesce(${keptMessages.text}, ${messages.text})`,
+      text: sql<string | null>`coalesce(${keptMessages.text}, ${wordsOfMessage})`,
       photoUrls: sql<string[]>`coalesce(${keptMessages.photoUrls}, ${photosOfMessage})`,
       sentAt: messages.createdAt,
     })

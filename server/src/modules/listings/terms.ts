@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import { REGIONS } from '../regions/catalogue';
 import type { ListingRow } from './tables';
 
-const CURRENCIES = new Set([...Intl.supportedValuesOf('currency'), ...REGIONS.map(({ currency }) => currency)]);
+export const CURRENCIES = new Set([...Intl.supportedValuesOf('currency'), ...REGIONS.map(({ currency }) => currency)]);
 
 /** The fields that the board has, checked, and null for the others. */
 export function termsFor(board: Board, region: Region, given: Terms): Pick<ListingRow, keyof Terms> {

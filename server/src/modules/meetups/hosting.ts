@@ -6,8 +6,8 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
+import { postNotice } from '../chat/group-posts';
 import { setNotice } from '../chat/groups';
-import { postSystemLine } from '../chat/posting';
 import { users } from '../members/tables';
 import { aboutItem, notify } from '../notifications/notify';
 import { closeMeetup, dropMissedSessions } from './catch-up';
@@ -70,9 +70,8 @@ export function pinNotice(
   return asOrganiser(ctx, viewerId, id, async (meetup) => {
     if (notice.text && meetup.takenDown) throw new Refusal(commonErrors.forbidden);
     await changeMeetup(ctx, meetup, { version: nextVersion(meetup, notice) });
-    await setNotice(ctx, meetup.chatId, notice.text || null, viewerId);
-    if (!notice.text) return;
-    await postSystemLine(ctx, meetup.chatId, NEWS.noticePinned);
+    if (!notice.text) return setNotice(ctx, meetup.chatId, null);
+    await postNotice(ctx, meetup.chatId, notice.text, viewerId);
     const everyone = [meetup.hostId, ...(await attendeesOf(ctx, meetup))];
     await tell(ctx, meetup, everyone, NEWS.noticePinned, {
       actorId: viewerId,

@@ -11,6 +11,7 @@ import { listAttendees, listHostedSeats } from './attendee-lists';
 import { calendarFile } from './calendar';
 import { acceptHandover, addCohost, dropHandover, offerHandover, removeCohost } from './cohosts';
 import { meetupContent } from './content';
+import { readCovers } from './covers';
 import { createMeetup } from './creating';
 import { readMeetup } from './detail';
 import { noteVisit, saveVisits } from './dormancy';
@@ -124,6 +125,7 @@ export const meetupsModule: Module = {
   pages: serveSharePages,
   sweeps: [saveVisits, endDueSessions, endGuestVisits, sendReminders, restoreWithheldTexts],
   content: [meetupContent],
+  meetupCovers: readCovers,
   memberSeen: noteVisit,
   blocked: endRequestsBetween,
   suspended: endRequestsOf,

@@ -7,7 +7,6 @@ import { placeholdersFor, prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { addToGroup, removeFromGroup } from '../chat/groups';
-import { postSystemLine } from '../chat/posting';
 import { standingIn } from '../members/cards';
 import { blocks, users } from '../members/tables';
 import { visibleTo } from '../members/visibility';
@@ -122,8 +121,7 @@ async function release(ctx: Context, meetup: Meetup, attendance: Attendance): Pr
     await dropPrivileges(ctx, meetup, userId);
   }
   if (hasOtherSeat) return;
-  await removeFromGroup(ctx, meetup.chatId, userId);
-  await postSystemLine(ctx, meetup.chatId, NEWS.left, userId);
+  await removeFromGroup(ctx, meetup.chatId, userId, NEWS.left);
 }
 
 const endVisitsQuery = prepared((db) =>

@@ -2,6 +2,7 @@ import { memberErrors, memberRoutes } from '@hanin/contract/members';
 import { eq } from 'drizzle-orm';
 import { handle, type Module } from '../../platform/module';
 import { Refusal } from '../../platform/refusal';
+import { readBareProfile } from './bare-profile';
 import { awaitCleanups, resumeCleanups } from './cleanup';
 import { updateProfile } from './profile';
 import { readMe, readProfile } from './queries';
@@ -18,7 +19,7 @@ export const membersModule: Module = {
       await updateProfile(ctx, viewer, changes);
       return readMe(ctx, viewer.id);
     }),
-    handle(memberRoutes.profile, ({ ctx, viewer, params }) => readProfile(ctx, viewer.id, params.id)),
+    handle(memberRoutes.profile, async ({ ctx, viewer, params }) => (await readBareProfile(ctx, viewer.id, params.id)) ?? readProfile(ctx, viewer.id, params.id)),
   ],
   sweeps: [resumeCleanups],
   stop: awaitCleanups,

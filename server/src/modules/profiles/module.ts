@@ -1,5 +1,6 @@
 import { profileRoutes } from '@hanin/contract/profiles';
 import { handle, type Module } from '../../platform/module';
+import { readBareProfile } from '../members/bare-profile';
 import { requireProfile } from '../members/queries';
 import { writtenPosts } from './posts';
 import { hostedSessions, joinedSessions } from './sessions';
@@ -10,6 +11,7 @@ export const profilesModule: Module = {
   name: 'profiles',
   routes: [
     handle(profileRoutes.activity, async ({ ctx, viewer, params, query }) => {
+      if (await readBareProfile(ctx, viewer.id, params.id)) return { items: [], nextCursor: null };
       const [, page] = await Promise.all([
         requireProfile(ctx, viewer.id, params.id),
         SOURCES[query.kind](ctx, query, { viewerId: viewer.id, memberId: params.id }),
