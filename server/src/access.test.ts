@@ -131,12 +131,17 @@ test.each(['member', 'moderator'])(
       skipping: true,
       pastMeetupId: scene.meetups,
       muted: true,
+      pinned: true,
+      emoji: '👍',
+      choices: [0],
       noShow: true,
     };
     const isOthers = ({ method, path }) =>
       path.includes(':id') && (method !== 'GET' || path.startsWith('/rooms')) && !path.startsWith('/moderation');
     for (const route of routesOf(server).filter(isOthers)) {
-      const { status } = await call(route, stranger, { params: paramsFor(route, scene), ...(route.body && { body }) });
+      const state = route.path.startsWith('/bills') ? 'sent' : undefined;
+      const input = { params: paramsFor(route, scene), ...(route.body && { body: { ...body, state } }) };
+      const { status } = await call(route, stranger, input);
       expect([nameOf(route), [403, 404, 409].includes(status)]).toEqual([nameOf(route), true]);
     }
     const socket = await stranger.connect();

@@ -1,9 +1,10 @@
+import { accountRoutes } from '@hanin/contract/account';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { chatRoutes } from '@hanin/contract/chat';
 import { expect, test } from 'vitest';
 import { chatter, texts } from '../../testing/chat';
 import { serverForFile } from '../../testing/suite';
-import { eraseChats, exportChats } from './member-data';
+import { eraseChats } from './member-data';
 import { messagedSince, messageModeration, recentConversation } from './evidence';
 import { addToGroup, createGroup, removeFromGroup } from './groups';
 
@@ -65,7 +66,7 @@ test.each([
 ])('after closure with eraseText %s, the other member can still clear the badge', async (eraseText, left) => {
   const [leaver, reader] = await pair();
   const { roomId, seq } = await leaver.say({ toUserId: reader.id }, '남길 말');
-  expect(texts((await exportChats(ctx, leaver.id)).messages)).toEqual(['남길 말']);
+  expect(texts((await leaver.call(accountRoutes.download)).areas.chat.messages)).toEqual(['남길 말']);
   await eraseChats(ctx, leaver.id, { eraseText });
   expect(texts((await reader.history(roomId)).items)).toEqual(left);
   await reader.socket.raw.emitWithAck('read', { roomId, seq });

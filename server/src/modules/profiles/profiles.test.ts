@@ -51,7 +51,8 @@ test('missed sessions, hidden meetups and blocked members leave the history', as
 
   await ctx.db.insert(blocks).values({ blockerId: viewer.id, blockedId: host.id, createdAt: ctx.clock.now() });
   expect(await activity(viewer, guest, 'joined')).toEqual([]);
-  await expect(activity(host, viewer, 'joined')).rejects.toMatchObject({ status: 404 });
+  expect(await activity(host, viewer, 'joined')).toEqual([]);
+  await expect(activity(viewer, host, 'joined')).rejects.toMatchObject({ status: 404 });
 
   await ctx.db.update(meetups).set({ hidden: true }).where(eq(meetups.id, meetup.id));
   expect(await activity(guest, host, 'hosted')).toEqual([]);
