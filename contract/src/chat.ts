@@ -74,7 +74,11 @@ export const Room = z.object({
 export type Room = z.output<typeof Room>;
 
 /** A member has yet to read the messages after `readSeq`, and those of yours in `skippedSeqs`. */
-export const Reader = z.object({ userId: z.string(), readSeq: z.number(), skippedSeqs: z.array(z.number()).optional() });
+export const Reader = z.object({
+  userId: z.string(),
+  readSeq: z.number(),
+  skippedSeqs: z.array(z.number()).optional(),
+});
 export type Reader = z.output<typeof Reader>;
 
 export const RoomDetail = Room.extend({
@@ -120,14 +124,17 @@ export const MessagePage = pageOf(Message).extend({
 });
 export type MessagePage = z.output<typeof MessagePage>;
 
-export const FoundMessage = Message.extend({ room: Room.pick({ kind: true, title: true, regionId: true, peer: true }) });
+export const FoundMessage = Message.extend({
+  room: Room.pick({ kind: true, title: true, regionId: true, peer: true }),
+});
 export type FoundMessage = z.output<typeof FoundMessage>;
 
 const Emoji = z
   .string()
   .max(20)
   .refine(
-    (value) => countCharacters(value) === 1 && /^(\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}])|\u20e3$/u.test(value),
+    (value) =>
+      countCharacters(value) === 1 && /^(\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}])|\u20e3$/u.test(value),
     problem({ ko: '이모지 하나만 보내 주세요.', en: 'Give a single emoji.' }),
   );
 
@@ -326,10 +333,13 @@ export const Outgoing = z
     ...problem({ ko: 'photoUrl과 photoUrls 중 하나만 보내 주세요.', en: 'Give either photoUrl or photoUrls.' }),
     path: ['photoUrls'],
   })
-  .refine(({ text = '', photoUrl, photoUrls }) => !!photoUrl || !!photoUrls?.length || withoutInvisible(text).trim() !== '', {
-    ...problem(REQUIRED),
-    path: ['text'],
-  });
+  .refine(
+    ({ text = '', photoUrl, photoUrls }) => !!photoUrl || !!photoUrls?.length || withoutInvisible(text).trim() !== '',
+    {
+      ...problem(REQUIRED),
+      path: ['text'],
+    },
+  );
 export type Outgoing = z.output<typeof Outgoing>;
 
 export const chatEvents = {

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
-import type { Message, Outgoing } from '@hanin/contract/chat';
+import type { Message, MessagePage, MessageRange, Outgoing } from '@hanin/contract/chat';
 import type { ErrorDetail } from '@hanin/contract/errors';
+import { countsAsUnread } from '@hanin/contract/messages';
 import type { ChatStorage, ChatTransport } from '../src/features/chat/transport';
 
 export function memoryStorage(): ChatStorage {
@@ -19,9 +20,10 @@ export class EmitterTransport implements ChatTransport {
   readonly stored: Message[] = [];
   connected = true;
   losesAnswers = false;
+  readSeq = 0;
   refusal?: ErrorDetail;
   private readonly events = new EventEmitter();
-  private readonly changedAt = new Map<number, number>();
+  private revision = 0;
 
   isConnected = () => this.connected;
   onConnect = (listener: () => void) => this.on({ name: 'connect' }, listener);
@@ -34,6 +36,7 @@ export class EmitterTransport implements ChatTransport {
 
   async emit({ name }: { name: string }, payload: unknown): Promise<never> {
     if (!this.connected) throw new Error('Not connected');
+    if (name === 'read') this.readSeq = Math.max(this.readSeq, Math.min((payload as Message).seq, this.stored.length));
     if (name !== 'message:send') return { ok: true } as never;
     if (this.refusal) return { error: this.refusal } as never;
     const { clientId, text = null, photoUrl = null } = payload as Outgoing;
@@ -43,21 +46,27 @@ export class EmitterTransport implements ChatTransport {
     return { message } as never;
   }
 
-  async fetchMessages(
-    _roomId: string,
-    { after, before = Infinity, limit }: { after?: number; before?: number; limit: number },
-  ) {
+  async fetchMessages(_roomId: string, range: MessageRange): Promise<MessagePage> {
     if (!this.connected || this.losesAnswers) throw new Error('No answer');
-    const range = this.stored.filter(({ seq }) => seq > (after ?? 0) && seq < before);
-    const items = after === undefined ? range.slice(-limit) : range.slice(0, limit);
-    const changed = this.stored.filter(
-      ({ seq }) => after !== undefined && seq <= after && (this.changedAt.get(seq) ?? -1) >= after,
-    );
+    const { after, before = Infinity, around, unreadAfter, changedAfter = 0, limit } = range;
+    const unreadPast = (seq: number) =>
+      this.stored.filter((each) => each.seq > Math.max(seq, this.readSeq) && countsAsUnread(each, 'me'));
+    const firstUnreadSeq = unreadAfter === undefined ? null : (unreadPast(unreadAfter)[0]?.seq ?? null);
+    const split = after ?? Math.min((firstUnreadSeq ?? around ?? before) - 1, this.stored.length);
+    const isForwards = (after ?? firstUnreadSeq ?? around) !== undefined;
+    const throughSeq = isForwards ? Math.min(split + limit, before - 1, this.stored.length) : split;
+    const start = after ?? Math.max(0, split - Math.max(limit / 2, limit - throughSeq + split));
+    const hasMore = isForwards ? throughSeq < Math.min(before - 1, this.stored.length) : start > 0;
     return {
-      items,
-      changed,
-      nextCursor: range.length > limit ? 'more' : null,
-      throughSeq: items.at(-1)?.seq ?? after ?? 0,
+      items: this.stored.slice(start, throughSeq),
+      changed: this.stored.filter(({ seq, revision }) => seq <= (after ?? 0) && revision > changedAfter),
+      nextCursor: hasMore ? 'more' : null,
+      throughSeq,
+      revision: this.revision,
+      hasOlder: after === undefined && start > 0,
+      readSeq: this.readSeq,
+      firstUnreadSeq,
+      unreadBeyond: isForwards ? unreadPast(throughSeq).length : 0,
     };
   }
 
@@ -81,7 +90,11 @@ export class EmitterTransport implements ChatTransport {
       },
       ...{
         text: null,
+        revision: 0,
         photoUrl: null,
+        photoUrls: [],
+        mentions: [],
+        reactions: [],
         replyToSeq: null,
         about: null,
         system: null,
@@ -96,7 +109,6 @@ export class EmitterTransport implements ChatTransport {
 
   /** Deletes a message without telling the client. */
   deleteUnannounced(seq: number) {
-    this.stored[seq - 1] = { ...this.stored[seq - 1]!, state: 'deleted', text: null };
-    this.changedAt.set(seq, this.stored.length);
+    this.stored[seq - 1] = { ...this.stored[seq - 1]!, state: 'deleted', text: null, revision: ++this.revision };
   }
 }

@@ -19,7 +19,11 @@ export function callerFor(url: string, token?: string, language = 'ko'): Caller 
 export async function uploadFile(url: string, token: string, file: Blob, name = 'photo'): Promise<string> {
   const body = new FormData();
   body.append('file', file, name);
-  const response = await fetch(`${url}/api/media`, { method: 'POST', body, headers: { authorization: `Bearer ${token}` } });
+  const response = await fetch(`${url}/api/media`, {
+    method: 'POST',
+    body,
+    headers: { authorization: `Bearer ${token}` },
+  });
   const result = (await response.json()) as { url: string; error: ErrorDetail };
   if (!response.ok) throw new ServerRefusal(response.status, result.error);
   return result.url;

@@ -24,9 +24,14 @@ async function withUnreadMessage(
   since: Date,
 ): Promise<Answer['rooms']> {
   const found: Answer['rooms'] = [];
-  const withNews = rooms.filter((room) => (room.muted ? room.unreadMentions : room.unread) > 0 && room.lastMessageAt > since);
+  const withNews = rooms.filter(
+    (room) => (room.muted ? room.unreadMentions : room.unread) > 0 && room.lastMessageAt > since,
+  );
   for (const room of withNews.slice(0, ALERT_LIMITS.rooms)) {
-    const { items } = await listLatest(ctx, viewerId, room.id, { kind: room.muted ? 'mentions' : 'received', limit: 1 });
+    const { items } = await listLatest(ctx, viewerId, room.id, {
+      kind: room.muted ? 'mentions' : 'received',
+      limit: 1,
+    });
     const [message] = items;
     if (message && message.seq > room.readSeq && message.createdAt > since) found.push({ ...room, message });
   }

@@ -14,8 +14,10 @@ import { placesWith } from '../../testing/traces';
 import { messageModeration } from '../chat/evidence';
 
 const server = await serverForFile();
-const split = (member, fields) => member.call(billRoutes.create, { body: { amount: '10만원', currency: 'KRW', ...fields } });
-const mark = (member, { id }, { id: userId }, state) => member.call(billRoutes.mark, { params: { id, userId }, body: { state } });
+const split = (member, fields) =>
+  member.call(billRoutes.create, { body: { amount: '10만원', currency: 'KRW', ...fields } });
+const mark = (member, { id }, { id: userId }, state) =>
+  member.call(billRoutes.mark, { params: { id, userId }, body: { state } });
 const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 
 test('₩100,000 is settled among three', async () => {
@@ -55,9 +57,15 @@ test("only those on a started session's record can bill or be billed", async () 
   expect(await late.call(billRoutes.sessions, { params: { id: roomId } })).toEqual({ items: [] });
 
   await server.advance(HOUR);
-  await host.call(trustRoutes.markNoShow, { params: { id: meetup.sessions[0].id, userId: ben.id }, body: { noShow: true } });
+  await host.call(trustRoutes.markNoShow, {
+    params: { id: meetup.sessions[0].id, userId: ben.id },
+    body: { noShow: true },
+  });
   const { bill } = await split(host, { roomId, amount: '10,01 €', currency: 'eur' });
-  expect(bill.shares).toMatchObject([{ userId: host.id, amount: 5.01 }, { userId: ann.id, amount: 5 }]);
+  expect(bill.shares).toMatchObject([
+    { userId: host.id, amount: 5.01 },
+    { userId: ann.id, amount: 5 },
+  ]);
   await refused(split(host, { roomId, amount: 1 }), 'amount_too_small');
   await refused(split(host, { roomId, amount: 10.5 }), 'amount_unreadable');
   await refused(split(host, { roomId, currency: 'EUR' }), 'currency_mismatch');
@@ -72,7 +80,9 @@ test('a bill follows blocks, reports, the download and account deletion', async 
   const { shares } = (await host.socket.received(chatEvents.arrived)).at(-1).bill;
   expect(shares.map(({ member }) => member?.id)).toEqual([ann.id, host.id, undefined]);
   expect((await messageModeration.snapshot(server.ctx, ben, message.id)).text).toBe('KRW 100000\n국민 123-45-6789');
-  expect((await ben.call(accountRoutes.download)).areas.chat.billShares).toMatchObject([{ amount: 33_333, currency: 'KRW' }]);
+  expect((await ben.call(accountRoutes.download)).areas.chat.billShares).toMatchObject([
+    { amount: 33_333, currency: 'KRW' },
+  ]);
   await deleteAccount(ann);
   expect(await placesWith(server, '123-45-6789', '국민123')).toEqual([]);
 });

@@ -98,7 +98,9 @@ export async function markShare(
   const isTheShare = and(eq(billShares.messageId, id), eq(billShares.userId, userId));
   const share = orRefuse((await ctx.db.select().from(billShares).where(isTheShare))[0]);
   const isCollector = message.senderId === viewerId;
-  const isAllowed = isCollector ? userId !== viewerId && state !== 'sent' : userId === viewerId && state !== 'confirmed';
+  const isAllowed = isCollector
+    ? userId !== viewerId && state !== 'sent'
+    : userId === viewerId && state !== 'confirmed';
   if (!isAllowed) throw new Refusal(commonErrors.forbidden);
   if (!isCollector && share.state === 'confirmed') throw new Refusal(billErrors.share_confirmed);
   await ctx.db.update(billShares).set({ state }).where(isTheShare);

@@ -31,7 +31,12 @@ const readableQuery = prepared((db) =>
         isTheMessage,
         isNull(messages.system),
         messageIsVisible,
-        exists(db.select().from(roomMembers).where(and(joinedBeforeIt, isOpenTo(VIEWER)))),
+        exists(
+          db
+            .select()
+            .from(roomMembers)
+            .where(and(joinedBeforeIt, isOpenTo(VIEWER))),
+        ),
       ),
     ),
 );
@@ -55,7 +60,9 @@ const withReadersQuery = prepared((db) =>
       ...messageColumns,
       memberIds: sql<string[]>`array(select ${roomMembers.userId} from ${roomMembers}
         where ${joinedBeforeIt} and not ${isGone(roomMembers.userId)} and not ${isGone(messages.senderId, LEFT_OUT.blanked)})`,
-      hiddenFrom: sql<string[]>`${messages.withheldFrom} || ${hiddenByBlockFrom(messages.senderId, messages.createdAt)}`,
+      hiddenFrom: sql<
+        string[]
+      >`${messages.withheldFrom} || ${hiddenByBlockFrom(messages.senderId, messages.createdAt)}`,
     })
     .from(messages)
     .innerJoin(rooms, eq(rooms.id, messages.roomId))

@@ -39,11 +39,7 @@ export async function createGroup(ctx: Context, group: Group): Promise<string> {
     .id;
 }
 
-async function changeGroup(
-  ctx: Context,
-  roomId: string,
-  change: Partial<typeof rooms.$inferInsert>,
-): Promise<void> {
+async function changeGroup(ctx: Context, roomId: string, change: Partial<typeof rooms.$inferInsert>): Promise<void> {
   await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
   const members = await ctx.db
     .select({ id: roomMembers.userId })
@@ -60,7 +56,13 @@ export function renameGroup(ctx: Context, roomId: string, title: string): Promis
 }
 
 /** Every member sees the notice, whenever they joined. */
-export function setNotice(ctx: Context, roomId: string, text: string | null, authorId?: string, seq?: number): Promise<void> {
+export function setNotice(
+  ctx: Context,
+  roomId: string,
+  text: string | null,
+  authorId?: string,
+  seq?: number,
+): Promise<void> {
   return changeGroup(ctx, roomId, { notice: text || null, noticeAuthorId: authorId ?? null, noticeSeq: seq ?? null });
 }
 

@@ -56,7 +56,10 @@ async function anonymiseMessages(ctx: Context, which: SQL | undefined, eraseText
     .select({ id: messages.id })
     .from(messages)
     .where(and(written, eraseText ? undefined : goesWithAccount));
-  await wipeMessages(ctx, toWipe.map(({ id }) => id));
+  await wipeMessages(
+    ctx,
+    toWipe.map(({ id }) => id),
+  );
   // Apps that hold these messages replace them at their next catch-up, and so drop the nickname.
   await ctx.db.update(messages).set(MARKED_AS_CHANGED).where(which);
 }
@@ -120,7 +123,12 @@ export async function exportChats(ctx: Context, userId: string): Promise<Record<
       orderBy: [messages.createdAt, messages.seq, messages.roomId],
     }),
     reactionsAndVotes: readInBatches(ctx, {
-      select: { messageId: responses.messageId, emoji: responses.emoji, choices: responses.choices, createdAt: responses.createdAt },
+      select: {
+        messageId: responses.messageId,
+        emoji: responses.emoji,
+        choices: responses.choices,
+        createdAt: responses.createdAt,
+      },
       from: responses,
       where: eq(responses.userId, userId),
       orderBy: [responses.messageId, responses.kind],

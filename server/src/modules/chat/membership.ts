@@ -59,7 +59,10 @@ export async function requireMembership(ctx: Context, viewerId: string, roomId: 
 
 /** Null for anyone but the host and co-hosts of the room's meetup. */
 export async function roleInRoom(ctx: Context, roomId: string, userId: string): Promise<'host' | 'cohost' | null> {
-  const [room] = await ctx.db.select({ role: roleIn(rooms.meetupId, userId) }).from(rooms).where(eq(rooms.id, roomId));
+  const [room] = await ctx.db
+    .select({ role: roleIn(rooms.meetupId, userId) })
+    .from(rooms)
+    .where(eq(rooms.id, roomId));
   return room?.role ?? null;
 }
 
@@ -76,6 +79,9 @@ const lockQuery = prepared((db) =>
 );
 
 /** Holds the room until the transaction ends. A batch of messages that read the room before this is not stored. */
-export async function lockRoom(ctx: Context, roomId: string): Promise<Pick<Membership, 'kind' | 'lastSeq' | 'revision'>> {
+export async function lockRoom(
+  ctx: Context,
+  roomId: string,
+): Promise<Pick<Membership, 'kind' | 'lastSeq' | 'revision'>> {
   return orRefuse((await lockQuery(ctx).execute({ roomId }))[0], chatErrors.not_in_room);
 }

@@ -31,7 +31,9 @@ export const chatModule: Module = {
     handle(chatRoutes.mute, ({ ctx, viewer, params, body }) =>
       setRoomOption(ctx, viewer.id, params.id, body).then(done),
     ),
-    handle(chatRoutes.pin, ({ ctx, viewer, params, body }) => setRoomOption(ctx, viewer.id, params.id, body).then(done)),
+    handle(chatRoutes.pin, ({ ctx, viewer, params, body }) =>
+      setRoomOption(ctx, viewer.id, params.id, body).then(done),
+    ),
     handle(chatRoutes.hide, ({ ctx, viewer, params }) => hideRoom(ctx, viewer.id, params.id).then(done)),
     handle(chatRoutes.leave, ({ ctx, viewer, params }) => leaveLounge(ctx, viewer.id, params.id).then(done)),
     handle(chatRoutes.deleteMessage, ({ ctx, viewer, params }) => deleteMessage(ctx, viewer.id, params.id)),

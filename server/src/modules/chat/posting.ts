@@ -63,7 +63,8 @@ async function storeAlone(ctx: Context, waiting: Waiting): Promise<MessageView> 
     return await writeAs(ctx, sender, chatEvents.send.access, async () => {
       const roomId = outgoing.roomId ?? (await openDirectRoom(ctx, sender.id, orRefuse(outgoing.toUserId)));
       const about = outgoing.about && (await cardOf(ctx, sender, outgoing.about));
-      if (outgoing.mentionsEveryone && !(await roleInRoom(ctx, roomId, sender.id))) throw new Refusal(chatErrors.hosts_only);
+      if (outgoing.mentionsEveryone && !(await roleInRoom(ctx, roomId, sender.id)))
+        throw new Refusal(chatErrors.hosts_only);
       if (draft.photoUrls) await attachPhotos(ctx, sender.id, { kind: 'message', id }, draft.photoUrls);
       await lockRoom(ctx, roomId);
       const [message] = await append(ctx, roomId, [{ ...draft, about }]);
@@ -79,7 +80,8 @@ async function storeAlone(ctx: Context, waiting: Waiting): Promise<MessageView> 
   }
 }
 
-const isPlain = ({ outgoing }: Waiting): boolean => !!outgoing.roomId && !photosOf(outgoing) && !outgoing.about && !outgoing.mentionsEveryone;
+const isPlain = ({ outgoing }: Waiting): boolean =>
+  !!outgoing.roomId && !photosOf(outgoing) && !outgoing.about && !outgoing.mentionsEveryone;
 
 /** Stores the plain messages at the head of the queue together. Returns those that have to go one by one. */
 async function storeTogether(ctx: Context, roomId: string, batch: Waiting[]): Promise<Waiting[]> {

@@ -15,12 +15,20 @@ test('a page opens at the first unread message, or around any other', async () =
   await ann.socket.emit(chatEvents.markRead, { roomId, seq: sent[9].seq });
   const page = await ann.history(roomId, { unreadAfter: 0, limit: 4 });
   expect(texts(page.items)).toEqual(['8', '9', '10', '11', '12', '13']);
-  expect(page).toMatchObject({ firstUnreadSeq: sent[10].seq, hasOlder: true, unreadBeyond: 16, throughSeq: sent[13].seq });
+  expect(page).toMatchObject({
+    firstUnreadSeq: sent[10].seq,
+    hasOlder: true,
+    unreadBeyond: 16,
+    throughSeq: sent[13].seq,
+  });
   expect((await ann.history(roomId, { unreadAfter: sent[19].seq })).firstUnreadSeq).toBe(sent[20].seq);
 
   const last = await ann.history(roomId, { around: sent[29].seq, limit: 4 });
   expect([texts(last.items), last.nextCursor]).toEqual([['26', '27', '28', '29'], null]);
-  expect(await host.history(roomId, { unreadAfter: 0, limit: 1 })).toMatchObject({ firstUnreadSeq: null, items: [{ text: '29' }] });
+  expect(await host.history(roomId, { unreadAfter: 0, limit: 1 })).toMatchObject({
+    firstUnreadSeq: null,
+    items: [{ text: '29' }],
+  });
   expect((await ann.rooms()).totalUnread).toBe(20);
 });
 
@@ -30,9 +38,14 @@ test('pinned rooms come first on every page, and filters choose rooms', async ()
   const request = (await ben.say({ toUserId: ann.id }, '안녕하세요')).roomId;
   await ann.call(chatRoutes.pin, { params: { id: roomId }, body: { pinned: true } });
   const first = await ann.call(chatRoutes.rooms, { query: { limit: 1 } });
-  expect(first).toMatchObject({ requestCount: 1, items: [{ id: roomId, cover: { id: meetup.id, category: 'sports' } }] });
+  expect(first).toMatchObject({
+    requestCount: 1,
+    items: [{ id: roomId, cover: { id: meetup.id, category: 'sports' } }],
+  });
   expect(await listed(ann, { cursor: first.nextCursor })).toEqual([request, asked]);
-  const filtered = await Promise.all(['groups', 'direct', 'unread', 'requests'].map((filter) => listed(ann, { filter })));
+  const filtered = await Promise.all(
+    ['groups', 'direct', 'unread', 'requests'].map((filter) => listed(ann, { filter })),
+  );
   expect(filtered).toEqual([[roomId], [request, asked], [request], [request]]);
   await ann.say({ roomId: request }, '네');
   expect(await listed(ann, { filter: 'requests' })).toEqual([]);

@@ -5,7 +5,12 @@ import { removeFromGroup } from './groups';
 import { lockRoom, membershipOf, requireMembership } from './membership';
 import { roomMembers } from './tables';
 
-export async function setRoomOption(ctx: Context, userId: string, roomId: string, option: { muted: boolean } | { pinned: boolean }): Promise<void> {
+export async function setRoomOption(
+  ctx: Context,
+  userId: string,
+  roomId: string,
+  option: { muted: boolean } | { pinned: boolean },
+): Promise<void> {
   await requireMembership(ctx, userId, roomId);
   await ctx.db.update(roomMembers).set(option).where(membershipOf(roomId, userId));
   ctx.live.refresh([userId], ['rooms']);

@@ -30,7 +30,10 @@ const unreadMentions = ifBehind(countUnreadMentions, sql`0`);
 const lastMessageAt = sql`coalesce(${roomMembers.lastShownAt}, ${rooms.lastMessageAt})`.mapWith(rooms.lastMessageAt);
 
 /** A pinned room is dated far ahead, so that one time orders the whole list and serves as its cursor. */
-const sortedAt = sql`case when ${roomMembers.pinned} then ${lastMessageAt} + interval '1000 years' else ${lastMessageAt} end`.mapWith(rooms.lastMessageAt);
+const sortedAt =
+  sql`case when ${roomMembers.pinned} then ${lastMessageAt} + interval '1000 years' else ${lastMessageAt} end`.mapWith(
+    rooms.lastMessageAt,
+  );
 
 const isListed = and(isOpenTo(VIEWER), not(roomMembers.hiddenFromList));
 const order = descending({ id: rooms.id, sortedAt }, 'sortedAt');
@@ -67,7 +70,9 @@ const roomsQuery = prepared((db, which: keyof typeof FILTERS | 'one') =>
       notice: sql<
         string | null
       >`case when ${rooms.noticeAuthorId} is null or ${visibleTo(VIEWER, rooms.noticeAuthorId)} then ${rooms.notice} end`,
-      noticeSeq: sql<number | null>`case when ${rooms.noticeSeq} > ${roomMembers.joinedSeq} then ${rooms.noticeSeq} end`,
+      noticeSeq: sql<
+        number | null
+      >`case when ${rooms.noticeSeq} > ${roomMembers.joinedSeq} then ${rooms.noticeSeq} end`,
       isRequest: facesStranger,
       muted: roomMembers.muted,
       pinned: roomMembers.pinned,

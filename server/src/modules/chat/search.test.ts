@@ -32,7 +32,9 @@ test('words are found in one room or all, before and after they are indexed', as
   await server.advance(0);
   expect(await server.ctx.db.$count(messages, awaitsIndexing(messages))).toBe(0);
   await expectResults();
-  expect((await search(ann, { q: '나왔어요' })).items).toMatchObject([{ room: { kind: 'direct', peer: { id: host.id } } }]);
+  expect((await search(ann, { q: '나왔어요' })).items).toMatchObject([
+    { room: { kind: 'direct', peer: { id: host.id } } },
+  ]);
 });
 
 test('pages run from the latest, with none missed or repeated', async () => {
@@ -40,7 +42,7 @@ test('pages run from the latest, with none missed or repeated', async () => {
   const sent = await Promise.all(Array.from({ length: 130 }, (_, n) => host.say({ roomId }, `등산 ${n}`)));
   await server.advance(0);
   const all = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await search(ann, { q: '등산', limit: 40, cursor });
     all.push(...texts(page.items));
     cursor = page.nextCursor;
@@ -73,5 +75,7 @@ test('neither search text nor keys outlive a deletion', async () => {
   await ann.call(chatRoutes.deleteMessage, { params: slip });
   await deleteAccount(ben, { eraseText: true });
   expect(await placesWith(server, '비밀번호는')).toEqual([]);
-  expect(await server.ctx.db.$count(messages, and(eq(messages.roomId, roomId), isNotNull(messages.searchKeys)))).toBe(0);
+  expect(await server.ctx.db.$count(messages, and(eq(messages.roomId, roomId), isNotNull(messages.searchKeys)))).toBe(
+    0,
+  );
 });

@@ -69,7 +69,11 @@ const INDEXED_PASS: Pass = {
 };
 
 const searchQuery = prepared((db, { pass, inOneRoom }: { pass?: SearchPass; inOneRoom: boolean }) => {
-  const isSearched = and(eq(rooms.id, roomMembers.roomId), isOpenTo(VIEWER), inOneRoom ? eq(rooms.id, ROOM) : undefined);
+  const isSearched = and(
+    eq(rooms.id, roomMembers.roomId),
+    isOpenTo(VIEWER),
+    inOneRoom ? eq(rooms.id, ROOM) : undefined,
+  );
   const searchedRooms = sql`${roomMembers} join ${rooms} on ${isSearched}`;
   const { candidates, condition } = pass === 'nearby' ? nearbyPass(searchedRooms) : INDEXED_PASS;
   // `offset 0` makes the database look the candidates up for one room at a time, and never for all rooms at once.

@@ -164,14 +164,27 @@ export const messages = pgTable(
     index('messages_by_card')
       .on(sql`(${table.about} ->> 'link')`)
       .where(sql`${table.about} is not null`),
-    index('messages_by_revision').on(table.roomId, table.revision).where(sql`${table.revision} > 0`),
-    index('messages_by_kind').on(table.roomId, table.kind, table.seq).where(sql`${table.kind} is not null`),
-    index('messages_with_mentions').on(table.roomId, table.seq).where(sql`${table.mentions} is not null`),
-    index('messages_with_photos').on(table.roomId, table.seq).where(sql`${table.photoUrl} is not null`),
+    index('messages_by_revision')
+      .on(table.roomId, table.revision)
+      .where(sql`${table.revision} > 0`),
+    index('messages_by_kind')
+      .on(table.roomId, table.kind, table.seq)
+      .where(sql`${table.kind} is not null`),
+    index('messages_with_mentions')
+      .on(table.roomId, table.seq)
+      .where(sql`${table.mentions} is not null`),
+    index('messages_with_photos')
+      .on(table.roomId, table.seq)
+      .where(sql`${table.photoUrl} is not null`),
     index('messages_with_links').on(table.roomId, table.seq).where(mayHoldLink(table.text)),
-    index('messages_withheld').on(table.roomId, table.seq).where(sql`${table.withheldFrom} <> '{}'`),
+    index('messages_withheld')
+      .on(table.roomId, table.seq)
+      .where(sql`${table.withheldFrom} <> '{}'`),
     index('messages_to_index').on(table.roomId, table.seq).where(awaitsIndexing(table)),
-    index('messages_search').using('gin', table.searchKeys).with({ fastupdate: false }).where(sql`${table.searchKeys} is not null`),
+    index('messages_search')
+      .using('gin', table.searchKeys)
+      .with({ fastupdate: false })
+      .where(sql`${table.searchKeys} is not null`),
     check('messages_state', oneOf(table.state, MESSAGE_STATES)),
   ],
 );
@@ -180,9 +193,13 @@ export const messages = pgTable(
 export const responses = pgTable(
   'message_responses',
   {
-    messageId: uuid().notNull().references(() => messages.id),
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id),
     kind: text({ enum: ['reaction', 'vote'] }).notNull(),
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     emoji: text(),
     /** Positions among the poll's choices. */
     choices: integer().array(),
@@ -200,8 +217,12 @@ export const responses = pgTable(
 export const billShares = pgTable(
   'bill_shares',
   {
-    messageId: uuid().notNull().references(() => messages.id),
-    userId: uuid().notNull().references(() => users.id),
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     position: integer().notNull(),
     amount: numeric({ mode: 'number' }).notNull(),
     state: text({ enum: SHARE_STATES }).notNull(),

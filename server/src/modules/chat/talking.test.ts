@@ -15,7 +15,8 @@ import { messageModeration } from './evidence';
 
 const server = await serverForFile();
 const react = (member, params, emoji) => member.call(chatRoutes.react, { params, body: { emoji } });
-const copyOf = async (member, { roomId, seq }) => (await member.history(roomId, { before: seq + 1, limit: 1 })).items[0];
+const copyOf = async (member, { roomId, seq }) =>
+  (await member.history(roomId, { before: seq + 1, limit: 1 })).items[0];
 const shared = async (member, id, kind) =>
   (await member.call(chatRoutes.shared, { params: { id }, query: { kind } })).items;
 
@@ -33,7 +34,10 @@ describe('reactions', () => {
     const { items } = await host.call(chatRoutes.reactions, { params: message, query: {} });
     expect(items.map(({ id }) => id)).toEqual([ann.id, ben.id]);
     expect((await react(ann, message, null)).reactions).toEqual([{ emoji: '❤️', count: 1, mine: false }]);
-    expect(await host.rooms()).toMatchObject({ totalUnread: 0, items: [{ lastMessageAt: before.items[0].lastMessageAt }] });
+    expect(await host.rooms()).toMatchObject({
+      totalUnread: 0,
+      items: [{ lastMessageAt: before.items[0].lastMessageAt }],
+    });
   });
 
   test('a catch-up finds one that was missed, even after later messages', async () => {
@@ -52,7 +56,8 @@ describe('reactions', () => {
     const message = await host.say({ roomId }, '먼저 한 말');
     const late = await server.member();
     await joinMeetup(late, meetup);
-    for (const emoji of ['바보', 'a', '👍👍', '']) await expect(react(ann, message, emoji)).rejects.toMatchObject({ code: 'invalid' });
+    for (const emoji of ['바보', 'a', '👍👍', ''])
+      await expect(react(ann, message, emoji)).rejects.toMatchObject({ code: 'invalid' });
     await expect(react(late, message, '👍')).rejects.toMatchObject({ status: 404 });
     await host.call(chatRoutes.deleteMessage, { params: message });
     await expect(react(ann, message, '👍')).rejects.toMatchObject({ code: 'message_gone' });
@@ -67,7 +72,9 @@ describe('reactions', () => {
     await react(ben, message, '🦥');
     expect([await seenBy(host), await seenBy(ann), await seenBy(ben)]).toEqual([['🦔', '🦥'], ['🦔'], ['🦥']]);
     expect(await ben.socket.received(chatEvents.changed)).toHaveLength(1);
-    expect((await ben.call(chatRoutes.reactions, { params: message, query: {} })).items).toMatchObject([{ id: ben.id }]);
+    expect((await ben.call(chatRoutes.reactions, { params: message, query: {} })).items).toMatchObject([
+      { id: ben.id },
+    ]);
     expect(JSON.stringify(await ann.call(accountRoutes.download))).toContain('🦔');
     await banMember(server, ben);
     await deleteAccount(ann);
@@ -83,7 +90,10 @@ test('a muted room counts and alerts only for mentions, and only hosts mention e
   const mention = await ben.say({ roomId, mentions: [ann.id, outsider.id] }, '@앤 카풀해요');
   await ben.say({ roomId }, '또 그냥 하는 말');
   expect(mention.mentions).toEqual([ann.id]);
-  expect(await ann.rooms()).toMatchObject({ totalUnread: 1, items: [{ unread: 3, unreadMentions: 1, mentionSeq: mention.seq }] });
+  expect(await ann.rooms()).toMatchObject({
+    totalUnread: 1,
+    items: [{ unread: 3, unreadMentions: 1, mentionSeq: mention.seq }],
+  });
   const alerts = await ann.call(alertRoutes.check, { query: { since: '2027-01-01T00:00:00Z' } });
   expect(alerts.rooms).toMatchObject([{ message: { id: mention.id } }]);
 
@@ -108,7 +118,10 @@ test('an album is one message, whose photos are listed, kept as evidence and era
   expect(texts(await shared(ann, roomId, 'links'))).toEqual(['지도는 example.com/map 에 있어요']);
 
   const evidence = await messageModeration.snapshot(server.ctx, ann, message.id);
-  expect([evidence.photoUrls, evidence.conversation.flatMap((line) => line.photoUrl ?? [])]).toEqual([photoUrls, photoUrls]);
+  expect([evidence.photoUrls, evidence.conversation.flatMap((line) => line.photoUrl ?? [])]).toEqual([
+    photoUrls,
+    photoUrls,
+  ]);
   await host.call(chatRoutes.deleteMessage, { params: message });
   await server.advance(0);
   expect(await placesWith(server, ...photoUrls)).toEqual([]);
@@ -121,7 +134,10 @@ test('hosts take a message down, and a later report still has it', async () => {
   const takeDown = (member, params) => member.call(chatRoutes.takeDown, { params });
   await expect(takeDown(ann, rude)).rejects.toMatchObject({ code: 'hosts_only' });
   await host.call(hostingRoutes.addCohost, { params: { id: meetup.id, userId: ann.id } });
-  expect((await ben.call(chatRoutes.room, { params: { id: roomId } })).organisers).toContainEqual({ userId: ann.id, role: 'cohost' });
+  expect((await ben.call(chatRoutes.room, { params: { id: roomId } })).organisers).toContainEqual({
+    userId: ann.id,
+    role: 'cohost',
+  });
   await expect(takeDown(ann, hosts)).rejects.toMatchObject({ code: 'hosts_message' });
   await takeDown(ann, rude);
   await ben.call(chatRoutes.deleteMessage, { params: rude });
@@ -132,7 +148,8 @@ test('hosts take a message down, and a later report still has it', async () => {
 
 test('a notice is a message: it is listed, and deleting it unpins it', async () => {
   const { host, ann, meetup, roomId } = await groupOfThree(server);
-  for (const text of ['첫 공지', '둘째 공지']) await host.call(meetupRoutes.pinNotice, { params: meetup, body: { text } });
+  for (const text of ['첫 공지', '둘째 공지'])
+    await host.call(meetupRoutes.pinNotice, { params: meetup, body: { text } });
   const notices = await shared(ann, roomId, 'notices');
   const late = await chatter(server);
   await joinMeetup(late, meetup);

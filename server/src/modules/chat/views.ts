@@ -35,7 +35,9 @@ const responsesQuery = prepared((db) =>
       userId: responses.userId,
       emoji: responses.emoji,
       choices: responses.choices,
-      hiddenFrom: sql<string[]>`${responses.withheldFrom} || ${hiddenByBlockFrom(responses.userId, responses.createdAt)}`,
+      hiddenFrom: sql<
+        string[]
+      >`${responses.withheldFrom} || ${hiddenByBlockFrom(responses.userId, responses.createdAt)}`,
     })
     .from(responses)
     .where(and(eq(responses.messageId, IDS), not(isGone(responses.userId))))
@@ -104,7 +106,9 @@ const NO_ADDITIONS: Additions = { responses: [], shares: [] };
 export function toView(ctx: Context, row: MessageRow, additions = NO_ADDITIONS, viewerId = ''): MessageView {
   const isShown = row.state === 'shown';
   const photoUrls = row.photoUrls?.map((url) => signPhotoUrl(ctx, url)) ?? [];
-  const visible = additions.responses.filter((each) => each.messageId === row.id && !each.hiddenFrom.includes(viewerId));
+  const visible = additions.responses.filter(
+    (each) => each.messageId === row.id && !each.hiddenFrom.includes(viewerId),
+  );
   const shares = additions.shares
     .filter(({ messageId }) => messageId === row.id)
     .map(({ userId, member, amount, state, hiddenFrom }) => ({

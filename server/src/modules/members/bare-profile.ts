@@ -16,7 +16,12 @@ const blockerQuery = prepared((db) =>
       and(
         eq(users.id, sql.placeholder('id')),
         not(isGone(users.id)),
-        notExists(db.select().from(blocks).where(and(eq(blocks.blockerId, VIEWER), eq(blocks.blockedId, users.id)))),
+        notExists(
+          db
+            .select()
+            .from(blocks)
+            .where(and(eq(blocks.blockerId, VIEWER), eq(blocks.blockedId, users.id))),
+        ),
       ),
     ),
 );

@@ -19,7 +19,11 @@ export const membersModule: Module = {
       await updateProfile(ctx, viewer, changes);
       return readMe(ctx, viewer.id);
     }),
-    handle(memberRoutes.profile, async ({ ctx, viewer, params }) => (await readBareProfile(ctx, viewer.id, params.id)) ?? readProfile(ctx, viewer.id, params.id)),
+    handle(
+      memberRoutes.profile,
+      async ({ ctx, viewer, params }) =>
+        (await readBareProfile(ctx, viewer.id, params.id)) ?? readProfile(ctx, viewer.id, params.id),
+    ),
   ],
   sweeps: [resumeCleanups],
   stop: awaitCleanups,

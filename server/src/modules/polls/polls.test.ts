@@ -24,10 +24,18 @@ test('a poll is posted once, and each member has one vote that they can change',
   expect(await ann.heard()).toEqual(['뭐 먹을까요?']);
   await refused(post(ann, { id, roomId }), 'id_taken');
   await Promise.all([vote(ann, poll, 0), vote(ann, poll, 0), vote(ben, poll, 0)]);
-  expect((await vote(ann, poll, 1)).poll).toMatchObject({ voterCount: 2, choices: [{ count: 1, mine: false }, { count: 1, mine: true }] });
+  expect((await vote(ann, poll, 1)).poll).toMatchObject({
+    voterCount: 2,
+    choices: [
+      { count: 1, mine: false },
+      { count: 1, mine: true },
+    ],
+  });
   expect(counts((await host.socket.received(chatEvents.changed)).at(-1))).toEqual([1, 1]);
   expect(counts(await vote(ann, poll))).toEqual([1, 0]);
-  expect((await host.call(pollRoutes.voters, { params: poll, query: {} })).items).toMatchObject([{ id: ben.id, choices: [0] }]);
+  expect((await host.call(pollRoutes.voters, { params: poll, query: {} })).items).toMatchObject([
+    { id: ben.id, choices: [0] },
+  ]);
   await refused(vote(ann, poll, 0, 1), 'one_choice_only');
   await refused(vote(ann, poll, 2), 'unknown_choice');
   await refused(vote(await server.member(), poll, 0), 'not_found');
