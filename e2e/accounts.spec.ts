@@ -19,7 +19,7 @@ const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
 test('a shared link survives sign-up', async ({ server, open }) => {
   const meetup = await hostMeetup(await server.member());
   const page = await open(null, `/meetups/${meetup.id}`);
-  await expect(welcome(page)).toBeVisible();
+  await expect(button(page, '가입하고 참가하기')).toBeVisible();
   await signUpAsResident(page, 'seoa@example.com', '서아');
   await expect(button(page, '참가하기')).toBeVisible();
   await expect(page).toHaveURL(({ pathname }) => pathname === `/meetups/${meetup.id}`);

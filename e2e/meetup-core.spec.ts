@@ -2,7 +2,7 @@ import { memberRoutes } from '@hanin/contract/members';
 import { DAY } from '@hanin/contract/time';
 import { hostMeetup, joinMeetup, PLACE } from '../server/src/testing/meetups';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
-import { fromMenu, inSheet } from './support/meetups';
+import { fromMenu, inSheet, unfoldDetails } from './support/meetups';
 
 test('check 2: a new meetup is listed under its category and has a chat', async ({ server, open }) => {
   const page = await open(await server.member({ nickname: '도윤' }), '/meetups');
@@ -12,6 +12,7 @@ test('check 2: a new meetup is listed under its category and has a chat', async 
   await snap(page, 'create');
   await page.getByRole('application', { name: '만날 위치' }).click({ position: { x: 140, y: 110 } });
   await field(page, '장소 이름').fill('전승기념탑 앞');
+  await unfoldDetails(page);
   await field(page, '정원').fill('4');
   await snap(page, 'create-2');
 

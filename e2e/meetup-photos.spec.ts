@@ -5,13 +5,14 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { plainImage } from '../server/src/testing/photos';
 import { button, expect, field, snap, test, text } from './support/fixtures';
-import { fillMeetup } from './support/meetups';
+import { fillMeetup, unfoldDetails } from './support/meetups';
 import { holdUploads } from './support/photos';
 
 const png = (name: string, buffer: Buffer) => ({ name, mimeType: 'image/png', buffer });
 const SMALL = png('small.png', await plainImage(400, 300).png().toBuffer());
 
 async function pick(page: Page, ...files: ReturnType<typeof png>[]) {
+  await unfoldDetails(page);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, '사진 추가').click()]);
   await chooser.setFiles(files);
 }

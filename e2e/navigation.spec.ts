@@ -6,6 +6,8 @@ test('a shared link survives reloading Welcome, and opens once, over Home', asyn
   const meetup = await hostMeetup(await server.member());
   const { email } = await server.member();
   const page = await open(null, `/meetups/${meetup.id}?from=kakao`);
+  await expect(button(page, '가입하고 참가하기')).toBeVisible();
+  await button(page, '뒤로').click();
   await expect(page).toHaveURL('/welcome');
   await page.reload();
   await button(page, '로그인').click();

@@ -61,6 +61,19 @@ test('check 11: a rating updates the host’s average and score, and a second on
   await expect(hostPage.getByRole('dialog')).toContainText('내 기록 1회');
 });
 
+test('a rating whose answer was lost stays as it was sent, and the form says so', async ({ server, open }) => {
+  const { guest, meetup } = await afterMeetup(server);
+  const page = await open(guest, `/sessions/${meetup.sessionId}/rate`, { serviceWorkers: 'block' });
+  await page.getByRole('radio', { name: '별 1개' }).click();
+  await page.route('**/api/ratings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, '평가 보내기').click();
+  await expect(text(page, '서버에 연결할 수 없어요')).toBeVisible();
+  await page.getByRole('radio', { name: '별 4개' }).click();
+  await button(page, '평가 보내기').click();
+  await expect(text(page, '이미 평가한 모임이에요.')).toBeVisible();
+  await expect(text(page, '저장된 평가: 별 1개')).toBeVisible();
+});
+
 test('a host marks and unmarks a no-show, and the member sees it at once', async ({ server, open }) => {
   const { host, guest, meetup } = await afterMeetup(server);
   const guestPage = await open(guest, '/profile');

@@ -1,6 +1,6 @@
 import type { MeetupPreview } from './invites';
 import { say, type Language, type Localized, type Slots } from './language';
-import { addDays, localDay } from './time';
+import { dayWithWeekday, localDay } from './time';
 
 // The server writes a shared link's page as HTML, and the app then draws the same page. Both take its wording from here.
 
@@ -22,8 +22,6 @@ export const INVITE_WORDING = {
   browse: { ko: '가입하고 둘러보기', en: 'Sign up and look around' },
 } satisfies Record<string, Localized>;
 
-const A_SUNDAY = '2023-01-01';
-
 interface Fact {
   topic: 'time' | 'city' | 'seats';
   title: string;
@@ -43,7 +41,7 @@ export function previewFacts(meetup: NonNullable<MeetupPreview['meetup']>, langu
     weekday === null
       ? { title: `${format(day, { ...date, weekday: 'long' })} ${time}`, detail: t('localTime', { city }) }
       : {
-          title: t('weekly', { weekday: format(addDays(A_SUNDAY, weekday), { weekday: 'long' }), time }),
+          title: t('weekly', { weekday: format(dayWithWeekday(weekday), { weekday: 'long' }), time }),
           detail: t('next', { day: format(day, date) }),
         };
   return [

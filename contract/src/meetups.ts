@@ -149,6 +149,8 @@ export const MeetupDetail = MeetupCard.extend({
   localTime: z.string(),
   /** Reports or a moderator have taken it off the lists. */
   underReview: z.boolean(),
+  /** You are a guest, and your session is cancelled. */
+  sessionCancelled: z.boolean(),
   /** Null unless you are the host or approved. */
   place: Place.nullable(),
   chatId: z.string().nullable(),

@@ -95,3 +95,8 @@ export function addDays(day: string, days: number): string {
 export function weekdayOf(day: string): number {
   return new Date(`${day.slice(0, 10)}T00:00Z`).getUTCDay();
 }
+
+/** Some day that has this weekday, for putting the weekday into words. */
+export function dayWithWeekday(weekday: number): string {
+  return addDays('2023-01-01', weekday);
+}

@@ -10,6 +10,9 @@ export async function fillMeetup(page: Page, title: string) {
   await field(page, '장소 이름').fill('전승기념탑 앞');
 }
 
+/** A one-off's form keeps the fields that have a default folded away. */
+export const unfoldDetails = (page: Page) => button(page, /^세부 설정/).click();
+
 export async function fromMenu(page: Page, item: string) {
   await button(page, '메뉴').click();
   await inSheet(page, item).click();

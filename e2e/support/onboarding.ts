@@ -3,7 +3,7 @@ import { TEST_PASSWORD } from '../../server/src/testing/test-server';
 import { button, choice, field } from './fixtures';
 
 export async function fillAccountStep(page: Page, email: string, birthDate = '1994.3.1') {
-  await button(page, '이메일로 시작하기').click();
+  await button(page, /^(이메일로 시작하기|가입하고 참가하기)$/).click();
   await field(page, '이메일').fill(email);
   await field(page, '비밀번호').fill('correct horse');
   await field(page, '생년월일').fill(birthDate);

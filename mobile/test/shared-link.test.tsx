@@ -8,7 +8,7 @@ test('a link opened while signed out leads to its meetup after sign-in, with Hom
   const [meetup] = (await call(meetupRoutes.list, { query: { regionId: user.currentRegionId } })).items;
   await launchApp(null, `/meetups/${meetup.id}`);
 
-  fireEvent.press(await screen.findByLabelText('로그인'));
+  fireEvent.press(await screen.findByLabelText('이미 회원이면 로그인'));
   fireEvent.changeText(await screen.findByLabelText('이메일'), 'resident@sample.example');
   fireEvent.changeText(screen.getByLabelText('비밀번호'), process.env.DEMO_PASSWORD);
   fireEvent.press(screen.getByRole('button', { name: '로그인' }));

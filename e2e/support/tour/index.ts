@@ -46,6 +46,7 @@ export async function findItems(resident: Caller, moderator: Caller): Promise<It
   const ids = {
     meetups: id,
     sessions: group.sessions[0].id,
+    comingSession: group.sessionId ?? '',
     users: group.host.id,
     rooms: first(await resident(chatRoutes.rooms, { query: {} })),
     questions: first(await resident(questionRoutes.list, { query: { helpful: true } })),
@@ -75,6 +76,10 @@ export function stopsFor(screens: Record<string, ScreenEntry>, { ids, stranger }
     { name: 'home-traveller', screen: 'Home', href: '/', as: 'traveller' },
     { name: 'home-planner', screen: 'Home', href: '/', as: 'planner' },
     { name: 'meetup-pending', screen: 'MeetupPage', href: `/meetups/${ids.meetups}`, as: 'planner' },
+    { name: 'meetup-member', screen: 'MeetupPage', href: `/meetups/${ids.meetups}`, as: 'traveller' },
+    { name: 'meetup-again', screen: 'CreateMeetup', href: `/meetups/new?again=${ids.meetups}`, as: 'resident' },
+    { name: 'session-coming', screen: 'SessionPage', href: `/sessions/${ids.comingSession}`, as: 'traveller' },
+    { name: 'session-coming-edit', screen: 'EditSession', href: `/sessions/${ids.comingSession}/edit`, as: 'resident' },
     { name: 'community-posts', screen: 'Community', href: '/community?pane=posts', as: 'resident' },
     { name: 'community-boards', screen: 'Community', href: '/community?pane=boards&board=realEstate', as: 'resident' },
     { name: 'community-magazine', screen: 'Community', href: '/community?pane=magazine', as: 'resident' },

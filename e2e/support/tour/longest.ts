@@ -2,6 +2,7 @@ import { attendanceRoutes, JOIN_NOTE_LIMIT } from '@hanin/contract/attendances';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { MESSAGE_LIMIT } from '@hanin/contract/chat';
 import { NICKNAME_LIMIT } from '@hanin/contract/identity';
+import { inviteRoutes } from '@hanin/contract/invites';
 import { BOARDS, LISTING_LIMITS } from '@hanin/contract/listings';
 import { ARTICLE_LIMITS } from '@hanin/contract/magazine';
 import { MEETUP_LIMITS, meetupRoutes } from '@hanin/contract/meetups';
@@ -9,13 +10,14 @@ import { BIO_LIMIT, memberRoutes } from '@hanin/contract/members';
 import { POST_LIMITS } from '@hanin/contract/posts';
 import { guideRoutes, QUESTION_LIMITS, TOPICS } from '@hanin/contract/questions';
 import { SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
+import { SESSION_LIMITS, sessionRoutes } from '@hanin/contract/sessions';
 import { HOUR } from '@hanin/contract/time';
 import { RATING_COMMENT_LIMIT, trustRoutes } from '@hanin/contract/trust';
 import { WORD_LIMIT, wordFilterRoutes } from '@hanin/contract/word-filter';
 import { regionOf } from '../../../server/src/modules/regions/catalogue';
 import { chatter, type Chatter } from '../../../server/src/testing/chat';
 import { postListing, quickPost, writeArticle } from '../../../server/src/testing/community';
-import { hostMeetup } from '../../../server/src/testing/meetups';
+import { hostMeetup, sessionsOf } from '../../../server/src/testing/meetups';
 import { uploadPhoto } from '../../../server/src/testing/photos';
 import { answerQuestion, askQuestion, markHelpful } from '../../../server/src/testing/questions';
 import type { TestServer } from '../../../server/src/testing/test-server';
@@ -52,6 +54,8 @@ export async function longestScene(server: TestServer, letters: string): Promise
     title: longest(MEETUP_LIMITS.title),
     description: longest(MEETUP_LIMITS.description),
     placeName: longest(MEETUP_LIMITS.placeName),
+    areaName: longest(MEETUP_LIMITS.areaName),
+    feeText: longest(MEETUP_LIMITS.feeText),
     joinQuestion: longest(MEETUP_LIMITS.joinQuestion),
     capacity: MEETUP_LIMITS.capacity.max,
     autoAccept: false,
@@ -68,6 +72,16 @@ export async function longestScene(server: TestServer, letters: string): Promise
   await local.call(trustRoutes.rate, {
     body: { sessionId: group.sessions[0].id, stars: 5, comment: longest(RATING_COMMENT_LIMIT) },
   });
+  const [coming, rainedOff] = await sessionsOf(resident, group);
+  await resident.call(sessionRoutes.update, {
+    params: { id: coming.id },
+    body: { note: longest(SESSION_LIMITS.note) },
+  });
+  await resident.call(meetupRoutes.cancelSession, {
+    params: { id: rainedOff.id },
+    body: { reason: longest(MEETUP_LIMITS.cancelReason) },
+  });
+  await resident.call(inviteRoutes.create, { params: { id: group.id }, body: { approves: true } });
   await resident.call(meetupRoutes.pinNotice, {
     params: { id: group.id },
     body: { text: longest(MEETUP_LIMITS.notice) },

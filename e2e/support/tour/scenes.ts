@@ -37,7 +37,17 @@ export async function emptyScene(server: TestServer): Promise<Scene> {
     editor: await server.member({ nickname: '윤슬', role: 'editor' }),
     moderator: await server.member({ nickname: '도윤', role: 'moderator' }),
   };
-  const gone = ['meetups', 'sessions', 'rooms', 'questions', 'listings', 'articles', 'quick-posts', 'moderation'];
+  const gone = [
+    'meetups',
+    'sessions',
+    'comingSession',
+    'rooms',
+    'questions',
+    'listings',
+    'articles',
+    'quick-posts',
+    'moderation',
+  ];
   const ids = { ...Object.fromEntries(gone.map((kind) => [kind, randomUUID()])), users: cast.resident.id };
   return { cast, ids, stranger: cast.traveller.id };
 }

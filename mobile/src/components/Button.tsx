@@ -44,6 +44,7 @@ export function Button({
   const isOnline = useIsOnline();
   return (
     <Touchable
+      singleTap
       aria-label={spokenLabel}
       onPress={() => onPress()}
       disabled={disabled || busy || (needsServer && !isOnline)}

@@ -34,6 +34,7 @@ export function ListRow({ label, onPress, detail, icon, disc, tone, chosen, end,
     );
   return (
     <Touchable
+      singleTap
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       onPress={() => onPress()}

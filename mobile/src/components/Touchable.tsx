@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
+import { isSecondTap, noteTap } from './double-tap';
 import { keyPressFor } from './key-press';
 import { OpenRowContext } from './layout/pane';
 
@@ -12,10 +13,19 @@ interface Props extends Omit<PressableProps, 'style'> {
    * has no fill, and `row` does the same a little way into the gutter.
    */
   feedback?: 'dim' | 'wash' | 'row';
+  /** A double tap counts as one tap: its second half reaches neither this control nor whatever has taken its place. */
+  singleTap?: boolean;
 }
 
 /** The base of everything that can be tapped: a button to assistive tools, with pressed, hover and disabled states. */
-export function Touchable({ style, role = 'button', feedback = 'dim', ...rest }: Props): ReactElement {
+export function Touchable({
+  style,
+  role = 'button',
+  feedback = 'dim',
+  singleTap,
+  onPress,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   const isOpen = feedback === 'row' && use(OpenRowContext);
   return (
@@ -23,6 +33,11 @@ export function Touchable({ style, role = 'button', feedback = 'dim', ...rest }:
       role={role}
       aria-current={isOpen || undefined}
       {...keyPressFor(role)}
+      onPress={(event) => {
+        if (isSecondTap(event)) return;
+        if (singleTap) noteTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         hovered && styles[`${feedback}Hovered`],

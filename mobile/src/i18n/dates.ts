@@ -33,6 +33,10 @@ interface Dates {
   month(local: string): string;
   /** 1월 */
   shortMonth(local: string): string;
+  /** 1월 9일 */
+  shortDay(local: string): string;
+  /** 토 */
+  shortWeekday(local: string): string;
   /** 토요일 */
   weekday(local: string): string;
   /** 오늘, 내일 or 어제 in that zone, if it is one of them. */
@@ -63,6 +67,8 @@ function createDates(language: Language): Dates {
     longDay: dateAs({ month: 'long', day: 'numeric', weekday: 'long' }),
     month: dateAs({ year: 'numeric', month: 'long' }),
     shortMonth: dateAs({ month: 'short' }),
+    shortDay: dateAs({ month: 'short', day: 'numeric' }),
+    shortWeekday: dateAs({ weekday: 'short' }),
     weekday: dateAs({ weekday: 'long' }),
     time(local) {
       const hour = Number(local.slice(11, 13));

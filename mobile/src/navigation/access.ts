@@ -1,5 +1,5 @@
 import { SCREENS, type ScreenEntry } from './screens';
-import type { ScreenName } from './types';
+import type { ScreenName, Target } from './types';
 
 /** Who is using the app. A visitor is signed out. */
 export type Viewer = 'visitor' | 'member' | 'banned';
@@ -12,4 +12,9 @@ export function mayOpen(viewer: Viewer, screen: ScreenName): boolean {
   if (openTo === 'anyone') return true;
   if (openTo === 'membersAndBanned') return viewer !== 'visitor';
   return viewer === (openTo === 'visitors' ? 'visitor' : 'member');
+}
+
+/** What the viewer gets for a target. A visitor sees a meetup's public page in place of the meetup. */
+export function shownTo(viewer: Viewer, target: Target): Target {
+  return viewer === 'visitor' && target[0] === 'MeetupPage' ? ['Invitation', target[1]] : target;
 }

@@ -9,7 +9,7 @@ import {
   type PathConfigMap,
 } from '@react-navigation/native';
 import { isWideNow } from '@/theme/window-width';
-import { FIRST_SCREEN, mayOpen, type Viewer } from './access';
+import { FIRST_SCREEN, mayOpen, shownTo, type Viewer } from './access';
 import { listOf } from './lists';
 import { SCREENS } from './screens';
 import type { ScreenName, TabName, Target } from './types';
@@ -65,7 +65,8 @@ export function addressOf(target: Target): string {
 }
 
 /** A new stack that shows the target over the viewer's first screen, or only that screen if they may not open it. */
-export function stackFor(viewer: Viewer, target: Target): StackState {
+export function stackFor(viewer: Viewer, wanted: Target): StackState {
+  const target = shownTo(viewer, wanted);
   const [name] = target;
   const first = routeOf([FIRST_SCREEN[viewer]]);
   if (!mayOpen(viewer, name)) return { routes: [first] };

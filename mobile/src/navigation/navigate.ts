@@ -1,5 +1,5 @@
 import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native';
-import { FIRST_SCREEN, mayOpen, type Viewer } from './access';
+import { FIRST_SCREEN, mayOpen, shownTo, type Viewer } from './access';
 import { addressOf, isTab, TABS_ROUTE, targetOf, textParams, type StackParams } from './addresses';
 import { readDestination, saveDestination } from './destination';
 import type { Target } from './types';
@@ -51,7 +51,8 @@ function isCurrent(target: Target): boolean {
   return current?.[0] === target[0] && addressOf(current).split('?')[0] === addressOf(target).split('?')[0];
 }
 
-function go(move: Move, target: Target): void {
+function go(move: Move, wanted: Target): void {
+  const target = viewer ? shownTo(viewer, wanted) : wanted;
   const [screen] = target;
   const params = textParams(target[1]);
   if (!viewer) {

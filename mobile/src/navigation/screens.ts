@@ -20,7 +20,11 @@ const query = <Params extends Record<string, string | undefined>>(): Params => (
 export const SCREENS = {
   // The tabs, in the order of the tab bar
   Home: { path: '/', kind: 'tab' },
-  Meetups: { path: '/meetups', kind: 'tab' },
+  Meetups: {
+    path: '/meetups',
+    kind: 'tab',
+    query: query<{ from?: string; to?: string; regionId?: string; type?: string }>(),
+  },
   Community: { path: '/community', kind: 'tab', query: query<{ pane?: string; board?: string }>() },
   Chats: { path: '/chats', kind: 'tab' },
   OwnProfile: { path: '/profile', kind: 'tab' },
@@ -41,11 +45,36 @@ export const SCREENS = {
   NotFound: { path: '/not-found', kind: 'page', openTo: 'anyone' },
 
   // Meetups
-  MeetupPage: { path: '/meetups/:id', kind: 'page' },
+  MeetupPage: {
+    path: '/meetups/:id',
+    kind: 'page',
+    query: query<{ session?: string; invite?: string; opens?: string }>(),
+  },
+  Invitation: {
+    path: '/meetups/:id/preview',
+    kind: 'page',
+    openTo: 'anyone',
+    query: query<{ invite?: string; next?: string }>(),
+  },
+  MeetupSessions: { path: '/meetups/:id/sessions', kind: 'page', query: query<{ invite?: string }>() },
+  MeetupInvites: { path: '/meetups/:id/invites', kind: 'page' },
   AttendeeManager: { path: '/meetups/:id/attendees', kind: 'page' },
   EditMeetup: { path: '/meetups/:id/edit', kind: 'form' },
   MyMeetups: { path: '/meetups/mine', kind: 'page' },
-  CreateMeetup: { path: '/meetups/new', kind: 'form' },
+  CreateMeetup: {
+    path: '/meetups/new',
+    kind: 'form',
+    query: query<{
+      title?: string;
+      category?: string;
+      regionId?: string;
+      day?: string;
+      womenOnly?: string;
+      again?: string;
+    }>(),
+  },
+  SessionPage: { path: '/sessions/:id', kind: 'page' },
+  EditSession: { path: '/sessions/:id/edit', kind: 'form' },
   NoShows: { path: '/sessions/:id/no-shows', kind: 'page' },
   RateHost: { path: '/sessions/:id/rate', kind: 'form' },
 

@@ -5,13 +5,13 @@ import { addToCalendar } from './calendar';
 
 jest.mock('expo-calendar/legacy', () => ({
   Frequency: { WEEKLY: 'weekly' },
-  createEventInCalendarAsync: jest.fn(),
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
   requestCalendarPermissionsAsync: jest.fn(),
 }));
 afterEach(() => void jest.clearAllMocks());
 
 const entry = {
-  id: 'session',
+  weeks: 1,
   title: '러닝; 그리고 커피',
   startAt: '2027-07-10T17:00:00.000Z',
   durationMin: 90,
@@ -32,10 +32,10 @@ test("the system sheet gets the session in the region's zone", async () => {
   });
 });
 
-test('a weekly group repeats', async () => {
-  await addToCalendar({ ...entry, weekly: true });
+test('a run of weeks repeats that many times', async () => {
+  await addToCalendar({ ...entry, weeks: 3 });
   expect(Calendar.createEventInCalendarAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ timeZone: 'Europe/Berlin', recurrenceRule: { frequency: 'weekly' } }),
+    expect.objectContaining({ timeZone: 'Europe/Berlin', recurrenceRule: { frequency: 'weekly', occurrence: 3 } }),
   );
 });
 

@@ -5,9 +5,10 @@ import { useDeferredCode } from '@/navigation/deferred-code.web';
 import type { ScreenName } from '@/navigation/types';
 import { Welcome } from '@/screens/auth/Welcome';
 import { Home } from '@/screens/home/Home';
+import { Invitation } from '@/screens/meetups/Invitation';
 
 /** Starts with the screens that are in the first download. */
-const components: Partial<Record<ScreenName, ComponentType>> = { Home, Welcome };
+const components: Partial<Record<ScreenName, ComponentType>> = { Home, Invitation, Welcome };
 
 /** Every other screen shows a placeholder until the second download has arrived. */
 export function componentOf(name: ScreenName): ComponentType {

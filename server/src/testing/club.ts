@@ -1,6 +1,5 @@
 import { chatRoutes } from '@hanin/contract/chat';
 import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
-import { memberRoutes } from '@hanin/contract/members';
 import { meetups, sessions } from '../modules/meetups/tables';
 import { serverForFile } from './suite';
 import type { TestMember, TestServer } from './test-server';
@@ -38,9 +37,4 @@ export function pageOf(member: Pick<TestMember, 'call'>, { id }: { id: string })
 
 export async function isInChat(member: Pick<TestMember, 'call'>, { id }: { id: string }): Promise<boolean> {
   return (await member.call(chatRoutes.rooms, { query: {} })).items.some(({ meetupId }) => meetupId === id);
-}
-
-export async function scoresOf(member: Pick<TestMember, 'call'>): Promise<[participation: number, hosting: number]> {
-  const { participationScore, hostingScore } = await member.call(memberRoutes.me);
-  return [participationScore, hostingScore];
 }

@@ -1,6 +1,7 @@
 import { attendanceRoutes, type Attendance, type JoinRequest } from '@hanin/contract/attendances';
 import { hostingRoutes } from '@hanin/contract/hosting';
 import { meetupRoutes, type MeetupDetail, type NewMeetup } from '@hanin/contract/meetups';
+import { memberRoutes } from '@hanin/contract/members';
 import { sessionRoutes, type Session } from '@hanin/contract/sessions';
 import type * as z from 'zod';
 import type { TestMember } from './test-server';
@@ -58,4 +59,9 @@ export async function handOver(
 ): Promise<void> {
   await host.call(meetupRoutes.handOver, { params: { id }, body: { userId: heir.id } });
   await heir.call(hostingRoutes.acceptHandover, { params: { id } });
+}
+
+export async function scoresOf(member: Pick<TestMember, 'call'>): Promise<[participation: number, hosting: number]> {
+  const { participationScore, hostingScore } = await member.call(memberRoutes.me);
+  return [participationScore, hostingScore];
 }

@@ -6,6 +6,7 @@ import { useStrings } from '@/i18n/strings';
 import { corner, READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { useIsWide } from '@/theme/window-width';
+import { isSecondTap } from '../double-tap';
 import { IconButton } from '../IconButton';
 import { AboveKeyboard } from '../layout/Keyboard';
 import { Text } from '../Text';
@@ -45,7 +46,12 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
     >
       <AboveKeyboard>
         <View style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + spacing.block }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={(event) => isSecondTap(event) || onClose()}
+            style={StyleSheet.absoluteFill}
+          />
           {isWide ? (
             <View style={[styles.panel, styles.dialog, tall && styles.tall]}>
               {handle}

@@ -9,7 +9,7 @@ import { BottomBar, Screen } from '@/components/layout/Screen';
 import { Blank } from '@/components/state/Blank';
 import { Text } from '@/components/Text';
 import { confirmBlock } from '@/features/blocks/block';
-import { MeetingPoint } from './MeetingPoint';
+import { SessionBar } from '@/features/meetups/SessionBar';
 import { useMe } from '@/features/members/me';
 import { useNameOf } from '@/features/members/strings';
 import { openReport } from '@/features/safety/report';
@@ -106,7 +106,7 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
 
   return (
     <Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
-      {!!room?.meetupId && <MeetingPoint meetupId={room.meetupId} />}
+      {!!room?.meetupId && <SessionBar meetupId={room.meetupId} />}
       {!!room?.notice && <PinnedNotice text={room.notice} />}
       {room?.stranger && !room.peerBanned && peer && (
         <View style={styles.stranger}>

@@ -6,7 +6,9 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { MeetupTile } from '@/features/meetups/MeetupTile';
+import { MeetupRow } from '@/features/meetups/MeetupRow';
+import { useSessionsToAnswer } from '@/features/meetups/sessions';
+import { WeeklyAnswers } from '@/features/meetups/WeeklyAnswers';
 import { useMe } from '@/features/members/me';
 import { useRegion, useRegionFinder } from '@/features/regions/regions';
 import { useSwitchRegion } from '@/features/regions/switching';
@@ -42,7 +44,7 @@ function MeetupSection({ title, meetups, home, more = ['Meetups'] }: Props): Rea
     <Preview title={title} more={more}>
       {meetups.map((meetup) => (
         <Column key={meetup.id} gap="xs">
-          <MeetupTile meetup={meetup} />
+          <MeetupRow meetup={meetup} />
           {home.standing === 'planning' && <TimeAtHome meetup={meetup} />}
         </Column>
       ))}
@@ -51,13 +53,17 @@ function MeetupSection({ title, meetups, home, more = ['Meetups'] }: Props): Rea
 }
 
 export function MyMeetups({ home }: { home: Home }): ReactElement {
+  const thisWeek = useSessionsToAnswer();
   return (
-    <MeetupSection
-      home={home}
-      title={useStrings(homeStrings)('myMeetups')}
-      meetups={home.myMeetups}
-      more={['MyMeetups']}
-    />
+    <>
+      <WeeklyAnswers />
+      <MeetupSection
+        home={home}
+        title={useStrings(homeStrings)('myMeetups')}
+        meetups={home.myMeetups.filter(({ id }) => !thisWeek.some(({ meetupId }) => meetupId === id))}
+        more={['MyMeetups']}
+      />
+    </>
   );
 }
 

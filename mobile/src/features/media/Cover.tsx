@@ -42,6 +42,8 @@ const frames = StyleSheet.create({
   banner: { width: '100%', aspectRatio: 2.5 },
   /** Across the top of a page. */
   hero: { width: '100%', aspectRatio: 2 },
+  /** Across the top of an invitation. */
+  poster: { width: '100%', aspectRatio: 1.25 },
 });
 
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' }, photo: { flex: 1, backgroundColor: 'transparent' } });

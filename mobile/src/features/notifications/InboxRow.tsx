@@ -1,5 +1,5 @@
 import type { InboxItem, NotificationKind } from '@hanin/contract/notifications';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
@@ -24,27 +24,31 @@ const ICONS: Record<NotificationKind, IconName> = {
   safety: 'shield-outline',
 };
 
-export function InboxRow({ item }: { item: InboxItem }): ReactElement {
+/** `children` are buttons that act on the notification without opening it. */
+export function InboxRow({ item, children }: { item: InboxItem; children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
   const age = useDates().ago(item.createdAt, useNow());
   const { id, kind, link, read } = item;
   return (
-    <Touchable
-      role="link"
-      feedback="row"
-      style={styles.row}
-      onPress={() => openNotification({ link, inboxId: read ? undefined : id })}
-    >
-      <IconDisc name={ICONS[kind]} danger={kind === 'urgent'} />
-      <Column fill>
-        <Text tone={read ? 'muted' : 'text'}>{item.text}</Text>
-        <Text as="caption" tone="muted">
-          {useStrings(kindStrings)(kind)} · {age}
-        </Text>
-      </Column>
-      {!read && <View role="img" aria-label={t('unread')} style={styles.dot} />}
-    </Touchable>
+    <View style={styles.lined}>
+      <Touchable
+        role="link"
+        feedback="row"
+        style={styles.row}
+        onPress={() => openNotification({ link, inboxId: read ? undefined : id })}
+      >
+        <IconDisc name={ICONS[kind]} danger={kind === 'urgent'} />
+        <Column fill>
+          <Text tone={read ? 'muted' : 'text'}>{item.text}</Text>
+          <Text as="caption" tone="muted">
+            {useStrings(kindStrings)(kind)} · {age}
+          </Text>
+        </Column>
+        {!read && <View role="img" aria-label={t('unread')} style={styles.dot} />}
+      </Touchable>
+      {children}
+    </View>
   );
 }
 
@@ -53,8 +57,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     gap: spacing.md,
     paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
   },
+  lined: { borderBottomWidth: 1, borderColor: palette.hairline },
   dot: { width: 8, height: 8, marginTop: spacing.sm, borderRadius: corner.round, backgroundColor: palette.accent },
 }));

@@ -1,5 +1,6 @@
-import { linkTo } from '@hanin/contract/content';
 import type { Language } from '@hanin/contract/language';
+import type { MeetupType } from '@hanin/contract/meetups';
+import { linkToSession } from '@hanin/contract/sessions';
 import { DAY, HOUR, wallClock } from '@hanin/contract/time';
 import { DATES } from '@/i18n/dates';
 import { defineStrings } from '@/i18n/strings';
@@ -16,7 +17,9 @@ const LEADS = [
 ] as const;
 
 interface UpcomingSession {
+  id: string;
   meetupId: string;
+  type: MeetupType;
   title: string;
   startAt: string;
   timeZone: string;
@@ -30,13 +33,13 @@ export function remindersFor(sessions: UpcomingSession[], language: Language, no
   const dates = DATES[language];
   return sessions
     .filter(({ startAt }) => Date.parse(startAt) > now)
-    .flatMap(({ meetupId, title, startAt, timeZone }) => {
+    .flatMap(({ id, meetupId, type, title, startAt, timeZone }) => {
       const local = wallClock(startAt, timeZone);
       return LEADS.map(([wording, lead]) => ({
         at: Date.parse(startAt) - lead,
         title,
         body: strings[language](wording, { day: dates.day(local), time: dates.time(local) }),
-        link: linkTo('meetup', meetupId),
+        link: linkToSession({ id: meetupId, type }, id),
       }));
     });
 }

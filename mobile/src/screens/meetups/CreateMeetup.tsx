@@ -1,47 +1,60 @@
-import { meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
-import { STANDINGS } from '@hanin/contract/members';
-import { HOUR, wallClock } from '@hanin/contract/time';
+import { hostingRoutes } from '@hanin/contract/hosting';
+import { CATEGORIES, meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
+import { addDays, isCalendarDate, localDay, wallClock, weekdayOf } from '@hanin/contract/time';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Toggle } from '@/components/form/Toggle';
+import { toast } from '@/components/overlays/store';
 import { PendingScreen } from '@/components/state/PendingScreen';
-import { MeetupFields, type MeetupValues } from '@/features/meetups/MeetupFields';
+import { MeetupFields } from '@/features/meetups/form/MeetupFields';
+import { suggestedStarts } from '@/features/meetups/form/StartField';
+import { DEFAULT_VALUES, valuesOf, type MeetupValues } from '@/features/meetups/form/values';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
-import { useRegion, useRegions, type NamedRegion } from '@/features/regions/regions';
+import { useRegionFinder, useRegions, type NamedRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { createEditable } from '@/lib/create-once';
 import { useSchemaForm } from '@/lib/forms';
-import { keyOf } from '@/lib/queries';
+import { keyOf, useApi } from '@/lib/queries';
 import { replace } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
+import type { ParamsOf } from '@/navigation/types';
+import { api } from '@/services/api';
 import { queryClient, refreshResources } from '@/services/query-client';
 
-const strings = defineStrings({ submit: ['모임 열기', 'Create meetup'] });
+const strings = defineStrings({
+  submit: ['모임 열기', 'Create meetup'],
+  tellPast: ['지난 참가자에게 알리기', 'Tell those who came last time'],
+  notTold: [
+    '모임은 열었지만 지난 참가자에게 알리지 못했어요. 링크를 보내 주세요.',
+    'The meetup is open, but the earlier attendees could not be told. Send them the link.',
+  ],
+});
 
-/** This evening at seven, or the next full hour that leaves people time to come. */
-function suggestedStart(timeZone: string): string {
-  const soon = `${wallClock(Date.now() + 2 * HOUR, timeZone).slice(0, 13)}:00`;
-  const evening = `${soon.slice(0, 10)}T19:00`;
-  return soon > evening ? soon : evening;
+/** Another screen can suggest some of the values through the address. */
+function suggestedValues(
+  region: NamedRegion,
+  { title = '', category, day, womenOnly }: ParamsOf<'CreateMeetup'>,
+): Partial<MeetupValues> {
+  const [soonest] = suggestedStarts(Date.now(), region.timeZone);
+  const evening = day && isCalendarDate(day) ? `${day}T19:00` : '';
+  return {
+    ...DEFAULT_VALUES,
+    title,
+    category: CATEGORIES.find((each) => each === category) ?? DEFAULT_VALUES.category,
+    regionId: region.id,
+    womenOnly: womenOnly === 'true',
+    startLocal: evening > soonest ? evening : soonest,
+  };
 }
 
-function defaultsFor(region: NamedRegion): Partial<MeetupValues> {
-  return {
-    id: uuid(),
-    type: 'oneOff',
-    category: 'food',
-    title: '',
-    description: '',
-    placeName: '',
-    regionId: region.id,
-    startLocal: suggestedStart(region.timeZone),
-    durationMin: 120,
-    capacity: 6,
-    autoAccept: false,
-    audiences: [...STANDINGS],
-    joinQuestion: '',
-    photoUrls: [],
-  };
+/** The same meetup on the next day that has its weekday. */
+function repeatedValues(past: MeetupDetail): Partial<MeetupValues> {
+  const start = wallClock(past.startAt, past.timeZone);
+  const tomorrow = addDays(localDay(Date.now(), past.timeZone), 1);
+  const day = addDays(tomorrow, (weekdayOf(start) - weekdayOf(tomorrow) + 7) % 7);
+  return { ...valuesOf(past), startLocal: day + start.slice(10) };
 }
 
 function open(meetup: MeetupDetail): void {
@@ -50,24 +63,48 @@ function open(meetup: MeetupDetail): void {
   replace('MeetupPage', { id: meetup.id });
 }
 
-function CreateForm({ region }: { region: NamedRegion }): ReactElement {
-  const [defaults] = useState(() => defaultsFor(region));
-  const form = useSchemaForm(NewMeetup, defaults, 'meetup');
+function CreateForm({ region, past }: { region: NamedRegion; past: MeetupDetail | undefined }): ReactElement {
+  const t = useStrings(strings);
+  const params = useParams<'CreateMeetup'>();
+  const [defaults] = useState(() => ({
+    ...(past ? repeatedValues(past) : suggestedValues(region, params)),
+    id: uuid(),
+  }));
+  const canTell = !!past?.viewer.isHost && past.attendees.length > 0;
+  const [tellsPast, setTellsPast] = useState(canTell);
+  // A form that starts from suggestions has a draft of its own, so that an older draft does not replace them.
+  const form = useSchemaForm(NewMeetup, defaults, ['meetup', ...Object.entries(params).flat()].join('/'));
+
+  async function submit(body: NewMeetup): Promise<MeetupDetail> {
+    const meetup = await createEditable(meetupRoutes, body);
+    if (past && tellsPast) {
+      const input = { params: { id: meetup.id }, body: { pastMeetupId: past.id } };
+      await api(hostingRoutes.tellPastAttendees, input).catch(() => toast(t('notTold')));
+    }
+    return meetup;
+  }
+
   return (
     <FormScreen
       title={useStrings(meetupStrings)('create')}
       form={form}
-      submitLabel={useStrings(strings)('submit')}
-      submit={(body) => createEditable(meetupRoutes, body)}
+      submitLabel={t('submit')}
+      submit={submit}
       onDone={open}
     >
+      {canTell && <Toggle label={t('tellPast')} value={tellsPast} onChange={setTellsPast} />}
       <MeetupFields control={form.control} isNew />
     </FormScreen>
   );
 }
 
 export function CreateMeetup(): ReactElement {
+  const { again, regionId } = useParams<'CreateMeetup'>();
+  const { currentRegionId } = useMe();
   const regions = useRegions();
-  const region = useRegion(useMe().currentRegionId);
-  return region ? <CreateForm region={region} /> : <PendingScreen modal query={regions} />;
+  const findRegion = useRegionFinder();
+  const past = useApi(meetupRoutes.detail, { params: { id: again ?? '' } }, { enabled: !!again });
+  const region = findRegion(regionId) ?? findRegion(currentRegionId);
+  if (again && !past.data) return <PendingScreen modal query={past} />;
+  return region ? <CreateForm region={region} past={past.data} /> : <PendingScreen modal query={regions} />;
 }

@@ -1,70 +1,112 @@
-import { meetupRoutes } from '@hanin/contract/meetups';
+import { meetupRoutes, type MeetupDetail } from '@hanin/contract/meetups';
+import { isCalendarDate } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
-import { Body, BottomBar, Screen } from '@/components/layout/Screen';
-import { Divider } from '@/components/layout/Stack';
-import { TitleBar } from '@/components/layout/TitleBar';
-import { Callout } from '@/components/Callout';
-import { Loaded, shownData } from '@/components/state/Loaded';
+import { CoverScreen } from '@/components/layout/CoverScreen';
+import { BottomBar } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { LinkedText } from '@/components/LinkedText';
+import { shownData, Waiting } from '@/components/state/Loaded';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { Text } from '@/components/Text';
-import { JoinBar } from '@/features/meetups/JoinBar';
-import { MeetupMenu } from '@/features/meetups/MeetupMenu';
-import { MeetupParticulars } from '@/features/meetups/MeetupParticulars';
-import { MeetupSummary } from '@/features/meetups/MeetupSummary';
-import { MemberLine, useTrustSummary } from '@/features/members/MemberLine';
+import { Cover } from '@/features/media/Cover';
+import { PhotoStrip } from '@/features/media/PhotoStrip';
+import { JoinBar } from '@/features/meetups/page/JoinBar';
+import { MeetupCallouts, UnderWayCallout } from '@/features/meetups/page/MeetupCallouts';
+import { MeetupMenu } from '@/features/meetups/page/MeetupMenu';
+import { MeetupPeople } from '@/features/meetups/page/MeetupPeople';
+import { MeetupSummary, useZoneNote, WhenRow } from '@/features/meetups/page/MeetupSummary';
+import { PlaceSection } from '@/features/meetups/page/PlaceSection';
+import { SessionList } from '@/features/meetups/page/SessionList';
+import { useJoining } from '@/features/meetups/page/useJoining';
+import { isScheduled, useSessions } from '@/features/meetups/sessions';
+import { isRunning } from '@/features/meetups/state';
+import { meetupStrings } from '@/features/meetups/strings';
+import { ScamWarnings } from '@/features/safety/ScamWarning';
 import { AfterSession } from '@/features/trust/AfterSession';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { useAfterFirstFrame } from '@/lib/useAfterFirstFrame';
+import { push } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
 
-const strings = defineStrings({
-  host: ['호스트', 'Host'],
-  underReview: [
-    '신고로 숨겨진 모임이에요. 목록에 나오지 않고 새 참가자도 받지 않아요.',
-    'This meetup was hidden after reports. It is off the lists and takes no one new.',
-  ],
-  cancelled: ['취소된 모임이에요.', 'This meetup was cancelled.'],
-  ended: ['끝난 모임이에요.', 'This meetup has ended.'],
-});
+const strings = defineStrings({ coming: ['다가오는 일정', 'Coming sessions'] });
 
-export function MeetupPage(): ReactElement {
+const WEEKS_SHOWN = 3;
+
+function Page({ meetup, schedule }: { meetup: MeetupDetail; schedule: ReturnType<typeof useSessions> }): ReactElement {
   const t = useStrings(strings);
-  const summaryOf = useTrustSummary();
-  const { id } = useParams<'MeetupPage'>();
-  const query = useApi(meetupRoutes.detail, { params: { id } });
-  const shown = shownData(query);
+  const tMeetup = useStrings(meetupStrings);
+  const { session: wantedId, invite, opens } = useParams<'MeetupPage'>();
+  const joining = useJoining(meetup, invite);
+  const isDrawn = useAfterFirstFrame();
+  const { id, regionId } = meetup;
+  const sessions = shownData(schedule)?.items ?? [];
+  // The page is about the week that a card or a reminder stood for, and otherwise about the viewer's next one.
+  const wanted = sessions.find((each) => each.id === wantedId && isScheduled(each));
+  const session = wanted ?? sessions.find((each) => each.id === meetup.sessionId);
+  const zoneNote = useZoneNote(session ?? meetup, regionId);
+  const weeks = sessions.filter(
+    (each, index) => index < WEEKS_SHOWN || each.id === wantedId || each === session || each.viewer.guest,
+  );
 
-  const actions = shown && <MeetupMenu meetup={shown} />;
-  const footer = shown && (
+  const footer = (
     <BottomBar>
-      <JoinBar meetup={shown} />
+      <JoinBar
+        meetup={meetup}
+        joining={joining}
+        sessions={sessions}
+        laterWeek={wanted?.id === meetup.sessionId ? undefined : wanted}
+        opensOn={opens && isCalendarDate(opens) ? opens : undefined}
+      />
     </BottomBar>
   );
   return (
-    <Screen header={<TitleBar actions={actions} />} footer={footer}>
-      <Loaded query={query}>
-        {(meetup) => (
-          <Body>
-            {meetup.underReview && <Callout tint="amber" text={t('underReview')} />}
-            {(meetup.state === 'cancelled' || meetup.state === 'ended') && (
-              <Callout tint={meetup.state === 'ended' ? 'grey' : 'red'} text={t(meetup.state)} />
-            )}
-            <AfterSession meetupId={id} />
-            <MeetupSummary meetup={meetup} />
-            <Divider />
-            <MemberLine
-              member={meetup.host}
-              detail={summaryOf(meetup.host)}
-              end={
-                <Text as="kicker" tone="accent">
-                  {t('host')}
-                </Text>
-              }
-            />
-            <Divider />
-            <MeetupParticulars meetup={meetup} />
-          </Body>
-        )}
-      </Loaded>
-    </Screen>
+    <CoverScreen
+      cover={<Cover meetup={meetup} shape="hero" />}
+      title={meetup.title}
+      actions={<MeetupMenu meetup={meetup} sessions={sessions} session={session} />}
+      footer={footer}
+    >
+      <MeetupSummary meetup={meetup} />
+      <MeetupCallouts meetup={meetup} joining={joining} inviteToken={invite} />
+      {session && <UnderWayCallout session={session} />}
+      <AfterSession meetupId={id} />
+      {meetup.type === 'oneOff' && <WhenRow times={meetup} regionId={regionId} />}
+      {!!meetup.description && <LinkedText selectable text={meetup.description} />}
+      <ScamWarnings
+        authorId={meetup.host.id}
+        texts={[meetup.title, meetup.description, meetup.feeText ?? '', session?.note ?? '']}
+      />
+      {meetup.type === 'recurring' && isRunning(meetup) && !meetup.paused && (
+        <Section
+          flush
+          title={t('coming')}
+          action={{ label: tMeetup('allSessions'), onPress: () => push('MeetupSessions', { id, invite }) }}
+        >
+          {!!zoneNote && (
+            <Text as="detail" tone="muted">
+              {zoneNote}
+            </Text>
+          )}
+          {schedule.data ? (
+            <SessionList meetup={meetup} sessions={weeks} joining={joining} />
+          ) : (
+            <Waiting bare query={schedule} skeleton="avatarRows" />
+          )}
+        </Section>
+      )}
+      <PlaceSection meetup={meetup} session={session} />
+      {isDrawn && <PhotoStrip small urls={meetup.photoUrls} />}
+      {isDrawn && <MeetupPeople meetup={meetup} />}
+      {joining.sheet}
+    </CoverScreen>
   );
+}
+
+export function MeetupPage(): ReactElement {
+  const { id } = useParams<'MeetupPage'>();
+  const query = useApi(meetupRoutes.detail, { params: { id } });
+  const schedule = useSessions(id);
+  const meetup = shownData(query);
+  return meetup ? <Page meetup={meetup} schedule={schedule} /> : <PendingScreen query={query} skeleton="coverPage" />;
 }

@@ -1,17 +1,18 @@
-import { meetupRoutes, type MeetupCard } from '@hanin/contract/meetups';
-import { localDay } from '@hanin/contract/time';
+import { MEETUP_TYPES, meetupRoutes, type MeetupCard } from '@hanin/contract/meetups';
+import { STANDINGS } from '@hanin/contract/members';
+import { isCalendarDate, localDay } from '@hanin/contract/time';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
 import { useHeaderSearch } from '@/components/form/useHeaderSearch';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
+import { DayHeading } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { Blank } from '@/components/state/Blank';
-import { PagedList } from '@/components/state/PagedList';
-import { Text } from '@/components/Text';
-import { FilterBar, type Filters } from '@/features/meetups/FilterBar';
-import { MeetupTile } from '@/features/meetups/MeetupTile';
+import { itemsOf, PagedList } from '@/components/state/PagedList';
+import { FilterBar, type Filters } from '@/features/meetups/list/FilterBar';
+import { MeetupRow } from '@/features/meetups/MeetupRow';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
 import { useRegion } from '@/features/regions/regions';
@@ -21,6 +22,7 @@ import { usePagedApi } from '@/lib/queries';
 import { useNow } from '@/lib/useNow';
 import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { push } from '@/navigation/navigate';
+import { useParams, useSetParams } from '@/navigation/params';
 
 const strings = defineStrings({
   title: ['모임', 'Meetups'],
@@ -33,19 +35,35 @@ const strings = defineStrings({
 });
 
 const dayOf = (meetup: MeetupCard): string => localDay(meetup.startAt, meetup.timeZone);
-const create = (): void => push('CreateMeetup');
+const asDay = (text: string | undefined): string | undefined => (text && isCalendarDate(text) ? text : undefined);
 
 export function Meetups(): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
   const dates = useDates();
   const now = useNow();
-  const regionId = useMe().currentRegionId;
+  // The type, the days and the city of a trip are in the address so that other screens can link to them.
+  const params = useParams<'Meetups'>();
+  const setParams = useSetParams<'Meetups'>();
+  const { currentRegionId } = useMe();
+  const regionId = useRegion(params.regionId)?.id ?? currentRegionId;
   const region = useRegion(regionId);
-  const [filters, setFilters] = useState<Filters>({});
+  const [chosen, setChosen] = useState<Filters>({});
+  const filters = {
+    ...chosen,
+    type: MEETUP_TYPES.find((type) => type === params.type),
+    from: asDay(params.from),
+    to: asDay(params.to),
+  };
   const { q, ...search } = useHeaderSearch(t('searchHint'));
   const meetups = usePagedApi(meetupRoutes.list, { query: { regionId, q, ...filters } }, { meta: { persist: !q } });
   useRefetchOnReturn(meetups);
+
+  function setFilters({ from, to, type, ...others }: Filters): void {
+    setChosen(others);
+    if (from !== filters.from || to !== filters.to || type !== filters.type)
+      setParams({ from, to, type, regionId: from ? params.regionId : undefined });
+  }
 
   const isFiltered = Object.values(filters).some(Boolean);
   const isNarrowed = isFiltered || !!q;
@@ -57,43 +75,46 @@ export function Meetups(): ReactElement {
       action={isFiltered ? { label: t('clear'), onPress: () => setFilters({}) } : undefined}
     />
   );
-  const header = (
-    <PageHeader
-      title={t('title')}
-      below={
-        <Text as="detail" tone="muted">
-          {region?.name ?? ' '}
-        </Text>
-      }
-      actions={
-        <>
-          <Button kind="quiet" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
-          {search.button}
-        </>
-      }
-    />
+  const city =
+    region && regionId !== currentRegionId ? (
+      <Button
+        small
+        kind="quiet"
+        icon="close"
+        label={region.name}
+        onPress={() => setParams({ regionId: undefined, from: undefined, to: undefined })}
+      />
+    ) : (
+      region?.name
+    );
+  const actions = (
+    <>
+      <Button small kind="quiet" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
+      {search.button}
+    </>
   );
+  const offersForMe = !!itemsOf({ query: meetups })?.some(({ audiences }) => audiences.length < STANDINGS.length);
   return (
-    <Screen header={header}>
-      <Column gap="sm">
+    <Screen header={<PageHeader title={t('title')} beside={city} actions={actions} />}>
+      <Column gap="xs">
         {search.box}
-        <FilterBar value={filters} onChange={setFilters} />
+        <FilterBar value={filters} timeZone={region?.timeZone} offersForMe={offersForMe} onChange={setFilters} />
       </Column>
       <PagedList
+        flush
+        skeleton="coverRows"
         query={meetups}
         empty={empty}
         renderItem={(meetup, previous) => (
-          <Column gap="sm">
+          <>
             {(!previous || dayOf(previous) !== dayOf(meetup)) && (
-              <Text as="kicker" tone="muted" role="heading" aria-level={2}>
-                {dates.nearDay(dayOf(meetup), meetup.timeZone, now) ?? dates.longDay(dayOf(meetup))}
-              </Text>
+              <DayHeading label={dates.nearDay(dayOf(meetup), meetup.timeZone, now) ?? dates.longDay(dayOf(meetup))} />
             )}
-            <MeetupTile meetup={meetup} underDay />
-          </Column>
+            <MeetupRow meetup={meetup} underDay />
+          </>
         )}
       />
-      <FloatingButton label={tMeetup('create')} onPress={create} />
+      <FloatingButton label={tMeetup('create')} onPress={() => push('CreateMeetup', { regionId: params.regionId })} />
     </Screen>
   );
 }

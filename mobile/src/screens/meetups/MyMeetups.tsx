@@ -5,7 +5,7 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
-import { MeetupTile } from '@/features/meetups/MeetupTile';
+import { MeetupRow } from '@/features/meetups/MeetupRow';
 import { meetupStrings } from '@/features/meetups/strings';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -34,8 +34,10 @@ export function MyMeetups(): ReactElement {
     <Screen header={<TitleBar title={tMeetup('mine')} />}>
       <Segments values={MY_MEETUP_ROLES} value={role} onChange={setChosen} labelOf={t} />
       <PagedList
+        flush
+        skeleton="coverRows"
         query={meetups}
-        renderItem={(meetup) => <MeetupTile meetup={meetup} />}
+        renderItem={(meetup) => <MeetupRow meetup={meetup} />}
         empty={<Blank icon="people-outline" title={t(`${role}Empty`)} action={role === 'hosting' ? create : browse} />}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { notificationRoutes } from '@hanin/contract/notifications';
+import { notificationRoutes, type InboxItem } from '@hanin/contract/notifications';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -6,7 +6,8 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
-import { PagedList } from '@/components/state/PagedList';
+import { itemsOf, PagedList } from '@/components/state/PagedList';
+import { ReminderAnswer } from '@/features/meetups/ReminderAnswer';
 import { meetupStrings } from '@/features/meetups/strings';
 import { InboxRow } from '@/features/notifications/InboxRow';
 import { settingsStrings } from '@/features/settings/strings';
@@ -31,6 +32,8 @@ export function Inbox(): ReactElement {
   const inbox = usePagedApi(notificationRoutes.list, { query: {} });
   const hasUnread = !!useApi(notificationRoutes.unread, {}).data?.count;
   const markRead = useAction(notificationRoutes.markRead);
+  const items = itemsOf({ query: inbox });
+  const isLatestWithLink = (item: InboxItem): boolean => items?.find(({ link }) => link === item.link)?.id === item.id;
   const settings = (
     <IconButton
       icon="settings-outline"
@@ -49,7 +52,9 @@ export function Inbox(): ReactElement {
         flush
         skeleton="avatarRows"
         query={inbox}
-        renderItem={(item) => <InboxRow item={item} />}
+        renderItem={(item) => (
+          <InboxRow item={item}>{isLatestWithLink(item) && <ReminderAnswer link={item.link} />}</InboxRow>
+        )}
         empty={
           <Blank
             icon="notifications-outline"

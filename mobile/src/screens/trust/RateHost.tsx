@@ -14,10 +14,10 @@ import { commonStrings } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
-import { useApi } from '@/lib/queries';
+import { fetchFresh, useApi } from '@/lib/queries';
 import { goBack } from '@/navigation/navigate';
 import { useParams } from '@/navigation/params';
-import { api } from '@/services/api';
+import { api, isRefusal } from '@/services/api';
 
 const strings = defineStrings({
   title: ['호스트 평가', 'Rate the host'],
@@ -28,10 +28,21 @@ const strings = defineStrings({
     'A comment shows on the host’s profile with your nickname and stars. Stars alone show no name.',
   ],
   send: ['평가 보내기', 'Send rating'],
+  stored: [
+    '저장된 평가: 별 {count}개 {comment}',
+    'Your rating: {count} stars {comment}',
+    'Your rating: 1 star {comment}',
+  ],
   thanks: ['평가를 보냈어요. 고마워요!', 'Rating sent. Thank you!'],
 });
 
-function RatingForm({ session, onSend }: { session: PastSession; onSend: () => void }): ReactElement {
+function RatingForm({
+  session,
+  onSending,
+}: {
+  session: PastSession;
+  onSending: (isSending: boolean) => void;
+}): ReactElement {
   const t = useStrings(strings);
   const [id] = useState(() => uuid());
   const form = useSchemaForm(NewRating, { sessionId: session.id, stars: 0, comment: '' }, `rating/${session.id}`);
@@ -40,11 +51,18 @@ function RatingForm({ session, onSend }: { session: PastSession; onSend: () => v
       title={t('title')}
       form={form}
       submitLabel={t('send')}
-      submit={(values) => {
-        onSend();
-        return api(trustRoutes.rate, { body: { ...values, id } });
+      submit={async (values) => {
+        onSending(true);
+        const stored = await api(trustRoutes.rate, { body: { ...values, id } }).catch((error: unknown) => {
+          if (!isRefusal(error, trustErrors.already_rated)) throw error;
+        });
+        // An earlier attempt whose answer was lost may have been stored, and a rating cannot be changed.
+        if (stored?.stars === values.stars && stored.comment === (values.comment || null)) return true;
+        await fetchFresh(trustRoutes.session, { params: { id: session.id } });
+        return false;
       }}
-      onDone={() => {
+      onDone={(isStored) => {
+        if (!isStored) return onSending(false);
         goBack();
         toast(t('thanks'));
       }}
@@ -69,16 +87,17 @@ export function RateHost(): ReactElement {
   const { id } = useParams<'RateHost'>();
   const query = useApi(trustRoutes.session, { params: { id } });
   // The session refreshes as rated before the form has closed.
-  const [isSent, setSent] = useState(false);
-  if (query.data && (query.data.canRate || isSent))
-    return <RatingForm session={query.data} onSend={() => setSent(true)} />;
+  const [isSending, setSending] = useState(false);
+  if (query.data && (query.data.canRate || isSending))
+    return <RatingForm session={query.data} onSending={setSending} />;
   return (
     <Screen header={<TitleBar modal title={t('title')} />}>
       <Loaded query={query}>
-        {({ stars, hasHost }) => (
+        {({ stars, comment, hasHost }) => (
           <Blank
             icon="star-outline"
             title={trustErrors[stars !== null ? 'already_rated' : hasHost ? 'rating_closed' : 'host_gone'][language]}
+            hint={stars === null ? undefined : t('stored', { count: stars, comment: comment ?? '' })}
             action={{ label: common('back'), onPress: goBack }}
           />
         )}

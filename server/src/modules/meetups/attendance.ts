@@ -41,6 +41,7 @@ interface Action {
 }
 
 /** Refuses, if it does, before it has written anything. */
+/** Every refusal comes before the first write, which lets `approveAll` go on after one. */
 async function apply(ctx: Context, meetup: Meetup, attendance: Attendance, action: Action): Promise<Attendance> {
   const { step, viewerId, message } = action;
   const { from, to, news, closes } = STEPS[step];

@@ -146,6 +146,7 @@ export function toDetail(now: Date, viewerId: string, facts: Facts): Detail {
 
   return Object.assign(meetup, {
     underReview: meetup.hidden && !isOver(meetup),
+    sessionCancelled: session?.state === 'cancelled',
     place: role && !isHostGone ? placeOf(session ?? meetup) : null,
     chatId: role ? meetup.chatId : null,
     usual: isHost ? { startLocal: `${usualDay}T${meetup.localTime}`, durationMin, place: placeOf(meetup) } : null,

@@ -3,15 +3,16 @@ import { addDays, DAY, wallClock, weekdayOf } from '@hanin/contract/time';
 import { later } from '../../platform/clock';
 import { cursorOf, parseCursor, type Paging } from '../../platform/paging';
 import { endOfDay } from '../regions/wall-clock';
-import { MODEL_SUNDAY } from './tables';
+import { REFERENCE_SUNDAY } from './tables';
 
 /** Every weekly group has sessions for at least this long, so nearer days need no search by weekday. */
 const ALWAYS_BOOKABLE = (MEETUP_LIMITS.weeksAhead - 3) * 7 * DAY;
 
-/** A stretch of the model week, from `startAt` or the cursor up to `until`. */
+/** A stretch of the reference week, from `startAt` or the cursor up to `until`. */
 type Span = Pick<Paging, 'cursor' | 'startAt'> & { until: Date };
 
-const modelled = (day: string, time = '00:00'): Date => new Date(`${addDays(MODEL_SUNDAY, weekdayOf(day))}T${time}Z`);
+const inReferenceWeek = (day: string, time = '00:00'): Date =>
+  new Date(`${addDays(REFERENCE_SUNDAY, weekdayOf(day))}T${time}Z`);
 
 /** What a page still has to read of a range's first seven days: two spans if they pass a Saturday night. */
 export function laterWeekSpans(
@@ -27,11 +28,11 @@ export function laterWeekSpans(
 
   const spans: Span[] = [];
   for (const day of days) {
-    const until = later(modelled(day), DAY);
+    const until = later(inReferenceWeek(day), DAY);
     const open = weekdayOf(day) > 0 && spans.at(-1);
     if (open) open.until = until;
-    else if (last && day === lastDay) spans.push({ cursor: cursorOf(modelled(day, lastTime), last.id), until });
-    else spans.push({ startAt: modelled(day), until });
+    else if (last && day === lastDay) spans.push({ cursor: cursorOf(inReferenceWeek(day, lastTime), last.id), until });
+    else spans.push({ startAt: inReferenceWeek(day), until });
   }
   return spans;
 }

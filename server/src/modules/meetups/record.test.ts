@@ -6,8 +6,8 @@ import { sessionRoutes } from '@hanin/contract/sessions';
 import { DAY, HOUR } from '@hanin/contract/time';
 import { trustRoutes } from '@hanin/contract/trust';
 import { expect, test } from 'vitest';
-import { clubServer, pageOf, scoresOf } from '../../testing/club';
-import { hostMeetup, joinMeetup, sessionsOf } from '../../testing/meetups';
+import { clubServer, pageOf } from '../../testing/club';
+import { hostMeetup, joinMeetup, scoresOf, sessionsOf } from '../../testing/meetups';
 import { startedSessions } from './record';
 
 const server = await clubServer();

@@ -4,8 +4,8 @@ import { sessionRoutes } from '@hanin/contract/sessions';
 import { DAY, HOUR } from '@hanin/contract/time';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
-import { clubServer, isInChat, pageOf, scoresOf } from '../../testing/club';
-import { answerSession, hostMeetup, joinMeetup, PLACE, sessionsOf } from '../../testing/meetups';
+import { clubServer, isInChat, pageOf } from '../../testing/club';
+import { answerSession, hostMeetup, joinMeetup, PLACE, scoresOf, sessionsOf } from '../../testing/meetups';
 import { inboxOf, inboxTexts } from '../../testing/notifications';
 
 const server = await clubServer();

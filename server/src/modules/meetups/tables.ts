@@ -25,13 +25,13 @@ import { users } from '../members/tables';
 /** "Full" is not stored: it follows from the seats. */
 const PHASES = ['active', 'paused', 'cancelled', 'ended'] as const;
 
-/** The Sunday that starts the week in which `inModelWeek` places every weekly group. */
-export const MODEL_SUNDAY = '1970-01-04';
+/** The Sunday that starts the week in which `startInReferenceWeek` places every weekly group. */
+export const REFERENCE_SUNDAY = '1970-01-04';
 
 /** A weekly group's day and hour as one value, which orders groups as they meet in any week. */
-export function inModelWeek({ weekday, localTime }: Record<'weekday' | 'localTime', SQLWrapper>): SQL {
+export function startInReferenceWeek({ weekday, localTime }: Record<'weekday' | 'localTime', SQLWrapper>): SQL {
   const [hour, minute] = [sql`left(${localTime}, 2)::int`, sql`right(${localTime}, 2)::int`];
-  return sql`timezone('UTC', '${sql.raw(MODEL_SUNDAY)}'::date + ${weekday} + make_time(${hour}, ${minute}, 0))`;
+  return sql`timezone('UTC', '${sql.raw(REFERENCE_SUNDAY)}'::date + ${weekday} + make_time(${hour}, ${minute}, 0))`;
 }
 
 /** For each text field of a row, the id of the member who last wrote it. */
@@ -103,7 +103,7 @@ export const meetups = pgTable(
       .on(table.regionId, table.startAt, table.id)
       .where(sql`${table.phase} = 'active'`),
     index('meetups_weekly')
-      .on(table.regionId, inModelWeek(table), table.id)
+      .on(table.regionId, startInReferenceWeek(table), table.id)
       .where(sql`${table.phase} = 'active' and ${table.weekday} is not null`),
     index('meetups_due')
       .on(table.endAt)

@@ -14,7 +14,7 @@ import { endOfDay, momentOf } from '../regions/wall-clock';
 import { isActive, isListedTo, NOW } from './audience';
 import { cardColumns, isComingSession, meetupColumns, toCard, toUnbookedCard, type Card } from './cards';
 import { laterWeekSpans } from './later-weeks';
-import { inModelWeek, meetups, sessions } from './tables';
+import { startInReferenceWeek, meetups, sessions } from './tables';
 
 const { placeholder } = sql;
 
@@ -80,13 +80,13 @@ const dated = pagedList((db, variant: Variant) => {
 
 /** The weekly groups whose sessions do not yet reach the days asked for, found by their weekday. */
 const unbooked = pagedList((db, variant: Variant) => {
-  const columns = { ...meetupColumns, startAt: inModelWeek(meetups).mapWith(meetups.startAt) };
+  const columns = { ...meetupColumns, startAt: startInReferenceWeek(meetups).mapWith(meetups.startAt) };
   return {
     select: db.select(columns).from(meetups).innerJoin(users, isHost),
     scope: [
       inRegion,
       isActive,
-      sql`${meetups.weekday} is not null and ${inModelWeek(meetups)} < ${placeholder('until')}`,
+      sql`${meetups.weekday} is not null and ${startInReferenceWeek(meetups)} < ${placeholder('until')}`,
     ],
     filters: [
       sql`${meetups.lastDay} < ${placeholder('firstDay')}::date and not exists (${sessionsFromFirstDay})`,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EditTextSheet } from '@/components/form/TextSheet';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { api } from '@/services/api';
-import { meetupStrings } from './strings';
+import { meetupStrings } from '../strings';
 
 const strings = defineStrings({
   label: ['공지 내용', 'Notice'],

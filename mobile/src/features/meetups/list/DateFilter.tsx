@@ -14,13 +14,19 @@ const strings = defineStrings({
   other: ['다른 날짜', 'Another day'],
 });
 
-interface Props {
-  timeZone: string;
-  value: string | undefined;
-  onChange: (day: string | undefined) => void;
+/** Days in the region, both included. */
+export interface Days {
+  from?: string;
+  to?: string;
 }
 
-export function DateFilter({ timeZone, value, onChange }: Props): ReactElement {
+interface Props {
+  timeZone: string;
+  value: Days;
+  onChange: (days: Days) => void;
+}
+
+export function DateFilter({ timeZone, value: { from, to }, onChange }: Props): ReactElement {
   const t = useStrings(strings);
   const dates = useDates();
   const now = useNow();
@@ -28,8 +34,11 @@ export function DateFilter({ timeZone, value, onChange }: Props): ReactElement {
   const week = Array.from({ length: 7 }, (_, offset) => addDays(localDay(now, timeZone), offset));
   const labelOf = (day: string): string => dates.nearDay(day, timeZone, now) ?? dates.day(day);
 
+  const value = from === to ? from : undefined;
+  const range = from && !value && `${dates.shortDay(from)} – ${to ? dates.shortDay(to) : ''}`;
+
   function choose(day: string | undefined): void {
-    onChange(day);
+    onChange({ from: day, to: day });
     setOpen(false);
   }
 
@@ -37,14 +46,14 @@ export function DateFilter({ timeZone, value, onChange }: Props): ReactElement {
     <>
       <Chip
         icon="calendar-outline"
-        label={value ? labelOf(value) : t('date')}
-        selected={!!value}
+        label={value ? labelOf(value) : range || t('date')}
+        selected={!!from}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
         <Sheet title={t('date')} onClose={() => setOpen(false)}>
           <ChipGroup>
-            <Chip label={t('any')} selected={!value} onPress={() => choose(undefined)} />
+            <Chip label={t('any')} selected={!from} onPress={() => choose(undefined)} />
             {week.map((day) => (
               <Chip key={day} label={labelOf(day)} selected={day === value} onPress={() => choose(day)} />
             ))}
@@ -55,7 +64,7 @@ export function DateFilter({ timeZone, value, onChange }: Props): ReactElement {
               label={t('other')}
               value={value ?? ''}
               timeZone={timeZone}
-              onChange={(day) => onChange(day || undefined)}
+              onChange={(day) => onChange({ from: day || undefined, to: day || undefined })}
             />
           </Labelled>
         </Sheet>
