@@ -14,10 +14,10 @@ const FREE = /^((무료|공짜)로?(나눔)?|나눔|무나|free)$/;
 const POLITE_WORDS =
   /^(가격|판매가|price)[:은는]?|정?(에?(팝니다|팔아요|드립니다|드려요)|[입합]니다|[이에예해]?요|이에요)?[.!^]*$/g;
 /** A rent is taken to be monthly, so saying so adds nothing. */
-const PER_MONTH = /^(월세|매?월|한달에?)[:은는]?|(\/|per|a)(월|달|month|mo|monat)$|pcm$|monthly$|\(월세?\)$/;
+const PER_MONTH = /^(월세|月|매?월|한달에?)[:은는]?|(\/|per|a)(월|달|month|mo|monat)$|pcm$|monthly$|\(월세?\)$/;
 /** Words that change what an amount means. Readers would see the amount without them. */
 const CONDITION =
-  /월|주[당세\d]|^[주연년약]|\/[주일박년]|하루|박당|[개인]당|보증금|전세|네고|협의|흥정|포함|별도|정도|부터|이상|~$|week|month|night|each|(pw|pcm|obo|ono|vb|warm|kalt)$/;
+  /월|주[당세\d]|^[주연년약]|\/[주일박년]|하루|박당|[개인]당|보증금|전세|네고|협의|흥정|포함|별도|정도|부터|이[상하]|~$|week|month|night|each|(pw|pcm|obo|ono|vb|warm|kalt)$/;
 /** Units of other languages after an amount, each with the Korean unit of the same size. */
 const LOCAL_UNITS: [written: RegExp, korean: string][] = [
   [/(\d) ?(nghìn|ngàn|ribu|rb)(?![a-z]|.*\d)/, '천'],

@@ -1,6 +1,6 @@
 import { formatPrice } from '@hanin/contract/prices';
 import { readPrice } from '@hanin/contract/typed-prices';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -29,6 +29,8 @@ interface Props {
   /** The region's currency, which is offered first. */
   localCurrency?: string;
   onCurrencyChange: (currency: string) => void;
+  /** A rent may be typed with its month, as in 월 800유로. */
+  isRent?: boolean;
   /** Words the preview, where readers see more than the plain amount. */
   describe?: (amount: number, currency: string) => string;
 }
@@ -44,13 +46,15 @@ export function AmountField<Values extends FieldValues>({
   currency,
   localCurrency = currency,
   onCurrencyChange,
+  isRent,
   describe = formatPrice,
 }: Props & Bound<Values>): ReactElement {
   const t = useStrings(strings);
   const language = useLanguage();
   const { field } = useController({ control, name });
   const typed = String(field.value ?? '');
-  const reading = readPrice(typed, currency);
+  const lastSwitch = useRef<{ text: string; from: string }>(undefined);
+  const reading = readPrice(typed, currency, { isRent });
   const named = reading.amount === null ? reading.namedCurrencies : [];
   const mustAsk = named.length > 1;
   const offered = mustAsk ? named : [...new Set([localCurrency, ...COMMON_CURRENCIES, currency, ...named])];
@@ -63,12 +67,21 @@ export function AmountField<Values extends FieldValues>({
 
   function change(text: string): void {
     field.onChange(text);
-    const next = readPrice(text, currency);
+    const earlier = lastSwitch.current;
+    // A word may only have begun like a currency: "5 lak" is in kip, but "5 lakh" is not.
+    const before = earlier && text.startsWith(earlier.text) ? earlier.from : currency;
+    const next = readPrice(text, before, { isRent });
     const [only, another] = next.amount === null ? next.namedCurrencies : [];
-    if (only && !another) onCurrencyChange(only);
+    if (only && !another) {
+      lastSwitch.current = { text, from: before };
+      onCurrencyChange(only);
+    } else if (next.amount !== null && before !== currency) {
+      onCurrencyChange(before);
+    }
   }
 
   function choose(code: string): void {
+    lastSwitch.current = undefined;
     onCurrencyChange(code);
     // Checks the amount again, which clears a refusal that was about the old currency.
     field.onChange(typed);

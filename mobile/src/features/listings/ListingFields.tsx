@@ -42,6 +42,7 @@ function PriceField({ control, board }: Props): ReactElement | null {
       currency={currency}
       localCurrency={localCurrency}
       onCurrencyChange={field.onChange}
+      isRent={board === 'realEstate' && dealType === 'rent'}
       describe={(price) => wordTerms({ board, price, currency, dealType, payText: null })}
     />
   );

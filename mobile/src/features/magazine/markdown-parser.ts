@@ -17,7 +17,9 @@ function boldBesidePunctuation(parser: Parser): void {
       const isText = (at: number): boolean => at < this.posMax && /\S/.test(this.src[at] ?? '');
       // Tildes after a Korean word draw it out (안녕하세요~~^^), and strike nothing through.
       const isDrawnOut = /^[가-힣ㄱ-ㅣ!^]~+[^\d~]/.test(this.src.slice(start - 1, start + run.length + 1));
-      return { ...run, can_open: isText(start + run.length) && !isDrawnOut, can_close: isText(start - 1) };
+      // Asterisks before a comma mask a name, as in 김**, 이**.
+      const isMask = this.src[start + run.length] === ',';
+      return { ...run, can_open: isText(start + run.length) && !isDrawnOut && !isMask, can_close: isText(start - 1) };
     }
   };
 }
@@ -26,7 +28,7 @@ function boldBesidePunctuation(parser: Parser): void {
 function datesAreNotLists(parser: Parser): void {
   parser.core.ruler.before('block', 'dates', (state) => {
     state.src = state.src.replace(
-      /\b((?:19|20)\d\d\.(?= \d)|\d\d?\.(?= \d\d?(?:\.(?!\d)|\([월화수목금토일]\)))) /g,
+      /\b((?:19|20)\d\d\.(?= +\d)|\d\d?\.(?= +\d\d?(?:\.(?!\d)|\([월화수목금토일]\)))) +/g,
       '$1\u00a0',
     );
   });

@@ -19,6 +19,8 @@ test.each([
   ['온라인으로 문의하세요. Deadline: Friday', []],
   ['은행 대출 150.000.000', []],
   ['3333-00-1234567 홍길동', ['account']],
+  ['디파짓 먼저 보내주세요', ['deposit']],
+  ['기프트카드 사서 코드 보내주세요', ['checkout']],
   ['문의는 카톡', ['messenger']],
   ['카톡 sample123', ['messenger']],
   ['ㅋㅌ 아이디 sample', ['messenger']],

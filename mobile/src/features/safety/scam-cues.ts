@@ -1,19 +1,19 @@
 import { foldText, withoutInvisible } from '@hanin/contract/text';
 
 const MESSENGER =
-  '카톡|카카오톡?|바이버|(?<!온|오프|가이드|데드|인|아이)라인|위챗|왓츠앱|와츠앱|잘로|(?<!호|모|피스)텔레';
+  '카톡|카카오톡?|바이버|(?<!온|오프|가이드|데드|인|아이)라인|위챗|왓츠앱|와츠앱|잘로|(?<!호|모|피스)텔레(?!비전)';
 
 /**
  * Signs of the scams that Korean consular notices describe, matched in text without its spaces.
  * They are everyday words too, so they only add a warning. `.{0,2}` leaves room for a particle: 보증금을 먼저.
  */
 const CUES = {
-  exchange: /환전|수수료.{0,2}없이/,
+  exchange: /환전|원화.{0,3}교환|수수료.{0,2}없이/,
   deposit:
-    /선입금|선송금|(보증금|계약금|예약금).{0,2}먼저|먼저(입금|송금)|열쇠.{0,2}(우편|택배)|(신분증|여권).{0,2}사[진본].{0,4}보내|신분증.{0,2}사진|depositfirst|westernunion/,
+    /선입금|선송금|(보증금|계약금|예약금|디파짓|입금|송금|zelle|venmo|paypal|페이팔).{0,2}먼저|먼저(입금|송금)|열쇠.{0,2}(우편|택배)|(신분증|여권).{0,2}사[진본].{0,4}보내|신분증.{0,2}사진|deposit(first|before)|westernunion/,
   job: /고수익|소개비|항공권.{0,2}제공|영주권.{0,2}보장/,
   parcel: /대리.{0,2}운반|수고비/,
-  checkout: /안전결제|인증번호|결제링크|verificationcode/,
+  checkout: /안전결제|인증번호|결제링크|verificationcode|(기프트카드|상품권).{0,6}(코드|핀?번호)|(페이팔|paypal).{0,2}(친구|friends)/,
   officials: /대사관|영사관|검찰/,
   messenger: new RegExp(
     [

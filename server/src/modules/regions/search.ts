@@ -5,7 +5,7 @@ import { matchesAsSpelled, matchesLoosely, regionsNamed } from './matches';
 import { placeKey } from './place-key';
 
 /** Words for a kind of place, as in 뉴욕시, 텍사스주 and Quebec City. */
-const KIND_OF_PLACE = /(?<=..)(특별시|광역시|시티|[시주도성현섬군구동市]|[ -](city|state|province|si|shi|do))$/i;
+const KIND_OF_PLACE = /(?<=..)(특별시|광역시|시티|입구|[시주도성현섬군구동역市]|[ -](city|state|province|si|shi|do))$/i;
 /** Each reading can cost a few passes over the list of towns. */
 const MAX_READINGS = 4;
 
