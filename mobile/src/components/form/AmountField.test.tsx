@@ -7,7 +7,14 @@ function Rent({ local }) {
   const { control } = useForm({ defaultValues: { price: '' } });
   const [currency, setCurrency] = useState(local);
   return (
-    <AmountField isRent control={control} name="price" label="Rent" currency={currency} onCurrencyChange={setCurrency} />
+    <AmountField
+      isRent
+      control={control}
+      name="price"
+      label="Rent"
+      currency={currency}
+      onCurrencyChange={setCurrency}
+    />
   );
 }
 

@@ -13,7 +13,8 @@ const CUES = {
     /선입금|선송금|(보증금|계약금|예약금|디파짓|입금|송금|zelle|venmo|paypal|페이팔).{0,2}먼저|먼저(입금|송금)|열쇠.{0,2}(우편|택배)|(신분증|여권).{0,2}사[진본].{0,4}보내|신분증.{0,2}사진|deposit(first|before)|westernunion/,
   job: /고수익|소개비|항공권.{0,2}제공|영주권.{0,2}보장/,
   parcel: /대리.{0,2}운반|수고비/,
-  checkout: /안전결제|인증번호|결제링크|verificationcode|(기프트카드|상품권).{0,6}(코드|핀?번호)|(페이팔|paypal).{0,2}(친구|friends)/,
+  checkout:
+    /안전결제|인증번호|결제링크|verificationcode|(기프트카드|상품권).{0,6}(코드|핀?번호)|(페이팔|paypal).{0,2}(친구|friends)/,
   officials: /대사관|영사관|검찰/,
   messenger: new RegExp(
     [

@@ -54,6 +54,12 @@ test.each([
   });
 });
 
+test('a monthly amount is a rent, and not the price of a sale', async () => {
+  const home = { board: 'realEstate', price: '월 800유로' };
+  expect(await postListing(seller, { ...home, dealType: 'rent' })).toMatchObject({ price: 800, currency: 'EUR' });
+  await expect(postListing(seller, { ...home, dealType: 'sale' })).rejects.toMatchObject({ code: 'price_unreadable' });
+});
+
 test('a price in another currency is refused by name, on posting and on editing', async () => {
   const mismatch = { code: 'currency_mismatch', fields: { price: expect.stringMatching(/KRW.*EUR/) } };
   await expect(postListing(seller, { price: '5만원' })).rejects.toMatchObject(mismatch);

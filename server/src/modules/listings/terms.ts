@@ -16,7 +16,7 @@ export function termsFor(board: Board, region: Region, given: Terms): Pick<Listi
   const currency = given.currency ?? region.currency;
   if (!CURRENCIES.has(currency)) throw new Refusal(listingErrors.unknown_currency, { field: 'currency' });
   if (given.price == null || given.price === '') throw new Refusal(listingErrors.price_required, { field: 'price' });
-  const price = readPrice(given.price, currency);
+  const price = readPrice(given.price, currency, { isRent: dealType === 'rent' });
   if (price.amount === null) {
     const kind = price.namedCurrencies.length > 0 ? listingErrors.currency_mismatch : listingErrors.price_unreadable;
     throw new Refusal(kind, { field: 'price', slots: { reason: price.reason } });

@@ -26,7 +26,8 @@ const DEPENDENT = /^[시씨개병년분성]/;
 const COUNTER = /^[시개병년분]/;
 const AFTER_NUMBER = /(\d|(^|[^가-힣]|오전|오후|아침|저녁|새벽|밤)열?(한|두|세|네|다섯|여섯|일곱|여덟|아홉|열|몇)) ?$/;
 /** 시 and 성 end many two-syllable nouns (택시, 역시, 화성), unless the syllable before is a word by itself. */
-const ENDS_SHORT_NOUN = /(^|[^가-힣])(?![이그저나난내네니걔쟤얘또참좀헐허앗악앜엌엥에오우윽응음흠휴캬크왕핵씹])[가-힣][시성]$/;
+const ENDS_SHORT_NOUN =
+  /(^|[^가-힣])(?![이그저나난내네니걔쟤얘또참좀헐허앗악앜엌엥에오우윽응음흠휴캬크왕핵씹])[가-힣][시성]$/;
 /** 발 after a place means "leaving from": 뉴욕시발 버스. */
 const DEPARTURE = /발 ?(기차|열차|버스|비행기|항공|직항|페리)/;
 
