@@ -12,7 +12,22 @@ const SERVER_LAYERS = [
   ['trust'],
   ['chat'],
   ['meetups', 'questions', 'posts', 'listings', 'magazine'],
-  ['alerts', 'audiences', 'bills', 'blocks', 'polls', 'profiles', 'social', 'passwords', 'policies', 'support'],
+  [
+    'alerts',
+    'audiences',
+    'bills',
+    'blocks',
+    'companions',
+    'follows',
+    'polls',
+    'profiles',
+    'saved',
+    'search',
+    'social',
+    'passwords',
+    'policies',
+    'support',
+  ],
   ['moderation', 'home', 'account'],
 ];
 

@@ -5,10 +5,11 @@ import type { Localized } from './language';
  * - `report`: members can report it, and moderators can hide it.
  * - `chatCard`: a one-to-one chat can be about it.
  * - `search`: a search of its region finds it.
+ * - `save`: members can keep it in their private list.
  * - `profile`: it is listed among its author's posts.
  * - `photos`: it can hold uploaded photos.
  */
-type Ability = 'report' | 'chatCard' | 'search' | 'profile' | 'photos';
+type Ability = 'report' | 'chatCard' | 'search' | 'save' | 'profile' | 'photos';
 
 interface Kind {
   label: Localized;
@@ -23,27 +24,32 @@ export const CONTENT_KINDS = {
   meetup: {
     label: { ko: '모임', en: 'Meetup' },
     path: '/meetups',
-    abilities: ['report', 'chatCard', 'search', 'photos'],
+    abilities: ['report', 'chatCard', 'search', 'save', 'photos'],
   },
   message: { label: { ko: '메시지', en: 'Message' }, path: null, abilities: ['report', 'photos'] },
   rating: { label: { ko: '후기', en: 'Rating' }, path: null, abilities: ['report'] },
   question: {
     label: { ko: '질문', en: 'Question' },
     path: '/questions',
-    abilities: ['report', 'search', 'profile', 'photos'],
+    abilities: ['report', 'search', 'save', 'profile', 'photos'],
   },
-  answer: { label: { ko: '답변', en: 'Answer' }, path: null, abilities: ['report', 'chatCard'] },
+  answer: { label: { ko: '답변', en: 'Answer' }, path: null, abilities: ['report', 'chatCard', 'save'] },
   post: {
     label: { ko: '동네 소식', en: 'Quick post' },
     path: '/quick-posts',
-    abilities: ['report', 'profile', 'photos'],
+    abilities: ['report', 'search', 'save', 'profile', 'photos'],
   },
   listing: {
     label: { ko: '게시글', en: 'Listing' },
     path: '/listings',
-    abilities: ['report', 'chatCard', 'search', 'profile', 'photos'],
+    abilities: ['report', 'chatCard', 'search', 'save', 'profile', 'photos'],
   },
-  article: { label: { ko: '매거진 글', en: 'Article' }, path: '/articles', abilities: ['photos'] },
+  article: { label: { ko: '매거진 글', en: 'Article' }, path: '/articles', abilities: ['search', 'save', 'photos'] },
+  companion: {
+    label: { ko: '동행 글', en: 'Companion post' },
+    path: '/companions',
+    abilities: ['report', 'chatCard', 'save'],
+  },
 } as const satisfies Record<string, Kind>;
 
 type Kinds = typeof CONTENT_KINDS;

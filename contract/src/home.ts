@@ -1,13 +1,17 @@
 import * as z from 'zod';
 import { Lounge } from './audiences';
+import { Companion } from './companions';
 import { Listing } from './listings';
 import { ArticleCard } from './magazine';
 import { MeetupCard } from './meetups';
 import { Standing } from './members';
 import { QuickPost } from './posts';
-import { QuestionCard } from './questions';
+import { Guide, QuestionCard } from './questions';
 import { RegionId } from './regions';
 import { route } from './route';
+
+/** How far away another city's meetups still count as nearby. */
+export const DAY_TRIP_KM = 150;
 
 export const Home = z.object({
   regionId: z.string(),
@@ -18,6 +22,10 @@ export const Home = z.object({
   /** The region's next meetups; with `duringTrip`, those within your stay. */
   upcomingMeetups: z.array(MeetupCard),
   duringTrip: z.boolean(),
+  /** The days that are left of your next trip to the region. */
+  stay: z.object({ from: z.string(), to: z.string() }).nullable(),
+  /** For a traveller, or a planner with a trip: those that overlap the stay, if there is one. */
+  companions: z.array(Companion),
   /** Questions for residents that nobody has answered. */
   unansweredQuestions: z.array(QuestionCard),
   /** For a traveller, those put to travellers; for a planner, those of other planners. */
@@ -30,10 +38,14 @@ export const Home = z.object({
   /** For a planner. */
   housing: z.array(Listing),
   jobs: z.array(Listing),
-  /** For a traveller. */
+  guides: z.array(Guide),
+  /** For a traveller, or a planner with a trip. */
   lounge: Lounge.nullable(),
-  /** The nearest regions with meetups, when this one shows none. */
-  nearbyRegions: z.array(z.object({ regionId: z.string(), count: z.number() })),
+  /** This and the rest are filled when `upcomingMeetups` is empty. */
+  quiet: z.object({ neighbourCount: z.number(), hasMetBefore: z.boolean() }).nullable(),
+  nearbyRegions: z.array(z.object({ regionId: z.string(), count: z.number(), distanceKm: z.number() })),
+  nearbyMeetups: z.array(MeetupCard.extend({ distanceKm: z.number() })),
+  countryQuestions: z.array(QuestionCard),
 });
 export type Home = z.output<typeof Home>;
 

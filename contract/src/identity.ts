@@ -91,3 +91,10 @@ export const BirthDate = LocalDate;
 export function isAdult(birthDate: string, today: string): boolean {
   return `${Number(birthDate.slice(0, 4)) + ADULT_AGE}${birthDate.slice(4)}` <= today;
 }
+
+/** The decade of someone's age: 20 for the twenties. Both arguments are `YYYY-MM-DD`. */
+export function ageBandOf(birthDate: string, today: string): number {
+  const hasHadBirthday = birthDate.slice(4) <= today.slice(4);
+  const age = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4)) - (hasHadBirthday ? 0 : 1);
+  return Math.floor(age / 10) * 10;
+}

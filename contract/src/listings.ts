@@ -67,6 +67,8 @@ export const Listing = z.object({
   hidden: z.boolean(),
   createdAt: Instant,
   author: MemberCard,
+  /** The author's settings let you message them. */
+  acceptsChat: z.boolean(),
 });
 export type Listing = z.output<typeof Listing>;
 

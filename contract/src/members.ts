@@ -2,16 +2,25 @@ import * as z from 'zod';
 import { defineErrors } from './errors';
 import { Email, Nickname } from './identity';
 import { LANGUAGES } from './language';
+import { Days, daysInOrder, Destination, Month, Trip } from './plans';
 import { RegionId } from './regions';
 import { IdParams, readVersion, route } from './route';
 import { text } from './text';
-import { DAY, Instant, isCalendarDate, LocalDate } from './time';
-import { problem } from './validation';
+import { DAY, Instant } from './time';
 
-/** A member's own status, and also their standing in one region. */
+/** Who a member is in a region. It follows from their plans, and never from the region that they are looking at. */
 export const STANDINGS = ['resident', 'traveller', 'planning'] as const;
 export const Standing = z.enum(STANDINGS);
 export type Standing = z.output<typeof Standing>;
+
+export function standingByPlans(plans: Pick<Me, 'homeRegionId' | 'destinations'>, regionId: string): Standing {
+  if (regionId === plans.homeRegionId) return 'resident';
+  return plans.destinations.some((each) => each.regionId === regionId) ? 'planning' : 'traveller';
+}
+
+export const GENDERS = ['female', 'male'] as const;
+export const Gender = z.enum(GENDERS);
+export const GENDER_CHANGE_EVERY = 30 * DAY;
 
 export const ROLES = ['member', 'editor', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
@@ -44,7 +53,9 @@ export type TrustCard = z.output<typeof TrustCard>;
 export const Profile = TrustCard.extend({
   bio: z.string().nullable(),
   homeRegionId: z.string(),
+  /** To others: the city of a trip under way if the member shows it, else the first destination, else home. */
   currentRegionId: z.string(),
+  /** The standing in `currentRegionId`. */
   status: Standing,
   role: z.enum(ROLES),
   badges: z.array(z.string()),
@@ -55,7 +66,7 @@ export const Profile = TrustCard.extend({
 });
 export type Profile = z.output<typeof Profile>;
 
-/** The profile with the fields that only its owner gets. */
+/** The profile with the fields that only its owner gets. Here `currentRegionId` is the region that they are looking at. */
 export const Me = Profile.extend({
   version: z.number(),
   email: z.string().nullable(),
@@ -65,6 +76,19 @@ export const Me = Profile.extend({
   hasPassword: z.boolean(),
   accountState: z.enum(ACCOUNT_STATES),
   suspendedUntil: Instant.nullable(),
+  gender: Gender.nullable(),
+  /** Null while the gender can be changed. */
+  genderLockedUntil: Instant.nullable(),
+  /** Those that have not ended, soonest first. */
+  trips: z.array(Trip),
+  /** Those that ended in the last two weeks. */
+  pastTrips: z.array(Trip),
+  destinations: z.array(Destination),
+  /** The profile names the city of a trip that is under way. */
+  showsTrip: z.boolean(),
+  /** What others get as this member's `currentRegionId`. */
+  publicRegionId: z.string(),
+  /** The next trip to the current region, and the month of a move there. */
   trip: z.object({ regionId: z.string(), from: z.string(), to: z.string() }).nullable(),
   moveMonth: z.string().nullable(),
   /** Earlier current regions, latest first. */
@@ -74,27 +98,12 @@ export const Me = Profile.extend({
 });
 export type Me = z.output<typeof Me>;
 
-/** Days in the region visited, both included. */
-const TripDays = z.object({ from: LocalDate, to: LocalDate }).refine(({ from, to }) => from <= to, {
-  path: ['to'],
-  ...problem({ ko: '떠나는 날이 도착하는 날보다 빨라요.', en: 'The last day is before the first.' }),
-});
-
-/** `2027-03` */
-const Month = z
-  .string()
-  .refine(
-    (value) => isCalendarDate(`${value}-01`),
-    problem({ ko: '2027-03처럼 연도와 달을 적어 주세요.', en: 'Give a year and month, such as 2027-03.' }),
-  );
-
-/** Where a member lives and where they are or are heading. */
+/** A member's home and current region. `status`, `trip` and `moveMonth` are their plan for the current region. */
 export const Whereabouts = z.object({
   status: Standing,
   homeRegionId: RegionId,
   currentRegionId: RegionId,
-  /** A stay in the current region. It stays with that region when the member looks at another. */
-  trip: TripDays.nullish(),
+  trip: Days.check(daysInOrder).nullish(),
   moveMonth: Month.nullish(),
 });
 export type Whereabouts = z.output<typeof Whereabouts>;
@@ -104,6 +113,8 @@ export const ProfileChanges = Whereabouts.extend({
   bio: text(BIO_LIMIT).nullable(),
   photoUrl: z.string().max(200).nullable(),
   language: z.enum(LANGUAGES),
+  gender: Gender.nullable(),
+  showsTrip: z.boolean(),
   ...readVersion,
 }).partial();
 
@@ -113,6 +124,11 @@ export const memberErrors = defineErrors({
     status: 422,
     ko: '이메일은 설정에서 비밀번호를 확인한 뒤에 바꿀 수 있어요. (PUT /me/email)',
     en: 'An email is changed in Settings, with your password (PUT /me/email).',
+  },
+  gender_locked: {
+    status: 422,
+    ko: '성별은 30일에 한 번만 바꿀 수 있어요. {days}일 뒤에 다시 바꿀 수 있어요.',
+    en: 'Your gender can change once in 30 days. Days until you can change it again: {days}.',
   },
   home_locked: {
     status: 422,

@@ -3,12 +3,33 @@ import { serverEvent } from './events';
 import { Done, Id, PAGE_SIZE, pageOf, paging, route } from './route';
 import { DAY, Instant } from './time';
 
-export const NOTIFICATION_KINDS = ['meetup', 'reminder', 'question', 'urgent', 'safety'] as const;
+export const NOTIFICATION_KINDS = [
+  'meetup',
+  'reminder',
+  'question',
+  'urgent',
+  'safety',
+  'companion',
+  'firstMeetup',
+  'category',
+  'lounge',
+] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-/** What a member can switch off. `safety` is always on; `message` is raised by the app and never stored. */
-export const OPTIONAL_KINDS = ['meetup', 'reminder', 'message', 'question', 'urgent'] as const;
+/** What a member can switch off. `message` is raised by the app and never stored. `category` ends by unfollowing. */
+export const OPTIONAL_KINDS = [
+  'meetup',
+  'reminder',
+  'message',
+  'question',
+  'urgent',
+  'companion',
+  'firstMeetup',
+] as const;
 export type OptionalKind = (typeof OPTIONAL_KINDS)[number];
+
+/** How many notifications of these kinds a member gets in any 24 hours. */
+export const DAILY_LIMITS: Partial<Record<NotificationKind, number>> = { companion: 3, firstMeetup: 1, category: 1 };
 
 export const NOTIFICATION_LIMITS = { keptFor: 90 * DAY, unreadCounted: 99 } as const;
 

@@ -15,10 +15,11 @@ export const QUESTION_LIMITS = {
   title: { min: 2, max: 100 },
   body: { max: 3000, multiline: true },
   answer: { min: 1, max: 3000, multiline: true },
+  repliesEach: 50,
 } as const;
 
-/** How often a resident who is open to questions hears of a new one, and how many hear of each. */
-export const GUIDE_NOTICES = { max: 3, withinMs: DAY, guidesEach: 30 } as const;
+/** How often a resident hears of a new question, and how many guides, or else other residents, hear of each. */
+export const GUIDE_NOTICES = { max: 3, withinMs: DAY, guidesEach: 30, residentsEach: 10 } as const;
 
 const Audience = z.enum(QUESTION_AUDIENCES);
 const Topic = z.enum(TOPICS);
@@ -29,12 +30,15 @@ const QuestionFields = z.object({
   body: text(QUESTION_LIMITS.body),
   photoUrl: PhotoUrl.nullish(),
   audience: Audience,
+  /** It is listed in every region of the country. */
+  countryWide: z.boolean().optional(),
 });
 
 export const NewQuestion = QuestionFields.extend({
   ...retryId,
   regionId: RegionId,
-  topic: Topic.default('other'),
+  /** Left out, it is suggested from the title. */
+  topic: Topic.optional(),
   body: QuestionFields.shape.body.default(''),
 });
 export type NewQuestion = z.output<typeof NewQuestion>;
@@ -46,6 +50,7 @@ export const QuestionCard = z.object({
   id: z.string(),
   version: z.number(),
   regionId: z.string(),
+  countryWide: z.boolean(),
   audience: Audience,
   topic: Topic,
   title: z.string(),
@@ -57,6 +62,7 @@ export const QuestionCard = z.object({
   helpfulAnswerId: z.string().nullable(),
   /** The start of the helpful answer, if you may see it. */
   helpful: z.object({ excerpt: z.string(), standing: Standing }).nullable(),
+  helpfulAuthor: MemberCard.pick({ nickname: true, photoUrl: true }).nullable(),
   /** Reports hid it. Only its author still gets it. */
   underReview: z.boolean(),
   createdAt: Instant,
@@ -64,33 +70,64 @@ export const QuestionCard = z.object({
 });
 export type QuestionCard = z.output<typeof QuestionCard>;
 
+export const QuestionDetail = QuestionCard.extend({
+  following: z.boolean(),
+  /** How many residents were told of it. Only the asker gets this, and only if residents were asked. */
+  askedCount: z.number().nullable(),
+});
+export type QuestionDetail = z.output<typeof QuestionDetail>;
+
 const AnswerFields = z.object({ body: text(QUESTION_LIMITS.answer) });
-export const NewAnswer = AnswerFields.extend({ ...retryId, questionId: Id });
+export const NewAnswer = AnswerFields.extend({
+  ...retryId,
+  questionId: Id,
+  /** The answer that this replies to. A reply to a reply goes under the same answer. */
+  parentId: Id.nullish(),
+});
 export type NewAnswer = z.output<typeof NewAnswer>;
 
 export const AnswerChanges = AnswerFields.extend(readVersion);
 export type AnswerChanges = z.output<typeof AnswerChanges>;
 
-export const Answer = z.object({
+export const Reply = z.object({
   id: z.string(),
   version: z.number(),
   questionId: z.string(),
+  parentId: z.string().nullable(),
   /** Empty once its author has closed the account and erased their words. */
   body: z.string(),
   /** With the standing that they answered with. */
   author: MemberCard,
   isResident: z.boolean(),
+  /** Where the author lives. Null once their account is deleted. */
+  homeRegionId: z.string().nullable(),
+  /** The author's settings let you message them. */
+  acceptsChat: z.boolean(),
   helpful: z.boolean(),
   createdAt: Instant,
   editedAt: Instant.nullable(),
 });
+export type Reply = z.output<typeof Reply>;
+
+/** An answer has the same fields as a reply, and its replies, oldest first. */
+export const Answer = Reply.extend({ replies: z.array(Reply) });
 export type Answer = z.output<typeof Answer>;
 
 export const GuideTopics = z.object({ topics: z.array(Topic).max(TOPICS.length) });
-export const Guide = MemberCard.extend({ topics: z.array(Topic), helpfulCount: z.number() });
+export const Guide = MemberCard.extend({ topics: z.array(Topic), helpfulCount: z.number(), acceptsChat: z.boolean() });
 export type Guide = z.output<typeof Guide>;
 
 export const questionErrors = defineErrors({
+  reply_not_answer: {
+    status: 422,
+    ko: '답글은 도움이 된 답변으로 고를 수 없어요.',
+    en: 'A reply cannot be marked as the helpful answer.',
+  },
+  too_many_replies: {
+    status: 422,
+    ko: `한 답변에는 답글을 ${QUESTION_LIMITS.repliesEach}개까지 달 수 있어요. 새 답변으로 써 주세요.`,
+    en: `An answer takes ${QUESTION_LIMITS.repliesEach} replies. Write a new answer instead.`,
+  },
   own_answer: {
     status: 422,
     ko: '내 답변은 도움이 된 답변으로 고를 수 없어요.',
@@ -106,7 +143,7 @@ export const questionRoutes = {
     method: 'GET',
     path: '/questions',
     access: 'read',
-    summary: 'Questions of a region (your current one unless given), newest first',
+    summary: 'Questions of a region (your current one unless given) and those put to its whole country, newest first',
     query: z.object({
       ...paging,
       regionId: RegionId.optional(),
@@ -115,6 +152,7 @@ export const questionRoutes = {
       askedAs: Standing.optional(),
       unanswered: QueryFlag.optional(),
       helpful: QueryFlag.optional(),
+      countryWide: QueryFlag.optional(),
       q: text({ max: 60 }).optional(),
     }),
     response: pageOf(QuestionCard),
@@ -133,7 +171,7 @@ export const questionRoutes = {
     access: 'read',
     summary: 'A question',
     params: IdParams,
-    response: QuestionCard,
+    response: QuestionDetail,
   }),
   create: route({
     method: 'POST',
@@ -142,7 +180,7 @@ export const questionRoutes = {
     summary: 'Ask residents or travellers',
     body: NewQuestion,
     publicText: ['title', 'body'],
-    response: QuestionCard,
+    response: QuestionDetail,
     status: 201,
   }),
   update: route({
@@ -152,7 +190,7 @@ export const questionRoutes = {
     summary: 'Edit your question',
     body: QuestionChanges,
     publicText: ['title', 'body'],
-    response: QuestionCard,
+    response: QuestionDetail,
   }),
   remove: route({ ...remove, path: '/questions/:id', summary: 'Delete your question and its answers' }),
   markHelpful: route({
@@ -161,7 +199,7 @@ export const questionRoutes = {
     path: '/questions/:id/helpful',
     summary: 'Give or move the one helpful mark of your question. Null takes it back',
     body: z.object({ answerId: Id.nullable() }),
-    response: QuestionCard,
+    response: QuestionDetail,
   }),
 };
 
@@ -186,7 +224,7 @@ export const answerRoutes = {
     method: 'POST',
     path: '/answers',
     access: 'write',
-    summary: 'Answer a question',
+    summary: 'Answer a question, or reply to an answer',
     body: NewAnswer,
     publicText: ['body'],
     response: Answer,

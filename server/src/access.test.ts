@@ -38,7 +38,12 @@ const OPEN_TO = {
     GET /questions, GET /questions/similar, GET /questions/:id, DELETE /questions/:id, GET /answers, GET /answers/:id,
     DELETE /answers/:id,
     GET /guides, GET /guides/me, GET /quick-posts, GET /quick-posts/:id, DELETE /quick-posts/:id,
-    GET /listings, GET /listings/:id, DELETE /listings/:id, GET /articles, GET /articles/:id`),
+    GET /listings, GET /listings/:id, DELETE /listings/:id, GET /articles, GET /articles/:id,
+    GET /trips, DELETE /trips/:id, GET /destinations, GET /destinations/facts, DELETE /destinations/:regionId,
+    GET /companions, GET /companions/mine, GET /companions/:id, DELETE /companions/:id, GET /search,
+    GET /saved, GET /saved/ids, PUT /saved/:type/:id, DELETE /saved/:type/:id, GET /follows/categories,
+    PUT /follows/categories/:regionId/:category, DELETE /follows/categories/:regionId/:category,
+    PUT /follows/questions/:questionId, DELETE /follows/questions/:questionId`),
   member: list(`POST /media, event message:send, event typing, POST /lounges, POST /me/arrival, POST /me/homecoming,
     PUT /messages/:id/reaction, POST /messages/:id/takedown, POST /polls, PUT /polls/:id/vote, POST /polls/:id/close,
     POST /bills, PUT /bills/:id/shares/:userId,
@@ -49,7 +54,9 @@ const OPEN_TO = {
     PUT /sessions/:id/attendees/:userId, POST /attendances, POST /attendances/:id/approve, POST /attendances/:id/decline,
     POST /attendances/:id/remove, POST /attendances/:id/readmit, POST /ratings, PUT /past-sessions/:id/attendees/:userId,
     POST /questions, PATCH /questions/:id, PUT /questions/:id/helpful, POST /answers, PATCH /answers/:id, PUT /guides/me,
-    POST /quick-posts, PATCH /quick-posts/:id, POST /listings, PATCH /listings/:id`),
+    POST /quick-posts, PATCH /quick-posts/:id, POST /listings, PATCH /listings/:id,
+    POST /trips, PATCH /trips/:id, PUT /destinations/:regionId, POST /destinations/:regionId/arrival,
+    POST /companions, PATCH /companions/:id`),
   editor: list('POST /articles, PATCH /articles/:id, DELETE /articles/:id'),
   moderator: list(`GET /moderation/cases, GET /moderation/cases/:id, POST /moderation/cases/:id/actions,
     POST /moderation/cases, GET /moderation/waiting, GET /moderation/members, GET /moderation/members/:id,
@@ -137,7 +144,7 @@ test.each(['member', 'moderator'])(
       noShow: true,
     };
     const isOthers = ({ method, path }) =>
-      path.includes(':id') && (method !== 'GET' || path.startsWith('/rooms')) && !path.startsWith('/moderation');
+      path.includes(':id') && (method !== 'GET' || path.startsWith('/rooms')) && !/^\/(moderation|saved)/.test(path);
     for (const route of routesOf(server).filter(isOthers)) {
       const state = route.path.startsWith('/bills') ? 'sent' : undefined;
       const input = { params: paramsFor(route, scene), ...(route.body && { body: { ...body, state } }) };

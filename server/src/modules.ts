@@ -6,7 +6,9 @@ import { authModule } from './modules/auth/module';
 import { billsModule } from './modules/bills/module';
 import { blocksModule } from './modules/blocks/module';
 import { chatModule } from './modules/chat/module';
+import { companionsModule } from './modules/companions/module';
 import { coversModule } from './modules/covers/module';
+import { followsModule } from './modules/follows/module';
 import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
 import { listingsModule } from './modules/listings/module';
@@ -24,6 +26,8 @@ import { postsModule } from './modules/posts/module';
 import { profilesModule } from './modules/profiles/module';
 import { questionsModule } from './modules/questions/module';
 import { regionsModule } from './modules/regions/module';
+import { savedModule } from './modules/saved/module';
+import { searchModule } from './modules/search/module';
 import { socialModule } from './modules/social/module';
 import { supportModule } from './modules/support/module';
 import { trustModule } from './modules/trust/module';
@@ -38,7 +42,9 @@ export const MODULES: readonly Module[] = [
   billsModule,
   blocksModule,
   chatModule,
+  companionsModule,
   coversModule,
+  followsModule,
   healthModule,
   homeModule,
   listingsModule,
@@ -56,6 +62,8 @@ export const MODULES: readonly Module[] = [
   profilesModule,
   questionsModule,
   regionsModule,
+  savedModule,
+  searchModule,
   socialModule,
   supportModule,
   trustModule,

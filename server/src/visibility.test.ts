@@ -26,6 +26,8 @@ async function routesShowing(words, viewer, scene) {
       hostId: scene.users,
       role: 'joined',
       title: words,
+      regionId: 'de-berlin',
+      q: ['/search', '/messages'].includes(route.path) ? words : undefined,
       targetType: 'meetup',
       targetId: scene.meetups,
     };
@@ -65,7 +67,16 @@ test.each([
   const [viewer, author] = [await server.member(), await server.member({ role: 'editor' })];
   const scene = await writeOneOfEach(server, author, words);
   expect(await routesShowing(words, viewer, scene)).toEqual(
-    expect.arrayContaining(['/home', '/meetups', '/questions', '/answers', '/quick-posts', '/listings']),
+    expect.arrayContaining([
+      '/home',
+      '/meetups',
+      '/questions',
+      '/answers',
+      '/quick-posts',
+      '/listings',
+      '/companions',
+      '/search',
+    ]),
   );
   await withdraw(viewer, author, scene);
   expect(await routesShowing(words, viewer, scene)).toEqual([]);

@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 /** Raise this when a screen starts to need a field that the answers saved so far lack. */
-const CACHE_FORMAT = 2;
+const CACHE_FORMAT = 3;
 
 /** Saved with the offline cache. It includes the app's version, in case a release forgets to raise the format. */
 export const CACHE_VERSION = `${Constants.expoConfig?.version}/${CACHE_FORMAT}`;
@@ -44,6 +44,13 @@ const NEW_ACCOUNT_FIELDS: Omit<Me, FirstAccountFields> = {
   // No stored profile has version 0, so an edit form fetches the real one before it saves.
   version: 0,
   emailConfirmed: false,
+  gender: null,
+  genderLockedUntil: null,
+  trips: [],
+  pastTrips: [],
+  destinations: [],
+  showsTrip: false,
+  publicRegionId: '',
 };
 
 function upgradeAnswer(path: unknown, answer: unknown): unknown {

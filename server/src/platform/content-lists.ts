@@ -13,7 +13,9 @@ import { descending, mapPage } from './paging';
 const TITLE_LENGTH = 80;
 const { placeholder } = sql;
 
-type ContentTable = PgTable & Record<'id' | 'regionId' | 'createdAt', PgColumn>;
+type ContentTable = PgTable &
+  Record<'id' | 'regionId', PgColumn> &
+  ({ createdAt: PgColumn } | { publishedAt: PgColumn });
 type Row = Omit<DatedCard, 'type' | 'link'>;
 
 export interface ContentSource<Table extends ContentTable = ContentTable> {
@@ -29,7 +31,7 @@ function columnsOf({ table, title }: ContentSource): { [Field in keyof Row]: SQL
     id: sql`${table.id}`,
     title: sql`${title}`,
     regionId: sql`${table.regionId}`,
-    at: sql`${table.createdAt}`.mapWith((value: string) => new Date(value)),
+    at: sql`${'createdAt' in table ? table.createdAt : table.publishedAt}`.mapWith((value: string) => new Date(value)),
   };
 }
 

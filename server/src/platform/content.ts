@@ -15,6 +15,8 @@ export interface ContentCard {
   title: string;
   /** The app path that opens it. */
   link: string;
+  /** The start of the item's own text, if `title` is another item's. */
+  excerpt?: string;
 }
 
 /** A card in a list that is ordered by time. */
@@ -47,7 +49,7 @@ export interface ContentKind {
   };
   /** The rows whose text a member wrote, hidden or not. A ban takes their titles off chat cards and notifications. */
   writtenBy?(authorId: string): { key: PgColumn; where: SQL | undefined };
-  /** For `chatCard`: the cards of those items that the viewer may see, in any order. */
+  /** For `chatCard` and `save`: the cards of those items that the viewer may see, in any order. */
   cards?(ctx: Context, viewerId: string, ids: string[]): Promise<ContentCard[]>;
   /** For `search`: a region's items that hold every word of `q`, newest first. */
   search?(ctx: Context, viewerId: string, query: Paging & { regionId: string; q: string }): Promise<Page<DatedCard>>;
@@ -62,7 +64,13 @@ export function contentKinds(ctx: Context): ContentKind[] {
 }
 
 /** The part of a `ContentKind` that each ability needs. */
-export const PART_FOR = { report: 'moderation', chatCard: 'cards', search: 'search', profile: 'byAuthor' } as const;
+export const PART_FOR = {
+  report: 'moderation',
+  chatCard: 'cards',
+  save: 'cards',
+  search: 'search',
+  profile: 'byAuthor',
+} as const;
 
 type PartsOf<Type> = {
   [Ability in keyof typeof PART_FOR]: [Type] extends [TypeWith<Ability>] ? (typeof PART_FOR)[Ability] : never;

@@ -92,6 +92,10 @@ export interface Module {
   checkPublicText?(ctx: Context, fields: Record<string, string>): Promise<void>;
   /** Runs in the transaction that stores a member's changes to their profile, and throws to refuse them. */
   profileChanged?(ctx: Context, userId: string, changes: z.output<typeof ProfileChanges>): Promise<void>;
+  /** Runs in the transaction that changes a member's home, trips or destinations, perhaps more than once. */
+  plansChanged?(ctx: Context, userId: string): Promise<void>;
+  /** A member has opened a room, read it or written in it. They may not be in the room, and this must not write. */
+  roomSeen?(ctx: Context, userId: string, roomId: string): void;
   /** A member's app has made a request while it was open. This runs on reads too, so it must not write. */
   memberSeen?(ctx: Context, userId: string): void;
   /** Runs in the transaction that creates a meetup, unless the meetup is unlisted. */

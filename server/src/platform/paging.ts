@@ -88,6 +88,11 @@ export function toPage<Row extends { id: string }>(rows: Row[], limit: number, f
   return cutPage(rows, limit, field, rows.length > limit);
 }
 
+/** For a list that is always short enough to be sent whole. */
+export function wholePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}
+
 /** One page from several lists that share an order and were read from the same cursor. */
 export function mergePages<Row extends { id: string }>(
   pages: Page<Row>[],

@@ -7,6 +7,7 @@ import { postRoutes } from '@hanin/contract/posts';
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import type { Route } from '@hanin/contract/route';
 import { hostMeetup, joinMeetup } from './meetups';
+import { seekCompany } from './plans';
 import type { TestMember, TestServer } from './test-server';
 
 /** An id for each kind of item, under the first segment of its routes. */
@@ -40,6 +41,7 @@ export async function writeOneOfEach(server: TestServer, author: TestMember, wor
     questions: question.id,
     answered: answered.id,
     answers: answer.id,
+    companions: (await seekCompany(author, { text: words })).id,
     'quick-posts': (await author.call(postRoutes.create, { body: { regionId, text: words } })).id,
     listings: (
       await author.call(listingRoutes.create, { body: { regionId, board: 'jobs', title: words, body: words } })

@@ -8,6 +8,7 @@ import type * as z from 'zod';
 import { callerFor, type Caller } from '../api-client';
 import { createApp, type App } from '../app';
 import { grantRole } from '../commands/grant';
+import { changeSettings } from '../modules/notifications/settings';
 import type { Environment } from '../platform/settings';
 import { createPostgresDatabase, openFromTemplate, POSTGRES_URL } from './test-database';
 import { connectSocket, type TestSocket } from './test-socket';
@@ -32,7 +33,7 @@ export interface TestServer extends Pick<App, 'ctx' | 'http' | 'close'> {
   /** Log lines written so far. */
   logs: string[];
   /** A new member: a Berlin resident unless told otherwise. */
-  member(fields?: SignUpFields & { role?: Role }): Promise<TestMember>;
+  member(fields?: SignUpFields & { role?: Role; hearsOfFirstMeetups?: boolean }): Promise<TestMember>;
   /** Moves the clock without sweeping, as if the sweep were late. */
   setTime(at: string | number | Date): void;
   /** Moves the clock on, then sweeps. */
@@ -96,10 +97,12 @@ export async function startTestServer({
       offset += milliseconds;
       await app.sweep();
     },
-    async member({ role, ...fields } = {}) {
+    async member({ role, hearsOfFirstMeetups, ...fields } = {}) {
       const body = signUpFields(fields);
       const { token, user } = await callerFor(url)(authRoutes.signUp, { body });
       if (role) await grantRole(app.ctx, body.email, role);
+      // Otherwise an inbox would depend on whether an earlier test had left a meetup in the city.
+      if (!hearsOfFirstMeetups) await changeSettings(app.ctx, user.id, { firstMeetup: false });
       return {
         id: user.id,
         token,

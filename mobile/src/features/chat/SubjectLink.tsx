@@ -10,6 +10,7 @@ import { themedStyles } from '@/theme/styles';
 const strings = defineStrings({
   meetup: ['모임 문의', 'About this meetup'],
   listing: ['게시글 문의', 'About this listing'],
+  companion: ['동행 글을 보고 연락했어요', 'About this companion post'],
   answer: ['답변을 보고 연락했어요', 'About this answer'],
 });
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { confirm, toast } from '@/components/overlays/store';
-import { adoptMe } from '@/features/members/adopt-me';
+import { showChangedAccount } from '@/features/members/changed-account';
 import { useMe } from '@/features/members/me';
 import { questionStrings } from '@/features/questions/strings';
 import { useRegion } from '@/features/regions/regions';
-import { destinationOf, useSwitchRegion } from '@/features/regions/switching';
+import { useSwitchRegion } from '@/features/regions/switching';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
@@ -46,7 +46,7 @@ export function Arrival({ home }: { home: Home }): ReactElement {
   const city = { city: useRegion(home.regionId)?.name ?? '' };
   const arrive = useAction(audienceRoutes.arrive, {
     onDone(me) {
-      adoptMe(me);
+      showChangedAccount(me);
       toast(t('welcome', city));
     },
   });
@@ -70,7 +70,7 @@ export function Arrival({ home }: { home: Home }): ReactElement {
 /** For a planner who is looking at their home region. */
 export function BackToPlanning(): ReactElement | null {
   const t = useStrings(strings);
-  const destination = useRegion(destinationOf(useMe()));
+  const destination = useRegion(useMe().destinations[0]?.regionId);
   const switchTo = useSwitchRegion();
   if (!destination) return null;
   return (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
-import { adoptMe } from '@/features/members/adopt-me';
+import { showChangedAccount } from '@/features/members/changed-account';
 import { useMe } from '@/features/members/me';
 import { useRegion } from '@/features/regions/regions';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -32,7 +32,7 @@ export function TripOver(): ReactElement | null {
   const now = useNow();
   const visited = useRegion(trip?.regionId);
   const homeCity = { city: useRegion(homeRegionId)?.name ?? '' };
-  const endTrip = useAction(audienceRoutes.endTrip, { onDone: adoptMe });
+  const endTrip = useAction(audienceRoutes.endTrip, { onDone: showChangedAccount });
   if (!trip || !visited || localDay(now, visited.timeZone) <= trip.to) return null;
   return (
     <PromptCard title={t('tripOver', { city: visited.name })} hint={t('tripOverHint')}>

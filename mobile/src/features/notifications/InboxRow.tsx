@@ -21,6 +21,10 @@ const ICONS: Record<NotificationKind, IconName> = {
   reminder: 'alarm-outline',
   question: 'help-circle-outline',
   urgent: 'alert-circle-outline',
+  companion: 'airplane-outline',
+  firstMeetup: 'sparkles-outline',
+  category: 'calendar-outline',
+  lounge: 'chatbubbles-outline',
   safety: 'shield-outline',
 };
 

@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Callout } from '@/components/Callout';
 import { WhereaboutsFields } from '@/features/auth/WhereaboutsFields';
-import { adoptMe } from '@/features/members/adopt-me';
+import { showChangedAccount } from '@/features/members/changed-account';
 import { useMe } from '@/features/members/me';
 import { memberStrings } from '@/features/members/strings';
 import { useRegionFinder } from '@/features/regions/regions';
@@ -64,7 +64,7 @@ export function EditWhereabouts(): ReactElement {
       title={t('title')}
       form={form}
       submitLabel={useStrings(commonStrings)('save')}
-      submit={(values) => form.save(values).then(adoptMe)}
+      submit={(values) => form.save(values).then(showChangedAccount)}
       onDone={goBack}
     >
       <FormProvider {...form}>

@@ -18,7 +18,12 @@ const strings = defineStrings({
   reminder: ['하루 전과 2시간 전', 'A day and two hours before'],
   message: ['알림을 끈 채팅방은 제외해요', 'Except in rooms that you muted'],
   question: ['내 질문에 달린 답변과 우리 동네 질문', 'Answers to yours, and questions about where you live'],
-  urgent: ['지금 보는 도시에 올라온 급한 소식', 'In your current region'],
+  urgent: ['지금 있는 도시와 보고 있는 도시의 급한 소식', 'Where you are, and in the city that you are looking at'],
+  companion: ['내 여행과 날짜가 겹치는 동행 글, 하루 3번까지', 'Posts that overlap your trips, up to three a day'],
+  firstMeetup: [
+    '모임이 없던 우리 도시에 모임이 열리면, 하루 한 번까지',
+    'When your city has none coming and gets one, once a day at most',
+  ],
   safety: [
     '신고 결과처럼 계정과 안전에 관한 알림은 항상 보내 드려요.',
     'Notices about your account and safety are always sent.',

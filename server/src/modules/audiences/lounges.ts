@@ -1,36 +1,49 @@
-import { audienceErrors, type Lounge } from '@hanin/contract/audiences';
-import { and, eq, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { audienceErrors, LOUNGE_RULES, type Lounge } from '@hanin/contract/audiences';
+import { LOUNGE_CAPACITY } from '@hanin/contract/chat';
+import { and, desc, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
+import type * as z from 'zod';
+import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { forEachRow, repeatInBatches } from '../../platform/database/batches';
+import { forEachRow } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { addToGroup, createGroup, removeFromGroup } from '../chat/groups';
-import { roomMembers } from '../chat/tables';
-import { standingOf } from '../members/cards';
-import { readStay } from '../members/queries';
+import { lockRoom } from '../chat/membership';
+import { messages, roomMembers, rooms } from '../chat/tables';
+import { lockPlans, type Plans } from '../members/plans';
 import { VIEWER } from '../members/visibility';
-import { lockMember } from '../members/whereabouts';
 import { regionOf } from '../regions/catalogue';
-import { endOfDay } from '../regions/wall-clock';
-import { departures, lounges } from './tables';
+import { accessTo, endingOf, endStay, latestVisitors } from './lounge-stays';
+import { lounges, loungeStays } from './tables';
 
 const loungeQuery = prepared((db) =>
   db
     .select({
       memberCount: sql<number>`count(*)::int`,
       roomId: sql<string | null>`min(${lounges.roomId}::text) filter (where ${roomMembers.userId} = ${VIEWER})`,
+      lastMessageAt: sql`max(${rooms.lastMessageAt}) filter (where ${rooms.lastSeq} > 0)`.mapWith(rooms.lastMessageAt),
     })
     .from(lounges)
+    .innerJoin(rooms, eq(rooms.id, lounges.roomId))
     .innerJoin(roomMembers, eq(roomMembers.roomId, lounges.roomId))
     .where(eq(lounges.regionId, sql.placeholder('regionId'))),
 );
 
-export async function readLounge(ctx: Context, viewerId: string, regionId: string): Promise<Lounge> {
-  return singleRow(await loungeQuery(ctx).execute({ viewerId, regionId }));
+/** Null if the lounge is not for this member. */
+export async function readLounge(
+  ctx: Context,
+  viewerId: string,
+  plans: Plans,
+  regionId: string,
+): Promise<z.input<typeof Lounge> | null> {
+  const access = accessTo(ctx.clock.now(), plans, regionId);
+  if (access.state === 'closed') return null;
+  const lounge = singleRow(await loungeQuery(ctx).execute({ viewerId, regionId }));
+  return { ...lounge, opensOn: access.state === 'notYet' ? access.opensOn : null };
 }
 
-async function roomOf(ctx: Context, regionId: string): Promise<string> {
+async function lockLounge(ctx: Context, regionId: string): Promise<{ roomId: string; privateThroughSeq: number }> {
   // The empty update locks the row, so that two first travellers make one room.
   const lounge = singleRow(
     await ctx.db
@@ -39,84 +52,73 @@ async function roomOf(ctx: Context, regionId: string): Promise<string> {
       .onConflictDoUpdate({ target: lounges.regionId, set: { regionId } })
       .returning(),
   );
-  if (lounge.roomId) return lounge.roomId;
+  if (lounge.roomId) return { ...lounge, roomId: lounge.roomId };
   const roomId = await createGroup(ctx, {
     kind: 'lounge',
     regionId,
     title: `${regionOf(regionId).cityKo} 여행자 라운지`,
   });
   await ctx.db.update(lounges).set({ roomId }).where(eq(lounges.regionId, regionId));
-  return roomId;
+  return { ...lounge, roomId };
 }
 
-const departureOf = (userId: string, regionId: string): SQL | undefined =>
-  and(eq(departures.userId, userId), eq(departures.regionId, regionId));
+/** If the lounge is full, whoever has been away from it longest makes way for the newcomer. */
+async function makeRoomFor(ctx: Context, newcomerId: string, roomId: string, regionId: string): Promise<void> {
+  const isOther = and(eq(roomMembers.roomId, roomId), ne(roomMembers.userId, newcomerId));
+  if ((await ctx.db.$count(roomMembers, isOther)) < LOUNGE_CAPACITY) return;
+  const longestAway = await ctx.db
+    .select({ userId: roomMembers.userId })
+    .from(roomMembers)
+    .leftJoin(loungeStays, and(eq(loungeStays.userId, roomMembers.userId), eq(loungeStays.roomId, roomId)))
+    .where(isOther)
+    .orderBy(
+      sql`${roomMembers.userId} = any(${sql.param(latestVisitors(ctx, roomId))}::uuid[])`,
+      sql`coalesce(${loungeStays.seenAt}, ${roomMembers.joinedAt})`,
+    )
+    .limit(1);
+  await endStay(ctx, { ...singleRow(longestAway), roomId, regionId }, 'full');
+}
 
-/** Sets when the member leaves this region's lounge: after the last day of their trip there, or never without one. */
-export async function planDeparture(ctx: Context, userId: string, regionId: string): Promise<void> {
-  const { trip } = await readStay(ctx, userId, regionId);
-  await ctx.db.delete(departures).where(departureOf(userId, regionId));
-  if (trip)
-    await ctx.db
-      .insert(departures)
-      .values({ userId, regionId, leaveAt: endOfDay(trip.to, regionOf(regionId).timeZone) });
+/** The seq of the last message that is too old for a newcomer, or `floor` if that is later. */
+async function lastOldSeq(ctx: Context, roomId: string, floor: number): Promise<number> {
+  const isOld = lte(messages.createdAt, later(ctx.clock.now(), -LOUNGE_RULES.history));
+  const [last] = await ctx.db
+    .select({ seq: messages.seq })
+    .from(messages)
+    .where(and(eq(messages.roomId, roomId), gt(messages.seq, floor), isOld))
+    .orderBy(desc(messages.seq))
+    .limit(1);
+  return last?.seq ?? floor;
 }
 
 /** Returns the room's id. */
-export function enterLounge(ctx: Context, userId: string, regionId: string): Promise<string> {
-  const { timeZone } = regionOf(regionId);
-  return ctx.transaction(async () => {
-    await lockMember(ctx, userId);
-    const { standing, trip } = await readStay(ctx, userId, regionId);
-    if (standing !== 'traveller') throw new Refusal(audienceErrors.travellers_only);
-    // Coming back after the trip is a new visit, which the old dates must not end.
-    if (trip && endOfDay(trip.to, timeZone) <= ctx.clock.now())
-      await ctx.db.delete(departures).where(departureOf(userId, regionId));
-    else await planDeparture(ctx, userId, regionId);
-    const roomId = await roomOf(ctx, regionId);
-    await addToGroup(ctx, roomId, userId, { muted: true });
-    ctx.live.refresh([userId], ['home']);
-    return roomId;
-  });
+export async function enterLounge(ctx: Context, userId: string, regionId: string): Promise<string> {
+  const now = ctx.clock.now();
+  const access = accessTo(now, await lockPlans(ctx, userId), regionId);
+  if (access.state === 'closed') throw new Refusal(audienceErrors.travellers_only);
+  if (access.state === 'notYet') throw new Refusal(audienceErrors.lounge_not_open, { slots: { day: access.opensOn } });
+
+  const { roomId, privateThroughSeq } = await lockLounge(ctx, regionId);
+  const { lastSeq } = await lockRoom(ctx, roomId);
+  await makeRoomFor(ctx, userId, roomId, regionId);
+  const floor = Math.max(privateThroughSeq, lastSeq - LOUNGE_RULES.historyMessages);
+  await addToGroup(ctx, roomId, userId, { muted: true, historyAfterSeq: await lastOldSeq(ctx, roomId, floor) });
+  const stay = { seenAt: now, ...endingOf(now, access, now) };
+  await ctx.db
+    .insert(loungeStays)
+    .values({ userId, roomId, regionId, ...stay })
+    .onConflictDoUpdate({ target: [loungeStays.userId, loungeStays.roomId], set: stay });
+  ctx.live.refresh([userId], ['home']);
+  return roomId;
 }
 
-async function leaveWhere(ctx: Context, userId: string, which: SQL): Promise<void> {
-  const memberships = await ctx.db
-    .select({ roomId: roomMembers.roomId })
-    .from(roomMembers)
-    .innerJoin(lounges, eq(lounges.roomId, roomMembers.roomId))
-    .where(and(eq(roomMembers.userId, userId), which))
-    .orderBy(roomMembers.roomId);
-  for (const { roomId } of memberships) await removeFromGroup(ctx, roomId, userId);
-  if (memberships.length > 0) ctx.live.refresh([userId], ['home']);
-}
-
-export function leaveLounges(ctx: Context, userId: string, regionIds: string[]): Promise<void> {
-  return leaveWhere(ctx, userId, inArray(lounges.regionId, regionIds));
-}
-
-export function leaveWhereNoTraveller(ctx: Context, userId: string): Promise<void> {
-  return leaveWhere(ctx, userId, ne(standingOf(userId, lounges.regionId), 'traveller'));
+export async function leaveLounge(ctx: Context, userId: string, regionId: string): Promise<void> {
+  const [lounge] = await ctx.db.select().from(lounges).where(eq(lounges.regionId, regionId));
+  if (lounge?.roomId) await removeFromGroup(ctx, lounge.roomId, userId);
 }
 
 export function leaveEveryLounge(ctx: Context, userId: string): Promise<void> {
   const isLounge = inArray(roomMembers.roomId, ctx.db.select({ id: lounges.roomId }).from(lounges));
   const theirs = { key: roomMembers.roomId, where: and(eq(roomMembers.userId, userId), isLounge) };
   return forEachRow(ctx, theirs, (roomId) => removeFromGroup(ctx, roomId, userId));
-}
-
-/** Takes travellers out of a region's lounge once their trip there is over. */
-export function endLoungeStays(ctx: Context): Promise<void> {
-  return repeatInBatches(ctx, async () => {
-    const [due] = await ctx.db
-      .select()
-      .from(departures)
-      .where(lte(departures.leaveAt, ctx.clock.now()))
-      .limit(1)
-      .for('update', { skipLocked: true });
-    if (!due) return false;
-    await ctx.db.delete(departures).where(departureOf(due.userId, due.regionId));
-    await leaveLounges(ctx, due.userId, [due.regionId]);
-    return true;
-  });
 }

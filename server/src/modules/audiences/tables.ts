@@ -1,7 +1,6 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { foreignKey, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
-import { rooms } from '../chat/tables';
-import { users } from '../members/tables';
+import { roomMembers, rooms } from '../chat/tables';
 
 /** A region's lounge is made when its first traveller enters. */
 export const lounges = pgTable('lounges', {
@@ -9,17 +8,30 @@ export const lounges = pgTable('lounges', {
   roomId: uuid()
     .unique()
     .references(() => rooms.id),
+  /** Messages up to here were written under 1.0.0, which promised that later arrivals would not read them. */
+  privateThroughSeq: integer().notNull().default(0),
 });
 
-/** When a traveller's stay in a region ends, and with it their place in its lounge. */
-export const departures = pgTable(
-  'departures',
+/** When and why each membership of a lounge will end. The row goes with the membership. */
+export const loungeStays = pgTable(
+  'lounge_stays',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: uuid().notNull(),
+    roomId: uuid().notNull(),
     regionId: text().notNull(),
-    leaveAt: instant().notNull(),
+    /** When the member last opened the lounge, read it or wrote in it. */
+    seenAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    endReason: text({ enum: ['tripEnded', 'away', 'plansChanged'] }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.regionId] }), index('departures_due').on(table.leaveAt)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.roomId] }),
+    foreignKey({
+      name: 'lounge_stays_membership',
+      columns: [table.roomId, table.userId],
+      foreignColumns: [roomMembers.roomId, roomMembers.userId],
+    }).onDelete('cascade'),
+    index('lounge_stays_due').on(table.endsAt),
+  ],
 );
+export type LoungeStay = typeof loungeStays.$inferSelect;

@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context';
 import { pagedList } from '../../platform/lists';
 import { descending, type Paging } from '../../platform/paging';
 import { orRefuse, Refusal } from '../../platform/refusal';
-import { memberCard } from '../members/cards';
+import { memberCard, publicRegionId } from '../members/cards';
 import { blocks, users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
 
@@ -30,7 +30,7 @@ export async function unblock(ctx: Context, blockerId: string, userId: string): 
 
 const blocked = pagedList((db) => ({
   select: db
-    .select({ ...memberCard(users.currentRegionId), id: blocks.blockedId, blockedAt: blocks.createdAt })
+    .select({ ...memberCard(publicRegionId), id: blocks.blockedId, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId)),
   scope: [eq(blocks.blockerId, VIEWER)],

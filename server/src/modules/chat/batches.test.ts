@@ -65,8 +65,8 @@ test('a newcomer sees the pinned notice but not what a reply answers', async () 
 test('a lounge holds 1,000, and a member can leave it', async () => {
   const { roomId, members } = await room(1, 'lounge');
   await ctx.db.execute(sql`with crowd as (
-    insert into users (language, status, home_region_id, current_region_id, created_at)
-    select 'ko', 'traveller', 'kr-seoul', 'de-berlin', now() from generate_series(2, ${LOUNGE_CAPACITY}) returning id)
+    insert into users (language, home_region_id, current_region_id, created_at)
+    select 'ko', 'kr-seoul', 'de-berlin', now() from generate_series(2, ${LOUNGE_CAPACITY}) returning id)
     insert into room_members (room_id, user_id, joined_seq, read_seq, joined_at) select ${roomId}, id, 0, 0, now() from crowd`);
   const late = await server.member();
   await expect(addToGroup(ctx, roomId, late.id)).rejects.toThrow('room_full');

@@ -5,7 +5,7 @@ import { and, desc, eq, gt, inArray, isNotNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { holdAccountState } from '../members/account-locks';
-import { memberCard } from '../members/cards';
+import { memberCard, publicRegionId } from '../members/cards';
 import { blocks, users } from '../members/tables';
 import { lockMember } from '../members/whereabouts';
 import { chatSettings, roomMembers, rooms } from './tables';
@@ -72,7 +72,7 @@ export async function findDirectRoom(
 ): Promise<{ peer: MemberCard; roomId: string | null; obstacle: ErrorKind | null }> {
   if (viewerId === peerId) throw new Refusal(chatErrors.chat_with_self);
   const [peer] = await ctx.db
-    .select(memberCard(users.currentRegionId))
+    .select(memberCard(publicRegionId))
     .from(users)
     .where(and(eq(users.id, peerId), notInArray(users.accountState, ['banned', 'deleted'])));
   if (!peer) throw new Refusal(chatErrors.recipient_gone);

@@ -1,3 +1,4 @@
+import { loungeCountEvent } from '@hanin/contract/audiences';
 import { chatErrors, chatEvents, LOUNGE_CAPACITY } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
@@ -39,16 +40,17 @@ export async function createGroup(ctx: Context, group: Group): Promise<string> {
     .id;
 }
 
-async function changeGroup(ctx: Context, roomId: string, change: Partial<typeof rooms.$inferInsert>): Promise<void> {
-  await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
+async function memberIdsOf(ctx: Context, roomId: string): Promise<string[]> {
   const members = await ctx.db
     .select({ id: roomMembers.userId })
     .from(roomMembers)
     .where(eq(roomMembers.roomId, roomId));
-  ctx.live.refresh(
-    members.map(({ id }) => id),
-    ['rooms'],
-  );
+  return members.map(({ id }) => id);
+}
+
+async function changeGroup(ctx: Context, roomId: string, change: Partial<typeof rooms.$inferInsert>): Promise<void> {
+  await ctx.db.update(rooms).set(change).where(eq(rooms.id, roomId));
+  ctx.live.refresh(await memberIdsOf(ctx, roomId), ['rooms']);
 }
 
 export function renameGroup(ctx: Context, roomId: string, title: string): Promise<void> {
@@ -80,7 +82,7 @@ const enterQuery = prepared((db) =>
       roomId: placeholder('roomId'),
       userId: placeholder('userId'),
       muted: placeholder('muted'),
-      joinedSeq: placeholder('lastSeq'),
+      joinedSeq: placeholder('joinedSeq'),
       readSeq: placeholder('lastSeq'),
       joinedAt: placeholder('now'),
     })
@@ -91,6 +93,14 @@ interface Entry {
   muted?: boolean;
   /** A system line that tells the room of the newcomer. */
   line?: Localized;
+  /** Opens the messages after this seq to the newcomer, who otherwise reads nothing from before they came. */
+  historyAfterSeq?: number;
+}
+
+/** A lounge has no line for each coming and going, so its members are sent the new count. */
+async function announceLoungeCount(ctx: Context, roomId: string): Promise<void> {
+  const userIds = await memberIdsOf(ctx, roomId);
+  ctx.live.send(userIds, loungeCountEvent, { roomId, memberCount: userIds.length });
 }
 
 /** The one way into a group or lounge. A member who is in it already stays as they are. A full lounge refuses. */
@@ -98,7 +108,7 @@ export function addToGroup(
   ctx: Context,
   roomId: string,
   userId: string,
-  { muted = false, line }: Entry = {},
+  { muted = false, line, historyAfterSeq }: Entry = {},
 ): Promise<void> {
   return ctx.transaction(async () => {
     const { kind, lastSeq } = await lockRoom(ctx, roomId);
@@ -106,22 +116,31 @@ export function addToGroup(
     if (kind === 'lounge' && (await ctx.db.$count(roomMembers, others)) >= LOUNGE_CAPACITY)
       throw new Refusal(chatErrors.room_full);
     await Promise.all([
-      enterQuery(ctx).execute({ roomId, userId, muted, lastSeq, now: ctx.clock.now() }),
+      enterQuery(ctx).execute({
+        roomId,
+        userId,
+        muted,
+        lastSeq,
+        joinedSeq: historyAfterSeq ?? lastSeq,
+        now: ctx.clock.now(),
+      }),
       line && appendSystemLine(ctx, roomId, line, userId, 'joined'),
     ]);
     ctx.live.refresh([userId], ['rooms']);
+    if (kind === 'lounge') await announceLoungeCount(ctx, roomId);
   });
 }
 
 /** `line` is a system line that tells those who stay. */
 export function removeFromGroup(ctx: Context, roomId: string, userId: string, line?: Localized): Promise<void> {
   return ctx.transaction(async () => {
-    const { lastSeq } = await lockRoom(ctx, roomId);
+    const { kind, lastSeq } = await lockRoom(ctx, roomId);
     const [membership] = await ctx.db.delete(roomMembers).where(membershipOf(roomId, userId)).returning();
     if (!membership) return;
     await ctx.db.insert(pastStays).values({ roomId, userId, joinedSeq: membership.joinedSeq, leftSeq: lastSeq });
     if (line) await appendSystemLine(ctx, roomId, line, userId, 'left');
     ctx.live.send([userId], chatEvents.closed, { roomId });
     ctx.live.refresh([userId], ['rooms']);
+    if (kind === 'lounge') await announceLoungeCount(ctx, roomId);
   });
 }

@@ -2,7 +2,7 @@ import type { Message, SubjectCard } from '@hanin/contract/chat';
 import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Context } from '../../platform/context';
-import { memberCard } from '../members/cards';
+import { memberCard, publicRegionId } from '../members/cards';
 import { users } from '../members/tables';
 import { isGone, LEFT_OUT, VIEWER } from '../members/visibility';
 import { notHiddenByBlock } from './blocks';
@@ -29,8 +29,8 @@ export const wordsOfMessage = sql<string | null>`nullif(concat_ws(chr(10),
   ${messages.text},
   (select string_agg('- ' || choice, chr(10)) from jsonb_array_elements_text(${messages.poll} -> 'choices') choice)), '')`;
 
-/** For a query that joins `rooms` and `users`. In a direct room, a member stands where they are now. */
-export const cardInRoom = memberCard(sql`coalesce(${rooms.regionId}, ${users.currentRegionId})`);
+/** For a query that joins `rooms` and `users`. */
+export const cardInRoom = memberCard(sql`coalesce(${rooms.regionId}, ${publicRegionId})`);
 
 /** For a query that joins `rooms` and left-joins `users` as the sender. `viewsFor` turns the rows into messages. */
 export const messageColumns = {

@@ -1,5 +1,6 @@
 import { chatEvents, chatRoutes } from '@hanin/contract/chat';
 import { say } from '@hanin/contract/language';
+import type { Context } from '../../platform/context';
 import { done, handle, onEvent, type Module } from '../../platform/module';
 import { findDirectRoom, readSettings, saveSettings } from './direct';
 import { messageModeration } from './evidence';
@@ -15,6 +16,10 @@ import { searchMessages } from './search';
 import { indexMessages } from './search-index';
 import { markRead, signalTyping } from './signals';
 
+function noteRoomSeen(ctx: Context, userId: string, roomId: string | undefined): void {
+  if (roomId) for (const module of ctx.modules) module.roomSeen?.(ctx, userId, roomId);
+}
+
 export const chatModule: Module = {
   name: 'chat',
   routes: [
@@ -24,7 +29,10 @@ export const chatModule: Module = {
       const { peer, roomId, obstacle } = await findDirectRoom(ctx, viewer.id, params.userId);
       return { peer, roomId, obstacle: obstacle && say(obstacle, language) };
     }),
-    handle(chatRoutes.messages, ({ ctx, viewer, params, query }) => readMessages(ctx, viewer.id, params.id, query)),
+    handle(chatRoutes.messages, ({ ctx, viewer, params, query }) => {
+      noteRoomSeen(ctx, viewer.id, params.id);
+      return readMessages(ctx, viewer.id, params.id, query);
+    }),
     handle(chatRoutes.shared, ({ ctx, viewer, params, query }) => listLatest(ctx, viewer.id, params.id, query)),
     handle(chatRoutes.search, ({ ctx, viewer, query }) => searchMessages(ctx, viewer.id, query)),
     handle(chatRoutes.members, ({ ctx, viewer, params, query }) => listMembers(ctx, viewer.id, params.id, query)),
@@ -46,13 +54,20 @@ export const chatModule: Module = {
     handle(chatRoutes.saveSettings, ({ ctx, viewer, body }) => saveSettings(ctx, viewer.id, body)),
   ],
   events: [
-    onEvent(chatEvents.send, async ({ ctx, viewer, payload }) => ({
-      message: await sendMessage(ctx, viewer, payload),
-    })),
-    onEvent(chatEvents.markRead, ({ ctx, viewer, payload }) => markRead(ctx, viewer.id, payload).then(done)),
+    onEvent(chatEvents.send, async ({ ctx, viewer, payload }) => {
+      noteRoomSeen(ctx, viewer.id, payload.roomId);
+      return { message: await sendMessage(ctx, viewer, payload) };
+    }),
+    onEvent(chatEvents.markRead, ({ ctx, viewer, payload }) => {
+      noteRoomSeen(ctx, viewer.id, payload.roomId);
+      return markRead(ctx, viewer.id, payload).then(done);
+    }),
     onEvent(chatEvents.type, ({ ctx, viewer, payload }) => signalTyping(ctx, viewer.id, payload.roomId).then(done)),
     // These two say which room is on screen and grant nothing: recipients come from membership.
-    onEvent(chatEvents.enter, done),
+    onEvent(chatEvents.enter, ({ ctx, viewer, payload }) => {
+      noteRoomSeen(ctx, viewer.id, payload.roomId);
+      return done();
+    }),
     onEvent(chatEvents.exit, done),
   ],
   sweeps: [indexMessages],

@@ -65,15 +65,19 @@ test('Home pins urgent posts, carries the magazine, and shows planners housing a
   ]);
 });
 
-test('an empty city points to the nearest ones with meetups', async () => {
-  const member = await server.member();
-  await hostMeetup(member, { regionId: 'us-los-angeles' });
-  await hostMeetup(member, { regionId: 'us-new-york' });
-  const { nearbyRegions } = await homeOf(member, 'ca-toronto');
-  expect(nearbyRegions.slice(0, 2)).toEqual([
-    { regionId: 'us-new-york', count: 1 },
-    { regionId: 'us-los-angeles', count: 1 },
-  ]);
+test("a quiet city shows its neighbours, meetups within a day trip and its country's questions", async () => {
+  const [member, neighbour] = await Promise.all([1, 2].map(() => server.member({ homeRegionId: 'us-ann-arbor' })));
+  const near = await hostMeetup(neighbour, { regionId: 'us-detroit' });
+  await hostMeetup(neighbour, { regionId: 'us-detroit', unlisted: true });
+  await hostMeetup(neighbour, { regionId: 'us-new-york' });
+  const question = await askQuestion(neighbour, { regionId: 'us-new-york', countryWide: true });
+  await askQuestion(neighbour, { regionId: 'us-new-york' });
+  expect(await homeOf(member)).toMatchObject({
+    quiet: { neighbourCount: 1, hasMetBefore: false },
+    nearbyRegions: [{ regionId: 'us-detroit', count: 1, distanceKm: 57 }],
+    nearbyMeetups: [{ id: near.id, distanceKm: 57 }],
+    countryQuestions: [{ id: question.id }],
+  });
 });
 
 test('Home makes the same number of queries however much a city holds', async () => {
@@ -109,6 +113,6 @@ test('Home makes the same number of queries however much a city holds', async ()
   const few = await countQueries();
   for (let round = 0; round < 6; round += 1) await addContent();
   expect(await countQueries()).toEqual(few);
-  // One query for the member's standing, and one for each section of that audience's Home.
-  expect(few).toEqual([7, 9, 11]);
+  // One query for the member's plans, and one for each section. A planner's helpful answers take two.
+  expect(few).toEqual([7, 10, 13]);
 });

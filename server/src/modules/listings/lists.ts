@@ -8,6 +8,7 @@ import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, type SearchPass } from '../../platform/lists';
 import { descending } from '../../platform/paging';
+import { acceptsChatFrom } from '../chat/reachability';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -18,7 +19,11 @@ type Shown = z.input<typeof Listing>;
 
 const { placeholder } = sql;
 const { authorId: _authorId, searchText: _text, searchPairs: _pairs, ...listingColumns } = getTableColumns(listings);
-const columns = { ...listingColumns, author: memberCard(listings.regionId) };
+const columns = {
+  ...listingColumns,
+  author: memberCard(listings.regionId),
+  acceptsChat: acceptsChatFrom(VIEWER, listings.authorId),
+};
 
 export { listingColumns };
 export const listingIsVisible = visibleTo(VIEWER, listings.authorId, { hidden: listings.hidden });

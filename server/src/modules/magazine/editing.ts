@@ -5,6 +5,7 @@ import type { Viewer } from '../../platform/access';
 import { removeItems } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
+import { searchFields } from '../../platform/database/search';
 import { orRefuse } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
@@ -14,6 +15,11 @@ import { articles } from './tables';
 
 /** An upload's path where Markdown can name one: `![](path)`, `![](<path>)` or `[label]: path`. */
 const UPLOAD_IN_BODY = /(?<=\]\(\s?<?|\]:\s?<?)(\/media\/[0-9a-f-]{36})(?:\.small)?\.jpg/g;
+
+/** The addresses of links and images are left out, since readers do not see them. */
+export function articleSearchFields(title: string, bodyMarkdown: string): ReturnType<typeof searchFields> {
+  return searchFields(title, bodyMarkdown.replace(/\]\([^()\s]*\)/g, ']'));
+}
 
 function announceChange(ctx: Context, editorId: string): void {
   ctx.live.refresh([editorId], ['articles', 'home']);
@@ -31,7 +37,7 @@ export function createArticle(ctx: Context, authorId: string, input: NewArticle)
   const now = ctx.clock.now();
   const row = { ...input, id, authorId, regionId, updatedAt: now, publishedAt: state === 'published' ? now : null };
   return ctx.transaction(async () => {
-    if (!(await insertOnce(ctx, articles, row))) return id;
+    if (!(await insertOnce(ctx, articles, { ...row, ...articleSearchFields(row.title, row.bodyMarkdown) }))) return id;
     await keepPhotos(ctx, authorId, id, input);
     announceChange(ctx, authorId);
     return id;
@@ -44,12 +50,13 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
   const now = ctx.clock.now();
   return ctx.transaction(async () => {
     await ctx.db.select({ id: articles.id }).from(articles).where(eq(articles.id, id)).for('no key update');
-    const { publishedAt, coverUrl, bodyMarkdown, version } = await readArticle(ctx, editor, id);
+    const { publishedAt, title, coverUrl, bodyMarkdown, version } = await readArticle(ctx, editor, id);
     const isFirstPublication = changes.state === 'published' && !publishedAt;
     const [row] = await ctx.db
       .update(articles)
       .set({
         ...changes,
+        ...articleSearchFields(changes.title ?? title, changes.bodyMarkdown ?? bodyMarkdown),
         version: nextVersion({ version }, changes),
         updatedAt: now,
         publishedAt: isFirstPublication ? now : undefined,

@@ -16,9 +16,9 @@ import { regionOf } from '../regions/catalogue';
 import { articles } from './tables';
 
 const { placeholder } = sql;
-const { authorId: _authorId, bodyMarkdown, ...ownColumns } = getTableColumns(articles);
+const { authorId: _authorId, bodyMarkdown, searchText, searchPairs, ...ownColumns } = getTableColumns(articles);
 const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
-const isVisible = visibleTo(VIEWER, articles.authorId, { afterDeletion: 'anonymous' });
+export const isVisible = visibleTo(VIEWER, articles.authorId, { afterDeletion: 'anonymous' });
 
 const shelf = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
   select: db.select(cardColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),

@@ -1,12 +1,24 @@
 import { articleRoutes } from '@hanin/contract/magazine';
 import { DONE } from '@hanin/contract/route';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { removeItemsInBatches } from '../../platform/content';
+import { cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
 import { readInBatches } from '../../platform/database/read-in-batches';
+import { fillSearchColumns } from '../../platform/database/search-backfill';
 import { handle, type Module } from '../../platform/module';
-import { createArticle, deleteArticle, updateArticle } from './editing';
-import { listArticles, readArticle } from './lists';
+import { articleSearchFields, createArticle, deleteArticle, updateArticle } from './editing';
+import { isVisible, listArticles, readArticle } from './lists';
 import { articles } from './tables';
+
+const { searchText, searchPairs, ...writtenColumns } = getTableColumns(articles);
+const isPublished = sql`${articles.state} = 'published'`;
+
+const source: ContentSource<typeof articles> = {
+  type: 'article',
+  table: articles,
+  title: articles.title,
+  isVisible: and(isPublished, isVisible),
+};
 
 export const magazineModule: Module = {
   name: 'magazine',
@@ -25,9 +37,12 @@ export const magazineModule: Module = {
       return DONE;
     }),
   ],
+  start: (ctx) => fillSearchColumns(ctx, articles, [articles.title, articles.bodyMarkdown], articleSearchFields),
   content: [
     {
       type: 'article',
+      cards: cardsFrom(source),
+      search: searchIn(source, isPublished),
       // Published articles stay for their region, unless the editor asks for their writing to be erased.
       eraseByAuthor: (ctx, userId, { eraseText }) =>
         removeItemsInBatches(
@@ -40,7 +55,7 @@ export const magazineModule: Module = {
   ],
   exportData: async (ctx, userId) => ({
     articles: readInBatches(ctx, {
-      select: getTableColumns(articles),
+      select: writtenColumns,
       from: articles,
       where: eq(articles.authorId, userId),
       orderBy: [articles.id],

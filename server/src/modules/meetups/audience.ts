@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
+import { isWoman } from '../members/gender';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { organisers } from '../trust/tables';
@@ -19,8 +20,7 @@ const person = alias(users, 'person');
 export const isActive = sql`${meetups.phase} = 'active'`;
 
 export function admitsGenderOf(viewerId: SQLWrapper | string): SQL<boolean> {
-  const isWoman = sql`exists (select from ${users} ${person} where ${person.id} = ${viewerId} and ${person.gender} = 'female')`;
-  return sql`(not ${meetups.womenOnly} or ${isWoman})`;
+  return sql`(not ${meetups.womenOnly} or ${isWoman(viewerId)})`;
 }
 
 /** The one condition for every list, search and count of meetups. */

@@ -102,6 +102,9 @@ export const meetups = pgTable(
     index('meetups_upcoming')
       .on(table.regionId, table.startAt, table.id)
       .where(sql`${table.phase} = 'active'`),
+    index('meetups_newest')
+      .on(table.regionId, table.createdAt, table.id)
+      .where(sql`${table.phase} = 'active'`),
     index('meetups_weekly')
       .on(table.regionId, startInReferenceWeek(table), table.id)
       .where(sql`${table.phase} = 'active' and ${table.weekday} is not null`),

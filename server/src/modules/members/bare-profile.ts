@@ -3,13 +3,13 @@ import { and, eq, not, notExists, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { memberCard } from './cards';
+import { memberCard, publicRegionId } from './cards';
 import { blocks, users } from './tables';
 import { isGone, VIEWER } from './visibility';
 
 const blockerQuery = prepared((db) =>
   db
-    .select({ ...memberCard(users.homeRegionId), createdAt: users.createdAt })
+    .select({ ...memberCard(publicRegionId), createdAt: users.createdAt })
     .from(users)
     .innerJoin(blocks, and(eq(blocks.blockerId, users.id), eq(blocks.blockedId, VIEWER)))
     .where(

@@ -4,11 +4,14 @@ import { users } from './tables';
 
 type RegionRef = SQLWrapper | string;
 
-/** A member's standing in a region. Nothing else derives it. */
+/** The region for a card that belongs to none, as in a direct chat: the member's first destination, or else home. */
+export const publicRegionId = sql<string>`coalesce(${users.destinationIds}[1], ${users.homeRegionId})`;
+
+/** A member's standing in a region: the contract's `standingByPlans`, for a query on `users`. */
 export function standingIn(regionId: RegionRef): SQL<Standing> {
   return sql<Standing>`case
     when ${users.homeRegionId} = ${regionId} then 'resident'
-    when ${users.status} = 'planning' and ${users.currentRegionId} = ${regionId} then 'planning'
+    when ${regionId} = any(${users.destinationIds}) then 'planning'
     else 'traveller' end`;
 }
 

@@ -8,10 +8,10 @@ import { violates } from '../../platform/database/failures';
 import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { regionOf } from '../regions/catalogue';
+import { setPlanFor } from './current-plan';
 import { refuseReservedNickname } from './nicknames';
 import { refuseTakenNickname } from './profile';
 import { users } from './tables';
-import { recordWhereabouts } from './whereabouts';
 
 interface Credentials {
   email: string | null;
@@ -26,7 +26,7 @@ export async function enrol(
   credentials: Credentials,
   language: Language,
 ): Promise<string> {
-  const { birthDate, nickname, status, homeRegionId, currentRegionId, trip, moveMonth } = enrolment;
+  const { birthDate, nickname, homeRegionId, currentRegionId } = enrolment;
   const now = ctx.clock.now();
   const home = regionOf(homeRegionId, 'homeRegionId');
   regionOf(currentRegionId, 'currentRegionId');
@@ -40,7 +40,6 @@ export async function enrol(
         birthDate,
         nickname,
         nicknameKey: foldText(nickname),
-        status,
         homeRegionId,
         currentRegionId,
         language,
@@ -53,7 +52,7 @@ export async function enrol(
       });
     const { id } = singleRow(rows);
     await refuseReservedNickname(ctx, id, nickname);
-    if (trip || moveMonth) await recordWhereabouts(ctx, id, { trip, moveMonth });
+    if (currentRegionId !== homeRegionId) await setPlanFor(ctx, id, currentRegionId, enrolment);
     return id;
   });
 }

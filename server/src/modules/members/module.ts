@@ -1,12 +1,17 @@
 import { memberErrors, memberRoutes } from '@hanin/contract/members';
+import { destinationRoutes, tripRoutes } from '@hanin/contract/plans';
 import { eq } from 'drizzle-orm';
-import { handle, type Module } from '../../platform/module';
+import { done, handle, type Module } from '../../platform/module';
+import { wholePage } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
 import { readBareProfile } from './bare-profile';
 import { awaitCleanups, resumeCleanups } from './cleanup';
+import { removeDestination, saveDestination } from './destinations';
+import { readPlans } from './plans';
 import { updateProfile } from './profile';
 import { readMe, readProfile } from './queries';
-import { whereabouts } from './tables';
+import { destinations, trips, whereabouts } from './tables';
+import { addTrip, changeTrip, forgetPastTrips, removeTrip } from './trips';
 
 export const membersModule: Module = {
   name: 'members',
@@ -24,10 +29,23 @@ export const membersModule: Module = {
       async ({ ctx, viewer, params }) =>
         (await readBareProfile(ctx, viewer.id, params.id)) ?? readProfile(ctx, viewer.id, params.id),
     ),
+    handle(tripRoutes.list, async ({ ctx, viewer }) => wholePage((await readPlans(ctx, viewer.id)).trips)),
+    handle(tripRoutes.create, ({ ctx, viewer, body }) => addTrip(ctx, viewer.id, body)),
+    handle(tripRoutes.update, ({ ctx, viewer, params, body }) => changeTrip(ctx, viewer.id, params.id, body)),
+    handle(tripRoutes.remove, ({ ctx, viewer, params }) => removeTrip(ctx, viewer.id, params.id).then(done)),
+    handle(destinationRoutes.list, async ({ ctx, viewer }) =>
+      wholePage((await readPlans(ctx, viewer.id)).destinations),
+    ),
+    handle(destinationRoutes.save, ({ ctx, viewer, params, body }) =>
+      saveDestination(ctx, viewer.id, params.regionId, body),
+    ),
+    handle(destinationRoutes.remove, ({ ctx, viewer, params }) =>
+      removeDestination(ctx, viewer.id, params.regionId).then(done),
+    ),
   ],
-  sweeps: [resumeCleanups],
+  sweeps: [resumeCleanups, forgetPastTrips],
   stop: awaitCleanups,
   async closing(ctx, userId) {
-    await ctx.db.delete(whereabouts).where(eq(whereabouts.userId, userId));
+    for (const table of [whereabouts, trips, destinations]) await ctx.db.delete(table).where(eq(table.userId, userId));
   },
 };

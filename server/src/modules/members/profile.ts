@@ -10,14 +10,17 @@ import { Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { regionOf } from '../regions/catalogue';
 import { announceMemberChange } from './account-state';
+import { setPlanFor } from './current-plan';
+import { genderChange } from './gender';
 import { prepareRename } from './nicknames';
+import { lockPlans } from './plans';
 import { users } from './tables';
-import { lockMember, recordWhereabouts } from './whereabouts';
+import { dropPlansAtHome, lockMember, recordWhereabouts } from './whereabouts';
 
 type Changes = z.output<typeof ProfileChanges>;
 
-/** Choosing what to read is not an edit: a suspended member may do it, and the profile's version stays. */
-const READING_CHOICES = ['currentRegionId', 'language'];
+/** These are not edits of the profile: a suspended member may change them, and the profile's version stays. */
+const PREFERENCES = ['currentRegionId', 'language', 'showsTrip'];
 
 export function refuseTakenNickname(error: unknown): never {
   throw violates(error, 'users_nickname') ? new Refusal(memberErrors.nickname_taken, { field: 'nickname' }) : error;
@@ -26,25 +29,35 @@ export function refuseTakenNickname(error: unknown): never {
 export async function updateProfile(ctx: Context, viewer: Viewer, changes: Changes): Promise<void> {
   const fields = Object.keys(changes).filter((field) => field !== 'version');
   if (fields.length === 0) return;
-  const isEdit = fields.some((field) => !READING_CHOICES.includes(field));
+  const isEdit = fields.some((field) => !PREFERENCES.includes(field));
   if (isEdit && viewer.accountState === 'suspended') throw new Refusal(commonErrors.suspended);
   if (changes.homeRegionId) regionOf(changes.homeRegionId, 'homeRegionId');
   if (changes.currentRegionId) regionOf(changes.currentRegionId, 'currentRegionId');
 
   await ctx.transaction(async () => {
-    const version = nextVersion(await lockMember(ctx, viewer.id), changes);
-    await recordWhereabouts(ctx, viewer.id, changes);
+    await lockPlans(ctx, viewer.id);
+    const before = await lockMember(ctx, viewer.id);
+    const version = nextVersion(before, changes);
+    const { homeRegionId = before.homeRegionId, currentRegionId: planRegionId = before.currentRegionId } = changes;
+    // A member is a resident only at home, so that status takes them there, unless they also chose another region.
+    const goesHome = changes.status === 'resident' && planRegionId === before.currentRegionId;
+    const currentRegionId = goesHome ? homeRegionId : planRegionId;
+    await recordWhereabouts(ctx, before, { homeRegionId, currentRegionId });
     if (changes.nickname) await prepareRename(ctx, viewer.id, changes.nickname);
-    const { trip, moveMonth, ...columns } = changes;
+    const { status, trip, moveMonth, gender, ...columns } = changes;
     await ctx.db
       .update(users)
       .set({
         ...columns,
+        ...genderChange(ctx.clock.now(), before, gender),
+        currentRegionId,
         nicknameKey: changes.nickname && foldText(changes.nickname),
         version: isEdit ? version : undefined,
       })
       .where(eq(users.id, viewer.id))
       .catch(refuseTakenNickname);
+    if (homeRegionId !== before.homeRegionId) await dropPlansAtHome(ctx, viewer.id, homeRegionId);
+    await setPlanFor(ctx, viewer.id, planRegionId, { status, trip, moveMonth });
     for (const module of ctx.modules) await module.profileChanged?.(ctx, viewer.id, changes);
     announceMemberChange(ctx, viewer.id);
   });

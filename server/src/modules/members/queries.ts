@@ -1,4 +1,4 @@
-import { HOME_RULE, type Me, type Profile } from '@hanin/contract/members';
+import { GENDER_CHANGE_EVERY, HOME_RULE, type Me, type Profile } from '@hanin/contract/members';
 import { and, eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { later } from '../../platform/clock';
@@ -6,17 +6,20 @@ import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { orRefuse } from '../../platform/refusal';
 import { accountStateAt } from './account-state';
-import { standingIn, trustCard } from './cards';
+import { publicRegionId, standingIn, trustCard } from './cards';
+import { lockedUntil } from './change-intervals';
+import { planColumns, toPlans, tripCityNow } from './plans';
 import { users, whereabouts } from './tables';
 import { VIEWER, visibleTo } from './visibility';
-import { homeLockedUntil } from './whereabouts';
+
+/** Where a profile says that its member is. */
+const shownRegionId = sql<string>`coalesce(case when ${users.showsTrip} then ${tripCityNow} end, ${publicRegionId})`;
 
 const profileColumns = {
-  ...trustCard(users.currentRegionId),
+  ...trustCard(shownRegionId),
   bio: sql<string | null>`case when not ${users.hidden} then ${users.bio} end`,
   homeRegionId: users.homeRegionId,
-  currentRegionId: users.currentRegionId,
-  status: users.status,
+  currentRegionId: shownRegionId,
   role: users.role,
   badges: users.badges,
   createdAt: users.createdAt,
@@ -24,7 +27,7 @@ const profileColumns = {
   newInTown: sql<boolean>`coalesce(${whereabouts.arrivedAt} > ${sql.placeholder('arrivedAfter')}, false)`,
 };
 
-const arrivedAfter = (ctx: Context): Date => later(ctx.clock.now(), -HOME_RULE.newInTownFor);
+const timesAt = (now: Date): Record<string, Date> => ({ now, arrivedAfter: later(now, -HOME_RULE.newInTownFor) });
 
 const isReachable = and(eq(users.id, sql.placeholder('id')), visibleTo(VIEWER, users.id));
 
@@ -33,8 +36,8 @@ const profileQuery = prepared((db) =>
 );
 
 export async function readProfile(ctx: Context, viewerId: string, id: string): Promise<z.input<typeof Profile>> {
-  const [profile] = await profileQuery(ctx).execute({ viewerId, id, arrivedAfter: arrivedAfter(ctx) });
-  return orRefuse(profile);
+  const profile = orRefuse((await profileQuery(ctx).execute({ viewerId, id, ...timesAt(ctx.clock.now()) }))[0]);
+  return Object.assign(profile, { status: profile.standing });
 }
 
 const reachableQuery = prepared((db) => db.select({ id: users.id }).from(users).where(isReachable));
@@ -60,8 +63,13 @@ const meQuery = prepared((db) =>
       hasPassword: sql<boolean>`${users.passwordHash} is not null`,
       accountState: users.accountState,
       suspendedUntil: users.suspendedUntil,
-      trip: whereabouts.trip,
-      moveMonth: whereabouts.moveMonth,
+      ...planColumns,
+      currentRegionId: users.currentRegionId,
+      standing: standingIn(users.currentRegionId),
+      publicRegionId: shownRegionId,
+      showsTrip: users.showsTrip,
+      gender: users.gender,
+      genderChangedAt: users.genderChangedAt,
       recentRegionIds: whereabouts.recentRegionIds,
       homeChangedAt: whereabouts.homeChangedAt,
     })
@@ -71,30 +79,19 @@ const meQuery = prepared((db) =>
 );
 
 export async function readMe(ctx: Context, viewerId: string): Promise<z.input<typeof Me>> {
-  const me = orRefuse((await meQuery(ctx).execute({ viewerId, arrivedAfter: arrivedAfter(ctx) }))[0]);
-  const accountState = accountStateAt(ctx.clock.now(), me);
-  return Object.assign(me, {
+  const now = ctx.clock.now();
+  const me = orRefuse((await meQuery(ctx).execute({ viewerId, ...timesAt(now) }))[0]);
+  const accountState = accountStateAt(now, me);
+  const plans = toPlans(now, me);
+  const isHere = ({ regionId }: { regionId: string }): boolean => regionId === me.currentRegionId;
+  return Object.assign(me, plans, {
+    status: me.standing,
+    trip: plans.trips.find(isHere) ?? null,
+    moveMonth: plans.destinations.find(isHere)?.moveMonth ?? null,
     accountState,
     suspendedUntil: accountState === 'suspended' ? me.suspendedUntil : null,
     recentRegionIds: me.recentRegionIds ?? [],
-    homeLockedUntil: homeLockedUntil(ctx.clock.now(), me.homeChangedAt),
+    homeLockedUntil: lockedUntil(now, me.homeChangedAt, HOME_RULE.changeEvery),
+    genderLockedUntil: lockedUntil(now, me.genderChangedAt, GENDER_CHANGE_EVERY),
   });
-}
-
-const stayQuery = prepared((db) =>
-  db
-    .select({ standing: standingIn(sql.placeholder('regionId')), trip: whereabouts.trip })
-    .from(users)
-    .leftJoin(whereabouts, eq(whereabouts.userId, users.id))
-    .where(eq(users.id, VIEWER)),
-);
-
-/** A member's standing in a region, and their trip if it is to there. */
-export async function readStay(
-  ctx: Context,
-  viewerId: string,
-  regionId: string,
-): Promise<Pick<Me, 'standing' | 'trip'>> {
-  const { standing, trip } = orRefuse((await stayQuery(ctx).execute({ viewerId, regionId }))[0]);
-  return { standing, trip: trip?.regionId === regionId ? trip : null };
 }

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@hanin/contract/language';
-import { ACCOUNT_STATES, ROLES, STANDINGS, type Me } from '@hanin/contract/members';
+import { ACCOUNT_STATES, GENDERS, ROLES } from '@hanin/contract/members';
+import { CHECKLIST_TOPICS } from '@hanin/contract/plans';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -32,7 +33,8 @@ export const users = pgTable(
     passwordHash: text(),
     birthDate: date(),
     /** Optional, self-declared and private. */
-    gender: text({ enum: ['female', 'male'] }),
+    gender: text({ enum: GENDERS }),
+    genderChangedAt: instant(),
     nickname: text(),
     /** The nickname without case, width, spaces or invisible characters. */
     nicknameKey: text(),
@@ -41,9 +43,13 @@ export const users = pgTable(
     /** Reports hid the photo and bio. */
     hidden: boolean().notNull().default(false),
     language: text({ enum: LANGUAGES }).notNull(),
-    status: text({ enum: STANDINGS }).notNull(),
     homeRegionId: text().notNull(),
+    /** The regions of the member's `destinations`, in order. They are here so that a card's standing needs no join. */
+    destinationIds: text().array().notNull().default([]),
+    /** The region whose feeds the member is looking at. It is private, and plays no part in their standing. */
     currentRegionId: text().notNull(),
+    /** The profile names the city of a trip that is under way. */
+    showsTrip: boolean().notNull().default(false),
     role: text({ enum: ROLES }).notNull().default('member'),
     accountState: text({ enum: ACCOUNT_STATES }).notNull().default('active'),
     suspendedUntil: instant(),
@@ -69,6 +75,7 @@ export const users = pgTable(
       .on(table.nicknameKey)
       .where(sql`${table.nicknameKey} is not null`),
     index('users_by_current_region').on(table.currentRegionId, table.id),
+    index('users_by_home_region').on(table.homeRegionId, table.id),
     index('users_suspended')
       .on(table.suspendedUntil)
       .where(sql`${table.accountState} = 'suspended'`),
@@ -78,13 +85,12 @@ export const users = pgTable(
     index('users_staff')
       .on(table.role)
       .where(sql`${table.role} <> 'member'`),
-    check('users_status', oneOf(table.status, STANDINGS)),
     check('users_role', oneOf(table.role, ROLES)),
     check('users_account_state', oneOf(table.accountState, ACCOUNT_STATES)),
   ],
 );
 
-/** The history and private plans behind a member's regions. Without a row there are none. */
+/** The history of a member's home and current region. Without a row there is none. */
 export const whereabouts = pgTable('whereabouts', {
   userId: uuid()
     .primaryKey()
@@ -93,10 +99,46 @@ export const whereabouts = pgTable('whereabouts', {
   homeChangedAt: instant(),
   /** When a planner arrived in the present home region. */
   arrivedAt: instant(),
-  trip: jsonb().$type<Me['trip']>(),
-  moveMonth: text(),
   recentRegionIds: text().array().notNull().default([]),
 });
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: idColumn(),
+    version: versionColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    regionId: text().notNull(),
+    from: date('first_day').notNull(),
+    to: date('last_day').notNull(),
+    /** When the first day begins and the last day ends in the region. */
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('trips_by_user').on(table.userId),
+    index('trips_by_region').on(table.regionId, table.userId),
+    index('trips_by_end').on(table.endsAt),
+    check('trips_days', sql`${table.from} <= ${table.to}`),
+  ],
+);
+
+/** The private details of a planned move. */
+export const destinations = pgTable(
+  'destinations',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    regionId: text().notNull(),
+    moveMonth: text(),
+    doneTopics: text({ enum: CHECKLIST_TOPICS }).array().notNull().default([]),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.regionId] })],
+);
 
 export const blocks = pgTable(
   'blocks',

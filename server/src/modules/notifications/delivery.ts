@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
-import { mutedKinds, notifications, type StoredNotification } from './tables';
+import { dailyCounts, mutedKinds, notifications, type StoredNotification } from './tables';
 import { worded } from './wording';
 
 const { placeholder } = sql;
@@ -16,6 +16,17 @@ const ofActor = (column: SQLWrapper): SQL<string | null> =>
   sql`(${sql`select ${column} from ${users} where ${users.id} = ${ACTOR}`})`;
 
 // Locking each member's row makes this wait for a deletion that is under way, and then leave that member out.
+const fromRecipients = sql`from ${users}
+  where ${users.id} = any(${placeholder('userIds')}::uuid[])
+    and ${users.accountState} <> 'deleted'
+    and ${users.id} is distinct from ${ACTOR}
+    and ${notBlocked(ACTOR, users.id)}
+    and ${ofActor(users.accountState)} is distinct from 'banned'
+    and not exists (select from ${mutedKinds} where ${mutedKinds.userId} = ${users.id} and ${mutedKinds.kind} = ${KIND})
+    and not exists (select from ${notifications}
+      where ${notifications.userId} = ${users.id} and ${notifications.once} = ${placeholder('once')}::text offset 0)
+  order by ${users.id} for key share`;
+
 const storeQuery = prepared((db) =>
   db
     .insert(notifications)
@@ -23,14 +34,7 @@ const storeQuery = prepared((db) =>
       sql`select ${users.id}, ${placeholder('id')}::uuid, ${KIND}, ${placeholder('wording')}::text::jsonb,
           ${placeholder('link')}::text, ${ACTOR}, ${placeholder('once')}::text, ${placeholder('about')}::text,
           ${placeholder('createdAt')}::timestamptz, false
-        from ${users}
-        where ${users.id} = any(${placeholder('userIds')}::uuid[])
-          and ${users.accountState} <> 'deleted'
-          and ${users.id} is distinct from ${ACTOR}
-          and ${notBlocked(ACTOR, users.id)}
-          and ${ofActor(users.accountState)} is distinct from 'banned'
-          and not exists (select from ${mutedKinds} where ${mutedKinds.userId} = ${users.id} and ${mutedKinds.kind} = ${KIND})
-        order by ${users.id} for key share`,
+        ${fromRecipients}`,
     )
     .onConflictDoNothing()
     .returning({ userId: notifications.userId, actorName: ofActor(users.nickname) }),
@@ -48,4 +52,33 @@ export async function deliver(
   const text = worded(wording, stored[0]?.actorName ?? null);
   const recipients = stored.map(({ userId }) => userId);
   ctx.live.send(recipients, notificationEvent, { id, kind, link, text });
+}
+
+const MAX = sql`${placeholder('max')}::int`;
+const SENT_AT = sql`${placeholder('createdAt')}::timestamptz`;
+
+// The update waits for the row, so notifications that are sent at the same moment count one another.
+const countQuery = prepared((db) =>
+  db
+    .insert(dailyCounts)
+    .select(sql`select ${users.id}, ${KIND}, array[${SENT_AT}] ${fromRecipients}`)
+    .onConflictDoUpdate({
+      target: [dailyCounts.userId, dailyCounts.kind],
+      set: { sentAt: sql`(${SENT_AT} || ${dailyCounts.sentAt})[1:${MAX}]` },
+      setWhere: sql`coalesce(${dailyCounts.sentAt}[${MAX}] <= ${SENT_AT} - interval '24 hours', true)`,
+    })
+    .returning({ userId: dailyCounts.userId }),
+);
+
+/** As `deliver`, to those who have had fewer than `max` of its kind this way in 24 hours. Returns their ids. */
+export async function deliverWithinDailyLimit(
+  ctx: Context,
+  notification: StoredNotification,
+  userIds: readonly string[],
+  max: number,
+): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const recipients = (await countQuery(ctx).execute({ ...notification, userIds, max })).map(({ userId }) => userId);
+  await deliver(ctx, notification, recipients);
+  return recipients;
 }

@@ -11,7 +11,7 @@ import { countUnread, dropOldNotifications, listInbox, markRead } from './inbox'
 import { retractNotificationsAbout } from './notify';
 import { blankQuotesFrom } from './quotes';
 import { changeSettings, readSettings } from './settings';
-import { mutedKinds, notifications } from './tables';
+import { dailyCounts, mutedKinds, notifications } from './tables';
 
 async function* exportInbox(ctx: Context, userId: string): AsyncGenerator<object[]> {
   let cursor: string | undefined;
@@ -46,7 +46,7 @@ export const notificationsModule: Module = {
   async erase(ctx, userId, { wasBanned }) {
     if (wasBanned) await forEachBatchWrittenBy(ctx, userId, blankQuotesFrom);
     await deleteInBatches(ctx, notifications, eq(notifications.userId, userId));
-    await ctx.db.delete(mutedKinds).where(eq(mutedKinds.userId, userId));
+    for (const table of [mutedKinds, dailyCounts]) await ctx.db.delete(table).where(eq(table.userId, userId));
   },
   async exportData(ctx, userId) {
     return {

@@ -30,7 +30,7 @@ const stored = async (about: string) =>
   (await ctx.db.select({ count: count() }).from(notifications).where(eq(notifications.about, about)))[0]!.count;
 
 async function crowd(regionId: string, size: number) {
-  const row = { language: 'ko', status: 'resident', homeRegionId: regionId, currentRegionId: regionId } as const;
+  const row = { language: 'ko', homeRegionId: regionId, currentRegionId: regionId } as const;
   await ctx.db.insert(users).values(Array.from({ length: size }, () => ({ ...row, createdAt: ctx.clock.now() })));
   return { regionId };
 }
@@ -96,7 +96,15 @@ test('a block in either direction stops notices and takes back earlier ones, and
 test('a kind can be switched off and on, but safety cannot', async () => {
   const member = await server.member();
   const settings = await member.call(notificationRoutes.changeSettings, { body: { urgent: false, message: false } });
-  expect(settings).toEqual({ meetup: true, reminder: true, message: false, question: true, urgent: false });
+  expect(settings).toEqual({
+    meetup: true,
+    reminder: true,
+    message: false,
+    question: true,
+    urgent: false,
+    companion: true,
+    firstMeetup: false,
+  });
   await expect(
     member.call(notificationRoutes.changeSettings, { body: { safety: false } as never }),
   ).rejects.toMatchObject({ status: 422 });

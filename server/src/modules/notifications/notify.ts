@@ -5,9 +5,9 @@ import type { NotificationKind } from '@hanin/contract/notifications';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { repeatInBatches } from '../../platform/database/batches';
-import { deliver } from './delivery';
+import { deliver, deliverWithinDailyLimit } from './delivery';
 import { deliverToRegion } from './fan-out';
-import { notifications, regionNotifications, type StoredNotification, type Wording } from './tables';
+import { notifications, regionNotifications, type Audience, type StoredNotification, type Wording } from './tables';
 
 const RETRACTIONS_PER_BATCH = 500;
 
@@ -38,9 +38,19 @@ export function notify(ctx: Context, notification: NewNotification): Promise<voi
   return deliver(ctx, toStored(ctx, notification), notification.to);
 }
 
-/** As `notify`, to everyone whose current region this is. */
-export function notifyRegion(ctx: Context, regionId: string, notification: Omit<NewNotification, 'to'>): Promise<void> {
-  return deliverToRegion(ctx, toStored(ctx, notification), regionId);
+/** As `notify`, to those who have had fewer than `max` of its kind this way in 24 hours. Returns their ids. */
+export function notifyWithinDailyLimit(ctx: Context, notification: NewNotification, max: number): Promise<string[]> {
+  return deliverWithinDailyLimit(ctx, toStored(ctx, notification), notification.to, max);
+}
+
+/** As `notify`, to an audience of any size. A kind's `DAILY_LIMITS` apply. */
+export function notifyRegion(
+  ctx: Context,
+  regionId: string,
+  notification: Omit<NewNotification, 'to'>,
+  audience: Audience = { type: 'present' },
+): Promise<void> {
+  return deliverToRegion(ctx, toStored(ctx, notification), regionId, audience);
 }
 
 async function removeFromInboxes(ctx: Context, which: SQL | undefined): Promise<void> {

@@ -48,10 +48,27 @@ export const notifications = pgTable(
 );
 export type StoredNotification = Omit<typeof notifications.$inferSelect, 'userId' | 'read'>;
 
+/** Which of a region's members a notification goes to. */
+export type Audience = (
+  | { type: 'present' } // Those who are looking at the region, and those who are there today.
+  | { type: 'residents' }
+  | { type: 'travellers'; from: string; to: string } // Those whose trip there shares one of these days.
+  | { type: 'followers'; subject: string }
+) & {
+  womenOnly?: boolean;
+  /** A member besides the actor whose words it quotes. Anyone in a block with them is left out. */
+  quotedId?: string;
+};
+
 /** A notification on its way to a region's members, a batch at a time in the order of their ids. */
 export const regionNotifications = pgTable(
   'region_notifications',
-  { ...notificationColumns, regionId: text().notNull(), deliveredThrough: uuid().notNull() },
+  {
+    ...notificationColumns,
+    regionId: text().notNull(),
+    audience: jsonb().$type<Audience>().notNull().default({ type: 'present' }),
+    deliveredThrough: uuid().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.id] })],
 );
 
@@ -68,4 +85,29 @@ export const mutedKinds = pgTable(
     primaryKey({ columns: [table.userId, table.kind] }),
     check('muted_notification_kinds_kind', oneOf(table.kind, OPTIONAL_KINDS)),
   ],
+);
+
+/** When a member got their latest few notifications of a kind that has a daily limit, newest first. */
+export const dailyCounts = pgTable(
+  'daily_notification_counts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
+    sentAt: instant().array().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.kind] })],
+);
+
+/** What a member has asked to hear about, such as a question, or a category of meetups in a region. */
+export const follows = pgTable(
+  'follows',
+  {
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [primaryKey({ columns: [table.subject, table.userId] }), index('follows_by_user').on(table.userId)],
 );

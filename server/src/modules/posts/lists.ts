@@ -17,7 +17,7 @@ import { quickPosts } from './tables';
 type Post = z.input<typeof QuickPost>;
 
 const { placeholder } = sql;
-const { authorId: _authorId, ...ownColumns } = getTableColumns(quickPosts);
+const { authorId: _authorId, searchText, searchPairs, ...ownColumns } = getTableColumns(quickPosts);
 const columns = { ...ownColumns, author: memberCard(quickPosts.regionId) };
 const isLive = gt(quickPosts.expiresAt, placeholder('now'));
 

@@ -2,8 +2,9 @@ import { postRoutes } from '@hanin/contract/posts';
 import { DONE } from '@hanin/contract/route';
 import { and, eq, gt, getTableColumns } from 'drizzle-orm';
 import { removeItemsInBatches, type ContentKind } from '../../platform/content';
-import { byAuthorIn, cardsFrom, type ContentSource } from '../../platform/content-lists';
+import { byAuthorIn, cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
 import { readInBatches } from '../../platform/database/read-in-batches';
+import { fillSearchColumns } from '../../platform/database/search-backfill';
 import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
 import { retractNotificationsAbout } from '../notifications/notify';
@@ -25,6 +26,7 @@ const source: ContentSource<typeof quickPosts> = {
 const postContent: ContentKind = {
   type: 'post',
   cards: cardsFrom(source),
+  search: searchIn(source),
   byAuthor: byAuthorIn(source),
   eraseByAuthor: (ctx, userId) => removeItemsInBatches(ctx, 'post', quickPosts, eq(quickPosts.authorId, userId)),
   moderation: {
@@ -67,13 +69,14 @@ export const postsModule: Module = {
       return DONE;
     }),
   ],
+  start: (ctx) => fillSearchColumns(ctx, quickPosts, [quickPosts.text]),
   sweeps: [removeExpiredPosts, forgetOldUrgentUses],
   content: [postContent],
   async erase(ctx, userId) {
     await ctx.db.delete(urgentUses).where(eq(urgentUses.userId, userId));
   },
   async exportData(ctx, userId) {
-    const { rankAt, ...columns } = getTableColumns(quickPosts);
+    const { rankAt, searchText, searchPairs, ...columns } = getTableColumns(quickPosts);
     return {
       quickPosts: readInBatches(ctx, {
         select: columns,

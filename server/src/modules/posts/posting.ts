@@ -7,6 +7,7 @@ import { later } from '../../platform/clock';
 import { removeItems, removeItemsInBatches } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
+import { searchFields } from '../../platform/database/search';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { attachPhotos } from '../media/photos';
@@ -33,7 +34,7 @@ export function createQuickPost(ctx: Context, author: Viewer, input: NewQuickPos
   const post = { id, authorId: author.id, regionId, text, photoUrl, urgent, rankAt, expiresAt, createdAt };
 
   return ctx.transaction(async () => {
-    if (!(await insertOnce(ctx, quickPosts, post))) return id;
+    if (!(await insertOnce(ctx, quickPosts, { ...post, ...searchFields(text) }))) return id;
     if (urgent) await spendUrgentUse(ctx, author.id);
     if (photoUrl != null) await attachPhotos(ctx, author.id, { kind: 'post', id }, [photoUrl]);
     if (urgent) await alertRegion(ctx, post);
@@ -59,7 +60,7 @@ export async function correctQuickPost(
   const post = { ...before, ...changes };
   await ctx.db
     .update(quickPosts)
-    .set({ ...changes, version: nextVersion(before, changes), rankAt: rankOf(post) })
+    .set({ ...changes, ...searchFields(post.text), version: nextVersion(before, changes), rankAt: rankOf(post) })
     .where(eq(quickPosts.id, id));
   if (changes.photoUrl !== undefined)
     await attachPhotos(ctx, viewerId, { kind: 'post', id }, changes.photoUrl === null ? [] : [changes.photoUrl]);

@@ -95,7 +95,8 @@ test('retries and refused posts spend no urgent use and alert nobody twice', asy
 test('an urgent post alerts those who are in the region now, and deleting it takes the alert back', async () => {
   const author = await server.member();
   const visitor = await server.member({ homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin', status: 'traveller' });
-  const away = await server.member({ currentRegionId: 'kr-seoul', status: 'traveller' });
+  const trip = { from: '2027-01-01', to: '2027-12-31' };
+  const away = await server.member({ currentRegionId: 'kr-seoul', status: 'traveller', trip });
   const blocker = await server.member();
   await blocker.call(blockRoutes.block, { body: { userId: author.id } });
   await quickPost(author);

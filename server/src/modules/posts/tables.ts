@@ -1,5 +1,6 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, versionColumn } from '../../platform/database/columns';
+import { searchColumns, searchIndex } from '../../platform/database/search';
 import { users } from '../members/tables';
 
 export const quickPosts = pgTable(
@@ -18,10 +19,13 @@ export const quickPosts = pgTable(
     /** The feed's order: `expiresAt` for an urgent post, which is ahead of every other post's `createdAt`. */
     rankAt: instant().notNull(),
     expiresAt: instant().notNull(),
+    ...searchColumns,
     createdAt: instant().notNull(),
   },
   (table) => [
     index('quick_posts_feed').on(table.regionId, table.rankAt, table.id),
+    index('quick_posts_newest').on(table.regionId, table.createdAt, table.id),
+    searchIndex('quick_posts_search', table),
     index('quick_posts_by_author').on(table.authorId),
     index('quick_posts_by_expiry').on(table.expiresAt),
   ],

@@ -1,11 +1,12 @@
 import type { Answer, answerRoutes } from '@hanin/contract/questions';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { ascending } from '../../platform/paging';
+import { acceptsChatFrom } from '../chat/reachability';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
@@ -24,9 +25,12 @@ const sortAt = sql`(${answers.createdAt} + ${rank} * interval '876000 hours')`.m
 const answerColumns = {
   id: answers.id,
   questionId: answers.questionId,
+  parentId: answers.parentId,
   body: answers.body,
   author: { ...memberCard(questions.regionId), standing: answers.standing },
   isResident,
+  homeRegionId: sql<string | null>`nullif(${users.homeRegionId}, '')`,
+  acceptsChat: acceptsChatFrom(VIEWER, answers.authorId),
   helpful,
   createdAt: answers.createdAt,
   version: answers.version,
@@ -41,9 +45,25 @@ const answerList = pagedList((db) => ({
     .innerJoin(questions, eq(questions.id, answers.questionId))
     .innerJoin(users, eq(users.id, answers.authorId)),
   scope: [eq(answers.questionId, placeholder('questionId'))],
-  filters: [answerIsVisible],
+  filters: [isNull(answers.parentId), answerIsVisible],
   order: ascending(answerColumns, 'sortAt'),
 }));
+
+const repliesQuery = prepared((db) =>
+  db
+    .select(answerColumns)
+    .from(answers)
+    .innerJoin(questions, eq(questions.id, answers.questionId))
+    .innerJoin(users, eq(users.id, answers.authorId))
+    .where(and(sql`${answers.parentId} = any(${placeholder('ids')}::uuid[])`, answerIsVisible))
+    .orderBy(answers.createdAt, answers.id),
+);
+
+async function withReplies(ctx: Context, viewerId: string, rows: Omit<Shown, 'replies'>[]): Promise<Shown[]> {
+  if (rows.length === 0) return [];
+  const replies = await repliesQuery(ctx).execute({ viewerId, ids: rows.map(({ id }) => id) });
+  return rows.map((row) => Object.assign(row, { replies: replies.filter(({ parentId }) => parentId === row.id) }));
+}
 
 export async function listAnswers(
   ctx: Context,
@@ -55,7 +75,7 @@ export async function listAnswers(
     requireQuestion(ctx, viewerId, questionId),
     answerList(ctx, query, { viewerId, questionId }),
   ]);
-  return page;
+  return { items: await withReplies(ctx, viewerId, page.items), nextCursor: page.nextCursor };
 }
 
 const answerQuery = prepared((db) =>
@@ -68,7 +88,7 @@ const answerQuery = prepared((db) =>
 );
 
 export async function findAnswer(ctx: Context, viewerId: string, id: string): Promise<Shown | undefined> {
-  return (await answerQuery(ctx).execute({ viewerId, id }))[0];
+  return (await withReplies(ctx, viewerId, await answerQuery(ctx).execute({ viewerId, id })))[0];
 }
 
 export async function answerIdsOf(ctx: Context, questionId: string): Promise<string[]> {

@@ -1,40 +1,54 @@
 import { randomUUID } from 'node:crypto';
 import { commonErrors } from '@hanin/contract/errors';
-import { questionErrors, type AnswerChanges, type NewAnswer } from '@hanin/contract/questions';
-import { eq } from 'drizzle-orm';
+import { QUESTION_LIMITS, questionErrors, type AnswerChanges, type NewAnswer } from '@hanin/contract/questions';
+import { eq, or } from 'drizzle-orm';
 import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { insertOnce } from '../../platform/database/insert-once';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { nextVersion } from '../../platform/versions';
 import { standingOf } from '../members/cards';
-import { aboutItem, retractNotificationsAbout } from '../notifications/notify';
+import { aboutItem, notifyRegion, retractNotificationsAbout } from '../notifications/notify';
 import { findAnswer } from './answer-lists';
 import { lockQuestion, ownedBy } from './authorship';
 import { creditHelpfulAnswer } from './guides';
 import { readQuestion } from './lists';
-import { announceQuestion, NEWS, tell } from './notifications';
+import { refreshQuestionScreens, NEWS, newsOf, tell, tellOfReply } from './notifications';
 import { answers, questions, type Question } from './tables';
 
 /** Returns the answer's id. */
 export function answer(
   ctx: Context,
   authorId: string,
-  { id = randomUUID(), questionId, body }: NewAnswer,
+  { id = randomUUID(), questionId, parentId, body }: NewAnswer,
 ): Promise<string> {
   return ctx.transaction(async () => {
     await lockQuestion(ctx, questionId);
     const question = await readQuestion(ctx, authorId, questionId);
-    const standing = standingOf(authorId, question.regionId);
-    if (!(await insertOnce(ctx, answers, { id, questionId, authorId, body, standing, createdAt: ctx.clock.now() })))
-      return id;
-    await tell(ctx, question, {
-      to: [question.author.id],
-      text: NEWS.answered,
-      actorId: authorId,
-      about: aboutItem('answer', id),
-    });
-    announceQuestion(ctx, [authorId, question.author.id]);
+    const repliedTo = parentId ? orRefuse(await findAnswer(ctx, authorId, parentId)) : undefined;
+    if (repliedTo && repliedTo.questionId !== questionId) throw new Refusal(commonErrors.not_found);
+    const row = { id, questionId, parentId: repliedTo?.parentId ?? repliedTo?.id, authorId, body };
+    const written = { standing: standingOf(authorId, question.regionId), createdAt: ctx.clock.now() };
+    if (!(await insertOnce(ctx, answers, { ...row, ...written }))) return id;
+
+    const askerId = question.author.id;
+    if (repliedTo && row.parentId) {
+      if ((await ctx.db.$count(answers, eq(answers.parentId, row.parentId))) > QUESTION_LIMITS.repliesEach)
+        throw new Refusal(questionErrors.too_many_replies);
+      await tellOfReply(ctx, [repliedTo.author.id], row);
+    } else {
+      const news = { actorId: authorId, about: aboutItem('answer', id), once: `answered:${id}` };
+      await tell(ctx, question, { ...news, to: [askerId], text: NEWS.answered });
+      const followers = { type: 'followers', subject: aboutItem('question', questionId), quotedId: askerId } as const;
+      if (!question.underReview)
+        await notifyRegion(
+          ctx,
+          question.regionId,
+          newsOf(question, { ...news, text: NEWS.answeredFollowed }),
+          followers,
+        );
+    }
+    refreshQuestionScreens(ctx, [authorId, askerId, ...(repliedTo ? [repliedTo.author.id] : [])]);
     return id;
   });
 }
@@ -54,17 +68,25 @@ export function editAnswer(ctx: Context, userId: string, id: string, changes: An
       .update(answers)
       .set({ body: changes.body, version: nextVersion(orRefuse(stored), changes), editedAt: ctx.clock.now() })
       .where(eq(answers.id, id));
-    announceQuestion(ctx, [userId, question.authorId]);
+    refreshQuestionScreens(ctx, [userId, question.authorId]);
   });
 }
 
+/** Its replies go with it. */
 export function deleteAnswer(ctx: Context, userId: string, id: string): Promise<void> {
   return ctx.transaction(async () => {
     const { question } = ownedBy(userId, await lockAnswer(ctx, id));
-    await ctx.db.delete(answers).where(eq(answers.id, id));
+    const removed = await ctx.db
+      .delete(answers)
+      .where(or(eq(answers.id, id), eq(answers.parentId, id)))
+      .returning({ id: answers.id });
     if (question.helpfulAnswerId === id) await creditHelpfulAnswer(ctx, question.id, null);
-    await announceRemoval(ctx, 'answer', [id]);
-    announceQuestion(ctx, [userId, question.authorId]);
+    await announceRemoval(
+      ctx,
+      'answer',
+      removed.map((each) => each.id),
+    );
+    refreshQuestionScreens(ctx, [userId, question.authorId]);
   });
 }
 
@@ -76,7 +98,7 @@ export async function setAnswerHidden(ctx: Context, id: string, hidden: boolean)
   await ctx.db.update(answers).set({ hidden }).where(eq(answers.id, id));
   if (question.helpfulAnswerId === id) await creditHelpfulAnswer(ctx, question.id, hidden ? null : authorId);
   if (hidden) await retractNotificationsAbout(ctx, 'answer', [id]);
-  announceQuestion(ctx, [authorId, question.authorId]);
+  refreshQuestionScreens(ctx, [authorId, question.authorId]);
 }
 
 export function markHelpful(ctx: Context, userId: string, questionId: string, answerId: string | null): Promise<void> {
@@ -84,6 +106,7 @@ export function markHelpful(ctx: Context, userId: string, questionId: string, an
     const question = ownedBy(userId, await lockQuestion(ctx, questionId));
     const chosen = answerId ? orRefuse(await findAnswer(ctx, userId, answerId)) : null;
     if (chosen && chosen.questionId !== questionId) throw new Refusal(commonErrors.not_found);
+    if (chosen?.parentId) throw new Refusal(questionErrors.reply_not_answer);
     if (chosen?.author.id === userId) throw new Refusal(questionErrors.own_answer);
     await ctx.db.update(questions).set({ helpfulAnswerId: answerId }).where(eq(questions.id, questionId));
     await creditHelpfulAnswer(ctx, questionId, chosen?.author.id ?? null);
@@ -97,6 +120,6 @@ export function markHelpful(ctx: Context, userId: string, questionId: string, an
         once: `helpful:${questionId}`,
       });
     }
-    announceQuestion(ctx, chosen ? [userId, chosen.author.id] : [userId]);
+    refreshQuestionScreens(ctx, chosen ? [userId, chosen.author.id] : [userId]);
   });
 }

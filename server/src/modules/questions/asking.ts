@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewQuestion, QuestionChanges } from '@hanin/contract/questions';
+import { suggestTopic } from '@hanin/contract/suggest-topic';
 import { eq } from 'drizzle-orm';
 import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
@@ -10,21 +11,31 @@ import { attachPhotos } from '../media/photos';
 import { standingOf } from '../members/cards';
 import { regionOf } from '../regions/catalogue';
 import { answerIdsOf } from './answer-lists';
+import { askResidents } from './asked-residents';
 import { lockQuestion, ownedBy } from './authorship';
-import { creditHelpfulAnswer, tellGuides } from './guides';
-import { announceQuestion } from './notifications';
+import { creditHelpfulAnswer } from './guides';
+import { refreshQuestionScreens } from './notifications';
 import { questions } from './tables';
+
+function countryOf(regionId: string, countryWide: boolean): string | null {
+  const { country } = regionOf(regionId);
+  return countryWide ? country : null;
+}
 
 /** Returns the question's id. */
 export function ask(ctx: Context, authorId: string, input: NewQuestion): Promise<string> {
-  const { id = randomUUID(), regionId, title, body, photoUrl } = input;
-  regionOf(regionId);
+  const { id = randomUUID(), regionId, audience, title, body, photoUrl, topic = suggestTopic(title) } = input;
+  const country = countryOf(regionId, !!input.countryWide);
+  const question = { id, authorId, regionId, country, audience, topic, title, body, photoUrl };
   return ctx.transaction(async () => {
-    const written = { id, authorId, standing: standingOf(authorId, regionId), createdAt: ctx.clock.now() };
-    if (!(await insertOnce(ctx, questions, { ...input, ...searchFields(title, body), ...written }))) return id;
+    const written = { standing: standingOf(authorId, regionId), createdAt: ctx.clock.now() };
+    if (!(await insertOnce(ctx, questions, { ...question, ...searchFields(title, body), ...written }))) return id;
     if (photoUrl) await attachPhotos(ctx, authorId, { kind: 'question', id }, [photoUrl]);
-    if (input.audience === 'residents') await tellGuides(ctx, { ...input, ...written });
-    announceQuestion(ctx, [authorId]);
+    if (audience === 'residents') {
+      const askedCount = await askResidents(ctx, question);
+      await ctx.db.update(questions).set({ askedCount }).where(eq(questions.id, id));
+    }
+    refreshQuestionScreens(ctx, [authorId]);
     return id;
   });
 }
@@ -32,11 +43,13 @@ export function ask(ctx: Context, authorId: string, input: NewQuestion): Promise
 export function editQuestion(ctx: Context, userId: string, id: string, changes: QuestionChanges): Promise<void> {
   return ctx.transaction(async () => {
     const question = ownedBy(userId, await lockQuestion(ctx, id));
-    const { title, body } = { ...question, ...changes };
+    const { countryWide = question.country !== null, ...columns } = changes;
+    const { title, body } = { ...question, ...columns };
     await ctx.db
       .update(questions)
       .set({
-        ...changes,
+        ...columns,
+        country: countryOf(question.regionId, countryWide),
         ...searchFields(title, body),
         version: nextVersion(question, changes),
         editedAt: ctx.clock.now(),
@@ -44,7 +57,7 @@ export function editQuestion(ctx: Context, userId: string, id: string, changes: 
       .where(eq(questions.id, id));
     if (changes.photoUrl !== undefined)
       await attachPhotos(ctx, userId, { kind: 'question', id }, changes.photoUrl === null ? [] : [changes.photoUrl]);
-    announceQuestion(ctx, [userId]);
+    refreshQuestionScreens(ctx, [userId]);
   });
 }
 
@@ -61,6 +74,6 @@ export function deleteQuestion(ctx: Context, userId: string, id: string): Promis
     await announceQuestionRemoval(ctx, id);
     await ctx.db.delete(questions).where(eq(questions.id, id));
     if (helpfulAnswerId) await creditHelpfulAnswer(ctx, id, null);
-    announceQuestion(ctx, [userId]);
+    refreshQuestionScreens(ctx, [userId]);
   });
 }

@@ -1,13 +1,14 @@
 import { linkTo } from '@hanin/contract/content';
+import { excerpt } from '@hanin/contract/text';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
 import { byAuthorIn, cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
 import { retractNotificationsAbout } from '../notifications/notify';
 import { answerIdsOf } from './answer-lists';
 import { setAnswerHidden } from './answering';
-import { answerIsVisible, isListed } from './lists';
+import { answerIsVisible, EXCERPT_LENGTH, isListed } from './lists';
 import { eraseAnswers, eraseQuestions } from './member-data';
-import { announceQuestion } from './notifications';
+import { refreshQuestionScreens } from './notifications';
 import { answers, questions } from './tables';
 
 const source: ContentSource<typeof questions> = {
@@ -38,7 +39,7 @@ export const questionContent: ContentKind = {
         await retractNotificationsAbout(ctx, 'question', [id]);
         await retractNotificationsAbout(ctx, 'answer', await answerIdsOf(ctx, id));
       }
-      announceQuestion(ctx, [question.authorId]);
+      refreshQuestionScreens(ctx, [question.authorId]);
     },
   },
 };
@@ -48,15 +49,16 @@ export const answerContent: ContentKind = {
   // An answer's card shows and opens its question.
   async cards(ctx, viewerId, ids) {
     const rows = await ctx.db
-      .select({ id: answers.id, title: questions.title, questionId: questions.id })
+      .select({ id: answers.id, title: questions.title, body: answers.body, questionId: questions.id })
       .from(answers)
       .innerJoin(questions, eq(questions.id, answers.questionId))
       .where(and(inArray(answers.id, ids), ne(answers.body, ''), answerIsVisible, isListed))
       .execute({ viewerId });
-    return rows.map(({ id, title, questionId }) => ({
+    return rows.map(({ id, title, body, questionId }) => ({
       type: 'answer',
       id,
       title,
+      excerpt: excerpt(body, EXCERPT_LENGTH),
       link: linkTo('question', questionId),
     }));
   },

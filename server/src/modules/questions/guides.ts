@@ -1,11 +1,12 @@
 import { GUIDE_NOTICES, TOPICS, type Guide, type guideRoutes, type Topic } from '@hanin/contract/questions';
 import type { Page, ParsedInput } from '@hanin/contract/route';
-import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { pagedList } from '../../platform/lists';
 import { descending } from '../../platform/paging';
+import { acceptsChatFrom } from '../chat/reachability';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
@@ -19,6 +20,7 @@ import { guides, type Question } from './tables';
 
 const { placeholder } = sql;
 const coversTopic = (topic: SQLWrapper | Topic): SQL => sql`${topic} = any(${guides.topics})`;
+const hasTopics = sql`cardinality(${guides.topics}) > 0`;
 const helpfulCountOf = (userId: string): SQL<number> => tally(helpfulAnswers, eq(helpfulAnswers.userId, userId));
 
 const guideList = pagedList((db, byTopic: boolean) => ({
@@ -28,12 +30,13 @@ const guideList = pagedList((db, byTopic: boolean) => ({
       id: guides.userId,
       topics: guides.topics,
       helpfulCount: guides.helpfulCount,
+      acceptsChat: acceptsChatFrom(VIEWER, guides.userId),
     })
     .from(guides)
     .innerJoin(users, eq(users.id, guides.userId)),
   scope: [eq(guides.regionId, placeholder('regionId'))],
   filters: [
-    byTopic ? coversTopic(placeholder('topic')) : sql`cardinality(${guides.topics}) > 0`,
+    byTopic ? coversTopic(placeholder('topic')) : hasTopics,
     visibleTo(VIEWER, guides.userId, { hidden: users.hidden }),
   ],
   order: descending({ id: guides.userId, helpfulCount: guides.helpfulCount }, 'helpfulCount'),
@@ -84,9 +87,11 @@ export async function stopGuidingOldHome(ctx: Context, userId: string, homeRegio
     .where(and(eq(guides.userId, userId), ne(guides.regionId, homeRegionId)));
 }
 
+/** A question that fits no topic goes to guides of any. */
 export async function tellGuides(
   ctx: Context,
-  question: Pick<Question, 'id' | 'authorId' | 'regionId' | 'topic' | 'title'>,
+  question: Pick<Question, 'id' | 'authorId' | 'topic' | 'title'>,
+  regionIds: string[],
 ): Promise<void> {
   const now = ctx.clock.now();
   const max = sql.raw(String(GUIDE_NOTICES.max));
@@ -96,8 +101,8 @@ export async function tellGuides(
     .from(guides)
     .where(
       and(
-        eq(guides.regionId, question.regionId),
-        coversTopic(question.topic),
+        inArray(guides.regionId, regionIds),
+        question.topic === 'other' ? hasTopics : coversTopic(question.topic),
         ne(guides.userId, question.authorId),
         visibleTo(question.authorId, guides.userId),
         hasAllowance,

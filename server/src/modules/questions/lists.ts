@@ -1,18 +1,20 @@
-import type { QuestionCard, questionRoutes } from '@hanin/contract/questions';
+import type { QuestionCard, QuestionDetail, questionRoutes } from '@hanin/contract/questions';
 import type { Page, ParsedInput } from '@hanin/contract/route';
 import { excerpt } from '@hanin/contract/text';
-import { and, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
-import { pagedList, type SearchPass } from '../../platform/lists';
-import { descending } from '../../platform/paging';
+import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
+import { descending, mergePages } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
+import { aboutItem } from '../notifications/notify';
+import { follows } from '../notifications/tables';
 import { regionOf } from '../regions/catalogue';
 import { answers, questions } from './tables';
 
@@ -20,7 +22,7 @@ export type Card = z.input<typeof QuestionCard>;
 
 const { placeholder } = sql;
 
-const EXCERPT_LENGTH = 80;
+export const EXCERPT_LENGTH = 80;
 
 const questionIsVisible = visibleTo(VIEWER, questions.authorId, {
   hidden: questions.hidden,
@@ -32,14 +34,17 @@ export const answerIsVisible = visibleTo(VIEWER, answers.authorId, {
 });
 
 function fromShownAnswers(condition?: SQL): SQL {
-  return sql`from ${answers} where ${and(eq(answers.questionId, questions.id), condition, answerIsVisible)}`;
+  return sql`from ${answers} where ${and(eq(answers.questionId, questions.id), isNull(answers.parentId), condition, answerIsVisible)}`;
 }
 
 const fromHelpfulAnswer = fromShownAnswers(and(eq(answers.id, questions.helpfulAnswerId), sql`${answers.body} <> ''`));
 
+const { nickname, photoUrl } = memberCard(questions.regionId);
+
 export const cardColumns = {
   id: questions.id,
   regionId: questions.regionId,
+  countryWide: sql<boolean>`${questions.country} is not null`,
   audience: questions.audience,
   topic: questions.topic,
   title: questions.title,
@@ -55,6 +60,9 @@ export const cardColumns = {
         standing: helpful.standing,
       }),
     ),
+  helpfulAuthor: sql<Card['helpfulAuthor']>`case when ${questions.helpfulAnswerId} is not null then (
+    select json_build_object('nickname', ${nickname}, 'photoUrl', ${photoUrl}) from ${users}
+    where ${users.id} = (select ${answers.authorId} ${fromHelpfulAnswer})) end`,
   underReview: questions.hidden,
   createdAt: questions.createdAt,
   version: questions.version,
@@ -64,51 +72,77 @@ export const cardColumns = {
 export const inRegion = eq(questions.regionId, placeholder('regionId'));
 export const isListed = and(sql`${questions.title} <> ''`, questionIsVisible);
 
+// An asker's own follow-up is no answer. The offset keeps PostgreSQL from reading all answers first.
+export const isAnswered = sql`exists (select ${fromShownAnswers(ne(answers.authorId, questions.authorId))} offset 0)`;
+export const hasHelpfulAnswer = sql`${questions.helpfulAnswerId} is not null and exists (select ${fromHelpfulAnswer} offset 0)`;
+
+const inCountry = eq(questions.country, placeholder('country'));
+
+/** A region's list is its own questions, and those that other regions put to the whole country. */
+export const QUESTION_SCOPES = {
+  region: inRegion,
+  country: inCountry,
+  restOfCountry: and(inCountry, ne(questions.regionId, placeholder('regionId'))),
+};
+type Scope = keyof typeof QUESTION_SCOPES;
+
 const FILTERS = {
   audience: eq(questions.audience, placeholder('audience')),
   topic: eq(questions.topic, placeholder('topic')),
   askedAs: eq(questions.standing, placeholder('askedAs')),
-  // An asker's own follow-up is no answer. The offset keeps PostgreSQL from reading all answers first.
-  unanswered: sql`not exists (select ${fromShownAnswers(ne(answers.authorId, questions.authorId))} offset 0)`,
-  helpful: sql`${questions.helpfulAnswerId} is not null and exists (select ${fromHelpfulAnswer} offset 0)`,
-
+  unanswered: sql`not ${isAnswered}`,
+  helpful: hasHelpfulAnswer,
   byOthers: ne(questions.authorId, VIEWER),
   since: gt(questions.createdAt, placeholder('since')),
 } satisfies Record<string, SQL>;
 
 type Filter = keyof typeof FILTERS;
 
-const questionList = pagedList((db, { filters, pass }: { filters: Filter[]; pass?: SearchPass }) => ({
-  select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
-  scope: [inRegion],
-  filters: [...filters.map((name) => FILTERS[name]), isListed],
-  order: descending(questions, 'createdAt'),
-  search: { table: questions, pass },
-}));
+const questionList = pagedList(
+  (db, { scope, filters, pass }: { scope: Scope; filters: Filter[]; pass?: SearchPass }) => ({
+    select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
+    scope: [QUESTION_SCOPES[scope]],
+    filters: [...filters.map((name) => FILTERS[name]), isListed],
+    order: descending(questions, 'createdAt'),
+    search: { table: questions, pass, indexedIf: scope === 'region' ? undefined : inCountry },
+  }),
+);
 
 export type QuestionQuery = ParsedInput<typeof questionRoutes.list>['query'] & { byOthers?: boolean; since?: Date };
 
-/** `q` counts only with a `pass`. */
-export function listQuestions(
-  ctx: Context,
-  viewer: Viewer,
-  query: QuestionQuery,
-  pass?: SearchPass,
-): Promise<Page<Card>> {
-  const regionId = regionOf(query.regionId ?? viewer.currentRegionId).id;
+export function listQuestionsIn(scope: Scope, ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
+  const { id: regionId, country } = regionOf(query.regionId ?? viewer.currentRegionId);
   const filters = (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]);
-  const values = Object.assign({}, query, { viewerId: viewer.id, regionId }, pass && searchValues(query.q, regionId));
-  return questionList(ctx, query, values, { filters, pass });
+  const words = query.q && searchValues(query.q, scope === 'region' ? regionId : undefined);
+  const values = { ...query, viewerId: viewer.id, regionId, country, ...words };
+  return searchInPasses(query.q, (pass) => questionList(ctx, query, values, { scope, filters, pass }));
+}
+
+export async function listQuestions(ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
+  const scopes: Scope[] = query.countryWide ? ['country'] : ['region', 'restOfCountry'];
+  const pages = await Promise.all(scopes.map((scope) => listQuestionsIn(scope, ctx, viewer, query)));
+  return mergePages(pages, query.limit, ['desc', 'createdAt']);
 }
 
 const isReadable = and(eq(questions.id, placeholder('id')), or(eq(questions.authorId, VIEWER), questionIsVisible));
 
+const detailColumns = {
+  ...cardColumns,
+  following: sql<boolean>`exists (select from ${follows}
+    where ${follows.subject} = ${placeholder('subject')} and ${follows.userId} = ${VIEWER})`,
+  askedCount: sql<number | null>`case when ${questions.authorId} = ${VIEWER} then ${questions.askedCount} end`,
+};
+
 const questionQuery = prepared((db) =>
-  db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
+  db.select(detailColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)).where(isReadable),
 );
 
-export async function readQuestion(ctx: Context, viewerId: string, id: string): Promise<Card> {
-  const [question] = await questionQuery(ctx).execute({ viewerId, id });
+export async function readQuestion(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+): Promise<z.input<typeof QuestionDetail>> {
+  const [question] = await questionQuery(ctx).execute({ viewerId, id, subject: aboutItem('question', id) });
   return orRefuse(question);
 }
 

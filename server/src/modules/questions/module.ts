@@ -1,6 +1,5 @@
 import { answerRoutes, guideRoutes, questionRoutes } from '@hanin/contract/questions';
 import { eq } from 'drizzle-orm';
-import { searchInPasses } from '../../platform/lists';
 import { done, handle, type Module } from '../../platform/module';
 import { orRefuse } from '../../platform/refusal';
 import { findAnswer, listAnswers } from './answer-lists';
@@ -16,9 +15,7 @@ import { guides } from './tables';
 export const questionsModule: Module = {
   name: 'questions',
   routes: [
-    handle(questionRoutes.list, ({ ctx, viewer, query }) =>
-      searchInPasses(query.q, (pass) => listQuestions(ctx, viewer, query, pass)),
-    ),
+    handle(questionRoutes.list, ({ ctx, viewer, query }) => listQuestions(ctx, viewer, query)),
     handle(questionRoutes.similar, async ({ ctx, viewer, query }) => ({
       items: await listSimilar(ctx, viewer, query),
       nextCursor: null,

@@ -75,7 +75,10 @@ test("the mark is the asker's to move, never to themselves, and scores follow it
   ]);
   await refused(markHelpful(one, first), 'forbidden');
   await refused(markHelpful(asker, await answerQuestion(asker, question)), 'own_answer');
-  await refused(markHelpful(asker, { id: first.id, questionId: (await askQuestion(asker)).id }), 'not_found');
+  await refused(
+    markHelpful(asker, { id: first.id, questionId: (await askQuestion(asker, { audience: 'travellers' })).id }),
+    'not_found',
+  );
 
   expect((await markHelpful(asker, first)).helpful).toEqual({ excerpt: first.body, standing: 'resident' });
   expect(await scores()).toEqual([2, 0]);
@@ -180,7 +183,10 @@ test('guides are listed by helpful answers, hear of three questions a day, and s
     await server.member({ homeRegionId: regionId }),
     await server.member({ homeRegionId: regionId }),
   ];
-  await markHelpful(asker, await answerQuestion(helper, await askQuestion(asker, { regionId })));
+  await markHelpful(
+    asker,
+    await answerQuestion(helper, await askQuestion(asker, { regionId, audience: 'travellers' })),
+  );
   await quiet.call(guideRoutes.save, { body: { topics: ['visa'] } });
   await helper.call(guideRoutes.save, { body: { topics: ['food'] } });
   const listed = async (topic?) =>

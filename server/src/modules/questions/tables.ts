@@ -26,6 +26,10 @@ export const questions = pgTable(
   {
     ...writingColumns,
     regionId: text().notNull(),
+    /** The region's country, if the question was put to all of it. */
+    country: text(),
+    /** How many residents were told of it. Null if it was not put to residents, or was asked under 1.0.0. */
+    askedCount: integer(),
     audience: text({ enum: QUESTION_AUDIENCES }).notNull(),
     topic: text({ enum: TOPICS }).notNull(),
     /** Empty once the author has closed the account and erased their words. */
@@ -36,6 +40,12 @@ export const questions = pgTable(
   },
   (table) => [
     index('questions_by_region').on(table.regionId, table.createdAt, table.id),
+    index('questions_by_country')
+      .on(table.country, table.createdAt, table.id)
+      .where(sql`${table.country} is not null`),
+    index('questions_helped')
+      .on(table.regionId, table.topic, table.createdAt, table.id)
+      .where(sql`${table.helpfulAnswerId} is not null`),
     index('questions_by_author').on(table.authorId, table.createdAt),
     index('questions_by_helpful_answer')
       .on(table.helpfulAnswerId)
@@ -55,9 +65,14 @@ export const answers = pgTable(
     questionId: uuid()
       .notNull()
       .references(() => questions.id, { onDelete: 'cascade' }),
+    /** Set on a reply. It names an answer, and never another reply. */
+    parentId: uuid().references((): AnyPgColumn => answers.id, { onDelete: 'cascade' }),
   },
   (table) => [
     index('answers_by_question').on(table.questionId),
+    index('answers_by_parent')
+      .on(table.parentId)
+      .where(sql`${table.parentId} is not null`),
     index('answers_by_author').on(table.authorId, table.createdAt),
     check('answers_standing', oneOf(table.standing, STANDINGS)),
   ],

@@ -1,3 +1,4 @@
+import type { Localized } from '@hanin/contract/language';
 import { regionErrors, type Region } from '@hanin/contract/regions';
 import { Refusal } from '../../platform/refusal';
 import rows from './regions.json' with { type: 'json' };
@@ -21,4 +22,9 @@ export function regionOf(id: string, field = 'regionId'): Region {
   const region = byId.get(id);
   if (!region) throw new Refusal(regionErrors.unknown_region, { field });
   return region;
+}
+
+export function cityNameOf(id: string): Localized {
+  const { cityKo, city } = regionOf(id);
+  return { ko: cityKo, en: city };
 }

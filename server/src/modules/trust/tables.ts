@@ -53,6 +53,7 @@ export const pastSessions = pgTable(
     prompted: boolean().notNull().default(false),
   },
   (table) => [
+    index('past_sessions_by_region').on(table.regionId, table.endedAt),
     index('past_sessions_by_host').on(table.hostId, table.endedAt, table.id),
     index('past_sessions_by_meetup').on(table.meetupId, table.endedAt),
     index('past_sessions_to_prompt')

@@ -3,7 +3,7 @@ import { keyOf } from '@/lib/queries';
 import { queryClient, refreshResources } from '@/services/query-client';
 
 /** Shows the member's new whereabouts at once, and refetches what depends on their standing. */
-export function adoptMe(me: Me): void {
+export function showChangedAccount(me: Me): void {
   queryClient.setQueryData(keyOf(memberRoutes.me, {}), me);
   void refreshResources(['home', 'meetups', 'users', 'guides']);
 }
