@@ -35,7 +35,7 @@ function cleanEmail(typed: string): string {
     .trim();
 }
 
-/** Where the meant address is uncertain, the message names the cause and nothing is guessed. */
+/** Says what is wrong with an address. We never guess which address the member meant. */
 function emailMistake(address: string): Localized {
   if (/[\u1100-\u11ff가-힣]/.test(address)) {
     return {

@@ -11,7 +11,7 @@ import { Instant } from './time';
 export const BOARDS = ['jobs', 'secondhand', 'realEstate'] as const;
 export type Board = (typeof BOARDS)[number];
 export const DEAL_TYPES = ['rent', 'sale'] as const;
-/** `closed` is sold or filled. */
+/** A `closed` listing has been sold, or its job has been filled. */
 export const LISTING_STATES = ['active', 'closed'] as const;
 
 export const LISTING_LIMITS = {
@@ -22,12 +22,12 @@ export const LISTING_LIMITS = {
   photos: 10,
 } as const;
 
-/** What each board adds. Those that the board does not have are dropped. */
+/** The fields that only some boards have. The server drops those that do not belong to the listing's board. */
 const Terms = z.object({
   payText: text(LISTING_LIMITS.payText).nullish(),
   /** A number, or the text that was typed; see `readPrice`. */
   price: z.union([z.number(), z.string().max(MAX_PRICE_LENGTH)]).nullish(),
-  /** ISO 4217. The region's unless given. */
+  /** An ISO 4217 code. The default is the region's currency. */
   currency: z.string().length(3).toUpperCase().nullish(),
   dealType: z.enum(DEAL_TYPES).nullish(),
 });

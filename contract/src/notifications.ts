@@ -47,7 +47,7 @@ export type InboxItem = z.output<typeof InboxItem>;
 export const NotificationSettings = z.record(z.enum(OPTIONAL_KINDS), z.boolean());
 export type NotificationSettings = z.output<typeof NotificationSettings>;
 
-/** One event reaches members of both languages, so it carries both. */
+/** The event has its text in both languages, because the same event goes to every recipient. */
 export const notificationEvent = serverEvent({
   name: 'notification:new',
   payload: InboxItem.pick({ id: true, kind: true, link: true }).extend({

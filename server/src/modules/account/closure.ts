@@ -6,7 +6,7 @@ import { lockAccount } from '../members/account-locks';
 import { scheduleCleanup } from '../members/cleanup';
 import { users } from '../members/tables';
 
-/** Typed over every column but two, so that a new column of `users` has to be given its blank here. */
+/** The values of a deleted account's row. The type makes sure that each new column of `users` gets a value here. */
 const BLANK_MEMBER: Omit<typeof users.$inferSelect, 'id' | 'createdAt'> = {
   accountState: 'deleted',
   email: null,

@@ -42,7 +42,9 @@ const board = pagedList((db, filters: Filters) => ({
   search: { table: listings, pass: filters.pass },
 }));
 
-/** With neither a region nor an author, it is the viewer's current region. `q` counts only with a `pass`. */
+/**
+ * Lists the viewer's current region, unless the query names a region or an author. `q` is used only if `pass` is given.
+ */
 export function listListings(
   ctx: Context,
   viewer: Viewer,

@@ -7,7 +7,7 @@ import type { ListingRow } from './tables';
 
 export const CURRENCIES = new Set([...Intl.supportedValuesOf('currency'), ...REGIONS.map(({ currency }) => currency)]);
 
-/** The fields that the board has, checked, and null for the others. */
+/** Checks the fields that belong to this board, such as a price, and sets the other boards' fields to null. */
 export function termsFor(board: Board, region: Region, given: Terms): Pick<ListingRow, keyof Terms> {
   if (board === 'jobs') return { payText: given.payText || null, price: null, currency: null, dealType: null };
 

@@ -21,7 +21,7 @@ export function articleSearchFields(title: string, bodyMarkdown: string): Return
   return searchFields(title, bodyMarkdown.replace(/\]\([^()\s]*\)/g, ']'));
 }
 
-function announceChange(ctx: Context, editorId: string): void {
+function refreshArticleScreens(ctx: Context, editorId: string): void {
   ctx.live.refresh([editorId], ['articles', 'home']);
 }
 
@@ -39,7 +39,7 @@ export function createArticle(ctx: Context, authorId: string, input: NewArticle)
   return ctx.transaction(async () => {
     if (!(await insertOnce(ctx, articles, { ...row, ...articleSearchFields(row.title, row.bodyMarkdown) }))) return id;
     await keepPhotos(ctx, authorId, id, input);
-    announceChange(ctx, authorId);
+    refreshArticleScreens(ctx, authorId);
     return id;
   });
 }
@@ -64,10 +64,11 @@ export function updateArticle(ctx: Context, editor: Viewer, id: string, changes:
       .where(eq(articles.id, id))
       .returning();
     const article = orRefuse(row);
-    // A photo can go with the account of the editor who added it, and its absence must not stop other changes.
+    // Photos are checked only if they may have changed. One may have been erased with its editor's account, and that
+    // must not block other edits.
     if (article.coverUrl !== coverUrl || article.bodyMarkdown !== bodyMarkdown)
       await keepPhotos(ctx, editor.id, id, article);
-    announceChange(ctx, editor.id);
+    refreshArticleScreens(ctx, editor.id);
   });
 }
 
@@ -75,6 +76,6 @@ export function deleteArticle(ctx: Context, editor: Viewer, id: string): Promise
   return ctx.transaction(async () => {
     await readArticle(ctx, editor, id);
     await removeItems(ctx, 'article', articles, [id]);
-    announceChange(ctx, editor.id);
+    refreshArticleScreens(ctx, editor.id);
   });
 }

@@ -20,14 +20,16 @@ const { authorId: _authorId, bodyMarkdown, searchText, searchPairs, ...ownColumn
 const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
 export const isVisible = visibleTo(VIEWER, articles.authorId, { afterDeletion: 'anonymous' });
 
-const shelf = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
+const articleList = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
   select: db.select(cardColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),
   scope: [byRegion && eq(articles.regionId, placeholder('regionId')), eq(articles.state, state)],
   filters: [isVisible],
   order: descending(articles, state === 'published' ? 'publishedAt' : 'updatedAt'),
 }));
 
-/** Without a region, it is the published articles of the viewer's current one, or the drafts of all. */
+/**
+ * If the query names no region, published articles come from the viewer's current region, and drafts from all regions.
+ */
 export function listArticles(
   ctx: Context,
   viewer: Viewer,
@@ -36,7 +38,7 @@ export function listArticles(
   const { state = 'published', regionId = state === 'draft' ? undefined : viewer.currentRegionId } = query;
   if (state === 'draft' && viewer.role !== 'editor') throw new Refusal(commonErrors.forbidden);
   const values = { viewerId: viewer.id, regionId: regionId && regionOf(regionId).id };
-  return shelf(ctx, query, values, { state, byRegion: !!regionId });
+  return articleList(ctx, query, values, { state, byRegion: !!regionId });
 }
 
 const articleQuery = prepared((db) =>

@@ -5,7 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
 import { dailyCounts, mutedKinds, notifications, type StoredNotification } from './tables';
-import { worded } from './wording';
+import { notificationText } from './wording';
 
 const { placeholder } = sql;
 const ACTOR = sql`${placeholder('actorId')}::uuid`;
@@ -49,7 +49,7 @@ export async function deliver(
   if (userIds.length === 0) return;
   const { id, kind, link, wording } = notification;
   const stored = await storeQuery(ctx).execute({ ...notification, userIds, wording: JSON.stringify(wording) });
-  const text = worded(wording, stored[0]?.actorName ?? null);
+  const text = notificationText(wording, stored[0]?.actorName ?? null);
   const recipients = stored.map(({ userId }) => userId);
   ctx.live.send(recipients, notificationEvent, { id, kind, link, text });
 }

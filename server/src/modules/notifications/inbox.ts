@@ -13,7 +13,7 @@ import { descending, mapPage, type Paging } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { notifications } from './tables';
-import { worded } from './wording';
+import { notificationText } from './wording';
 
 const byActor = eq(users.id, notifications.actorId);
 /** A notification is hidden if the member who caused it has since been blocked or banned. */
@@ -48,7 +48,7 @@ export async function listInbox(
   paging: Paging,
 ): Promise<Page<z.input<typeof InboxItem>>> {
   const page = await inbox(ctx, paging, { viewerId });
-  return mapPage(page, (row) => Object.assign(row, { text: worded(row.wording, row.actorName)[language] }));
+  return mapPage(page, (row) => Object.assign(row, { text: notificationText(row.wording, row.actorName)[language] }));
 }
 
 const unreadQuery = prepared((db) =>

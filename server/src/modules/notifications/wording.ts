@@ -4,6 +4,6 @@ import type { Wording } from './tables';
 const DELETED: Localized = { ko: '탈퇴한 회원', en: 'deleted user' };
 
 /** Nicknames are never stored in a notification, so a rename or a deletion reaches every copy. */
-export function worded({ text, slots }: Wording, actorName: string | null): Localized {
+export function notificationText({ text, slots }: Wording, actorName: string | null): Localized {
   return fill(text, { name: actorName ?? DELETED, ...slots });
 }

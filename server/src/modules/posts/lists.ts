@@ -34,7 +34,7 @@ const feed = pagedList((db, filters: { region: boolean; author: boolean }) => ({
   order: descending(quickPosts, 'rankAt'),
 }));
 
-/** With neither a region nor an author, it is the viewer's current region. */
+/** Lists the viewer's current region, unless the query names a region or an author. */
 export function listQuickPosts(
   ctx: Context,
   viewer: Viewer,

@@ -9,7 +9,7 @@ import { handle, type Module } from '../../platform/module';
 import type { RateRule } from '../../platform/rate-limit';
 import { retractNotificationsAbout } from '../notifications/notify';
 import { isListed, listQuickPosts, readQuickPost } from './lists';
-import { announcePostChange, correctQuickPost, createQuickPost, deleteQuickPost, removeExpiredPosts } from './posting';
+import { refreshPostScreens, correctQuickPost, createQuickPost, deleteQuickPost, removeExpiredPosts } from './posting';
 import { quickPosts, urgentUses } from './tables';
 import { forgetOldUrgentUses } from './urgent';
 
@@ -43,7 +43,7 @@ const postContent: ContentKind = {
       const [post] = await ctx.db.update(quickPosts).set({ hidden }).where(eq(quickPosts.id, id)).returning();
       if (!post) return;
       if (hidden) await retractNotificationsAbout(ctx, 'post', [id]);
-      announcePostChange(ctx, post.authorId);
+      refreshPostScreens(ctx, post.authorId);
     },
   },
 };

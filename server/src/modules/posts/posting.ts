@@ -17,7 +17,7 @@ import { readQuickPost } from './lists';
 import { quickPosts } from './tables';
 import { alertRegion, correctAlert, spendUrgentUse } from './urgent';
 
-export function announcePostChange(ctx: Context, authorId: string): void {
+export function refreshPostScreens(ctx: Context, authorId: string): void {
   ctx.live.refresh([authorId], ['quick-posts', 'home']);
 }
 
@@ -38,7 +38,7 @@ export function createQuickPost(ctx: Context, author: Viewer, input: NewQuickPos
     if (urgent) await spendUrgentUse(ctx, author.id);
     if (photoUrl != null) await attachPhotos(ctx, author.id, { kind: 'post', id }, [photoUrl]);
     if (urgent) await alertRegion(ctx, post);
-    announcePostChange(ctx, author.id);
+    refreshPostScreens(ctx, author.id);
     return id;
   });
 }
@@ -70,13 +70,13 @@ export async function correctQuickPost(
     await spendUrgentUse(ctx, viewerId);
     if (!post.hidden) await alertRegion(ctx, post);
   }
-  announcePostChange(ctx, viewerId);
+  refreshPostScreens(ctx, viewerId);
 }
 
 export async function deleteQuickPost(ctx: Context, viewerId: string, id: string): Promise<void> {
   await requireAuthor(ctx, viewerId, id);
   await removeItems(ctx, 'post', quickPosts, [id]);
-  announcePostChange(ctx, viewerId);
+  refreshPostScreens(ctx, viewerId);
 }
 
 export async function removeExpiredPosts(ctx: Context): Promise<void> {

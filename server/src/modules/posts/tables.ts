@@ -16,7 +16,9 @@ export const quickPosts = pgTable(
     photoUrl: text(),
     urgent: boolean().notNull(),
     hidden: boolean().notNull().default(false),
-    /** The feed's order: `expiresAt` for an urgent post, which is ahead of every other post's `createdAt`. */
+    /**
+     * The feed is sorted by this. It is `createdAt`, or `expiresAt` for an urgent post, which keeps that post on top.
+     */
     rankAt: instant().notNull(),
     expiresAt: instant().notNull(),
     ...searchColumns,
@@ -31,7 +33,7 @@ export const quickPosts = pgTable(
   ],
 );
 
-/** Kept apart from the posts, so that deleting one gives no urgent post back. */
+/** Counts urgent posts for the daily limit. It is a table of its own, so that a deleted post still counts. */
 export const urgentUses = pgTable(
   'urgent_uses',
   {
