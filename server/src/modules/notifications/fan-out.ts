@@ -10,7 +10,7 @@ import { deliver, deliverWithinDailyLimit } from './delivery';
 import { regionNotifications, type Audience, type StoredNotification } from './tables';
 
 const BATCH_SIZE = 250;
-/** In a region with up to this many members, notifications are stored in the caller's own transaction. */
+/** For up to this many recipients, notifications are stored in the caller's own transaction. */
 const DELIVERED_AT_ONCE = 100;
 
 async function deliverToMembers(ctx: Context, notification: StoredNotification, userIds: string[]): Promise<void> {
@@ -42,7 +42,7 @@ async function deliverNextBatch(ctx: Context): Promise<boolean> {
 
 const workerOf = perServer(() => pLimit(1));
 
-/** Delivers the waiting region notifications, on one connection. It also runs as a sweep, to resume after a restart. */
+/** Delivers the waiting notifications, on one connection. It also runs as a sweep, to resume after a restart. */
 export function deliverBatches(ctx: Context): Promise<void> {
   return workerOf(ctx)(() => repeatInBatches(ctx, () => deliverNextBatch(ctx)));
 }
