@@ -96,7 +96,8 @@ describe.skipIf(!POSTGRES_URL).each(['deletion', 'ban'])('writes that race a %s'
       const marker = `흔적${randomUUID().slice(0, 8)}`;
       const [member, host] = [await server.member(TRAVELLER), await server.member()];
       const [caseId, socket, joinable] = [
-        await reportMember(server, member),
+        // A deletion keeps some things on purpose while a case waits, so only the ban has one.
+        ending === 'ban' && (await reportMember(server, member)),
         await member.connect(),
         await hostMeetup(host),
       ];

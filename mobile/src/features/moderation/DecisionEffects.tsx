@@ -36,6 +36,10 @@ const strings = defineStrings({
     'The member has deleted the account. This applies to any new one with the same email or social identity.',
   ],
   erases: ['이름 없이 남아 있던 글과 메시지는 완전히 지워져요.', 'What they left without a name is erased for good.'],
+  reveals: [
+    '1:1 대화의 메시지를 숨기면 누가 신고했는지 짐작할 수 있어요.',
+    'Hiding a one-to-one message lets its sender guess who reported it.',
+  ],
   told: ['회원에게 사유를 알리고, 이의 신청을 받을 수 있어요.', 'The member is told the reason, and can appeal.'],
 });
 
@@ -69,6 +73,7 @@ export function DecisionEffects({ item, decision }: { item: CaseFile; decision: 
       more={[
         isBan && reason === 'scam' && t('warns', { days: SAFETY_LIMITS.warningDays }),
         isBan && hasVictim(reason) && t('savable', { days: SAFETY_LIMITS.evidenceDays }),
+        !isBan && hidesItem && item.targetType === 'message' && t('reveals'),
         stands && t('replaces'),
         wasBanned && !isBan && t('unbans'),
         hasLeft ? action !== 'hide' && t('follows') : t('told'),

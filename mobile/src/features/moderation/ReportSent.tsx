@@ -20,8 +20,8 @@ import { backTo, goBack } from '@/navigation/navigate';
 const strings = defineStrings({
   title: ['신고 완료', 'Report sent'],
   thanks: [
-    '알려 주셔서 고마워요. 상대방은 누가 신고했는지 알 수 없어요. 새로운 일이 생기면 다시 신고해 주세요. 함께 검토해요.',
-    'Thank you for telling us. They will not learn who reported them. If something else happens, report again, and it is added to the case.',
+    '알려 주셔서 고마워요. 누가 신고했는지는 상대방에게 알리지 않아요. 새로운 일이 생기면 다시 신고해 주세요. 함께 검토해요.',
+    'Thank you for telling us. They are not told who reported them. If something else happens, report again, and it is added to the case.',
   ],
   protect: ['나를 지키기', 'Protect yourself'],
   block: ['{name} 님 차단', 'Block {name}'],

@@ -20,7 +20,10 @@ import { refreshEverything } from '@/services/query-client';
 const strings = defineStrings({
   title: ['신고하기', 'Report'],
   block: ['이 회원도 차단하기', 'Also block this member'],
-  anonymous: ['상대방은 누가 신고했는지 알 수 없어요', 'They will not learn who reported them'],
+  anonymous: [
+    '신고한 것도, 차단한 것도 상대방에게 알리지 않아요',
+    'They are not told that you reported or blocked them',
+  ],
   send: ['신고 보내기', 'Send report'],
   sent: ['신고를 접수했어요. 결과는 알림으로 알려 드릴게요.', 'Report sent. We will tell you the outcome.'],
 });

@@ -109,9 +109,10 @@ export async function messagedSince(
   roomIds: string[],
   since: Date,
 ): Promise<{ userId: string; roomId: string; firstAt: Date; lastAt: Date }[]> {
+  // The sender is given as "not the recipient", so that the query reads this room and not all that they ever sent.
   const delivered = and(
     eq(messages.roomId, rooms.id),
-    eq(messages.senderId, roomMembers.peerId),
+    ne(messages.senderId, roomMembers.userId),
     notWithheldFrom(roomMembers.userId),
   );
   const lastAt: SQL<Date | null> =

@@ -11,10 +11,10 @@ import { toCaseReport } from './queue';
 import { currentItem } from './snapshots';
 import { cases, moderationLog, reports, sanctionIsInForce, waits } from './tables';
 
-/** How many of the cases that this reporter has reported, on any item, ended in this way. */
+/** How many of the other cases that this reporter has reported ended in this way. */
 function recordOf(outcome: SQL): SQL<number> {
   return sql<number>`(select count(distinct ${cases.id})::int from ${reports} theirs join ${cases} on ${cases.id} = theirs.case_id
-    where theirs.reporter_id = ${users.id} and not theirs.is_opening and ${outcome})`;
+    where theirs.reporter_id = ${users.id} and theirs.case_id <> ${reports.caseId} and not theirs.is_opening and ${outcome})`;
 }
 
 /** A null `viewerId` is the operator, who sees every case. A moderator never sees one about themselves. */

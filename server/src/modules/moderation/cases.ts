@@ -54,6 +54,21 @@ export function titleOf(type: TargetType, { text }: Snapshot): string | null {
   return type === 'user' ? null : excerpt(hasPage(type) ? firstLine : text, TITLE_LENGTH) || null;
 }
 
+/**
+ * The item as its author is told of it. Only one person can have reported a one-to-one message, so a sanction names a
+ * message only if its author can see for themselves that it was hidden.
+ */
+export function itemForAuthor({
+  targetType,
+  action,
+  hidesItem,
+  title,
+  link,
+}: CaseRow): Pick<CaseRow, 'title' | 'link'> {
+  const isWithheld = targetType === 'message' && action !== null && (action === 'ban' || !hidesItem);
+  return isWithheld ? { title: null, link: null } : { title, link };
+}
+
 export async function findCase(ctx: Context, id: string): Promise<CaseRow> {
   return orRefuse((await ctx.db.select().from(cases).where(eq(cases.id, id)))[0]);
 }

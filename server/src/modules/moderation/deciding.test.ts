@@ -76,6 +76,20 @@ test('a decision is raised and lowered in one step, each with its message, log e
   ]);
 });
 
+test('a decision does not point the sender at the message, and so at its reporter, unless they can see it hidden', async () => {
+  const sender = await chatter(server);
+  const message = await sender.say({ toUserId: reader.id }, '가만 안 둬');
+  await report(reader, 'message', message);
+  const [item] = (await moderator.call(moderationRoutes.queue, { query: { targetType: 'message' } })).items;
+  const traces = new RegExp(`가만 안 둬|${message.roomId}`);
+  await decide(item, 'suspend', { hideItem: false });
+  expect(JSON.stringify([await inboxOf(sender), await sanctionsOf(sender)])).not.toMatch(traces);
+  await decide(item, 'ban');
+  expect(JSON.stringify(await sanctionsOf(sender))).not.toMatch(traces);
+  await decide(item, 'hide');
+  expect(await sanctionsOf(sender)).toMatchObject([{ title: '가만 안 둬', link: `/rooms/${message.roomId}` }]);
+});
+
 test('after any run of reports, decisions and appeals, the item and the account follow the case', async () => {
   const steps = fc.array(fc.constantFrom(...CASE_ACTIONS, 'appeal', 'report'), { minLength: 8, maxLength: 12 });
   await fc.assert(

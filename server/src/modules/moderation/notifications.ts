@@ -6,6 +6,7 @@ import { and, eq, ne, not } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { users } from '../members/tables';
 import { notify } from '../notifications/notify';
+import { itemForAuthor } from './cases';
 import { reports, type CaseRow } from './tables';
 
 const DECISIONS_PAGE = '/settings/decisions';
@@ -69,7 +70,8 @@ const joined = (sentences: Localized[]): Localized => ({
 
 /** News about the item opens the item. News about the account opens the decision, which names and opens the item. */
 export async function tellAuthor(ctx: Context, item: CaseRow, news: keyof typeof TO_AUTHOR): Promise<void> {
-  const { title, message, action } = item;
+  const { message, action } = item;
+  const { title, link } = itemForAuthor(item);
   const kind = CONTENT_KINDS[item.targetType].label;
   const headline = fill(TO_AUTHOR[news], {
     item: title ? fill(TITLED, { kind }) : kind,
@@ -88,7 +90,7 @@ export async function tellAuthor(ctx: Context, item: CaseRow, news: keyof typeof
       ...(news === 'hide' ? [APPEAL] : []),
     ]),
     slots: { title: title ?? '', message: message ?? '' },
-    link: (isAboutReports || news === 'hide' ? item.link : null) ?? DECISIONS_PAGE,
+    link: (isAboutReports || news === 'hide' ? link : null) ?? DECISIONS_PAGE,
   });
 }
 

@@ -12,7 +12,7 @@ import { descending, mapPage, type Paging } from '../../platform/paging';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { formerIdentities } from '../auth/tables';
 import { VIEWER } from '../members/visibility';
-import { changeCase, lockCase, requeued } from './cases';
+import { changeCase, itemForAuthor, lockCase, requeued } from './cases';
 import { refreshQueue, tellModerators } from './notifications';
 import { cases, sanctionIsInForce, type CaseRow } from './tables';
 
@@ -44,6 +44,7 @@ export async function listSanctions(ctx: Context, viewerId: string, paging: Pagi
     const isInherited = row.authorId !== viewerId;
     return {
       ...row,
+      ...itemForAuthor(row),
       action: orRefuse(row.action),
       decidedAt: orRefuse(row.decidedAt),
       state: stateOf(row),

@@ -6,7 +6,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApp } from '../../app';
-import { adoptPglite } from '../../platform/database/embedded';
+import { databaseFromPglite } from '../../platform/database/embedded';
 import { MIGRATIONS_DIR } from '../../platform/paths';
 import { formerIdentities } from '../auth/tables';
 import { keptSenders } from '../chat/tables';
@@ -41,7 +41,7 @@ test("1.0.0's cases, reports, log, warnings and barred identities open whole, an
     insert into barred_identities values ('a-hash')`);
 
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'hanin-upgrade-'));
-  const app = await createApp({ environment: { DATA_DIR }, database: (log) => adoptPglite(client, log) });
+  const app = await createApp({ environment: { DATA_DIR }, database: (log) => databaseFromPglite(client, log) });
   onTestFinished(() => app.close().then(() => rmSync(DATA_DIR, { recursive: true })));
   const { ctx } = app;
   const all = { limit: 20 };

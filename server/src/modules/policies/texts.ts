@@ -191,8 +191,8 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['신고와 차단', 'Reporting and blocking'],
         [
-          '프로필, 모임, 메시지, 글의 메뉴에서 할 수 있어요. 상대방은 누가 신고했는지 알 수 없어요.',
-          'Both are in the menu of every profile, meetup, message and post. No one learns who reported them.',
+          '프로필, 모임, 메시지, 글의 메뉴에서 할 수 있어요. 누가 신고했는지는 상대방에게 알리지 않아요.',
+          'Both are in the menu of every profile, meetup, message and post. No one is told who reported them.',
         ],
       ],
       [
