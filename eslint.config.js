@@ -44,12 +44,12 @@ const APP_LAYERS = [
 
 /** The same rule for the folders of mobile/src/features. */
 const FEATURE_LAYERS = [
-  ['media', 'notifications', 'settings', 'blocks'],
+  ['media', 'notifications', 'settings', 'blocks', 'saved'],
   ['members'],
   ['regions'],
-  ['safety'],
+  ['safety', 'plans'],
   ['trust'],
-  ['meetups', 'questions', 'posts', 'listings', 'magazine'],
+  ['meetups', 'questions', 'posts', 'listings', 'magazine', 'companions'],
   ['chat'],
   ['alerts', 'auth', 'profiles', 'moderation'],
   ['home'],

@@ -52,9 +52,8 @@ test('your own profile leads to its forms, to settings, and to the tools of your
     await expect(page).toHaveURL(url);
     await button(page, /^(뒤로|닫기)$/).click();
   }
-  await button(page, '프로필 수정').click();
-  await button(page, /상태와 지역/).click();
-  await expect(choice(page, '여행자').or(page.getByRole('radio', { name: /여행자/ }))).toBeVisible();
+  await button(page, '내 계획').click();
+  await expect(button(page, '여행 추가')).toBeVisible();
 
   const editorPage = await open(await server.member({ role: 'editor' }), '/profile');
   await button(editorPage, '매거진 편집').click();

@@ -8,7 +8,7 @@ import { Standing } from './members';
 import { QuickPost } from './posts';
 import { Guide, QuestionCard } from './questions';
 import { RegionId } from './regions';
-import { route } from './route';
+import { Id, route } from './route';
 
 /** How far away another city's meetups still count as nearby. */
 export const DAY_TRIP_KM = 150;
@@ -22,7 +22,7 @@ export const Home = z.object({
   /** The region's next meetups; with `duringTrip`, those within your stay. */
   upcomingMeetups: z.array(MeetupCard),
   duringTrip: z.boolean(),
-  /** The days that are left of your next trip to the region. */
+  /** The days that are left of your trip to the region. */
   stay: z.object({ from: z.string(), to: z.string() }).nullable(),
   /** For a traveller, or a planner with a trip: those that overlap the stay, if there is one. */
   companions: z.array(Companion),
@@ -55,7 +55,11 @@ export const homeRoutes = {
     path: '/home',
     access: 'read',
     summary: 'All of Home for a region (your current one unless given), by your standing there',
-    query: z.object({ regionId: RegionId.optional() }),
+    query: z.object({
+      regionId: RegionId.optional(),
+      /** Which of your trips to the region `stay` is for. The default is the next one. */
+      tripId: Id.optional(),
+    }),
     response: Home,
   }),
 };

@@ -1,4 +1,5 @@
 import { chatRoutes } from '@hanin/contract/chat';
+import { companionRoutes } from '@hanin/contract/companions';
 import { listingRoutes } from '@hanin/contract/listings';
 import { articleRoutes } from '@hanin/contract/magazine';
 import { meetupRoutes } from '@hanin/contract/meetups';
@@ -8,7 +9,7 @@ import { questionRoutes } from '@hanin/contract/questions';
 import type { ScreenEntry } from '../../../mobile/src/navigation/screens';
 import type { Caller } from '../../../server/src/api-client';
 
-export type Member = 'resident' | 'traveller' | 'planner' | 'editor' | 'moderator';
+export type Member = 'resident' | 'traveller' | 'planner' | 'newcomer' | 'editor' | 'moderator';
 
 export interface Items {
   /** An item for each route with an `[id]`, under the route's first segment. */
@@ -32,12 +33,12 @@ export interface Stop {
 const WHO: [RegExp, Member][] = [
   [/^(moderation|support-requests)/, 'moderator'],
   [/^articles($|.*(new|edit)$)/, 'editor'],
-  [/^questions.*edit$|^whereabouts/, 'planner'],
-  [/rate$|^users/, 'traveller'],
+  [/^questions.*edit$|^whereabouts|^plans\/(checklist|compare|destination)/, 'planner'],
+  [/rate$|^users|^plans|^companions/, 'traveller'],
 ];
 
 const NEEDS_NO_ANSWER =
-  /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|safety|moderation\/members$|profile\/edit|whereabouts|settings($|\/(language|email\/edit|password|delete)))/;
+  /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|safety|moderation\/members$|profile\/edit|whereabouts|search|plans($|\/(trip|destination))|settings($|\/(gender|language|email\/edit|password|delete)))/;
 
 export async function findItems(resident: Caller, moderator: Caller): Promise<Items> {
   const first = ({ items }: { items: { id: string }[] }): string => items[0].id;
@@ -53,6 +54,7 @@ export async function findItems(resident: Caller, moderator: Caller): Promise<It
     listings: first(await resident(listingRoutes.list, { query: { board: 'secondhand' } })),
     articles: first(await resident(articleRoutes.list, { query: {} })),
     'quick-posts': first(await resident(postRoutes.list, { query: {} })),
+    companions: first(await resident(companionRoutes.list, { query: {} })),
     moderation: first(await moderator(moderationRoutes.queue, { query: {} })),
   };
   return { ids, stranger: group.attendees[0].id };
@@ -75,6 +77,8 @@ export function stopsFor(screens: Record<string, ScreenEntry>, { ids, stranger }
   const variants: Omit<Stop, 'loads'>[] = [
     { name: 'home-traveller', screen: 'Home', href: '/', as: 'traveller' },
     { name: 'home-planner', screen: 'Home', href: '/', as: 'planner' },
+    { name: 'home-quiet', screen: 'Home', href: '/', as: 'newcomer' },
+    { name: 'saved-answers', screen: 'Saved', href: '/saved', as: 'planner' },
     { name: 'meetup-pending', screen: 'MeetupPage', href: `/meetups/${ids.meetups}`, as: 'planner' },
     { name: 'meetup-member', screen: 'MeetupPage', href: `/meetups/${ids.meetups}`, as: 'traveller' },
     { name: 'meetup-again', screen: 'CreateMeetup', href: `/meetups/new?again=${ids.meetups}`, as: 'resident' },

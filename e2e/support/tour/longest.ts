@@ -1,6 +1,7 @@
 import { attendanceRoutes, JOIN_NOTE_LIMIT } from '@hanin/contract/attendances';
 import { blockRoutes } from '@hanin/contract/blocks';
 import { MESSAGE_LIMIT } from '@hanin/contract/chat';
+import { COMPANION_LIMITS } from '@hanin/contract/companions';
 import { NICKNAME_LIMIT } from '@hanin/contract/identity';
 import { inviteRoutes } from '@hanin/contract/invites';
 import { BOARDS, LISTING_LIMITS } from '@hanin/contract/listings';
@@ -10,6 +11,7 @@ import { BIO_LIMIT, memberRoutes } from '@hanin/contract/members';
 import { POST_LIMITS } from '@hanin/contract/posts';
 import { guideRoutes, QUESTION_LIMITS, TOPICS } from '@hanin/contract/questions';
 import { SAFETY_LIMITS, safetyRoutes } from '@hanin/contract/safety';
+import { savedRoutes } from '@hanin/contract/saved';
 import { SESSION_LIMITS, sessionRoutes } from '@hanin/contract/sessions';
 import { HOUR } from '@hanin/contract/time';
 import { RATING_COMMENT_LIMIT, trustRoutes } from '@hanin/contract/trust';
@@ -19,6 +21,7 @@ import { chatter, type Chatter } from '../../../server/src/testing/chat';
 import { postListing, quickPost, writeArticle } from '../../../server/src/testing/community';
 import { hostMeetup, sessionsOf } from '../../../server/src/testing/meetups';
 import { uploadPhoto } from '../../../server/src/testing/photos';
+import { planMove, planTrip, seekCompany } from '../../../server/src/testing/plans';
 import { answerQuestion, askQuestion, markHelpful } from '../../../server/src/testing/questions';
 import type { TestServer } from '../../../server/src/testing/test-server';
 import { sceneOf, type Scene } from './scenes';
@@ -125,5 +128,16 @@ export async function longestScene(server: TestServer, letters: string): Promise
     bodyMarkdown: `## ${line}\n\n${line}\n\n- ${line}\n\n> ${line}\n\n\`\`\`\n${line}\n\`\`\`\n\n| ${line} | 2 |\n|-|-|\n| 1 | 2 |`,
   };
   for (const state of ['published', 'draft'] as const) await writeArticle(editor, { ...article, state });
-  return sceneOf({ resident, traveller, planner, editor, moderator });
+
+  for (const city of [regionId, 'us-los-angeles', 'de-berlin']) {
+    await planTrip(traveller, city, '2027-02-10', '2027-12-28');
+    await planMove(planner, city);
+  }
+  for (const member of [local, traveller])
+    await seekCompany(member, { regionId, text: longest(COMPANION_LIMITS.text), activity: 'show', showsAgeBand: true });
+  const countryWide = await askQuestion(local, { ...question, countryWide: true });
+  const { id } = await answerQuestion(traveller, countryWide, longest(QUESTION_LIMITS.answer));
+  await planner.call(savedRoutes.save, { params: { type: 'answer', id } });
+  const newcomer = await join({ homeRegionId: 'do-santo-domingo', currentRegionId: 'do-santo-domingo' });
+  return sceneOf({ resident, traveller, planner, newcomer, editor, moderator });
 }

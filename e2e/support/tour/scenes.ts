@@ -34,6 +34,7 @@ export async function emptyScene(server: TestServer): Promise<Scene> {
     resident: await server.member({ nickname: '서아' }),
     traveller: await server.member({ ...visitor, nickname: '태오', status: 'traveller' }),
     planner: await server.member({ ...visitor, nickname: '민지', status: 'planning' }),
+    newcomer: await server.member({ nickname: '은우', homeRegionId: 'us-ann-arbor' }),
     editor: await server.member({ nickname: '윤슬', role: 'editor' }),
     moderator: await server.member({ nickname: '도윤', role: 'moderator' }),
   };
@@ -46,6 +47,7 @@ export async function emptyScene(server: TestServer): Promise<Scene> {
     'listings',
     'articles',
     'quick-posts',
+    'companions',
     'moderation',
   ];
   const ids = { ...Object.fromEntries(gone.map((kind) => [kind, randomUUID()])), users: cast.resident.id };

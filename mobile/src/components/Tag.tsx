@@ -6,10 +6,18 @@ import { TINTS, type Tint } from '@/theme/tints';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Tag({ label, icon, tint = 'grey' }: { label: string; icon?: IconName; tint?: Tint }): ReactElement {
+interface Props {
+  label: string;
+  icon?: IconName;
+  tint?: Tint;
+  /** For a tag on a fill of its own tint, where it would otherwise not stand out. */
+  onTint?: boolean;
+}
+
+export function Tag({ label, icon, tint = 'grey', onTint }: Props): ReactElement {
   const [tone, fill] = TINTS[tint];
   return (
-    <View style={[styles.tag, { backgroundColor: usePalette()[fill] }]}>
+    <View style={[styles.tag, { backgroundColor: usePalette()[onTint ? 'card' : fill] }]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text as="caption" tone={tone} style={styles.label}>
         {label}

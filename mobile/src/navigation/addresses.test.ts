@@ -57,7 +57,7 @@ const RELEASED_ADDRESSES = {
   '/users/:id/activity': 'ActivityHistory',
   '/users/:id/reviews': 'Reviews',
   '/welcome': 'Welcome',
-  '/whereabouts/edit': 'EditWhereabouts',
+  '/whereabouts/edit': 'ChangeHome',
 };
 
 test.each(Object.entries(RELEASED_ADDRESSES))('%s opens %s', (pattern, screen) => {

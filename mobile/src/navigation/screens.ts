@@ -69,6 +69,8 @@ export const SCREENS = {
       category?: string;
       regionId?: string;
       day?: string;
+      time?: string;
+      companionId?: string;
       womenOnly?: string;
       again?: string;
     }>(),
@@ -85,15 +87,22 @@ export const SCREENS = {
   DirectRoom: { path: '/rooms/with/:userId', kind: 'page', query: query<{ type?: string; id?: string }>() },
 
   // Questions
-  Guides: { path: '/guides', kind: 'page' },
+  Guides: { path: '/guides', kind: 'page', query: query<{ topic?: string }>() },
   QuestionList: {
     path: '/questions',
     kind: 'page',
-    query: query<{ audience?: string; topic?: string; askedAs?: string; unanswered?: string; helpful?: string }>(),
+    query: query<{
+      audience?: string;
+      topic?: string;
+      askedAs?: string;
+      unanswered?: string;
+      helpful?: string;
+      countryWide?: string;
+    }>(),
   },
   QuestionPage: { path: '/questions/:id', kind: 'page' },
   EditQuestion: { path: '/questions/:id/edit', kind: 'form' },
-  AskQuestion: { path: '/questions/new', kind: 'form', query: query<{ audience?: string }>() },
+  AskQuestion: { path: '/questions/new', kind: 'form', query: query<{ audience?: string; topic?: string }>() },
 
   // Quick posts, boards and the magazine
   MagazineEditor: { path: '/articles', kind: 'page' },
@@ -111,7 +120,24 @@ export const SCREENS = {
   MemberProfile: { path: '/users/:id', kind: 'page' },
   ActivityHistory: { path: '/users/:id/activity', kind: 'page', query: query<{ kind?: string }>() },
   Reviews: { path: '/users/:id/reviews', kind: 'page' },
-  EditWhereabouts: { path: '/whereabouts/edit', kind: 'form', query: query<{ as?: string }>() },
+
+  // Plans
+  MyPlans: { path: '/plans', kind: 'page' },
+  ChangeHome: { path: '/whereabouts/edit', kind: 'form' },
+  ChecklistItem: { path: '/plans/checklist', kind: 'page', query: query<{ topic?: string }>() },
+  CompareCities: { path: '/plans/compare', kind: 'page' },
+  DestinationForm: { path: '/plans/destination', kind: 'form', query: query<{ regionId?: string }>() },
+  TripForm: { path: '/plans/trip', kind: 'form', query: query<{ id?: string; regionId?: string }>() },
+
+  // Companions
+  Companions: { path: '/companions', kind: 'page', query: query<{ to?: string }>() },
+  CompanionPage: { path: '/companions/:id', kind: 'page' },
+  EditCompanion: { path: '/companions/:id/edit', kind: 'form' },
+  WriteCompanion: { path: '/companions/new', kind: 'form' },
+
+  // Finding and keeping
+  Saved: { path: '/saved', kind: 'page' },
+  Search: { path: '/search', kind: 'page' },
 
   // Reports and moderation
   ModerationQueue: { path: '/moderation', kind: 'page' },
@@ -135,6 +161,7 @@ export const SCREENS = {
   DeleteAccount: { path: '/settings/delete-account', kind: 'page', openTo: 'membersAndBanned' },
   EmailSettings: { path: '/settings/email', kind: 'page' },
   ChangeEmail: { path: '/settings/email/edit', kind: 'form' },
+  GenderSettings: { path: '/settings/gender', kind: 'page' },
   GuideSettings: { path: '/settings/guide', kind: 'page' },
   LanguageSettings: { path: '/settings/language', kind: 'page' },
   MessageSettings: { path: '/settings/messages', kind: 'page' },

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTokenRenewal } from '@/features/auth/useTokenRenewal';
 import { ChatProvider } from '@/features/chat/ChatProvider';
+import { followLoungeCounts } from '@/features/home/lounge-count';
 import { dropForgottenPhotos } from '@/features/media/photos';
 import { BackgroundAlerts } from '@/features/alerts/BackgroundAlerts';
 import { useLiveNotifications } from '@/features/notifications/useLiveNotifications';
@@ -15,6 +16,7 @@ export function MemberServices({ children }: { children: ReactNode }): ReactElem
   // The socket names its language when it connects, so a change reconnects it.
   useEffect(stayConnected, [language]);
   useEffect(() => void dropForgottenPhotos(), []);
+  useEffect(followLoungeCounts, []);
   useTokenRenewal();
   useLiveNotifications();
   useReminders();

@@ -41,7 +41,7 @@ export function UrgentPosts({ home }: { home: Home }): ReactElement | null {
 export function NewPosts({ home }: { home: Home }): ReactElement {
   const posts = useLivePosts(home, false);
   return (
-    <Preview flush title={useStrings(homeStrings)('posts')} more={['Community', { pane: 'posts' }]}>
+    <Preview title={useStrings(homeStrings)('posts')} more={['Community', { pane: 'posts' }]}>
       {posts.map((post) => (
         <QuickPostTile key={post.id} post={post} />
       ))}
@@ -51,7 +51,7 @@ export function NewPosts({ home }: { home: Home }): ReactElement {
 
 export function Articles({ home }: { home: Home }): ReactElement {
   return (
-    <Preview flush title={useStrings(homeStrings)('magazine')} more={['Community', { pane: 'magazine' }]}>
+    <Preview title={useStrings(homeStrings)('magazine')} more={['Community', { pane: 'magazine' }]}>
       {home.articles.map((article) => (
         <ArticleTile key={article.id} article={article} />
       ))}
@@ -65,10 +65,10 @@ export function HousingAndJobs({ home }: { home: Home }): ReactElement {
     listings.map((listing) => <ListingTile key={listing.id} listing={listing} />);
   return (
     <>
-      <Preview flush title={t('housing')} more={['Community', { pane: 'boards', board: 'realEstate' }]}>
+      <Preview title={t('housing')} more={['Community', { pane: 'boards', board: 'realEstate' }]}>
         {tiles(home.housing)}
       </Preview>
-      <Preview flush title={t('jobs')} more={['Community', { pane: 'boards', board: 'jobs' }]}>
+      <Preview title={t('jobs')} more={['Community', { pane: 'boards', board: 'jobs' }]}>
         {tiles(home.jobs)}
       </Preview>
     </>

@@ -2,20 +2,18 @@ import type { Home } from '@hanin/contract/home';
 import type { MeetupCard } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
-import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
-import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { MeetupRow } from '@/features/meetups/MeetupRow';
 import { useSessionsToAnswer } from '@/features/meetups/sessions';
 import { WeeklyAnswers } from '@/features/meetups/WeeklyAnswers';
 import { useMe } from '@/features/members/me';
-import { useRegion, useRegionFinder } from '@/features/regions/regions';
-import { useSwitchRegion } from '@/features/regions/switching';
+import { useRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import type { Target } from '@/navigation/types';
 import { Preview, without } from './Preview';
+import { StayMeetups } from './StayMeetups';
 import { homeStrings } from './strings';
 
 /** For a planner, who is still on their home city's clock. */
@@ -75,38 +73,11 @@ export function TodayMeetups({ home }: { home: Home }): ReactElement {
 }
 
 export function UpcomingMeetups({ home }: { home: Home }): ReactElement {
-  const shown = home.duringTrip ? home.myMeetups : [...home.myMeetups, ...home.todayMeetups];
-  return (
-    <MeetupSection
-      home={home}
-      title={useStrings(homeStrings)(home.duringTrip ? 'duringTrip' : 'upcoming')}
-      meetups={without(home.upcomingMeetups, shown)}
-    />
-  );
-}
-
-export function NearbyRegions({ home }: { home: Home }): ReactElement | null {
   const t = useStrings(homeStrings);
-  const find = useRegionFinder();
-  const switchTo = useSwitchRegion();
-  if (home.nearbyRegions.length === 0) return null;
-  return (
-    <Section title={t('nearby')}>
-      <Column>
-        {home.nearbyRegions.map(({ regionId, count }) => {
-          const region = find(regionId);
-          return (
-            region && (
-              <ListRow
-                key={regionId}
-                label={region.name}
-                detail={`${region.countryName} · ${t('meetupCount', { count })}`}
-                onPress={() => switchTo(regionId)}
-              />
-            )
-          );
-        })}
-      </Column>
-    </Section>
+  const meetups = without(home.upcomingMeetups, home.myMeetups);
+  return home.stay ? (
+    <StayMeetups meetups={meetups} stay={home.stay} />
+  ) : (
+    <MeetupSection home={home} title={t('upcoming')} meetups={without(meetups, home.todayMeetups)} />
   );
 }

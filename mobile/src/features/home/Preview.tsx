@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
-import { Column } from '@/components/layout/Stack';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { push } from '@/navigation/navigate';
@@ -10,18 +9,16 @@ interface Props {
   title: string;
   /** The whole list. */
   more: Target;
-  /** Rows with hairlines sit flush; cards keep a gap. */
-  flush?: boolean;
   children: ReactElement[];
 }
 
-/** The first few items of a list, as a section of Home. Without items it draws nothing. */
-export function Preview({ title, more, flush, children }: Props): ReactElement | null {
+/** The first few rows of a list, as a section. Without rows it draws nothing. */
+export function Preview({ title, more, children }: Props): ReactElement | null {
   const t = useStrings(commonStrings);
   if (children.length === 0) return null;
   return (
-    <Section title={title} action={{ label: t('more'), onPress: () => push(...more) }}>
-      {flush ? <Column>{children}</Column> : children}
+    <Section flush title={title} action={{ label: t('more'), onPress: () => push(...more) }}>
+      {children}
     </Section>
   );
 }

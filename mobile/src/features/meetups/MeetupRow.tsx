@@ -27,7 +27,7 @@ export function openMeetupCard({ id, type, sessionId, bookingOpensAt, timeZone }
   push('MeetupPage', { id, session, opens: bookingOpensAt ? localDay(bookingOpensAt, timeZone) : undefined });
 }
 
-function useSeatsOf(meetup: MeetupCard): string {
+export function useSeatsOf(meetup: MeetupCard): string {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
   const dayOf = useDayOf();

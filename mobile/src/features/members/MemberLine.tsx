@@ -31,10 +31,12 @@ interface Props {
   end?: ReactNode;
   /** No link to the profile, as inside something that is itself tapped. */
   plain?: boolean;
+  /** Leaves the standing out. */
+  untagged?: boolean;
 }
 
 /** A member with their standing, wherever one is shown beside content. It leads to their profile. */
-export function MemberLine({ member, detail, end, plain }: Props): ReactElement {
+export function MemberLine({ member, detail, end, plain, untagged }: Props): ReactElement {
   const nameOf = useNameOf();
   const isDeleted = member.nickname === null;
   const identity = (
@@ -43,7 +45,7 @@ export function MemberLine({ member, detail, end, plain }: Props): ReactElement 
       <Column fill>
         <Row wrap>
           <Text as="label">{nameOf(member)}</Text>
-          {!isDeleted && <StandingTag standing={member.standing} />}
+          {!isDeleted && !untagged && <StandingTag standing={member.standing} />}
         </Row>
         {!!detail && (
           <Text as="detail" tone="muted">

@@ -8,6 +8,10 @@ export const memberStrings = defineStrings({
   planning: ['이주 준비', 'Planning a move'],
   hosting: ['호스트 {score}점', 'Hosting {score}'],
   participation: ['참여 {score}점', 'Participation {score}'],
+  gender: ['성별', 'Gender'],
+  female: ['여성', 'Female'],
+  male: ['남성', 'Male'],
+  noGender: ['밝히지 않음', 'Not given'],
   newInTown: ['새 이웃', 'New in town'],
 });
 

@@ -11,6 +11,7 @@ import { useMe } from '@/features/members/me';
 import { MemberLine } from '@/features/members/MemberLine';
 import { safetyItems } from '@/features/safety/report';
 import { ScamWarnings } from '@/features/safety/ScamWarning';
+import { SaveButton } from '@/features/saved/SaveButton';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
@@ -29,10 +30,16 @@ export function QuickPostTile({ post, onDeleted }: { post: QuickPost; onDeleted?
     isOwn && deleteItem(() => remove.mutate({ params: { id } })),
     ...safetyItems({ targetType: 'post', targetId: id, author }),
   ];
+  const actions = (
+    <Row gap="xs">
+      {!post.hidden && <SaveButton quiet type="post" id={id} />}
+      <MenuButton quiet items={menu} />
+    </Row>
+  );
   return (
     <HairlineRow>
       <Column gap="xs">
-        <MemberLine member={author} detail={age} end={<MenuButton quiet items={menu} />} />
+        <MemberLine member={author} detail={age} end={actions} />
         {post.urgent && (
           <Row>
             <Tag tint="red" icon="alert-circle" label={t('urgent')} />

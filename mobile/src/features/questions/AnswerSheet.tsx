@@ -1,4 +1,4 @@
-import { answerRoutes, QUESTION_LIMITS, type Answer } from '@hanin/contract/questions';
+import { answerRoutes, QUESTION_LIMITS, type Reply } from '@hanin/contract/questions';
 import type { ReactElement } from 'react';
 import { EditTextSheet, TextSheet } from '@/components/form/TextSheet';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -9,10 +9,13 @@ import { refreshResources } from '@/services/query-client';
 export const answerStrings = defineStrings({
   answer: ['답변하기', 'Answer'],
   label: ['내 답변', 'Your answer'],
+  reply: ['답글', 'Reply'],
+  replyLabel: ['내 답글', 'Your reply'],
+  sendReply: ['답글 올리기', 'Post reply'],
   send: ['답변 올리기', 'Post answer'],
 });
 
-function show(answer: Answer): Answer {
+function show(answer: Reply): Reply {
   void refreshResources(['answers', 'questions', 'home']);
   return answer;
 }
@@ -20,20 +23,28 @@ function show(answer: Answer): Answer {
 interface Props {
   questionId: string;
   /** The answer to edit. Left out, the sheet writes a new one. */
-  answer?: Answer;
+  answer?: Reply;
+  /** What a new reply is to. */
+  parentId?: string;
   onClose: () => void;
 }
 
-export function AnswerSheet({ questionId, answer, onClose }: Props): ReactElement {
+export function AnswerSheet({ questionId, answer, parentId, onClose }: Props): ReactElement {
   const t = useStrings(answerStrings);
-  const sheet = { title: t('answer'), label: t('label'), limit: QUESTION_LIMITS.answer, onClose };
+  const isReply = !!(parentId ?? answer?.parentId);
+  const sheet = {
+    title: t(isReply ? 'reply' : 'answer'),
+    label: t(isReply ? 'replyLabel' : 'label'),
+    limit: QUESTION_LIMITS.answer,
+    onClose,
+  };
   if (!answer) {
     return (
       <TextSheet
         {...sheet}
-        draftKey={`answer/${questionId}`}
-        submitLabel={t('send')}
-        submit={(body, id) => createEditable(answerRoutes, { id, questionId, body }).then(show)}
+        draftKey={parentId ? `reply/${parentId}` : `answer/${questionId}`}
+        submitLabel={t(isReply ? 'sendReply' : 'send')}
+        submit={(body, id) => createEditable(answerRoutes, { id, questionId, parentId, body }).then(show)}
       />
     );
   }

@@ -4,10 +4,11 @@ import {
   QUESTION_LIMITS,
   questionRoutes,
   TOPICS,
-  type QuestionCard,
+  type QuestionDetail,
 } from '@hanin/contract/questions';
+import { suggestTopic } from '@hanin/contract/suggest-topic';
 import { keepPreviousData } from '@tanstack/react-query';
-import { type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
@@ -15,6 +16,7 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { TYPING_PAUSE_MS } from '@/components/form/SearchBox';
+import { ToggleField } from '@/components/form/Toggle';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { PhotoField } from '@/features/media/PhotoFields';
@@ -32,6 +34,11 @@ const strings = defineStrings({
   where: [
     '{city} 커뮤니티에 올라가요. 답변은 누구나 할 수 있어요.',
     'It goes to the Q&A of {city}. Anyone may answer.',
+  ],
+  countryWide: ['{country} 전체에 묻기', 'Ask all of {country}'],
+  countryWideHint: [
+    '비자나 세금처럼 어느 도시에서나 같은 질문에 좋아요.',
+    'For what is the same in every city, such as visas and taxes.',
   ],
   topic: ['주제', 'Topic'],
   body: ['자세한 내용', 'Details'],
@@ -65,19 +72,28 @@ interface Props {
   title: string;
   submitLabel: string;
   form: Form<z.input<typeof NewQuestion>, NewQuestion>;
-  suggestSimilar?: boolean;
-  submit: (values: NewQuestion) => Promise<QuestionCard>;
-  onDone: (question: QuestionCard) => void;
+  isNew?: boolean;
+  submit: (values: NewQuestion) => Promise<QuestionDetail>;
+  onDone: (question: QuestionDetail) => void;
 }
 
-export function QuestionForm({ form, suggestSimilar, onDone, ...screen }: Props): ReactElement {
+export function QuestionForm({ form, isNew, onDone, ...screen }: Props): ReactElement {
   const t = useStrings(strings);
   const tQuestion = useStrings(questionStrings);
-  const { control } = form;
+  const { control, getValues, setValue } = form;
   const [title, regionId] = useWatch({ control, name: ['title', 'regionId'] });
   const region = useRegion(regionId);
 
-  function finish(question: QuestionCard): void {
+  // The topic follows the title until the member chooses a different one.
+  const suggested = suggestTopic(title);
+  const lastSuggested = useRef(suggested);
+  useEffect(() => {
+    if (isNew && suggested !== lastSuggested.current && getValues('topic') === lastSuggested.current)
+      setValue('topic', suggested);
+    lastSuggested.current = suggested;
+  }, [isNew, suggested, getValues, setValue]);
+
+  function finish(question: QuestionDetail): void {
     queryClient.setQueryData(keyOf(questionRoutes.detail, { params: { id: question.id } }), question);
     void refreshResources(['questions', 'home']);
     onDone(question);
@@ -99,8 +115,14 @@ export function QuestionForm({ form, suggestSimilar, onDone, ...screen }: Props)
         label={useStrings(commonStrings)('title')}
         limit={QUESTION_LIMITS.title}
       />
-      {suggestSimilar && <SimilarQuestions regionId={regionId} title={title} />}
+      {isNew && <SimilarQuestions regionId={regionId} title={title} />}
       <ChoiceField control={control} name="topic" label={t('topic')} values={TOPICS} labelOf={tQuestion} />
+      <ToggleField
+        control={control}
+        name="countryWide"
+        label={t('countryWide', { country: region?.countryName ?? '' })}
+        hint={t('countryWideHint')}
+      />
       <TextField control={control} name="body" label={t('body')} limit={QUESTION_LIMITS.body} />
       <PhotoField control={control} name="photoUrl" label={t('photo')} />
     </FormScreen>

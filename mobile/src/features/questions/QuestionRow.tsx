@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { Photo } from '@/features/media/Photo';
 import { StandingTag } from '@/features/members/StandingTag';
 import { useNameOf } from '@/features/members/strings';
+import { useRegion } from '@/features/regions/regions';
 import { useDates } from '@/i18n/dates';
 import { useStrings } from '@/i18n/strings';
 import { useNow } from '@/lib/useNow';
@@ -20,6 +21,7 @@ export function QuestionRow({ question }: { question: QuestionCard }): ReactElem
   const styles = useStyles();
   const nameOf = useNameOf();
   const age = useDates().ago(question.createdAt, useNow());
+  const country = useRegion(question.regionId)?.countryName ?? '';
   const { author, helpful, photoUrl } = question;
   return (
     <Touchable role="link" feedback="row" onPress={() => push('QuestionPage', { id: question.id })} style={styles.row}>
@@ -27,6 +29,7 @@ export function QuestionRow({ question }: { question: QuestionCard }): ReactElem
         <Column fill>
           <Text as="kicker" tone="accent">
             {t(question.audience)} · {t(question.topic)}
+            {question.countryWide && ` · ${t('wholeCountry', { country })}`}
           </Text>
           <Text as="label" numberOfLines={2}>
             {question.title}

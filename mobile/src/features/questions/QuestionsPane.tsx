@@ -16,6 +16,7 @@ import { TopicChips } from './TopicChips';
 const strings = defineStrings({
   unanswered: ['답변 없음', 'Unanswered'],
   byPlanners: ['이주 준비 질문', 'From planners'],
+  countryWide: ['나라 전체 질문', 'Country-wide'],
   empty: ['아직 질문이 없어요', 'No questions yet'],
   noMatch: ['조건에 맞는 질문이 없어요', 'No questions match'],
   emptyHint: ['궁금한 것을 이곳에 사는 분들에게 물어보세요.', 'Ask your own, and those who live here can answer.'],
@@ -55,6 +56,7 @@ export function QuestionsPane({ q, initial = {} }: { q?: string; initial?: Quest
         {chip(t('unanswered'), 'unanswered', true)}
         {chip(tQuestion('helpful'), 'helpful', true)}
         {chip(t('byPlanners'), 'askedAs', 'planning')}
+        {chip(t('countryWide'), 'countryWide', true)}
       </ChipStrip>
       <TopicChips value={filters.topic} onChange={(topic) => change({ topic })} />
       <CommunityList
@@ -68,7 +70,7 @@ export function QuestionsPane({ q, initial = {} }: { q?: string; initial?: Quest
         empty={{ icon: 'help-circle-outline', title: t(isFiltered ? 'noMatch' : 'empty'), hint: t('emptyHint') }}
         create={{
           label: tQuestion('ask'),
-          onPress: () => push('AskQuestion', { audience: filters.audience }),
+          onPress: () => push('AskQuestion', { audience: filters.audience, topic: filters.topic }),
         }}
         renderItem={(question) => <QuestionRow question={question} />}
       />

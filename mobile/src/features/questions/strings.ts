@@ -15,6 +15,7 @@ export const questionStrings = defineStrings({
   transport: ['교통', 'Transport'],
   food: ['먹거리', 'Food'],
   other: ['기타', 'Other'],
+  wholeCountry: ['{country} 전체', 'All of {country}'],
   helpful: ['도움이 된 답변', 'Helpful answer'],
   answers: ['답변 {count}', '{count} answers', '1 answer'],
   edited: ['수정됨', 'edited'],

@@ -1,81 +1,112 @@
 import { homeRoutes, type Home as HomeData } from '@hanin/contract/home';
 import type { Standing } from '@hanin/contract/members';
+import type { Trip } from '@hanin/contract/plans';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Loaded } from '@/components/state/Loaded';
 import { EmailPrompt } from '@/features/auth/EmailPrompt';
 import { Articles, HousingAndJobs, NewPosts, UrgentPosts } from '@/features/home/CommunitySections';
-import { MyMeetups, NearbyRegions, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
-import { BackToPlanning, FirstQuestion } from '@/features/home/PlannerPrompts';
-import { FirstStep, GuideInvitation } from '@/features/home/Prompts';
-import { MovingAdvice, PeerQuestions, WaitingQuestions } from '@/features/home/QuestionSections';
-import { TravellerLinks, TripOver } from '@/features/home/TravellerPrompts';
-import { WhereaboutsLine } from '@/features/home/WhereaboutsLine';
+import { MyMeetups, TodayMeetups, UpcomingMeetups } from '@/features/home/MeetupSections';
+import { Advice, Arrival, Checklist } from '@/features/home/PlannerSections';
+import { PlansCard } from '@/features/home/PlansCard';
+import { GuideInvitation, PeerQuestions, WaitingQuestions } from '@/features/home/QuestionSections';
+import { CountryQuestions, FirstMeetup, NearbyMeetups } from '@/features/home/QuietCity';
+import { CompanionPosts, LoungeLink } from '@/features/home/TravellerSections';
+import { TripOffer } from '@/features/home/TripOffer';
 import { useMe } from '@/features/members/me';
 import { Bell } from '@/features/notifications/Bell';
 import { RegionSwitcher } from '@/features/regions/RegionSwitcher';
+import { useSwitchRegion } from '@/features/regions/switching';
 import { AfterSession } from '@/features/trust/AfterSession';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
 import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
+import { push } from '@/navigation/navigate';
+import { refreshResources } from '@/services/query-client';
 import { spacing } from '@/theme/metrics';
 
 /** Each audience's front page, top to bottom. A section with nothing to show draws nothing. */
 const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
   resident: [
-    BackToPlanning,
     MyMeetups,
+    FirstMeetup,
     TodayMeetups,
-    FirstStep,
-    WaitingQuestions,
-    NewPosts,
     UpcomingMeetups,
+    NearbyMeetups,
+    WaitingQuestions,
+    CountryQuestions,
+    NewPosts,
     Articles,
-    NearbyRegions,
     GuideInvitation,
   ],
   traveller: [
+    CompanionPosts,
     MyMeetups,
     TodayMeetups,
     UpcomingMeetups,
-    FirstStep,
-    TravellerLinks,
+    LoungeLink,
+    FirstMeetup,
+    NearbyMeetups,
     PeerQuestions,
     NewPosts,
     Articles,
     WaitingQuestions,
-    NearbyRegions,
+    CountryQuestions,
   ],
   planning: [
-    FirstQuestion,
-    MovingAdvice,
-    PeerQuestions,
+    Checklist,
+    Advice,
     HousingAndJobs,
+    PeerQuestions,
+    Arrival,
+    ({ home }) => home.stay && <CompanionPosts home={home} />,
     MyMeetups,
     TodayMeetups,
     UpcomingMeetups,
+    LoungeLink,
+    NearbyMeetups,
     Articles,
     NewPosts,
     WaitingQuestions,
-    NearbyRegions,
+    CountryQuestions,
   ],
 };
 
 export function Home(): ReactElement {
-  const regionId = useMe().currentRegionId;
-  const query = useApi(homeRoutes.read, { query: { regionId } });
+  const { currentRegionId: regionId, trips } = useMe();
+  const switchTo = useSwitchRegion();
+  const [pickedTripId, setPickedTripId] = useState<string>();
+  // The server takes the next trip to the city by itself, so only a later one has to be named.
+  const laterTrips = trips.filter((trip) => trip.regionId === regionId).slice(1);
+  const tripId = laterTrips.find(({ id }) => id === pickedTripId)?.id;
+  const query = useApi(homeRoutes.read, { query: { regionId, tripId } });
   const { refetch } = query;
   const [isPulled, setPulled] = useState(false);
   useRefetchOnReturn(query);
 
   function pull(): void {
     setPulled(true);
+    void refreshResources(['me', 'destinations']);
     void refetch().finally(() => setPulled(false));
   }
 
+  function pickTrip(trip: Trip): void {
+    setPickedTripId(trip.id);
+    switchTo(trip.regionId);
+  }
+
+  const actions = (
+    <>
+      <IconButton icon="search-outline" label={useStrings(commonStrings)('search')} onPress={() => push('Search')} />
+      <Bell />
+    </>
+  );
   return (
-    <Screen header={<PageHeader title={<RegionSwitcher />} below={<WhereaboutsLine />} actions={<Bell />} />}>
+    <Screen header={<PageHeader title={<RegionSwitcher />} actions={actions} />}>
       <Loaded query={query}>
         {(home) => (
           <ScrollView
@@ -84,8 +115,9 @@ export function Home(): ReactElement {
             refreshControl={<RefreshControl refreshing={isPulled && !query.isPaused} onRefresh={pull} />}
           >
             <UrgentPosts home={home} />
+            <TripOffer />
+            <PlansCard home={home} onPickTrip={pickTrip} />
             <EmailPrompt />
-            <TripOver />
             <AfterSession />
             {SECTIONS[home.standing].map((Part, index) => (
               <Part key={index} home={home} />
@@ -98,5 +130,5 @@ export function Home(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { padding: spacing.gutter, paddingBottom: spacing.block, gap: spacing.gutter },
+  page: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.block, gap: spacing.lg },
 });

@@ -10,7 +10,7 @@ import { deleteItem, editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
-import { openDirectChat } from '@/features/members/open-direct';
+import { MessageButton } from '@/features/members/MessageButton';
 import { LISTING_RESOURCES } from '@/features/listings/cache';
 import { ListingTerms } from '@/features/listings/ListingTerms';
 import { listingStrings } from '@/features/listings/strings';
@@ -21,6 +21,7 @@ import { useRegion } from '@/features/regions/regions';
 import { HiddenNotice } from '@/features/safety/HiddenNotice';
 import { safetyItems } from '@/features/safety/report';
 import { ScamWarnings } from '@/features/safety/ScamWarning';
+import { SaveButton } from '@/features/saved/SaveButton';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
@@ -55,7 +56,8 @@ function ListingMenu({ listing: { id, author } }: Props): ReactElement {
   );
 }
 
-function MainAction({ listing: { id, author, board, state } }: Props): ReactElement {
+function MainAction({ listing }: Props): ReactElement {
+  const { id, author, board, state } = listing;
   const t = useStrings(strings);
   const isOwn = author.id === useMe().id;
   const update = useAction(listingRoutes.update, { refresh: LISTING_RESOURCES });
@@ -69,10 +71,10 @@ function MainAction({ listing: { id, author, board, state } }: Props): ReactElem
       onPress={() => update.mutate({ params: { id }, body: { state: isActive ? 'closed' : 'active' } })}
     />
   ) : (
-    <Button
-      icon="chatbubble-outline"
+    <MessageButton
+      item={listing}
+      about={{ type: 'listing', id }}
       label={t(board === 'secondhand' ? 'messageSeller' : 'messageAuthor')}
-      onPress={() => openDirectChat(author.id, { type: 'listing', id })}
     />
   );
 }
@@ -108,13 +110,19 @@ export function ListingPage(): ReactElement {
   const { id } = useParams<'ListingPage'>();
   const query = useApi(listingRoutes.detail, { params: { id } });
   const shown = shownData(query);
+  const actions = shown && (
+    <>
+      {!shown.hidden && <SaveButton type="listing" id={shown.id} />}
+      <ListingMenu listing={shown} />
+    </>
+  );
   const footer = shown && (
     <BottomBar>
       <MainAction listing={shown} />
     </BottomBar>
   );
   return (
-    <Screen header={<TitleBar actions={shown && <ListingMenu listing={shown} />} />} footer={footer}>
+    <Screen header={<TitleBar actions={actions} />} footer={footer}>
       <Loaded query={query}>{(listing) => <Details listing={listing} />}</Loaded>
     </Screen>
   );

@@ -12,6 +12,7 @@ import { ArticleImage } from '@/features/magazine/ArticleImage';
 import { MarkdownText } from '@/features/magazine/MarkdownText';
 import { magazineStrings } from '@/features/magazine/strings';
 import { useMe } from '@/features/members/me';
+import { SaveButton } from '@/features/saved/SaveButton';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { useAction, useApi } from '@/lib/queries';
@@ -39,6 +40,12 @@ export function ArticlePage(): ReactElement {
 
   const edit = (): void => push('EditArticle', { id });
   const menu = editable && <MenuButton items={[editItem(edit), deleteItem(() => remove.mutate({ params: { id } }))]} />;
+  const actions = (
+    <>
+      {shownData(query)?.state === 'published' && <SaveButton type="article" id={id} />}
+      {menu}
+    </>
+  );
   const footer = editable?.state === 'draft' && (
     <BottomBar>
       <Row>
@@ -54,7 +61,7 @@ export function ArticlePage(): ReactElement {
     </BottomBar>
   );
   return (
-    <Screen header={<TitleBar actions={menu} />} footer={footer}>
+    <Screen header={<TitleBar actions={actions} />} footer={footer}>
       <Loaded query={query}>{(article) => <Story article={article} />}</Loaded>
     </Screen>
   );

@@ -1,6 +1,7 @@
+import { companionRoutes } from '@hanin/contract/companions';
 import { hostingRoutes } from '@hanin/contract/hosting';
 import { CATEGORIES, meetupRoutes, NewMeetup, type MeetupDetail } from '@hanin/contract/meetups';
-import { addDays, isCalendarDate, localDay, wallClock, weekdayOf } from '@hanin/contract/time';
+import { addDays, LocalDateTime, localDay, wallClock, weekdayOf } from '@hanin/contract/time';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -26,6 +27,10 @@ import { queryClient, refreshResources } from '@/services/query-client';
 const strings = defineStrings({
   submit: ['모임 열기', 'Create meetup'],
   tellPast: ['지난 참가자에게 알리기', 'Tell those who came last time'],
+  notLinked: [
+    '번개는 열었지만 동행 글에 연결하지 못했어요.',
+    'The meetup is open, but your companion post could not be linked to it.',
+  ],
   notTold: [
     '모임은 열었지만 지난 참가자에게 알리지 못했어요. 링크를 보내 주세요.',
     'The meetup is open, but the earlier attendees could not be told. Send them the link.',
@@ -35,17 +40,17 @@ const strings = defineStrings({
 /** Another screen can suggest some of the values through the address. */
 function suggestedValues(
   region: NamedRegion,
-  { title = '', category, day, womenOnly }: ParamsOf<'CreateMeetup'>,
+  { title = '', category, day, time = '19:00', womenOnly }: ParamsOf<'CreateMeetup'>,
 ): Partial<MeetupValues> {
   const [soonest] = suggestedStarts(Date.now(), region.timeZone);
-  const evening = day && isCalendarDate(day) ? `${day}T19:00` : '';
+  const suggested = LocalDateTime.safeParse(`${day}T${time}`).data ?? '';
   return {
     ...DEFAULT_VALUES,
     title,
     category: CATEGORIES.find((each) => each === category) ?? DEFAULT_VALUES.category,
     regionId: region.id,
     womenOnly: womenOnly === 'true',
-    startLocal: evening > soonest ? evening : soonest,
+    startLocal: suggested > soonest ? suggested : soonest,
   };
 }
 
@@ -59,7 +64,7 @@ function repeatedValues(past: MeetupDetail): Partial<MeetupValues> {
 
 function open(meetup: MeetupDetail): void {
   queryClient.setQueryData(keyOf(meetupRoutes.detail, { params: { id: meetup.id } }), meetup);
-  void refreshResources(['meetups', 'home']);
+  void refreshResources(['meetups', 'home', 'companions']);
   replace('MeetupPage', { id: meetup.id });
 }
 
@@ -80,6 +85,10 @@ function CreateForm({ region, past }: { region: NamedRegion; past: MeetupDetail 
     if (past && tellsPast) {
       const input = { params: { id: meetup.id }, body: { pastMeetupId: past.id } };
       await api(hostingRoutes.tellPastAttendees, input).catch(() => toast(t('notTold')));
+    }
+    if (params.companionId) {
+      const input = { params: { id: params.companionId }, body: { meetupId: meetup.id } };
+      await api(companionRoutes.update, input).catch(() => toast(t('notLinked')));
     }
     return meetup;
   }

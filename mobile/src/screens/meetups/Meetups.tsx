@@ -5,17 +5,20 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
 import { useHeaderSearch } from '@/components/form/useHeaderSearch';
+import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { DayHeading } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { Blank } from '@/components/state/Blank';
 import { itemsOf, PagedList } from '@/components/state/PagedList';
+import { FollowCategory } from '@/features/meetups/FollowCategory';
 import { FilterBar, type Filters } from '@/features/meetups/list/FilterBar';
 import { MeetupRow } from '@/features/meetups/MeetupRow';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
 import { useRegion } from '@/features/regions/regions';
+import { savedStrings } from '@/features/saved/SaveButton';
 import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
@@ -90,6 +93,12 @@ export function Meetups(): ReactElement {
   const actions = (
     <>
       <Button small kind="quiet" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
+      <IconButton
+        icon="bookmark-outline"
+        size={22}
+        label={useStrings(savedStrings)('saved')}
+        onPress={() => push('Saved')}
+      />
       {search.button}
     </>
   );
@@ -99,6 +108,11 @@ export function Meetups(): ReactElement {
       <Column gap="xs">
         {search.box}
         <FilterBar value={filters} timeZone={region?.timeZone} offersForMe={offersForMe} onChange={setFilters} />
+        {filters.category && (
+          <Column inset>
+            <FollowCategory regionId={regionId} category={filters.category} />
+          </Column>
+        )}
       </Column>
       <PagedList
         flush

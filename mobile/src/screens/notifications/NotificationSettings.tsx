@@ -6,6 +6,7 @@ import { Body, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Callout } from '@/components/Callout';
 import { Loaded } from '@/components/state/Loaded';
+import { FollowedCategories } from '@/features/meetups/FollowCategory';
 import { PermissionCard } from '@/features/notifications/PermissionCard';
 import { kindStrings } from '@/features/notifications/strings';
 import { settingsStrings } from '@/features/settings/strings';
@@ -69,6 +70,7 @@ export function NotificationSettings(): ReactElement {
             {OPTIONAL_KINDS.map((kind) => (
               <KindToggle key={kind} kind={kind} isOn={settings[kind]} />
             ))}
+            <FollowedCategories />
             <Callout icon="shield-outline" text={t('safety')} />
             <Callout text={t(Platform.select({ ios: 'ios', android: 'android', default: 'web' }))} />
           </Body>

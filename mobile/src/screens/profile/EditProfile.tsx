@@ -3,7 +3,6 @@ import { BIO_LIMIT, memberRoutes, ProfileChanges } from '@hanin/contract/members
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { ListRow } from '@/components/ListRow';
 import { PhotoField } from '@/features/media/PhotoFields';
 import { useMe } from '@/features/members/me';
 import { profileStrings } from '@/features/profiles/strings';
@@ -11,15 +10,13 @@ import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { fetchFresh } from '@/lib/queries';
 import { useEditForm } from '@/lib/useEditForm';
-import { goBack, push } from '@/navigation/navigate';
+import { goBack } from '@/navigation/navigate';
 import { api } from '@/services/api';
 import { refreshResources } from '@/services/query-client';
 
 const strings = defineStrings({
   photo: ['프로필 사진', 'Profile photo'],
   bio: ['소개', 'About you'],
-  whereabouts: ['상태와 지역', 'Status and regions'],
-  whereaboutsHint: ['사는 도시, 여행 일정, 이주 계획', 'Where you live, a trip or a move'],
 });
 
 export function EditProfile(): ReactElement {
@@ -54,13 +51,6 @@ export function EditProfile(): ReactElement {
         autoCorrect={false}
       />
       <TextField control={form.control} name="bio" label={t('bio')} limit={BIO_LIMIT} />
-      <ListRow
-        disc
-        icon="location-outline"
-        label={t('whereabouts')}
-        detail={t('whereaboutsHint')}
-        onPress={() => push('EditWhereabouts')}
-      />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { standingByPlans } from '@hanin/contract/members';
 import { trustRoutes } from '@hanin/contract/trust';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
@@ -13,9 +14,11 @@ import { useMe } from '@/features/members/me';
 import { useWaitingCases } from '@/features/moderation/queries';
 import { moderationStrings } from '@/features/moderation/strings';
 import { Bell } from '@/features/notifications/Bell';
+import { planStrings } from '@/features/plans/strings';
 import { ProfileCard } from '@/features/profiles/ProfileCard';
 import { profileStrings } from '@/features/profiles/strings';
 import { TrustPicture } from '@/features/profiles/TrustPicture';
+import { savedStrings } from '@/features/saved/SaveButton';
 import { settingsStrings } from '@/features/settings/strings';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
@@ -27,8 +30,12 @@ export function OwnProfile(): ReactElement {
   const tProfile = useStrings(profileStrings);
   const tMagazine = useStrings(magazineStrings);
   const tSettings = useStrings(settingsStrings);
+  const tPlan = useStrings(planStrings);
+  const tSaved = useStrings(savedStrings);
   const me = useMe();
   const { role } = me;
+  // The card shows what others see, and so not the region that the member is looking at.
+  const currentRegionId = me.publicRegionId || me.homeRegionId;
   const record = useApi(trustRoutes.record, {}).data;
   const waiting = useWaitingCases();
   const actions = (
@@ -40,11 +47,17 @@ export function OwnProfile(): ReactElement {
   return (
     <Screen header={<PageHeader title={tProfile('profile')} actions={actions} />}>
       <Body>
-        <ProfileCard profile={me} />
-        <Row>
-          <Button small fill kind="outline" label={tProfile('edit')} onPress={() => push('EditProfile')} />
-          <Button small fill kind="outline" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
-        </Row>
+        <ProfileCard profile={{ ...me, currentRegionId, standing: standingByPlans(me, currentRegionId) }} />
+        <Column>
+          <Row>
+            <Button small fill kind="outline" label={tProfile('edit')} onPress={() => push('EditProfile')} />
+            <Button small fill kind="outline" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
+          </Row>
+          <Row>
+            <Button small fill kind="outline" label={tPlan('plans')} onPress={() => push('MyPlans')} />
+            <Button small fill kind="outline" label={tSaved('saved')} onPress={() => push('Saved')} />
+          </Row>
+        </Column>
         {role === 'moderator' && (
           <ListRow
             disc

@@ -1,4 +1,4 @@
-import { NewQuestion, questionRoutes } from '@hanin/contract/questions';
+import { NewQuestion, questionRoutes, TOPICS } from '@hanin/contract/questions';
 import { useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useMe } from '@/features/members/me';
@@ -14,7 +14,7 @@ const strings = defineStrings({ submit: ['질문 올리기', 'Post question'] })
 
 export function AskQuestion(): ReactElement {
   const regionId = useMe().currentRegionId;
-  const { audience } = useParams<'AskQuestion'>();
+  const { audience, topic } = useParams<'AskQuestion'>();
   const [id] = useState(() => uuid());
   const form = useSchemaForm(
     NewQuestion,
@@ -22,7 +22,8 @@ export function AskQuestion(): ReactElement {
       id,
       regionId,
       audience: audience === 'travellers' ? audience : 'residents',
-      topic: 'other',
+      topic: TOPICS.find((each) => each === topic) ?? 'other',
+      countryWide: false,
       title: '',
       body: '',
       photoUrl: null,
@@ -31,7 +32,7 @@ export function AskQuestion(): ReactElement {
   );
   return (
     <QuestionForm
-      suggestSimilar
+      isNew
       title={useStrings(questionStrings)('ask')}
       submitLabel={useStrings(strings)('submit')}
       form={form}

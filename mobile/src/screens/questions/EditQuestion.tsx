@@ -1,4 +1,4 @@
-import { NewQuestion, questionRoutes, type QuestionCard } from '@hanin/contract/questions';
+import { NewQuestion, questionRoutes, type QuestionDetail } from '@hanin/contract/questions';
 import type { ReactElement } from 'react';
 import { PendingScreen } from '@/components/state/PendingScreen';
 import { QuestionForm } from '@/features/questions/QuestionForm';
@@ -12,13 +12,14 @@ import { api } from '@/services/api';
 
 const strings = defineStrings({ title: ['질문 수정', 'Edit question'] });
 
-function EditForm({ question }: { question: QuestionCard }): ReactElement {
+function EditForm({ question }: { question: QuestionDetail }): ReactElement {
   const { id } = question;
   const form = useEditForm({
     schema: NewQuestion,
     item: question,
-    valuesOf: ({ regionId, audience, topic, title, body, photoUrl }) => ({
+    valuesOf: ({ regionId, countryWide, audience, topic, title, body, photoUrl }) => ({
       regionId,
+      countryWide,
       audience,
       topic,
       title,

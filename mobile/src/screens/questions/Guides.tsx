@@ -1,37 +1,34 @@
-import { guideRoutes, type Topic } from '@hanin/contract/questions';
+import { guideRoutes, TOPICS } from '@hanin/contract/questions';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { HairlineRow } from '@/components/HairlineRow';
 import { BottomBar, Screen } from '@/components/layout/Screen';
-import { Row } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
-import { Tag } from '@/components/Tag';
-import { openDirectChat } from '@/features/members/open-direct';
 import { useMe } from '@/features/members/me';
-import { MemberLine } from '@/features/members/MemberLine';
+import { GuideRow } from '@/features/questions/GuideRow';
 import { questionStrings } from '@/features/questions/strings';
 import { TopicChips } from '@/features/questions/TopicChips';
-import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { usePagedApi } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
+import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
-  helpfulCount: ['도움이 된 답변 {count}개', '{count} helpful answers', '1 helpful answer'],
   empty: ['아직 질문을 받는 거주민이 없어요', 'No resident has offered yet'],
+  noMatch: ['이 주제를 고른 거주민이 없어요', 'No resident has chosen this topic'],
+  noMatchHint: ['다른 주제를 살펴보거나 질문을 올려 보세요.', 'Try another topic, or post your question.'],
   emptyHint: ['질문을 올리면 누구나 답할 수 있어요.', 'Post your question, and anyone can answer it.'],
 });
 
 export function Guides(): ReactElement {
   const t = useStrings(strings);
   const tQuestion = useStrings(questionStrings);
-  const tCommon = useStrings(commonStrings);
   const me = useMe();
-  const [topic, setTopic] = useState<Topic>();
+  const params = useParams<'Guides'>();
+  const [topic, setTopic] = useState(TOPICS.find((each) => each === params.topic));
   const guides = usePagedApi(guideRoutes.list, { query: { regionId: me.currentRegionId, topic } });
-  const footer = me.standing === 'resident' && (
+  const footer = me.currentRegionId === me.homeRegionId && (
     <BottomBar>
       <Button kind="outline" label={tQuestion('beGuide')} onPress={() => push('GuideSettings')} />
     </BottomBar>
@@ -46,29 +43,12 @@ export function Guides(): ReactElement {
         empty={
           <Blank
             icon="people-outline"
-            title={t('empty')}
-            hint={t('emptyHint')}
-            action={{ label: tQuestion('ask'), needsServer: true, onPress: () => push('AskQuestion') }}
+            title={t(topic ? 'noMatch' : 'empty')}
+            hint={t(topic ? 'noMatchHint' : 'emptyHint')}
+            action={{ label: tQuestion('ask'), needsServer: true, onPress: () => push('AskQuestion', { topic }) }}
           />
         }
-        renderItem={(guide) => (
-          <HairlineRow>
-            <MemberLine
-              member={guide}
-              detail={t('helpfulCount', { count: guide.helpfulCount })}
-              end={
-                guide.id !== me.id && (
-                  <Button small kind="outline" label={tCommon('message')} onPress={() => openDirectChat(guide.id)} />
-                )
-              }
-            />
-            <Row wrap gap="xs">
-              {guide.topics.map((each) => (
-                <Tag key={each} label={tQuestion(each)} />
-              ))}
-            </Row>
-          </HairlineRow>
-        )}
+        renderItem={(guide) => <GuideRow guide={guide} />}
       />
     </Screen>
   );

@@ -14,6 +14,7 @@ const LinkedFilters = questionRoutes.list.query.pick({
   askedAs: true,
   unanswered: true,
   helpful: true,
+  countryWide: true,
 });
 
 /** The questions behind a section of Home, with that section's filters from the link. */

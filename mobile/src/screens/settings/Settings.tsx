@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { signOut, signOutEverywhere } from '@/features/auth/sign-in';
 import { confirmSignOut } from '@/features/auth/unsent';
 import { useMe } from '@/features/members/me';
+import { memberStrings } from '@/features/members/strings';
 import { questionStrings } from '@/features/questions/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
 import { DownloadRow } from '@/features/settings/DownloadRow';
@@ -88,6 +89,7 @@ export function Settings(): ReactElement {
         </Group>
         <Group title={t('safety')}>
           <LinkRow to={['MessageSettings']} icon="chatbubble-outline" label={t('messages')} />
+          <LinkRow to={['GenderSettings']} icon="person-outline" label={useStrings(memberStrings)('gender')} />
           <LinkRow to={['BlockedMembers']} icon="ban-outline" label={t('blocked')} />
           <LinkRow to={['MyReports']} icon="flag-outline" label={t('reports')} />
           <LinkRow to={['Decisions']} icon="shield-outline" label={t('decisions')} />

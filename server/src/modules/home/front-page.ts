@@ -36,14 +36,15 @@ const PEERS: Record<Standing, Partial<QuestionQuery> | null> = {
 const itemsOf = async <Item>(page: Promise<Page<Item>>): Promise<Item[]> => (await page).items;
 
 /** The member's standing decides the sections, which are then read at the same time. */
-export async function readHome(ctx: Context, viewer: Viewer, region: Region): Promise<Sections> {
+export async function readHome(ctx: Context, viewer: Viewer, region: Region, tripId?: string): Promise<Sections> {
   const regionId = region.id;
   const now = ctx.clock.now();
   const today = localDay(now, region.timeZone);
   const plans = await readPlans(ctx, viewer.id);
   const standing = standingByPlans(plans, regionId);
   const isPlanner = standing === 'planning';
-  const trip = plans.trips.find((each) => each.regionId === regionId);
+  const tripsHere = plans.trips.filter((each) => each.regionId === regionId);
+  const trip = tripsHere.find(({ id }) => id === tripId) ?? tripsHere[0];
   const stay = trip ? { from: trip.from > today ? trip.from : today, to: trip.to } : null;
   const peers = PEERS[standing];
   const questions = (filters: Partial<QuestionQuery>): Promise<Sections['peerQuestions']> =>

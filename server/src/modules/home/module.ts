@@ -7,7 +7,7 @@ export const homeModule: Module = {
   name: 'home',
   routes: [
     handle(homeRoutes.read, ({ ctx, viewer, query }) =>
-      readHome(ctx, viewer, regionOf(query.regionId ?? viewer.currentRegionId)),
+      readHome(ctx, viewer, regionOf(query.regionId ?? viewer.currentRegionId), query.tripId),
     ),
   ],
 };

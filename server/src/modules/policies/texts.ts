@@ -94,15 +94,15 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['수집하는 정보', 'What we hold'],
         [
-          '이메일 또는 소셜 로그인 식별자, 비밀번호의 해시, 생년월일, 프로필, 지역과 여행 일정, 올린 글과 사진, 메시지, 모임 기록, 정기 모임을 운영한다면 마지막으로 앱을 연 날이에요. 기기의 위치는 서버로 보내지 않고, 사진의 위치 정보는 지워요.',
-          "Your email or social sign-in id, a hash of your password, birth date, profile, regions and trip dates, posts, photos, messages, meetup history and, if you run a weekly group, the day you last opened the app. Your device's location never reaches us, and photos are stripped of theirs.",
+          '이메일 또는 소셜 로그인 식별자, 비밀번호의 해시, 생년월일, 프로필, 지역과 여행·이주 계획, 직접 밝힌 성별, 저장하거나 알림을 신청한 글과 분야, 여행자 라운지에 마지막으로 들른 때, 올린 글과 사진, 메시지, 모임 기록, 정기 모임을 운영한다면 마지막으로 앱을 연 날이에요. 기기의 위치는 서버로 보내지 않고, 사진의 위치 정보는 지워요.',
+          "Your email or social sign-in id, a hash of your password, birth date, profile, regions, trips and planned moves, gender if you give it, what you save or follow, your last visit to a travellers' lounge, posts, photos, messages, meetup history and, if you run a weekly group, the day you last opened the app. Your device's location never reaches us, and photos are stripped of theirs.",
         ],
       ],
       [
         ['누가 볼 수 있나요', 'Who sees it'],
         [
-          '이메일, 생년월일, 여행 일정은 본인만 봐요. 모임의 정확한 장소는 호스트와 확정된 참가자만 봐요. 모임 링크가 있으면 가입하지 않아도 제목, 소개, 사진, 시간, 도시, 남은 자리와 초대한 사람의 닉네임을 볼 수 있어요. 운영진은 신고에 첨부된 부분 외의 채팅을 앱에서 볼 수 없어요.',
-          "Email, birth date and trip dates are shown only to you. A meetup's exact place goes only to its host and approved attendees. Anyone who has its link sees its title, description, photo, time, city, seats and the nickname of whoever invited them, without signing up. Moderators see no chat beyond what a report attaches.",
+          '이메일, 생년월일, 여행 일정, 성별, 저장한 글, 둘러보는 도시는 본인만 봐요. 동행 글에 적은 도시와 날짜는 공개되고, 성별과 나이대는 그 글에서 직접 고를 때만 보여요. 여성 전용 모임이나 동행에 참여하면 함께하는 회원은 성별을 알게 돼요. 모임의 정확한 장소는 호스트와 확정된 참가자만 봐요. 모임 링크가 있으면 가입하지 않아도 제목, 소개, 사진, 시간, 도시, 남은 자리와 초대한 사람의 닉네임을 볼 수 있어요. 운영진은 신고에 첨부된 부분 외의 채팅을 앱에서 볼 수 없어요.',
+          "Email, birth date, trip dates, gender, saved items and the city that you look at are shown only to you. A companion post publishes its city and days, and your gender or age band if you choose. Taking part in anything women-only reveals your gender to the others in it. A meetup's exact place goes only to its host and approved attendees. Anyone who has its link sees its title, description, photo, time, city, seats and the nickname of whoever invited them, without signing up. Moderators see no chat beyond what a report attaches.",
         ],
       ],
       [

@@ -143,7 +143,7 @@ export function DetailFields({ control, isNew }: { control: MeetupControl; isNew
         labelOf={tMember}
       />
       {toggle('unlisted')}
-      {(womenOnly || ('gender' in me && me.gender === 'female')) && toggle('womenOnly')}
+      {(womenOnly || me.gender === 'female') && toggle('womenOnly')}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { MenuButton } from '@/components/overlays/MenuButton';
 import { toast, type MenuItem } from '@/components/overlays/store';
 import { openDirectChat } from '@/features/members/open-direct';
 import { safetyItems } from '@/features/safety/report';
+import { SaveButton } from '@/features/saved/SaveButton';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
@@ -94,6 +95,7 @@ export function MeetupMenu({ meetup, sessions, session }: Props): ReactElement {
   ];
   return (
     <>
+      {!meetup.underReview && host.nickname !== null && <SaveButton type="meetup" id={id} />}
       <IconButton
         icon="share-outline"
         label={tMeetup('share')}
