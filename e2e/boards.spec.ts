@@ -63,7 +63,7 @@ test('a flat is posted, edited, found, asked about, marked taken and deleted', a
   await button(owner, '올리기').click();
   await expect(owner.getByRole('alert')).toContainText('금액으로 읽을 수 없어요');
   await field(owner, '가격').fill('1.200');
-  await expect(text(owner, '이렇게 올라가요: €1,200.00')).toBeVisible();
+  await expect(text(owner, '이렇게 올라가요: 임대 €1,200.00')).toBeVisible();
   await snap(owner, 'listing-form');
   await button(owner, '올리기').click();
   await expect(text(owner, '임대 €1,200.00')).toBeVisible();

@@ -1,21 +1,34 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { and, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Context } from '../context';
+import { perServer, type Context } from '../context';
 import { singleRow } from './rows';
 
 // Work that grows with the data runs in short transactions, with a pause between them in which other members are
 // served. Call these outside any transaction, and make the work safe to repeat: a restart begins it again.
 
+/** After working for the first of these times, background work rests for the second. */
+const WORK_MS = 30;
+const REST_MS = 10;
 const KEYS_PER_READ = 200;
 const ROWS_PER_DELETE = 500;
 /** A batch size for items that are costly to change, such as those with search keys, photos or notifications. */
 export const ITEMS_PER_BATCH = 20;
 
+const paceOf = perServer((): { restedAt: number; rest?: Promise<void> } => ({ restedAt: 0 }));
+
 /** Lets waiting requests run. Throws an `AbortError` if the server is closing. */
 export async function pause(ctx: Context): Promise<void> {
-  // A request needs several turns of the event loop. With only one turn here, it would wait for several batches.
-  for (let turn = 0; turn < 4; turn += 1) await setImmediate();
+  const pace = paceOf(ctx);
+  // A request takes several turns of the event loop. If all background work rests together, the request waits for
+  // one batch in all, and not for one at each turn.
+  if (performance.now() - pace.restedAt > WORK_MS) {
+    pace.rest ??= setTimeout(REST_MS).then(() => {
+      pace.restedAt = performance.now();
+      pace.rest = undefined;
+    });
+  }
+  await (pace.rest ?? setImmediate());
   ctx.stopping.throwIfAborted();
 }
 
