@@ -4,6 +4,7 @@ import { listingRoutes } from '@hanin/contract/listings';
 import { articleRoutes } from '@hanin/contract/magazine';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { moderationRoutes } from '@hanin/contract/moderation';
+import { notificationRoutes } from '@hanin/contract/notifications';
 import { postRoutes } from '@hanin/contract/posts';
 import { questionRoutes } from '@hanin/contract/questions';
 import type { ScreenEntry } from '../../../mobile/src/navigation/screens';
@@ -12,7 +13,7 @@ import type { Caller } from '../../../server/src/api-client';
 export type Member = 'resident' | 'traveller' | 'planner' | 'newcomer' | 'editor' | 'moderator';
 
 export interface Items {
-  /** An item for each route with an `[id]`, under the route's first segment. */
+  /** An item for each route with an `[id]`, under the route's whole name or its first segment. */
   ids: Record<string, string>;
   /** A member with whom the resident has no direct room. */
   stranger: string;
@@ -34,13 +35,13 @@ const WHO: [RegExp, Member][] = [
   [/^(moderation|support-requests)/, 'moderator'],
   [/^articles($|.*(new|edit)$)/, 'editor'],
   [/^questions.*edit$|^whereabouts|^plans\/(checklist|compare|destination)/, 'planner'],
-  [/rate$|^users|^plans|^companions/, 'traveller'],
+  [/rate$|^rooms.*saved$|^users|^plans|^companions/, 'traveller'],
 ];
 
 const NEEDS_NO_ANSWER =
   /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|safety|moderation\/members$|profile\/edit|whereabouts|search|plans($|\/(trip|destination))|settings($|\/(gender|language|email\/edit|password|delete)))/;
 
-export async function findItems(resident: Caller, moderator: Caller): Promise<Items> {
+export async function findItems(resident: Caller, moderator: Caller, traveller: Caller): Promise<Items> {
   const first = ({ items }: { items: { id: string }[] }): string => items[0].id;
   const id = first(await resident(meetupRoutes.mine, { query: { role: 'hosting' } }));
   const group = await resident(meetupRoutes.detail, { params: { id } });
@@ -57,7 +58,9 @@ export async function findItems(resident: Caller, moderator: Caller): Promise<It
     companions: first(await resident(companionRoutes.list, { query: {} })),
     moderation: first(await moderator(moderationRoutes.queue, { query: {} })),
   };
-  return { ids, stranger: group.attendees[0].id };
+  const inbox = await traveller(notificationRoutes.list, { query: { limit: 100 } });
+  const [, , kept] = inbox.items.find(({ link }) => /^\/rooms\/.*\/saved$/.test(link))?.link.split('/') ?? [];
+  return { ids: { ...ids, ...(kept && { 'rooms/[id]/saved': kept }) }, stranger: group.attendees[0].id };
 }
 
 /** A stop for every screen of the app, and for the other faces of some. */
@@ -65,7 +68,7 @@ export function stopsFor(screens: Record<string, ScreenEntry>, { ids, stranger }
   const routes = Object.entries(screens).map(([screen, entry]): Omit<Stop, 'loads'> => {
     const name = entry.path.slice(1).replace(/:(\w+)/g, '[$1]');
     const needsSignIn = entry.openTo !== 'visitors' && entry.openTo !== 'anyone';
-    const path = name.replace('[id]', () => ids[name.split('/')[0]]).replace('[userId]', stranger);
+    const path = name.replace('[id]', () => ids[name] ?? ids[name.split('/')[0]]).replace('[userId]', stranger);
     if (path.includes('undefined')) throw new Error(`The tour has no item for ${entry.path}`);
     return {
       name: name || 'home',
@@ -96,5 +99,8 @@ export async function tourOf(
   screens: Record<string, ScreenEntry>,
   callAs: (member: Member) => Promise<Caller>,
 ): Promise<Stop[]> {
-  return stopsFor(screens, await findItems(await callAs('resident'), await callAs('moderator')));
+  return stopsFor(
+    screens,
+    await findItems(await callAs('resident'), await callAs('moderator'), await callAs('traveller')),
+  );
 }

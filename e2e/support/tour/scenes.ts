@@ -12,7 +12,7 @@ export interface Scene extends Items {
 }
 
 export async function sceneOf(cast: Cast): Promise<Scene> {
-  return { cast, ...(await findItems(cast.resident.call, cast.moderator.call)) };
+  return { cast, ...(await findItems(cast.resident.call, cast.moderator.call, cast.traveller.call)) };
 }
 
 /** What `npm run demo` shows. */
