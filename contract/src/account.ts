@@ -22,6 +22,11 @@ export const DOWNLOAD_FILES: Record<DownloadFormat, { name: string; type: string
   zip: { name: 'my-data.zip', type: 'application/zip' },
 };
 
+/** The sample members as whom a visitor can try the demo. `newcomer` lives in the quiet city. */
+export const SAMPLE_MEMBERS = ['resident', 'traveller', 'planner', 'newcomer', 'editor', 'moderator'] as const;
+const SampleSignIn = z.object({ as: z.enum(SAMPLE_MEMBERS), email: z.string(), password: z.string() });
+export type SampleSignIn = z.output<typeof SampleSignIn>;
+
 export const accountErrors = defineErrors({
   download_expired: {
     status: 403,
@@ -36,7 +41,13 @@ export const accountRoutes = {
     path: '/config',
     access: 'public',
     summary: 'What the operator has turned on',
-    response: z.object({ providers: z.array(Provider), sendsMail: z.boolean(), sentryDsn: z.string().nullable() }),
+    response: z.object({
+      providers: z.array(Provider),
+      sendsMail: z.boolean(),
+      sentryDsn: z.string().nullable(),
+      /** Only the demo has any. */
+      sampleSignIns: z.array(SampleSignIn).optional(),
+    }),
   }),
   download: route({
     method: 'GET',

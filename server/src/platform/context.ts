@@ -1,3 +1,4 @@
+import type { SampleSignIn } from '@hanin/contract/account';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Cluster } from './cluster/cluster';
@@ -21,6 +22,8 @@ export interface Context extends Pick<Database, 'db' | 'transaction' | 'snapshot
   cluster: Pick<Cluster, 'isLinked' | 'peerCount'>;
   limiter: RateLimiter;
   modules: readonly Module[];
+  /** The sign-ins that Welcome offers. Only the `demo` command sets them, and no setting can. */
+  sampleSignIns?: SampleSignIn[];
   /** Aborts when the server begins to close, which ends work that runs in batches. */
   stopping: AbortSignal;
 }

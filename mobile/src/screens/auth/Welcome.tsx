@@ -9,6 +9,7 @@ import { Body, BottomBar, Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { ProviderButtons } from '@/features/auth/ProviderButtons';
+import { SampleSignIns } from '@/features/auth/SampleSignIns';
 import { authStrings } from '@/features/auth/strings';
 import { memberStrings } from '@/features/members/strings';
 import { commonStrings } from '@/i18n/common';
@@ -55,6 +56,7 @@ export function Welcome(): ReactElement {
             {t('tagline')}
           </Text>
         </Column>
+        <SampleSignIns />
         <Column>
           {STANDINGS.map((standing) => (
             <HairlineRow

@@ -27,7 +27,7 @@ export const accountModule: Module = {
     await downloadKey(ctx);
   },
   routes: [
-    handle(accountRoutes.config, ({ ctx }) => configOf(ctx)),
+    handle(accountRoutes.config, ({ ctx }) => ({ ...configOf(ctx), sampleSignIns: ctx.sampleSignIns })),
     handle(accountRoutes.download, ({ ctx, viewer }) => streamData(ctx, viewer.id), { rate: DOWNLOAD_RATE }),
     handle(
       accountRoutes.downloadLink,
