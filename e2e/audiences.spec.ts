@@ -31,7 +31,7 @@ test('a planner asks, a resident answers, it is marked helpful, they talk, and t
   await planner.getByRole('radio').first().click();
   await snap(planner, 'onboarding-planner');
   await button(planner, '가입하기').click();
-  await expect(text(planner, /2027년 3월 이주 예정 · 현지 오전 10:0/)).toBeVisible();
+  await expect(text(planner, /^3월 이주 예정 · 현지 오전 10:0/)).toBeVisible();
   await expect(text(planner, '아침 8시에 취소 자리가 풀려요.')).toBeVisible();
   await expect(text(planner, /서울 시간으로 1월 10일.*오전 3:00/)).toBeVisible();
   await expect(text(planner, '오늘 S반 파업')).toBeVisible();

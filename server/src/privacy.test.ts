@@ -24,16 +24,20 @@ test('trips, gender, saved items and the city looked at change nothing that anot
     [owner, other].map((member) => member.call(audienceRoutes.enterLounge, { body: { regionId: 'fr-paris' } })),
   );
 
+  const query = { questionId: scene.answered, meetupId: scene.meetups, userId: owner.id, role: 'joined', q: '주인' };
+  const requests = routesOf(server)
+    .filter(({ method, access }) => method === 'GET' && access !== 'public')
+    .flatMap((route) =>
+      [scene.rooms, direct.roomId, lounge.roomId].map((rooms) =>
+        requestFor(route, { params: paramsFor(route, { ...scene, rooms }), query }, other),
+      ),
+    );
+
   /** Every answer that the other member can get, with the clock's last digits blanked. */
   async function readEverything() {
-    const query = { questionId: scene.answered, meetupId: scene.meetups, userId: owner.id, role: 'joined', q: '주인' };
     const answers = {};
-    for (const route of routesOf(server).filter(({ method, access }) => method === 'GET' && access !== 'public')) {
-      for (const rooms of [scene.rooms, direct.roomId, lounge.roomId]) {
-        const { path, ...options } = requestFor(route, { params: paramsFor(route, { ...scene, rooms }), query }, other);
-        answers[path] ??= (await (await fetch(server.url + path, options)).text()).replace(/\d\d\.\d{3}Z/g, '');
-      }
-    }
+    for (const { path, ...options } of requests)
+      answers[path] ??= (await (await fetch(server.url + path, options)).text()).replace(/\d\d\.\d{3}Z/g, '');
     return answers;
   }
 

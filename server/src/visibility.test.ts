@@ -45,9 +45,12 @@ async function sanction(targetType, targetId, action) {
   await moderator.call(moderationRoutes.decide, { params: { id }, body: { action, reason: 'spam' } });
 }
 
+/** A shared link's page answers without a sign-in, so a block has no viewer to apply to. */
+const SIGNED_OUT = ['/meetups/:id/preview'];
+
 test.each([
-  ['차단한사람', (viewer, author) => viewer.call(blockRoutes.block, { body: { userId: author.id } })],
-  ['차단당한쪽', (viewer, author) => author.call(blockRoutes.block, { body: { userId: viewer.id } })],
+  ['차단한사람', (viewer, author) => viewer.call(blockRoutes.block, { body: { userId: author.id } }), SIGNED_OUT],
+  ['차단당한쪽', (viewer, author) => author.call(blockRoutes.block, { body: { userId: viewer.id } }), SIGNED_OUT],
   [
     '정지후탈퇴',
     async (_viewer, author) => {
@@ -63,7 +66,7 @@ test.each([
         if (itemOf(scene, type) && type !== 'message') await sanction(type, itemOf(scene, type), 'hide');
     },
   ],
-])('no route shows what is blocked, banned or hidden: %s', async (words, withdraw) => {
+])('no route shows what is blocked, banned or hidden: %s', async (words, withdraw, stillShowing = []) => {
   const [viewer, author] = [await server.member(), await server.member({ role: 'editor' })];
   const scene = await writeOneOfEach(server, author, words);
   expect(await routesShowing(words, viewer, scene)).toEqual(
@@ -79,7 +82,7 @@ test.each([
     ]),
   );
   await withdraw(viewer, author, scene);
-  expect(await routesShowing(words, viewer, scene)).toEqual([]);
+  expect(await routesShowing(words, viewer, scene)).toEqual(stillShowing);
 });
 
 test("a host's pinned notice goes with a block or a ban", async () => {

@@ -24,14 +24,14 @@ test('residents hear when a quiet city gets a meetup, once a day at most, unless
   await uninterested.call(notificationRoutes.changeSettings, { body: { firstMeetup: false } });
   await open(host, regionId, { unlisted: true });
   expect(await kindsOf(neighbour)).toEqual([]);
-  for (const _ of [1, 2]) await host.call(meetupRoutes.cancel, { params: await open(host, regionId) });
+  for (let round = 0; round < 2; round++) await host.call(meetupRoutes.cancel, { params: await open(host, regionId) });
   expect(await Promise.all([neighbour, host, uninterested, onlooker].map(kindsOf))).toEqual([
     ['firstMeetup'],
     [],
     [],
     [],
   ]);
-  for (const _ of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     await server.advance(DAY);
     await open(host, regionId);
     expect(await kindsOf(neighbour)).toHaveLength(2);
