@@ -1,4 +1,5 @@
 import { audienceRoutes, loungeCountEvent } from '@hanin/contract/audiences';
+import { blockRoutes } from '@hanin/contract/blocks';
 import { chatEvents, chatRoutes, LOUNGE_CAPACITY } from '@hanin/contract/chat';
 import { homeRoutes } from '@hanin/contract/home';
 import { DAY, HOUR } from '@hanin/contract/time';
@@ -44,6 +45,22 @@ test('a newcomer reads the last three days, but nothing from 1.0.0, and those in
   expect((await third.rooms()).items).toMatchObject([{ unread: 0 }]);
   await second.call(chatRoutes.leave, { params: { id: room.roomId } });
   expect((await first.socket.received(loungeCountEvent)).map(({ memberCount }) => memberCount)).toEqual([1, 2, 3, 2]);
+});
+
+test('a blocked member who enters later gets nothing that the blocker wrote before the block', async () => {
+  const [blocker, other, blocked] = [await chatter(server), await chatter(server), await chatter(server)];
+  const react = (member, params) => member.call(chatRoutes.react, { params, body: { emoji: '👍' } });
+  const room = await enter(blocker, 'it-rome');
+  await enter(other, 'it-rome');
+  const whereabouts = await blocker.say(room, '테르미니 근처에 묵어요');
+  await react(blocker, await other.say(room, '반가워요'));
+  await blocker.call(blockRoutes.block, { body: { userId: blocked.id } });
+  await enter(blocked, 'it-rome');
+
+  expect((await blocked.history(room.roomId)).items).toMatchObject([{ text: '반가워요', reactions: [] }]);
+  expect((await blocked.call(chatRoutes.search, { query: { q: '테르미니' } })).items).toEqual([]);
+  await react(other, whereabouts);
+  expect(await blocked.socket.received(chatEvents.changed)).toEqual([]);
 });
 
 test('a stay without dates lapses after 14 days away, one with dates after the last trip, and both say why', async () => {

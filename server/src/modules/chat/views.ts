@@ -40,6 +40,7 @@ const responsesQuery = prepared((db) =>
       >`${responses.withheldFrom} || ${hiddenByBlockFrom(responses.userId, responses.createdAt)}`,
     })
     .from(responses)
+    .innerJoin(messages, eq(messages.id, responses.messageId))
     .where(and(eq(responses.messageId, IDS), not(isGone(responses.userId))))
     .orderBy(responses.createdAt, responses.userId),
 );

@@ -21,6 +21,9 @@ const { ctx } = server;
 const activity = async (viewer: TestMember, { id }: TestMember, kind: ActivityKind) =>
   (await viewer.call(profileRoutes.activity, { params: { id }, query: { kind } })).items;
 
+const reviews = async (viewer: TestMember, { id }: TestMember) =>
+  (await viewer.call(trustRoutes.reviews, { query: { hostId: id } })).items;
+
 async function scene() {
   const [host, guest, viewer] = [await server.member(), await server.member(), await server.member()];
   const meetup = await hostMeetup(host);
@@ -56,6 +59,22 @@ test('missed sessions, hidden meetups and blocked members leave the history', as
 
   await ctx.db.update(meetups).set({ hidden: true }).where(eq(meetups.id, meetup.id));
   expect(await activity(guest, host, 'hosted')).toEqual([]);
+});
+
+test('only its author and the host read a review of a women-only meetup', async () => {
+  const { host, guest, viewer, meetup, end } = await scene();
+  await guest.call(trustRoutes.rate, { body: { sessionId: await end(), stars: 5, comment: '편안했어요' } });
+  expect(await reviews(viewer, host)).toHaveLength(1);
+  await ctx.db.update(meetups).set({ womenOnly: true, autoAccept: false }).where(eq(meetups.id, meetup.id));
+  expect(await reviews(viewer, host)).toEqual([]);
+  for (const member of [host, guest]) expect(await reviews(member, host)).toHaveLength(1);
+});
+
+test("a blocker's reviews are empty for the blocked member, and not refused", async () => {
+  const { host, guest, viewer, end } = await scene();
+  await guest.call(trustRoutes.rate, { body: { sessionId: await end(), stars: 5, comment: '편안했어요' } });
+  await ctx.db.insert(blocks).values({ blockerId: host.id, blockedId: viewer.id, createdAt: ctx.clock.now() });
+  expect(await reviews(viewer, host)).toEqual([]);
 });
 
 test('posts of every kind page in one order, without the expired and the hidden', async () => {

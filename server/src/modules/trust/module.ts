@@ -3,7 +3,7 @@ import { singleRow } from '../../platform/database/rows';
 import { handle, type Module } from '../../platform/module';
 import { eraseTrust, exportTrust } from './member-data';
 import { listPrompts, promptAfterSessions } from './prompts';
-import { listReviews, rateHost, ratingContent } from './ratings';
+import { rateHost, ratingContent } from './ratings';
 import { readRecords } from './scores';
 import { markNoShow, readSession } from './sessions';
 
@@ -11,7 +11,6 @@ export const trustModule: Module = {
   name: 'trust',
   routes: [
     handle(trustRoutes.rate, ({ ctx, viewer, body }) => rateHost(ctx, viewer.id, body)),
-    handle(trustRoutes.reviews, ({ ctx, viewer, query }) => listReviews(ctx, viewer.id, query)),
     handle(trustRoutes.prompts, ({ ctx, viewer, query }) => listPrompts(ctx, viewer.id, query.meetupId)),
     handle(trustRoutes.session, ({ ctx, viewer, params }) => readSession(ctx, viewer.id, params.id)),
     handle(trustRoutes.markNoShow, async ({ ctx, viewer, params, body }) => {

@@ -1,21 +1,13 @@
 import { linkTo } from '@hanin/contract/content';
 import { commonErrors } from '@hanin/contract/errors';
 import type { Localized } from '@hanin/contract/language';
-import type { Page } from '@hanin/contract/route';
-import { trustErrors, type NewRating, type Review } from '@hanin/contract/trust';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import type * as z from 'zod';
+import { trustErrors, type NewRating } from '@hanin/contract/trust';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { forEachBatch } from '../../platform/database/batches';
-import { pagedList } from '../../platform/lists';
-import { descending, type Paging } from '../../platform/paging';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { holdAccountState } from '../members/account-locks';
-import { memberCard } from '../members/cards';
-import { requireProfile } from '../members/queries';
-import { users } from '../members/tables';
-import { VIEWER, visibleTo } from '../members/visibility';
 import { aboutItem, notify } from '../notifications/notify';
 import { discountRepeatedRating } from './counting';
 import { recomputeScores } from './scores';
@@ -69,40 +61,6 @@ export function rateHost(ctx: Context, raterId: string, input: NewRating): Promi
     ctx.live.refresh([raterId], ['past-sessions']);
     return rating;
   });
-}
-
-const reviews = pagedList((db) => ({
-  select: db
-    .select({
-      id: ratings.id,
-      stars: ratings.stars,
-      comment: ratings.comment,
-      createdAt: ratings.createdAt,
-      author: memberCard(pastSessions.regionId),
-    })
-    .from(ratings)
-    .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))
-    .innerJoin(users, eq(users.id, ratings.raterId)),
-  scope: [eq(ratings.hostId, sql.placeholder('hostId'))],
-  filters: [
-    isNotNull(ratings.comment),
-    eq(ratings.counts, true),
-    visibleTo(VIEWER, ratings.raterId, { hidden: ratings.hidden }),
-  ],
-  order: descending(ratings, 'createdAt'),
-}));
-
-export async function listReviews(
-  ctx: Context,
-  viewerId: string,
-  query: Paging & { hostId?: string },
-): Promise<Page<z.input<typeof Review>>> {
-  const { hostId = viewerId } = query;
-  const [, page] = await Promise.all([
-    requireProfile(ctx, viewerId, hostId),
-    reviews(ctx, query, { viewerId, hostId }),
-  ]);
-  return page;
 }
 
 export const ratingContent: ContentKind = {

@@ -91,7 +91,7 @@ test('neither a no-show mark nor a block silences a critic', async () => {
   await rate(critic, session, 1, { comment: '호스트가 늦었어요' });
   expect(await reviews(reader, host)).toMatchObject([{ stars: 1, author: { id: critic.id } }]);
   expect(await reviews(host, host)).toEqual([]);
-  await expect(reviews(critic, host)).rejects.toMatchObject({ status: 404 });
+  expect(await reviews(critic, host)).toEqual([]);
 });
 
 test('the prompt comes once, at two hours, to those who have not rated', async () => {
