@@ -110,7 +110,7 @@ test("a weekly group's calendar file has the weeks that one is going to, on its 
 });
 
 test('a tap on a map that is partly off screen drops the pin under the finger', async ({ server, open }) => {
-  const page = await open(await server.member(), '/meetups/new');
+  const page = await open(await server.member(), '/meetups/new', { viewport: { width: 390, height: 520 } });
   const map = placeMap(page);
   await map.evaluate((element) => {
     element.scrollIntoView({ block: 'end' });

@@ -15,7 +15,7 @@ import { attendances } from './tables';
 const server = await serverForFile({ now: '2027-01-20T09:00Z' });
 const { ctx } = server;
 const [host, guest, newcomer] = [await server.member(), await server.member(), await server.member()];
-const [leaver, suspended, applicant] = [await server.member(), await server.member(), await server.member()];
+const [leaver, suspended] = [await server.member(), await server.member()];
 const traveller = await server.member({ status: 'traveller', homeRegionId: 'kr-seoul', currentRegionId: 'de-berlin' });
 beforeEach(() => server.setTime('2027-01-06T09:00Z'));
 

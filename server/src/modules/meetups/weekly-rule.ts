@@ -9,7 +9,7 @@ import type { Meetup, Session } from './tables';
 type Rule = Pick<Meetup, 'weekday' | 'localTime' | 'regionId'>;
 
 /** The first day on or after this one that has the weekday. A one-off has no weekday, and keeps the day. */
-export function firstDayFrom(day: string, weekday: number | null): string {
+function firstDayFrom(day: string, weekday: number | null): string {
   return addDays(day, weekday === null ? 0 : (weekday - weekdayOf(day) + 7) % 7);
 }
 

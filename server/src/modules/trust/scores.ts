@@ -13,15 +13,6 @@ interface Scores {
   badges: Badge[];
 }
 
-export const NO_RECORD: TrustRecord = {
-  attended: 0,
-  noShows: 0,
-  helpfulAnswers: 0,
-  hosted: 0,
-  ratingCount: 0,
-  starsTotal: 0,
-};
-
 export function scoresOf(record: TrustRecord): Scores {
   const { attended, noShows, hosted, ratingCount, starsTotal } = record;
   const ratingAvg = ratingCount > 0 ? starsTotal / ratingCount : 0;
