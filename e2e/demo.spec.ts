@@ -10,7 +10,7 @@ test('only the demo offers one-tap sign-ins, which open the app as a sample memb
   try {
     // The browser takes its time from `server`, and the demo runs on the real clock.
     server.setTime(Date.now());
-    expect((await callerFor(demo.url)(accountRoutes.config)).sampleSignIns).toHaveLength(6);
+    expect((await callerFor(demo.url)(accountRoutes.config)).sampleSignIns).toHaveLength(7);
     const page = await open(null, `${demo.url}/welcome`);
     await expect(text(page, '예시 회원으로 둘러보기')).toBeVisible();
     await snap(page, 'demo-welcome');

@@ -14,6 +14,7 @@ const strings = defineStrings({
   traveller: ['여행자', 'Traveller'],
   planner: ['이주 준비', 'Planning a move'],
   newcomer: ['조용한 도시', 'In a quiet city'],
+  organiser: ['모임 호스트', 'Club host'],
   editor: ['에디터', 'Editor'],
   moderator: ['운영자', 'Moderator'],
 });
