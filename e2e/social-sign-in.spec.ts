@@ -20,7 +20,7 @@ test('Kakao leads through the age check to a shared meetup, then signs in', asyn
   const page = await open(null, `/meetups/${meetup.id}`);
   const addresses: string[] = [];
   page.on('request', (request) => addresses.push(request.url()));
-  await expect(button(page, /. 로그인$/)).toHaveText([/카카오/, /네이버/, /Google/, /Apple/]);
+  await expect(button(page, /. 로그인$/)).toHaveText([/카카오/, /네이버/, /Google/, /Apple/, /이미 회원/]);
   await expect(button(page, '카카오 로그인')).toHaveCSS('background-color', 'rgb(254, 229, 0)');
   await expect(button(page, 'Apple로 로그인')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
   await snap(page, 'welcome-social');

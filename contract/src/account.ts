@@ -23,7 +23,15 @@ export const DOWNLOAD_FILES: Record<DownloadFormat, { name: string; type: string
 };
 
 /** The sample members as whom a visitor can try the demo. `newcomer` lives in the quiet city. */
-export const SAMPLE_MEMBERS = ['resident', 'traveller', 'planner', 'newcomer', 'organiser', 'editor', 'moderator'] as const;
+export const SAMPLE_MEMBERS = [
+  'resident',
+  'traveller',
+  'planner',
+  'newcomer',
+  'organiser',
+  'editor',
+  'moderator',
+] as const;
 const SampleSignIn = z.object({ as: z.enum(SAMPLE_MEMBERS), email: z.string(), password: z.string() });
 export type SampleSignIn = z.output<typeof SampleSignIn>;
 
