@@ -29,6 +29,8 @@ export class EmitterTransport implements ChatTransport {
   onConnect = (listener: () => void) => this.on({ name: 'connect' }, listener);
   upload = async (localUri: string) => `/media/${localUri}`;
 
+  respond: ChatTransport['respond'] = () => Promise.reject(new Error('No answer'));
+
   on({ name }: { name: string }, listener: (payload: never) => void) {
     this.events.on(name, listener as () => void);
     return () => void this.events.off(name, listener as () => void);
@@ -39,9 +41,9 @@ export class EmitterTransport implements ChatTransport {
     if (name === 'read') this.readSeq = Math.max(this.readSeq, Math.min((payload as Message).seq, this.stored.length));
     if (name !== 'message:send') return { ok: true } as never;
     if (this.refusal) return { error: this.refusal } as never;
-    const { clientId, text = null, photoUrl = null } = payload as Outgoing;
+    const { clientId, text = null, photoUrls = [] } = payload as Outgoing;
     const message =
-      this.stored.find((each) => each.clientId === clientId) ?? this.post({ senderId: 'me', clientId, text, photoUrl });
+      this.stored.find((each) => each.clientId === clientId) ?? this.post({ senderId: 'me', clientId, text, photoUrls });
     if (this.losesAnswers) throw new Error('No answer');
     return { message } as never;
   }

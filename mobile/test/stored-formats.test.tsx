@@ -1,10 +1,11 @@
-import { Outgoing } from '@hanin/contract/chat';
+import { Message, Outgoing } from '@hanin/contract/chat';
 import { NewMeetup } from '@hanin/contract/meetups';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Composer } from '@/features/chat/Composer';
 import { Outbox } from '@/features/chat/outbox';
+import { Timelines } from '@/features/chat/timelines';
 import { useSchemaForm } from '@/lib/forms';
 import { memberStorage, openMemberStorage } from '@/services/member-storage';
 import captured from './stored-formats.captured.json';
@@ -33,7 +34,14 @@ describe.each([
     const outbox = new Outbox({ transport, storage: memberStorage, retryMs: 60_000 }, (message) => sent.push(message));
     outbox.resume();
     await waitFor(() => expect(outbox.store.getState()).toMatchObject(refused));
-    expect(sent).toMatchObject([{ text: '예시 메시지예요', replyToSeq: 3 }, { photoUrl: '/media/uploaded.jpg' }]);
+    expect(sent).toMatchObject([{ text: '예시 메시지예요', replyToSeq: 3 }, { photoUrls: ['/media/uploaded.jpg'] }]);
+  });
+
+  test('a stored history has every field that a message has now', () => {
+    const held = Object.values(new Timelines({ storage: memberStorage }).store.getState());
+    expect(held).toMatchObject(memberStorage.list('timeline/'));
+    for (const { createdAt, ...message } of held.flatMap(({ messages }) => messages))
+      expect(Message.omit({ createdAt: true }).safeParse(message).error).toBeUndefined();
   });
 
   test('a stored form draft fills its form, and is still valid', () => {

@@ -4,12 +4,19 @@ import { corner } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { Text } from './Text';
 
-export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactElement | null {
+interface Props {
+  count: number;
+  prefix?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CountBadge({ count, prefix, style }: Props): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
       <Text as="kicker" tone="page" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {prefix}
         {count > 999 ? '999+' : count}
       </Text>
     </View>

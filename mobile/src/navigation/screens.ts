@@ -82,7 +82,11 @@ export const SCREENS = {
 
   // Chat and the inbox
   Inbox: { path: '/notifications', kind: 'page' },
-  ChatRoom: { path: '/rooms/:id', kind: 'page' },
+  ChatRoom: { path: '/rooms/:id', kind: 'page', query: query<{ at?: string; notice?: string }>() },
+  CreatePoll: { path: '/rooms/:id/polls/new', kind: 'form' },
+  RoomSearch: { path: '/rooms/:id/search', kind: 'page' },
+  RoomShared: { path: '/rooms/:id/shared', kind: 'page', query: query<{ kind?: string }>() },
+  SplitBill: { path: '/rooms/:id/split', kind: 'form' },
   RoomMembers: { path: '/rooms/:id/members', kind: 'page' },
   DirectRoom: { path: '/rooms/with/:userId', kind: 'page', query: query<{ type?: string; id?: string }>() },
 

@@ -29,6 +29,7 @@ export function Overlays(): ReactElement {
         <Sheet title={popup.title ?? t('menu')} onClose={() => closePopup()}>
           {popup.kind === 'menu' ? (
             <ScrollView>
+              {popup.top}
               {popup.items.map(({ label, icon, danger, onPress }) => (
                 <ListRow
                   key={label}

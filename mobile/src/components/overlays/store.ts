@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { IconName } from '../Icon';
@@ -22,14 +23,14 @@ export interface Question {
 }
 
 type Popup =
-  | { kind: 'menu'; title?: string; items: MenuItem[]; onDismiss?: () => void }
+  | { kind: 'menu'; title?: string; items: MenuItem[]; onDismiss?: () => void; top?: ReactNode }
   | ({ kind: 'question'; answer: (yes: boolean) => void } & Question);
 
 export const useOverlays = create<{ popup: Popup | null }>(() => ({ popup: null }));
 
-/** The one action sheet. Falsy items are left out, so that a condition can stand in the list. */
-export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string, onDismiss?: () => void): void {
-  useOverlays.setState({ popup: { kind: 'menu', title, items: items.filter((item) => !!item), onDismiss } });
+/** The one action sheet. Falsy items are left out, so that a condition can stand in the list. `top` goes above them. */
+export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string, onDismiss?: () => void, top?: ReactNode): void {
+  useOverlays.setState({ popup: { kind: 'menu', title, items: items.filter((item) => !!item), onDismiss, top } });
 }
 
 export function confirm(question: Question): Promise<boolean> {

@@ -32,7 +32,7 @@ function run(client: ChatClient, userId: string): () => void {
     onServerEvent(chatEvents.arrived, (message) => {
       patchRooms(messageArrived(message, userId));
       if (!message.system && message.senderId !== userId && !client.isWatching(message.roomId))
-        void alertAbout(message);
+        void alertAbout(message, userId);
     }),
     onServerEvent(chatEvents.changed, (message) => patchRooms(messageChanged(message))),
     onServerEvent(chatEvents.wasRead, (mark) => mark.userId === userId && patchRooms(roomRead(mark))),

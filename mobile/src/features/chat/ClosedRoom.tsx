@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Waiting, type Query } from '@/components/state/Loaded';
+import { isWithheld } from '@/services/query-client';
 import { Unsent } from './Unsent';
 
 /** A room that has not loaded, or is closed to the member. What they wrote for it is still theirs to discard. */
@@ -16,7 +17,7 @@ export function ClosedRoom({
       <ScrollView>
         <Waiting query={query} />
         <Column inset>
-          <Unsent {...room} />
+          <Unsent {...room} isClosed={isWithheld(query.error)} />
         </Column>
       </ScrollView>
     </Screen>

@@ -1,4 +1,4 @@
-import { chatErrors, type Reader, type Subject } from '@hanin/contract/chat';
+import { chatErrors, type Subject } from '@hanin/contract/chat';
 import { commonErrors } from '@hanin/contract/errors';
 import type { MemberCard } from '@hanin/contract/members';
 import { useRef, useState, type ReactElement } from 'react';
@@ -16,19 +16,24 @@ import { openReport } from '@/features/safety/report';
 import { useLanguage } from '@/i18n/language';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { spacing } from '@/theme/metrics';
+import { AttachButton } from './AttachButton';
 import { BannedPeerBar } from './BannedPeerBar';
 import { useChatClient } from './ChatProvider';
 import { Composer } from './Composer';
-import { openMessageMenu } from './message-menu';
+import { readDraftParts, setReplyTo } from './drafts';
 import { MessageList } from './MessageList';
 import type { Written } from './outbox';
 import { PinnedNotice } from './PinnedNotice';
+import { Responders, type RespondersOf } from './Responders';
+import { RoomContext, type RoomScope } from './room-context';
 import { RoomHeader } from './RoomHeader';
-import { listedRoom } from './rooms';
 import { StrangerCard } from './StrangerCard';
+import { UnsentOr } from './Unsent';
+import { useReadingPlace } from './useReadingPlace';
 import type { ShownRoom } from './useRoom';
+import { useRoomTitle } from './wording';
 
-const NO_READERS: Reader[] = [];
+const NONE: never[] = [];
 
 const strings = defineStrings({
   typing: ['{name} 님이 입력 중…', '{name} is typing…'],
@@ -63,20 +68,25 @@ interface Props {
 export function Conversation({ roomId, room, peer, about, obstacle }: Props): ReactElement {
   const t = useStrings(strings);
   const language = useLanguage();
-  const { id: myId, suspendedUntil } = useMe();
+  const { suspendedUntil } = useMe();
   const client = useChatClient();
+  const place = useReadingPlace(roomId);
+  const roomTitle = useRoomTitle(room ?? { kind: 'direct', title: '', regionId: null, peer });
   const subject = useRef(about);
-  const [replyTo, setReplyTo] = useState<{ roomId: string; seq: number }>();
-  const [unread] = useState(() => {
-    const atOpening = listedRoom(({ id }) => id === roomId) ?? room;
-    return atOpening?.unread ? { after: atOpening.readSeq, through: atOpening.lastSeq } : null;
-  });
+  const [responders, setResponders] = useState<RespondersOf>();
+  const draftId = peer?.id ?? roomId ?? '';
 
-  function send(content: Pick<Written, 'text' | 'localPhoto'>): void {
-    const to = roomId ? { roomId } : { toUserId: peer?.id };
-    client.outbox.add({ clientId: uuid(), ...to, ...content, replyToSeq: replyTo?.seq, about: subject.current });
+  function queue(content: Partial<Written>): string {
+    const clientId = uuid();
+    const to = roomId ? { roomId, peerId: peer?.id } : { toUserId: peer?.id };
+    const { replyToSeq } = readDraftParts(draftId);
+    client.outbox.add({ ...content, clientId, ...to, roomTitle, replyToSeq, about: subject.current });
+    return clientId;
+  }
+  function finishSending(): void {
     subject.current = undefined;
-    setReplyTo(undefined);
+    setReplyTo(draftId, undefined);
+    place?.jumpToEnd();
   }
 
   const refusal = suspendedUntil ? commonErrors.suspended : peer?.nickname === null ? chatErrors.recipient_gone : null;
@@ -93,21 +103,34 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
     <>
       {peer && roomId && <Typing roomId={roomId} peer={peer} />}
       <Composer
-        draftId={peer?.id ?? roomId ?? ''}
-        replyTo={replyTo}
-        onCancelReply={() => setReplyTo(undefined)}
+        draftId={draftId}
+        roomId={roomId}
+        canMention={!peer}
+        attachButton={<AttachButton groupId={room?.kind === 'group' ? room.id : undefined} onPicking={() => queue({ isPicking: true })} onPicked={finishSending} />}
         onType={() => peer && roomId && client.noteTyping(roomId)}
-        onSend={send}
+        onSend={(content) => {
+          queue(content);
+          finishSending();
+        }}
       />
     </>
   );
   const hint = about ? t('emptyAbout') : peer ? t('emptyDirect') : undefined;
   const isNew = !closedBecause && !room?.lastMessage;
+  const empty = isNew ? <Blank icon="chatbubble-ellipses-outline" title={t('empty')} hint={hint} /> : undefined;
+  const noticeSeq = room?.noticeSeq;
+  const scope: RoomScope = {
+    organisers: room?.organisers ?? NONE,
+    canWrite: !closedBecause,
+    reply: ({ seq }) => setReplyTo(draftId, seq),
+    followQuote: (seq) => place?.jumpTo(seq, { canReturn: true }),
+    showResponders: (message, kind) => setResponders({ message, kind }),
+  };
 
   return (
-    <Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
+    <RoomContext value={scope}><Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
       {!!room?.meetupId && <SessionBar meetupId={room.meetupId} />}
-      {!!room?.notice && <PinnedNotice text={room.notice} />}
+      {!!room?.notice && <PinnedNotice text={room.notice} onJump={noticeSeq ? () => scope.followQuote(noticeSeq) : undefined} />}
       {room?.stranger && !room.peerBanned && peer && (
         <View style={styles.stranger}>
           <StrangerCard
@@ -117,19 +140,20 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
           />
         </View>
       )}
-      <MessageList
-        roomId={roomId}
-        peerId={peer?.id}
-        readers={room?.readers ?? NO_READERS}
-        unread={unread}
-        // Until the room's detail says otherwise, the other member counts as a stranger.
-        isGuarded={!!peer && room?.stranger !== null}
-        onMenu={(message) =>
-          openMessageMenu(message, myId, () => setReplyTo({ roomId: message.roomId, seq: message.seq }))
-        }
-        empty={isNew ? <Blank icon="chatbubble-ellipses-outline" title={t('empty')} hint={hint} /> : undefined}
-      />
-    </Screen>
+      {place ? (
+        <MessageList
+          place={place}
+          peerId={peer?.id}
+          readers={room?.readers ?? NONE}
+          // Until the room says otherwise, the other member counts as a stranger.
+          isGuarded={!!peer && (room?.isRequest ?? true)}
+          empty={empty}
+        />
+      ) : (
+        <UnsentOr roomId={undefined} peerId={peer?.id}>{empty}</UnsentOr>
+      )}
+      {responders && <Responders {...responders} onClose={() => setResponders(undefined)} />}
+    </Screen></RoomContext>
   );
 }
 

@@ -12,12 +12,15 @@ import { useStrings } from '@/i18n/strings';
 import { push } from '@/navigation/navigate';
 import type { Target } from '@/navigation/types';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
+import { useChatClient } from './ChatProvider';
 import { openRoomMenu } from './room-menu';
-import { useRoomTitle } from './wording';
+import { chatStrings, useRoomTitle } from './wording';
 
 /** `room` is undefined before a direct room's first message. */
 export function RoomHeader({ room, peer }: { room: Room | undefined; peer: MemberCard | null }): ReactElement {
   const t = useStrings(commonStrings);
+  const tChat = useStrings(chatStrings);
+  const client = useChatClient();
   const title = useRoomTitle(room ?? { kind: 'direct', title: '', regionId: null, peer });
   const link: Target | undefined = peer
     ? ['MemberProfile', { id: peer.id }]
@@ -45,7 +48,7 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
           )}
         </Touchable>
       }
-      actions={room && <IconButton icon="ellipsis-horizontal" label={t('menu')} onPress={() => openRoomMenu(room)} />}
+      actions={room && <><IconButton icon="search-outline" size={22} label={tChat('search')} onPress={() => push('RoomSearch', { id: room.id })} /><IconButton icon="menu-outline" label={t('menu')} onPress={() => openRoomMenu(client, room)} /></>}
     />
   );
 }

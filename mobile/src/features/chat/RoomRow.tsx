@@ -4,82 +4,70 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CountBadge } from '@/components/CountBadge';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { Cover } from '@/features/media/Cover';
 import { Avatar } from '@/features/members/Avatar';
-import { useDates } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/strings';
-import { useNow } from '@/lib/useNow';
+import { defineStrings, useStrings } from '@/i18n/strings';
 import { push } from '@/navigation/navigate';
 import type { Target } from '@/navigation/types';
-import { corner, spacing } from '@/theme/metrics';
-import { usePalette } from '@/theme/styles';
+import { spacing } from '@/theme/metrics';
 import { useChatClient } from './ChatProvider';
+import { useDraftText } from './drafts';
 import { isFor } from './outbox';
+import { badgeOf } from './room-list-patches';
 import { SendState } from './SendState';
-import { chatStrings, useRoomTitle, messageText } from './wording';
+import { chatStrings, messageText, useRoomTitle, useSentWhen } from './wording';
 
 const FACE = 48;
 const PREVIEW_LENGTH = 80;
 
-/** A direct room that is not listed yet has nothing but its peer. */
+const strings = defineStrings({ pinned: ['맨 위에 고정됨', 'Pinned'], draft: ['작성 중', 'Draft'] });
+
+/** A room that the server does not list has little more than a name. */
 type RowRoom = Pick<Room, 'kind' | 'title' | 'regionId' | 'peer'> & Partial<Room>;
 
-/** A message that has not gone out stands in for the last one. */
-export function RoomRow({ room, to }: { room: RowRoom; to: Target }): ReactElement {
-  const t = useStrings(chatStrings);
-  const language = useLanguage();
-  const palette = usePalette();
-  const dates = useDates();
-  const now = useNow();
-  const title = useRoomTitle(room);
-  const { id, lastMessage, peer } = room;
-  const unsent = useStore(useChatClient().outbox.store, (entries) => entries.filter(isFor(id, peer?.id)).at(-1));
-  const preview = unsent ? (unsent.text ?? t('photo')) : lastMessage ? messageText(lastMessage, language) : '';
-  const activeAt = lastMessage?.createdAt ?? room.lastMessageAt;
-  const isLounge = room.kind === 'lounge';
+function Mark({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return (
-    <Touchable feedback="row" role="link" onPress={() => push(...to)} style={styles.row}>
-      {peer ? (
-        <Avatar member={peer} size={FACE} />
-      ) : (
-        <View style={[styles.face, { backgroundColor: isLounge ? palette.skyFill : palette.warm }]}>
-          <Icon name={isLounge ? 'airplane-outline' : 'people-outline'} size={22} tone={isLounge ? 'sky' : 'amber'} />
-        </View>
-      )}
+    <View role="img" aria-label={label}>
+      <Icon name={icon} size={14} tone="muted" />
+    </View>
+  );
+}
+
+/** A message that has not gone out, or else a draft, stands in for the last one. */
+export function RoomRow({ room, to, onMenu }: { room: RowRoom; to: Target; onMenu?: () => void }): ReactElement {
+  const t = useStrings(strings);
+  const tChat = useStrings(chatStrings);
+  const language = useLanguage();
+  const sentWhen = useSentWhen();
+  const title = useRoomTitle(room);
+  const { id, kind, lastMessage, lastMessageAt, peer } = room;
+  const unsent = useStore(useChatClient().outbox.store, (entries) => entries.filter(isFor(id, peer?.id)).at(-1));
+  const [draft] = useDraftText(peer?.id ?? id ?? '');
+  const showsDraft = !unsent && draft.trim() !== '';
+  const latest = unsent ? (unsent.text ?? tChat('photo')) : lastMessage ? messageText(lastMessage, language) : '';
+  return (
+    <Touchable feedback="row" role="link" onPress={() => push(...to)} onLongPress={onMenu} style={styles.row}>
+      {peer ? <Avatar member={peer} size={FACE} /> : <Cover meetup={room.cover ?? { category: kind === 'lounge' ? 'travel' : 'social' }} size={FACE} />}
       <Column fill>
         <Row>
           <Row fill gap="xs">
-            <Text as="label" numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
-            {!peer && (
-              <Text as="detail" tone="muted">
-                {room.memberCount}
-              </Text>
-            )}
-            {room.muted && (
-              <View role="img" aria-label={t('muted')}>
-                <Icon name="notifications-off-outline" size={14} tone="muted" />
-              </View>
-            )}
+            <Text as="label" numberOfLines={1} style={styles.title}>{title}</Text>
+            {room.pinned && <Mark icon="pin" label={t('pinned')} />}
+            {room.muted && <Mark icon="notifications-off-outline" label={tChat('muted')} />}
           </Row>
-          {unsent ? (
-            <SendState state={unsent.state} />
-          ) : (
-            <Text as="caption" tone="muted">
-              {activeAt && dates.ago(activeAt, now)}
-            </Text>
-          )}
+          {unsent ? <SendState state={unsent.state} /> : <Text as="caption" tone="muted">{lastMessageAt && sentWhen(lastMessageAt)}</Text>}
         </Row>
         <Row>
           <Text as="detail" tone="muted" numberOfLines={1} fill>
-            {excerpt(preview, PREVIEW_LENGTH)}
+            {showsDraft && <Text as="detail" tone="danger">{`${t('draft')} `}</Text>}
+            {excerpt(showsDraft ? draft : latest, PREVIEW_LENGTH)}
           </Text>
-          <CountBadge count={room.unread ?? 0} />
+          <CountBadge count={badgeOf(room)} prefix={room.unreadMentions ? '@ ' : undefined} />
         </Row>
       </Column>
     </Touchable>
@@ -87,7 +75,6 @@ export function RoomRow({ room, to }: { room: RowRoom; to: Target }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  face: { width: FACE, height: FACE, borderRadius: corner.large, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   title: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { chatRoutes, type Message, type Room } from '@hanin/contract/chat';
+import { mentionsMember } from '@hanin/contract/messages';
 import { excerpt } from '@hanin/contract/text';
 import { announce, type Announcement } from '@/features/notifications/announce';
 import { currentLanguage } from '@/i18n/language';
@@ -17,11 +18,13 @@ export function messageAnnouncement(message: Message, room: Pick<Room, 'kind' | 
   };
 }
 
-/** Raises a local notification for someone else's message, unless its room is muted. */
-export async function alertAbout(message: Message): Promise<void> {
-  const { roomId } = message;
+/** Raises a local notification for someone else's message, unless its room is muted and it does not mention the member. */
+export async function alertAbout(message: Message, userId: string): Promise<void> {
+  const { roomId, kind } = message;
+  // A notice has a notification of its own.
+  if (kind === 'notice') return;
   const room =
     listedRoom(({ id }) => id === roomId) ?? (await api(chatRoutes.room, { params: { id: roomId } }).catch(() => null));
-  if (!room || room.muted) return;
+  if (!room || (room.muted && !mentionsMember(message, userId))) return;
   await announce('message', messageAnnouncement(message, room));
 }

@@ -1,5 +1,6 @@
 import { EmitterTransport, memoryStorage, ROOM_ID } from '../../../test/chat-stand-ins';
 import { ChatClient } from './chat-client';
+import { withPending } from './responses';
 import { shownMessages } from './timeline';
 
 jest.useFakeTimers();
@@ -24,7 +25,7 @@ function phone() {
     write: (text, fields = { text }) => app.client.outbox.add({ roomId: ROOM_ID, clientId: text, ...fields }),
     bubbles: () => [
       ...shownMessages(app.client.timelines.store.getState()[ROOM_ID], 'me').map(
-        ({ text, photoUrl, state }) => text ?? photoUrl ?? state,
+        ({ text, photoUrls, state }) => text ?? photoUrls[0] ?? state,
       ),
       ...app.client.outbox.store.getState().map(({ clientId, state }) => `${clientId} (${state})`),
     ],
@@ -60,7 +61,7 @@ test('text and photos written offline outlive a restart beside the history, and 
   app.transport.post({ text: '전' });
   app.transport.connected = false;
   app.write('하나');
-  app.write('둘', { localPhoto: 'photo' });
+  app.write('둘', { localPhotos: ['photo'] });
   app.write('셋');
   await app.restart();
   expect(app.bubbles()).toEqual(['전', '하나 (waiting)', '둘 (waiting)', '셋 (waiting)']);
@@ -108,4 +109,40 @@ test("a block takes the member's messages off the device at once", async () => {
   app.client.timelines.applyBlock({ userId: 'other', blocked: true });
   await app.restart();
   expect(app.bubbles()).toEqual(['좋은 말']);
+});
+
+test('a photo that cannot be uploaded holds up no other room, and soon gives way in its own', async () => {
+  const { transport, write, bubbles } = await phone();
+  transport.upload = () => Promise.reject(new Error('No answer'));
+  write('사진', { localPhotos: ['photo'] });
+  write('같은 방');
+  write('다른 방', { roomId: 'other', text: '10분 늦어요' });
+  await settle();
+  expect(transport.stored).toMatchObject([{ text: '10분 늦어요' }]);
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(bubbles().slice(1)).toEqual(['같은 방', '사진 (refused)']);
+});
+
+test('photos keep their place while they are picked, and cancelling them lets the text go', async () => {
+  const { transport, client, write, bubbles } = await phone();
+  transport.upload = () => new Promise(() => {});
+  write('앨범', { isPicking: true });
+  write('글');
+  await settle();
+  client.outbox.finishPicking('앨범', ['one', 'two']);
+  await settle();
+  expect(bubbles()).toEqual(['앨범 (waiting)', '글 (waiting)']);
+  client.outbox.discard('앨범');
+  await settle();
+  expect(bubbles()).toEqual(['글']);
+});
+
+test('a reaction shows at once, and is taken back if it fails', async () => {
+  const { transport, client } = await phone();
+  const message = transport.post({ text: '안녕', reactions: [{ emoji: '👍', count: 2, mine: true }] });
+  const shown = () => withPending(message, client.responses.store.getState()).reactions;
+  const giving = client.responses.give(message.id, { emoji: '❤️' });
+  expect(shown()).toEqual([{ emoji: '👍', count: 1, mine: false }, { emoji: '❤️', count: 1, mine: true }]);
+  await expect(giving).rejects.toThrow('No answer');
+  expect(shown()).toEqual(message.reactions);
 });

@@ -1,6 +1,7 @@
 import { chatEvents, type Message } from '@hanin/contract/chat';
 import { createStore } from 'zustand/vanilla';
-import { Outbox } from './outbox';
+import { Outbox, type OutboxEntry } from './outbox';
+import { Responses } from './responses';
 import { Timelines } from './timelines';
 import type { ChatDevice } from './transport';
 
@@ -20,10 +21,11 @@ interface Presence {
   directRooms: Record<string, string | undefined>;
 }
 
-/** Chat as a plain state machine, which knows nothing of React. Screens subscribe to its three stores. */
+/** Chat as a plain state machine, which knows nothing of React. Screens subscribe to its stores. */
 export class ChatClient {
   readonly timelines: Timelines;
   readonly outbox: Outbox;
+  readonly responses: Responses;
   readonly presence = createStore<Presence>(() => ({ reads: {}, typing: {}, directRooms: {} }));
   private readonly unsentReads: Map<string, number>;
   private readonly typingTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -31,11 +33,12 @@ export class ChatClient {
   private watched: string | null = null;
 
   constructor(
-    private readonly userId: string,
+    readonly userId: string,
     private readonly device: ChatDevice,
   ) {
     this.timelines = new Timelines(device);
     this.outbox = new Outbox(device, (message) => this.receive(message));
+    this.responses = new Responses(device.transport, (message) => this.timelines.change(message));
     this.unsentReads = new Map(device.storage.list<ReadMark>('read/').map(({ roomId, seq }) => [roomId, seq]));
   }
 
@@ -49,12 +52,8 @@ export class ChatClient {
       transport.on(chatEvents.outdated, ({ roomId }) => this.timelines.outdate(roomId)),
       transport.on(chatEvents.closed, ({ roomId }) => this.timelines.forget(roomId)),
       transport.on(chatEvents.typing, ({ roomId }) => this.setTyping(roomId, true)),
-      transport.on(chatEvents.wasRead, ({ roomId, userId, seq }) =>
-        this.presence.setState(({ reads }) => ({
-          reads: { ...reads, [roomId]: { ...reads[roomId], [userId]: Math.max(seq, reads[roomId]?.[userId] ?? 0) } },
-        })),
-      ),
-      this.timelines.store.subscribe(() => this.settle()),
+      transport.on(chatEvents.wasRead, ({ userId, ...mark }) => this.noteRead(userId, mark)),
+      this.timelines.store.subscribe(() => this.outbox.heads().forEach((entry) => this.settle(entry))),
     ];
     this.resume();
     return () => {
@@ -79,10 +78,16 @@ export class ChatClient {
     return this.watched === roomId;
   }
 
+  /** The furthest mark that this app has made or heard of since it started, or still has to send. */
+  readSeqOf(roomId: string): number {
+    return Math.max(this.unsentReads.get(roomId) ?? 0, this.presence.getState().reads[roomId]?.[this.userId] ?? 0);
+  }
+
   /** A mark made offline is sent after the next connect. */
   markRead(roomId: string, seq: number): void {
     if (seq < (this.unsentReads.get(roomId) ?? 0)) return;
     this.unsentReads.set(roomId, seq);
+    this.noteRead(this.userId, { roomId, seq });
     void this.device.storage.set(`read/${roomId}`, { roomId, seq });
     this.device.transport.emit(chatEvents.markRead, { roomId, seq }).then(
       () => {
@@ -107,6 +112,11 @@ export class ChatClient {
     if (this.watched) this.signal(chatEvents.enter, this.watched);
   }
 
+  private noteRead(userId: string, { roomId, seq }: ReadMark): void {
+    if (seq > (this.presence.getState().reads[roomId]?.[userId] ?? 0))
+      this.presence.setState(({ reads }) => ({ reads: { ...reads, [roomId]: { ...reads[roomId], [userId]: seq } } }));
+  }
+
   private receive(message: Message): void {
     this.timelines.receive(message);
     if (message.senderId === this.userId) this.typedAt = 0;
@@ -114,12 +124,10 @@ export class ChatClient {
   }
 
   /**
-   * Takes the first waiting message out of the outbox once the history has it, so that it never shows twice.
+   * Takes a waiting message out of the outbox once the history has it, so that it never shows twice.
    * If its acknowledgement was lost, a live event or a catch-up brings it first.
    */
-  private settle(): void {
-    const entry = this.outbox.next();
-    if (!entry) return;
+  private settle(entry: OutboxEntry): void {
     const { clientId, toUserId } = entry;
     const all = this.timelines.store.getState();
     const roomId = (entry.roomId ? [entry.roomId] : Object.keys(all)).find((id) =>

@@ -2,9 +2,12 @@ import type { Message, Reader } from '@hanin/contract/chat';
 import { wallClock } from '@hanin/contract/time';
 import { scamsIn, type Scam } from '@/features/safety/scam-cues';
 
-/** A message and how it sits among its neighbours. All else is a primitive, so that an unchanged row is not drawn again. */
+/** A message and how it sits among its neighbours. Most values are primitives, so an unchanged row is not drawn again. */
 export interface MessageRowModel {
   message: Message;
+  /** A run of joins and leaves shares one row. This is the whole run, which `message` begins. */
+  folded: Message[] | undefined;
+  lastSeq: number;
   /** The reader's wall clock at sending. */
   local: string;
   startsDay: boolean;
@@ -16,17 +19,11 @@ export interface MessageRowModel {
   scam: Scam | undefined;
 }
 
-/** The seqs that were unread when the room was opened. */
-export interface UnreadRange {
-  after: number;
-  through: number;
-}
-
 interface RowSetting {
   readerId: string;
   timeZone: string;
   readers: Reader[];
-  unread: UnreadRange | null;
+  dividerSeq: number | undefined;
   warnsOfScams: boolean;
 }
 
@@ -41,40 +38,44 @@ function factsOf(message: Message, timeZone: string): { local: string; scams: Sc
   return known;
 }
 
-export function toRows(messages: Message[], setting: RowSetting): MessageRowModel[] {
-  const { readerId, timeZone, readers, unread, warnsOfScams } = setting;
-  const localOf = (message?: Message): string => (message ? factsOf(message, timeZone).local : '');
-  const isFromOther = ({ senderId, system }: Message): boolean => !system && senderId !== readerId;
-  const firstUnread =
-    unread && messages.find((each) => each.seq > unread.after && each.seq <= unread.through && isFromOther(each));
-  const continues = (earlier?: Message, later?: Message): boolean =>
-    !!earlier &&
-    !!later &&
-    !earlier.system &&
-    !later.system &&
-    earlier.senderId === later.senderId &&
-    later !== firstUnread;
-  const warned = new Set<Scam>();
+const isJoinOrLeave = (message?: Message): boolean => message?.kind === 'joined' || message?.kind === 'left';
 
-  return messages.map((message, index) => {
-    const [previous, next] = [messages[index - 1], messages[index + 1]];
+const hasRead = ({ readSeq, skippedSeqs }: Reader, seq: number): boolean => readSeq >= seq && !skippedSeqs?.includes(seq);
+
+export function toRows(messages: Message[], setting: RowSetting): MessageRowModel[] {
+  const { readerId, timeZone, readers, dividerSeq, warnsOfScams } = setting;
+  const localOf = (message?: Message): string => (message ? factsOf(message, timeZone).local : '');
+  const continues = (earlier?: Message, later?: Message): boolean =>
+    !!earlier && !!later && !earlier.system && !later.system && earlier.senderId === later.senderId && later.seq !== dividerSeq;
+  const warned = new Set<Scam>();
+  const rows: MessageRowModel[] = [];
+
+  for (const [index, message] of messages.entries()) {
+    const [previous, next, lastRow] = [messages[index - 1], messages[index + 1], rows.at(-1)];
+    const { seq, senderId } = message;
     const { local, scams } = factsOf(message, timeZone);
-    const startsDay = local.slice(0, 10) !== localOf(previous).slice(0, 10);
+    if (lastRow && isJoinOrLeave(previous) && isJoinOrLeave(message)) {
+      lastRow.folded = [...(lastRow.folded ?? [lastRow.message]), message];
+      lastRow.lastSeq = seq;
+      continue;
+    }
+    const startsDay = local.slice(0, 10) !== lastRow?.local.slice(0, 10);
     // Each kind of scam is pointed out once a day.
     if (startsDay) warned.clear();
-    const scam = warnsOfScams && isFromOther(message) ? scams.find((each) => !warned.has(each)) : undefined;
+    const scam = warnsOfScams && senderId !== readerId ? scams.find((each) => !warned.has(each)) : undefined;
     if (scam) warned.add(scam);
-    return {
+    rows.push({
       message,
+      folded: undefined,
+      lastSeq: seq,
       local,
       startsDay,
-      isFirstUnread: message === firstUnread,
+      isFirstUnread: seq === dividerSeq,
       startsRun: startsDay || !continues(previous, message),
       showsTime: !continues(message, next) || localOf(next) !== local,
-      unreadBy: readers.filter(
-        ({ userId, readSeq }) => userId !== readerId && userId !== message.senderId && readSeq < message.seq,
-      ).length,
+      unreadBy: readers.filter((each) => each.userId !== readerId && each.userId !== senderId && !hasRead(each, seq)).length,
       scam,
-    };
-  });
+    });
+  }
+  return rows;
 }

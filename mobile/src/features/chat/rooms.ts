@@ -1,14 +1,27 @@
-import { chatRoutes, type Room, type RoomPage } from '@hanin/contract/chat';
+import { chatRoutes, type Message, type Room, type RoomFilter, type RoomPage } from '@hanin/contract/chat';
 import { hashKey, type InfiniteData } from '@tanstack/react-query';
 import { keyOf, usePagedApi, type PagesQuery } from '@/lib/queries';
+import type { Target } from '@/navigation/types';
 import { queryClient } from '@/services/query-client';
 import { roomIn, type ListPatch } from './room-list-patches';
 
 const INPUT = { query: {} };
 const queryKey = [...keyOf(chatRoutes.rooms, INPUT), 'pages'];
 
-export function useRooms(): PagesQuery<RoomPage> {
-  return usePagedApi(chatRoutes.rooms, INPUT);
+/** For queries that hold messages outside a timeline. No deletion would reach a saved copy of them. */
+export const NEVER_SAVED = { gcTime: 0, meta: { persist: false } };
+
+/** A message's room, opened at that message. */
+export function placeOf({ roomId, seq }: Message): Target {
+  return ['ChatRoom', { id: roomId, at: String(seq) }];
+}
+
+export function useRooms(filter?: RoomFilter): PagesQuery<RoomPage> {
+  return usePagedApi(chatRoutes.rooms, filter ? { query: { filter } } : INPUT);
+}
+
+export function useListedRoom(roomId: string): Room | undefined {
+  return roomIn(useRooms().data?.pages, ({ id }) => id === roomId);
 }
 
 export function useTotalUnread(): number {
@@ -31,7 +44,11 @@ function applyBacklog(): void {
   const pages = backlog.reduce<RoomPage[] | null>((patched, patch) => patched && patch(patched), list?.pages ?? null);
   backlog = [];
   if (!list || !pages) void queryClient.invalidateQueries({ queryKey });
-  else if (pages !== list.pages) queryClient.setQueryData(queryKey, { ...list, pages });
+  else if (pages !== list.pages) {
+    queryClient.setQueryData(queryKey, { ...list, pages });
+    // Only the whole list is patched. A filtered one is fetched again.
+    void queryClient.invalidateQueries({ queryKey, predicate: ({ queryHash }) => queryHash !== hashKey(queryKey) });
+  }
 }
 
 export function patchRooms(patch: ListPatch): void {

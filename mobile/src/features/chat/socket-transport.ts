@@ -1,4 +1,5 @@
 import { chatRoutes } from '@hanin/contract/chat';
+import { pollRoutes } from '@hanin/contract/polls';
 import { uploadPhoto } from '@/features/media/photos';
 import { api } from '@/services/api';
 import { emit, onServerEvent, socket } from '@/services/socket';
@@ -13,5 +14,6 @@ export const socketTransport: ChatTransport = {
   on: onServerEvent,
   emit,
   fetchMessages: (id, query) => api(chatRoutes.messages, { params: { id }, query }),
-  upload: uploadPhoto,
+  upload: (localUri, signal) => uploadPhoto(localUri, undefined, signal),
+  respond: (id, body) => 'emoji' in body ? api(chatRoutes.react, { params: { id }, body }) : api(pollRoutes.vote, { params: { id }, body }),
 };

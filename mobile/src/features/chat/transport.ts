@@ -1,6 +1,9 @@
-import type { MessagePage } from '@hanin/contract/chat';
+import type { Message, MessagePage, MessageRange } from '@hanin/contract/chat';
 import type { Ack, ClientEvent, ServerEvent } from '@hanin/contract/events';
 import type * as z from 'zod';
+
+/** A reaction to a message, or a vote in its poll. */
+export type Response = { emoji: string | null } | { choices: number[] };
 
 /** All that the chat client knows of the network. Each `on…` returns the function that stops it. */
 export interface ChatTransport {
@@ -9,9 +12,10 @@ export interface ChatTransport {
   on<E extends ServerEvent>(event: E, listener: (payload: z.output<E['payload']>) => void): () => void;
   /** Rejects when there is no answer, in which case the server may or may not have acted. */
   emit<E extends ClientEvent>(event: E, payload: z.input<E['payload']>): Promise<Ack<E>>;
-  /** This and `upload` reject with an `ServerRefusal` when the server refuses. */
-  fetchMessages(roomId: string, range: { after?: number; before?: number; limit: number }): Promise<MessagePage>;
-  upload(localUri: string): Promise<string>;
+  /** These three reject with a `ServerRefusal` when the server refuses. */
+  fetchMessages(roomId: string, range: MessageRange): Promise<MessagePage>;
+  upload(localUri: string, signal: AbortSignal): Promise<string>;
+  respond(messageId: string, response: Response): Promise<Message>;
 }
 
 /** What the client keeps across restarts. Reads are immediate. */

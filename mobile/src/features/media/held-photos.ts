@@ -27,8 +27,15 @@ export async function byteSize(uri: string): Promise<number> {
   return new File(uri).size;
 }
 
+export async function holdCopy(key: string, uri: string): Promise<void> {
+  folder().create({ idempotent: true });
+  await new File(uri).copy(fileOf(key));
+}
+
+/** Moves the file, in place of any that the key held before. */
 export async function holdFile(key: string, uri: string): Promise<void> {
   folder().create({ idempotent: true });
+  if (fileOf(key).exists) fileOf(key).delete();
   await new File(uri).move(fileOf(key));
 }
 

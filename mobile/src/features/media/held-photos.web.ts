@@ -10,6 +10,8 @@ export async function holdFile(key: string, uri: string): Promise<void> {
   await set(key, await blobAt(uri));
 }
 
+export const holdCopy = holdFile;
+
 export function heldPart(key: string): Promise<Blob | undefined> {
   return get<Blob>(key);
 }

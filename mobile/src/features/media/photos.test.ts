@@ -35,6 +35,9 @@ jest.mock('expo-file-system', () => {
     list() {
       return under(this.uri).map((uri) => new Entry(uri));
     }
+    async copy(target) {
+      mockDisk.set(target.uri, mockDisk.get(this.uri));
+    }
     async move(target) {
       this.moveSync(target);
     }

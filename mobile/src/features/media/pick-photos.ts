@@ -4,7 +4,7 @@ import { confirm, toast } from '@/components/overlays/store';
 import { stringsNow } from '@/i18n/strings';
 import { chooseSources } from './choose-sources';
 import { compressPhoto } from './compress';
-import { holdFile } from './held-photos';
+import { holdCopy, holdFile } from './held-photos';
 import { planCuts, type CuttingPlan } from './long-pictures';
 import type { Band, PhotoSource } from './photo-source';
 import { HELD, pickedPhotos } from './photos';
@@ -15,7 +15,10 @@ const inTurn = pLimit(1);
 
 function prepare(source: PhotoSource, band: Band): string {
   const key = uuid();
+  // The original is kept at once, in case the app closes before this photo's turn to be compressed.
+  const kept = holdCopy(key, source.uri).catch(() => undefined);
   const prepared = inTurn(async () => {
+    await kept;
     // Most browsers cannot read HEIC. The server can, so it gets the original and decides.
     const uri = source.width > 0 ? await compressPhoto(source, band).catch(() => source.uri) : source.uri;
     await holdFile(key, uri);

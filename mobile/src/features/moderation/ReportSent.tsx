@@ -10,7 +10,7 @@ import { toast } from '@/components/overlays/store';
 import { Text } from '@/components/Text';
 import { confirmBlock } from '@/features/blocks/block';
 import { onBlockChange } from '@/features/blocks/block-changes';
-import { attempt } from '@/features/chat/attempt';
+import { menuAction } from '@/features/chat/menu-action';
 import { leaveRoom } from '@/features/chat/leave-room';
 import { NextSteps } from '@/features/safety/NextSteps';
 import { safetyStrings } from '@/features/safety/strings';
@@ -79,7 +79,7 @@ export function ReportSent({ reason, subject }: { reason: ReportReason; subject?
                 key={room.id}
                 icon="exit-outline"
                 label={room.meetupId ? t('leaveMeetup', { title: room.title }) : t('leaveLounge')}
-                onPress={attempt(async () => {
+                onPress={menuAction(async () => {
                   if (!(await leaveRoom(room))) return;
                   setLeftIds((ids) => [...ids, room.id]);
                   toast(t('left'));

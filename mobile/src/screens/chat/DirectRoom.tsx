@@ -6,6 +6,7 @@ import { ClosedRoom } from '@/features/chat/ClosedRoom';
 import { Conversation } from '@/features/chat/Conversation';
 import { roomIn } from '@/features/chat/room-list-patches';
 import { useRooms } from '@/features/chat/rooms';
+import { savedCardOf } from '@/features/chat/saved-cards';
 import { useExitOnBlock } from '@/features/chat/useExitOnBlock';
 import { useRoom } from '@/features/chat/useRoom';
 import { useApi } from '@/lib/queries';
@@ -20,7 +21,7 @@ export function DirectRoom(): ReactElement {
   const made = useStore(useChatClient().presence, ({ directRooms }) => directRooms[userId]);
   const roomId = lookup.data?.roomId ?? listed?.id ?? made;
   const { room } = useRoom(roomId);
-  const peer = isWithheld(lookup.error) ? undefined : (room?.peer ?? lookup.data?.peer);
+  const peer = isWithheld(lookup.error) ? undefined : (room?.peer ?? lookup.data?.peer ?? savedCardOf(userId));
   useExitOnBlock(userId);
   if (!peer) return <ClosedRoom query={lookup} roomId={roomId} peerId={userId} />;
   return (

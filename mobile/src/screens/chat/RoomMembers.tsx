@@ -10,6 +10,7 @@ import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
 import { openDirectChat } from '@/features/members/open-direct';
+import { roleOf } from '@/features/chat/room-context';
 import { useRoom, type ShownRoom } from '@/features/chat/useRoom';
 import { chatStrings } from '@/features/chat/wording';
 import { useMe } from '@/features/members/me';
@@ -53,15 +54,21 @@ export function RoomMembers(): ReactElement {
   const { id } = useParams<'RoomMembers'>();
   const t = useStrings(strings);
   const me = useMe();
+  const tChat = useStrings(chatStrings);
   const { room } = useRoom(id);
+  function roleName(userId: string): string | undefined {
+    const role = roleOf(room?.organisers, userId);
+    return role && tChat(role);
+  }
   return (
-    <Screen header={<TitleBar title={useStrings(chatStrings)('members')} />}>
+    <Screen header={<TitleBar title={tChat('members')} />}>
       <PagedList
         query={usePagedApi(chatRoutes.members, { params: { id }, query: { limit: 50 } })}
         empty={<Blank icon="people-outline" title={t('empty')} />}
         renderItem={(member) => (
           <MemberLine
             member={member}
+            detail={roleName(member.id)}
             end={member.id === me.id ? <Tag label={t('you')} /> : <Actions member={member} room={room} />}
           />
         )}

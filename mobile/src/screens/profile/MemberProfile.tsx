@@ -6,6 +6,8 @@ import { Row } from '@/components/layout/Stack';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { Loaded, shownData } from '@/components/state/Loaded';
+import { Text } from '@/components/Text';
+import { Avatar } from '@/features/members/Avatar';
 import { openDirectChat } from '@/features/members/open-direct';
 import { useMe } from '@/features/members/me';
 import { ProfileCard } from '@/features/profiles/ProfileCard';
@@ -24,6 +26,16 @@ function ContactBar({ profile: { id } }: { profile: Profile }): ReactElement {
     <Row>
       <Button kind="outline" label={t('report')} onPress={() => openReport({ targetType: 'user', targetId: id })} />
       <Button fill icon="chatbubble-outline" label={t('message')} onPress={() => openDirectChat(id)} />
+    </Row>
+  );
+}
+
+/** For a profile of which the server gives only the name and the photo. */
+function BareCard({ profile }: { profile: Profile }): ReactElement {
+  return (
+    <Row gap="lg">
+      <Avatar member={profile} size={72} />
+      <Text as="headline" role="heading" fill>{profile.nickname}</Text>
     </Row>
   );
 }
@@ -52,8 +64,7 @@ export function MemberProfile(): ReactElement {
       <Loaded query={query} skeleton="profile">
         {(shown) => (
           <Body>
-            <ProfileCard profile={shown} />
-            <TrustPicture profile={shown} />
+            {shown.homeRegionId ? (<><ProfileCard profile={shown} /><TrustPicture profile={shown} /></>) : <BareCard profile={shown} />}
           </Body>
         )}
       </Loaded>

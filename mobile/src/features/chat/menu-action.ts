@@ -3,7 +3,7 @@ import { messageOf } from '@/services/api';
 import { refreshResources } from '@/services/query-client';
 
 /** Runs a change behind a menu item: a failure shows as a toast, and the rooms are brought up to date. */
-export function attempt(change: () => Promise<unknown>): () => void {
+export function menuAction(change: () => Promise<unknown>): () => void {
   return () =>
     void change().then(
       () => refreshResources(['rooms']),
