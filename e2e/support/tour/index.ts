@@ -1,4 +1,3 @@
-import { chatRoutes } from '@hanin/contract/chat';
 import { companionRoutes } from '@hanin/contract/companions';
 import { listingRoutes } from '@hanin/contract/listings';
 import { articleRoutes } from '@hanin/contract/magazine';
@@ -39,7 +38,7 @@ const WHO: [RegExp, Member][] = [
 ];
 
 const NEEDS_NO_ANSWER =
-  /new$|^(not-found|contact|welcome|sign-|social|reset-password|report|safety|moderation\/members$|profile\/edit|whereabouts|search|plans($|\/(trip|destination))|settings($|\/(gender|language|email\/edit|password|delete)))/;
+  /new$|^rooms.*search$|^(not-found|contact|welcome|sign-|social|reset-password|report|safety|moderation\/members$|profile\/edit|whereabouts|search|plans($|\/(trip|destination))|settings($|\/(gender|language|email\/edit|password|delete)))/;
 
 export async function findItems(resident: Caller, moderator: Caller, traveller: Caller): Promise<Items> {
   const first = ({ items }: { items: { id: string }[] }): string => items[0].id;
@@ -50,7 +49,7 @@ export async function findItems(resident: Caller, moderator: Caller, traveller: 
     sessions: group.sessions[0].id,
     comingSession: group.sessionId ?? '',
     users: group.host.id,
-    rooms: first(await resident(chatRoutes.rooms, { query: {} })),
+    rooms: group.chatId ?? '',
     questions: first(await resident(questionRoutes.list, { query: { helpful: true } })),
     listings: first(await resident(listingRoutes.list, { query: { board: 'secondhand' } })),
     articles: first(await resident(articleRoutes.list, { query: {} })),

@@ -95,6 +95,6 @@ export function BillCard({ message, bill, onMenu }: { message: Message; bill: Bi
 
 const useStyles = themedStyles((palette) => ({
   shares: { paddingTop: 6, paddingBottom: spacing.xs },
-  share: { minHeight: 49, paddingVertical: 2, borderTopWidth: 1, borderColor: palette.hairline },
+  share: { minHeight: 49, alignContent: 'center', paddingVertical: 2, borderTopWidth: 1, borderColor: palette.hairline },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 }));

@@ -30,9 +30,8 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
   return (
     <TitleBar
       title={
-        <Touchable
+        peer?.nickname === null ? title : <Touchable
           role="link"
-          disabled={peer?.nickname === null}
           onPress={() => link && push(...link)}
           style={styles.title}
         >
@@ -40,7 +39,7 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
             {title}
           </Text>
           {peer ? (
-            peer.nickname !== null && <StandingTag standing={peer.standing} />
+            <StandingTag standing={peer.standing} />
           ) : (
             <Text as="detail" tone="muted">
               {room?.memberCount}

@@ -39,7 +39,10 @@ export class ChatClient {
     this.timelines = new Timelines(device);
     this.outbox = new Outbox(device, (message) => this.receive(message));
     this.responses = new Responses(device.transport, (message) => this.timelines.change(message));
-    this.unsentReads = new Map(device.storage.list<ReadMark>('read/').map(({ roomId, seq }) => [roomId, seq]));
+    // Marks stay on the device after they are sent, because the saved Chats list can lag behind them.
+    const marks = device.storage.list<ReadMark & { isSent?: boolean }>('read/');
+    this.unsentReads = new Map(marks.filter(({ isSent }) => !isSent).map(({ roomId, seq }) => [roomId, seq]));
+    this.presence.setState({ reads: Object.fromEntries(marks.map(({ roomId, seq }) => [roomId, { [userId]: seq }])) });
   }
 
   /** Returns the function that stops it. */
@@ -78,9 +81,9 @@ export class ChatClient {
     return this.watched === roomId;
   }
 
-  /** The furthest mark that this app has made or heard of since it started, or still has to send. */
+  /** The furthest mark that this app has made or heard of. */
   readSeqOf(roomId: string): number {
-    return Math.max(this.unsentReads.get(roomId) ?? 0, this.presence.getState().reads[roomId]?.[this.userId] ?? 0);
+    return this.presence.getState().reads[roomId]?.[this.userId] ?? 0;
   }
 
   /** A mark made offline is sent after the next connect. */
@@ -93,7 +96,7 @@ export class ChatClient {
       () => {
         if (this.unsentReads.get(roomId) !== seq) return;
         this.unsentReads.delete(roomId);
-        void this.device.storage.remove(`read/${roomId}`);
+        void this.device.storage.set(`read/${roomId}`, { roomId, seq, isSent: true });
       },
       () => undefined,
     );

@@ -39,7 +39,8 @@ interface Listeners {
 export class ReadingPlace implements Reader {
   readonly store: StoreApi<PlaceState>;
   private seen: Span | undefined;
-  private markedSeq = 0;
+  /** The marks that were sent before the server said where the room opens. */
+  private readonly earlyMarks = new Set<number>();
   private isAwaitingPage = false;
   private wasLeftAtEnd = false;
   private jump: Jump | undefined;
@@ -204,7 +205,7 @@ export class ReadingPlace implements Reader {
   /** The server has said where the unread messages begin. The list moves only if the saved copy had it wrong. */
   private land({ readSeq, firstUnreadSeq, throughSeq }: MessagePage): void {
     const { start, dividerSeq, readSeq: assumed } = this.state();
-    const wasReadElsewhere = dividerSeq !== undefined && readSeq >= dividerSeq && readSeq > this.markedSeq;
+    const wasReadElsewhere = dividerSeq !== undefined && readSeq >= dividerSeq && !this.earlyMarks.has(readSeq);
     this.store.setState({ readSeq: Math.max(assumed, firstUnreadSeq === null ? throughSeq : firstUnreadSeq - 1) });
     if (dividerSeq !== undefined && !wasReadElsewhere) return this.read();
     if (this.showFirstUnread()) return;
@@ -253,7 +254,7 @@ export class ReadingPlace implements Reader {
     clearTimeout(this.markTimer);
     this.markTimer = undefined;
     const { readSeq } = this.state();
-    this.markedSeq = readSeq;
+    if (this.jump) this.earlyMarks.add(readSeq);
     this.client.markRead(this.roomId, readSeq);
     this.listeners.onRead(readSeq, this.unread()?.count);
   }

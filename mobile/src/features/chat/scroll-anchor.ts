@@ -1,7 +1,7 @@
 /** Within this many pixels, the end counts as in view. */
 const NEAR_END = 40;
-/** A row counts as on screen once this many pixels of it are. */
-const SEEN_FROM = 20;
+/** A row counts as on screen once its first line shows below the sender's name, or all of it but its padding does. */
+const ROW = { throughFirstLine: 60, padding: 12 };
 
 interface Measured {
   scrollTop: number;
@@ -38,7 +38,7 @@ export class ScrollAnchor {
 
     const { scrollTop, clientHeight, scrollHeight } = box;
     const isSeen = ({ offsetTop, offsetHeight }: HTMLElement): boolean =>
-      offsetTop + offsetHeight > scrollTop && offsetTop + SEEN_FROM < scrollTop + clientHeight;
+      offsetTop + offsetHeight > scrollTop && offsetTop + Math.min(ROW.throughFirstLine, offsetHeight - ROW.padding) < scrollTop + clientHeight;
     const [first, last] = [rows.findIndex(isSeen), rows.findLastIndex(isSeen)];
     const anchors = rows.slice(first, last + 1).map((row) => ({ row, top: row.offsetTop }));
     const furthest = scrollHeight - clientHeight;

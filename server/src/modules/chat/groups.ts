@@ -124,7 +124,8 @@ export function addToGroup(
         joinedSeq: historyAfterSeq ?? lastSeq,
         now: ctx.clock.now(),
       }),
-      line && appendSystemLine(ctx, roomId, line, userId, 'joined'),
+      // A room's first line says who opened it, and is not one of the joins that the app folds.
+      line && appendSystemLine(ctx, roomId, line, userId, lastSeq > 0 ? 'joined' : undefined),
     ]);
     ctx.live.refresh([userId], ['rooms']);
     if (kind === 'lounge') await announceLoungeCount(ctx, roomId);

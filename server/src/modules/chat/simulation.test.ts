@@ -113,7 +113,12 @@ test(
     const marks = new Map();
     const waitingIn = ({ client }) => client.outbox.store.getState().filter(({ state }) => state === 'waiting');
     async function untilBacklogIs(most) {
-      while (devices.flatMap(waitingIn).length > most) await once(outboxes, 'change');
+      while (devices.flatMap(waitingIn).length > most) {
+        // A device is offline for a number of messages, and none is written while this waits.
+        const offline = devices.filter(({ socket }) => !socket.active);
+        if (offline.flatMap(waitingIn).length > most) for (const { socket } of offline) socket.connect();
+        await once(outboxes, 'change');
+      }
     }
 
     for (let written = 0; written < MESSAGES; written += 1) {
