@@ -18,21 +18,32 @@ import { untilSaved } from './support/offline';
 import { choosePhotos } from './support/photos';
 
 async function group(server: TestServer) {
-  const [host, minji, doyun] = await Promise.all(['서아', '민지', '도윤'].map((nickname) => chatter(server, { nickname })));
+  const [host, minji, doyun] = await Promise.all(
+    ['서아', '민지', '도윤'].map((nickname) => chatter(server, { nickname })),
+  );
   const meetup = await hostMeetup(host, { title: '토요 산악회 번개', capacity: 10 });
   const seat = await joinMeetup(minji, meetup);
   await joinMeetup(doyun, meetup);
   return { host, minji, doyun, meetup, seat, roomId: meetup.chatId ?? '', path: `/rooms/${meetup.chatId}` };
 }
 
-test('return to 1,000 unread, carry on from the 51st, follow an old quote, vote and settle', async ({ server, open }) => {
+test('return to 1,000 unread, carry on from the 51st, follow an old quote, vote and settle', async ({
+  server,
+  open,
+}) => {
   test.slow();
   const { host, minji, doyun, roomId, path } = await group(server);
   const post = (texts: string[], replyAt = -1) =>
     append(
       server.ctx,
       roomId,
-      texts.map((text, index) => ({ id: randomUUID(), clientId: randomUUID(), senderId: host.id, text, replyToSeq: index === replyAt ? old.seq : null })),
+      texts.map((text, index) => ({
+        id: randomUUID(),
+        clientId: randomUUID(),
+        senderId: host.id,
+        text,
+        replyToSeq: index === replyAt ? old.seq : null,
+      })),
     );
   const numbered = (word: string, length: number) => Array.from({ length }, (_, n) => `${word} ${n + 1}`);
   const old = await doyun.say({ roomId }, '한 달 전에 추천한 순두부집');
@@ -41,9 +52,12 @@ test('return to 1,000 unread, carry on from the 51st, follow an old quote, vote 
   await server.advance(31 * DAY);
   await post(numbered('말', 1000), 52);
   const [seoa, me, other] = await Promise.all(
-    [host, minji, doyun].map(({ email }) => server.call(authRoutes.signIn, { body: { email, password: TEST_PASSWORD } })),
+    [host, minji, doyun].map(({ email }) =>
+      server.call(authRoutes.signIn, { body: { email, password: TEST_PASSWORD } }),
+    ),
   );
-  const unread = async () => (await callerFor(server.url, me.token)(chatRoutes.room, { params: { id: roomId } })).unread;
+  const unread = async () =>
+    (await callerFor(server.url, me.token)(chatRoutes.room, { params: { id: roomId } })).unread;
 
   const page = await open(me, '/chats');
   await page.getByRole('link', { name: /토요 산악회.*999\+/ }).click();
@@ -147,15 +161,19 @@ test('an album is picked or pasted, swiped, zoomed, saved and listed', async ({ 
   await button(page, '사진·투표·정산').click();
   await choosePhotos(page, '사진 보내기', [picture, picture, picture]);
   await write(page, '정상에서');
-  await composer(page).evaluate((input, bytes) => {
-    const clipboardData = new DataTransfer();
-    clipboardData.items.add(new File([new Uint8Array(bytes)], 'image.png', { type: 'image/png' }));
-    input.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
-  }, [...picture]);
+  await composer(page).evaluate(
+    (input, bytes) => {
+      const clipboardData = new DataTransfer();
+      clipboardData.items.add(new File([new Uint8Array(bytes)], 'image.png', { type: 'image/png' }));
+      input.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+    },
+    [...picture],
+  );
   await expect(button(page, '사진 빼기')).toBeVisible();
   await snap(page, 'pasted');
   await button(page, '전송').click();
-  const sent = async () => (await host.history(roomId)).items.slice(-3).map(({ text, photoUrls }) => text ?? photoUrls.length);
+  const sent = async () =>
+    (await host.history(roomId)).items.slice(-3).map(({ text, photoUrls }) => text ?? photoUrls.length);
   await expect.poll(sent).toEqual([3, '정상에서', 1]);
 
   await fromMenu(page, '사진·링크·공지 모아 보기');
@@ -209,7 +227,10 @@ test('"a new notice" in the bell opens the notice, which leads to its message', 
   await expect(highlighted(page)).toContainText('물을 챙겨 오세요');
 });
 
-test('offline writing is queued for a new contact, and stays within reach after a removal', async ({ server, open }) => {
+test('offline writing is queued for a new contact, and stays within reach after a removal', async ({
+  server,
+  open,
+}) => {
   const { host, minji, doyun, seat, roomId } = await group(server);
   await doyun.say({ roomId }, '안녕하세요');
   const page = await open(minji, '/chats');

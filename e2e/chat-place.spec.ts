@@ -7,10 +7,17 @@ import { composer, highlighted, scrollBy } from './support/chat';
 import { button, expect, field, snap, tab, test, text } from './support/fixtures';
 import { fromMenu } from './support/meetups';
 
-test('a search result opens at its message and reads nothing before it, until all is marked read', async ({ server, open }) => {
+test('a search result opens at its message and reads nothing before it, until all is marked read', async ({
+  server,
+  open,
+}) => {
   const { host, ann, roomId } = await groupOfThree(server);
   const words = Array.from({ length: 300 }, (_, n) => (n === 200 ? '회비 계좌는 여기예요' : `말 ${n}`));
-  await append(server.ctx, roomId, words.map((text) => ({ id: randomUUID(), clientId: randomUUID(), senderId: host.id, text })));
+  await append(
+    server.ctx,
+    roomId,
+    words.map((text) => ({ id: randomUUID(), clientId: randomUUID(), senderId: host.id, text })),
+  );
   const unread = async () => (await ann.call(chatRoutes.room, { params: { id: roomId } })).unread;
   const page = await open(ann, '/chats');
   await button(page, '검색').click();

@@ -273,4 +273,3 @@ test('a new message raises a notification unless its room is muted', async ({ se
   await loud.say({ toUserId: me.id }, '크게');
   await expect.poll(() => page.evaluate('alerts')).toEqual(['크게']);
 });
-

@@ -63,7 +63,6 @@ export const billErrors = defineErrors({
     en: "Only members on that session's record can be billed.",
   },
   nobody_to_bill: { status: 422, ko: '함께 나눌 사람을 골라 주세요.', en: 'Choose someone to share it with.' },
-  amount_unreadable: { status: 422, ko: '{reason}', en: '{reason}' },
   amount_too_small: { status: 422, ko: '나누기에는 금액이 너무 적어요.', en: 'That amount is too small to split.' },
   share_confirmed: { status: 409, ko: '이미 입금이 확인됐어요.', en: 'This share has been confirmed already.' },
 });

@@ -43,7 +43,8 @@ export class EmitterTransport implements ChatTransport {
     if (this.refusal) return { error: this.refusal } as never;
     const { clientId, text = null, photoUrls = [] } = payload as Outgoing;
     const message =
-      this.stored.find((each) => each.clientId === clientId) ?? this.post({ senderId: 'me', clientId, text, photoUrls });
+      this.stored.find((each) => each.clientId === clientId) ??
+      this.post({ senderId: 'me', clientId, text, photoUrls });
     if (this.losesAnswers) throw new Error('No answer');
     return { message } as never;
   }

@@ -29,7 +29,12 @@ type Popup =
 export const useOverlays = create<{ popup: Popup | null }>(() => ({ popup: null }));
 
 /** The one action sheet. Falsy items are left out, so that a condition can stand in the list. `top` goes above them. */
-export function openMenu(items: (MenuItem | false | null | undefined)[], title?: string, onDismiss?: () => void, top?: ReactNode): void {
+export function openMenu(
+  items: (MenuItem | false | null | undefined)[],
+  title?: string,
+  onDismiss?: () => void,
+  top?: ReactNode,
+): void {
   useOverlays.setState({ popup: { kind: 'menu', title, items: items.filter((item) => !!item), onDismiss, top } });
 }
 

@@ -47,8 +47,12 @@ export function Album({ urls, isGuarded, onMenu }: Props): ReactElement {
     return (
       <Touchable onPress={() => setUncovered(true)} onLongPress={onMenu} style={[styles.album, size, styles.cover]}>
         <Icon name="eye-off-outline" size={24} tone="muted" />
-        <Text as="caption" tone="muted" center>{t('covered')}</Text>
-        <Text as="kicker" tone="accent">{t('uncover')}</Text>
+        <Text as="caption" tone="muted" center>
+          {t('covered')}
+        </Text>
+        <Text as="kicker" tone="accent">
+          {t('uncover')}
+        </Text>
       </Touchable>
     );
   }

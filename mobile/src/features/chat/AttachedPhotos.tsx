@@ -7,14 +7,24 @@ import { useStrings } from '@/i18n/strings';
 import { corner, spacing, THUMBNAIL } from '@/theme/metrics';
 
 /** Pasted and dropped photos wait here for Send, so that a slip of the hand sends nothing to strangers. */
-export function AttachedPhotos({ photos, onRemove }: { photos: string[]; onRemove: (photo: string) => void }): ReactElement {
+export function AttachedPhotos({
+  photos,
+  onRemove,
+}: {
+  photos: string[];
+  onRemove: (photo: string) => void;
+}): ReactElement {
   const t = useStrings(photoStrings);
   return (
     <OverPictureContext value>
       <ScrollView horizontal contentContainerStyle={styles.strip}>
         {photos.map((photo, index) => (
           <View key={photo}>
-            <Photo url={photo} label={t('numbered', { number: index + 1, total: photos.length })} style={styles.photo} />
+            <Photo
+              url={photo}
+              label={t('numbered', { number: index + 1, total: photos.length })}
+              style={styles.photo}
+            />
             <View style={styles.remove}>
               <IconButton icon="close" label={t('remove')} onPress={() => onRemove(photo)} />
             </View>

@@ -55,7 +55,9 @@ function ShareRow({ message, share, currency }: { message: Message; share: Share
     <Row wrap style={styles.share}>
       <View style={styles.words}>
         <Text as="detail">{`${name} · ${formatPrice(share.amount, currency)}`}</Text>
-        <Text as="caption" tone={TONES[state]}>{t(isCollectors ? 'collector' : state)}</Text>
+        <Text as="caption" tone={TONES[state]}>
+          {t(isCollectors ? 'collector' : state)}
+        </Text>
       </View>
       {!!label && next && (
         <Button
@@ -72,7 +74,15 @@ function ShareRow({ message, share, currency }: { message: Message; share: Share
   );
 }
 
-export function BillCard({ message, bill, onMenu }: { message: Message; bill: Bill; onMenu: () => void }): ReactElement {
+export function BillCard({
+  message,
+  bill,
+  onMenu,
+}: {
+  message: Message;
+  bill: Bill;
+  onMenu: () => void;
+}): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
   const language = useLanguage();
@@ -81,13 +91,24 @@ export function BillCard({ message, bill, onMenu }: { message: Message; bill: Bi
   const mineFirst = [...bill.shares].sort((a, b) => Number(b.userId === userId) - Number(a.userId === userId));
   return (
     <>
-      <CardHeading kicker={billProgress(bill, language)} title={formatPrice(bill.amount, bill.currency)} onMenu={onMenu} />
+      <CardHeading
+        kicker={billProgress(bill, language)}
+        title={formatPrice(bill.amount, bill.currency)}
+        onMenu={onMenu}
+      />
       {!!message.text && <LinkedText as="detail" selectable text={message.text} />}
       <View style={styles.shares}>
         {(showsAll ? mineFirst : mineFirst.slice(0, SHARES_SHOWN - 1)).map((share) => (
           <ShareRow key={share.userId} message={message} share={share} currency={bill.currency} />
         ))}
-        {!showsAll && <Button small kind="quiet" label={t('all', { count: bill.shares.length })} onPress={() => setShowsAll(true)} />}
+        {!showsAll && (
+          <Button
+            small
+            kind="quiet"
+            label={t('all', { count: bill.shares.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
       </View>
     </>
   );
@@ -95,6 +116,12 @@ export function BillCard({ message, bill, onMenu }: { message: Message; bill: Bi
 
 const useStyles = themedStyles((palette) => ({
   shares: { paddingTop: 6, paddingBottom: spacing.xs },
-  share: { minHeight: 49, alignContent: 'center', paddingVertical: 2, borderTopWidth: 1, borderColor: palette.hairline },
+  share: {
+    minHeight: 49,
+    alignContent: 'center',
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 }));

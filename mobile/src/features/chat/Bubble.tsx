@@ -30,17 +30,34 @@ interface Props {
   onMenu?: () => void;
 }
 
-function Words({ text, kicker, hasMentions, isOwn, isGuarded, isGone, onMenu }: Props & { text: string }): ReactElement {
+function Words({
+  text,
+  kicker,
+  hasMentions,
+  isOwn,
+  isGuarded,
+  isGone,
+  onMenu,
+}: Props & { text: string }): ReactElement {
   const styles = useStyles();
   const tone = isGone ? 'muted' : isOwn ? 'onAccent' : 'text';
   const strongTone = isOwn ? 'onAccent' : 'accentStrong';
   const isLinked = !isGuarded && findLinks(text).length > 0;
   const words = (
     <>
-      {!!kicker && <Text as="kicker" tone={strongTone}>{kicker}</Text>}
+      {!!kicker && (
+        <Text as="kicker" tone={strongTone}>
+          {kicker}
+        </Text>
+      )}
       <Text tone={tone}>
         {(hasMentions ? splitAtMentions(text) : [text]).map((part, index) => {
-          if (index % 2 === 1) return <Text key={index} as="label" tone={strongTone}>{part}</Text>;
+          if (index % 2 === 1)
+            return (
+              <Text key={index} as="label" tone={strongTone}>
+                {part}
+              </Text>
+            );
           return isLinked ? <LinkedText key={index} text={part} tone={tone} /> : part;
         })}
       </Text>
@@ -49,7 +66,13 @@ function Words({ text, kicker, hasMentions, isOwn, isGuarded, isGone, onMenu }: 
   if (!onMenu) return <View style={styles.words}>{words}</View>;
   return (
     // A button may not hold links, and a tap on one should not also open the menu.
-    <Touchable role={isLinked ? 'group' : 'button'} hitSlop={3} onPress={onMenu} onLongPress={onMenu} style={styles.words}>
+    <Touchable
+      role={isLinked ? 'group' : 'button'}
+      hitSlop={3}
+      onPress={onMenu}
+      onLongPress={onMenu}
+      style={styles.words}
+    >
       {words}
     </Touchable>
   );

@@ -5,10 +5,20 @@ import { Touchable } from '@/components/Touchable';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
 /** The top of a poll or a bill. Like the text of any other message, it opens the message's menu. */
-export function CardHeading({ kicker, title, onMenu }: { kicker: string; title: string; onMenu: () => void }): ReactElement {
+export function CardHeading({
+  kicker,
+  title,
+  onMenu,
+}: {
+  kicker: string;
+  title: string;
+  onMenu: () => void;
+}): ReactElement {
   return (
     <Touchable onPress={onMenu} onLongPress={onMenu} style={styles.heading}>
-      <Text as="kicker" tone="accent">{kicker}</Text>
+      <Text as="kicker" tone="accent">
+        {kicker}
+      </Text>
       <Text as="label">{title}</Text>
     </Touchable>
   );

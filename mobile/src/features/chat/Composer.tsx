@@ -49,7 +49,8 @@ export function Composer({ draftId, roomId, canMention, attachButton, onType, on
   const [cursor, setCursor] = useState(0);
   const count = countCharacters(text);
   const typedMention = canMention ? mentionBeingTyped(text, cursor) : undefined;
-  const isSendable = (typed: string): boolean => (!isBlank(typed) || !!photos) && countCharacters(typed) <= MESSAGE_LIMIT.max;
+  const isSendable = (typed: string): boolean =>
+    (!isBlank(typed) || !!photos) && countCharacters(typed) <= MESSAGE_LIMIT.max;
 
   function write(typed: string): void {
     setCursor(endOfEdit(text, typed));
@@ -83,16 +84,29 @@ export function Composer({ draftId, roomId, canMention, attachButton, onType, on
 
   return (
     <View style={styles.frame}>
-      {!!roomId && typedMention !== undefined && <MentionPicker ref={picker} roomId={roomId} typed={typedMention} onPick={mention} />}
+      {!!roomId && typedMention !== undefined && (
+        <MentionPicker ref={picker} roomId={roomId} typed={typedMention} onPick={mention} />
+      )}
       {!!roomId && !!replyToSeq && (
         <Row style={styles.reply}>
           <Column fill>
             <Quote roomId={roomId} seq={replyToSeq} tone="muted" />
           </Column>
-          <IconButton icon="close" size={20} tone="muted" label={t('cancelReply')} onPress={() => setReplyTo(draftId, undefined)} />
+          <IconButton
+            icon="close"
+            size={20}
+            tone="muted"
+            label={t('cancelReply')}
+            onPress={() => setReplyTo(draftId, undefined)}
+          />
         </Row>
       )}
-      {photos && <AttachedPhotos photos={photos} onRemove={(photo) => changePhotos(draftId, (present) => present.filter((each) => each !== photo))} />}
+      {photos && (
+        <AttachedPhotos
+          photos={photos}
+          onRemove={(photo) => changePhotos(draftId, (present) => present.filter((each) => each !== photo))}
+        />
+      )}
       {count >= COUNTER_FROM && (
         <Text as="caption" tone={count > MESSAGE_LIMIT.max ? 'danger' : 'muted'} style={styles.counter}>
           {count} / {MESSAGE_LIMIT.max}

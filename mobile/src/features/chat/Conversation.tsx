@@ -106,7 +106,13 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
         draftId={draftId}
         roomId={roomId}
         canMention={!peer}
-        attachButton={<AttachButton groupId={room?.kind === 'group' ? room.id : undefined} onPicking={() => queue({ isPicking: true })} onPicked={finishSending} />}
+        attachButton={
+          <AttachButton
+            groupId={room?.kind === 'group' ? room.id : undefined}
+            onPicking={() => queue({ isPicking: true })}
+            onPicked={finishSending}
+          />
+        }
         onType={() => peer && roomId && client.noteTyping(roomId)}
         onSend={(content) => {
           queue(content);
@@ -128,32 +134,38 @@ export function Conversation({ roomId, room, peer, about, obstacle }: Props): Re
   };
 
   return (
-    <RoomContext value={scope}><Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
-      {!!room?.meetupId && <SessionBar meetupId={room.meetupId} />}
-      {!!room?.notice && <PinnedNotice text={room.notice} onJump={noticeSeq ? () => scope.followQuote(noticeSeq) : undefined} />}
-      {room?.stranger && !room.peerBanned && peer && (
-        <View style={styles.stranger}>
-          <StrangerCard
-            stranger={room.stranger}
-            onBlock={() => void confirmBlock(peer)}
-            onReport={() => openReport({ targetType: 'user', targetId: peer.id, roomId })}
+    <RoomContext value={scope}>
+      <Screen header={<RoomHeader room={room} peer={peer} />} footer={footer}>
+        {!!room?.meetupId && <SessionBar meetupId={room.meetupId} />}
+        {!!room?.notice && (
+          <PinnedNotice text={room.notice} onJump={noticeSeq ? () => scope.followQuote(noticeSeq) : undefined} />
+        )}
+        {room?.stranger && !room.peerBanned && peer && (
+          <View style={styles.stranger}>
+            <StrangerCard
+              stranger={room.stranger}
+              onBlock={() => void confirmBlock(peer)}
+              onReport={() => openReport({ targetType: 'user', targetId: peer.id, roomId })}
+            />
+          </View>
+        )}
+        {place ? (
+          <MessageList
+            place={place}
+            peerId={peer?.id}
+            readers={room?.readers ?? NONE}
+            // Until the room says otherwise, the other member counts as a stranger.
+            isGuarded={!!peer && (room?.isRequest ?? true)}
+            empty={empty}
           />
-        </View>
-      )}
-      {place ? (
-        <MessageList
-          place={place}
-          peerId={peer?.id}
-          readers={room?.readers ?? NONE}
-          // Until the room says otherwise, the other member counts as a stranger.
-          isGuarded={!!peer && (room?.isRequest ?? true)}
-          empty={empty}
-        />
-      ) : (
-        <UnsentOr roomId={undefined} peerId={peer?.id}>{empty}</UnsentOr>
-      )}
-      {responders && <Responders {...responders} onClose={() => setResponders(undefined)} />}
-    </Screen></RoomContext>
+        ) : (
+          <UnsentOr roomId={undefined} peerId={peer?.id}>
+            {empty}
+          </UnsentOr>
+        )}
+        {responders && <Responders {...responders} onClose={() => setResponders(undefined)} />}
+      </Screen>
+    </RoomContext>
   );
 }
 

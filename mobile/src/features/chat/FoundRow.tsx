@@ -29,12 +29,20 @@ export function FoundRow({ message, kicker, q = '', onPress }: Props): ReactElem
   const isMatch = (word: string): boolean => searched.some((each) => foldForSearch(word).includes(each));
   const from = Math.max(0, words.findIndex(isMatch) - WORDS_SHOWN.beforeMatch);
   return (
-    <HairlineRow alignTop start={<Avatar member={message.sender} />} kicker={kicker} detail={`${name} · ${when}`} onPress={onPress}>
+    <HairlineRow
+      alignTop
+      start={<Avatar member={message.sender} />}
+      kicker={kicker}
+      detail={`${name} · ${when}`}
+      onPress={onPress}
+    >
       <Text numberOfLines={3}>
         {from > 0 && '… '}
-        {words.slice(from, from + WORDS_SHOWN.inAll).map((word, index) =>
-          isMatch(word) ? <Text key={index} tone="accentStrong" style={styles.match}>{`${word} `}</Text> : `${word} `,
-        )}
+        {words
+          .slice(from, from + WORDS_SHOWN.inAll)
+          .map((word, index) =>
+            isMatch(word) ? <Text key={index} tone="accentStrong" style={styles.match}>{`${word} `}</Text> : `${word} `,
+          )}
       </Text>
     </HairlineRow>
   );

@@ -33,7 +33,11 @@ function Pill({ icon, text, label = text, onPress }: PillProps): ReactElement {
     <Touchable aria-label={label} onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         <Icon name={icon} size={15} tone="page" />
-        {!!text && <Text as="detail" tone="page">{text}</Text>}
+        {!!text && (
+          <Text as="detail" tone="page">
+            {text}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -50,7 +54,8 @@ export function JumpButtons({ place }: { place: ReadingPlace }): ReactElement {
   const [visitedSeq, setVisitedSeq] = useState(0);
   const count = known ?? room?.unread ?? 0;
   const mentionSeq = room?.mentionSeq ?? 0;
-  const remaining = count > 0 ? t('remaining', { count: count < UNREAD_CAP ? count : `${UNREAD_CAP - 1}+` }) : undefined;
+  const remaining =
+    count > 0 ? t('remaining', { count: count < UNREAD_CAP ? count : `${UNREAD_CAP - 1}+` }) : undefined;
 
   function visitMention(): void {
     setVisitedSeq(mentionSeq);
@@ -59,7 +64,9 @@ export function JumpButtons({ place }: { place: ReadingPlace }): ReactElement {
 
   return (
     <View style={styles.corner}>
-      {mentionSeq > Math.max(readSeq, visitedSeq) && !isAtEnd && <Pill icon="at" text={t('mention')} onPress={visitMention} />}
+      {mentionSeq > Math.max(readSeq, visitedSeq) && !isAtEnd && (
+        <Pill icon="at" text={t('mention')} onPress={visitMention} />
+      )}
       {returnSeq !== undefined && <Pill icon="return-down-back" text={t('back')} onPress={() => place.goBack()} />}
       {(!isAtEnd || (count > 0 && isOnScreen && !isReading)) && (
         <Pill

@@ -70,7 +70,9 @@ export function MentionPicker({ ref, roomId, typed, onPick }: Props): ReactEleme
           style={styles.row}
         >
           <Avatar member={member.id === EVERYONE ? { ...member, nickname: '@' } : member} size={28} />
-          <Text numberOfLines={1} fill>{member.nickname}</Text>
+          <Text numberOfLines={1} fill>
+            {member.nickname}
+          </Text>
         </Touchable>
       ))}
     </ScrollView>
@@ -79,5 +81,12 @@ export function MentionPicker({ ref, roomId, typed, onPick }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, maxHeight: 3.5 * TOUCH_TARGET },
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm, borderRadius: corner.small },
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: corner.small,
+  },
 });

@@ -53,8 +53,16 @@ export function MessageList({ place, peerId, readers, isGuarded, empty }: Props)
   });
 
   if (!start || rows.length === 0) {
-    const waiting = isOnline ? <Skeleton shape="bubbles" /> : <Blank icon="cloud-offline-outline" title={t('unreachable')} />;
-    return <UnsentOr roomId={roomId} peerId={peerId}>{empty ?? (!start && waiting)}</UnsentOr>;
+    const waiting = isOnline ? (
+      <Skeleton shape="bubbles" />
+    ) : (
+      <Blank icon="cloud-offline-outline" title={t('unreachable')} />
+    );
+    return (
+      <UnsentOr roomId={roomId} peerId={peerId}>
+        {empty ?? (!start && waiting)}
+      </UnsentOr>
+    );
   }
 
   return (
@@ -90,4 +98,7 @@ export function MessageList({ place, peerId, readers, isGuarded, empty }: Props)
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -13,7 +13,10 @@ import { foldedText, messageText } from './wording';
 const strings = defineStrings({ newMessages: ['여기부터 새 메시지', 'New messages'] });
 
 /** One message, with the dividers above it. */
-export const MessageRow = memo(function MessageRow({ isHighlighted, ...props }: SentProps & { isHighlighted: boolean }): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  isHighlighted,
+  ...props
+}: SentProps & { isHighlighted: boolean }): ReactElement {
   const { message, folded, local, startsDay, isFirstUnread } = props;
   const styles = useStyles();
   const t = useStrings(strings);
@@ -21,11 +24,17 @@ export const MessageRow = memo(function MessageRow({ isHighlighted, ...props }: 
   const language = useLanguage();
   return (
     <View>
-      {startsDay && <Text as="detail" tone="muted" center style={styles.line}>{dates.longDay(local)}</Text>}
+      {startsDay && (
+        <Text as="detail" tone="muted" center style={styles.line}>
+          {dates.longDay(local)}
+        </Text>
+      )}
       {isFirstUnread && message.seq > 1 && (
         <Row style={styles.line}>
           <View style={styles.rule} />
-          <Text as="kicker" tone="accent">{t('newMessages')}</Text>
+          <Text as="kicker" tone="accent">
+            {t('newMessages')}
+          </Text>
           <View style={styles.rule} />
         </Row>
       )}
@@ -34,7 +43,10 @@ export const MessageRow = memo(function MessageRow({ isHighlighted, ...props }: 
           {folded ? foldedText(folded, language) : messageText(message, language)}
         </Text>
       ) : (
-        <View testID={isHighlighted ? 'highlighted' : undefined} style={[styles.sent, isHighlighted && styles.highlighted]}>
+        <View
+          testID={isHighlighted ? 'highlighted' : undefined}
+          style={[styles.sent, isHighlighted && styles.highlighted]}
+        >
           <SentMessage {...props} />
         </View>
       )}

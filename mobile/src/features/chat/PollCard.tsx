@@ -31,7 +31,15 @@ function markOf(multiple: boolean, mine: boolean): IconName {
   return mine ? 'checkmark-circle' : 'ellipse-outline';
 }
 
-export function PollCard({ message, poll, onMenu }: { message: Message; poll: Poll; onMenu: () => void }): ReactElement {
+export function PollCard({
+  message,
+  poll,
+  onMenu,
+}: {
+  message: Message;
+  poll: Poll;
+  onMenu: () => void;
+}): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
   const tChat = useStrings(chatStrings);
@@ -45,12 +53,18 @@ export function PollCard({ message, poll, onMenu }: { message: Message; poll: Po
 
   function toggle(tapped: number): void {
     const staysChosen = (mine: boolean, position: number): boolean => (position === tapped ? !mine : multiple && mine);
-    respond(client, message.id, { choices: choices.flatMap(({ mine }, position) => (staysChosen(mine, position) ? position : [])) });
+    respond(client, message.id, {
+      choices: choices.flatMap(({ mine }, position) => (staysChosen(mine, position) ? position : [])),
+    });
   }
 
   return (
     <>
-      <CardHeading kicker={[tChat('poll'), deadline].filter(Boolean).join(' · ')} title={message.text ?? ''} onMenu={onMenu} />
+      <CardHeading
+        kicker={[tChat('poll'), deadline].filter(Boolean).join(' · ')}
+        title={message.text ?? ''}
+        onMenu={onMenu}
+      />
       {choices.map(({ text, count, mine }, position) => {
         const bar = (
           <View style={styles.bar}>
@@ -61,9 +75,19 @@ export function PollCard({ message, poll, onMenu }: { message: Message; poll: Po
           </View>
         );
         return canVote ? (
-          <Touchable key={position} role="checkbox" aria-checked={mine} onPress={() => toggle(position)} style={styles.target}>{bar}</Touchable>
+          <Touchable
+            key={position}
+            role="checkbox"
+            aria-checked={mine}
+            onPress={() => toggle(position)}
+            style={styles.target}
+          >
+            {bar}
+          </Touchable>
         ) : (
-          <View key={position} style={styles.target}>{bar}</View>
+          <View key={position} style={styles.target}>
+            {bar}
+          </View>
         );
       })}
       <Touchable onPress={() => showResponders(message, 'votes')} style={[styles.target, styles.voters]}>

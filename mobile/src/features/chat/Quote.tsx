@@ -54,7 +54,13 @@ export function Quote({ roomId, seq, tone, onPress }: Props): ReactElement {
       </Text>
     </View>
   );
-  return onPress && original ? <Touchable role="link" hitSlop={2} onPress={onPress}>{quote}</Touchable> : quote;
+  return onPress && original ? (
+    <Touchable role="link" hitSlop={2} onPress={onPress}>
+      {quote}
+    </Touchable>
+  ) : (
+    quote
+  );
 }
 
 const styles = StyleSheet.create({ quote: { borderLeftWidth: 2, paddingLeft: spacing.sm, marginVertical: 2 } });

@@ -38,7 +38,13 @@ export function Reactions({ message, isOwn }: { message: Message; isOwn: boolean
 }
 
 /** The row at the top of a message's menu. Choosing your present reaction gives null. */
-export function ReactionPicker({ message, onPick }: { message: Message; onPick: (emoji: string | null) => void }): ReactElement {
+export function ReactionPicker({
+  message,
+  onPick,
+}: {
+  message: Message;
+  onPick: (emoji: string | null) => void;
+}): ReactElement {
   const styles = useStyles();
   const present = message.reactions.find(({ mine }) => mine)?.emoji;
   return (
@@ -51,7 +57,9 @@ export function ReactionPicker({ message, onPick }: { message: Message; onPick: 
           onPress={() => onPick(emoji === present ? null : emoji)}
           style={[styles.chip, styles.choice, emoji === present && styles.mine]}
         >
-          <Text allowFontScaling={false} style={styles.emoji}>{emoji}</Text>
+          <Text allowFontScaling={false} style={styles.emoji}>
+            {emoji}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -60,7 +68,14 @@ export function ReactionPicker({ message, onPick }: { message: Message; onPick: 
 
 const useStyles = themedStyles((palette) => ({
   // The targets are taller than the chips, and the margins take most of the difference back.
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: -10, marginBottom: -8, pointerEvents: 'box-none' },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    marginTop: -10,
+    marginBottom: -8,
+    pointerEvents: 'box-none',
+  },
   ownCounts: { justifyContent: 'flex-end' },
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {

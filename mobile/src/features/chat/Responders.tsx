@@ -28,7 +28,11 @@ type Responder = MemberCard & { emoji?: string; choices?: number[] };
 export function Responders({ message, kind, onClose }: RespondersOf & { onClose: () => void }): ReactElement {
   const t = useStrings(strings);
   const route = kind === 'votes' ? pollRoutes.voters : chatRoutes.reactions;
-  const query: PagesQuery<Page<Responder>> = usePagedApi(route, { params: { id: message.id }, query: { limit: 50 } }, NEVER_SAVED);
+  const query: PagesQuery<Page<Responder>> = usePagedApi(
+    route,
+    { params: { id: message.id }, query: { limit: 50 } },
+    NEVER_SAVED,
+  );
   return (
     <Sheet tall title={useStrings(chatStrings)(kind)} onClose={onClose}>
       <View style={styles.list}>

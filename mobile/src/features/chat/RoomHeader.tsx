@@ -30,24 +30,36 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
   return (
     <TitleBar
       title={
-        peer?.nickname === null ? title : <Touchable
-          role="link"
-          onPress={() => link && push(...link)}
-          style={styles.title}
-        >
-          <Text as="heading" numberOfLines={1} style={styles.name}>
-            {title}
-          </Text>
-          {peer ? (
-            <StandingTag standing={peer.standing} />
-          ) : (
-            <Text as="detail" tone="muted">
-              {room?.memberCount}
+        peer?.nickname === null ? (
+          title
+        ) : (
+          <Touchable role="link" onPress={() => link && push(...link)} style={styles.title}>
+            <Text as="heading" numberOfLines={1} style={styles.name}>
+              {title}
             </Text>
-          )}
-        </Touchable>
+            {peer ? (
+              <StandingTag standing={peer.standing} />
+            ) : (
+              <Text as="detail" tone="muted">
+                {room?.memberCount}
+              </Text>
+            )}
+          </Touchable>
+        )
       }
-      actions={room && <><IconButton icon="search-outline" size={22} label={tChat('search')} onPress={() => push('RoomSearch', { id: room.id })} /><IconButton icon="menu-outline" label={t('menu')} onPress={() => openRoomMenu(client, room)} /></>}
+      actions={
+        room && (
+          <>
+            <IconButton
+              icon="search-outline"
+              size={22}
+              label={tChat('search')}
+              onPress={() => push('RoomSearch', { id: room.id })}
+            />
+            <IconButton icon="menu-outline" label={t('menu')} onPress={() => openRoomMenu(client, room)} />
+          </>
+        )
+      }
     />
   );
 }

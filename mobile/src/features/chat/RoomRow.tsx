@@ -52,15 +52,27 @@ export function RoomRow({ room, to, onMenu }: { room: RowRoom; to: Target; onMen
   const latest = unsent ? (unsent.text ?? tChat('photo')) : lastMessage ? messageText(lastMessage, language) : '';
   return (
     <Touchable feedback="row" role="link" onPress={() => push(...to)} onLongPress={onMenu} style={styles.row}>
-      {peer ? <Avatar member={peer} size={FACE} /> : <Cover meetup={room.cover ?? { category: kind === 'lounge' ? 'travel' : 'social' }} size={FACE} />}
+      {peer ? (
+        <Avatar member={peer} size={FACE} />
+      ) : (
+        <Cover meetup={room.cover ?? { category: kind === 'lounge' ? 'travel' : 'social' }} size={FACE} />
+      )}
       <Column fill>
         <Row>
           <Row fill gap="xs">
-            <Text as="label" numberOfLines={1} style={styles.title}>{title}</Text>
+            <Text as="label" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
             {room.pinned && <Mark icon="pin" label={t('pinned')} />}
             {room.muted && <Mark icon="notifications-off-outline" label={tChat('muted')} />}
           </Row>
-          {unsent ? <SendState state={unsent.state} /> : <Text as="caption" tone="muted">{lastMessageAt && sentWhen(lastMessageAt)}</Text>}
+          {unsent ? (
+            <SendState state={unsent.state} />
+          ) : (
+            <Text as="caption" tone="muted">
+              {lastMessageAt && sentWhen(lastMessageAt)}
+            </Text>
+          )}
         </Row>
         <Row>
           <Text as="detail" tone="muted" numberOfLines={1} fill>

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { useAfterFirstFrame } from '@/lib/useAfterFirstFrame';
 import { ScrollAnchor } from './scroll-anchor';
 import type { ScrollerProps } from './scroller-props';
@@ -15,7 +23,9 @@ export function Scroller<Row>(props: ScrollerProps<Row>): ReactElement {
   const [anchor] = useState(() => new ScrollAnchor());
   const isWhole = useAfterFirstFrame() || rows.length <= FIRST_FRAME.rows;
   const lastFrom = rows.length - FIRST_FRAME.rows;
-  const from = isWhole ? 0 : Math.max(0, startIndex < 0 ? lastFrom : Math.min(startIndex - FIRST_FRAME.above, lastFrom));
+  const from = isWhole
+    ? 0
+    : Math.max(0, startIndex < 0 ? lastFrom : Math.min(startIndex - FIRST_FRAME.above, lastFrom));
 
   const settle = useEffectEvent(() => {
     const box = boxRef.current;

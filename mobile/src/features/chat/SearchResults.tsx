@@ -15,7 +15,9 @@ const strings = defineStrings({
 });
 
 function FoundInAnyRoom({ message, q }: { message: FoundMessage; q: string }): ReactElement {
-  return <FoundRow message={message} kicker={useRoomTitle(message.room)} q={q} onPress={() => push(...placeOf(message))} />;
+  return (
+    <FoundRow message={message} kicker={useRoomTitle(message.room)} q={q} onPress={() => push(...placeOf(message))} />
+  );
 }
 
 /** Without a room, all of the member's rooms are searched. */
@@ -28,7 +30,11 @@ export function SearchResults({ q, roomId }: { q: string; roomId?: string }): Re
       skeleton="avatarRows"
       empty={<Blank icon="search-outline" title={t('empty')} hint={t('emptyHint')} />}
       renderItem={(message) =>
-        roomId ? <FoundRow message={message} q={q} onPress={() => backTo(...placeOf(message))} /> : <FoundInAnyRoom message={message} q={q} />
+        roomId ? (
+          <FoundRow message={message} q={q} onPress={() => backTo(...placeOf(message))} />
+        ) : (
+          <FoundInAnyRoom message={message} q={q} />
+        )
       }
     />
   );

@@ -41,14 +41,26 @@ export interface SentProps extends MessageRowModel {
 }
 
 /** A member's message, with its sender, time and reactions. */
-export function SentMessage({ message: stored, local, startsRun, showsTime, unreadBy, scam, showsName, isGuarded }: SentProps): ReactElement {
+export function SentMessage({
+  message: stored,
+  local,
+  startsRun,
+  showsTime,
+  unreadBy,
+  scam,
+  showsName,
+  isGuarded,
+}: SentProps): ReactElement {
   const t = useStrings(strings);
   const tChat = useStrings(chatStrings);
   const dates = useDates();
   const language = useLanguage();
   const client = useChatClient();
   const scope = use(RoomContext);
-  const pending = useStore(client.responses.store, useShallow((all) => all.filter(({ messageId }) => messageId === stored.id)));
+  const pending = useStore(
+    client.responses.store,
+    useShallow((all) => all.filter(({ messageId }) => messageId === stored.id)),
+  );
   const message = withPending(stored, pending);
   const { roomId, replyToSeq, sender, poll, bill } = message;
   const name = useNameOf()(sender);
@@ -59,16 +71,26 @@ export function SentMessage({ message: stored, local, startsRun, showsTime, unre
   const hasMenu = !isGone || (message.state === 'hidden' && !!message.takenDown && !isOwn);
   const onMenu = (): void => openMessageMenu(client, message, scope);
 
-  const card = poll ? <PollCard message={message} poll={poll} onMenu={onMenu} /> : bill && <BillCard message={message} bill={bill} onMenu={onMenu} />;
+  const card = poll ? (
+    <PollCard message={message} poll={poll} onMenu={onMenu} />
+  ) : (
+    bill && <BillCard message={message} bill={bill} onMenu={onMenu} />
+  );
   const aside = (
     <>
       {message.photoUrls.length > 0 && !message.text && (
         <IconButton icon="ellipsis-horizontal" size={16} tone="muted" label={t('photoMenu')} onPress={onMenu} />
       )}
       {unreadBy > 0 && !isGone && (
-        <Text as="kicker" tone="amber" role="img" aria-label={t('unreadBy', { count: unreadBy })}>{unreadBy}</Text>
+        <Text as="kicker" tone="amber" role="img" aria-label={t('unreadBy', { count: unreadBy })}>
+          {unreadBy}
+        </Text>
       )}
-      {showsTime && <Text as="caption" tone="muted">{dates.time(local)}</Text>}
+      {showsTime && (
+        <Text as="caption" tone="muted">
+          {dates.time(local)}
+        </Text>
+      )}
     </>
   );
   return (
@@ -91,7 +113,9 @@ export function SentMessage({ message: stored, local, startsRun, showsTime, unre
       <Column fill gap="xs">
         {!isOwn && startsRun && showsName && (
           <Row gap="xs">
-            <Text as="caption" tone="muted" numberOfLines={1} style={styles.name}>{name}</Text>
+            <Text as="caption" tone="muted" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
             {role && <Tag tint="green" label={tChat(role)} />}
           </Row>
         )}
@@ -101,7 +125,9 @@ export function SentMessage({ message: stored, local, startsRun, showsTime, unre
           kicker={message.kind === 'notice' && !isGone ? tChat('notice') : undefined}
           hasMentions={message.mentions.length > 0 || message.mentionsEveryone}
           photoUrls={message.photoUrls}
-          replyTo={replyToSeq === null ? undefined : { roomId, seq: replyToSeq, onPress: () => scope.followQuote(replyToSeq) }}
+          replyTo={
+            replyToSeq === null ? undefined : { roomId, seq: replyToSeq, onPress: () => scope.followQuote(replyToSeq) }
+          }
           card={card}
           isOwn={isOwn}
           startsRun={startsRun}

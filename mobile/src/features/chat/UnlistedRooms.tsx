@@ -22,7 +22,13 @@ export function useUnlistedEntries(): OutboxEntry[] {
 export function UnlistedRow({ entry: { roomId, toUserId = '', roomTitle } }: { entry: OutboxEntry }): ReactElement {
   const t = useStrings(chatStrings);
   const title = roomTitle ?? t('untitled');
-  if (roomId) return <RoomRow room={{ id: roomId, kind: 'group', title, regionId: null, peer: null }} to={['ChatRoom', { id: roomId }]} />;
+  if (roomId)
+    return (
+      <RoomRow
+        room={{ id: roomId, kind: 'group', title, regionId: null, peer: null }}
+        to={['ChatRoom', { id: roomId }]}
+      />
+    );
   const peer = { id: toUserId, nickname: title, photoUrl: null, standing: 'traveller' } as const;
   return <RoomRow room={{ kind: 'direct', title, regionId: null, peer }} to={['DirectRoom', { userId: toUserId }]} />;
 }

@@ -22,7 +22,13 @@ const strings = defineStrings({
   retrying: ['사진이 올라가지 않아 다시 시도하고 있어요.', 'The upload failed, and is being tried again.'],
 });
 
-const UnsentRow = memo(function UnsentRow({ entry, isClosed }: { entry: OutboxEntry; isClosed?: boolean }): ReactElement {
+const UnsentRow = memo(function UnsentRow({
+  entry,
+  isClosed,
+}: {
+  entry: OutboxEntry;
+  isClosed?: boolean;
+}): ReactElement {
   const t = useStrings(strings);
   const tCommon = useStrings(commonStrings);
   const { outbox } = useChatClient();
@@ -44,11 +50,17 @@ const UnsentRow = memo(function UnsentRow({ entry, isClosed }: { entry: OutboxEn
         onMenu={() => openMenu([copy, { ...discard, icon: 'trash-outline', danger: true }], tCommon('message'))}
       />
       <View style={styles.below}>
-        {!!problem && <Text as="detail" tone={isRefused ? 'danger' : 'muted'}>{problem}</Text>}
+        {!!problem && (
+          <Text as="detail" tone={isRefused ? 'danger' : 'muted'}>
+            {problem}
+          </Text>
+        )}
         {/* A text that is on its way is gone too soon for buttons, and has them in its menu. */}
         {(isRefused || !isOnline || !!localPhotos) && (
           <Row wrap gap="xs">
-            {isRefused && !isClosed && <Button small kind="quiet" label={t('resend')} onPress={() => outbox.retry(clientId)} />}
+            {isRefused && !isClosed && (
+              <Button small kind="quiet" label={t('resend')} onPress={() => outbox.retry(clientId)} />
+            )}
             {isRefused && copy && <Button small kind="quiet" label={copy.label} onPress={copy.onPress} />}
             <Button small kind="quiet" {...discard} />
           </Row>
@@ -70,7 +82,9 @@ export function Unsent({ roomId, peerId, isClosed }: Props): ReactElement {
   const entries = useStore(useChatClient().outbox.store).filter(isFor(roomId, peerId));
   return (
     <View>
-      {entries.map((entry) => <UnsentRow key={entry.clientId} entry={entry} isClosed={isClosed} />)}
+      {entries.map((entry) => (
+        <UnsentRow key={entry.clientId} entry={entry} isClosed={isClosed} />
+      ))}
     </View>
   );
 }

@@ -142,7 +142,10 @@ test('a reaction shows at once, and is taken back if it fails', async () => {
   const message = transport.post({ text: '안녕', reactions: [{ emoji: '👍', count: 2, mine: true }] });
   const shown = () => withPending(message, client.responses.store.getState()).reactions;
   const giving = client.responses.give(message.id, { emoji: '❤️' });
-  expect(shown()).toEqual([{ emoji: '👍', count: 1, mine: false }, { emoji: '❤️', count: 1, mine: true }]);
+  expect(shown()).toEqual([
+    { emoji: '👍', count: 1, mine: false },
+    { emoji: '❤️', count: 1, mine: true },
+  ]);
   await expect(giving).rejects.toThrow('No answer');
   expect(shown()).toEqual(message.reactions);
 });

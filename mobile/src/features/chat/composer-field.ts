@@ -9,4 +9,7 @@ export function useSendOnEnter(_input: RefObject<TextInputInstance | null>, _sen
 export function useFitToText(_input: RefObject<TextInputInstance | null>, _text: string): void {}
 
 /** On a phone, photos come from the picker alone. */
-export function usePastedPhotos(_input: RefObject<TextInputInstance | null>, _attach: (sources: PhotoSource[]) => void): void {}
+export function usePastedPhotos(
+  _input: RefObject<TextInputInstance | null>,
+  _attach: (sources: PhotoSource[]) => void,
+): void {}

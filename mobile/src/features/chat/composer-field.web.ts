@@ -52,14 +52,18 @@ export function useFitToText(input: RefObject<TextInputInstance | null>, text: s
 const isPicture = ({ type, name }: File): boolean => type.startsWith('image/') || /\.hei[cf]$/i.test(name);
 
 /** Takes the pictures that are pasted into the field, or dropped anywhere on the page while it shows. */
-export function usePastedPhotos(input: RefObject<TextInputInstance | null>, attach: (sources: PhotoSource[]) => void): void {
+export function usePastedPhotos(
+  input: RefObject<TextInputInstance | null>,
+  attach: (sources: PhotoSource[]) => void,
+): void {
   const onAttach = useEffectEvent(attach);
 
   useEffect(() => {
     const field = input.current as unknown as HTMLTextAreaElement;
     const listening = new AbortController();
     const options = { signal: listening.signal };
-    const isOurs = (data: DataTransfer | null): data is DataTransfer => !!data?.types.includes('Files') && field.offsetHeight > 0;
+    const isOurs = (data: DataTransfer | null): data is DataTransfer =>
+      !!data?.types.includes('Files') && field.offsetHeight > 0;
 
     function take(event: Event, data: DataTransfer | null): void {
       if (!isOurs(data)) return;
@@ -70,7 +74,11 @@ export function usePastedPhotos(input: RefObject<TextInputInstance | null>, atta
     }
 
     // Office programs copy a picture of the text along with it, and the text is what was meant.
-    field.addEventListener('paste', (event) => event.clipboardData?.types.includes('text/rtf') || take(event, event.clipboardData), options);
+    field.addEventListener(
+      'paste',
+      (event) => event.clipboardData?.types.includes('text/rtf') || take(event, event.clipboardData),
+      options,
+    );
     document.addEventListener('dragover', (event) => isOurs(event.dataTransfer) && event.preventDefault(), options);
     document.addEventListener('drop', (event) => take(event, event.dataTransfer), options);
     return () => listening.abort();

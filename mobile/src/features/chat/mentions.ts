@@ -30,7 +30,9 @@ export function mentionBeingTyped(text: string, cursor: number): string | undefi
 export function mentionsIn(text: string, picked: PickedMentions = {}): Pick<Outgoing, 'mentions' | 'mentionsEveryone'> {
   // A particle may follow a mention, as in @민지님, so each word goes to the longest nickname that starts it.
   const longestFirst = Object.entries(picked).sort(([a], [b]) => b.length - a.length);
-  const ids = new Set(text.split(/[ \n]/).flatMap((typed) => longestFirst.find(([word]) => typed.startsWith(word))?.[1] ?? []));
+  const ids = new Set(
+    text.split(/[ \n]/).flatMap((typed) => longestFirst.find(([word]) => typed.startsWith(word))?.[1] ?? []),
+  );
   const mentionsEveryone = ids.delete(EVERYONE) || undefined;
   return { mentions: ids.size > 0 ? [...ids].slice(0, MENTIONS_LIMIT) : undefined, mentionsEveryone };
 }

@@ -24,7 +24,10 @@ const strings = defineStrings({
   askClosePoll: ['지금 투표를 마감할까요?', 'Close the poll now?'],
   takeDown: ['메시지 가리기', 'Take it down'],
   askTakeDown: ['모두에게서 가릴까요?', 'Take it down for everyone?'],
-  takeDownEffect: ['되돌릴 수 없어요. 가린 뒤에도 신고할 수 있어요.', 'This cannot be undone. It can still be reported.'],
+  takeDownEffect: [
+    '되돌릴 수 없어요. 가린 뒤에도 신고할 수 있어요.',
+    'This cannot be undone. It can still be reported.',
+  ],
 });
 
 export function copyItem(text: string): MenuItem {
@@ -32,7 +35,8 @@ export function copyItem(text: string): MenuItem {
   return {
     label: t('copy'),
     icon: 'copy-outline',
-    onPress: () => void setStringAsync(text).then((isCopied) => toast(isCopied ? t('copied') : stringsNow(commonStrings)('failed'))),
+    onPress: () =>
+      void setStringAsync(text).then((isCopied) => toast(isCopied ? t('copied') : stringsNow(commonStrings)('failed'))),
   };
 }
 
@@ -51,7 +55,9 @@ export function openMessageMenu(client: ChatClient, message: Message, scope: Roo
       if (await confirm(question)) client.timelines.change(await api(route, { params: { id } }));
     });
 
-  const picker = canAct && <ReactionPicker message={message} onPick={(emoji) => closePopup(() => respond(client, id, { emoji }))} />;
+  const picker = canAct && (
+    <ReactionPicker message={message} onPick={(emoji) => closePopup(() => respond(client, id, { emoji }))} />
+  );
   openMenu(
     [
       canAct && { label: t('reply'), icon: 'arrow-undo-outline', onPress: () => scope.reply(message) },
@@ -61,23 +67,36 @@ export function openMessageMenu(client: ChatClient, message: Message, scope: Roo
         icon: 'happy-outline',
         onPress: () => scope.showResponders(message, 'reactions'),
       },
-      canAct && poll && !isPollClosed(poll, Date.now()) && (isOwn || !!myRole) && {
-        label: t('closePoll'),
-        icon: 'stop-circle-outline',
-        onPress: askThen({ title: t('askClosePoll'), confirmLabel: t('closePoll') }, pollRoutes.close),
-      },
-      isOwn && Date.now() - Date.parse(createdAt) < DELETE_WITHIN_MS && {
-        label: t('delete'),
-        icon: 'trash-outline',
-        danger: true,
-        onPress: askThen({ title: t('askDelete'), confirmLabel: tCommon('delete'), danger: true }, chatRoutes.deleteMessage),
-      },
-      canAct && !isOwn && !!myRole && roleOf(scope.organisers, senderId) !== 'host' && {
-        label: t('takeDown'),
-        icon: 'eye-off-outline',
-        danger: true,
-        onPress: askThen({ title: t('askTakeDown'), message: t('takeDownEffect'), confirmLabel: t('takeDown'), danger: true }, chatRoutes.takeDown),
-      },
+      canAct &&
+        poll &&
+        !isPollClosed(poll, Date.now()) &&
+        (isOwn || !!myRole) && {
+          label: t('closePoll'),
+          icon: 'stop-circle-outline',
+          onPress: askThen({ title: t('askClosePoll'), confirmLabel: t('closePoll') }, pollRoutes.close),
+        },
+      isOwn &&
+        Date.now() - Date.parse(createdAt) < DELETE_WITHIN_MS && {
+          label: t('delete'),
+          icon: 'trash-outline',
+          danger: true,
+          onPress: askThen(
+            { title: t('askDelete'), confirmLabel: tCommon('delete'), danger: true },
+            chatRoutes.deleteMessage,
+          ),
+        },
+      canAct &&
+        !isOwn &&
+        !!myRole &&
+        roleOf(scope.organisers, senderId) !== 'host' && {
+          label: t('takeDown'),
+          icon: 'eye-off-outline',
+          danger: true,
+          onPress: askThen(
+            { title: t('askTakeDown'), message: t('takeDownEffect'), confirmLabel: t('takeDown'), danger: true },
+            chatRoutes.takeDown,
+          ),
+        },
       ...(sender ? safetyItems({ targetType: 'message', targetId: id, author: sender }) : []),
     ],
     tCommon('message'),

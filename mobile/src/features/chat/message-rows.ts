@@ -40,13 +40,19 @@ function factsOf(message: Message, timeZone: string): { local: string; scams: Sc
 
 const isJoinOrLeave = (message?: Message): boolean => message?.kind === 'joined' || message?.kind === 'left';
 
-const hasRead = ({ readSeq, skippedSeqs }: Reader, seq: number): boolean => readSeq >= seq && !skippedSeqs?.includes(seq);
+const hasRead = ({ readSeq, skippedSeqs }: Reader, seq: number): boolean =>
+  readSeq >= seq && !skippedSeqs?.includes(seq);
 
 export function toRows(messages: Message[], setting: RowSetting): MessageRowModel[] {
   const { readerId, timeZone, readers, dividerSeq, warnsOfScams } = setting;
   const localOf = (message?: Message): string => (message ? factsOf(message, timeZone).local : '');
   const continues = (earlier?: Message, later?: Message): boolean =>
-    !!earlier && !!later && !earlier.system && !later.system && earlier.senderId === later.senderId && later.seq !== dividerSeq;
+    !!earlier &&
+    !!later &&
+    !earlier.system &&
+    !later.system &&
+    earlier.senderId === later.senderId &&
+    later.seq !== dividerSeq;
   const warned = new Set<Scam>();
   const rows: MessageRowModel[] = [];
 
@@ -73,7 +79,8 @@ export function toRows(messages: Message[], setting: RowSetting): MessageRowMode
       isFirstUnread: seq === dividerSeq,
       startsRun: startsDay || !continues(previous, message),
       showsTime: !continues(message, next) || localOf(next) !== local,
-      unreadBy: readers.filter((each) => each.userId !== readerId && each.userId !== senderId && !hasRead(each, seq)).length,
+      unreadBy: readers.filter((each) => each.userId !== readerId && each.userId !== senderId && !hasRead(each, seq))
+        .length,
       scam,
     });
   }

@@ -121,7 +121,10 @@ export class Outbox {
   }
 
   private put(entry: OutboxEntry): void {
-    this.store.setState((entries) => inOrder([...entries.filter(({ clientId }) => clientId !== entry.clientId), entry]), true);
+    this.store.setState(
+      (entries) => inOrder([...entries.filter(({ clientId }) => clientId !== entry.clientId), entry]),
+      true,
+    );
     if (!entry.isPicking) void this.device.storage.set(`outbox/${entry.clientId}`, entry);
     this.flush();
   }
@@ -167,7 +170,10 @@ export class Outbox {
     const refusal = error instanceof ServerRefusal ? error : undefined;
     const failedUploads = (entry.failedUploads ?? 0) + Number(wasUploading && this.device.transport.isConnected());
     if ((refusal && !TRANSIENT_ERRORS.includes(refusal.code)) || failedUploads >= UPLOAD_ATTEMPTS)
-      return this.update(clientId, { state: 'refused', reason: refusal && (Object.values(refusal.fields)[0] ?? refusal.message) });
+      return this.update(clientId, {
+        state: 'refused',
+        reason: refusal && (Object.values(refusal.fields)[0] ?? refusal.message),
+      });
     const retry = (): void => {
       this.retries.delete(clientId);
       this.flush();

@@ -54,20 +54,23 @@ test('a saved copy that lacks the first unread message marks nothing, however sl
   expect(state()).toMatchObject({ start: { seq: 1 }, dividerSeq: 1, readSeq: 0 });
 });
 
-test.each([true, false])('back from the background, still connected: %s, it is at the first of 40', async (connected) => {
-  const { transport, post, open } = phone();
-  post(5);
-  const { place, see, state } = open();
-  await settle();
-  await see(1, 5);
-  place.setOnScreen(false);
-  transport.connected = connected;
-  post(40);
-  place.setOnScreen(true);
-  transport.reconnect();
-  await settle();
-  expect([state().start.seq, state().dividerSeq, transport.readSeq]).toEqual([6, 6, 5]);
-});
+test.each([true, false])(
+  'back from the background, still connected: %s, it is at the first of 40',
+  async (connected) => {
+    const { transport, post, open } = phone();
+    post(5);
+    const { place, see, state } = open();
+    await settle();
+    await see(1, 5);
+    place.setOnScreen(false);
+    transport.connected = connected;
+    post(40);
+    place.setOnScreen(true);
+    transport.reconnect();
+    await settle();
+    expect([state().start.seq, state().dividerSeq, transport.readSeq]).toEqual([6, 6, 5]);
+  },
+);
 
 test('a jump ahead reads nothing, the way back leads to the same place, and a jump to the end reads all', async () => {
   const { transport, post, open } = phone();

@@ -62,10 +62,14 @@ export class ReadingPlace implements Reader {
   /** Asks the server for the first unread message. Returns the function that closes the room. */
   open(): () => void {
     const { timelines } = this.client;
-    this.setJump({ unreadAfter: this.state().readSeq }, (page) => this.land(page), () => {
-      if (!this.state().start && this.timeline()) this.show(undefined);
-      return 'retry';
-    });
+    this.setJump(
+      { unreadAfter: this.state().readSeq },
+      (page) => this.land(page),
+      () => {
+        if (!this.state().start && this.timeline()) this.show(undefined);
+        return 'retry';
+      },
+    );
     const close = timelines.open(this.roomId, this);
     const unsubscribe = timelines.store.subscribe((_all, before) => this.follow(before[this.roomId]));
     // The mark also moves with "Mark all read", and on the member's other devices.
@@ -199,7 +203,10 @@ export class ReadingPlace implements Reader {
 
   private goTo(seq: number, arrive: () => void): void {
     if (!this.jump && this.holds(seq)) arrive();
-    else this.load({ around: seq }, arrive, () => (this.holds(seq) ? arrive() : this.listeners.onJumpFailed('unreachable')));
+    else
+      this.load({ around: seq }, arrive, () =>
+        this.holds(seq) ? arrive() : this.listeners.onJumpFailed('unreachable'),
+      );
   }
 
   /** The server has said where the unread messages begin. The list moves only if the saved copy had it wrong. */

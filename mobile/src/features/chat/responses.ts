@@ -32,7 +32,11 @@ function chosenIf<Option extends { count: number; mine: boolean }>(mine: boolean
 export function withPending(message: Message, pending: Pending[]): Message {
   return pending
     .filter(({ messageId }) => messageId === message.id && message.state === 'shown')
-    .reduce((soFar, { response }) => ('emoji' in response ? withReaction(soFar, response.emoji) : withVote(soFar, response.choices)), message);
+    .reduce(
+      (soFar, { response }) =>
+        'emoji' in response ? withReaction(soFar, response.emoji) : withVote(soFar, response.choices),
+      message,
+    );
 }
 
 /** Reactions and votes on their way to the server. They are drawn over the history, so a failure leaves no trace in it. */

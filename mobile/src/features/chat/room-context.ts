@@ -19,6 +19,9 @@ export const RoomContext = createContext<RoomScope>({
   showResponders: () => undefined,
 });
 
-export function roleOf(organisers: RoomDetail['organisers'] | undefined, userId: string | null): 'host' | 'cohost' | undefined {
+export function roleOf(
+  organisers: RoomDetail['organisers'] | undefined,
+  userId: string | null,
+): 'host' | 'cohost' | undefined {
   return organisers?.find((each) => each.userId === userId)?.role;
 }

@@ -23,7 +23,10 @@ function replaced(pages: RoomPage[], old: Room, room: Room): RoomPage[] {
   }
   return pages.map((page, index) => ({
     ...page,
-    items: room.lastSeq > old.lastSeq ? movedUp(page.items, index === 0) : page.items.map((each) => (each.id === room.id ? room : each)),
+    items:
+      room.lastSeq > old.lastSeq
+        ? movedUp(page.items, index === 0)
+        : page.items.map((each) => (each.id === room.id ? room : each)),
     totalUnread: page.totalUnread + badgeOf(room) - badgeOf(old),
   }));
 }

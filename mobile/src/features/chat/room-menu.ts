@@ -75,7 +75,11 @@ export function openRoomMenu(client: ChatClient, room: Room): void {
   const showMembers = (): void => push('RoomMembers', { id });
   openMenu([
     !peer && { label: stringsNow(chatStrings)('members'), icon: 'people-outline', onPress: showMembers },
-    { label: t(meetupId ? 'sharedInGroup' : 'shared'), icon: 'images-outline', onPress: () => push('RoomShared', { id }) },
+    {
+      label: t(meetupId ? 'sharedInGroup' : 'shared'),
+      icon: 'images-outline',
+      onPress: () => push('RoomShared', { id }),
+    },
     ...listItems(client, room),
     ...(peer ? safetyItems({ targetType: 'user', targetId: peer.id, roomId: id, author: peer }) : []),
     !peer && { label: t('reportMember'), icon: 'ban-outline', onPress: showMembers },

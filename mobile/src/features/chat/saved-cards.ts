@@ -10,5 +10,11 @@ function findCard(value: unknown, id: string): MemberCard | undefined {
 
 /** A member as any saved answer shows them. Offline, that is the profile or listing whose Message button was tapped. */
 export function savedCardOf(id: string): MemberCard | undefined {
-  return findCard(queryClient.getQueryCache().getAll().map(({ state }) => state.data), id);
+  return findCard(
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .map(({ state }) => state.data),
+    id,
+  );
 }

@@ -38,7 +38,8 @@ export class ScrollAnchor {
 
     const { scrollTop, clientHeight, scrollHeight } = box;
     const isSeen = ({ offsetTop, offsetHeight }: HTMLElement): boolean =>
-      offsetTop + offsetHeight > scrollTop && offsetTop + Math.min(ROW.throughFirstLine, offsetHeight - ROW.padding) < scrollTop + clientHeight;
+      offsetTop + offsetHeight > scrollTop &&
+      offsetTop + Math.min(ROW.throughFirstLine, offsetHeight - ROW.padding) < scrollTop + clientHeight;
     const [first, last] = [rows.findIndex(isSeen), rows.findLastIndex(isSeen)];
     const anchors = rows.slice(first, last + 1).map((row) => ({ row, top: row.offsetTop }));
     const furthest = scrollHeight - clientHeight;

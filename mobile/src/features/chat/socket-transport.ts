@@ -15,5 +15,6 @@ export const socketTransport: ChatTransport = {
   emit,
   fetchMessages: (id, query) => api(chatRoutes.messages, { params: { id }, query }),
   upload: (localUri, signal) => uploadPhoto(localUri, undefined, signal),
-  respond: (id, body) => 'emoji' in body ? api(chatRoutes.react, { params: { id }, body }) : api(pollRoutes.vote, { params: { id }, body }),
+  respond: (id, body) =>
+    'emoji' in body ? api(chatRoutes.react, { params: { id }, body }) : api(pollRoutes.vote, { params: { id }, body }),
 };

@@ -33,7 +33,10 @@ export function emptyTimeline(roomId: string, throughSeq: number): Timeline {
 /** Fills in the fields that version 1.0.0 did not save. */
 export function fromSaved(saved: Timeline): Timeline {
   const upgraded = (message: Message): Message =>
-    Object.assign({ revision: 0, photoUrls: message.photoUrl ? [message.photoUrl] : [], mentions: [], reactions: [] }, message);
+    Object.assign(
+      { revision: 0, photoUrls: message.photoUrl ? [message.photoUrl] : [], mentions: [], reactions: [] },
+      message,
+    );
   return { ...emptyTimeline(saved.roomId, 0), ...saved, messages: saved.messages.map(upgraded) };
 }
 

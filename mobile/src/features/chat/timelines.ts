@@ -190,7 +190,11 @@ export class Timelines {
       const closed = this.all().filter((each) => !this.isOpen(each.roomId));
       for (const old of closed.sort((a, b) => lastActive(b) - lastActive(a)).slice(KEPT.rooms)) this.forget(old.roomId);
     }
-    if (!this.unsaved.has(roomId)) this.unsaved.set(roomId, setTimeout(() => this.save(roomId), SAVE_AFTER_MS));
+    if (!this.unsaved.has(roomId))
+      this.unsaved.set(
+        roomId,
+        setTimeout(() => this.save(roomId), SAVE_AFTER_MS),
+      );
     const reader = this.readerOf(roomId);
     const span = reader?.span();
     const near = reader && span ? trimmedAround(timeline, span, (message) => reader.isUnread(message)) : timeline;
@@ -267,7 +271,11 @@ export class Timelines {
       this.put({ ...withMessages(known, page.items), hasOlder: page.hasOlder });
   }
 
-  private async fetchNext({ roomId, throughSeq: after, revision }: Timeline, isChangesOnly: boolean, ifBehind: Need): Promise<void> {
+  private async fetchNext(
+    { roomId, throughSeq: after, revision }: Timeline,
+    isChangesOnly: boolean,
+    ifBehind: Need,
+  ): Promise<void> {
     const range = { after, before: isChangesOnly ? after + 1 : undefined, changedAfter: revision, limit: PAGE };
     const page = await this.device.transport.fetchMessages(roomId, range);
     const known = this.get(roomId);

@@ -17,7 +17,8 @@ const subscribe = (onChange: () => void): (() => void) => focusManager.subscribe
 function placeIn(client: ChatClient, roomId: string): ReadingPlace {
   return new ReadingPlace(client, roomId, listedRoom(({ id }) => id === roomId)?.readSeq ?? 0, {
     onRead: (seq, unread) => patchRooms(roomRead({ roomId, seq, unread })),
-    onJumpFailed: (cause) => toast(cause === 'unseen' ? stringsNow(chatStrings)(cause) : stringsNow(commonStrings)(cause)),
+    onJumpFailed: (cause) =>
+      toast(cause === 'unseen' ? stringsNow(chatStrings)(cause) : stringsNow(commonStrings)(cause)),
   });
 }
 

@@ -40,7 +40,10 @@ export const chatStrings = defineStrings({
 
 export function billProgress({ shares }: Bill, language: Language): string {
   const settled = shares.filter(({ state }) => state === 'confirmed').length;
-  return chatStrings[language](settled === shares.length ? 'billSettled' : 'billOpen', { settled, total: shares.length });
+  return chatStrings[language](settled === shares.length ? 'billSettled' : 'billOpen', {
+    settled,
+    total: shares.length,
+  });
 }
 
 /** What a message says, for its bubble, a preview or a quote. */

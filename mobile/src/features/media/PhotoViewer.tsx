@@ -37,7 +37,9 @@ export function PhotoViewer({ urls, index: first, onClose }: Props): ReactElemen
   const total = urls.length;
   const [index, setIndex] = useState(first);
   const [hasFailed, setFailed] = useState(false);
-  const [gestures] = useState(() => new PhotoGestures((step) => setIndex((shown) => Math.min(Math.max(shown + step, 0), total - 1))));
+  const [gestures] = useState(
+    () => new PhotoGestures((step) => setIndex((shown) => Math.min(Math.max(shown + step, 0), total - 1))),
+  );
   const url = urls[index] ?? '';
   const label = tPhoto('numbered', { number: index + 1, total });
 
@@ -55,20 +57,40 @@ export function PhotoViewer({ urls, index: first, onClose }: Props): ReactElemen
       <View style={[styles.fill, { backgroundColor, paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row gap="xs">
           <IconButton icon="close" label={tCommon('close')} onPress={onClose} />
-          <Text as="label" fill>{label}</Text>
+          <Text as="label" fill>
+            {label}
+          </Text>
           <IconButton icon="expand-outline" label={t('zoom')} onPress={() => gestures.toggleZoom()} />
           {!isHeld(url) && <IconButton icon="download-outline" label={t('save')} onPress={save} />}
         </Row>
-        {hasFailed && <Text role="alert" as="detail" tone="danger" center>{t('notSaved')}</Text>}
-        <View {...gestures.handlers} onLayout={({ nativeEvent }) => gestures.setFrame(nativeEvent.layout)} style={[styles.frame, OWN_GESTURES]}>
+        {hasFailed && (
+          <Text role="alert" as="detail" tone="danger" center>
+            {t('notSaved')}
+          </Text>
+        )}
+        <View
+          {...gestures.handlers}
+          onLayout={({ nativeEvent }) => gestures.setFrame(nativeEvent.layout)}
+          style={[styles.frame, OWN_GESTURES]}
+        >
           <Animated.View style={[styles.picture, { transform: gestures.transform }]}>
             <Photo url={url} label={label} contentFit="contain" style={styles.fill} />
           </Animated.View>
         </View>
         {total > 1 && (
           <Row style={styles.turns}>
-            <IconButton icon="chevron-back" label={tPhoto('previous')} disabled={index === 0} onPress={() => turnTo(index - 1)} />
-            <IconButton icon="chevron-forward" label={tPhoto('next')} disabled={index === total - 1} onPress={() => turnTo(index + 1)} />
+            <IconButton
+              icon="chevron-back"
+              label={tPhoto('previous')}
+              disabled={index === 0}
+              onPress={() => turnTo(index - 1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label={tPhoto('next')}
+              disabled={index === total - 1}
+              onPress={() => turnTo(index + 1)}
+            />
           </Row>
         )}
       </View>

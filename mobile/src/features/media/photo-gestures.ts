@@ -52,7 +52,8 @@ export class PhotoGestures {
 
   /** Keeps the frame covered, so the photo cannot be dragged out of sight. */
   private place({ x, y, scale }: typeof this.now): void {
-    const within = (value: number, side: number): number => clamp(value, (side * (1 - scale)) / 2, (side * (scale - 1)) / 2);
+    const within = (value: number, side: number): number =>
+      clamp(value, (side * (1 - scale)) / 2, (side * (scale - 1)) / 2);
     this.now = { x: within(x, this.frame.width), y: within(y, this.frame.height), scale };
     for (const part of ['x', 'y', 'scale'] as const) this.shown[part].setValue(this.now[part]);
   }
@@ -60,7 +61,8 @@ export class PhotoGestures {
   private move(spread: number | undefined, { dx, dy }: PanResponderGestureState): void {
     this.firstSpread ??= spread;
     const { x, y, scale } = this.atTouch;
-    const pinched = spread && this.firstSpread ? clamp((scale * spread) / this.firstSpread, 1, ZOOM.most) : this.now.scale;
+    const pinched =
+      spread && this.firstSpread ? clamp((scale * spread) / this.firstSpread, 1, ZOOM.most) : this.now.scale;
     this.place({ x: x + dx, y: y + dy, scale: pinched });
     if (this.isSwiping()) this.shown.x.setValue(dx);
   }

@@ -59,15 +59,23 @@ function RoomList(): ReactElement {
 
   const header = (
     <>
-      {unlisted.map((entry) => <UnlistedRow key={entry.clientId} entry={entry} />)}
+      {unlisted.map((entry) => (
+        <UnlistedRow key={entry.clientId} entry={entry} />
+      ))}
       {requests.length > 0 && (
         <Section
           flush
           title={t('requests')}
           count={requestCount}
-          action={requestCount > requests.length ? { label: tCommon('more'), onPress: () => setFilter('requests') } : undefined}
+          action={
+            requestCount > requests.length
+              ? { label: tCommon('more'), onPress: () => setFilter('requests') }
+              : undefined
+          }
         >
-          {requests.map((room) => <ListedRow key={room.id} room={room} />)}
+          {requests.map((room) => (
+            <ListedRow key={room.id} room={room} />
+          ))}
           <Divider />
         </Section>
       )}
@@ -76,7 +84,12 @@ function RoomList(): ReactElement {
   const empty = filter ? (
     <Blank icon="chatbubbles-outline" title={t('noneMatch')} action={{ label: t('showAll'), onPress: showAll }} />
   ) : (
-    <Blank icon="chatbubbles-outline" title={t('empty')} hint={t('emptyHint')} action={{ label: tMeetup('browse'), onPress: () => push('Meetups') }} />
+    <Blank
+      icon="chatbubbles-outline"
+      title={t('empty')}
+      hint={t('emptyHint')}
+      action={{ label: tMeetup('browse'), onPress: () => push('Meetups') }}
+    />
   );
   return (
     <>

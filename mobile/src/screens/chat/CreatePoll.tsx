@@ -58,10 +58,25 @@ function ChoiceFields({ control }: Fields): ReactElement {
   const error = fieldState.error?.root?.message ?? fieldState.error?.message;
   return (
     <Column gap="md">
-      {field.value.map((_choice, index) => (
-        <TextField key={index} control={control} name={`choices.${index}`} label={t('choice', { number: index + 1 })} limit={POLL_LIMITS.choice} />
+      {field.value.map((choice, index) => (
+        <TextField
+          key={index}
+          control={control}
+          name={`choices.${index}`}
+          label={t('choice', { number: index + 1 })}
+          limit={POLL_LIMITS.choice}
+          value={choice}
+          // The list is changed as a whole, because its own field does not follow a change to one item.
+          onChangeText={(typed) =>
+            field.onChange(field.value.map((each, position) => (position === index ? typed : each)))
+          }
+        />
       ))}
-      {!!error && <Text as="detail" tone="danger" aria-live="polite">{error}</Text>}
+      {!!error && (
+        <Text as="detail" tone="danger" aria-live="polite">
+          {error}
+        </Text>
+      )}
       {field.value.length < POLL_LIMITS.choices.max && (
         <Button kind="outline" icon="add" label={t('add')} onPress={() => field.onChange([...field.value, ''])} />
       )}
@@ -77,15 +92,29 @@ function DeadlineField({ control }: Fields): ReactElement {
   const [day = '', time = ''] = field.value?.split('T') ?? [];
   return (
     <>
-      <Toggle label={t('hasDeadline')} value={field.value !== null} onChange={(isOn) => field.onChange(isOn ? tomorrowEvening() : null)} />
+      <Toggle
+        label={t('hasDeadline')}
+        value={field.value !== null}
+        onChange={(isOn) => field.onChange(isOn ? tomorrowEvening() : null)}
+      />
       {field.value !== null && (
         <Labelled label={t('deadline')} error={fieldState.error?.message}>
           <Row>
             <Column fill>
-              <DateInput mode="date" label={t('date')} value={day} onChange={(next) => field.onChange(`${next}T${time}`)} />
+              <DateInput
+                mode="date"
+                label={t('date')}
+                value={day}
+                onChange={(next) => field.onChange(`${next}T${time}`)}
+              />
             </Column>
             <Column fill>
-              <DateInput mode="time" label={t('time')} value={time} onChange={(next) => field.onChange(`${day}T${next}`)} />
+              <DateInput
+                mode="time"
+                label={t('time')}
+                value={time}
+                onChange={(next) => field.onChange(`${day}T${next}`)}
+              />
             </Column>
           </Row>
         </Labelled>
@@ -98,7 +127,11 @@ export function CreatePoll(): ReactElement {
   const t = useStrings(strings);
   const { id: roomId } = useParams<'CreatePoll'>();
   const [id] = useState(() => uuid());
-  const form = useSchemaForm(PollForm, { id, question: '', choices: ['', ''], multiple: false, closesAt: null }, `poll/${roomId}`);
+  const form = useSchemaForm(
+    PollForm,
+    { id, question: '', choices: ['', ''], multiple: false, closesAt: null },
+    `poll/${roomId}`,
+  );
   const { control } = form;
   return (
     <FormScreen
@@ -108,7 +141,14 @@ export function CreatePoll(): ReactElement {
       submit={(values) => api(pollRoutes.create, { body: { ...values, roomId } })}
       onDone={(message) => backTo(...placeOf(message))}
     >
-      <TextField control={control} name="question" label={t('question')} placeholder={t('example')} hint={t('notSecret')} limit={POLL_LIMITS.question} />
+      <TextField
+        control={control}
+        name="question"
+        label={t('question')}
+        placeholder={t('example')}
+        hint={t('notSecret')}
+        limit={POLL_LIMITS.question}
+      />
       <ChoiceFields control={control} />
       <ToggleField control={control} name="multiple" label={t('multiple')} />
       <DeadlineField control={control} />

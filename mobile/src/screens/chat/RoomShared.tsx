@@ -41,7 +41,15 @@ function SharedRow({ message, children }: { message: Message; children: ReactNod
   return (
     <HairlineRow
       detail={`${name} · ${when}`}
-      end={<IconButton icon="chatbubble-outline" size={20} tone="muted" label={t('showInChat')} onPress={() => backTo(...placeOf(message))} />}
+      end={
+        <IconButton
+          icon="chatbubble-outline"
+          size={20}
+          tone="muted"
+          label={t('showInChat')}
+          onPress={() => backTo(...placeOf(message))}
+        />
+      }
     >
       {children}
     </HairlineRow>
@@ -59,9 +67,17 @@ export function RoomShared(): ReactElement {
 
   function row(message: Message): ReactElement {
     if (kind === 'photos')
-      return <SharedRow message={message}><Album key={message.id} urls={message.photoUrls} isGuarded={isGuarded} /></SharedRow>;
+      return (
+        <SharedRow message={message}>
+          <Album key={message.id} urls={message.photoUrls} isGuarded={isGuarded} />
+        </SharedRow>
+      );
     if (kind === 'links' && !isGuarded)
-      return <SharedRow message={message}><LinkedText tone="accent" text={linksIn(message).join('\n')} /></SharedRow>;
+      return (
+        <SharedRow message={message}>
+          <LinkedText tone="accent" text={linksIn(message).join('\n')} />
+        </SharedRow>
+      );
     return <FoundRow message={message} onPress={() => backTo(...placeOf(message))} />;
   }
 

@@ -38,8 +38,14 @@ const strings = defineStrings({
   noShow: ['불참', 'Did not come'],
   left: ['채팅방에 없어서 따로 알려 줘야 해요', 'Has left the chat, so tell them yourself'],
   note: ['보낼 곳과 메모', 'How to pay'],
-  noteHint: ['계좌나 송금 링크를 적어 주세요. 채팅방의 모두가 볼 수 있어요.', 'Give an account or a payment link. Everyone in the chat can see it.'],
-  noMoney: ['앱에서는 돈이 오가지 않아요. 각자 송금한 뒤 표시만 해요.', 'No money moves through the app. Members pay you directly, and then mark it here.'],
+  noteHint: [
+    '계좌나 송금 링크를 적어 주세요. 채팅방의 모두가 볼 수 있어요.',
+    'Give an account or a payment link. Everyone in the chat can see it.',
+  ],
+  noMoney: [
+    '앱에서는 돈이 오가지 않아요. 각자 송금한 뒤 표시만 해요.',
+    'No money moves through the app. Members pay you directly, and then mark it here.',
+  ],
   submit: ['정산 요청하기', 'Ask to settle up'],
   tooEarly: ['아직 정산할 모임이 없어요', 'Nothing to settle yet'],
   tooEarlyHint: [
@@ -48,7 +54,8 @@ const strings = defineStrings({
   ],
 });
 
-const thoseWhoCame = ({ people }: BillableSession): string[] => people.filter(({ came }) => came).map(({ userId }) => userId);
+const thoseWhoCame = ({ people }: BillableSession): string[] =>
+  people.filter(({ came }) => came).map(({ userId }) => userId);
 
 interface FormProps {
   roomId: string;
@@ -62,7 +69,15 @@ function BillForm({ roomId, latest, sessions, region }: FormProps): ReactElement
   const tChat = useStrings(chatStrings);
   const dates = useDates();
   const [id] = useState(() => uuid());
-  const defaults = { id, roomId, sessionId: latest.id, amount: '', currency: region.currency, userIds: thoseWhoCame(latest), note: '' };
+  const defaults = {
+    id,
+    roomId,
+    sessionId: latest.id,
+    amount: '',
+    currency: region.currency,
+    userIds: thoseWhoCame(latest),
+    note: '',
+  };
   const form = useSchemaForm(NewBill, defaults, `bill/${roomId}`);
   const { control, setValue } = form;
   const [typed, currency, sessionId] = useWatch({ control, name: ['amount', 'currency', 'sessionId'] });
@@ -97,14 +112,23 @@ function BillForm({ roomId, latest, sessions, region }: FormProps): ReactElement
         <Labelled label={t('session')}>
           <ChipGroup>
             {sessions.map((each) => (
-              <Chip key={each.id} label={dates.day(wallClock(each.startAt, region.timeZone))} selected={each === session} onPress={() => chooseSession(each)} />
+              <Chip
+                key={each.id}
+                label={dates.day(wallClock(each.startAt, region.timeZone))}
+                selected={each === session}
+                onPress={() => chooseSession(each)}
+              />
             ))}
           </ChipGroup>
         </Labelled>
       )}
       <Labelled
         label={t('people', { count: chosen.length })}
-        hint={shares.length > 0 ? t('each', { amount: shares.map((share) => formatPrice(share, currency)).join(' – ') }) : undefined}
+        hint={
+          shares.length > 0
+            ? t('each', { amount: shares.map((share) => formatPrice(share, currency)).join(' – ') })
+            : undefined
+        }
         error={fieldState.error?.message}
       >
         {session.people.map(({ userId, member, came, inRoom }) => (
@@ -137,7 +161,12 @@ export function SplitBill(): ReactElement {
   if (!latest) {
     return (
       <Screen header={<TitleBar modal title={title} />}>
-        <Blank icon="receipt-outline" title={t('tooEarly')} hint={t('tooEarlyHint')} action={{ label: tCommon('back'), onPress: goBack }} />
+        <Blank
+          icon="receipt-outline"
+          title={t('tooEarly')}
+          hint={t('tooEarlyHint')}
+          action={{ label: tCommon('back'), onPress: goBack }}
+        />
       </Screen>
     );
   }

@@ -35,7 +35,9 @@ function BareCard({ profile }: { profile: Profile }): ReactElement {
   return (
     <Row gap="lg">
       <Avatar member={profile} size={72} />
-      <Text as="headline" role="heading" fill>{profile.nickname}</Text>
+      <Text as="headline" role="heading" fill>
+        {profile.nickname}
+      </Text>
     </Row>
   );
 }
@@ -64,7 +66,14 @@ export function MemberProfile(): ReactElement {
       <Loaded query={query} skeleton="profile">
         {(shown) => (
           <Body>
-            {shown.homeRegionId ? (<><ProfileCard profile={shown} /><TrustPicture profile={shown} /></>) : <BareCard profile={shown} />}
+            {shown.homeRegionId ? (
+              <>
+                <ProfileCard profile={shown} />
+                <TrustPicture profile={shown} />
+              </>
+            ) : (
+              <BareCard profile={shown} />
+            )}
           </Body>
         )}
       </Loaded>

@@ -67,7 +67,7 @@ test("only those on a started session's record can bill or be billed", async () 
     { userId: ann.id, amount: 5 },
   ]);
   await refused(split(host, { roomId, amount: 1 }), 'amount_too_small');
-  await refused(split(host, { roomId, amount: 10.5 }), 'amount_unreadable');
+  await refused(split(host, { roomId, amount: 10.5 }), 'price_unreadable');
   await refused(split(host, { roomId, currency: 'EUR' }), 'currency_mismatch');
   await refused(split(host, { roomId, currency: 'ABC' }), 'unknown_currency');
 });

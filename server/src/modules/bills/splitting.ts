@@ -1,8 +1,6 @@
 import { billErrors, splitAmount, type BillableSession, type NewBill } from '@hanin/contract/bills';
 import { commonErrors } from '@hanin/contract/errors';
-import { listingErrors } from '@hanin/contract/listings';
 import type { Share } from '@hanin/contract/messages';
-import { readPrice } from '@hanin/contract/typed-prices';
 import { and, eq, inArray } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
@@ -14,7 +12,7 @@ import { requireMembership } from '../chat/membership';
 import { cardInRoom } from '../chat/message-rows';
 import { billShares, roomMembers, rooms } from '../chat/tables';
 import type { MessageView } from '../chat/views';
-import { CURRENCIES } from '../listings/terms';
+import { requireAmount } from '../listings/terms';
 import { startedSessions } from '../meetups/record';
 import { users } from '../members/tables';
 
@@ -48,14 +46,6 @@ export async function listBillableSessions(
   }));
 }
 
-function readAmount({ amount, currency }: NewBill): number {
-  if (!CURRENCIES.has(currency)) throw new Refusal(listingErrors.unknown_currency, { field: 'currency' });
-  const reading = readPrice(amount, currency);
-  if (reading.amount !== null) return reading.amount;
-  const kind = reading.namedCurrencies.length > 0 ? listingErrors.currency_mismatch : billErrors.amount_unreadable;
-  throw new Refusal(kind, { field: 'amount', slots: { reason: reading.reason } });
-}
-
 export function createBill(ctx: Context, collectorId: string, fields: NewBill): Promise<MessageView> {
   const { sessionId, currency, note } = fields;
   return postInGroup(ctx, collectorId, { ...fields, kind: 'bill' }, async (meetupId) => {
@@ -68,7 +58,7 @@ export function createBill(ctx: Context, collectorId: string, fields: NewBill): 
     const payers = chosen.filter((id) => id !== collectorId);
     if (payers.length === 0) throw new Refusal(billErrors.nobody_to_bill, { field: 'userIds' });
 
-    const amount = readAmount(fields);
+    const amount = requireAmount('amount', fields.amount, currency);
     const amounts = splitAmount(amount, currency, chosen.length);
     if (amounts.includes(0)) throw new Refusal(billErrors.amount_too_small, { field: 'amount' });
     // The collector comes first, and so is the first to take a leftover unit.

@@ -15,7 +15,16 @@ import { addToGroup, createGroup } from './groups';
 const MESSAGES = 10_000;
 const SEED = Number(process.env.SIMULATION_SEED ?? 20270106);
 const server = await serverForFile();
-const faults = { lostSends: 0, lostAcks: 0, lostEvents: 0, failedFetches: 0, failedUploads: 0, lostResponses: 0, disconnects: 0, restarts: 0 };
+const faults = {
+  lostSends: 0,
+  lostAcks: 0,
+  lostEvents: 0,
+  failedFetches: 0,
+  failedUploads: 0,
+  lostResponses: 0,
+  disconnects: 0,
+  restarts: 0,
+};
 
 let state = SEED;
 const random = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
@@ -100,7 +109,8 @@ test(
     const group = await createGroup(server.ctx, { title: '방', regionId: 'de-berlin' });
     for (const { id } of members) await addToGroup(server.ctx, group, id);
     const problems = [];
-    for (const member of members) member.photos = [await uploadPhoto(server, member), await uploadPhoto(server, member)];
+    for (const member of members)
+      member.photos = [await uploadPhoto(server, member), await uploadPhoto(server, member)];
     const polls = [];
     const responses = [];
     // Each member has two devices, writes to the group and to one partner, and starts with no direct room.
@@ -144,7 +154,9 @@ test(
         polls.push(await member.call(pollRoutes.create, { body }));
       }
       const give = ({ id }, response) =>
-        responses.push(client.responses.give(id, response).catch((error) => error.message === 'lost' || problems.push(error)));
+        responses.push(
+          client.responses.give(id, response).catch((error) => error.message === 'lost' || problems.push(error)),
+        );
       const onScreen = client.timelines.get(group)?.messages.slice(-20) ?? [];
       if (onScreen.length > 0 && random() < 0.03) give(pick(onScreen), { emoji: pick(['👍', '❤️', '😂', null]) });
       if (random() < 0.01) give(pick(polls), { choices: pick([[0], [1], [0, 2], []]) });
