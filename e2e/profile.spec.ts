@@ -1,4 +1,5 @@
 import { postRoutes } from '@hanin/contract/posts';
+import { changeProfile, planTrip } from '../server/src/testing/plans';
 import { button, choice, expect, field, snap, test, text } from './support/fixtures';
 import { choosePhotos } from './support/photos';
 
@@ -9,6 +10,8 @@ test('a profile lists posts, and leads to a message, a report and a block', asyn
     homeRegionId: 'kr-seoul',
     currentRegionId: 'de-berlin',
   });
+  await planTrip(other, 'de-berlin', '2027-01-03', '2027-01-10');
+  await changeProfile(other, { showsTrip: true });
   for (const count of [1, 2, 3, 4])
     await other.call(postRoutes.create, { body: { regionId: 'de-berlin', text: `베를린 ${count}일째예요` } });
   const page = await open(await server.member(), `/users/${other.id}`);
