@@ -8,9 +8,10 @@ import { singleRow } from '../../platform/database/rows';
 import { descending, toPage, type Paging } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
 import { users } from '../members/tables';
-import { VIEWER, visibleTo } from '../members/visibility';
+import { VIEWER } from '../members/visibility';
 import { facesStranger, isOpenTo, ROOM } from './membership';
 import { cardInRoom, messageColumns } from './message-rows';
+import { noticeColumns } from './pinned-notice';
 import { peerBanColumns } from './saved-conversation';
 import { messages, roomMembers, rooms } from './tables';
 import { countUnreadAfter, countUnreadMentions, firstUnreadMention, visibleAfter } from './unread';
@@ -67,12 +68,7 @@ const roomsQuery = prepared((db, which: keyof typeof FILTERS | 'one') =>
       regionId: rooms.regionId,
       peer: cardInRoom,
       ...peerBanColumns,
-      notice: sql<
-        string | null
-      >`case when ${rooms.noticeAuthorId} is null or ${visibleTo(VIEWER, rooms.noticeAuthorId)} then ${rooms.notice} end`,
-      noticeSeq: sql<
-        number | null
-      >`case when ${rooms.noticeSeq} > ${roomMembers.joinedSeq} then ${rooms.noticeSeq} end`,
+      ...noticeColumns,
       isRequest: facesStranger,
       muted: roomMembers.muted,
       pinned: roomMembers.pinned,

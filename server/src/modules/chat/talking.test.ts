@@ -159,3 +159,13 @@ test('a notice is a message: it is listed, and deleting it unpins it', async () 
   await host.call(chatRoutes.deleteMessage, { params: notices[0] });
   expect((await ann.rooms()).items).toMatchObject([{ notice: null }]);
 });
+
+test('a blocked member keeps the notice that they had received, and learns nothing of a later one', async () => {
+  const { host, ann, meetup } = await groupOfThree(server);
+  const pin = (text) => host.call(meetupRoutes.pinNotice, { params: meetup, body: { text } });
+  await pin('첫 공지');
+  await host.call(blockRoutes.block, { body: { userId: ann.id } });
+  expect((await ann.rooms()).items).toMatchObject([{ notice: '첫 공지', noticeSeq: expect.any(Number) }]);
+  await pin('둘째 공지');
+  expect((await ann.rooms()).items).toMatchObject([{ notice: null, noticeSeq: null }]);
+});
