@@ -32,7 +32,7 @@ const facts = new WeakMap<Message, { local: string; scams: Scam[] }>();
 function factsOf(message: Message, timeZone: string): { local: string; scams: Scam[] } {
   const known = facts.get(message) ?? {
     local: wallClock(message.createdAt, timeZone),
-    scams: scamsIn(message.text ?? ''),
+    scams: scamsIn([message, ...(message.poll?.choices ?? [])].map(({ text }) => text ?? '').join('\n')),
   };
   facts.set(message, known);
   return known;

@@ -12,7 +12,7 @@ import { aboutItem, notify } from '../notifications/notify';
 import { discountRepeatedRating } from './counting';
 import { recomputeScores } from './scores';
 import { findOwnSession, isOpen, type OwnSession } from './sessions';
-import { pastSessions, ratings } from './tables';
+import { ratings } from './tables';
 
 const RATED: Localized = { ko: '‘{title}’ 모임에 새 평가가 달렸어요', en: '“{title}” got a new rating' };
 
