@@ -14,6 +14,9 @@ export function noteTap(event: GestureResponderEvent | undefined): void {
 
 /** Whether this is the second half of a double tap whose first half was remembered. */
 export function isSecondTap(event: GestureResponderEvent | undefined): boolean {
-  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  const tap: { pageX?: number; pageY?: number; pointerType?: string; detail?: number } = event?.nativeEvent ?? {};
+  // For a mouse, the browser counts the clicks itself, by the system's double-click setting.
+  if (tap.pointerType === 'mouse' && tap.detail === 1) return false;
+  const { pageX: x, pageY: y } = tap;
   return !!x && !!y && performance.now() - last.at < WITHIN_MS && Math.hypot(x - last.x, y - last.y) < WITHIN_POINTS;
 }
