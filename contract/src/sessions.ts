@@ -34,6 +34,9 @@ export const Session = z.object({
   place: Place.nullable(),
   note: z.string().nullable(),
   cancelReason: z.string().nullable(),
+  /** The ids of those who wrote the note and the reason, so that a report can name the right member. */
+  noteBy: z.string().nullable(),
+  cancelReasonBy: z.string().nullable(),
   /** Includes the host. */
   goingCount: z.number(),
   spotsLeft: z.number(),

@@ -1,7 +1,9 @@
+import { billRoutes } from '@hanin/contract/bills';
 import { requestFor } from '@hanin/contract/client';
 import { hasPage, linkTo, typesWith } from '@hanin/contract/content';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { PHOTO_PATH } from '@hanin/contract/media';
+import { pollRoutes } from '@hanin/contract/polls';
 import { resourceOf } from '@hanin/contract/route';
 import { HOUR } from '@hanin/contract/time';
 import { trustRoutes } from '@hanin/contract/trust';
@@ -41,6 +43,7 @@ const textFieldsOf = (route) =>
   fieldsOf(route).flatMap(([name, field]) =>
     route.publicText?.includes(name) || /to \d+ characters/.test(JSON.stringify(field)) ? name : [],
   );
+const MARKED_FIELDS = { nickname: NICKNAME, choices: [`${MARKER} 하나`, `${MARKER} 둘`] };
 const PHOTO_FIELDS = { photoUrl, coverUrl: photoUrl, photoUrls: [photoUrl] };
 
 const planted = new Set();
@@ -48,7 +51,7 @@ const planted = new Set();
 const marking = {
   ...scammer,
   async call(route, input) {
-    const texts = textFieldsOf(route).map((name) => [name, name === 'nickname' ? NICKNAME : MARKER]);
+    const texts = textFieldsOf(route).map((name) => [name, MARKED_FIELDS[name] ?? MARKER]);
     const photos = fieldsOf(route).flatMap(([name]) => (name in PHOTO_FIELDS ? [[name, PHOTO_FIELDS[name]]] : []));
     const body = route.body && { ...input?.body, ...Object.fromEntries([...texts, ...photos]) };
     const result = await scammer.call(route, { ...input, body });
@@ -94,7 +97,12 @@ async function plant() {
 
   const direct = await scammer.say({ toUserId: victim.id, photoUrl }, MARKER);
   const inGroup = await scammer.say({ roomId: handedOver.chatId, photoUrl }, MARKER);
-  for (const { roomId, seq } of [direct, inGroup]) await victim.say({ roomId, replyToSeq: seq }, '정말요?');
+  // These are in the victim's own meetup, whose chat goes on after the ban.
+  const poll = await marking.call(pollRoutes.create, { body: { roomId: past.chatId } });
+  await victim.call(pollRoutes.vote, { params: poll, body: { choices: [0] } });
+  const bill = await marking.call(billRoutes.create, { body: { roomId: past.chatId, amount: 20, currency: 'EUR' } });
+  for (const posted of [poll, bill]) expect(JSON.stringify(posted)).toContain(`"${MARKER}"`);
+  for (const { roomId, seq } of [direct, inGroup, poll, bill]) await victim.say({ roomId, replyToSeq: seq }, '정말요?');
   const reply = await answerQuestion(heir, { id: scene.questions });
   const subjects = [
     ...typesWith('chatCard').map((type) => ({ type, id: itemOf(scene, type) })),

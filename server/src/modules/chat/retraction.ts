@@ -1,6 +1,6 @@
 import { chatErrors, DELETE_WITHIN_MS } from '@hanin/contract/chat';
 import { hasPage, linkTo, type ContentType } from '@hanin/contract/content';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 import { announceRemoval } from '../../platform/content';
 import type { Context } from '../../platform/context';
 import { orRefuse, Refusal } from '../../platform/refusal';
@@ -97,6 +97,20 @@ export async function takeDownMessage(ctx: Context, viewerId: string, id: string
   if (role === 'cohost' && (await roleInRoom(ctx, message.roomId, orRefuse(message.senderId))) === 'host')
     throw new Refusal(chatErrors.hosts_message);
   return message.state === 'deleted' ? toView(ctx, message) : changeState(ctx, message, { takenDown: true });
+}
+
+/** Hides every notice of a room for good. The rows stay as they are, as evidence for a later report. */
+export async function takeDownNotices(ctx: Context, roomId: string): Promise<void> {
+  await setNotice(ctx, roomId, null);
+  const isNotice = and(eq(messages.roomId, roomId), eq(messages.kind, 'notice'), not(messages.takenDown));
+  const latestId = ctx.db.select({ id: messages.id }).from(messages).where(isNotice).orderBy(desc(messages.seq));
+  const latest = await findMessage(ctx, inArray(messages.id, latestId.limit(1)));
+  // The latest may be on screen or be the room's preview. Apps learn of the others when they next catch up.
+  if (latest) await changeState(ctx, latest, { takenDown: true });
+  await ctx.db
+    .update(messages)
+    .set({ takenDown: true, ...MARKED_AS_CHANGED })
+    .where(isNotice);
 }
 
 export function setMessageHidden(ctx: Context, id: string, hidden: boolean): Promise<void> {

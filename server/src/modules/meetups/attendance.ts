@@ -1,13 +1,17 @@
 import { attendanceErrors, type AttendanceState } from '@hanin/contract/attendances';
 import { commonErrors } from '@hanin/contract/errors';
+import { hostingRoutes } from '@hanin/contract/hosting';
 import type { Localized } from '@hanin/contract/language';
 import { PAGE_SIZE } from '@hanin/contract/route';
 import { and, desc, eq, inArray } from 'drizzle-orm';
+import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { pause } from '../../platform/database/batches';
 import { orRefuse, Refusal } from '../../platform/refusal';
+import { writeAs } from '../auth/viewers';
 import { visibleTo } from '../members/visibility';
 import { requireApprovable } from './joining';
-import { asOrganiser, withMeetupLock } from './lock';
+import { withMeetupLock } from './lock';
 import { NEWS } from './news';
 import { announceMeetupChange, tell } from './notifications';
 import { attendancesOf, moveAttendance, settleWaitlist } from './seats';
@@ -40,8 +44,6 @@ interface Action {
   message?: string | null;
 }
 
-/** Refuses, if it does, before it has written anything. */
-/** Every refusal comes before the first write, which lets `approveAll` go on after one. */
 async function apply(ctx: Context, meetup: Meetup, attendance: Attendance, action: Action): Promise<Attendance> {
   const { step, viewerId, message } = action;
   const { from, to, news, closes } = STEPS[step];
@@ -86,16 +88,11 @@ export async function takeStep(ctx: Context, id: string, action: Action): Promis
   });
 }
 
-/** Approves requests in their order. One that has no seat, or can no longer be approved, stays as it is. */
-export function approveAll(
-  ctx: Context,
-  viewerId: string,
-  meetupId: string,
-  ids: string[] | undefined,
-): Promise<{ approved: number; notApproved: number }> {
-  return asOrganiser(ctx, viewerId, meetupId, async (meetup) => {
+function requestsToApprove(ctx: Context, viewerId: string, meetupId: string, ids?: string[]): Promise<Attendance[]> {
+  return withMeetupLock(ctx, meetupId, async (meetup) => {
+    await requireOrganiser(ctx, viewerId, meetup);
     requireRunning(meetup);
-    const requests = await ctx.db
+    return ctx.db
       .select()
       .from(attendances)
       .where(
@@ -108,21 +105,34 @@ export function approveAll(
       )
       .orderBy(desc(attendances.promoted), attendances.joinedAt, attendances.id)
       .limit(PAGE_SIZE.max);
-    let approved = 0;
-    for (const request of requests) {
-      try {
-        // Approving a membership closes that member's requests as a guest.
-        const isPending = await ctx.db.$count(
-          attendances,
-          and(eq(attendances.id, request.id), eq(attendances.state, 'pending')),
-        );
-        if (isPending) await apply(ctx, meetup, request, { step: 'approve', viewerId });
-        approved += 1;
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-      }
-    }
-    await settleWaitlist(ctx, meetup);
-    return { approved, notApproved: requests.length - approved };
   });
+}
+
+/**
+ * Approves requests in their order, each in a transaction of its own. One that has no seat, or can no longer be
+ * approved, is rolled back and stays as it is. Call it outside any transaction.
+ */
+export async function approveAll(
+  ctx: Context,
+  viewer: Viewer,
+  meetupId: string,
+  ids: string[] | undefined,
+): Promise<{ approved: number; notApproved: number }> {
+  const { access } = hostingRoutes.approveAll;
+  const requests = await writeAs(ctx, viewer, access, () => requestsToApprove(ctx, viewer.id, meetupId, ids));
+  const newMemberIds = new Set<string>();
+  let notApproved = 0;
+  for (const { id, userId, sessionId } of requests) {
+    // Approving a membership closes that member's requests as a guest.
+    if (newMemberIds.has(userId)) continue;
+    try {
+      await writeAs(ctx, viewer, access, () => takeStep(ctx, id, { step: 'approve', viewerId: viewer.id }));
+      if (!sessionId) newMemberIds.add(userId);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      notApproved += 1;
+    }
+    await pause(ctx);
+  }
+  return { approved: requests.length - notApproved, notApproved };
 }

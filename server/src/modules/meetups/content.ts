@@ -1,9 +1,7 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { ContentKind } from '../../platform/content';
 import { cardsFrom, searchIn, type ContentSource } from '../../platform/content-lists';
-import type { Context } from '../../platform/context';
-import { Refusal } from '../../platform/refusal';
-import { setNotice } from '../chat/groups';
+import { takeDownNotices } from '../chat/retraction';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { admitsGenderOf, isActive, isListedTo } from './audience';
@@ -13,7 +11,7 @@ import { NEWS } from './news';
 import { announceMeetupChange, attendeesOf, tell } from './notifications';
 import { changeMeetup } from './schedule';
 import { attendancesOf, settleWaitlist } from './seats';
-import { listSessions } from './session-lists';
+import { sessionTexts } from './session-evidence';
 import { isOver } from './state';
 import { attendances, meetups } from './tables';
 import { hasComingSession } from './upcoming';
@@ -24,15 +22,6 @@ const source: ContentSource<typeof meetups> = {
   title: meetups.title,
   isVisible: and(admitsGenderOf(VIEWER), visibleTo(VIEWER, meetups.hostId, { hidden: meetups.hidden })),
 };
-
-/** The notes and reasons of the coming sessions, as far as the reporter can read them. */
-async function sessionTexts(ctx: Context, reporterId: string, meetupId: string): Promise<(string | null)[]> {
-  const coming = await listSessions(ctx, reporterId, meetupId).catch((error: unknown) => {
-    if (error instanceof Refusal) return [];
-    throw error;
-  });
-  return coming.flatMap(({ note, cancelReason }) => [note, cancelReason]);
-}
 
 export const meetupContent: ContentKind = {
   type: 'meetup',
@@ -51,16 +40,11 @@ export const meetupContent: ContentKind = {
         .where(and(eq(meetups.id, id), couldSee));
       if (!meetup) return null;
       const { title, description, areaName, feeText, joinQuestion } = meetup;
-      const texts = [
-        title,
-        description,
-        areaName,
-        feeText,
-        joinQuestion,
-        ...(await sessionTexts(ctx, reporter.id, id)),
-      ];
+      const authorId = meetup.writerId ?? meetup.hostId;
+      const notes = (await sessionTexts(ctx, reporter.id, id)).filter(({ senderId }) => senderId === authorId);
+      const texts = [title, description, areaName, feeText, joinQuestion, ...notes.map(({ text }) => text)];
       return {
-        authorId: meetup.writerId ?? meetup.hostId,
+        authorId,
         text: texts.filter(Boolean).join('\n\n'),
         photoUrls: meetup.photoUrls,
       };
@@ -71,7 +55,7 @@ export const meetupContent: ContentKind = {
         const isHostDeleted = and(eq(users.id, meetup.hostId), eq(users.accountState, 'deleted'));
         if (!hidden && (await ctx.db.$count(users, isHostDeleted))) return;
         if (byModerator && !meetup.takenDown) {
-          await setNotice(ctx, meetup.chatId, null);
+          await takeDownNotices(ctx, meetup.chatId);
           if (!isOver(meetup))
             await tell(ctx, meetup, await attendeesOf(ctx, meetup), NEWS.takenDown, { kind: 'safety' });
         }

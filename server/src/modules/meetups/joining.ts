@@ -93,6 +93,20 @@ async function decideState(
   return 'pending';
 }
 
+/** Whether a request that awaits approval has now come with an invitation that approves, and there is a seat for it. */
+async function isLetInByInvite(
+  ctx: Context,
+  meetup: Meetup,
+  { state, userId, promoted }: Attendance,
+  { inviteToken, session, promised }: Request & { session: Session | undefined; promised: number },
+): Promise<boolean> {
+  if (state !== 'pending' || !inviteToken) return false;
+  const hasSeat = session
+    ? session.goingCount < meetup.capacity
+    : hasFreeSeat(meetup) && (promoted || !isSpokenFor(meetup, promised));
+  return hasSeat && !!(await findInvite(ctx, meetup.id, inviteToken, userId))?.approves;
+}
+
 async function storeRequest(ctx: Context, userId: string, request: Request): Promise<Attendance> {
   const [meetup, rows] = await Promise.all([
     lockRow(ctx, request.meetupId),
@@ -110,12 +124,22 @@ async function storeRequest(ctx: Context, userId: string, request: Request): Pro
   if (meetup.hostId === userId) throw new Refusal(attendanceErrors.attendance_changed);
   requireRunning(meetup);
   if (session) requireScheduled(session);
-  if (earlier && isOpen(earlier)) return earlier;
+  const waiting = earlier && isOpen(earlier) ? earlier : undefined;
+  if (waiting && !(await isLetInByInvite(ctx, meetup, waiting, { ...request, session, promised }))) return waiting;
   refreshScreens(ctx, [meetup.hostId, userId, ...involved]);
 
   const membership = own.find((attendance) => !attendance.sessionId && attendance.state === 'approved');
   if (session && membership) return sayGoing(ctx, meetup, session.id, userId).then(() => membership);
   if (meetup.womenOnly && account.gender !== 'female') throw new Refusal(meetupErrors.women_only);
+
+  const news = session
+    ? { pending: NEWS.guestRequested, approved: NEWS.guestJoined }
+    : { pending: NEWS.requested, approved: NEWS.joined };
+  if (waiting) {
+    const approved = await moveAttendance(ctx, meetup, waiting.state, { ...waiting, state: 'approved' });
+    await tellOrganisers(ctx, meetup, organiserIds, news.approved, userId);
+    return approved;
+  }
 
   const state = await decideState(ctx, meetup, { ...request, userId, session, standing, promised });
   const attendance = await moveAttendance(ctx, meetup, earlier?.state, {
@@ -130,9 +154,6 @@ async function storeRequest(ctx: Context, userId: string, request: Request): Pro
     hasOrganised: earlier?.hasOrganised ?? false,
     joinedAt: ctx.clock.now(),
   });
-  const news = session
-    ? { pending: NEWS.guestRequested, approved: NEWS.guestJoined }
-    : { pending: NEWS.requested, approved: NEWS.joined };
   if (state !== 'waitlisted') await tellOrganisers(ctx, meetup, organiserIds, news[state], userId);
   return attendance;
 }

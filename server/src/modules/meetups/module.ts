@@ -92,7 +92,9 @@ const attendanceHandlers = [
       takeStep(ctx, params.id, { step, viewerId: viewer.id }),
     ),
   ),
-  handle(hostingRoutes.approveAll, ({ ctx, viewer, params, body }) => approveAll(ctx, viewer.id, params.id, body.ids)),
+  handle(hostingRoutes.approveAll, ({ ctx, viewer, params, body }) => approveAll(ctx, viewer, params.id, body.ids), {
+    opensOwnTransaction: true,
+  }),
 ];
 
 const hostingHandlers = [

@@ -134,13 +134,20 @@ export async function tellGroup(
   const { by, session, words, reached = session ? [session] : [] } = telling;
   await postSystemLine(ctx, meetup.chatId, fill(dated(news, session ?? meetup), { words: '' }));
   const involved = [
-    { userId: meetup.hostId, sessionId: null },
+    { userId: meetup.hostId, state: 'approved', sessionId: null },
     ...(await involvedQuery(ctx).execute({ id: meetup.id })),
   ];
-  const peopleOf = (sessionId: string | null): string[] =>
-    involved.filter((each) => each.sessionId === sessionId && each.userId !== by).map(({ userId }) => userId);
-  await tell(ctx, meetup, peopleOf(null), news, { session, words });
-  for (const own of reached) await tell(ctx, meetup, peopleOf(own.id), news, { session: own, words });
+  async function tellPeopleOf(sessionId: string | null, subject: Session | undefined): Promise<void> {
+    const people = involved.filter((each) => each.sessionId === sessionId && each.userId !== by);
+    // A host's words may name the place, so applicants get the news without them.
+    const readers = people.filter(({ state }) => words && state === 'approved' && !meetup.takenDown);
+    const others = people.filter((each) => !readers.includes(each));
+    const idsOf = (list: typeof people): string[] => list.map(({ userId }) => userId);
+    await tell(ctx, meetup, idsOf(readers), news, { session: subject, words });
+    await tell(ctx, meetup, idsOf(others), news, { session: subject });
+  }
+  await tellPeopleOf(null, session);
+  for (const own of reached) await tellPeopleOf(own.id, own);
 }
 
 export function refreshScreens(ctx: Context, userIds: string[]): void {

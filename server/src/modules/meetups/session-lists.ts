@@ -72,6 +72,8 @@ async function read(ctx: Context, list: keyof typeof LISTS, viewerId: string, id
     const isInside = isHost || row.isMember || (guest?.state === 'approved' && !!guest.until && guest.until > now);
     const showsText = isInside && !meetup.takenDown;
     const isHeld = session.state !== 'cancelled';
+    const note = showsText ? row.note : null;
+    const cancelReason = showsText ? row.cancelReason : null;
     return {
       ...session,
       title: meetup.title,
@@ -79,8 +81,10 @@ async function read(ctx: Context, list: keyof typeof LISTS, viewerId: string, id
       durationMin: durationOf(session),
       area: areaAround(session),
       place: isInside ? placeOf(session) : null,
-      note: showsText ? row.note : null,
-      cancelReason: showsText ? row.cancelReason : null,
+      note,
+      noteBy: note && (session.authors?.note ?? null),
+      cancelReason,
+      cancelReasonBy: cancelReason && (session.authors?.cancelReason ?? null),
       spotsLeft: Math.max(0, meetup.capacity - session.goingCount),
       viewer: {
         going: isHeld && (isHost || !!seat?.going),

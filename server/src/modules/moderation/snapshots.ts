@@ -10,6 +10,7 @@ import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { recentConversation, recentGroupChat } from '../chat/evidence';
 import { holdPhotos, releasePhotos } from '../media/photos';
+import { sessionTexts, sessionTextsOfRoom } from '../meetups/session-evidence';
 import { nicknameOf } from '../members/nicknames';
 import type { Target } from './cases';
 import { reportHolds, reports, type CaseRow, type Evidence } from './tables';
@@ -22,6 +23,22 @@ export const photosIn = ({ photoUrls, conversation = [] }: Snapshot): string[] =
   ...conversation.flatMap((line) => line.photoUrl ?? []),
 ];
 
+/**
+ * Several members can write a meetup's session notes. A report of the meetup shows the others' under their own names,
+ * and a report of one of them from the meetup's chat holds theirs.
+ */
+async function sessionLines(
+  ctx: Context,
+  reporterId: string,
+  { targetType, targetId, roomId }: TargetInRoom,
+  authorId: string,
+): Promise<SnapshotLine[]> {
+  if (targetType === 'meetup')
+    return (await sessionTexts(ctx, reporterId, targetId)).filter(({ senderId }) => senderId !== authorId);
+  if (targetType !== 'user' || !roomId) return [];
+  return (await sessionTextsOfRoom(ctx, reporterId, roomId)).filter(({ senderId }) => senderId === authorId);
+}
+
 async function takeSnapshot(ctx: Context, reporterId: string, target: TargetInRoom): Promise<Evidence | null> {
   const { targetType, targetId, roomId } = target;
   const snapshot = await kindOf(ctx, targetType).moderation.snapshot(ctx, { id: reporterId }, targetId);
@@ -31,6 +48,8 @@ async function takeSnapshot(ctx: Context, reporterId: string, target: TargetInRo
     snapshot.conversation = await recentConversation(ctx, reporterId, targetId, roomId);
   if (roomId && targetType === 'meetup')
     snapshot.conversation = await recentGroupChat(ctx, reporterId, targetId, roomId);
+  const notes = await sessionLines(ctx, reporterId, target, snapshot.authorId);
+  if (notes.length > 0) snapshot.conversation = [...(snapshot.conversation ?? []), ...notes];
   return { ...snapshot, nickname: await nicknameOf(ctx, snapshot.authorId) };
 }
 

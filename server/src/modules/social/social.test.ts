@@ -8,6 +8,8 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { callerFor } from '../../api-client';
 import { grantRole } from '../../commands/grant';
 import { printResetLink } from '../../commands/reset-link';
+import { reportMember } from '../../testing/accounts';
+import { deskOf } from '../../testing/moderation';
 import { startMockProvider } from '../../testing/sign-in-provider';
 import { follow, socialSteps } from '../../testing/social';
 import { serverForFile } from '../../testing/suite';
@@ -155,6 +157,26 @@ test('Apple answers by form post, takes a signed secret and is told of a deletio
   await server.advance(0);
   await expect.poll(() => revocations).toBe(1);
   expect(await signIn(await proofFor({ sub: 'apple-person' }, 'apple'))).toBeNull();
+});
+
+test('a suspension follows the identity into a new account, and a ban decided after a deletion bars it', async () => {
+  const { decide } = deskOf(await server.member({ role: 'moderator' }));
+  const signUpAs = async (sub) => signUp(await proofFor({ sub }));
+  const close = ({ token }) => callerFor(server.url, token)(accountRoutes.close, { body: {} });
+
+  const suspended = await signUpAs('suspended');
+  await decide({ id: await reportMember(server, suspended.user) }, 'suspend');
+  await close(suspended);
+  expect((await signUpAs('suspended')).user.accountState).toBe('suspended');
+  expect((await signUp(await proofFor({ sub: 'suspended' }, 'google'))).user.accountState).toBe('active');
+
+  const fugitive = await signUpAs('fugitive');
+  const id = await reportMember(server, fugitive.user);
+  await close(fugitive);
+  await decide({ id }, 'ban');
+  await expect(signUpAs('fugitive')).rejects.toMatchObject({ code: 'identity_barred' });
+  await decide({ id }, 'reverse');
+  expect((await signUpAs('fugitive')).user.accountState).toBe('active');
 });
 
 test('a banned identity cannot sign up again after deleting the account', async () => {

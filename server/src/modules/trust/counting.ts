@@ -1,5 +1,6 @@
-import { DAY } from '@hanin/contract/time';
-import { and, between, eq, exists, gt, inArray, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import { MEETUP_LIMITS } from '@hanin/contract/meetups';
+import { DAY, MINUTE } from '@hanin/contract/time';
+import { and, between, eq, exists, gt, inArray, lt, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { participations, pastSessions, ratings, type PastSessionRow } from './tables';
@@ -9,6 +10,7 @@ import { participations, pastSessions, ratings, type PastSessionRow } from './ta
 
 /** Longer than any session can last, so that an index on the end bounds the search for overlaps. */
 const LONGEST = 2 * DAY;
+const SHORTEST = MEETUP_LIMITS.durationMin.min * MINUTE;
 
 type Span = Pick<PastSessionRow, 'startedAt' | 'endedAt'>;
 
@@ -81,8 +83,14 @@ export async function recountAround(ctx: Context, session: PastSessionRow, userI
 export async function discountRepeatedRating(
   ctx: Context,
   rating: typeof ratings.$inferSelect,
-  session: Span,
+  session: PastSessionRow,
 ): Promise<void> {
+  // Cancelling ends a session early. Two that start this close together would have overlapped without that.
+  const wouldHaveOverlapped = and(
+    session.cancelled ? undefined : pastSessions.cancelled,
+    gt(pastSessions.startedAt, later(session.startedAt, -SHORTEST)),
+    lt(pastSessions.startedAt, later(session.startedAt, SHORTEST)),
+  );
   const [earlier] = await ctx.db
     .select({ id: ratings.id })
     .from(ratings)
@@ -93,7 +101,7 @@ export async function discountRepeatedRating(
         eq(pastSessions.hostId, rating.hostId),
         ne(ratings.id, rating.id),
         ratings.counts,
-        overlaps(session),
+        or(overlaps(session), wouldHaveOverlapped),
       ),
     )
     .limit(1);

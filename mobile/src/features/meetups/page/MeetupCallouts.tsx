@@ -39,6 +39,7 @@ const strings = defineStrings({
     'Only women can ask, and approval is always needed. Gender is not verified, and joining reveals yours to the group.',
   ],
   invited: ['{name} 님이 초대했어요.', '{name} invited you.'],
+  acceptInvite: ['초대 수락하고 바로 들어가기', 'Accept the invitation and join now'],
   inviteEnded: [
     '이 초대 링크는 더는 쓸 수 없어요. 초대 없이 신청할 수 있어요.',
     'That invitation no longer works. You can still ask to join.',
@@ -117,6 +118,9 @@ export function MeetupCallouts({ meetup, joining, inviteToken }: Props): ReactEl
       {meetup.paused && <Callout tint="amber" text={t('paused')} />}
       {isOutside && meetup.womenOnly && <Callout text={t('womenOnly')} />}
       {!!invite?.from && <Callout tint="green" icon="mail-outline" text={t('invited', { name: invite.from })} />}
+      {!!invite?.approves && viewer.membership?.state === 'pending' && state === 'open' && (
+        <Button needsServer busy={joining.isBusy} label={t('acceptInvite')} onPress={() => joining.acceptInvite()} />
+      )}
       {invite === null && joining.canBecomeMember && <Callout text={t('inviteEnded')} />}
       {!!viewer.declineMessage && <Callout text={t('declined', { message: viewer.declineMessage })} />}
       {viewer.wasGuest && joining.canBecomeMember && (

@@ -7,13 +7,14 @@ import { editItem } from '@/components/overlays/menu-items';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { toast, type MenuItem } from '@/components/overlays/store';
 import { openDirectChat } from '@/features/members/open-direct';
-import { safetyItems } from '@/features/safety/report';
+import { openReport, safetyItems } from '@/features/safety/report';
 import { SaveButton } from '@/features/saved/SaveButton';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useAction } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
 import { messageOf, NetworkError } from '@/services/api';
 import { shareLink } from '@/services/share';
+import { currentSignIn } from '@/services/sign-in';
 import { addSessionsToCalendar } from '../calendar';
 import { confirmLeaving } from '../leaving';
 import { linkTo } from '../link';
@@ -29,6 +30,7 @@ const strings = defineStrings({
     'The calendar could not be opened. Check its access in Settings.',
   ],
   askHost: ['호스트에게 메시지', 'Message the host'],
+  reportNotes: ['{name} 님이 쓴 안내 신고', 'Report what {name} wrote'],
 });
 
 interface Props {
@@ -47,6 +49,12 @@ export function MeetupMenu({ meetup, sessions, session }: Props): ReactElement {
   const leaving = useAction(attendanceRoutes.leave, { refresh: MEETUP_RESOURCES });
   const { id, host, viewer } = meetup;
   const isManaging = isOrganiser(meetup) && isRunning(meetup) && !meetup.paused;
+
+  // A report of the meetup is about its host, so a co-host's notes have a report of their own.
+  const noteAuthorIds = sessions.flatMap(({ noteBy, cancelReasonBy }) => [noteBy, cancelReasonBy]);
+  const noteAuthors = meetup.attendees.filter(
+    (member) => noteAuthorIds.includes(member.id) && member.id !== currentSignIn()?.userId,
+  );
 
   function addToCalendar(): void {
     addSessionsToCalendar(id).catch((error: unknown) =>
@@ -90,6 +98,12 @@ export function MeetupMenu({ meetup, sessions, session }: Props): ReactElement {
     ...sessionItems,
     cancelMeetupItem,
     ...safetyItems({ targetType: 'meetup', targetId: id, author: host }),
+    ...noteAuthors.map((author): MenuItem => ({
+      label: t('reportNotes', { name: author.nickname ?? '' }),
+      icon: 'flag-outline',
+      danger: true,
+      onPress: () => openReport({ targetType: 'user', targetId: author.id, roomId: meetup.chatId ?? undefined }),
+    })),
     !!meetup.chatId &&
       !viewer.isHost && { label: tMeetup('leave'), icon: 'exit-outline', danger: true, onPress: () => void leave() },
   ];

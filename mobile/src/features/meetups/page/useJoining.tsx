@@ -49,6 +49,8 @@ export interface Joining {
   /** With a session, the membership starts in that week. */
   becomeMember(from?: Session): void;
   visit(session: Session): void;
+  /** Sends the invitation for a request that already awaits approval. */
+  acceptInvite(): void;
   isBusy: boolean;
   /** Render this once on the screen. */
   sheet: ReactNode;
@@ -95,6 +97,7 @@ export function useJoining(meetup: MeetupDetail, token?: string): Joining {
       session.viewer.guest?.state !== 'pending',
     becomeMember: (from) => void begin({ fromSessionId: from?.id, waitlist: meetup.state === 'full' }),
     visit: (session) => void begin({ sessionId: session.id }),
+    acceptInvite: () => action.mutate({ body: { id: uuid(), meetupId, inviteToken: token } }),
     isBusy: action.isPending,
     sheet: unanswered && !!joinQuestion && (
       <TextSheet
