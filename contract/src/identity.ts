@@ -4,7 +4,7 @@ import { foldText, text, withoutInvisible } from './text';
 import { LocalDate } from './time';
 import { problem } from './validation';
 
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 export const NICKNAME_LIMIT = { min: 2, max: 20 } as const;
 export const PASSWORD_LIMIT = { min: 8, max: 128 } as const;
 

@@ -54,7 +54,7 @@ export const NewRating = z.object({
 });
 export type NewRating = z.output<typeof NewRating>;
 
-export const Rating = z.object({
+const Rating = z.object({
   id: z.string(),
   sessionId: z.string(),
   raterId: z.string(),

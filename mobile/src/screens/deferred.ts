@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ScreenName } from '@/navigation/types';
 import { screenFiles } from './files';
 
+/** @public Read from a dynamic import of this file, which knip cannot follow. */
 export { RegionSheet } from '@/features/regions/RegionSheet';
 
 /** The component with the screen's name, from the file with that name. */

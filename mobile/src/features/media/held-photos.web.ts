@@ -10,6 +10,7 @@ export async function holdFile(key: string, uri: string): Promise<void> {
   await set(key, await blobAt(uri));
 }
 
+/** @alias In a browser, holding a file already leaves the original where it is. */
 export const holdCopy = holdFile;
 
 export function heldPart(key: string): Promise<Blob | undefined> {

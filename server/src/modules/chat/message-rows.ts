@@ -65,7 +65,7 @@ export function notWithheldFrom(userId: SQLWrapper | string): SQL {
 }
 
 /** Whether a member of the room may see a message. A system line reaches every member, whoever it is about. */
-export function messageIsVisibleTo(userId: SQLWrapper): SQL {
+function messageIsVisibleTo(userId: SQLWrapper): SQL {
   const senderIsVisible = and(
     not(isGone(messages.senderId, LEFT_OUT.blanked)),
     notHiddenByBlock(userId, messages.senderId, messages.createdAt),

@@ -13,7 +13,7 @@ interface Scores {
   badges: Badge[];
 }
 
-export function scoresOf(record: TrustRecord): Scores {
+function scoresOf(record: TrustRecord): Scores {
   const { attended, noShows, hosted, ratingCount, starsTotal } = record;
   const ratingAvg = ratingCount > 0 ? starsTotal / ratingCount : 0;
   // (average − 3) × count, in whole numbers.
