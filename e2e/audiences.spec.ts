@@ -86,8 +86,6 @@ test('a traveller sees meetups during the stay, talks in the lounge, and goes ho
   await expect(text(page, '떠나는 날이 도착하는 날보다 빨라요.')).toBeVisible();
   await snap(page, 'onboarding-traveller');
   await page.getByLabel('떠나는 날').fill('2027-01-10');
-  // Any sooner, and the press would count as the second half of a double tap.
-  await page.waitForTimeout(600);
   await button(page, '가입하기').click();
   await expect(text(page, '머무는 동안의 박물관 산책')).toBeVisible();
   await expect(text(page, '일요일에 여는 마트가 있을까요?')).toBeVisible();
