@@ -40,7 +40,7 @@ interface List<Row> {
   select: Select<Row>;
   /** Which list it is, such as one region's. An index has these columns, followed by those of `order`. */
   scope: Conditions;
-  /** What each row of the scope must also pass. */
+  /** What each row of the scope must also pass. No index is used for these. */
   filters?: Conditions;
   order: Keyset<NoInfer<keyof Row & string>>;
   /** With a pass, only rows that hold the words of `searchValues`. `indexedIf` is the condition of a partial index. */
@@ -48,6 +48,12 @@ interface List<Row> {
 }
 
 const allOf = (conditions: Conditions): SQL | undefined => and(...conditions.filter((condition) => !!condition));
+
+/**
+ * The same condition, in a form that PostgreSQL expects nearly every row to pass. If it expected only a few, it would
+ * read and sort the whole scope, in place of walking the list's index until the page is full.
+ */
+const likely = (condition: SQL): SQL => sql`nullif(${condition}, false) is not null`;
 
 function searchCondition<Row>({ search, scope, order }: List<Row>): SQL | undefined {
   if (!search?.pass) return undefined;
@@ -69,7 +75,7 @@ export function pagedList<Row extends { id: string }, Variant = void>(
     const list = define(db, variant);
     const { select, scope, filters = [], order } = list;
     const query = select
-      .where(allOf([...scope, order.after, searchCondition(list), ...filters]))
+      .where(allOf([...scope, order.after, searchCondition(list), ...filters.map((filter) => filter && likely(filter))]))
       .orderBy(...order.orderBy)
       .limit(sql.placeholder('limit'));
     return { order, statement: prepareStatement(query) };

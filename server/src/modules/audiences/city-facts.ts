@@ -16,16 +16,19 @@ import { regionOf } from '../regions/catalogue';
 
 const { placeholder } = sql;
 const REGION = placeholder('regionId');
-const ITEM_CAP = sql.raw(String(FACT_CAPS.items));
+const ITEM_CAP = FACT_CAPS.items;
 
-/** `order` is that of an index, which keeps PostgreSQL from hunting for the first rows in the whole table. */
-function countUpTo(cap: SQL, table: SQLWrapper, order: SQLWrapper, ...conditions: (SQL | undefined)[]): SQL<number> {
+/**
+ * `order` is that of an index, which keeps PostgreSQL from hunting for the first rows in the whole table. The cap goes
+ * in as a parameter: seeing that an average city has fewer rows, PostgreSQL would plan to read all of any city's.
+ */
+function countUpTo(cap: number, table: SQLWrapper, order: SQLWrapper, ...conditions: (SQL | undefined)[]): SQL<number> {
   return sql`(select count(*)::int from (${sql`select from ${table} where ${and(...conditions)} order by ${order} desc limit ${cap}`}) counted)`;
 }
 
 const countResidents = (condition?: SQL): SQL<number> =>
   countUpTo(
-    sql.raw(String(FACT_CAPS.residents)),
+    FACT_CAPS.residents,
     users,
     users.id,
     eq(users.homeRegionId, REGION),

@@ -4,21 +4,21 @@ import type { Page } from '@hanin/contract/route';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { asTypical, prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { ascending, type Paging } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { organisers } from '../trust/tables';
 import { sharedMeetups } from './direct';
-import { facesStranger, requireMembership } from './membership';
+import { facesStranger, requireMembership, ROOM } from './membership';
 import { cardInRoom } from './message-rows';
 import { findRoom } from './room-list';
 import { messages, roomMembers, rooms } from './tables';
 
 /** A blocked member still sees the other in their direct room, or the block would show. */
 const isShown = or(eq(rooms.kind, 'direct'), visibleTo(VIEWER, roomMembers.userId));
-const inRoom = eq(roomMembers.roomId, sql.placeholder('roomId'));
+const inRoom = eq(roomMembers.roomId, asTypical(ROOM));
 
 /** Only the latest are listed, so that a long block does not slow the room down. */
 const SKIPPED_LIMIT = 1000;

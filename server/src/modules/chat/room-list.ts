@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, ne, not, or, sql, type SQL, type SQLWrapper } fro
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
-import { prepared } from '../../platform/database/prepared';
+import { asTypical, prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { descending, toPage, type Paging } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
@@ -36,7 +36,7 @@ const sortedAt =
     rooms.lastMessageAt,
   );
 
-const isListed = and(isOpenTo(VIEWER), not(roomMembers.hiddenFromList));
+const isListed = and(isOpenTo(asTypical(VIEWER)), not(roomMembers.hiddenFromList));
 const order = descending({ id: rooms.id, sortedAt }, 'sortedAt');
 
 const FILTERS: Record<RoomFilter | 'all', SQL | undefined> = {
@@ -85,7 +85,7 @@ const roomsQuery = prepared((db, which: keyof typeof FILTERS | 'one') =>
         order by ${messages.seq} desc limit 1)`,
     })
     .from(rooms)
-    .innerJoin(roomMembers, and(eq(roomMembers.roomId, rooms.id), isOpenTo(VIEWER)))
+    .innerJoin(roomMembers, and(eq(roomMembers.roomId, rooms.id), isOpenTo(asTypical(VIEWER))))
     .leftJoin(users, eq(users.id, roomMembers.peerId))
     .where(which === 'one' ? eq(rooms.id, ROOM) : inArray(rooms.id, pageOfRooms(db, which)))
     .orderBy(...order.orderBy),

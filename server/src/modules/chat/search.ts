@@ -4,7 +4,7 @@ import { searchWords } from '@hanin/contract/search-words';
 import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { asTypical, prepared } from '../../platform/database/prepared';
 import { pairsOf, searchValues } from '../../platform/database/search';
 import { searchInPasses, type SearchPass } from '../../platform/lists';
 import { descending, toPage, type Paging } from '../../platform/paging';
@@ -71,7 +71,7 @@ const INDEXED_PASS: Pass = {
 const searchQuery = prepared((db, { pass, inOneRoom }: { pass?: SearchPass; inOneRoom: boolean }) => {
   const isSearched = and(
     eq(rooms.id, roomMembers.roomId),
-    isOpenTo(VIEWER),
+    isOpenTo(asTypical(VIEWER)),
     inOneRoom ? eq(rooms.id, ROOM) : undefined,
   );
   const searchedRooms = sql`${roomMembers} join ${rooms} on ${isSearched}`;

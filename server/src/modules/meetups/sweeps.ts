@@ -1,5 +1,5 @@
 import { HOUR } from '@hanin/contract/time';
-import { and, eq, lte, or, sql } from 'drizzle-orm';
+import { and, between, eq, lte, or, sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { forEachRow } from '../../platform/database/batches';
@@ -13,9 +13,12 @@ import { nextReminder } from './schedule';
 import { moveAttendance } from './seats';
 import { attendances, meetups, sessions, sessionSeats, type Meetup, type Session } from './tables';
 
+/** As a lower bound, it keeps PostgreSQL from taking every past meetup for a due one and reading the whole table. */
+const earliestActiveEnd = sql`(select min(${meetups.endAt}) from ${meetups} where ${isActive})`;
+
 export function endDueSessions(ctx: Context): Promise<void> {
   const now = ctx.clock.now();
-  const due = and(isActive, or(lte(meetups.endAt, now), lte(meetups.checkAt, now)));
+  const due = and(isActive, or(between(meetups.endAt, earliestActiveEnd, now), lte(meetups.checkAt, now)));
   return forEachRow(ctx, { key: meetups.id, where: due }, async (id) => catchUp(ctx, await lockRow(ctx, id)));
 }
 

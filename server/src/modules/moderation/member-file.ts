@@ -1,7 +1,7 @@
 import { typesWith } from '@hanin/contract/content';
 import type { Account, MemberFile } from '@hanin/contract/moderation';
 import { foldText } from '@hanin/contract/text';
-import { and, desc, eq, inArray, isNull, ne, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import { kindOf, type DatedCard } from '../../platform/content';
 import type { Context } from '../../platform/context';
@@ -44,11 +44,20 @@ export function findMembers(ctx: Context, viewerId: string, q: string): Promise<
     .select({ id: formerNicknames.userId })
     .from(formerNicknames)
     .where(holdsQuery(formerNicknames.nicknameKey));
+  const shortestFirst = [sql`length(${users.nicknameKey})`, users.nicknameKey];
+  // This reads only the index of nicknames, which is far smaller than the table. The extra one may be the viewer's.
+  const named = ctx.db
+    .select({ key: users.nicknameKey })
+    .from(users)
+    .where(holdsQuery(users.nicknameKey))
+    .orderBy(...shortestFirst)
+    .limit(SHOWN + 1);
+  const isFound = or(sql`${users.nicknameKey} = any(array(${named}))`, sql`${users.id} = any(array(${renamed}))`);
   return ctx.db
     .select(accountColumns)
     .from(users)
-    .where(and(ne(users.id, viewerId), or(holdsQuery(users.nicknameKey), inArray(users.id, renamed))))
-    .orderBy(sql`length(${users.nicknameKey})`, users.nicknameKey)
+    .where(and(ne(users.id, viewerId), isFound))
+    .orderBy(...shortestFirst)
     .limit(SHOWN);
 }
 

@@ -1,7 +1,7 @@
 import type { QuestionCard, QuestionDetail, questionRoutes } from '@hanin/contract/questions';
 import type { Page, ParsedInput } from '@hanin/contract/route';
 import { excerpt } from '@hanin/contract/text';
-import { and, eq, gt, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
@@ -98,10 +98,19 @@ const FILTERS = {
 
 type Filter = keyof typeof FILTERS;
 
+/** What the chosen filters let an index narrow down. */
+function indexedParts(filters: Filter[]): (SQL | undefined | false)[] {
+  const isHelpedOnTopic = filters.includes('helpful') && filters.includes('topic');
+  return [
+    filters.includes('since') && FILTERS.since,
+    isHelpedOnTopic && and(FILTERS.topic, isNotNull(questions.helpfulAnswerId)),
+  ];
+}
+
 const questionList = pagedList(
   (db, { scope, filters, pass }: { scope: Scope; filters: Filter[]; pass?: SearchPass }) => ({
     select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
-    scope: [QUESTION_SCOPES[scope]],
+    scope: [QUESTION_SCOPES[scope], ...(scope === 'region' ? indexedParts(filters) : [])],
     filters: [...filters.map((name) => FILTERS[name]), isListed],
     order: descending(questions, 'createdAt'),
     search: { table: questions, pass, indexedIf: scope === 'region' ? undefined : inCountry },

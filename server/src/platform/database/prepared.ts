@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
 import type { Db } from './database';
@@ -41,6 +41,12 @@ export function prepared<Statement, Variant = void>(
 ): (ctx: Context, variant: Variant) => Statement {
   return perHandle((db, variant) => prepareStatement(build(db, variant)));
 }
+
+/**
+ * The same value as a subquery, which PostgreSQL plans for as it would for a typical value. If it saw a member with
+ * hundreds of rooms, for example, it would read all rooms in place of looking each one up, which is slower.
+ */
+export const asTypical = (value: SQL): SQL => sql`(select ${value})`;
 
 /** The values of a prepared insert that takes a whole row. They reach the driver as they are, so give JSON as text. */
 export function placeholdersFor<Table extends PgTable>(table: Table): PgInsertValue<Table> {
