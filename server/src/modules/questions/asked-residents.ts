@@ -1,12 +1,13 @@
 import { GUIDE_NOTICES } from '@hanin/contract/questions';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { lockOn } from '../../platform/database/locks';
 import { prepared } from '../../platform/database/prepared';
 import { signIns } from '../auth/tables';
 import { users } from '../members/tables';
 import { aboutItem, notifyWithinDailyLimit } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
-import { REGIONS } from '../regions/catalogue';
+import { regionOf, REGIONS } from '../regions/catalogue';
 import { tellGuides } from './guides';
 import { NEWS, newsOf } from './notifications';
 import { guides, type Question } from './tables';
@@ -66,6 +67,8 @@ export async function askResidents(ctx: Context, question: Asked): Promise<numbe
   const otherRegionIds = REGIONS.flatMap(({ id, country }) =>
     country === question.country && id !== question.regionId ? id : [],
   );
+  // Each question goes through residents in its own order and locks their daily counts, so two at once could deadlock.
+  await lockOn(ctx, `ask residents of ${regionOf(question.regionId).country}`);
   await tellGuides(ctx, question, [question.regionId, ...otherRegionIds]);
   const guidesTold = await ctx.db.$count(notifications, eq(notifications.about, aboutItem('question', question.id)));
   return guidesTold || tellActiveResidents(ctx, question, otherRegionIds);
