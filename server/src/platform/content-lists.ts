@@ -3,7 +3,7 @@ import { excerpt } from '@hanin/contract/text';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { ContentKind, DatedCard } from './content';
-import { asTypical, prepared } from './database/prepared';
+import { idList, prepared } from './database/prepared';
 import { searchValues, type Searchable } from './database/search';
 import { pagedList, searchInPasses, type SearchPass } from './lists';
 import { descending, mapPage } from './paging';
@@ -40,12 +40,11 @@ function toCard({ type }: ContentSource, row: Row): DatedCard {
 }
 
 export function cardsFrom(source: ContentSource): Required<ContentKind>['cards'] {
-  const wantedIds = asTypical(sql`${placeholder('ids')}::uuid[]`);
   const query = prepared((db) =>
     db
       .select(columnsOf(source))
       .from(source.table)
-      .where(and(sql`${source.table.id} = any(${wantedIds}::uuid[])`, source.isVisible)),
+      .where(and(sql`${source.table.id} = any(${idList('ids')})`, source.isVisible)),
   );
   return async (ctx, viewerId, ids) =>
     (await query(ctx).execute({ viewerId, ids, now: ctx.clock.now() })).map((row) => toCard(source, row));

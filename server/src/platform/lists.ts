@@ -1,5 +1,5 @@
 import type { Page } from '@hanin/contract/route';
-import { and, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Context } from './context';
 import type { Db } from './database/database';
 import { perHandle, prepareStatement, type Preparable } from './database/prepared';
@@ -8,6 +8,12 @@ import { toPage, type Keyset, type Paging } from './paging';
 
 /** How many of a list's first rows the `nearby` pass of a search reads. */
 const READ_AHEAD = 500;
+
+/**
+ * A page of up to this many items, such as a section of Home, has its size written into the statement. With the size
+ * as a parameter, PostgreSQL would plan each call anew, which takes far longer than reading the rows.
+ */
+const SHORT_PAGE = 4;
 
 export type SearchPass = 'nearby' | 'indexed';
 
@@ -30,9 +36,7 @@ type Conditions = (SQL | undefined | false)[];
 /** A Drizzle select with its joins, and nothing after them. */
 interface Select<Row> extends PromiseLike<Row[]> {
   where(condition: SQL | undefined): {
-    orderBy(...order: SQL[]): {
-      limit(limit: Placeholder): Preparable<{ execute(values: Values): Promise<NoInfer<Row>[]> }>;
-    };
+    orderBy(order: SQL): Preparable<{ execute(values: Values): Promise<NoInfer<Row>[]> }>;
   };
 }
 
@@ -71,17 +75,18 @@ function searchCondition<Row>({ search, scope, order }: List<Row>): SQL | undefi
 export function pagedList<Row extends { id: string }, Variant = void>(
   define: (db: Db, variant: Variant) => List<Row>,
 ): (ctx: Context, paging: Paging, values: Values, variant: Variant) => Promise<Page<Row>> {
-  const listOf = perHandle((db, variant: Variant) => {
+  const listOf = perHandle((db, [variant, shortLimit]: [Variant, number?]) => {
     const list = define(db, variant);
     const { select, scope, filters = [], order } = list;
+    const limit = shortLimit ? sql`${shortLimit + 1}`.inlineParams() : sql.placeholder('limit');
     const query = select
-      .where(allOf([...scope, order.after, searchCondition(list), ...filters.map((filter) => filter && likely(filter))]))
-      .orderBy(...order.orderBy)
-      .limit(sql.placeholder('limit'));
+      .where(allOf([...scope, order.after, searchCondition(list), ...filters.map((each) => each && likely(each))]))
+      // Drizzle's own `limit` always makes a parameter.
+      .orderBy(sql`${sql.join(order.orderBy, sql`, `)} limit ${limit}`);
     return { order, statement: prepareStatement(query) };
   });
   return async (ctx, paging, values, variant) => {
-    const { order, statement } = listOf(ctx, variant);
+    const { order, statement } = listOf(ctx, paging.limit <= SHORT_PAGE ? [variant, paging.limit] : [variant]);
     return toPage(await statement.execute({ ...values, ...order.values(paging) }), paging.limit, order.field);
   };
 }

@@ -18,7 +18,7 @@ import { messages, roomMembers, rooms } from './tables';
 
 /** A blocked member still sees the other in their direct room, or the block would show. */
 const isShown = or(eq(rooms.kind, 'direct'), visibleTo(VIEWER, roomMembers.userId));
-const inRoom = eq(roomMembers.roomId, asTypical(ROOM));
+const inRoom = eq(roomMembers.roomId, asTypical(sql`${ROOM}::uuid`));
 
 /** Only the latest are listed, so that a long block does not slow the room down. */
 const SKIPPED_LIMIT = 1000;

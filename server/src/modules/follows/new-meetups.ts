@@ -2,7 +2,7 @@ import { linkTo } from '@hanin/contract/content';
 import type { FollowedCategory } from '@hanin/contract/follows';
 import { CATEGORY_NAMES } from '@hanin/contract/meetups';
 import { and, eq, ne, not, sql } from 'drizzle-orm';
-import { prepared } from '../../platform/database/prepared';
+import { asTypical, prepared } from '../../platform/database/prepared';
 import type { Module } from '../../platform/module';
 import { isActive } from '../meetups/audience';
 import { meetups } from '../meetups/tables';
@@ -30,7 +30,7 @@ const otherMeetupQuery = prepared((db, womenOnly: boolean) =>
     .from(meetups)
     .where(
       and(
-        eq(meetups.regionId, sql.placeholder('regionId')),
+        eq(meetups.regionId, asTypical(sql`${sql.placeholder('regionId')}::text`)),
         ne(meetups.id, sql.placeholder('id')),
         isActive,
         hasComingSession,

@@ -3,6 +3,7 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { eq, gt, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { asTypical } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
 import { ascending, mapPage, mergePages } from '../../platform/paging';
@@ -39,7 +40,7 @@ const inRegion = eq(meetups.regionId, placeholder('regionId'));
 const sessionHasSeat = lt(sessions.goingCount, meetups.capacity);
 
 /** A weekly group always has a coming session, even if the sweep has not yet moved its row on. */
-export const hasComingSession = or(gt(meetups.endAt, NOW), isNotNull(meetups.weekday));
+export const hasComingSession = or(gt(meetups.endAt, asTypical(NOW)), isNotNull(meetups.weekday));
 
 /** Each meetup with its coming session. */
 const coming = pagedList((db, variant: Variant) => ({
@@ -66,7 +67,7 @@ const dated = pagedList((db, variant: Variant) => {
     scope: [
       eq(sessions.regionId, placeholder('regionId')),
       sql`${sessions.state} = 'scheduled'`,
-      sql`${sessions.startAt} < ${placeholder('until')}`,
+      lt(sessions.startAt, asTypical(sql`${placeholder('until')}::timestamptz`)),
     ],
     filters: [
       gt(sessions.endAt, NOW),

@@ -1,7 +1,7 @@
 import { notificationEvent } from '@hanin/contract/notifications';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { idList, prepared } from '../../platform/database/prepared';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
 import { dailyCounts, mutedKinds, notifications, type StoredNotification } from './tables';
@@ -17,7 +17,7 @@ const ofActor = (column: SQLWrapper): SQL<string | null> =>
 
 // Locking each member's row makes this wait for a deletion that is under way, and then leave that member out.
 const fromRecipients = sql`from ${users}
-  where ${users.id} = any(${placeholder('userIds')}::uuid[])
+  where ${users.id} = any(${idList('userIds')})
     and ${users.accountState} <> 'deleted'
     and ${users.id} is distinct from ${ACTOR}
     and ${notBlocked(ACTOR, users.id)}

@@ -3,14 +3,14 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { idList, prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { ascending } from '../../platform/paging';
 import { acceptsChatFrom } from '../chat/reachability';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
-import { answerIsVisible, requireQuestion } from './lists';
+import { answerIsVisible, questionIsOpenToViewer, requireQuestion } from './lists';
 import { answers, questions } from './tables';
 
 type Shown = z.input<typeof Answer>;
@@ -21,6 +21,10 @@ const isResident = sql<boolean>`${answers.standing} = 'resident'`;
 const rank = sql`case when ${helpful} then 0 when ${questions.audience} = 'residents' and ${isResident} then 1 else 2 end`;
 /** Each rank counts as a century later, so that the usual time cursor pages through all three. */
 const sortAt = sql`(${answers.createdAt} + ${rank} * interval '876000 hours')`.mapWith(answers.createdAt);
+// The offset keeps PostgreSQL from reading all replies first.
+const hasReplies = sql<boolean>`exists (select from ${answers} reply where reply.parent_id = ${answers.id} offset 0)`;
+
+type Row = Omit<Shown, 'replies'> & { hasReplies: boolean };
 
 const answerColumns = {
   id: answers.id,
@@ -36,6 +40,7 @@ const answerColumns = {
   version: answers.version,
   editedAt: answers.editedAt,
   sortAt,
+  hasReplies,
 };
 
 const answerList = pagedList((db) => ({
@@ -44,7 +49,7 @@ const answerList = pagedList((db) => ({
     .from(answers)
     .innerJoin(questions, eq(questions.id, answers.questionId))
     .innerJoin(users, eq(users.id, answers.authorId)),
-  scope: [eq(answers.questionId, placeholder('questionId'))],
+  scope: [eq(answers.questionId, placeholder('questionId')), questionIsOpenToViewer],
   filters: [isNull(answers.parentId), answerIsVisible],
   order: ascending(answerColumns, 'sortAt'),
 }));
@@ -55,13 +60,13 @@ const repliesQuery = prepared((db) =>
     .from(answers)
     .innerJoin(questions, eq(questions.id, answers.questionId))
     .innerJoin(users, eq(users.id, answers.authorId))
-    .where(and(sql`${answers.parentId} = any(${placeholder('ids')}::uuid[])`, answerIsVisible))
+    .where(and(sql`${answers.parentId} = any(${idList('ids')})`, answerIsVisible))
     .orderBy(answers.createdAt, answers.id),
 );
 
-async function withReplies(ctx: Context, viewerId: string, rows: Omit<Shown, 'replies'>[]): Promise<Shown[]> {
-  if (rows.length === 0) return [];
-  const replies = await repliesQuery(ctx).execute({ viewerId, ids: rows.map(({ id }) => id) });
+async function withReplies(ctx: Context, viewerId: string, rows: Row[]): Promise<Shown[]> {
+  const ids = rows.filter((row) => row.hasReplies).map(({ id }) => id);
+  const replies = ids.length > 0 ? await repliesQuery(ctx).execute({ viewerId, ids }) : [];
   return rows.map((row) => Object.assign(row, { replies: replies.filter(({ parentId }) => parentId === row.id) }));
 }
 
@@ -71,10 +76,8 @@ export async function listAnswers(
   query: ParsedInput<typeof answerRoutes.list>['query'],
 ): Promise<Page<Shown>> {
   const { questionId } = query;
-  const [, page] = await Promise.all([
-    requireQuestion(ctx, viewerId, questionId),
-    answerList(ctx, query, { viewerId, questionId }),
-  ]);
+  const page = await answerList(ctx, query, { viewerId, questionId });
+  if (page.items.length === 0) await requireQuestion(ctx, viewerId, questionId);
   return { items: await withReplies(ctx, viewerId, page.items), nextCursor: page.nextCursor };
 }
 

@@ -133,7 +133,8 @@ export async function listQuestions(ctx: Context, viewer: Viewer, query: Questio
   return mergePages(pages, query.limit, ['desc', 'createdAt']);
 }
 
-const isReadable = and(eq(questions.id, placeholder('id')), or(eq(questions.authorId, VIEWER), questionIsVisible));
+export const questionIsOpenToViewer = or(eq(questions.authorId, VIEWER), questionIsVisible);
+const isReadable = and(eq(questions.id, placeholder('id')), questionIsOpenToViewer);
 
 const detailColumns = {
   ...cardColumns,

@@ -48,6 +48,9 @@ export function prepared<Statement, Variant = void>(
  */
 export const asTypical = (value: SQL): SQL => sql`(select ${value})`;
 
+/** The placeholder for a list of ids, for `= any(...)`. One plan then serves lists of every length. */
+export const idList = (name: string): SQL => sql`${asTypical(sql`${sql.placeholder(name)}::uuid[]`)}::uuid[]`;
+
 /** The values of a prepared insert that takes a whole row. They reach the driver as they are, so give JSON as text. */
 export function placeholdersFor<Table extends PgTable>(table: Table): PgInsertValue<Table> {
   const names = Object.keys(getTableColumns(table));
