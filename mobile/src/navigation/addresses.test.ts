@@ -88,7 +88,8 @@ test('parameters come back from an address as they went in, and unset ones are l
 });
 
 test.each([
-  ['visitor', '/meetups/42', ['Welcome']],
+  ['visitor', '/questions/42', ['Welcome']],
+  ['visitor', '/meetups/42', ['Welcome', 'Invitation']],
   ['visitor', '/reset-password', ['Welcome', 'ResetPassword']],
   ['member', '/sign-in', ['Tabs']],
   ['member', '/meetups/42', ['Tabs', 'MeetupPage']],
