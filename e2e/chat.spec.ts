@@ -5,7 +5,7 @@ import { chatter, texts } from '../server/src/testing/chat';
 import { hostMeetup, joinMeetup } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
 import { composer, list, write } from './support/chat';
-import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
+import { button, choice, expect, snap, tab, test, text } from './support/fixtures';
 import { fromMenu, inSheet } from './support/meetups';
 import { restartOffline } from './support/offline';
 import { choosePhotos } from './support/photos';
