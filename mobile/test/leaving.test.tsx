@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { device } from 'expo-notifications';
-import { enter, signOut } from '@/features/auth/sign-in';
+import { finishSignIn, signOut } from '@/features/auth/sign-in';
 import { socketTransport } from '@/features/chat/socket-transport';
 import { endSignIn } from '@/services/sign-in';
 import { launchApp, newMeetup, newMember, sampleMember } from './app';
@@ -60,7 +60,7 @@ test("an upload that outlasts its sender's sign-in stays out of the next member'
   await waitFor(() => expect(socketTransport.upload).toHaveBeenCalled());
 
   await act(signOut);
-  await act(() => enter(next));
+  await act(() => finishSignIn(next));
   await act(async () => finishUpload('/media/late.jpg'));
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('/outbox/'))).toEqual([]);
 });
