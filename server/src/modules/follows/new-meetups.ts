@@ -1,7 +1,7 @@
 import { linkTo } from '@hanin/contract/content';
 import type { FollowedCategory } from '@hanin/contract/follows';
 import { CATEGORY_NAMES } from '@hanin/contract/meetups';
-import { and, eq, ne, not, sql } from 'drizzle-orm';
+import { and, eq, min, ne, not, sql } from 'drizzle-orm';
 import { asTypical, prepared } from '../../platform/database/prepared';
 import type { Module } from '../../platform/module';
 import { isActive } from '../meetups/audience';
@@ -24,9 +24,9 @@ export function categorySubject({ regionId, category }: FollowedCategory): strin
 }
 
 /** A city whose meetups are all for women is still quiet for everyone else. */
-const otherMeetupQuery = prepared((db, womenOnly: boolean) =>
+const soonestOtherQuery = prepared((db, womenOnly: boolean) =>
   db
-    .select({ id: meetups.id })
+    .select({ startAt: min(meetups.startAt) })
     .from(meetups)
     .where(
       and(
@@ -38,9 +38,7 @@ const otherMeetupQuery = prepared((db, womenOnly: boolean) =>
         not(meetups.hidden),
         womenOnly ? undefined : not(meetups.womenOnly),
       ),
-    )
-    .orderBy(meetups.startAt)
-    .limit(1),
+    ),
 );
 
 /** Tells the category's followers and, if nothing else is coming, the residents. One who is both hears of it once. */
@@ -53,8 +51,8 @@ export const announceNewMeetup: Module['meetupListed'] = async (ctx, meetup) => 
     about: aboutItem('meetup', id),
     once: `listed:${id}`,
   };
-  const others = await otherMeetupQuery(ctx, womenOnly).execute({ id, regionId, now: ctx.clock.now() });
-  if (others.length === 0) {
+  const [soonest] = await soonestOtherQuery(ctx, womenOnly).execute({ id, regionId, now: ctx.clock.now() });
+  if (!soonest?.startAt) {
     const residents = { type: 'residents', womenOnly } as const;
     await notifyRegion(ctx, regionId, { ...news, kind: 'firstMeetup', text: IN_QUIET_CITY }, residents);
   }

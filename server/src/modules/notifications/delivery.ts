@@ -1,7 +1,7 @@
 import { notificationEvent } from '@hanin/contract/notifications';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { idList, prepared } from '../../platform/database/prepared';
+import { asTypical, idList, prepared } from '../../platform/database/prepared';
 import { users } from '../members/tables';
 import { notBlocked } from '../members/visibility';
 import { dailyCounts, mutedKinds, notifications, type StoredNotification } from './tables';
@@ -10,6 +10,7 @@ import { notificationText } from './wording';
 const { placeholder } = sql;
 const ACTOR = sql`${placeholder('actorId')}::uuid`;
 const KIND = sql`${placeholder('kind')}::text`;
+const ONCE = sql`${placeholder('once')}::text`;
 
 /** The nesting keeps table names, which Drizzle drops from the outer level of a select. */
 const ofActor = (column: SQLWrapper): SQL<string | null> =>
@@ -24,7 +25,7 @@ const fromRecipients = sql`from ${users}
     and ${ofActor(users.accountState)} is distinct from 'banned'
     and not exists (select from ${mutedKinds} where ${mutedKinds.userId} = ${users.id} and ${mutedKinds.kind} = ${KIND})
     and not exists (select from ${notifications}
-      where ${notifications.userId} = ${users.id} and ${notifications.once} = ${placeholder('once')}::text offset 0)
+      where ${notifications.userId} = ${users.id} and ${notifications.once} = ${asTypical(ONCE)} offset 0)
   order by ${users.id} for key share`;
 
 const storeQuery = prepared((db) =>
@@ -32,7 +33,7 @@ const storeQuery = prepared((db) =>
     .insert(notifications)
     .select(
       sql`select ${users.id}, ${placeholder('id')}::uuid, ${KIND}, ${placeholder('wording')}::text::jsonb,
-          ${placeholder('link')}::text, ${ACTOR}, ${placeholder('once')}::text, ${placeholder('about')}::text,
+          ${placeholder('link')}::text, ${ACTOR}, ${ONCE}, ${placeholder('about')}::text,
           ${placeholder('createdAt')}::timestamptz, false
         ${fromRecipients}`,
     )
