@@ -25,15 +25,19 @@ import { occurrenceFrom, ruleOf } from './weekly-rule';
 
 const { placeholder } = sql;
 
-const insertMeetupQuery = prepared((db) => db.insert(meetups).values(placeholdersFor(meetups)));
-const insertSessionQuery = prepared((db) => db.insert(sessions).values(placeholdersFor(sessions)));
-const insertHostQuery = prepared((db) => db.insert(organisers).values(placeholdersFor(organisers)));
-const hostCardQuery = prepared((db) =>
-  db
+/** Stores a meetup and its host's role, and returns the host's card. */
+const insertMeetupQuery = prepared((db) => {
+  const host = { meetupId: placeholder('id'), userId: placeholder('hostId'), role: 'host' } as const;
+  return db
+    .with(
+      db.$with('meetup').as(db.insert(meetups).values(placeholdersFor(meetups))),
+      db.$with('host').as(db.insert(organisers).values(host)),
+    )
     .select(trustCard(placeholder('regionId')))
     .from(users)
-    .where(eq(users.id, placeholder('hostId'))),
-);
+    .where(eq(users.id, host.userId));
+});
+const insertSessionQuery = prepared((db) => db.insert(sessions).values(placeholdersFor(sessions)));
 const hostIdQuery = prepared((db) =>
   db
     .select({ hostId: meetups.hostId })
@@ -71,10 +75,8 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
   };
   const session = usualSession(now, meetup, firstDay);
   const [cards] = await Promise.all([
-    hostCardQuery(ctx).execute({ ...meetup, now }),
     insertMeetupQuery(ctx).execute(meetup),
     insertSessionQuery(ctx).execute({ ...session, authors: JSON.stringify(session.authors) }),
-    insertHostQuery(ctx).execute({ meetupId: id, userId: hostId, role: 'host' }),
     addToGroup(ctx, meetup.chatId, hostId, { line: NEWS.opened }),
   ]);
   const later = Array.from({ length: laterWeeks }, (_, week) =>
