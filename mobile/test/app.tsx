@@ -34,7 +34,7 @@ async function member(route, body) {
 export const sampleMember = (name: string) => member(authRoutes.signIn, { email: `${name}@sample.example` });
 
 /** A member of a test's own, for what would disturb the tests that share the sample members. */
-export function newMember() {
+export function newMember(fields = {}) {
   const nickname = `m${randomUUID().slice(0, 8)}`;
   return member(authRoutes.signUp, {
     email: `${nickname}@sample.example`,
@@ -44,6 +44,7 @@ export function newMember() {
     currentRegionId: 'de-berlin',
     status: 'resident',
     acceptTerms: true,
+    ...fields,
   });
 }
 

@@ -5,7 +5,7 @@ import { memberRoutes } from '@hanin/contract/members';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { currentAddress, launchApp, sampleMember } from './app';
+import { currentAddress, launchApp, newMember, sampleMember } from './app';
 
 const press = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -48,14 +48,15 @@ test('a host creates a meetup, approves a request and chats, through the native 
   );
 });
 
-test('a planner who picks another city is asked once the list has closed', async () => {
-  const planner = await sampleMember('planner');
+test('a planner who looks at another city keeps their destination', async () => {
+  const planner = await newMember({ status: 'planning', homeRegionId: 'kr-seoul' });
   await launchApp(planner.token);
   await screen.findByText('도착했어요');
   await press('도시 바꾸기: 베를린');
   await type('도시 검색', '파리');
   fireEvent.press((await screen.findAllByText('파리'))[0]);
-  await screen.findByText(/^베를린 → 파리/);
-  await press('그대로 두기');
-  expect(await planner.call(memberRoutes.me)).toMatchObject({ currentRegionId: 'de-berlin' });
+  await screen.findByLabelText('도시 바꾸기: 파리');
+  await waitFor(async () => expect(await planner.call(memberRoutes.me)).toMatchObject({ currentRegionId: 'fr-paris' }));
+  const me = await planner.call(memberRoutes.update, { body: { currentRegionId: 'de-berlin' } });
+  expect(me).toMatchObject({ standing: 'planning' });
 });
