@@ -1,7 +1,7 @@
 import { CHECKLIST_TOPICS, FACT_CAPS, type CityFacts } from '@hanin/contract/plans';
 import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { asTypical, prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { listingIsVisible } from '../listings/lists';
 import { listings } from '../listings/tables';
@@ -15,20 +15,19 @@ import { questions } from '../questions/tables';
 import { regionOf } from '../regions/catalogue';
 
 const { placeholder } = sql;
-const REGION = placeholder('regionId');
-const ITEM_CAP = FACT_CAPS.items;
+const REGION = asTypical(sql`${placeholder('regionId')}::text`);
+/** If PostgreSQL saw that a typical city has fewer rows than the cap, it would plan to read all of any city's. */
+const capAt = (count: number): SQL => asTypical(sql`${count}::int`);
+const ITEM_CAP = capAt(FACT_CAPS.items);
 
-/**
- * `order` is that of an index, which keeps PostgreSQL from hunting for the first rows in the whole table. The cap goes
- * in as a parameter: seeing that an average city has fewer rows, PostgreSQL would plan to read all of any city's.
- */
-function countUpTo(cap: number, table: SQLWrapper, order: SQLWrapper, ...conditions: (SQL | undefined)[]): SQL<number> {
+/** `order` is that of an index, which keeps PostgreSQL from hunting for the first rows in the whole table. */
+function countUpTo(cap: SQL, table: SQLWrapper, order: SQLWrapper, ...conditions: (SQL | undefined)[]): SQL<number> {
   return sql`(select count(*)::int from (${sql`select from ${table} where ${and(...conditions)} order by ${order} desc limit ${cap}`}) counted)`;
 }
 
 const countResidents = (condition?: SQL): SQL<number> =>
   countUpTo(
-    FACT_CAPS.residents,
+    capAt(FACT_CAPS.residents),
     users,
     users.id,
     eq(users.homeRegionId, REGION),
@@ -38,6 +37,8 @@ const countResidents = (condition?: SQL): SQL<number> =>
 
 /** The residents of the `regionId` placeholder, besides the viewer. */
 export const neighbourCount = countResidents(ne(users.id, VIEWER));
+
+const isAskedThere = eq(questions.regionId, REGION);
 
 const countQuestions = (...conditions: (SQL | undefined)[]): SQL<number> =>
   countUpTo(ITEM_CAP, questions, questions.createdAt, isListed, ...conditions);
@@ -65,13 +66,13 @@ const factsQuery = prepared((db) =>
         hasComingSession,
         isListedTo(VIEWER),
       ),
-      answeredQuestions: countQuestions(QUESTION_SCOPES.region, isAnswered),
+      answeredQuestions: countQuestions(isAskedThere, isAnswered),
       openJobs: countUpTo(ITEM_CAP, listings, listings.createdAt, isOpenOn('jobs')),
       rents: sql<CityFacts['rents']>`(select json_build_object(
         'count', count(*), 'min', min(price), 'max', max(price), 'currency', ${placeholder('currency')}::text)
         from (${latestRents}) rents having count(*) > 0)`,
       helpfulAnswers: sql<CityFacts['helpfulAnswers']>`(select json_object_agg(checklist.topic,
-          least(${ITEM_CAP}, ${helpedOnTopic(QUESTION_SCOPES.region)} + ${helpedOnTopic(QUESTION_SCOPES.restOfCountry)}))
+          least(${ITEM_CAP}, ${helpedOnTopic(isAskedThere)} + ${helpedOnTopic(QUESTION_SCOPES.restOfCountry)}))
         from unnest(${placeholder('topics')}::text[]) checklist(topic))`,
     })
     .from(sql`(select) facts`),

@@ -85,6 +85,7 @@ const waitingQuery = prepared((db) =>
         .select({ id: cases.id })
         .from(cases)
         .where(and(IN_QUEUE.waiting, notAboutViewer))
+        .orderBy(cases.rank, cases.id)
         .limit(WAITING_COUNTED)
         .as('waiting'),
     ),

@@ -1,6 +1,6 @@
 import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { asTypical, prepared } from '../../platform/database/prepared';
 import { isWoman } from '../members/gender';
 import { tripCityNow } from '../members/plans';
 import { trips, users } from '../members/tables';
@@ -8,7 +8,7 @@ import { notBlocked } from '../members/visibility';
 import { follows, type Audience } from './tables';
 
 const { placeholder } = sql;
-const REGION = placeholder('regionId');
+const REGION = asTypical(sql`${placeholder('regionId')}::text`);
 const NOW = sql`${placeholder('now')}::timestamptz`;
 
 /** The next ids in a column that pass the condition and the audience's own limits. */
