@@ -42,6 +42,17 @@ const failuresLogged = () =>
     .filter((message) => /deadlock|failed/.test(message));
 const nameOf = ({ method, path }) => `${method} ${path}`;
 
+/** Every write that the ending forbids, in groups that fit in the connection pool. */
+function groupsOfWrites(ending) {
+  const memberLevels = ending === 'ban' ? ['read', 'write'] : ['account', 'read', 'write'];
+  return Object.entries({ member: memberLevels, editor: ['editor'], moderator: ['moderator'] }).flatMap(
+    ([role, levels]) => {
+      const rest = writes.filter(({ route }) => levels.includes(route.access));
+      return Array.from({ length: Math.ceil(rest.length / 15) }, () => ({ role, handlers: rest.splice(0, 15) }));
+    },
+  );
+}
+
 /** An input that the route's schemas accept, so that the request reaches the database. */
 function inputFor(route) {
   const parts = ['params', 'query', 'body'].filter((part) => route[part]);
@@ -52,43 +63,43 @@ function inputFor(route) {
 }
 
 describe.skipIf(!POSTGRES_URL).each(['deletion', 'ban'])('writes that race a %s', (ending) => {
-  test.each(['member', 'editor', 'moderator'])('every write of a %s that starts during it is refused', async (role) => {
-    const member = await server.member({ role });
-    const caseId = await reportMember(server, member);
-    const levels = role !== 'member' ? [role] : ending === 'ban' ? ['read', 'write'] : ['account', 'read', 'write'];
-    const handlers = writes.filter(({ route }) => levels.includes(route.access));
-    const isHeld = ({ opensOwnTransaction }) => !opensOwnTransaction;
-    const allAdmitted = vi.spyOn(ctx.limiter, 'consume');
+  test.each(groupsOfWrites(ending))(
+    'every write that starts during it is refused: $role, group %#',
+    async ({ role, handlers }) => {
+      const member = await server.member({ role });
+      const caseId = await reportMember(server, member);
+      const isHeld = ({ opensOwnTransaction }) => !opensOwnTransaction;
 
-    let uncommitted;
-    await new Promise((isUnderWay) => {
-      uncommitted = ctx.transaction(async () => {
-        if (ending === 'ban') await decide(ctx, moderator.id, caseId, { action: 'ban', reason: 'spam' });
-        else await closeAccount(ctx, member.id, { eraseText: true });
-        isUnderWay();
-        // Every request has found the sign-in valid, and they queue at the account's lock or for a connection.
-        await vi.waitUntil(
-          () => allAdmitted.mock.calls.filter(([, key]) => key === member.id).length >= handlers.length,
-          30_000,
-        );
-        await vi.waitUntil(
-          async () => (await countWaiting(ctx)) >= Math.min(handlers.filter(isHeld).length, 10),
-          30_000,
-        );
+      let uncommitted;
+      await new Promise((isUnderWay) => {
+        uncommitted = ctx.transaction(async () => {
+          if (ending === 'ban') await decide(ctx, moderator.id, caseId, { action: 'ban', reason: 'spam' });
+          else await closeAccount(ctx, member.id, { eraseText: true });
+          isUnderWay();
+          // Every request has found the sign-in valid, and they queue at the account's lock or for a connection.
+          await vi.waitUntil(
+            () => allAdmitted.mock.calls.filter(([, key]) => key === member.id).length >= handlers.length,
+            30_000,
+          );
+          await vi.waitUntil(
+            async () => (await countWaiting(ctx)) >= Math.min(handlers.filter(isHeld).length, 10),
+            30_000,
+          );
+        });
       });
-    });
-    const outcomes = handlers.map(async ({ route }) => {
-      const { path, ...options } = requestFor(route, inputFor(route), member);
-      return [nameOf(route), (await (await fetch(server.url + path, options)).json()).error?.code];
-    });
-    await uncommitted;
+      const outcomes = handlers.map(async ({ route }) => {
+        const { path, ...options } = requestFor(route, inputFor(route), member);
+        return [nameOf(route), (await (await fetch(server.url + path, options)).json()).error?.code];
+      });
+      await uncommitted;
 
-    const refusal = ending === 'ban' ? 'banned' : 'unauthenticated';
-    // A route that does slow work before its transaction may find another reason to refuse first.
-    expect(await Promise.all(outcomes)).toEqual(
-      handlers.map((handler) => [nameOf(handler.route), isHeld(handler) ? refusal : expect.any(String)]),
-    );
-  });
+      const refusal = ending === 'ban' ? 'banned' : 'unauthenticated';
+      // A route that does slow work before its transaction may find another reason to refuse first.
+      expect(await Promise.all(outcomes)).toEqual(
+        handlers.map((handler) => [nameOf(handler.route), isHeld(handler) ? refusal : expect.any(String)]),
+      );
+    },
+  );
 
   test.each([0, 1, 3, 6, 9])(
     'nothing survives when it starts after %i of them have been answered',
