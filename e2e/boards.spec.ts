@@ -61,7 +61,7 @@ test('a flat is posted, edited, found, asked about, marked taken and deleted', a
   await field(owner, '내용').fill('안멜둥 가능하고 가구가 있어요.');
   await field(owner, '가격').fill('협의');
   await button(owner, '올리기').click();
-  await expect(owner.getByRole('alert')).toContainText('금액으로 읽을 수 없어요');
+  await expect(owner.getByRole('alert')).toContainText('가격에는 금액만 표시돼요');
   await field(owner, '가격').fill('1.200');
   await expect(text(owner, '이렇게 올라가요: 임대 €1,200.00')).toBeVisible();
   await snap(owner, 'listing-form');

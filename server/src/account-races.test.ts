@@ -76,15 +76,8 @@ describe.skipIf(!POSTGRES_URL).each(['deletion', 'ban'])('writes that race a %s'
           if (ending === 'ban') await decide(ctx, moderator.id, caseId, { action: 'ban', reason: 'spam' });
           else await closeAccount(ctx, member.id, { eraseText: true });
           isUnderWay();
-          // Every request has found the sign-in valid, and they queue at the account's lock or for a connection.
-          await vi.waitUntil(
-            () => allAdmitted.mock.calls.filter(([, key]) => key === member.id).length >= handlers.length,
-            30_000,
-          );
-          await vi.waitUntil(
-            async () => (await countWaiting(ctx)) >= Math.min(handlers.filter(isHeld).length, 10),
-            30_000,
-          );
+          // Each request finds the sign-in valid, and then waits at the account's lock.
+          await vi.waitUntil(async () => (await countWaiting(ctx)) >= handlers.filter(isHeld).length, 30_000);
         });
       });
       const outcomes = handlers.map(async ({ route }) => {
