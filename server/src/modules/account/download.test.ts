@@ -38,14 +38,23 @@ test('the JSON download keeps the keys of 1.0.0', async () => {
 
 test('a list of several batches comes whole and in order, even where rows share a moment', async () => {
   const [writer, reader] = [await chatter(server), await server.member()];
-  const { roomId, createdAt } = await writer.say({ toUserId: reader.id }, '1');
+  const { id, roomId, createdAt } = await writer.say({ toUserId: reader.id }, '1');
   await server.ctx.db.execute(sql`
     insert into messages (room_id, seq, sender_id, client_id, text, created_at)
     select ${roomId}::uuid, n, ${writer.id}::uuid, gen_random_uuid(), n, ${createdAt}::timestamptz + n / 7 * interval '1 ms'
     from generate_series(600, 2, -1) n`);
   const { messages } = (await writer.call(accountRoutes.download)).areas.chat;
   expect(messages.map(({ text }) => text)).toEqual(Array.from({ length: 600 }, (_, index) => String(index + 1)));
-  expect(messages[0]).toEqual({ roomId, text: '1', photoUrl: null, createdAt });
+  expect(messages[0]).toEqual({
+    id,
+    roomId,
+    text: '1',
+    photoUrl: null,
+    photoUrls: [],
+    poll: null,
+    bill: null,
+    createdAt,
+  });
 });
 
 test("the archive holds the data and the member's own photos, private ones included", async () => {

@@ -1,7 +1,7 @@
 // The app's own chat client against the real server, over a network that fails on a seeded schedule.
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { chatRoutes } from '@hanin/contract/chat';
+import { chatRoutes, UNREAD_CAP } from '@hanin/contract/chat';
 import { pollRoutes } from '@hanin/contract/polls';
 import { io } from 'socket.io-client';
 import { expect, test, vi } from 'vitest';
@@ -221,12 +221,14 @@ test(
     for (const member of members) {
       await vi.waitFor(async () => {
         const { items, totalUnread } = await member.call(chatRoutes.rooms, { query: {} });
-        const expected = items.map(
-          ({ id }) =>
-            stored
-              .get(id)
-              .filter(({ seq, senderId }) => senderId !== member.id && seq > (marks.get(member.id + id) ?? 0)).length,
-        );
+        const expected = items
+          .map(
+            ({ id }) =>
+              stored
+                .get(id)
+                .filter(({ seq, senderId }) => senderId !== member.id && seq > (marks.get(member.id + id) ?? 0)).length,
+          )
+          .map((count) => Math.min(count, UNREAD_CAP));
         expect([items.map(({ unread }) => unread), totalUnread]).toEqual([expected, expected[0] + expected[1]]);
       }, 10_000);
     }
