@@ -35,22 +35,24 @@ test('a ban on one server ends the reading and the socket on another', async () 
 });
 
 test('servers that sweep at the same moment remind, end, score and prompt once', async () => {
-  const [host, guest] = [await first.member(), await second.member()];
+  const host = await first.member();
   const groups = [];
-  while (groups.length < GROUPS) groups.push(await hostMeetup(host, { type: 'recurring' }));
-  for (const group of groups) await joinMeetup(guest, group);
+  // Each group has its own guest, because only one of a member's overlapping sessions counts.
+  while (groups.length < GROUPS)
+    groups.push({ ...(await hostMeetup(host, { type: 'recurring' })), guest: await second.member() });
+  for (const group of groups) await joinMeetup(group.guest, group);
 
   for (const fromStart of [-DAY + HOUR, -HOUR, 4 * HOUR]) {
     for (const server of servers) server.setTime(Date.parse(groups[0].startAt) + fromStart);
     await Promise.all(servers.map((server) => server.advance(0)));
   }
 
-  const inbox = await inboxOf(guest);
-  expect(inbox.filter(({ kind }) => kind === 'reminder')).toHaveLength(2 * GROUPS);
-  expect(inbox.filter(({ link }) => link.endsWith('/rate'))).toHaveLength(GROUPS);
-  expect((await guest.call(memberRoutes.me)).participationScore).toBe(10 * GROUPS);
-  for (const params of groups) {
-    const { sessions } = await guest.call(meetupRoutes.detail, { params });
+  for (const { id, guest } of groups) {
+    const inbox = await inboxOf(guest);
+    expect(inbox.filter(({ kind }) => kind === 'reminder')).toHaveLength(2);
+    expect(inbox.filter(({ link }) => link.endsWith('/rate'))).toHaveLength(1);
+    expect((await guest.call(memberRoutes.me)).participationScore).toBe(10);
+    const { sessions } = await guest.call(meetupRoutes.detail, { params: { id } });
     expect(sessions.map(({ state }) => state)).toEqual(['done', 'scheduled']);
   }
   expect(servers.flatMap(({ logs }) => logs).filter((line) => line.includes('sweep failed'))).toEqual([]);
