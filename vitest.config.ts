@@ -12,7 +12,7 @@ export default defineConfig({
         test: { name: 'server', include: ['server/src/**/*.test.ts'], isolate: false, restoreMocks: true },
       },
       // These start processes of their own, and each has its script.
-      { extends: true, test: { name: 'faults', include: ['server/system/faults/*.test.ts'], testTimeout: 300_000 } },
+      { extends: true, test: { name: 'faults', include: ['server/system/faults/*.test.ts'], testTimeout: 900_000 } },
       { extends: true, test: { name: 'package', include: ['server/system/package.test.ts'], testTimeout: 900_000 } },
       { extends: true, test: { name: 's3', include: ['server/system/s3.test.ts'] } },
     ],

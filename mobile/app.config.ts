@@ -1,6 +1,7 @@
 // Expo loads mobile/.env before it reads this file. docs/phone.md describes the settings.
 import type * as AppLinks from '@hanin/contract/app-links';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import { version } from './package.json';
 
@@ -38,6 +39,7 @@ const REASONS = {
     ko: '가장 가까운 도시를 고르는 데만 써요. 위치는 기기 밖으로 나가지 않아요.',
     en: 'Used only to pick the nearest city. Your location stays on this device.',
   },
+  saving: { ko: '받은 사진을 사진 앱에 저장할 때 써요.', en: 'Used to save a photo that you received.' },
   photos: {
     ko: '모임, 채팅, 글에 올릴 사진을 고를 때 써요.',
     en: 'Used to choose photos for meetups, chats and posts.',
@@ -56,6 +58,7 @@ function localeFor(language: 'ko' | 'en'): object {
       CFBundleDisplayName: NAME[language],
       NSLocationWhenInUseUsageDescription: REASONS.location[language],
       NSPhotoLibraryUsageDescription: REASONS.photos[language],
+      NSPhotoLibraryAddUsageDescription: REASONS.saving[language],
       NSCameraUsageDescription: REASONS.camera[language],
       NSRemindersUsageDescription: REASONS.reminders[language],
       NSRemindersFullAccessUsageDescription: REASONS.reminders[language],
@@ -80,7 +83,7 @@ const config: ExpoConfig = {
     buildNumber,
     appleTeamId: setting('APPLE_TEAM_ID'),
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, NSPhotoLibraryAddUsageDescription: REASONS.saving.en },
   },
   android: {
     package: appId,
@@ -141,4 +144,9 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
 };
 
-export default config;
+// We use only the button of expo-apple-authentication, and sign in through the server. The entitlement that the
+// module adds is not needed for that, and a free developer account cannot sign it.
+export default withEntitlementsPlist(config, (entitled) => {
+  delete entitled.modResults['com.apple.developer.applesignin'];
+  return entitled;
+});

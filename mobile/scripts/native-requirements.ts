@@ -24,6 +24,8 @@ const USAGE_STRINGS = [
   'NSCameraUsageDescription',
   // expo-location ends the app if it is asked for its permission without this.
   'NSLocationWhenInUseUsageDescription',
+  // The share sheet's Save Image needs this.
+  'NSPhotoLibraryAddUsageDescription',
   // We never ask for the library, but expo-image-picker contains the call, and the App Store checks for that.
   'NSPhotoLibraryUsageDescription',
   // We never ask for Reminders either, but expo-calendar contains the calls and looks for these at every launch.

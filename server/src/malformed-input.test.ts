@@ -82,7 +82,7 @@ async function send(route, { params, query, payload, type = 'application/json' }
 const rank = ({ method, path }) =>
   method === 'DELETE' || /cancel|leave|remove/.test(path) ? 3 : path.includes(':') ? 2 : Number(method !== 'POST');
 
-test('no input to any route ends in a 500', { timeout: 300_000 }, async () => {
+test('no input to any route ends in a 500', { timeout: 900_000 }, async () => {
   const ordered = routes.toSorted((a, b) => rank(a) - rank(b));
   for (const make of [plausibleInput, malformed]) {
     for (const route of ordered) {

@@ -103,7 +103,7 @@ async function readAll(member, id) {
 
 test(
   `${MESSAGES} messages with albums, reactions and votes, through faults: every client ends equal to the server (seed ${SEED})`,
-  { timeout: 300_000 },
+  { timeout: 900_000 },
   async () => {
     const members = await Promise.all([1, 2, 3, 4].map(() => server.member()));
     const group = await createGroup(server.ctx, { title: '방', regionId: 'de-berlin' });

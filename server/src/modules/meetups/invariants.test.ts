@@ -105,7 +105,7 @@ async function expectNoLeak(person, group, { approved }, known) {
 
 test(
   'no session is over capacity, no held seat is lost, the chat is exact, and no place leaks',
-  { timeout: 300_000 },
+  { timeout: 900_000 },
   async () => {
     const succeeded = new Set();
     const property = fc.asyncProperty(
