@@ -107,7 +107,7 @@ const TOURS: Tour[] = [
 for (const { title, scene: setUp, visit, always } of TOURS) {
   for (const language of SCREENSHOT_DIR ? (['ko', 'en'] as const) : always) {
     test(`every screen ${title}: ${language}`, async ({ server, open }) => {
-      test.setTimeout(SCREENSHOT_DIR ? 0 : 900_000);
+      test.setTimeout(SCREENSHOT_DIR ? 0 : 1_800_000);
       const { locale, look, letters } = READERS[language];
       const scene = await setUp(server, letters);
       const stops = stopsFor(SCREENS, scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
