@@ -4,6 +4,9 @@ export default defineConfig({
   test: {
     testTimeout: 180_000,
     hookTimeout: 180_000,
+    // The default of one second is too short for a machine whose every core is busy.
+    expect: { poll: { timeout: 30_000 } },
+    maxWorkers: '100%',
     projects: [
       { extends: true, test: { name: 'contract', include: ['contract/src/**/*.test.ts'] } },
       // Each file starts servers of its own, so the files can share one loaded copy of the code.

@@ -10,7 +10,7 @@ import { uploadPhoto } from '../server/src/testing/photos';
 import { TEST_PASSWORD } from '../server/src/testing/test-server';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 import { withMail } from './support/mail';
-import { untilSaved } from './support/offline';
+import { untilSaved, WITH_SERVICE_WORKER } from './support/offline';
 import { signIn, signUpAsResident } from './support/onboarding';
 
 const welcome = (page: Page) => button(page, '이메일로 시작하기');
@@ -38,7 +38,7 @@ test('sign-up links to the privacy page', async ({ open }) => {
 test('an ended token signs out, and the next member finds nothing of the first', async ({ server, open }) => {
   const [first, second] = [await server.member(), await server.member()];
   const meetup = await hostMeetup(first);
-  const page = await open(first, `/meetups/${meetup.id}`);
+  const page = await open(first, `/meetups/${meetup.id}`, WITH_SERVICE_WORKER);
   await untilSaved(page, PLACE.placeName);
   await page.goto('/meetups/new');
   await field(page, '제목').fill('아직 쓰는 중인 모임');
@@ -154,7 +154,7 @@ test('the photos can be downloaded before the account is deleted', async ({ serv
 
 test('a member who loses the reply to a password change is told to try the new one', async ({ server, open }) => {
   const member = await server.member();
-  const page = await open(member, '/settings/password/edit', { serviceWorkers: 'block' });
+  const page = await open(member, '/settings/password/edit');
   await page.route('**/api/passwords/change', (route) => route.fetch().then(() => route.abort()));
   await field(page, '지금 비밀번호').fill(TEST_PASSWORD);
   await field(page, '새 비밀번호').fill('battery staple');

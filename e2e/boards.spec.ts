@@ -2,7 +2,7 @@ import { safetyRoutes } from '@hanin/contract/safety';
 import { postListing } from '../server/src/testing/community';
 import { uploadPhoto } from '../server/src/testing/photos';
 import { button, choice, expect, field, snap, test, text } from './support/fixtures';
-import { restartOffline } from './support/offline';
+import { restartOffline, WITH_SERVICE_WORKER } from './support/offline';
 
 const SECONDHAND = '/community?pane=boards&board=secondhand';
 
@@ -37,7 +37,7 @@ test('check 12: offline, Boards shows its cached listings and the banner, and Po
   const seller = await server.member({ nickname: '서아' });
   await postListing(seller, { title: '이케아 책장 가져가세요', price: 0 });
   const { title, body } = await postListing(seller, { photoUrls: [await uploadPhoto(server, seller)] });
-  const page = await open(await server.member(), SECONDHAND);
+  const page = await open(await server.member(), SECONDHAND, WITH_SERVICE_WORKER);
   await expect(button(page, '글 올리기')).toBeEnabled();
 
   await restartOffline(page, title);

@@ -14,7 +14,7 @@ import { TEST_PASSWORD, type TestServer } from '../server/src/testing/test-serve
 import { composer, highlighted, list, write } from './support/chat';
 import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 import { fromMenu, inSheet } from './support/meetups';
-import { untilSaved } from './support/offline';
+import { untilSaved, WITH_SERVICE_WORKER } from './support/offline';
 import { choosePhotos } from './support/photos';
 
 async function group(server: TestServer) {
@@ -233,7 +233,7 @@ test('offline writing is queued for a new contact, and stays within reach after 
 }) => {
   const { host, minji, doyun, seat, roomId } = await group(server);
   await doyun.say({ roomId }, '안녕하세요');
-  const page = await open(minji, '/chats');
+  const page = await open(minji, '/chats', WITH_SERVICE_WORKER);
   await page.getByRole('link', { name: /토요 산악회/ }).click();
   await expect(button(page, '안녕하세요')).toBeVisible();
   await untilSaved(page);

@@ -7,7 +7,7 @@ import { uploadPhoto } from '../server/src/testing/photos';
 import { composer, list, write } from './support/chat';
 import { button, choice, expect, snap, tab, test, text } from './support/fixtures';
 import { fromMenu, inSheet } from './support/meetups';
-import { restartOffline } from './support/offline';
+import { restartOffline, WITH_SERVICE_WORKER } from './support/offline';
 import { choosePhotos } from './support/photos';
 
 test('check 6: Message on a profile reaches the other member in a new direct room', async ({ server, open }) => {
@@ -70,7 +70,7 @@ test('check 7: after a block nothing is delivered and the room is hidden', async
 test('messages written offline outlive a reload, and arrive once and in order', async ({ server, open }) => {
   const [a, b] = [await server.member(), await chatter(server)];
   const { roomId } = await b.say({ toUserId: a.id }, '어디예요?');
-  const page = await open(a, `/rooms/${roomId}`);
+  const page = await open(a, `/rooms/${roomId}`, WITH_SERVICE_WORKER);
   await expect(text(page, '어디예요?')).toBeVisible();
   await restartOffline(page, '어디예요?');
   await write(page, '하나');
@@ -155,7 +155,7 @@ test('a message can be reported from its menu', async ({ server, open }) => {
 
 test('a first message written offline has a row in Chats until its room takes over', async ({ server, open }) => {
   const [me, other] = [await server.member(), await server.member({ nickname: '서아' })];
-  const page = await open(me, `/rooms/with/${other.id}`);
+  const page = await open(me, `/rooms/with/${other.id}`, WITH_SERVICE_WORKER);
   await restartOffline(page, '서아');
   await write(page, '질문이 있어요');
   await button(page, '뒤로').click();

@@ -18,7 +18,7 @@ const FORMS = [
 for (const { list, name, submit } of FORMS) {
   test(`a draft changed after a lost answer is stored once, as changed: ${list.path}`, async ({ server, open }) => {
     const member = await server.member();
-    const page = await open(member, `${list.path}/new`, { serviceWorkers: 'block' });
+    const page = await open(member, `${list.path}/new`);
     if (list === meetupRoutes.list) await fillMeetup(page, '');
     await field(page, name).fill('처음에 쓴 내용이에요');
     await loseNextAnswer(page, list.path);
@@ -41,7 +41,7 @@ test('an answer sent again from its kept draft is stored once', async ({ server,
   const body = { regionId: 'de-berlin', audience: 'residents', title: '일요일에 여는 마트가 있나요?' };
   const { id } = await (await server.member()).call(questionRoutes.create, { body });
   const answers = async () => (await member.call(answerRoutes.list, { query: { questionId: id } })).items;
-  const page = await open(member, `/questions/${id}`, { serviceWorkers: 'block' });
+  const page = await open(member, `/questions/${id}`);
   await button(page, '답변하기').click();
   await field(page, '내 답변').fill('중앙역 마트는 열어요');
   await loseNextAnswer(page, '/answers');
@@ -58,7 +58,7 @@ test('an answer sent again from its kept draft is stored once', async ({ server,
 test("the day's second urgent post can be corrected after a lost answer", async ({ server, open }) => {
   const member = await server.member();
   await member.call(postRoutes.create, { body: { text: '도로 통제', urgent: true } });
-  const page = await open(member, '/quick-posts/new', { serviceWorkers: 'block' });
+  const page = await open(member, '/quick-posts/new');
   await field(page, '내용').fill('지하철 파엄');
   await choice(page, '긴급 소식이에요').click();
   await loseNextAnswer(page, '/quick-posts');

@@ -56,7 +56,7 @@ test.describe('with the operator’s tile server', () => {
   test('the map shows its tiles and its credit', async ({ server, open }) => {
     const host = await server.member();
     const meetup = await hostMeetup(host);
-    const page = await open(host, 'about:blank', { serviceWorkers: 'block' });
+    const page = await open(host, 'about:blank');
     await page.route('https://tiles.invalid/**', (route) => route.fulfill({ path: 'mobile/public/icon-192.png' }));
     await page.goto(`/meetups/${meetup.id}`);
     await page.getByText('© Our tiles').scrollIntoViewIfNeeded();

@@ -18,7 +18,7 @@ async function pick(page: Page, ...files: ReturnType<typeof png>[]) {
 }
 
 test('photos are compressed, and a failed upload keeps the draft through a restart', async ({ server, open }) => {
-  const page = await open(await server.member(), '/meetups/new', { serviceWorkers: 'block' });
+  const page = await open(await server.member(), '/meetups/new');
   await fillMeetup(page, '사진 찍으며 걷기');
   const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
   const large = await sharp({ create: { width: 2400, height: 1800, channels: 3, background: '#000', noise } })
@@ -69,7 +69,7 @@ test('a text file named .png is refused clearly, and costs nothing else', async 
 
 test('a photo taken out while it uploads stays out, and is not waited for', async ({ server, open }) => {
   const host = await server.member();
-  const page = await open(host, '/meetups/new', { serviceWorkers: 'block' });
+  const page = await open(host, '/meetups/new');
   await fillMeetup(page, '사진 찍으며 걷기');
   await holdUploads(page);
   await pick(page, SMALL);

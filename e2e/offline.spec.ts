@@ -5,7 +5,9 @@ import type { Page } from '@playwright/test';
 import { hostMeetup } from '../server/src/testing/meetups';
 import { uploadPhoto } from '../server/src/testing/photos';
 import { button, expect, snap, tab, test, text } from './support/fixtures';
-import { restartOffline, untilSaved } from './support/offline';
+import { restartOffline, untilSaved, WITH_SERVICE_WORKER } from './support/offline';
+
+test.use(WITH_SERVICE_WORKER);
 
 const banner = (page: Page) => text(page, '오프라인이에요');
 

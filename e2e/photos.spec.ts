@@ -21,9 +21,7 @@ test('photos are compressed before upload, a failed upload keeps the draft, and 
     if (url === '/api/media') sent.push(Number(headers['content-length']));
   });
 
-  const page = await open(await server.member({ nickname: '민지' }), '/listings/new?board=secondhand', {
-    serviceWorkers: 'block',
-  });
+  const page = await open(await server.member({ nickname: '민지' }), '/listings/new?board=secondhand', {});
   await field(page, '제목').fill('자전거 팔아요');
   await field(page, '가격').fill('12,50');
   await field(page, '내용').fill('작년에 샀어요.');
@@ -67,7 +65,7 @@ test('photos are compressed before upload, a failed upload keeps the draft, and 
 
 async function startListing({ server, open }) {
   const member = await server.member();
-  const page = await open(member, '/listings/new?board=secondhand', { serviceWorkers: 'block' });
+  const page = await open(member, '/listings/new?board=secondhand');
   await field(page, '제목').fill('자전거 팔아요');
   await field(page, '가격').fill('50');
   await field(page, '내용').fill('작년에 샀어요.');

@@ -5,7 +5,7 @@ import { quickPost } from '../server/src/testing/community';
 import { inboxOf } from '../server/src/testing/notifications';
 import { uploadPhoto } from '../server/src/testing/photos';
 import { button, choice, expect, field, snap, test, text } from './support/fixtures';
-import { restartOffline } from './support/offline';
+import { restartOffline, WITH_SERVICE_WORKER } from './support/offline';
 
 const FEED = '/community?pane=posts';
 
@@ -18,7 +18,7 @@ test('check 8: a quick post from 49 hours ago is not in the feed, nor in a cache
   server.setTime(start + 49 * HOUR);
   await quickPost(author, { text: '방금 올린 소식', photoUrl: await uploadPhoto(server, author) });
 
-  const page = await open(await server.member(), FEED);
+  const page = await open(await server.member(), FEED, WITH_SERVICE_WORKER);
   await expect(text(page, '한 시간 남은 소식')).toBeVisible();
   await expect(text(page, '그제 올린 소식')).toBeHidden();
   await snap(page, 'posts');

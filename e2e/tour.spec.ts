@@ -95,37 +95,53 @@ interface Tour {
   visit: Visit;
   /** The languages that run when no pictures are asked for. */
   always: Language[];
+  /** The screens are dealt out to this many tests, which run side by side. Each sets the scene up again. */
+  parts: number;
 }
 
 const TOURS: Tour[] = [
-  { title: 'loads, fails, retries and goes offline', scene: sampleScene, visit: throughFaults, always: ['ko'] },
-  { title: 'shows an empty city', scene: emptyScene, visit: showing('empty'), always: ['en'] },
-  { title: 'holds the longest texts', scene: longestScene, visit: showing('longest'), always: ['en'] },
-  { title: 'holds text at twice its size', scene: sampleScene, visit: atLargeText, always: [] },
+  {
+    title: 'loads, fails, retries and goes offline',
+    scene: sampleScene,
+    visit: throughFaults,
+    always: ['ko'],
+    parts: 3,
+  },
+  { title: 'shows an empty city', scene: emptyScene, visit: showing('empty'), always: ['en'], parts: 2 },
+  { title: 'holds the longest texts', scene: longestScene, visit: showing('longest'), always: ['en'], parts: 2 },
+  { title: 'holds text at twice its size', scene: sampleScene, visit: atLargeText, always: [], parts: 2 },
 ];
 
-for (const { title, scene: setUp, visit, always } of TOURS) {
-  for (const language of SCREENSHOT_DIR ? (['ko', 'en'] as const) : always) {
-    test(`every screen ${title}: ${language}`, async ({ server, open }) => {
-      test.setTimeout(SCREENSHOT_DIR ? 0 : 1_800_000);
-      const { locale, look, letters } = READERS[language];
-      const scene = await setUp(server, letters);
-      const stops = stopsFor(SCREENS, scene).filter(({ name }) => new RegExp(TOUR_SCREENS).test(name));
+const RUNS = TOURS.flatMap((tour) => {
+  const parts = TOUR_SCREENS ? 1 : tour.parts;
+  const languages: Language[] = SCREENSHOT_DIR ? ['ko', 'en'] : tour.always;
+  return languages.flatMap((language) =>
+    Array.from({ length: parts }, (_, part) => ({ ...tour, language, part, parts })),
+  );
+});
 
-      for (const as of new Set(stops.map((stop) => stop.as))) {
-        const page = await open(as && scene.cast[as], 'about:blank', { locale, serviceWorkers: 'block' });
-        // A saved copy would stand in for the loading and failed states.
-        await page.addInitScript(() => location.host && localStorage.removeItem('queries'));
-        await wear(page, look);
-        for (const stop of stops.filter((each) => each.as === as)) {
-          await test.step(stop.name, () =>
-            visit(page, stop, (state) => inspect(page, look, `${state}/${language}`, stop.name)),
-          );
-        }
-        await page.close();
+for (const { title, scene: setUp, visit, language, part, parts } of RUNS) {
+  test(`every screen ${title}: ${language}, part ${part + 1} of ${parts}`, async ({ server, open }) => {
+    test.setTimeout(SCREENSHOT_DIR ? 0 : 1_200_000);
+    const { locale, look, letters } = READERS[language];
+    const scene = await setUp(server, letters);
+    const stops = stopsFor(SCREENS, scene).filter(
+      ({ name }, index) => index % parts === part && new RegExp(TOUR_SCREENS).test(name),
+    );
+
+    for (const as of new Set(stops.map((stop) => stop.as))) {
+      const page = await open(as && scene.cast[as], 'about:blank', { locale });
+      // A saved copy would stand in for the loading and failed states.
+      await page.addInitScript(() => location.host && localStorage.removeItem('queries'));
+      await wear(page, look);
+      for (const stop of stops.filter((each) => each.as === as)) {
+        await test.step(stop.name, () =>
+          visit(page, stop, (state) => inspect(page, look, `${state}/${language}`, stop.name)),
+        );
       }
-    });
-  }
+      await page.close();
+    }
+  });
 }
 
 const BESIDE_A_LIST = /^(meetups|chats|moderation|(meetups|rooms|moderation)\/\W?id\W?)$/;
@@ -136,7 +152,7 @@ test('the screens that share a wide window pass axe and fit', async ({ server, o
   const stops = stopsFor(SCREENS, scene).filter(({ name }) => BESIDE_A_LIST.test(name));
   expect(stops).toHaveLength(6);
   for (const { as, href, name } of stops) {
-    const page = await open(as && scene.cast[as], 'about:blank', { serviceWorkers: 'block' });
+    const page = await open(as && scene.cast[as], 'about:blank');
     await wear(page, look);
     await arrive(page, href);
     await settle(page);

@@ -63,7 +63,7 @@ test('check 11: a rating updates the host’s average and score, and a second on
 
 test('a rating whose answer was lost stays as it was sent, and the form says so', async ({ server, open }) => {
   const { guest, meetup } = await afterMeetup(server);
-  const page = await open(guest, `/sessions/${meetup.sessionId}/rate`, { serviceWorkers: 'block' });
+  const page = await open(guest, `/sessions/${meetup.sessionId}/rate`);
   await page.getByRole('radio', { name: '별 1개' }).click();
   await page.route('**/api/ratings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, '평가 보내기').click();

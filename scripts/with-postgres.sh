@@ -1,6 +1,7 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL set to a throwaway PostgreSQL on loopback.
 # If the variable is already set, that server is used. Otherwise TEST_POSTGRES_CTL runs its pg_ctl.
+# POSTGRES_OPTIONS adds options to the server's command line.
 set -euo pipefail
 [ -z "${TEST_DATABASE_URL:-}" ] || exec "$@"
 
@@ -21,7 +22,7 @@ trap 'postgres_tool pg_ctl -m immediate stop || true; rm -rf "$dir"' EXIT
 
 postgres_tool initdb -U postgres -A trust -E UTF8 --locale=C --no-sync
 printf -v TEST_POSTGRES_CTL '%q ' ${owner[@]+"${owner[@]}"} "$bin/pg_ctl" -D "$dir/data" -s -w -l "$dir/log" \
-  -o "-p $port -h 127.0.0.1 -k $dir -c max_connections=300"
+  -o "-p $port -h 127.0.0.1 -k $dir -c max_connections=300 ${POSTGRES_OPTIONS:-}"
 export TEST_POSTGRES_CTL="cd $dir && $TEST_POSTGRES_CTL"
 bash -c "$TEST_POSTGRES_CTL start"
 TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"

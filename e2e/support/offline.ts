@@ -1,5 +1,8 @@
-import type { Page } from '@playwright/test';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 import { expect } from './fixtures';
+
+/** Give this to `open` for a page that must start with no network. */
+export const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' } satisfies BrowserContextOptions;
 
 /** Waits until the browser holds the app's files and, if given, a saved copy of a feed with these words. */
 export async function untilSaved(page: Page, words?: string) {

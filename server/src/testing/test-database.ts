@@ -21,17 +21,23 @@ export async function createPostgresDatabase(): Promise<string> {
   return Object.assign(new URL(POSTGRES_URL ?? ''), { pathname: `/${name}` }).href;
 }
 
+/** A test stores little, and most of a start's time goes into filling the default 128 MB cache and 16 MB log file. */
+const SMALL = {
+  startParams: [...PGlite.defaultStartParams, '-c', 'shared_buffers=16MB'],
+  initDbStartParams: ['--wal-segsize=1'],
+};
+
 /** An in-memory database, started from a saved copy of a migrated one because that is much quicker. */
 export async function openFromTemplate(log: Logger): Promise<Database> {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(JSON.stringify(SMALL));
   for (const name of readdirSync(MIGRATIONS_DIR).filter((file) => file.endsWith('.sql')))
     hash.update(readFileSync(join(MIGRATIONS_DIR, name)));
   hash.update(readFileSync(join(MIGRATIONS_DIR, 'meta/_journal.json')));
   const template = join(tmpdir(), `hanin-template-${hash.digest('hex').slice(0, 16)}.tar`);
   if (existsSync(template))
-    return databaseFromPglite(await PGlite.create({ loadDataDir: new Blob([readFileSync(template)]) }), log);
+    return databaseFromPglite(await PGlite.create({ ...SMALL, loadDataDir: new Blob([readFileSync(template)]) }), log);
 
-  const client = await PGlite.create();
+  const client = await PGlite.create(SMALL);
   const database = await databaseFromPglite(client, log);
   const draft = `${template}.${randomUUID()}`;
   writeFileSync(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));

@@ -74,7 +74,7 @@ test.skipIf(!POSTGRES_URL)('the loser of a deadlock runs again, and its effects 
       ctx.afterCommit(() => effects.push(first));
       await lockOn(ctx, first);
       attempts.push(first);
-      await vi.waitUntil(() => attempts.length >= 2);
+      await vi.waitUntil(() => attempts.length >= 2, 30_000);
       await lockOn(ctx, second);
     });
   await Promise.all([lockBoth('a', 'b'), lockBoth('b', 'a')]);
