@@ -102,7 +102,7 @@ test('settings switch the language, download my data and change the password', a
   await snap(page, 'settings');
 
   await button(page, '비밀번호 변경').click();
-  await field(page, '지금 비밀번호').fill(TEST_PASSWORD);
+  await field(page, '현재 비밀번호').fill(TEST_PASSWORD);
   await field(page, '새 비밀번호').fill('battery staple');
   await snap(page, 'change-password');
   await button(page, '저장').click();
@@ -156,7 +156,7 @@ test('a member who loses the reply to a password change is told to try the new o
   const member = await server.member();
   const page = await open(member, '/settings/password/edit');
   await page.route('**/api/passwords/change', (route) => route.fetch().then(() => route.abort()));
-  await field(page, '지금 비밀번호').fill(TEST_PASSWORD);
+  await field(page, '현재 비밀번호').fill(TEST_PASSWORD);
   await field(page, '새 비밀번호').fill('battery staple');
   await button(page, '저장').click();
   await expect(welcome(page)).toBeVisible();
@@ -174,13 +174,13 @@ test('a member who loses the reply to a password change is told to try the new o
 test('without mail, a forgotten password reaches the staff through a form', async ({ server, open }) => {
   const staff = await open(await server.member({ role: 'moderator' }), '/settings');
   await button(staff, '받은 문의').click();
-  await expect(text(staff, '기다리는 문의가 없어요')).toBeVisible();
+  await expect(text(staff, '답변할 문의가 없어요')).toBeVisible();
 
   const page = await open(null, '/sign-in');
   await snap(page, 'sign-in');
   await button(page, '비밀번호를 잊었어요').click();
-  await expect(text(page, '운영진에게 재설정 링크를 요청해 주세요')).toBeVisible();
-  await button(page, '운영진에게 문의하기').click();
+  await expect(text(page, '운영팀에게 재설정 링크를 요청해 주세요')).toBeVisible();
+  await button(page, '운영팀에게 문의하기').click();
   await field(page, '답장 받을 연락처').fill('카카오톡 minji92');
   await field(page, '계정의 이메일이나 닉네임 (선택)').fill('민지');
   await field(page, '문의 내용').fill('비밀번호를 잊었어요. 지난주 순두부 번개에 갔던 사람이에요.');
@@ -192,12 +192,12 @@ test('without mail, a forgotten password reaches the staff through a form', asyn
   await snap(staff, 'support-requests');
   await button(staff, '처리 완료').click();
   await button(staff.getByRole('dialog'), '처리 완료').click();
-  await expect(text(staff, '기다리는 문의가 없어요')).toBeVisible();
+  await expect(text(staff, '답변할 문의가 없어요')).toBeVisible();
 });
 
 test('the support page leads to the same form', async ({ open }) => {
   const page = await open(null, '/policies/support');
-  await page.getByRole('link', { name: '운영진에게 문의하기' }).click();
+  await page.getByRole('link', { name: '운영팀에게 문의하기' }).click();
   await field(page, '답장 받을 연락처').fill('minji@example.com');
   await field(page, '문의 내용').fill('가입이 안 돼요.');
   await button(page, '보내기').click();

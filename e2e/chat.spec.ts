@@ -201,7 +201,7 @@ test("a group's menu leads to reporting and blocking one of its members", async 
   await button(page, '현우 님 신고·차단').click();
   await inSheet(page, '신고').click();
   await page.getByRole('radio', { name: '괴롭힘' }).click();
-  await choice(page, '이 회원도 차단하기').click();
+  await choice(page, '신고하면서 차단하기').click();
   await button(page, '신고 보내기').click();
   await expect(text(page, '신고를 접수했어요')).toBeVisible();
   await button(page, '확인').click();

@@ -127,7 +127,7 @@ test('a club of thirty runs for four weeks', async ({ server, open }) => {
     await expect(choice(cohostPage, '서원 불참')).toBeChecked();
     await traveller.call(trustRoutes.rate, { body: { sessionId: weeks[1].id, stars: 5 } });
     await button(guestPage, '뒤로').click();
-    await expect(button(guestPage, '회원 가입')).toBeVisible();
+    await expect(button(guestPage, '회원 되기')).toBeVisible();
     await Promise.all([guestPage.close(), cohostPage.close()]);
   });
 

@@ -51,7 +51,7 @@ test('one moderator hides a scam listing, gets two reports, raises it to a ban, 
   );
   await text(desk, TITLE).click();
   await button(desk, '메뉴').click();
-  await inSheet(desk, '운영진으로 검토').click();
+  await inSheet(desk, '운영팀으로 검토').click();
   await button(desk, '내용 숨기기').click();
   await choice(desk, '사기').click();
   await field(desk, '회원에게 전할 말 (선택)').fill('집을 보여 주기 전에 보증금을 요구할 수 없어요.');
@@ -144,7 +144,7 @@ test('a message that is deleted while its report is being written is reported, a
   const message = await sender.say({ toUserId: victim.id }, '가만 안 둘 거야');
   const page = await open(victim, `/report?targetType=message&targetId=${message.id}`);
   await page.getByRole('radio', { name: '괴롭힘' }).click();
-  await choice(page, '이 회원도 차단하기').click();
+  await choice(page, '신고하면서 차단하기').click();
   await sender.call(chatRoutes.deleteMessage, { params: message });
   await button(page, '신고 보내기').click();
   await expect(text(page, '현지 긴급 전화부터')).toBeVisible();

@@ -24,7 +24,7 @@ test('a message is reported with a block; its sender is suspended, appeals and i
   await text(victimPage, '혹시 유로 환전도 가능하세요?').click({ delay: 700 });
   await button(victimPage.getByRole('dialog'), /신고/).click();
   await victimPage.getByRole('radio', { name: '사기' }).click();
-  await choice(victimPage, '이 회원도 차단하기').click();
+  await choice(victimPage, '신고하면서 차단하기').click();
   await snap(victimPage, 'report');
   await button(victimPage, '신고 보내기').click();
   await expect(text(victimPage, '신고를 접수했어요')).toBeVisible();

@@ -147,7 +147,7 @@ export const chatErrors = defineErrors({
     en: 'Only a lounge can be left this way. To leave a meetup chat, leave the meetup.',
   },
   chat_with_self: { status: 422, ko: '나에게는 메시지를 보낼 수 없어요.', en: 'You cannot message yourself.' },
-  recipient_gone: { status: 404, ko: '지금은 없는 회원이에요.', en: 'This member is no longer here.' },
+  recipient_gone: { status: 404, ko: '찾을 수 없는 회원이에요.', en: 'This member is no longer here.' },
   blocked_by_you: {
     status: 403,
     ko: '내가 차단한 회원이에요. 차단을 풀면 대화할 수 있어요.',

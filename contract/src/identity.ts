@@ -18,7 +18,7 @@ export const Nickname = z
   .refine(
     (name) => !POSES_AS_OFFICIAL.test(foldText(name).replace(/[\p{P}\p{S}]/gu, '')),
     problem({
-      ko: '운영진이나 공공기관으로 오해할 수 있는 닉네임은 쓸 수 없어요.',
+      ko: '운영팀이나 공공기관으로 오해할 수 있는 닉네임은 쓸 수 없어요.',
       en: 'A nickname cannot pose as staff or a public office.',
     }),
   );

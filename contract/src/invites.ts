@@ -49,7 +49,7 @@ export const inviteErrors = defineErrors({
   },
   too_many_invites: {
     status: 409,
-    ko: `초대 링크는 ${INVITES_PER_MEMBER}개까지 만들 수 있어요. 쓰지 않는 링크를 먼저 없애 주세요.`,
+    ko: `초대 링크는 ${INVITES_PER_MEMBER}개까지 만들 수 있어요. 쓰지 않는 링크를 먼저 삭제해 주세요.`,
     en: `You can have ${INVITES_PER_MEMBER} invitations for a meetup. Revoke one first.`,
   },
 });

@@ -146,17 +146,17 @@ export const QUEUES = ['waiting', 'appeals', 'closed'] as const;
 export const moderationErrors = defineErrors({
   case_decided: {
     status: 409,
-    ko: '그 사이에 이 건의 상태가 바뀌었어요.',
+    ko: '그사이에 이 건의 상태가 바뀌었어요.',
     en: 'This case has changed in the meantime.',
   },
   item_changed: {
     status: 409,
-    ko: '그 사이에 작성자가 내용을 고쳤어요. 지금 내용을 읽고 다시 결정해 주세요.',
+    ko: '그사이에 작성자가 내용을 고쳤어요. 지금 내용을 읽고 다시 결정해 주세요.',
     en: 'The author has just changed the item. Read it as it is now, and decide again.',
   },
   own_case: {
     status: 403,
-    ko: '나에 대한 신고는 다른 운영진이 처리해야 해요.',
+    ko: '나에 대한 신고는 다른 운영팀이 처리해야 해요.',
     en: 'Another moderator must decide a case about you.',
   },
 });

@@ -16,7 +16,7 @@ const strings = defineStrings({
   newcomer: ['조용한 도시', 'In a quiet city'],
   organiser: ['모임 호스트', 'Club host'],
   editor: ['에디터', 'Editor'],
-  moderator: ['운영자', 'Moderator'],
+  moderator: ['운영팀', 'Moderator'],
 });
 
 /** The demo's one-tap sign-ins. On any other server it shows nothing. */

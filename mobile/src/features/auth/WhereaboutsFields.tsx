@@ -13,7 +13,7 @@ const strings = defineStrings({
   status: ['현재 상태', 'Right now I am'],
   resident: ['살고 있는 도시에서 이웃을 만나요.', 'Meet your neighbours in the city where you live.'],
   traveller: ['여행하는 동안 함께할 사람과 현지 정보를 찾아요.', 'Find company and local advice for your trip.'],
-  planning: ['이주할 도시에 먼저 사는 사람들에게 물어봐요.', 'Ask those who already live where you are moving.'],
+  planning: ['이주할 도시에 먼저 정착한 사람들에게 물어봐요.', 'Ask those who already live where you are moving.'],
   home: ['사는 도시', 'Where do you live?'],
   homeHint: [
     '여기서 거주민으로 표시돼요. 본인이 직접 밝히는 정보이고, 가입 첫날이 지나면 30일에 한 번만 바꿀 수 있어요.',

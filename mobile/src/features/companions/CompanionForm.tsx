@@ -53,7 +53,7 @@ const strings = defineStrings({
   ],
   setGender: ['성별 밝히기 (선택)', 'Give your gender (optional)'],
   setGenderHint: [
-    '글에 성별을 보이거나 여성끼리만 동행을 구할 수 있어요.',
+    '글에 성별을 표시하거나 여성끼리만 동행을 구할 수 있어요.',
     'To show it here, or to post for women only.',
   ],
 });

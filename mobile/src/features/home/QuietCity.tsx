@@ -25,12 +25,12 @@ const strings = defineStrings({
   next: ['{city}의 다음 모임을 열어 볼까요?', 'Host the next meetup in {city}?'],
   noneDuringStay: ['머무는 동안 열리는 모임이 아직 없어요', 'No meetups during your stay yet'],
   neighbours: [
-    '이웃 {count}명이 있어요. 모임을 열면 알려 드려요.',
+    '이웃 {count}명이 있어요. 모임을 열면 이웃에게 알려 드려요.',
     '{count} neighbours are here. Open one, and we let them know.',
     '1 neighbour is here. Open one, and we let them know.',
   ],
   start: [
-    '밥 한 끼 번개면 시작할 수 있어요. 친구도 불러 보세요.',
+    '밥 한 끼로 가볍게 시작해요. 친구도 불러 보세요.',
     'One meal together is enough to begin. Bring a friend, too.',
   ],
   lunch: ['같이 점심', 'Lunch'],

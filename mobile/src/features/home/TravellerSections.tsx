@@ -22,7 +22,7 @@ const strings = defineStrings({
   lounge: ['{city} 여행자 라운지', "{city} travellers' lounge"],
   loungeSize: ['{count}명', '{count} inside'],
   loungeTalk: ['{ago} 대화', 'Last message: {ago}'],
-  loungeEmpty: ['이 도시의 여행자끼리 나누는 채팅이에요', 'A group chat for travellers in this city'],
+  loungeEmpty: ['이 도시의 여행자들이 모인 채팅방이에요', 'A group chat for travellers in this city'],
   loungeOpens: ['여행 60일 전인 {day}에 열려요', 'Opens on {day}, 60 days before your trip'],
   loungeEntered: [
     '알림은 꺼진 채로 시작해요. 새로 들어오는 분도 최근 3일의 대화를 읽을 수 있어요.',

@@ -14,7 +14,7 @@ const strings = defineStrings({
     '신고자 {name} · 인정 {upheld}건 · 기각 {dismissed}건',
     'By {name} · {upheld} upheld · {dismissed} dismissed',
   ],
-  opened: ['운영진 {name} 님이 직접 열었어요', 'Opened by moderator {name}'],
+  opened: ['운영팀 {name} 님이 직접 열었어요', 'Opened by moderator {name}'],
   reported: ['신고된 메시지', 'Reported message'],
   then: ['당시 내용', 'As it was then'],
   now: ['지금 내용 · 신고 뒤에 고쳐졌어요', 'As it is now · edited after a report'],

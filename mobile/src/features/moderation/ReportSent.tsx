@@ -20,7 +20,7 @@ import { backTo, goBack } from '@/navigation/navigate';
 const strings = defineStrings({
   title: ['신고 완료', 'Report sent'],
   thanks: [
-    '알려 주셔서 고마워요. 누가 신고했는지는 상대방에게 알리지 않아요. 새로운 일이 생기면 다시 신고해 주세요. 함께 검토해요.',
+    '알려 주셔서 고마워요. 누가 신고했는지는 상대방에게 알리지 않아요. 또 문제가 생기면 다시 신고해 주세요. 이번 신고와 함께 검토할게요.',
     'Thank you for telling us. They are not told who reported them. If something else happens, report again, and it is added to the case.',
   ],
   protect: ['나를 지키기', 'Protect yourself'],

@@ -12,7 +12,7 @@ import { messageOf } from '@/services/api';
 const strings = defineStrings({
   label: ['문장 시험해 보기', 'Try a sentence'],
   hint: [
-    '{max}자까지 적으면 막히는지 알려 드려요. 저장되지 않아요.',
+    '막히는 문장인지 {max}자까지 확인해 드려요. 저장되지 않아요.',
     'Type up to {max} characters to see whether they would be refused. Nothing is saved.',
   ],
   passes: ['이 문장은 올릴 수 있어요.', 'This sentence would be saved.'],

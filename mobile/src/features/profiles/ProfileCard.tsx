@@ -18,7 +18,7 @@ const strings = defineStrings({
   planning: ['{city} 이주 준비', 'Planning a move to {city}'],
   joined: ['{month} 가입', 'Joined {month}'],
   editor: ['에디터', 'Editor'],
-  moderator: ['운영진', 'Moderator'],
+  moderator: ['운영팀', 'Moderator'],
 });
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {

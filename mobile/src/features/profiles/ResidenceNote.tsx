@@ -11,7 +11,7 @@ import { memberStrings } from '@/features/members/strings';
 
 const strings = defineStrings({
   since: [
-    '{month}부터 {city} 거주민으로 등록 · 본인이 밝힌 정보예요',
+    '{month} {city} 거주민 등록 · 본인이 밝힌 정보',
     'Listed as a resident of {city} since {month} · self-declared',
   ],
 });

@@ -15,7 +15,7 @@ export const profileStrings = defineStrings({
     '끝난 모임만 보여요. 앞으로 갈 모임은 프로필에 나오지 않아요.',
     'Only past meetups are listed, never upcoming ones.',
   ],
-  hosted: ['연 모임', 'Hosted'],
+  hosted: ['주최한 모임', 'Hosted'],
   joined: ['참가한 모임', 'Joined'],
   posts: ['쓴 글', 'Posts'],
 });

@@ -41,7 +41,7 @@ const strings = defineStrings({
     'For what is the same in every city, such as visas and taxes.',
   ],
   topic: ['주제', 'Topic'],
-  body: ['자세한 내용', 'Details'],
+  body: ['자세한 내용 (선택)', 'Details (optional)'],
   photo: ['사진 (선택)', 'Photo (optional)'],
   similar: ['비슷한 질문이 있어요', 'Similar questions'],
 });

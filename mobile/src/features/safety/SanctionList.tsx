@@ -24,7 +24,7 @@ const strings = defineStrings({
   appealed: ['이의 신청 검토 중', 'Appeal under review'],
   upheld: ['이의 신청 기각', 'Appeal declined'],
   reversed: ['조치 취소됨', 'Reversed'],
-  message: ['운영진이 남긴 말', 'From the moderator'],
+  message: ['운영팀이 남긴 말', 'From the moderator'],
   open: ['{item} 보기', 'Open: {item}'],
   inherited: [
     '같은 이메일이나 소셜 계정으로 쓰던 이전 계정이 받은 조치예요.',

@@ -8,7 +8,7 @@ export const policyStrings = defineStrings({
   terms: ['이용약관', 'Terms of service'],
   privacy: ['개인정보 처리방침', 'Privacy policy'],
   'child-safety': ['아동 안전 기준', 'Child safety standards'],
-  support: ['문의하기', 'Support'],
+  support: ['도움말과 연락처', 'Help and contacts'],
 });
 
 export function openPolicy(name: Parameters<typeof policyStrings.ko>[0]): void {

@@ -13,7 +13,7 @@ import { currentSignIn } from '@/services/sign-in';
 
 const strings = defineStrings({
   block: ['{name} 님 차단', 'Block {name}'],
-  review: ['운영진으로 검토', 'Review as a moderator'],
+  review: ['운영팀으로 검토', 'Review as a moderator'],
 });
 
 interface Reported {

@@ -21,11 +21,11 @@ import { api } from '@/services/api';
 const strings = defineStrings({
   hint: ['인증을 마친 이메일로 재설정 링크를 보내 드려요.', 'We will mail a reset link to your confirmed address.'],
   unconfirmed: [
-    '이메일을 인증한 적이 없거나 메일을 받을 수 없다면 운영진이 도와드려요.',
+    '이메일을 인증한 적이 없거나 메일을 받을 수 없다면 운영팀이 도와드려요.',
     'If you never confirmed your address, or cannot read its mail, the staff can help.',
   ],
   noMail: ['이 커뮤니티는 메일을 보내지 않아요', 'This community sends no mail'],
-  askStaff: ['운영진에게 재설정 링크를 요청해 주세요.', 'Please ask its staff for a reset link.'],
+  askStaff: ['운영팀에게 재설정 링크를 요청해 주세요.', 'Please ask its staff for a reset link.'],
   send: ['링크 받기', 'Send the link'],
   sent: [
     '인증된 이메일이라면 곧 링크가 도착해요. 보이지 않으면 스팸함도 확인해 주세요.',

@@ -10,7 +10,7 @@ import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
   example: ['예: 주소, 계좌', 'For example: address'],
-  prompt: ['찾을 말을 적어 주세요', 'Type the words to find'],
+  prompt: ['검색어를 입력해 주세요', 'Type the words to find'],
 });
 
 export function RoomSearch(): ReactElement {

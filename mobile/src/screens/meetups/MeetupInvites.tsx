@@ -31,7 +31,7 @@ const strings = defineStrings({
   qr: ['초대 링크의 QR 코드', 'QR code of the invitation'],
   send: ['링크 보내기', 'Send the link'],
   approving: ['바로 참가하는 링크', 'Joins without approval'],
-  usual: ['평소대로 신청하는 링크', 'Leads to the usual request'],
+  usual: ['일반 초대 링크', 'Leads to the usual request'],
   newLink: ['새 초대 링크', 'New invitation'],
   explain: [
     '받은 사람은 가입하기 전에도 모임 소개와 내 닉네임을 볼 수 있어요. 장소와 다른 참가자는 보이지 않아요.',
@@ -43,8 +43,8 @@ const strings = defineStrings({
     'Anyone who has the link gets the place and the chat. Send it only to people you trust.',
   ],
   create: ['초대 링크 만들기', 'Make an invitation'],
-  open: ['쓸 수 있는 링크', 'Open invitations'],
-  revoke: ['링크 없애기', 'Revoke this link'],
+  open: ['사용 중인 링크', 'Open invitations'],
+  revoke: ['링크 삭제', 'Revoke this link'],
   revoked: ['이제 그 링크로는 초대받을 수 없어요.', 'That invitation no longer works.'],
 });
 

@@ -16,7 +16,7 @@ import { useParams } from '@/navigation/params';
 
 const strings = defineStrings({
   ahead: [
-    '일정은 12주 앞까지 열리고, 매주 한 주씩 늘어나요. 미리 불참을 알리면 점수가 깎이지 않아요.',
+    '일정은 12주 뒤까지 열리고, 매주 한 주씩 늘어나요. 미리 불참을 알리면 점수가 깎이지 않아요.',
     'Sessions open twelve weeks ahead, with one more each week. Saying ahead that you are not going costs no points.',
   ],
   none: [

@@ -15,7 +15,7 @@ const strings = defineStrings({
   hosting: ['내가 연 모임', 'Hosting'],
   joined: ['참가한 모임', 'Joined'],
   pending: ['신청 중', 'Pending'],
-  hostingEmpty: ['아직 연 모임이 없어요', 'You have not hosted yet'],
+  hostingEmpty: ['아직 직접 연 모임이 없어요', 'You have not hosted yet'],
   joinedEmpty: ['아직 참가한 모임이 없어요', 'You have not joined a meetup yet'],
   pendingEmpty: ['승인을 기다리는 신청이 없어요', 'No requests are waiting'],
 });

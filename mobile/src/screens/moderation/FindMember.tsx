@@ -14,7 +14,7 @@ import { usePagedApi } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
 
 const strings = defineStrings({
-  start: ['닉네임으로 찾아 보세요', 'Search by nickname'],
+  start: ['닉네임으로 찾아보세요', 'Search by nickname'],
   startHint: ['최근에 바꾸기 전의 닉네임으로도 찾을 수 있어요.', 'A nickname that was changed lately works too.'],
   none: ['그런 닉네임의 회원이 없어요', 'No member has that nickname'],
   noneHint: ['닉네임의 일부만 써 보세요.', 'Try just a part of it.'],

@@ -17,7 +17,7 @@ import { api } from '@/services/api';
 const strings = defineStrings({
   title: ['사는 도시 바꾸기', 'Change your home city'],
   hint: [
-    '가입 첫날이 지나면 30일에 한 번만 바꿀 수 있어요. 새 도시로 적어 둔 여행과 이주 계획은 지워져요.',
+    '가입 첫날이 지나면 30일에 한 번만 바꿀 수 있어요. 그 도시로 가는 여행과 이주 계획은 지워져요.',
     'After your first day it can change once in 30 days. A trip or move that you planned to the new city is removed.',
   ],
 });

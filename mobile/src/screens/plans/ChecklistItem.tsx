@@ -28,7 +28,7 @@ const strings = defineStrings({
   done: ['준비를 마쳤어요', 'I have this sorted'],
   doneHint: ['나만 보는 표시예요.', 'Only you see this.'],
   none: ['아직 도움이 된 답변이 없어요', 'No helpful answers yet'],
-  noneHint: ['먼저 사는 분들께 직접 물어보세요.', 'Ask those who already live there.'],
+  noneHint: ['먼저 정착한 분들께 직접 물어보세요.', 'Ask those who already live there.'],
   notAdvice: [
     '회원들의 경험담이고 법률·세무·의료 조언이 아니에요. 결정하기 전에 공식 기관에서 꼭 확인해 주세요.',
     "These are members' experiences, not legal, tax or medical advice. Check with the authorities before you decide.",

@@ -19,13 +19,13 @@ import { refreshEverything } from '@/services/query-client';
 
 const strings = defineStrings({
   title: ['신고하기', 'Report'],
-  block: ['이 회원도 차단하기', 'Also block this member'],
+  block: ['신고하면서 차단하기', 'Also block this member'],
   anonymous: [
     '신고한 것도, 차단한 것도 상대방에게 알리지 않아요',
     'They are not told that you reported or blocked them',
   ],
   send: ['신고 보내기', 'Send report'],
-  sent: ['신고를 접수했어요. 결과는 알림으로 알려 드릴게요.', 'Report sent. We will tell you the outcome.'],
+  sent: ['신고를 접수했어요. 결과가 나오면 알려 드릴게요.', 'Report sent. We will tell you the outcome.'],
 });
 
 /** Asked once for each opening of the form, since asking again would replace what the server holds. */

@@ -13,7 +13,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { useSchemaForm } from '@/lib/forms';
 import { goBack } from '@/navigation/navigate';
 
-const strings = defineStrings({ current: ['지금 비밀번호', 'Current password'] });
+const strings = defineStrings({ current: ['현재 비밀번호', 'Current password'] });
 
 export function ChangePassword(): ReactElement {
   const t = useStrings(strings);

@@ -24,7 +24,7 @@ const strings = defineStrings({
     'If you forgot your password, say how we can check that the account is yours, such as a member who knows you. Never write a password.',
   ],
   privacy: [
-    '운영진만 볼 수 있고, 처리가 끝나면 지워져요.',
+    '운영팀만 볼 수 있고, 처리가 끝나면 지워져요.',
     'Only the staff read this, and it is erased when they close it.',
   ],
   send: ['보내기', 'Send'],

@@ -17,7 +17,7 @@ import { useIsOnline } from '@/services/connectivity';
 
 const strings = defineStrings({
   about: [
-    '밝히지 않아도 돼요. 프로필에는 나오지 않고, 내 동행 글에는 원할 때만 보일 수 있어요. 여성으로 밝히면 여성 전용 모임과 동행 글을 보고 만들 수 있어요.',
+    '밝히지 않아도 돼요. 프로필에는 나오지 않고, 내 동행 글에는 원할 때만 표시할 수 있어요. 여성으로 밝히면 여성 전용 모임과 동행 글을 보고 만들 수 있어요.',
     'This is optional. It is never on your profile, and on a companion post only if you choose. Those who choose female can see and make women-only meetups and companion posts.',
   ],
   unverified: [

@@ -24,7 +24,7 @@ const strings = defineStrings({
   general: ['일반', 'General'],
   guideHint: ['사는 도시에 관한 질문에 답해요', 'Answer questions about where you live'],
   safety: ['안전', 'Safety'],
-  messages: ['메시지를 보낼 수 있는 사람', 'Who may message me'],
+  messages: ['메시지 받기', 'Who may message me'],
   blocked: ['차단한 회원', 'Blocked members'],
   reports: ['내 신고', 'My reports'],
   decisions: ['운영 조치와 이의 신청', 'Decisions and appeals'],

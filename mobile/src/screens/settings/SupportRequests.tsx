@@ -30,8 +30,8 @@ const strings = defineStrings({
     '내용과 연락처가 지워져요. 보낸 분에게 따로 알림은 가지 않아요.',
     'Its text and contact are erased. The sender is not notified.',
   ],
-  empty: ['기다리는 문의가 없어요', 'No requests are waiting'],
-  emptyHint: ['새 문의가 오면 알림으로 알려 드려요.', 'You are notified when one arrives.'],
+  empty: ['답변할 문의가 없어요', 'No requests are waiting'],
+  emptyHint: ['새 문의가 오면 알려 드려요.', 'You are notified when one arrives.'],
 });
 
 function RequestRow({ id, contact, account, message, createdAt }: SupportRequest): ReactElement {

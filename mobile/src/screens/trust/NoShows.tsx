@@ -25,7 +25,7 @@ import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 const strings = defineStrings({
   title: ['불참 표시', 'No-shows'],
   explain: [
-    '말없이 오지 않은 분만 표시해 주세요. 참석으로 치지 않고 참여 점수도 {points}점 깎이며, 본인에게 알려 드려요. 끝난 뒤 24시간 동안 바꿀 수 있어요.',
+    '말없이 오지 않은 분만 표시해 주세요. 참석 기록에서 빠지고 참여 점수도 {points}점 깎이며, 본인에게 알려 드려요. 끝난 뒤 24시간 동안 바꿀 수 있어요.',
     'Mark only those who stayed away without a word. It does not count as attended, costs them {points} points, and they are told. You can change this for 24 hours after the end.',
   ],
   arrived: ['도착 확인됨', 'Ticked off as arrived'],

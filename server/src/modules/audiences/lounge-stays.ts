@@ -31,7 +31,7 @@ const FAREWELLS = {
     en: "Your plans changed, so you have left the {city} travellers' lounge.",
   },
   full: {
-    ko: '{city} 여행자 라운지가 가득 차서, 가장 오래 들르지 않은 내 자리를 비웠어요. 홈에서 다시 들어갈 수 있어요.',
+    ko: '{city} 여행자 라운지가 가득 차서, 오래 들르지 않은 순서에 따라 나오게 됐어요. 홈에서 다시 들어갈 수 있어요.',
     en: "The {city} travellers' lounge was full, and you had been away longest. You can enter again from Home.",
   },
 } satisfies Record<LoungeStay['endReason'] | 'full', Localized>;

@@ -65,7 +65,7 @@ export const NEWS = {
     en: 'The group is paused after four quiet weeks. Its hosts can resume it at any time',
   },
   takenDown: {
-    ko: '운영자가 {when} 모임을 가렸어요. 돈이나 개인 정보를 보내지 마세요',
+    ko: '운영팀이 {when} 모임을 가렸어요. 돈이나 개인 정보를 보내지 마세요',
     en: 'A moderator has hidden the meetup on {when}. Send no money or personal details',
   },
   resumed: { ko: '모임을 다시 시작해요. 다음 모임: {when}', en: 'The group meets again. Next session: {when}' },
@@ -74,7 +74,7 @@ export const NEWS = {
     en: 'After the session on {when}, you have a seat only if you say that you are going',
   },
   optOut: {
-    ko: '이제 불참을 누르지 않으면 매주 참석으로 쳐요',
+    ko: '이제 불참을 누르지 않으면 매주 참석으로 처리돼요',
     en: 'From now on you are going each week unless you say otherwise',
   },
 

@@ -44,7 +44,7 @@ const TO_AUTHOR = {
 } satisfies Record<string, Localized>;
 
 const TITLED: Localized = { ko: '{kind} ‘{title}’', en: '{kind} “{title}”' };
-const MESSAGE: Localized = { ko: '운영진: “{message}”', en: 'The moderator says: “{message}”' };
+const MESSAGE: Localized = { ko: '운영팀: “{message}”', en: 'The moderator says: “{message}”' };
 const APPEAL: Localized = {
   ko: '설정의 ‘내가 받은 조치’에서 이의 신청을 할 수 있어요.',
   en: 'You can appeal in Settings, under “Decisions about me”.',

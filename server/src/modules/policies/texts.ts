@@ -53,7 +53,7 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['조치와 이의 신청', 'Decisions and appeals'],
         [
-          '운영진은 내용을 숨기거나, 7일 정지하거나, 영구 정지할 수 있어요. 조치마다 한 번 이의를 신청할 수 있어요.',
+          '운영팀은 내용을 숨기거나, 7일 정지하거나, 영구 정지할 수 있어요. 조치마다 한 번 이의를 신청할 수 있어요.',
           'Moderators can hide content, suspend for 7 days or ban. You can appeal each decision once.',
         ],
       ],
@@ -101,21 +101,21 @@ export const POLICIES = new Map<string, Policy>(
       [
         ['누가 볼 수 있나요', 'Who sees it'],
         [
-          '이메일, 생년월일, 여행 일정, 성별, 저장한 글, 둘러보는 도시는 본인만 봐요. 동행 글에 적은 도시와 날짜는 공개되고, 성별과 나이대는 그 글에서 직접 고를 때만 보여요. 여성 전용 모임이나 동행에 참여하면 함께하는 회원은 성별을 알게 돼요. 모임의 정확한 장소는 호스트와 확정된 참가자만 봐요. 모임 링크가 있으면 가입하지 않아도 제목, 소개, 사진, 시간, 도시, 남은 자리와 초대한 사람의 닉네임을 볼 수 있어요. 운영진은 신고에 첨부된 부분 외의 채팅을 앱에서 볼 수 없어요.',
+          '이메일, 생년월일, 여행 일정, 성별, 저장한 글, 둘러보는 도시는 본인만 봐요. 동행 글에 적은 도시와 날짜는 공개되고, 성별과 나이대는 그 글에서 직접 고를 때만 보여요. 여성 전용 모임이나 동행에 참여하면 함께하는 회원은 성별을 알게 돼요. 모임의 정확한 장소는 호스트와 확정된 참가자만 봐요. 모임 링크가 있으면 가입하지 않아도 제목, 소개, 사진, 시간, 도시, 남은 자리와 초대한 사람의 닉네임을 볼 수 있어요. 운영팀은 신고에 첨부된 부분 외의 채팅을 앱에서 볼 수 없어요.',
           "Email, birth date, trip dates, gender, saved items and the city that you look at are shown only to you. A companion post publishes its city and days, and your gender or age band if you choose. Taking part in anything women-only reveals your gender to the others in it. A meetup's exact place goes only to its host and approved attendees. Anyone who has its link sees its title, description, photo, time, city, seats and the nickname of whoever invited them, without signing up. Moderators see no chat beyond what a report attaches.",
         ],
       ],
       [
         ['신고와 사기 경고', 'Reports and scam warnings'],
         [
-          '신고에 첨부된 내용과 스크린샷은 운영진과 서버 관리자만 보고, 처리가 끝나고 90일 뒤에 지워요. 누군가 신고 화면을 열면 그 내용의 사본을 1시간 동안 보관해요. 바꾸기 전의 닉네임은 30일 동안 보관해요. 사기로 영구 정지되면 피해를 볼 수 있는 회원들에게 닉네임을 알리고, 다른 사람이 그 닉네임을 쓰지 못하도록 해시를 보관해요. 사기나 괴롭힘으로 영구 정지되면 1:1 대화 상대는 90일 동안 그 대화를 읽고 저장할 수 있어요.',
+          '신고에 첨부된 내용과 스크린샷은 운영팀과 서버 관리자만 보고, 처리가 끝나고 90일 뒤에 지워요. 누군가 신고 화면을 열면 그 내용의 사본을 1시간 동안 보관해요. 바꾸기 전의 닉네임은 30일 동안 보관해요. 사기로 영구 정지되면 피해를 볼 수 있는 회원들에게 닉네임을 알리고, 다른 사람이 그 닉네임을 쓰지 못하도록 해시를 보관해요. 사기나 괴롭힘으로 영구 정지되면 1:1 대화 상대는 90일 동안 그 대화를 읽고 저장할 수 있어요.',
           "Only moderators and the server's operator see what a report attaches, screenshots included, and it is erased 90 days after the case closes. When someone opens the report form, we hold a copy of the item for one hour. A nickname that you change is kept for 30 days. After a ban for a scam, we give the nickname to the members at risk, and keep a hash of it so that nobody else can take it. After a ban for a scam or harassment, each person who had a one-to-one chat with the member can read and save it for 90 days.",
         ],
       ],
       [
-        ['운영진에게 보낸 문의', 'Messages to the staff'],
+        ['운영팀에게 보낸 문의', 'Messages to the staff'],
         [
-          '문의 내용과 적어 주신 연락처는 운영진만 봐요. 계정과 연결하지 않고, 처리가 끝나거나 90일이 지나면 지워요.',
+          '문의 내용과 적어 주신 연락처는 운영팀만 봐요. 계정과 연결하지 않고, 처리가 끝나거나 90일이 지나면 지워요.',
           'Only moderators read your message and the contact that you give. They are not linked to an account, and are erased when the request is closed, or after 90 days.',
         ],
       ],
@@ -180,7 +180,7 @@ export const POLICIES = new Map<string, Policy>(
       ],
     ),
     support: policy(
-      ['문의하기', 'Support'],
+      ['도움말과 연락처', 'Help and contacts'],
       [
         ['위급할 때', 'In an emergency'],
         [

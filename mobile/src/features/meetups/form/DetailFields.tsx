@@ -20,7 +20,7 @@ const strings = defineStrings({
   capacity: ['정원', 'Capacity'],
   capacityHint: ['호스트를 포함한 인원이에요.', 'This includes you.'],
   weeklyCapacityHint: [
-    '호스트를 포함한 회원 수이자, 회차마다의 자리 수예요.',
+    '호스트를 포함한 최대 회원 수예요. 회차별 자리 수도 같아요.',
     'It limits both the members and the seats of each session, and includes you.',
   ],
   autoAccept: ['신청하면 바로 참가', 'Accept everyone automatically'],

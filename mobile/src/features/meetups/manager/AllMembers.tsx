@@ -19,7 +19,7 @@ const strings = defineStrings({
   approved: ['참가자', 'Attendees'],
   declined: ['거절한 신청', 'Declined'],
   removed: ['내보낸 회원', 'Removed'],
-  offered: ['호스트 수락을 기다려요', 'Asked to take over'],
+  offered: ['호스트를 맡을지 답을 기다려요', 'Asked to take over'],
   readmit: ['다시 신청 허용', 'Let them back'],
   readmitted: ['{name} 님이 다시 신청할 수 있어요.', '{name} can ask to join again.'],
 });

@@ -36,7 +36,7 @@ const strings = defineStrings({
     'You asked {name}. We will tell you when they accept.',
   ],
   withdraw: ['호스트 넘기기 취소', 'Withdraw the handover'],
-  withdrawDone: ['부탁을 거뒀어요.', 'The offer is withdrawn.'],
+  withdrawDone: ['요청을 취소했어요.', 'The offer is withdrawn.'],
   remove: ['내보내기', 'Remove'],
   removeTitle: ['{name} 님을 내보낼까요?', 'Remove {name}?'],
   removeMessage: [

@@ -18,7 +18,7 @@ const strings = defineStrings({
   openChat: ['채팅 열기', 'Open chat'],
   requests: ['신청 {count}건 보기', '{count} requests', '1 request'],
   resume: ['다시 시작', 'Resume'],
-  becomeMember: ['회원 가입', 'Become a member'],
+  becomeMember: ['회원 되기', 'Become a member'],
   pending: ['승인을 기다리고 있어요', 'Waiting for approval'],
   pendingHint: ['승인되면 바로 알려 드릴게요', 'We will tell you as soon as you are in'],
   waitlisted: ['대기 순서 {position}번이에요', 'You are number {position} in line'],

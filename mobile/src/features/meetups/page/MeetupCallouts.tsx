@@ -51,7 +51,7 @@ const strings = defineStrings({
   ],
   offer: ['{name} 님이 호스트를 맡아 달라고 해요', '{name} asks you to take over as the host'],
   offerEffect: [
-    '맡으면 모든 회차에 참석하는 것으로 치고, 앞으로의 평가와 호스트 점수를 받아요.',
+    '맡으면 모든 회차에 참석으로 처리되고, 앞으로의 평가와 호스트 점수를 받아요.',
     'You would have a seat at every session, and get its ratings and hosting points from now on.',
   ],
   accept: ['호스트 맡기', 'Take over'],
