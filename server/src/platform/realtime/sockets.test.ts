@@ -59,5 +59,5 @@ test.each([
   const transport = openTransport(`http://127.0.0.1:${(http.address() as AddressInfo).port}`);
   let reason;
   void endOf(transport.socket('/', { auth: { token } })).then((why) => (reason = why));
-  await expect.poll(() => reason, { timeout: 5000 }).toBe('io server disconnect');
+  await expect.poll(() => reason).toBe('io server disconnect');
 });
