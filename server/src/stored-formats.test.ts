@@ -9,6 +9,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { callerFor } from './api-client';
 import { createApp } from './app';
 import { restore } from './commands/restore';
+import { photoHashes, readPath } from './testing/readings';
 import { createPostgresDatabase, POSTGRES_URL } from './testing/test-database';
 
 // A failure here means that members' data would not survive the upgrade. Add a migration; do not rewrite the sample.
@@ -24,9 +25,20 @@ describe.each(readdirSync(SAMPLES).filter((name) => /^\d/.test(name)))('what ver
     return cwd;
   }
 
-  async function expectSampleContent(environment) {
+  /** Since 1.1.0 a sample also holds the answers that its members got, and the hash of each photo in them. */
+  async function expectSameReadings(url, file) {
+    const { answers, photos } = JSON.parse(readFileSync(file, 'utf8'));
+    for (const [email, readings] of Object.entries(answers)) {
+      const { token } = await callerFor(url)(authRoutes.signIn, { body: { email, password: facts.password } });
+      for (const [path, answer] of Object.entries(readings))
+        expect(await readPath(url, token, path), `${email} ${path}`).toMatchObject(answer);
+    }
+    expect(await photoHashes(url, answers)).toEqual(photos);
+  }
+
+  async function expectSampleContent(folder, environment) {
     const app = await createApp({
-      environment: { ...environment, PORT: '0' },
+      environment: { ...environment, PORT: '0', PUBLIC_URL: facts.publicUrl },
       clock: { now: () => new Date(facts.now) },
     });
     onTestFinished(() => app.close());
@@ -40,10 +52,12 @@ describe.each(readdirSync(SAMPLES).filter((name) => /^\d/.test(name)))('what ver
     expect(items.at(-1).text).toBe(facts.text);
     const found = await callerFor(url, token)(chatRoutes.search, { query: { q: facts.text } });
     expect(found.items).toMatchObject([{ text: facts.text, photoUrls: [], reactions: [] }]);
+    if (facts.readings) await expectSameReadings(url, join(folder, facts.readings));
   }
 
   test('its data folder opens', async () => {
-    await expectSampleContent({ DATA_DIR: join(await unpack(), 'data') });
+    const folder = await unpack();
+    await expectSampleContent(folder, { DATA_DIR: join(folder, 'data') });
   });
 
   test('its backup restores', async () => {
@@ -53,6 +67,6 @@ describe.each(readdirSync(SAMPLES).filter((name) => /^\d/.test(name)))('what ver
       DATABASE_URL: POSTGRES_URL && (await createPostgresDatabase()),
     };
     await restore(environment, join(folder, 'backup'));
-    await expectSampleContent(environment);
+    await expectSampleContent(folder, environment);
   });
 });
