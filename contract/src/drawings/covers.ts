@@ -1,5 +1,6 @@
 import type { Category } from '../meetups';
 import { HUES, inksFor, variationOf, type Hue, type Inks, type Scheme, type Shapes } from './inks';
+import { SECOND_SCENES } from './second-scenes';
 import { box, dotted, moved, oval, shape, sparkle, stroke, svg } from './svg';
 
 const MIRROR = 'matrix(-1 0 0 1 400 0)';
@@ -58,7 +59,7 @@ const COVERS: Record<Category, { hue: Hue; shapes: Shapes }> = {
       shape(ink.paper, 'M30 176h70q-4 26-35 26t-35-26zm274 0h66q-4 26-33 26t-33-26z') +
       shape(ink.red, 'M40 176q25-24 50 0z') +
       shape(ink.leaf, 'M313 176q24-22 48 0z') +
-      stroke(ink.wood, 5, 'm150 222 130-6m-128 15 130-4'),
+      stroke(ink.wood, 5, 'm244 206 56-8m-54 16 56-5'),
   },
   selfDev: {
     hue: 'straw',
@@ -109,8 +110,9 @@ const COVERS: Record<Category, { hue: Hue; shapes: Shapes }> = {
   },
 };
 
-/** A cover comes in every hue, facing either way. */
-export const COVER_VARIANTS = HUES.length * 2;
+/** A scene comes in every hue, facing either way. */
+const VARIANTS_OF_A_SCENE = HUES.length * 2;
+export const COVER_VARIANTS = VARIANTS_OF_A_SCENE * 2;
 
 /** The variant that a meetup shows. Without an id, it is the one that stands for the category itself. */
 export function coverVariant(category: Category, meetupId?: string): number {
@@ -120,8 +122,9 @@ export function coverVariant(category: Category, meetupId?: string): number {
 export function coverSvg(category: Category, variant: number, scheme: Scheme = 'light'): string {
   const { hue, shapes } = COVERS[category];
   const ink = inksFor(HUES[variant % HUES.length] ?? hue, scheme);
-  const scene = shapes(ink);
-  return svg(400, 240, box(ink.sky, 0, 0, 400, 240) + (variant < HUES.length ? scene : moved(MIRROR, scene)));
+  const scene = variant < VARIANTS_OF_A_SCENE ? shapes(ink) : SECOND_SCENES[category](ink);
+  const isMirrored = variant % VARIANTS_OF_A_SCENE >= HUES.length;
+  return svg(400, 240, box(ink.sky, 0, 0, 400, 240) + (isMirrored ? moved(MIRROR, scene) : scene));
 }
 
 /** Where the server gives a meetup's drawing as a PNG, for link previews. The address names no meetup. */

@@ -79,7 +79,8 @@ export function inksFor(hue: Hue, scheme: Scheme): Inks {
 
 /** A number that follows from a text alone, so that every device and the server choose alike. */
 export function variationOf(seed: string): number {
-  return [...seed].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 1_000_003, 0);
+  // Hangul syllables that end alike lie a multiple of 28 apart, so a small multiplier gives most names the same hue.
+  return [...seed].reduce((sum, character) => ((sum + character.charCodeAt(0)) * 48_271) % 2_147_483_647, 0);
 }
 
 export function hueOf(seed: string): Hue {

@@ -21,6 +21,6 @@ test.each(CATEGORIES)('ids spread over every variant of the %s cover, and each l
   expect(new Set(drawings).size).toBe(COVER_VARIANTS);
 });
 
-test.each(['music/0', 'food/14', 'food/-1', 'food/one'])('there is no cover %s', async (name) => {
+test.each(['music/0', `food/${COVER_VARIANTS}`, 'food/-1', 'food/one'])('there is no cover %s', async (name) => {
   expect((await fetch(`${server.url}/covers/${name}.png`)).status).toBe(404);
 });
