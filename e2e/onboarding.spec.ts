@@ -54,3 +54,14 @@ test('going back from the second step of sign-up keeps what was typed in the fir
   await page.goBack();
   await expect(field(page, '이메일')).toHaveValue('minsu@example.com');
 });
+
+test('"LA" gives Los Angeles first, also before the server has answered', async ({ open }) => {
+  const page = await open(null);
+  await fillAccountStep(page, 'la@example.com');
+  await page.route(/\/api\/regions\?q=/, () => undefined);
+  await button(page, /^사는 도시/).click();
+  await field(page, '도시 검색').fill('LA');
+  await expect(page.getByRole('radio', { name: /^뉴욕/ })).toBeHidden();
+  await expect(page.getByRole('radio', { name: /^라스베이거스/ })).toBeVisible();
+  await expect(page.getByRole('radio').first()).toContainText('로스앤젤레스');
+});

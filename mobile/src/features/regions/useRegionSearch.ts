@@ -26,7 +26,10 @@ export function useRegionSearch(regions: Region[], typed: string): RegionSearch 
   const start = foldForSearch(wanted);
   const matching = (namesOf: (region: Region) => string[]): Region[] =>
     regions.filter((region) => namesOf(region).some((name) => foldForSearch(name).startsWith(start)));
-  const cities = matching(({ cityKo, city }) => [cityKo, city]);
+  // "LA" means Los Angeles before it means the start of Las Vegas, here as in the server's answer.
+  const aliased = regions.filter(({ aliases }) => aliases.some((alias) => foldForSearch(alias) === start));
+  const named = regions.filter(({ cityKo, city }) => [cityKo, city].some((name) => foldForSearch(name) === start));
+  const cities = [...new Set([...named, ...aliased, ...matching(({ cityKo, city }) => [cityKo, city])])];
   if (!answer.isError && !answer.isPaused) return { found: cities, state: 'waiting' };
   const others = matching(({ aliases, countryNameKo, countryName }) => [...aliases, countryNameKo, countryName]);
   return { found: [...new Set([...cities, ...others])], state: 'unreachable' };

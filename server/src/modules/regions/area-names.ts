@@ -3,7 +3,7 @@
 /** What people call a country, where that is not its formal name. */
 export const COUNTRY_NICKNAMES: Record<string, string> = {
   AE: 'UAE/아랍에미레이트/에미레이트',
-  AU: '호주',
+  AU: '호주/오스트레일리아',
   CZ: 'Czech Republic/체코 공화국',
   GB: 'UK/Britain/Great Britain',
   HK: '홍콩/Hong Kong',
