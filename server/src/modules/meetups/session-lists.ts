@@ -27,6 +27,7 @@ const LISTS = {
   ofMeetup: and(eq(sessions.meetupId, ID), isComing),
   toAnswer: and(
     isAmongOwn,
+    eq(meetups.type, 'recurring'),
     isMember,
     isComing,
     eq(sessions.state, 'scheduled'),

@@ -49,6 +49,8 @@ test('in an optIn group joining is no answer, and the host reminds the silent on
   await expect(host.call(sessionRoutes.remind, { params: first })).rejects.toMatchObject({ code: 'already_reminded' });
   expect(await inboxOf(silent)).toMatchObject([{ link: `/meetups/${group.id}?session=${first.id}` }]);
   expect(await inboxOf(busy)).toEqual([]);
+  // A one-off meetup in the same week needs no answer.
+  await joinMeetup(silent, await hostMeetup(host));
   expect((await silent.call(sessionRoutes.toAnswer)).items).toMatchObject([{ id: first.id }]);
 });
 
