@@ -23,7 +23,8 @@ test('a planner asks, a resident answers, it is marked helpful, they talk, and t
 
   const planner = await open(null, '/', IN_SEOUL);
   await startAsVisitor(planner, '이주 준비', 'minji@example.com', '민지');
-  await choice(planner, '2027년 3월').click();
+  await choice(planner, '언제쯤 이주하나요? 아직 몰라요').click();
+  await planner.getByRole('radio', { name: '2027년 3월' }).click();
   await button(planner, /^지금 사는 도시/).click();
   await field(planner, '도시 검색').fill('베를린');
   await expect(planner.getByRole('radio', { name: /베를린/ })).toBeDisabled();

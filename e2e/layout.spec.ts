@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { hostMeetup } from '../server/src/testing/meetups';
-import { button, expect, field, snap, tab, test, text } from './support/fixtures';
+import { button, choice, expect, field, snap, tab, test, text } from './support/fixtures';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
 const row = (page: Page, title: string) => page.getByRole('link', { name: title }).first();
@@ -65,4 +65,18 @@ test('the web app has what a browser needs to install it', async ({ open }) => {
   expect(display).toBe('standalone');
   expect(icons.map(({ sizes }) => sizes)).toEqual(expect.arrayContaining(['192x192', '512x512']));
   for (const { src } of icons) expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+});
+
+test('four meetups on four days, and every filter, fit the first screen of a phone', async ({ server, open }) => {
+  const host = await server.member();
+  for (const day of [7, 8, 9]) await hostMeetup(host, { startLocal: `2027-01-0${day}T19:00` });
+  await hostMeetup(host, {
+    title: '네 번째 모임',
+    startLocal: '2027-01-10T19:00',
+    audiences: ['traveller', 'planning'],
+  });
+  const page = await open(await server.member(), '/meetups');
+  await expect(row(page, '네 번째 모임')).toBeInViewport({ ratio: 1 });
+  for (const filter of ['문화', '여행', '번개', '정기 모임', '날짜', '자리 있음', '내게 맞는'])
+    await expect(choice(page, filter)).toBeInViewport({ ratio: 1 });
 });

@@ -33,7 +33,7 @@ test('search, "has spots" and "for me" narrow the list', async ({ server, open }
   await button(page, '닫기').click();
   await choice(page, '자리 있음').click();
   await expect(cards).toHaveText([/겨울 등산/, /맛집 탐방/]);
-  await choice(page, '나에게 맞는 모임').click();
+  await choice(page, '내게 맞는').click();
   await expect(cards).toHaveText([/겨울 등산/]);
   await choice(page, '문화').click();
   await snap(page, 'no-match');

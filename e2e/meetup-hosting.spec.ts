@@ -149,3 +149,16 @@ test('a pin far outside the region asks first', async ({ server, open }) => {
   await inSheet(page, '이 위치가 맞아요').click();
   await expect(field(page, '제목')).toBeHidden();
 });
+
+test('a host whom nobody has joined is led to invite people, until someone does', async ({ server, open }) => {
+  const host = await server.member();
+  const meetup = await hostMeetup(host);
+  const page = await open(host, `/meetups/${meetup.id}`);
+  const prompt = button(page, /^첫 참가자를 초대해 보세요/);
+  await prompt.click();
+  await expect(button(page, '초대 링크 만들기')).toBeVisible();
+  await button(page, '뒤로').click();
+  await expect(prompt).toBeVisible();
+  await joinMeetup(await server.member(), meetup);
+  await expect(prompt).toBeHidden();
+});

@@ -13,7 +13,7 @@ const ask = (member) => member.call(questionRoutes.create, { body: { ...WRITTEN,
 /** Each kind's two text fields, by their name in the API and their label on the form. */
 const KINDS = [
   { read: meetupRoutes.detail, fields: { title: '제목', description: '소개 (선택)' }, create: hostMeetup },
-  { read: questionRoutes.detail, fields: { title: '제목', body: '자세한 내용' }, create: ask },
+  { read: questionRoutes.detail, fields: { title: '제목', body: '자세한 내용 (선택)' }, create: ask },
   {
     read: listingRoutes.detail,
     fields: { title: '제목', body: '내용' },

@@ -13,16 +13,19 @@ interface Props {
   /** When this is left out, the chip is a plain button and not a choice. */
   selected?: boolean;
   icon?: IconName;
+  endIcon?: IconName;
+  /** What a screen reader says, where the label is a short form. It should contain the label. */
+  spokenLabel?: string;
 }
 
-export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
+export function Chip({ label, onPress, selected, icon, endIcon, spokenLabel = label }: Props): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'text';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={label}
+      aria-label={spokenLabel}
       style={styles.target}
       onPress={() => {
         playSelectionHaptic();
@@ -34,6 +37,7 @@ export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
         <Text tone={tone} style={[styles.label, selected && styles.selectedLabel]}>
           {label}
         </Text>
+        {endIcon && <Icon name={endIcon} size={13} tone={tone} />}
       </View>
     </Touchable>
   );
@@ -70,7 +74,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: corner.round,
     borderWidth: 1,

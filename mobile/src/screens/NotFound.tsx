@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
 import { Blank } from '@/components/state/Blank';
 import { commonStrings } from '@/i18n/common';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -14,12 +15,14 @@ export function NotFound(): ReactElement {
   const t = useStrings(strings);
   return (
     <Screen>
-      <Blank
-        icon="compass-outline"
-        title={t('title')}
-        hint={t('hint')}
-        action={{ label: useStrings(commonStrings)('toStart'), onPress: () => backTo('Home') }}
-      />
+      <Column fill style={{ justifyContent: 'center' }}>
+        <Blank
+          icon="compass-outline"
+          title={t('title')}
+          hint={t('hint')}
+          action={{ label: useStrings(commonStrings)('toStart'), onPress: () => backTo('Home') }}
+        />
+      </Column>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '@/navigation/addresses';
 import { navigationRef, postponedTarget, startNavigating } from '@/navigation/navigate';
 import { SCREENS } from '@/navigation/screens';
+import { useMotionReduced } from '@/theme/motion';
 import { DARK } from '@/theme/palette';
 import { PaletteContext } from '@/theme/styles';
 import { componentOf } from './screen-components';
@@ -25,6 +26,9 @@ const FORM: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
+
+/** With reduced motion, pages and forms fade in where they are. */
+const STILL: NativeStackNavigationOptions = { animation: 'fade' };
 
 /** Keeps a browser's address bar and history in step with the stack. A phone's links arrive through `openLink`. */
 function linkingFor(viewer: Viewer): LinkingOptions<StackParams> {
@@ -39,6 +43,7 @@ function linkingFor(viewer: Viewer): LinkingOptions<StackParams> {
 /** One stack of all the screens that the viewer may open. It is mounted afresh for each viewer. */
 export function Navigator({ viewer }: { viewer: Viewer }): ReactElement {
   const palette = use(PaletteContext);
+  const isMotionReduced = useMotionReduced();
   const [initialState] = useState(() => stackFor(viewer, postponedTarget() ?? [FIRST_SCREEN[viewer]]));
   useEffect(() => startNavigating(viewer), [viewer]);
 
@@ -58,7 +63,7 @@ export function Navigator({ viewer }: { viewer: Viewer }): ReactElement {
             key={name}
             name={name}
             getComponent={() => componentOf(name)}
-            options={SCREENS[name].kind === 'form' ? FORM : undefined}
+            options={{ ...(SCREENS[name].kind === 'form' && FORM), ...(isMotionReduced && STILL) }}
           />
         ))}
       </Stack.Navigator>

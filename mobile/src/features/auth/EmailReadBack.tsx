@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
-import { Text } from '@/components/Text';
+import { HairlineRow } from '@/components/HairlineRow';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useServerConfig } from './config';
 
@@ -20,16 +18,10 @@ export function EmailReadBack({ email, onFix }: { email: string; onFix: () => vo
   const t = useStrings(strings);
   const sendsMail = useServerConfig().data?.sendsMail;
   return (
-    <Card>
-      <Row>
-        <Text as="label" fill>
-          {email}
-        </Text>
-        <Button kind="quiet" label={t('fix')} onPress={onFix} />
-      </Row>
-      <Text as="detail" tone="muted">
-        {t(sendsMail ? 'withMail' : 'withoutMail')}
-      </Text>
-    </Card>
+    <HairlineRow
+      title={email}
+      detail={t(sendsMail ? 'withMail' : 'withoutMail')}
+      end={<Button small kind="outline" label={t('fix')} onPress={onFix} />}
+    />
   );
 }

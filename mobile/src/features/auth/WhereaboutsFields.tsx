@@ -1,16 +1,14 @@
-import { STANDINGS, type Standing, type Whereabouts } from '@hanin/contract/members';
+import { type Standing, type Whereabouts } from '@hanin/contract/members';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Chip, ChipGroup } from '@/components/Chip';
 import { Labelled } from '@/components/form/Labelled';
 import { MoveMonthField, TripField } from '@/features/members/PlanFields';
-import { STANDING_LOOKS } from '@/features/members/StandingTag';
-import { memberStrings } from '@/features/members/strings';
 import { RegionField } from '@/features/regions/RegionField';
 import { defineStrings, useStrings } from '@/i18n/strings';
+import { StandingPicker } from './StandingPicker';
 
 const strings = defineStrings({
-  status: ['현재 상태', 'Right now I am'],
+  status: ['어디에 해당하나요?', 'Right now I am'],
   resident: ['살고 있는 도시에서 이웃을 만나요.', 'Meet your neighbours in the city where you live.'],
   traveller: ['여행하는 동안 함께할 사람과 현지 정보를 찾아요.', 'Find company and local advice for your trip.'],
   planning: ['이주할 도시에 먼저 정착한 사람들에게 물어봐요.', 'Ask those who already live where you are moving.'],
@@ -31,7 +29,6 @@ const strings = defineStrings({
 /** Status first, then the regions in that audience's words. It belongs inside a `FormProvider`. */
 export function WhereaboutsFields(): ReactElement {
   const t = useStrings(strings);
-  const tMember = useStrings(memberStrings);
   const { control, getValues, setValue } = useFormContext<Whereabouts>();
   const [status, currentRegionId] = useWatch({ control, name: ['status', 'currentRegionId'] });
 
@@ -46,17 +43,7 @@ export function WhereaboutsFields(): ReactElement {
   return (
     <>
       <Labelled label={t('status')} hint={t(status)}>
-        <ChipGroup>
-          {STANDINGS.map((each) => (
-            <Chip
-              key={each}
-              label={tMember(each)}
-              icon={STANDING_LOOKS[each].icon}
-              selected={each === status}
-              onPress={() => each !== status && startAs(each)}
-            />
-          ))}
-        </ChipGroup>
+        <StandingPicker value={status} onChange={startAs} />
       </Labelled>
       {status === 'resident' ? (
         <RegionField

@@ -2,8 +2,6 @@ import type { Home } from '@hanin/contract/home';
 import type { MeetupCard } from '@hanin/contract/meetups';
 import { wallClock } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
-import { Column } from '@/components/layout/Stack';
-import { Text } from '@/components/Text';
 import { MeetupRow } from '@/features/meetups/MeetupRow';
 import { useSessionsToAnswer } from '@/features/meetups/sessions';
 import { WeeklyAnswers } from '@/features/meetups/WeeklyAnswers';
@@ -16,18 +14,14 @@ import { Preview, without } from './Preview';
 import { StayMeetups } from './StayMeetups';
 import { homeStrings } from './strings';
 
-/** For a planner, who is still on their home city's clock. */
-function TimeAtHome({ meetup }: { meetup: MeetupCard }): ReactElement | null {
+/** A planner is still on their home city's clock, so their row gives that time too. */
+function RowWithTimeAtHome({ meetup }: { meetup: MeetupCard }): ReactElement {
   const t = useStrings(homeStrings);
   const dates = useDates();
   const home = useRegion(useMe().homeRegionId);
   const local = home && wallClock(meetup.startAt, home.timeZone);
-  if (!local || local === wallClock(meetup.startAt, meetup.timeZone)) return null;
-  return (
-    <Text as="caption" tone="muted" style={{ textAlign: 'right' }}>
-      {t('cityTime', { city: home.name, time: dates.dayTime(local) })}
-    </Text>
-  );
+  if (!local || local === wallClock(meetup.startAt, meetup.timeZone)) return <MeetupRow meetup={meetup} />;
+  return <MeetupRow meetup={meetup} note={t('cityTime', { city: home.name, time: dates.dayTime(local) })} />;
 }
 
 interface Props {
@@ -38,29 +32,28 @@ interface Props {
 }
 
 function MeetupSection({ title, meetups, home, more = ['Meetups'] }: Props): ReactElement {
+  const ShownRow = home.standing === 'planning' ? RowWithTimeAtHome : MeetupRow;
   return (
     <Preview title={title} more={more}>
       {meetups.map((meetup) => (
-        <Column key={meetup.id} gap="xs">
-          <MeetupRow meetup={meetup} />
-          {home.standing === 'planning' && <TimeAtHome meetup={meetup} />}
-        </Column>
+        <ShownRow key={meetup.id} meetup={meetup} />
       ))}
     </Preview>
   );
 }
 
-export function MyMeetups({ home }: { home: Home }): ReactElement {
+/** Leaves out the groups that Home already shows with this week's answer. */
+function useWithoutThisWeek(meetups: MeetupCard[]): MeetupCard[] {
   const thisWeek = useSessionsToAnswer();
+  return meetups.filter(({ id }) => !thisWeek.some(({ meetupId }) => meetupId === id));
+}
+
+export function MyMeetups({ home }: { home: Home }): ReactElement {
+  const meetups = useWithoutThisWeek(home.myMeetups);
   return (
     <>
       <WeeklyAnswers />
-      <MeetupSection
-        home={home}
-        title={useStrings(homeStrings)('myMeetups')}
-        meetups={home.myMeetups.filter(({ id }) => !thisWeek.some(({ meetupId }) => meetupId === id))}
-        more={['MyMeetups']}
-      />
+      <MeetupSection home={home} title={useStrings(homeStrings)('myMeetups')} meetups={meetups} more={['MyMeetups']} />
     </>
   );
 }
@@ -74,7 +67,7 @@ export function TodayMeetups({ home }: { home: Home }): ReactElement {
 
 export function UpcomingMeetups({ home }: { home: Home }): ReactElement {
   const t = useStrings(homeStrings);
-  const meetups = without(home.upcomingMeetups, home.myMeetups);
+  const meetups = useWithoutThisWeek(without(home.upcomingMeetups, home.myMeetups));
   return home.stay ? (
     <StayMeetups meetups={meetups} stay={home.stay} />
   ) : (

@@ -23,6 +23,7 @@ import { defineStrings, useStrings } from '@/i18n/strings';
 import { push } from '@/navigation/navigate';
 import { corner, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
+import { useIsWide } from '@/theme/window-width';
 import { Preview } from './Preview';
 import { PromptCard } from './PromptCard';
 import { homeStrings } from './strings';
@@ -52,6 +53,7 @@ export function Checklist({ home: { regionId } }: { home: Home }): ReactElement 
   const tQuestion = useStrings(questionStrings);
   const tSaved = useStrings(savedStrings);
   const styles = useStyles();
+  const isWide = useIsWide();
   const facts = useCityFacts()(regionId);
   const savedCount = useSavedIds().length;
   const done = useMe().destinations.find((each) => each.regionId === regionId)?.doneTopics ?? [];
@@ -69,7 +71,7 @@ export function Checklist({ home: { regionId } }: { home: Home }): ReactElement 
             <Touchable
               key={topic}
               aria-label={[tQuestion(topic), answers, isDone && t('done')].filter(Boolean).join(' ')}
-              style={styles.item}
+              style={[styles.item, isWide && styles.third]}
               onPress={() => push('ChecklistItem', { topic })}
             >
               <Row style={styles.icons}>
@@ -153,5 +155,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  third: { flexBasis: '30%' },
   icons: { justifyContent: 'space-between', marginBottom: 2 },
 }));

@@ -45,9 +45,11 @@ interface Props {
   underDay?: boolean;
   /** In place of the meetup's type and category. */
   kicker?: string;
+  /** A further line under the time. */
+  note?: string;
 }
 
-export function MeetupRow({ meetup, underDay, kicker }: Props): ReactElement {
+export function MeetupRow({ meetup, underDay, kicker, note }: Props): ReactElement {
   const t = useStrings(strings);
   const tMeetup = useStrings(meetupStrings);
   const tMember = useStrings(memberStrings);
@@ -58,20 +60,26 @@ export function MeetupRow({ meetup, underDay, kicker }: Props): ReactElement {
   // A card that version 1.0.0 cached has no faces.
   const { host, audiences, faces = [] } = meetup;
   const isNewHost = host.hostingScore === 0 && host.ratingCount === 0;
+  const meantFor =
+    audiences.length < STANDINGS.length &&
+    tMeetup('meantFor', { audiences: audiences.map((each) => tMember(each)).join(', ') });
   return (
     <HairlineRow
       serif
       start={<Cover meetup={meetup} />}
-      kicker={kicker ?? dotted(rhythm, tMeetup(meetup.category), meetup.womenOnly && tMeetup('womenOnly'))}
+      kicker={kicker ?? dotted(rhythm, tMeetup(meetup.category), meetup.womenOnly && tMeetup('womenOnly'), meantFor)}
       title={meetup.title}
       detail={dotted(
         underDay ? dates.time(wallClock(meetup.startAt, meetup.timeZone)) : startOf(meetup),
         meetup.areaName,
-        audiences.length < STANDINGS.length &&
-          tMeetup('meantFor', { audiences: audiences.map((each) => tMember(each)).join(', ') }),
       )}
       onPress={() => openMeetupCard(meetup)}
     >
+      {!!note && (
+        <Text as="caption" tone="muted">
+          {note}
+        </Text>
+      )}
       <Row gap="xs">
         <Faces members={[host, ...faces]} />
         <Text as="detail" tone="muted" fill>

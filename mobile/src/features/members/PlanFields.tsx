@@ -3,17 +3,17 @@ import type { Days } from '@hanin/contract/plans';
 import { addDays, isCalendarDate, localDay } from '@hanin/contract/time';
 import type { ReactElement } from 'react';
 import { get, useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipStrip } from '@/components/Chip';
+import { StyleSheet } from 'react-native';
+import { ChipGroup } from '@/components/Chip';
 import { DateInput } from '@/components/form/DateInput';
 import { Labelled } from '@/components/form/Labelled';
 import { Toggle } from '@/components/form/Toggle';
 import { Column, Row } from '@/components/layout/Stack';
+import { SelectChip } from '@/components/SelectChip';
 import { DEVICE_ZONE, useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useFieldSummary } from '@/lib/form-parts';
 import { useNow } from '@/lib/useNow';
-import { spacing } from '@/theme/metrics';
 
 // Each of these fields belongs inside a `FormProvider`.
 
@@ -118,24 +118,18 @@ export function MoveMonthField(): ReactElement {
   const { field, fieldState } = useController({ control, name: 'moveMonth' });
   return (
     <Labelled label={t('month')} hint={t('monthHint')} error={fieldState.error?.message}>
-      <View style={styles.edgeToEdge}>
-        <ChipStrip>
-          <Chip label={t('undecided')} selected={!field.value} onPress={() => field.onChange(null)} />
-          {months.map((month) => (
-            <Chip
-              key={month}
-              label={dates.month(`${month}-01`)}
-              selected={month === field.value}
-              onPress={() => field.onChange(month)}
-            />
-          ))}
-        </ChipStrip>
-      </View>
+      <ChipGroup>
+        <SelectChip
+          title={t('month')}
+          noneLabel={t('undecided')}
+          values={months}
+          value={field.value ?? undefined}
+          labelOf={(month) => dates.month(`${month}-01`)}
+          onChange={(month) => field.onChange(month ?? null)}
+        />
+      </ChipGroup>
     </Labelled>
   );
 }
 
-const styles = StyleSheet.create({
-  days: { alignItems: 'flex-start' },
-  edgeToEdge: { marginHorizontal: -spacing.gutter },
-});
+const styles = StyleSheet.create({ days: { alignItems: 'flex-start' } });

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { TextSheet } from '@/components/form/TextSheet';
 import { HairlineRow } from '@/components/HairlineRow';
 import { Column, Row } from '@/components/layout/Stack';
+import { ListRow } from '@/components/ListRow';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { Tag } from '@/components/Tag';
@@ -100,8 +101,8 @@ export function SanctionList(): ReactElement {
       flush
       query={usePagedApi(safetyRoutes.mySanctions, { query: {} })}
       header={
-        <Button
-          kind="quiet"
+        <ListRow
+          disc
           icon="document-text-outline"
           label={useStrings(policyStrings)('guidelines')}
           onPress={() => openPolicy('guidelines')}

@@ -13,8 +13,8 @@ import { openDirectChat } from '@/features/members/open-direct';
 import { roleOf } from '@/features/chat/room-context';
 import { useRoom, type ShownRoom } from '@/features/chat/useRoom';
 import { chatStrings } from '@/features/chat/wording';
+import { PersonRow } from '@/features/meetups/PersonRow';
 import { useMe } from '@/features/members/me';
-import { MemberLine } from '@/features/members/MemberLine';
 import { useNameOf } from '@/features/members/strings';
 import { safetyItems } from '@/features/safety/report';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -56,19 +56,17 @@ export function RoomMembers(): ReactElement {
   const me = useMe();
   const tChat = useStrings(chatStrings);
   const { room } = useRoom(id);
-  function roleName(userId: string): string | undefined {
-    const role = roleOf(room?.organisers, userId);
-    return role && tChat(role);
-  }
   return (
     <Screen header={<TitleBar title={tChat('members')} />}>
       <PagedList
+        flush
+        skeleton="avatarRows"
         query={usePagedApi(chatRoutes.members, { params: { id }, query: { limit: 50 } })}
         empty={<Blank icon="people-outline" title={t('empty')} />}
         renderItem={(member) => (
-          <MemberLine
+          <PersonRow
             member={member}
-            detail={roleName(member.id)}
+            part={roleOf(room?.organisers, member.id)}
             end={member.id === me.id ? <Tag label={t('you')} /> : <Actions member={member} room={room} />}
           />
         )}

@@ -71,7 +71,7 @@ function Preview({ preview: { status, meetup, invite } }: { preview: MeetupPrevi
         </Row>
       )}
       <Column>
-        <Text as="page" role="heading">
+        <Text as="page" role="heading" style={styles.title}>
           {meetup.title}
         </Text>
         {previewFacts(meetup, language).map(({ topic, title, detail }) => (
@@ -93,4 +93,7 @@ export function Invitation(): ReactElement {
   return query.data ? <Preview preview={query.data} /> : <PendingScreen query={query} skeleton="coverPage" />;
 }
 
-const styles = StyleSheet.create({ small: { justifyContent: 'center', marginVertical: -6 } });
+const styles = StyleSheet.create({
+  title: { marginBottom: 6 },
+  small: { justifyContent: 'center', marginVertical: -6 },
+});

@@ -17,6 +17,7 @@ import { toast } from '@/components/overlays/store';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
 import { IconTile } from '@/components/Tiles';
+import { Cover } from '@/features/media/Cover';
 import { isOrganiser } from '@/features/meetups/state';
 import { dotted, meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
@@ -79,22 +80,28 @@ function Invites({ meetup, invites }: { meetup: MeetupDetail; invites: Invite[] 
   const people = [meetup.host, ...meetup.attendees];
   return (
     <Body>
-      {shown && <InviteCard invite={shown} title={meetup.title} />}
+      {shown ? (
+        <InviteCard invite={shown} title={meetup.title} />
+      ) : (
+        <Card picture={<Cover meetup={meetup} shape="banner" />}>
+          <Text as="rowTitle">{meetup.title}</Text>
+        </Card>
+      )}
       <Section title={t('newLink')}>
         <Text as="detail" tone="muted">
           {t('explain')}
         </Text>
-        {isOrganiser(meetup) && !meetup.womenOnly && (
-          <Toggle label={t('approves')} hint={t('approvesHint')} value={approves} onChange={setApproves} />
-        )}
-        <Button
-          needsServer
-          kind={shown ? 'outline' : 'primary'}
-          label={t('create')}
-          busy={create.isPending}
-          onPress={() => create.mutate({ params: { id: meetup.id }, body: { id: uuid(), approves } })}
-        />
       </Section>
+      {isOrganiser(meetup) && !meetup.womenOnly && (
+        <Toggle label={t('approves')} hint={t('approvesHint')} value={approves} onChange={setApproves} />
+      )}
+      <Button
+        needsServer
+        kind={shown ? 'outline' : 'primary'}
+        label={t('create')}
+        busy={create.isPending}
+        onPress={() => create.mutate({ params: { id: meetup.id }, body: { id: uuid(), approves } })}
+      />
       {invites.length > 0 && (
         <Section flush title={t('open')} count={invites.length}>
           {invites.map(({ id, authorId, createdAt, ...invite }) => (

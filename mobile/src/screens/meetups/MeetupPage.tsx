@@ -10,6 +10,7 @@ import { PendingScreen } from '@/components/state/PendingScreen';
 import { Text } from '@/components/Text';
 import { Cover } from '@/features/media/Cover';
 import { PhotoStrip } from '@/features/media/PhotoStrip';
+import { FirstInvitation } from '@/features/meetups/page/FirstInvitation';
 import { JoinBar } from '@/features/meetups/page/JoinBar';
 import { MeetupCallouts, UnderWayCallout } from '@/features/meetups/page/MeetupCallouts';
 import { MeetupMenu } from '@/features/meetups/page/MeetupMenu';
@@ -77,6 +78,7 @@ function Page({ meetup, schedule }: { meetup: MeetupDetail; schedule: ReturnType
         authorId={meetup.host.id}
         texts={[meetup.title, meetup.description, meetup.feeText ?? '', session?.note ?? '']}
       />
+      <FirstInvitation meetup={meetup} />
       {meetup.type === 'recurring' && isRunning(meetup) && !meetup.paused && (
         <Section
           flush

@@ -4,11 +4,11 @@ import { TARGET_TYPES, type TargetType } from '@hanin/contract/content';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ChipStrip } from '@/components/Chip';
-import { FilterChips } from '@/components/FilterChips';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Segments } from '@/components/Segments';
+import { SelectChip } from '@/components/SelectChip';
 import { Blank } from '@/components/state/Blank';
 import { PagedList } from '@/components/state/PagedList';
 import { CaseRow } from '@/features/moderation/CaseRow';
@@ -23,6 +23,10 @@ const strings = defineStrings({
   waiting: ['대기 중', 'Waiting'],
   appeals: ['이의 신청', 'Appeals'],
   closed: ['처리됨', 'Closed'],
+  reason: ['신고 사유', 'Reason'],
+  anyReason: ['모든 사유', 'Any reason'],
+  kind: ['신고 대상', 'What was reported'],
+  anyKind: ['모든 대상', 'Any item'],
   empty: ['해당하는 신고가 없어요', 'No cases here'],
   emptyHint: ['새 신고가 오면 바로 나타나요.', 'New reports appear as they arrive.'],
 });
@@ -45,11 +49,23 @@ export function ModerationQueue(): ReactElement {
   return (
     <Screen header={<TitleBar title={tModeration('title')} actions={actions} />}>
       <Segments values={QUEUES} value={queue} onChange={setQueue} labelOf={t} />
-      <ChipStrip>
-        <FilterChips values={REPORT_REASONS} value={reason} labelOf={reasonName} onChange={setReason} />
-      </ChipStrip>
-      <ChipStrip>
-        <FilterChips values={TARGET_TYPES} value={targetType} labelOf={targetName} onChange={setTargetType} />
+      <ChipStrip first>
+        <SelectChip
+          title={t('reason')}
+          noneLabel={t('anyReason')}
+          values={REPORT_REASONS}
+          value={reason}
+          labelOf={reasonName}
+          onChange={setReason}
+        />
+        <SelectChip
+          title={t('kind')}
+          noneLabel={t('anyKind')}
+          values={TARGET_TYPES}
+          value={targetType}
+          labelOf={targetName}
+          onChange={setTargetType}
+        />
       </ChipStrip>
       <PagedList
         flush

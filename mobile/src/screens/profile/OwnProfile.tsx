@@ -1,13 +1,13 @@
 import { standingByPlans } from '@hanin/contract/members';
 import { trustRoutes } from '@hanin/contract/trust';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
 import { CountBadge } from '@/components/CountBadge';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Body, Screen } from '@/components/layout/Screen';
-import { Column, Row } from '@/components/layout/Stack';
+import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
+import { Shortcuts } from '@/components/Shortcuts';
 import { magazineStrings } from '@/features/magazine/strings';
 import { meetupStrings } from '@/features/meetups/strings';
 import { useMe } from '@/features/members/me';
@@ -48,29 +48,36 @@ export function OwnProfile(): ReactElement {
     <Screen header={<PageHeader title={tProfile('profile')} actions={actions} />}>
       <Body>
         <ProfileCard profile={{ ...me, currentRegionId, standing: standingByPlans(me, currentRegionId) }} />
-        <Column>
-          <Row>
-            <Button small fill kind="outline" label={tProfile('edit')} onPress={() => push('EditProfile')} />
-            <Button small fill kind="outline" label={tMeetup('mine')} onPress={() => push('MyMeetups')} />
-          </Row>
-          <Row>
-            <Button small fill kind="outline" label={tPlan('plans')} onPress={() => push('MyPlans')} />
-            <Button small fill kind="outline" label={tSaved('saved')} onPress={() => push('Saved')} />
-          </Row>
-        </Column>
-        {role === 'moderator' && (
-          <ListRow
-            disc
-            icon="shield-checkmark-outline"
-            label={tModeration('title')}
-            end={waiting > 0 ? <CountBadge count={waiting} /> : undefined}
-            onPress={() => push('ModerationQueue')}
+        <TrustPicture profile={me} record={record}>
+          <Shortcuts
+            items={[
+              { label: tProfile('edit'), icon: 'create-outline', onPress: () => push('EditProfile') },
+              { label: tMeetup('mine'), icon: 'people-outline', onPress: () => push('MyMeetups') },
+              { label: tPlan('plans'), icon: 'map-outline', onPress: () => push('MyPlans') },
+              { label: tSaved('saved'), icon: 'bookmark-outline', onPress: () => push('Saved') },
+            ]}
           />
-        )}
-        {role === 'editor' && (
-          <ListRow disc icon="create-outline" label={tMagazine('editor')} onPress={() => push('MagazineEditor')} />
-        )}
-        <TrustPicture profile={me} record={record} />
+          {role === 'moderator' && (
+            <Column>
+              <ListRow
+                disc
+                icon="shield-checkmark-outline"
+                label={tModeration('title')}
+                end={waiting > 0 ? <CountBadge count={waiting} /> : undefined}
+                onPress={() => push('ModerationQueue')}
+              />
+              <ListRow
+                disc
+                icon="mail-outline"
+                label={tSettings('supportRequests')}
+                onPress={() => push('SupportRequests')}
+              />
+            </Column>
+          )}
+          {role === 'editor' && (
+            <ListRow disc icon="create-outline" label={tMagazine('editor')} onPress={() => push('MagazineEditor')} />
+          )}
+        </TrustPicture>
         <Column>
           <ListRow
             icon="trash-outline"

@@ -30,6 +30,7 @@ import { spacing } from '@/theme/metrics';
 const strings = defineStrings({
   none: ['아직 답변이 없어요', 'No answers yet'],
   noneHint: ['알고 있는 것을 나눠 주세요. 짧아도 도움이 돼요.', 'Share what you know. Even a line helps.'],
+  ownHint: ['답변이 달리면 알려 드릴게요.', 'We will tell you when someone answers.'],
   asked: ['거주민 {count}명에게 알렸어요.', '{count} residents were asked.', '1 resident was asked.'],
   nobodyAsked: [
     '알림을 받을 수 있는 거주민이 없었어요. 질문은 목록에 남아 누구나 답할 수 있어요.',
@@ -89,6 +90,8 @@ export function QuestionPage(): ReactElement {
   const query = useApi(questionRoutes.detail, { params: { id } });
   const answers = usePagedApi(answerRoutes.list, { query: { questionId: id } });
   const question = shownData(query);
+  const myId = useMe().id;
+  const isOwn = question?.author.id === myId;
   const [writing, setWriting] = useState<{ answer?: Reply; parentId?: string }>();
 
   const actions = question && (
@@ -99,7 +102,12 @@ export function QuestionPage(): ReactElement {
   );
   const footer = question && (
     <BottomBar>
-      <Button needsServer label={tAnswer('answer')} onPress={() => setWriting({})} />
+      <Button
+        needsServer
+        kind={isOwn ? 'outline' : 'primary'}
+        label={tAnswer('answer')}
+        onPress={() => setWriting({})}
+      />
     </BottomBar>
   );
   return (
@@ -110,7 +118,9 @@ export function QuestionPage(): ReactElement {
             flush
             query={answers}
             header={<Asked question={shown} />}
-            empty={<Blank icon="chatbubble-ellipses-outline" title={t('none')} hint={t('noneHint')} />}
+            empty={
+              <Blank icon="chatbubble-ellipses-outline" title={t('none')} hint={t(isOwn ? 'ownHint' : 'noneHint')} />
+            }
             renderItem={(answer) => (
               <AnswerRow answer={answer} replies={answer.replies} question={shown} onWrite={setWriting} />
             )}

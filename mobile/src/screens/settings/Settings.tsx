@@ -12,6 +12,7 @@ import { useMe } from '@/features/members/me';
 import { memberStrings } from '@/features/members/strings';
 import { questionStrings } from '@/features/questions/strings';
 import { openPolicy, policyStrings } from '@/features/safety/policies';
+import { safetyStrings } from '@/features/safety/strings';
 import { DownloadRow } from '@/features/settings/DownloadRow';
 import { settingsStrings } from '@/features/settings/strings';
 import { useLanguageState } from '@/i18n/language';
@@ -27,7 +28,7 @@ const strings = defineStrings({
   messages: ['메시지 받기', 'Who may message me'],
   blocked: ['차단한 회원', 'Blocked members'],
   reports: ['내 신고', 'My reports'],
-  decisions: ['운영 조치와 이의 신청', 'Decisions and appeals'],
+  advice: ['사기나 위협을 당했다면', 'If you were scammed or threatened'],
   account: ['계정', 'Account'],
   email: ['이메일', 'Email'],
   noEmail: ['새 주소를 등록해 주세요', 'Please add a new address'],
@@ -92,7 +93,8 @@ export function Settings(): ReactElement {
           <LinkRow to={['GenderSettings']} icon="person-outline" label={useStrings(memberStrings)('gender')} />
           <LinkRow to={['BlockedMembers']} icon="ban-outline" label={t('blocked')} />
           <LinkRow to={['MyReports']} icon="flag-outline" label={t('reports')} />
-          <LinkRow to={['Decisions']} icon="shield-outline" label={t('decisions')} />
+          <LinkRow to={['Decisions']} icon="shield-outline" label={useStrings(safetyStrings)('decisions')} />
+          <LinkRow to={['SafetyAdvice']} icon="medkit-outline" label={t('advice')} />
         </Group>
         <Group title={t('account')}>
           {hasPassword && (

@@ -1,4 +1,4 @@
-import { CATEGORIES, MEETUP_LIMITS, MEETUP_TYPES } from '@hanin/contract/meetups';
+import { MEETUP_LIMITS, MEETUP_TYPES } from '@hanin/contract/meetups';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { useDates } from '@/i18n/dates';
 import { defineStrings, useStrings } from '@/i18n/strings';
 import { useFieldSummary } from '@/lib/form-parts';
 import { spacing } from '@/theme/metrics';
+import { CategoryPicker } from '../CategoryPicker';
 import { dotted, meetupStrings } from '../strings';
 import { DetailFields } from './DetailFields';
 import { PlaceField } from './PlaceField';
@@ -33,21 +34,33 @@ const strings = defineStrings({
 });
 
 const ALWAYS_SHOWN = ['id', 'type', 'category', 'title', 'startLocal', 'lat', 'lng', 'placeName'];
-const CHOICES = { type: MEETUP_TYPES, category: CATEGORIES };
 
-/** A choice on one line and without a visible label, so that a same-day meetup fits one screen. */
-function ChoiceStrip({ control, name }: { control: MeetupControl; name: keyof typeof CHOICES }): ReactElement {
-  const label = useStrings(strings)(name);
-  const t = useStrings(meetupStrings);
-  const { field } = useController({ control, name });
-  useFieldSummary(control, [name], label, (values) => t(values[name]));
+/** The type and the category have no visible labels, so that a same-day meetup fits one screen. */
+function KindFields({ control, isNew }: { control: MeetupControl; isNew: boolean }): ReactElement {
+  const t = useStrings(strings);
+  const tMeetup = useStrings(meetupStrings);
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: category } = useController({ control, name: 'category' });
+  useFieldSummary(control, ['category'], t('category'), (values) => tMeetup(values.category));
   return (
-    <View role="group" aria-label={label}>
-      <ChipStrip>
-        {CHOICES[name].map((value) => (
-          <Chip key={value} label={t(value)} selected={value === field.value} onPress={() => field.onChange(value)} />
-        ))}
-      </ChipStrip>
+    <View style={styles.strips}>
+      {isNew && (
+        <View role="group" aria-label={t('type')} style={styles.types}>
+          <ChipStrip>
+            {MEETUP_TYPES.map((value) => (
+              <Chip
+                key={value}
+                label={tMeetup(value)}
+                selected={value === type.value}
+                onPress={() => type.onChange(value)}
+              />
+            ))}
+          </ChipStrip>
+        </View>
+      )}
+      <View role="group" aria-label={t('category')}>
+        <CategoryPicker value={category.value} onPick={category.onChange} />
+      </View>
     </View>
   );
 }
@@ -69,10 +82,7 @@ export function MeetupFields({ control, isNew }: { control: MeetupControl; isNew
 
   return (
     <>
-      <View style={styles.strips}>
-        {isNew && <ChoiceStrip control={control} name="type" />}
-        <ChoiceStrip control={control} name="category" />
-      </View>
+      <KindFields control={control} isNew={isNew} />
       <TextField
         control={control}
         name="title"
@@ -106,4 +116,7 @@ export function MeetupFields({ control, isNew }: { control: MeetupControl; isNew
   );
 }
 
-const styles = StyleSheet.create({ strips: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.md } });
+const styles = StyleSheet.create({
+  strips: { marginHorizontal: -spacing.gutter, gap: spacing.xs },
+  types: { marginTop: -spacing.md },
+});

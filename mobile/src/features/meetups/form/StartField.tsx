@@ -90,7 +90,8 @@ export function StartField<Values extends FieldValues>({
             {week.map((each) => (
               <Chip
                 key={each}
-                label={dates.weekday(each)}
+                label={dates.shortWeekday(each)}
+                spokenLabel={dates.weekday(each)}
                 selected={isCalendarDate(day) && weekdayOf(each) === weekdayOf(day)}
                 onPress={() => change(`${each}T${time}`)}
               />

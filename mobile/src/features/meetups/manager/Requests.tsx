@@ -89,7 +89,8 @@ function Request({ meetup, sessions, request }: Props & { request: Attendee }): 
     visit && t('once', { day: dayOf(visit) }),
     start && t('from', { day: dayOf(start) }),
     tMember('participation', { score: member.participationScore }),
-    t('noShows', { count: request.recentNoShows }),
+    // A row has no room to say that there were none.
+    (isCard || request.recentNoShows > 0) && t('noShows', { count: request.recentNoShows }),
   );
   const size = { needsServer: true, small: !isCard, fill: isCard };
   const buttons = (

@@ -50,7 +50,7 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
         </Text>
       </Column>
       <Row>
-        <Faces members={[host, ...attendees]} size={26} max={5} />
+        <Faces members={[host, ...attendees]} size={26} max={4} />
         <Text as="detail" tone="muted" fill>
           {dotted(
             t(meetup.type, { taken: capacity - meetup.spotsLeft, capacity }),
