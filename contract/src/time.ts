@@ -62,8 +62,7 @@ export function knownZone(timeZone: string): string | undefined {
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-/** The wall clock of a zone at a moment, as `2027-07-10T19:00`. */
-export function wallClock(at: number | string | Date, timeZone: string): string {
+function readWallClock(at: Date, timeZone: string): string {
   let format = formats.get(timeZone);
   if (!format) {
     // Numeric en-US parts are the ones that every engine, Hermes on iOS included, splits alike.
@@ -79,8 +78,22 @@ export function wallClock(at: number | string | Date, timeZone: string): string 
     });
     formats.set(timeZone, format);
   }
-  const part = Object.fromEntries(format.formatToParts(new Date(at)).map(({ type, value }) => [type, value]));
+  const part = Object.fromEntries(format.formatToParts(at).map(({ type, value }) => [type, value]));
   return `${part.year}-${part.month}-${part.day}T${part.hour === '24' ? '00' : part.hour}:${part.minute}`;
+}
+
+/** `Intl` is slow, and the same few minutes are asked for again and again. */
+const wallClocks = new Map<string, string>();
+const WALL_CLOCKS_KEPT = 2000;
+
+/** The wall clock of a zone at a moment, as `2027-07-10T19:00`. */
+export function wallClock(at: number | string | Date, timeZone: string): string {
+  const moment = new Date(at);
+  const key = `${Math.floor(moment.getTime() / MINUTE)} ${timeZone}`;
+  const reading = wallClocks.get(key) ?? readWallClock(moment, timeZone);
+  if (wallClocks.size >= WALL_CLOCKS_KEPT) wallClocks.clear();
+  wallClocks.set(key, reading);
+  return reading;
 }
 
 export function localDay(at: number | string | Date, timeZone: string): string {

@@ -18,6 +18,7 @@ import { queryClient, refreshResources } from '@/services/query-client';
 import { toast } from '@/services/toast';
 import { afterFrame } from './after-frame';
 import { showOptimistically, type CacheChange } from './optimistic';
+import { readUntilItems } from './read-until-items';
 
 const call = api as (route: Route, input: object) => Promise<never>;
 
@@ -66,12 +67,11 @@ export function usePagedApi<R extends Route & { query: object }>(
 ): PagesQuery<RouteOutput<R>> {
   return useInfiniteQuery({
     queryKey: [...keyOf(route, input), 'pages'],
-    queryFn: ({ pageParam, client, queryKey }): Promise<RouteOutput<R>> =>
-      load(
-        route,
-        { ...input, query: { ...(input as { query: object }).query, cursor: pageParam } },
-        { client, queryKey },
-      ),
+    async queryFn({ pageParam, client, queryKey }): Promise<RouteOutput<R>> {
+      const read = (cursor: string): Promise<never> =>
+        load(route, { ...input, query: { ...(input as { query: object }).query, cursor } }, { client, queryKey });
+      return readUntilItems(await read(pageParam), read);
+    },
     initialPageParam: '',
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     ...options,

@@ -1,7 +1,7 @@
 import { listingRoutes } from '@hanin/contract/listings';
 import { meetupRoutes } from '@hanin/contract/meetups';
 import { questionRoutes } from '@hanin/contract/questions';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listings } from '../modules/listings/tables';
@@ -13,6 +13,7 @@ import { hostMeetup } from '../testing/meetups';
 import { askQuestion } from '../testing/questions';
 import { serverForFile } from '../testing/suite';
 import { searchFields } from './database/search';
+import { FILTER_REACH } from './lists';
 
 const server = await serverForFile();
 const { db } = server.ctx;
@@ -92,4 +93,31 @@ test('a similar question is found behind any number of newer ones', async () => 
     query: { regionId, title: '체류증을 갱신하려면 어떻게 하나요?' },
   });
   expect(items.map(({ id }) => id)).toEqual([old.id]);
+});
+
+test('a filter that few rows pass stops within reach, and its cursors lead to every match once and in order', async () => {
+  const ask = (title, fields?) => askQuestion(member, { regionId: 'gb-london', topic: 'visa', title, ...fields });
+  async function addOthers(count) {
+    const { id } = await ask('다른 주제', { topic: 'food' });
+    await db.execute(sql`insert into questions
+      select copy.* from questions, generate_series(2, ${count}::int) n,
+        jsonb_populate_record(questions, jsonb_build_object('id', md5(questions.id::text || n)::uuid)) copy
+      where questions.id = ${id}`);
+  }
+  // The oldest comes from a second list, which has no rows to walk past.
+  await ask('온 나라에', { regionId: 'gb-manchester', countryWide: true });
+  await ask('오래된 질문');
+  await addOthers(2 * FILTER_REACH);
+  await ask('바로 다음');
+  await ask('마지막 줄');
+  await addOthers(FILTER_REACH - 1);
+
+  const pages = [];
+  let cursor;
+  do {
+    const page = await member.call(questionRoutes.list, { query: { regionId: 'gb-london', topic: 'visa', cursor } });
+    pages.push(page.items.map(({ title }) => title));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(pages).toEqual([['마지막 줄'], ['바로 다음'], [], ['오래된 질문', '온 나라에']]);
 });

@@ -1,6 +1,6 @@
 import { commonErrors } from '@hanin/contract/errors';
 import { Id, type Page } from '@hanin/contract/route';
-import { asc, Column, desc, gt, is, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { asc, Column, desc, gt, gte, is, lt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { singleRow } from './database/rows';
 import { Refusal } from './refusal';
 
@@ -12,6 +12,8 @@ export interface Paging {
   limit: number;
   /** Where an ascending list starts, unless the cursor is past it. */
   startAt?: Date;
+  /** Only the first items are wanted, as for a section of Home, and the page's cursor will not be used. */
+  isPreview?: boolean;
 }
 
 type Direction = 'asc' | 'desc';
@@ -23,11 +25,16 @@ export interface Keyset<Field extends string = string> {
   field: Field;
   /** Its column or expression. */
   rank: SQLWrapper;
+  id: SQLWrapper;
   /** The condition that a row comes after the cursor. */
   after: SQL;
+  /** The condition that a row does not come after a second cursor, at which the reading stops. */
+  untilStop: SQL;
   orderBy: SQL[];
   /** The values for the placeholders in `after`, and for one named `limit`. */
   values(paging: Paging): { cursorAt: string; cursorId: string; limit: number };
+  /** The values for the placeholders in `untilStop`. With null, the reading goes on to the end. */
+  stopValues(stop: string | null): { stopAt: string; stopId: string };
 }
 
 /** A table, or the columns of a select. */
@@ -35,7 +42,12 @@ type Columns<Field extends string> = Record<NoInfer<Field> | 'id', SQLWrapper>;
 
 export const cursorOf = (at: unknown, id: string): string => `${Number(at)}_${id}`;
 
-export function parseCursor(cursor: string): { at: number; id: string } {
+interface Place {
+  at: number;
+  id: string;
+}
+
+export function parseCursor(cursor: string): Place {
   const [at = '', id = ''] = cursor.split('_');
   if (!/^\d+$/.test(at) || Number(at) > LAST_MOMENT || !Id.safeParse(id).success)
     throw new Refusal(commonErrors.invalid, { field: 'cursor' });
@@ -46,22 +58,29 @@ function keyset<Field extends string>(direction: Direction, columns: Columns<Fie
   const [rank, id]: [SQLWrapper, SQLWrapper] = [columns[field], columns.id];
   const order = direction === 'asc' ? asc : desc;
   const isCount = is(rank, Column) && rank.dataType === 'number';
-  const cursorAt = isCount
-    ? sql`${sql.placeholder('cursorAt')}::bigint`
-    : sql`${sql.placeholder('cursorAt')}::timestamptz`;
-  const comesAfter = direction === 'asc' ? gt : lt;
+  const place = (name: string): SQL =>
+    sql`(${sql.placeholder(`${name}At`)}::${isCount ? sql`bigint` : sql`timestamptz`}, ${sql.placeholder(`${name}Id`)}::uuid)`;
+  const asText = (at: number): string => (isCount ? String(at) : new Date(at).toISOString());
+  const [comesAfter, comesUpTo] = direction === 'asc' ? [gt, lte] : [lt, gte];
+  const [start, end] = direction === 'asc' ? [0, LAST_MOMENT] : [LAST_MOMENT, 0];
   return {
     direction,
     field,
     rank,
-    after: comesAfter(sql`(${rank}, ${id})`, sql`(${cursorAt}, ${sql.placeholder('cursorId')}::uuid)`),
+    id,
+    after: comesAfter(sql`(${rank}, ${id})`, place('cursor')),
+    untilStop: comesUpTo(sql`(${rank}, ${id})`, place('stop')),
     orderBy: [order(rank), order(id)],
     values({ cursor, limit, startAt }) {
       const given = cursor ? parseCursor(cursor) : undefined;
-      const first = startAt?.getTime() ?? (direction === 'asc' ? 0 : LAST_MOMENT);
+      const first = startAt?.getTime() ?? start;
       const { at, id: cursorId } = given && !(startAt && given.at < first) ? given : { at: first, id: FIRST_ID };
       // The extra row tells whether another page follows.
-      return { cursorAt: isCount ? String(at) : new Date(at).toISOString(), cursorId, limit: limit + 1 };
+      return { cursorAt: asText(at), cursorId, limit: limit + 1 };
+    },
+    stopValues(stop) {
+      const { at, id: stopId } = stop ? parseCursor(stop) : { at: end, id: FIRST_ID };
+      return { stopAt: asText(at), stopId };
     },
   };
 }
@@ -101,9 +120,17 @@ export function mergePages<Row extends { id: string }>(
 ): Page<Row> {
   if (pages.length === 1) return singleRow(pages);
   const sign = direction === 'asc' ? 1 : -1;
+  const compare = (a: Place, b: Place): number => sign * (a.at - b.at || Number(a.id > b.id) - Number(a.id < b.id));
+  const placeOf = (row: Row): Place => ({ at: Number(row[field]), id: row.id });
+  // A list that stopped before its page was full may have more rows right after its cursor, so the others stop there too.
+  const [stop] = pages
+    .flatMap(({ items, nextCursor }) => (nextCursor && items.length < limit ? parseCursor(nextCursor) : []))
+    .sort(compare);
   const rows = pages
     .flatMap(({ items }) => items)
-    .sort((a, b) => sign * (Number(a[field]) - Number(b[field]) || (a.id < b.id ? -1 : 1)));
+    .filter((row) => !stop || compare(placeOf(row), stop) <= 0)
+    .sort((a, b) => compare(placeOf(a), placeOf(b)));
+  if (stop && rows.length < limit) return { items: rows, nextCursor: cursorOf(stop.at, stop.id) };
   return cutPage(rows, limit, field, rows.length > limit || pages.some(({ nextCursor }) => nextCursor));
 }
 

@@ -4,9 +4,9 @@ import type { Localized } from '@hanin/contract/language';
 import { foldForSearch } from '@hanin/contract/search-words';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { prepared, unlikely } from '../../platform/database/prepared';
 import { users } from '../members/tables';
-import { notBlocked } from '../members/visibility';
+import { inBlockWith } from '../members/visibility';
 import { audience, isOpenTo, ROOM } from './membership';
 import { messageColumns, type MessageRow } from './message-rows';
 import { messages, roomMembers, rooms } from './tables';
@@ -18,25 +18,27 @@ export type Draft = Pick<MessageRow, 'id' | 'clientId'> &
 const SENDER = sql`draft."senderId"`;
 const NOW = sql`${sql.placeholder('now')}::timestamptz`;
 
-// The drafts that may be stored: not repeats, and from a sender who is in the room and has someone to write to.
+/** The draft is a system line, or its sender is in the room and has someone to write to. */
+const mayBeStored = sql`(draft.system is not null or (
+    select ${roomMembers.peerId} is null
+      or exists (select from ${users} where ${users.id} = ${roomMembers.peerId} and ${users.accountState} not in ('banned', 'deleted'))
+    from ${roomMembers} where ${roomMembers.roomId} = ${ROOM} and ${isOpenTo(SENDER)}
+  ))`;
+
+// The offset keeps PostgreSQL from reading all the room's members for a sender who is in no block.
 const admitted = sql`
   select draft.*, row_number() over (order by draft.ordinality) as rank,
     array(
-      select ${roomMembers.userId} from ${roomMembers}
-      where ${roomMembers.roomId} = ${ROOM} and draft.system is null and not ${notBlocked(SENDER, roomMembers.userId)}
+      select other.id from ${inBlockWith(SENDER)} other(id)
+      where draft.system is null
+        and exists (select from ${roomMembers} where room_id = ${ROOM} and user_id = other.id offset 0)
     ) as withheld_from
   from rows from (
     json_to_recordset(${sql.placeholder('drafts')}::text::json)
     as (id uuid, "clientId" uuid, "senderId" uuid, kind text, text text, "searchText" text, "photoUrls" text[],
       mentions uuid[], "mentionsEveryone" boolean, "replyToSeq" int, about jsonb, poll jsonb, bill jsonb, system jsonb)
   ) with ordinality as draft
-  where (draft.system is not null or (
-    select ${roomMembers.peerId} is null
-      or exists (select from ${users} where ${users.id} = ${roomMembers.peerId} and ${users.accountState} not in ('banned', 'deleted'))
-    from ${roomMembers} where ${roomMembers.roomId} = ${ROOM} and ${isOpenTo(SENDER)}
-  )) and (
-    select ${messages.id} from ${messages} where ${messages.senderId} = ${SENDER} and ${messages.clientId} = draft."clientId"
-  ) is null`;
+  where ${unlikely(mayBeStored)}`;
 
 // The subquery gives the revision that this statement read its members at. If a removal commits while
 // the update waits for the row, the update sees a later revision, and so nothing is stored.
@@ -98,7 +100,7 @@ const appendQuery = prepared((db) =>
 
 function withSearchText(draft: Draft): Draft & { searchText?: string } {
   const { text, poll } = draft;
-  return text ? { ...draft, searchText: [text, ...(poll?.choices ?? [])].map(foldForSearch).join('\n') } : draft;
+  return text ? { searchText: [text, ...(poll?.choices ?? [])].map(foldForSearch).join('\n'), ...draft } : draft;
 }
 
 interface Stored {
@@ -107,14 +109,17 @@ interface Stored {
 }
 
 /**
- * Numbers and stores drafts in one statement. It leaves out repeats and drafts whose sender may not write there.
- * It stores none if the room changed meanwhile, which `lockRoom` rules out.
+ * Numbers and stores drafts in one statement. It leaves out drafts whose sender may not write there.
+ * It stores none if the room changed meanwhile, which `lockRoom` rules out. A repeat violates `messages_once`.
  */
 export async function store(ctx: Context, roomId: string, drafts: Draft[]): Promise<Stored[]> {
   const json = JSON.stringify(drafts.map(withSearchText));
   const rows = await appendQuery(ctx).execute({ roomId, drafts: json, now: ctx.clock.now() });
   const members = rows[0]?.audience?.split(',') ?? [];
-  return rows.map((row) => ({ row, recipients: members.filter((userId) => !row.withheldFrom.includes(userId)) }));
+  return rows.map((row) => {
+    const { withheldFrom } = row;
+    return { row, recipients: withheldFrom.length > 0 ? members.filter((id) => !withheldFrom.includes(id)) : members };
+  });
 }
 
 /** Stores drafts, and sends them on in order. */

@@ -2,42 +2,36 @@ import { loungeCountEvent } from '@hanin/contract/audiences';
 import { chatErrors, chatEvents, LOUNGE_CAPACITY } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import { forEachRow } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
-import { Refusal } from '../../platform/refusal';
+import { orRefuse, Refusal } from '../../platform/refusal';
 import { appendSystemLine } from './append';
-import { lockRoom, membershipOf } from './membership';
+import { lockRoom, membershipOf, NEXT_REVISION, ROOM } from './membership';
 import { pastStays, roomMembers, rooms } from './tables';
 
 interface Group {
   kind?: 'group' | 'lounge';
   title: string;
   regionId: string;
-  meetupId?: string;
 }
 
 const { placeholder } = sql;
 
-const createQuery = prepared((db) =>
-  db
-    .insert(rooms)
-    .values({
-      kind: placeholder('kind'),
-      title: placeholder('title'),
-      regionId: placeholder('regionId'),
-      meetupId: placeholder('meetupId'),
-      lastMessageAt: placeholder('now'),
-      createdAt: placeholder('now'),
-    })
-    .returning({ id: rooms.id }),
-);
+/** The row of a new group or lounge. Its values may be placeholders. */
+export function groupRow(
+  group: Pick<PgInsertValue<typeof rooms>, 'id' | 'title' | 'regionId' | 'meetupId' | 'createdAt'> &
+    Pick<Group, 'kind'>,
+): PgInsertValue<typeof rooms> {
+  return { kind: 'group', ...group, lastMessageAt: group.createdAt };
+}
 
 /** Returns the room's id. */
 export async function createGroup(ctx: Context, group: Group): Promise<string> {
-  return singleRow(await createQuery(ctx).execute({ kind: 'group', meetupId: null, ...group, now: ctx.clock.now() }))
-    .id;
+  const row = groupRow({ ...group, createdAt: ctx.clock.now() });
+  return singleRow(await ctx.db.insert(rooms).values(row).returning({ id: rooms.id })).id;
 }
 
 async function memberIdsOf(ctx: Context, roomId: string): Promise<string[]> {
@@ -75,19 +69,24 @@ export function unpinNoticesBy(ctx: Context, userId: string): Promise<void> {
   return forEachRow(ctx, { key: rooms.id, where: pinned }, (id) => setNotice(ctx, id, null));
 }
 
-const enterQuery = prepared((db) =>
-  db
-    .insert(roomMembers)
-    .values({
-      roomId: placeholder('roomId'),
-      userId: placeholder('userId'),
-      muted: placeholder('muted'),
-      joinedSeq: placeholder('joinedSeq'),
-      readSeq: placeholder('lastSeq'),
-      joinedAt: placeholder('now'),
-    })
-    .onConflictDoNothing(),
-);
+/** Locks the room as `lockRoom` does, and adds the member. */
+const enterQuery = prepared((db) => {
+  const locked = db
+    .$with('locked')
+    .as(
+      db
+        .update(rooms)
+        .set(NEXT_REVISION)
+        .where(eq(rooms.id, ROOM))
+        .returning({ kind: rooms.kind, lastSeq: rooms.lastSeq }),
+    );
+  const entered = db.$with('entered', {}).as(sql`
+    insert into ${roomMembers} (room_id, user_id, muted, joined_seq, read_seq, joined_at)
+    select ${ROOM}::uuid, ${placeholder('userId')}::uuid, ${placeholder('muted')}::boolean,
+      coalesce(${placeholder('historyAfterSeq')}::int, last_seq), last_seq, ${placeholder('now')}::timestamptz
+    from locked on conflict do nothing`);
+  return db.with(locked, entered).select().from(locked);
+});
 
 interface Entry {
   muted?: boolean;
@@ -111,22 +110,13 @@ export function addToGroup(
   { muted = false, line, historyAfterSeq }: Entry = {},
 ): Promise<void> {
   return ctx.transaction(async () => {
-    const { kind, lastSeq } = await lockRoom(ctx, roomId);
+    const [room] = await enterQuery(ctx).execute({ roomId, userId, muted, historyAfterSeq, now: ctx.clock.now() });
+    const { kind, lastSeq } = orRefuse(room, chatErrors.not_in_room);
     const others = and(eq(roomMembers.roomId, roomId), ne(roomMembers.userId, userId));
     if (kind === 'lounge' && (await ctx.db.$count(roomMembers, others)) >= LOUNGE_CAPACITY)
       throw new Refusal(chatErrors.room_full);
-    await Promise.all([
-      enterQuery(ctx).execute({
-        roomId,
-        userId,
-        muted,
-        lastSeq,
-        joinedSeq: historyAfterSeq ?? lastSeq,
-        now: ctx.clock.now(),
-      }),
-      // A room's first line says who opened it, and is not one of the joins that the app folds.
-      line && appendSystemLine(ctx, roomId, line, userId, lastSeq > 0 ? 'joined' : undefined),
-    ]);
+    // A room's first line says who opened it, and is not one of the joins that the app folds.
+    if (line) await appendSystemLine(ctx, roomId, line, userId, lastSeq > 0 ? 'joined' : undefined);
     ctx.live.refresh([userId], ['rooms']);
     if (kind === 'lounge') await announceLoungeCount(ctx, roomId);
   });

@@ -70,10 +70,13 @@ export function membershipOf(roomId: string, userId: string): SQL | undefined {
   return and(eq(roomMembers.roomId, roomId), eq(roomMembers.userId, userId));
 }
 
+/** Setting this on a room's row is what locks it. See `lockRoom`. */
+export const NEXT_REVISION = { revision: sql`${rooms.revision} + 1` };
+
 const lockQuery = prepared((db) =>
   db
     .update(rooms)
-    .set({ revision: sql`${rooms.revision} + 1` })
+    .set(NEXT_REVISION)
     .where(eq(rooms.id, ROOM))
     .returning({ kind: rooms.kind, lastSeq: rooms.lastSeq, revision: rooms.revision }),
 );

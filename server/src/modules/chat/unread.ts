@@ -10,6 +10,9 @@ import { messages, roomMembers, rooms } from './tables';
 /** No count reads more messages than this, so that blocking a room's senders does not cause a walk through it all. */
 const REACH = 2 * UNREAD_CAP;
 
+/** The same for a page of history, in each direction. */
+export const HISTORY_REACH = 2000;
+
 /** The message counts as unread until the viewer's mark passes it. */
 export const isUnread = and(isNull(messages.system), ne(messages.senderId, VIEWER), sql`${shownState} = 'shown'`);
 
@@ -27,8 +30,13 @@ export function countUnreadAfter(seq: SQLWrapper): SQL<number> {
   return countUpToCap(visibleAfter(sql`greatest(${seq}, ${rooms.lastSeq} - ${REACH})`, isUnread));
 }
 
+/** It looks among the messages that follow the seq, and if the viewer may see none of them, among the room's last. */
 export function firstUnreadAfter(seq: SQLWrapper): SQL<number | null> {
-  return sql`(select ${messages.seq} ${visibleAfter(seq, isUnread)} order by ${messages.seq} limit 1)`;
+  const firstAfter = (start: SQLWrapper): SQL => {
+    const isInReach = lte(messages.seq, sql`${start}::bigint + ${HISTORY_REACH}`);
+    return sql`(select ${messages.seq} ${visibleAfter(start, isUnread, isInReach)} order by ${messages.seq} limit 1)`;
+  };
+  return sql`coalesce(${firstAfter(seq)}, ${firstAfter(sql`greatest(${seq}, ${rooms.lastSeq} - ${HISTORY_REACH})`)})`;
 }
 
 export const mentionsViewer = sql`${messages.mentions} is not null

@@ -119,14 +119,14 @@ export function toView(ctx: Context, row: MessageRow, additions = NO_ADDITIONS, 
       state,
     }));
   return {
+    photoUrl: photoUrls[0] ?? null,
+    reactions: tallyReactions(visible, viewerId),
     ...row,
     kind: row.kind ?? undefined,
     takenDown: row.takenDown || undefined,
-    photoUrl: photoUrls[0] ?? null,
     photoUrls,
     mentions: (isShown && row.mentions) || [],
     mentionsEveryone: (isShown && row.mentionsEveryone) || undefined,
-    reactions: tallyReactions(visible, viewerId),
     poll: row.poll ? tallyPoll(ctx, row.poll, visible, viewerId) : undefined,
     bill: row.bill ? { ...row.bill, shares } : undefined,
   };

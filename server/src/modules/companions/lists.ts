@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { descending } from '../../platform/paging';
@@ -27,7 +28,7 @@ const columns = {
   ...ownColumns,
   meetupId: sql<string | null>`(select ${meetups.id} from ${meetups}
     where ${meetups.id} = ${companions.meetupId} and ${isListedTo(VIEWER)})`,
-  author: memberCard(companions.regionId),
+  author: jsonObject(memberCard(companions.regionId)),
   acceptsChat: acceptsChatFrom(VIEWER, authorId),
 };
 
@@ -50,6 +51,7 @@ const overlapping = pagedList((db) => ({
     sql`${companions.from} <= coalesce(${placeholder('to')}::date, 'infinity')`,
     isListed,
   ],
+  fewPassIn: companions,
   order: descending(companions, 'createdAt'),
 }));
 

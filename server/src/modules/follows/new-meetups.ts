@@ -3,11 +3,13 @@ import type { FollowedCategory } from '@hanin/contract/follows';
 import { CATEGORY_NAMES } from '@hanin/contract/meetups';
 import { and, eq, min, ne, not, sql } from 'drizzle-orm';
 import { asTypical, prepared } from '../../platform/database/prepared';
+import { singleRow } from '../../platform/database/rows';
 import type { Module } from '../../platform/module';
 import { isActive } from '../meetups/audience';
 import { meetups } from '../meetups/tables';
 import { hasComingSession } from '../meetups/upcoming';
 import { aboutItem, notifyRegion } from '../notifications/notify';
+import { follows } from '../notifications/tables';
 import { cityNameOf } from '../regions/catalogue';
 
 const IN_QUIET_CITY = { ko: '{city}에 새 모임이 열렸어요: {title}', en: 'There is a new meetup in {city}: {title}' };
@@ -23,10 +25,12 @@ export function categorySubject({ regionId, category }: FollowedCategory): strin
   return `${CATEGORY_PREFIX}${regionId}:${category}`;
 }
 
+const hasFollowers = sql<boolean>`exists (${sql`select from ${follows} where ${follows.subject} = ${sql.placeholder('subject')}`})`;
+
 /** A city whose meetups are all for women is still quiet for everyone else. */
-const soonestOtherQuery = prepared((db, womenOnly: boolean) =>
+const cityQuery = prepared((db, womenOnly: boolean) =>
   db
-    .select({ startAt: min(meetups.startAt) })
+    .select({ soonestOther: min(meetups.startAt), hasFollowers })
     .from(meetups)
     .where(
       and(
@@ -51,11 +55,13 @@ export const announceNewMeetup: Module['meetupListed'] = async (ctx, meetup) => 
     about: aboutItem('meetup', id),
     once: `listed:${id}`,
   };
-  const [soonest] = await soonestOtherQuery(ctx, womenOnly).execute({ id, regionId, now: ctx.clock.now() });
-  if (!soonest?.startAt) {
+  const subject = categorySubject(meetup);
+  const city = singleRow(await cityQuery(ctx, womenOnly).execute({ id, regionId, subject, now: ctx.clock.now() }));
+  if (!city.soonestOther) {
     const residents = { type: 'residents', womenOnly } as const;
     await notifyRegion(ctx, regionId, { ...news, kind: 'firstMeetup', text: IN_QUIET_CITY }, residents);
   }
-  const followers = { type: 'followers', subject: categorySubject(meetup), womenOnly } as const;
+  if (!city.hasFollowers) return;
+  const followers = { type: 'followers', subject, womenOnly } as const;
   await notifyRegion(ctx, regionId, { ...news, kind: 'category', text: IN_CATEGORY }, followers);
 };

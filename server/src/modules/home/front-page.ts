@@ -6,7 +6,6 @@ import { DAY, localDay } from '@hanin/contract/time';
 import pProps from 'p-props';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
-import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { readLounge } from '../audiences/lounges';
 import { listCompanions } from '../companions/lists';
@@ -14,11 +13,11 @@ import { listListings } from '../listings/lists';
 import { listArticles } from '../magazine/lists';
 import { listMyUpcoming } from '../meetups/lists';
 import { listUpcoming } from '../meetups/upcoming';
-import { readPlans } from '../members/plans';
 import { listQuickPosts } from '../posts/lists';
 import { listGuides } from '../questions/guides';
-import { listQuestions, listQuestionsIn, type QuestionQuery } from '../questions/lists';
+import { listQuestions, listQuestionsIn, type Card, type QuestionQuery } from '../questions/lists';
 import { NOT_QUIET, readQuietSections } from './quiet-city';
+import { findReader, readSection } from './shared-sections';
 
 type Sections = z.input<typeof Home>;
 
@@ -33,44 +32,46 @@ const PEERS: Record<Standing, Partial<QuestionQuery> | null> = {
   planning: { askedAs: 'planning', byOthers: true },
 };
 
-const itemsOf = async <Item>(page: Promise<Page<Item>>): Promise<Item[]> => (await page).items;
+function listRegionQuestions(ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
+  return listQuestionsIn('region', ctx, viewer, query);
+}
 
 /** The member's standing decides the sections, which are then read at the same time. */
 export async function readHome(ctx: Context, viewer: Viewer, region: Region, tripId?: string): Promise<Sections> {
   const regionId = region.id;
   const now = ctx.clock.now();
   const today = localDay(now, region.timeZone);
-  const plans = await readPlans(ctx, viewer.id);
+  const { plans, forPosts, forMeetups } = await findReader(ctx, viewer);
   const standing = standingByPlans(plans, regionId);
   const isPlanner = standing === 'planning';
   const tripsHere = plans.trips.filter((each) => each.regionId === regionId);
   const trip = tripsHere.find(({ id }) => id === tripId) ?? tripsHere[0];
   const stay = trip ? { from: trip.from > today ? trip.from : today, to: trip.to } : null;
   const peers = PEERS[standing];
-  const questions = (filters: Partial<QuestionQuery>): Promise<Sections['peerQuestions']> =>
-    itemsOf(listQuestionsIn('region', ctx, viewer, { regionId, limit, ...filters }));
-
+  const unanswered = { audience: 'residents', unanswered: true, askedWithin: WAITING_FOR } as const;
   const listings = (board: 'realEstate' | 'jobs'): Promise<Sections['jobs']> | [] =>
-    isPlanner ? itemsOf(listListings(ctx, viewer, { regionId, board, state: 'active', limit: 2 })) : [];
+    isPlanner ? readSection(ctx, listListings, viewer, { regionId, board, state: 'active', limit: 2 }) : [];
 
   const sections = await pProps({
     regionId,
     standing,
     myMeetups: listMyUpcoming(ctx, viewer.id, limit),
-    todayMeetups: itemsOf(listUpcoming(ctx, viewer, { regionId, limit, type: 'oneOff', to: today })),
-    upcomingMeetups: itemsOf(listUpcoming(ctx, viewer, { regionId, limit, ...stay })),
+    todayMeetups: readSection(ctx, listUpcoming, forMeetups, { regionId, limit, type: 'oneOff', to: today }),
+    upcomingMeetups: readSection(ctx, listUpcoming, forMeetups, { regionId, limit, ...stay }),
     duringTrip: stay !== null,
     stay,
     companions:
-      stay || standing === 'traveller' ? itemsOf(listCompanions(ctx, viewer, { regionId, limit, ...stay })) : [],
-    unansweredQuestions: questions({ audience: 'residents', unanswered: true, since: later(now, -WAITING_FOR) }),
-    peerQuestions: peers ? questions(peers) : [],
-    helpfulQuestions: isPlanner ? itemsOf(listQuestions(ctx, viewer, { regionId, limit, helpful: true })) : [],
-    quickPosts: itemsOf(listQuickPosts(ctx, viewer, { regionId, limit: 4 })),
-    articles: itemsOf(listArticles(ctx, viewer, { regionId, limit: 2 })),
+      stay || standing === 'traveller' ? readSection(ctx, listCompanions, viewer, { regionId, limit, ...stay }) : [],
+    unansweredQuestions: readSection(ctx, listRegionQuestions, forPosts, { regionId, limit, ...unanswered }),
+    peerQuestions: peers
+      ? readSection(ctx, listRegionQuestions, peers.byOthers ? viewer : forPosts, { regionId, limit, ...peers })
+      : [],
+    helpfulQuestions: isPlanner ? readSection(ctx, listQuestions, forPosts, { regionId, limit, helpful: true }) : [],
+    quickPosts: readSection(ctx, listQuickPosts, forPosts, { regionId, limit: 4 }),
+    articles: readSection(ctx, listArticles, forPosts, { regionId, limit: 2 }),
     housing: listings('realEstate'),
     jobs: listings('jobs'),
-    guides: isPlanner ? itemsOf(listGuides(ctx, viewer, { regionId, limit: 2 })) : [],
+    guides: isPlanner ? readSection(ctx, listGuides, viewer, { regionId, limit: 2 }) : [],
     lounge: readLounge(ctx, viewer.id, plans, regionId),
   });
   const isQuiet = sections.upcomingMeetups.length === 0;

@@ -4,6 +4,7 @@ import { postListing, quickPost, writeArticle } from '../../testing/community';
 import { hostMeetup, joinMeetup } from '../../testing/meetups';
 import { answerQuestion, askQuestion, markHelpful } from '../../testing/questions';
 import { serverForFile } from '../../testing/suite';
+import { ANYONE } from './shared-sections';
 
 const server = await serverForFile();
 const visitor = (status, fields = {}) =>
@@ -103,8 +104,9 @@ test('Home makes the same number of queries however much a city holds', async ()
       await homeOf(reader);
       const query = vi.spyOn(server.ctx.db.$client, 'query');
       await homeOf(reader);
-      // The timed sweeps share the connection, and only a request's queries name its member.
-      counts.push(query.mock.calls.filter((call) => JSON.stringify(call[1] ?? []).includes(reader.id)).length);
+      // The timed sweeps share the connection, and only a request's queries name a viewer.
+      const namesViewer = ([, values = []]) => values.includes(reader.id) || values.includes(ANYONE);
+      counts.push(query.mock.calls.filter(namesViewer).length);
       query.mockRestore();
     }
     return counts;

@@ -8,7 +8,7 @@ import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { neighbourCount } from '../audiences/city-facts';
 import { isListedTo } from '../meetups/audience';
-import { cardColumns, isComingSession, toCard } from '../meetups/cards';
+import { cardColumns, isComingSession, toListedCard } from '../meetups/cards';
 import { activeRegionCounts } from '../meetups/lists';
 import { meetups, sessions } from '../meetups/tables';
 import { hasComingSession } from '../meetups/upcoming';
@@ -66,7 +66,7 @@ export async function readQuietSections(ctx: Context, viewer: Viewer, region: Re
   return {
     quiet: singleRow(city),
     nearbyRegions: counts.slice(0, limit).map((each) => ({ ...each, distanceKm: kmTo(each.regionId) })),
-    nearbyMeetups: nearby.map((row) => ({ ...toCard(now, row), distanceKm: kmTo(row.regionId) })),
+    nearbyMeetups: nearby.map((row) => ({ ...toListedCard(now, row), distanceKm: kmTo(row.meetup.regionId) })),
     countryQuestions: questions.items,
   };
 }

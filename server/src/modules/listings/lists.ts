@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, type SearchPass } from '../../platform/lists';
@@ -21,7 +22,7 @@ const { placeholder } = sql;
 const { authorId: _authorId, searchText: _text, searchPairs: _pairs, ...listingColumns } = getTableColumns(listings);
 const columns = {
   ...listingColumns,
-  author: memberCard(listings.regionId),
+  author: jsonObject(memberCard(listings.regionId)),
   acceptsChat: acceptsChatFrom(VIEWER, listings.authorId),
 };
 
@@ -38,6 +39,7 @@ const board = pagedList((db, filters: Filters) => ({
     filters.board && eq(listings.board, placeholder('board')),
   ],
   filters: [filters.state && eq(listings.state, placeholder('state')), listingIsVisible],
+  fewPassIn: filters.state && listings,
   order: descending(listings, 'createdAt'),
   search: { table: listings, pass: filters.pass },
 }));

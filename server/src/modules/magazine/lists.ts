@@ -5,6 +5,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { descending } from '../../platform/paging';
@@ -17,7 +18,7 @@ import { articles } from './tables';
 
 const { placeholder } = sql;
 const { authorId: _authorId, bodyMarkdown, searchText, searchPairs, ...ownColumns } = getTableColumns(articles);
-const cardColumns = { ...ownColumns, author: memberCard(articles.regionId) };
+const cardColumns = { ...ownColumns, author: jsonObject(memberCard(articles.regionId)) };
 export const isVisible = visibleTo(VIEWER, articles.authorId, { afterDeletion: 'anonymous' });
 
 const articleList = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({

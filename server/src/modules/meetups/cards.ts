@@ -2,7 +2,9 @@ import { MEETUP_LIMITS, type MeetupCard, type MeetupState } from '@hanin/contrac
 import type { AccountState } from '@hanin/contract/members';
 import { addDays } from '@hanin/contract/time';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type * as z from 'zod';
+import { jsonObject } from '../../platform/database/json-object';
 import { memberCard, trustCard } from '../members/cards';
 import { users } from '../members/tables';
 import { notBlocked, VIEWER } from '../members/visibility';
@@ -50,12 +52,12 @@ export const meetupColumns = {
   photoUrls: meetups.photoUrls,
   phase: meetups.phase,
   takenDown: meetups.takenDown,
-  host: trustCard(meetups.regionId),
+  host: jsonObject(trustCard(meetups.regionId)),
   hostState: users.accountState,
   faces,
 };
 
-const session = {
+export const sessionColumns = {
   id: sessions.id,
   startAt: sessions.startAt,
   endAt: sessions.endAt,
@@ -64,8 +66,13 @@ const session = {
   lng: sessions.lng,
 };
 
-/** For a query that also joins `sessions` as the session that the card stands for. */
-export const cardColumns = { ...meetupColumns, session };
+/** For a query that also joins `sessions` as the session that the card stands for. `toListedCard` takes its rows. */
+export const cardColumns = {
+  id: meetups.id,
+  startAt: meetups.startAt,
+  meetup: jsonObject(meetupColumns),
+  session: jsonObject(sessionColumns),
+};
 
 /** Joins a meetup to its first session that has not ended. `condition` may narrow that, under the name `own`. */
 export function isComingSession(condition: SQL = sql`true`): SQL {
@@ -82,7 +89,7 @@ export type MeetupRow = Pick<Meetup, Exclude<keyof typeof meetupColumns, 'host' 
   hostState: AccountState;
   faces: Card['faces'] | null;
 };
-type CardRow = MeetupRow & { session?: Pick<Session, keyof typeof session> | null };
+type CardSession = Pick<Session, keyof typeof sessionColumns>;
 
 /** A ban or a deletion takes effect for readers at once. The meetup's row follows afterwards. */
 function withholdRemovedText(row: MeetupRow): void {
@@ -100,9 +107,9 @@ function stateAt(now: Date, row: MeetupRow): MeetupState {
 }
 
 /** Adds to the row itself, because copying each row would halve a list's speed. */
-export function toCard<Row extends CardRow>(now: Date, row: Row): Row & Card {
+export function toCard<Row extends MeetupRow>(now: Date, row: Row, session?: CardSession | null): Row & Card {
   withholdRemovedText(row);
-  const own = row.phase === 'active' ? row.session : null;
+  const own = row.phase === 'active' ? session : null;
   if (own) {
     row.startAt = own.startAt;
     row.durationMin = durationOf(own);
@@ -121,6 +128,11 @@ export function toCard<Row extends CardRow>(now: Date, row: Row): Row & Card {
     area: areaAround(own ?? row),
     faces: row.faces ?? [],
   });
+}
+
+export function toListedCard(now: Date, { meetup, session }: SelectResultFields<typeof cardColumns>): Card {
+  // If the query found no session, all of its fields are null.
+  return toCard(now, meetup, session.id ? session : null);
 }
 
 /** A weekly group's card for its first week on or after a day that has no session yet. */

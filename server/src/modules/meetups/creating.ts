@@ -8,7 +8,8 @@ import { lockOn } from '../../platform/database/locks';
 import { placeholdersFor, prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
-import { addToGroup, createGroup } from '../chat/groups';
+import { addToGroup, groupRow } from '../chat/groups';
+import { rooms } from '../chat/tables';
 import { attachPhotos } from '../media/photos';
 import { trustCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -25,19 +26,32 @@ import { occurrenceFrom, ruleOf } from './weekly-rule';
 
 const { placeholder } = sql;
 
-/** Stores a meetup and its host's role, and returns the host's card. */
+/** Stores a meetup with its room, its first session and its host's role, and returns the host's card. */
 const insertMeetupQuery = prepared((db) => {
   const host = { meetupId: placeholder('id'), userId: placeholder('hostId'), role: 'host' } as const;
+  const room = groupRow({
+    id: placeholder('chatId'),
+    meetupId: placeholder('id'),
+    title: placeholder('title'),
+    regionId: placeholder('regionId'),
+    createdAt: placeholder('createdAt'),
+  });
+  const session = {
+    ...placeholdersFor(sessions),
+    id: placeholder('sessionId'),
+    authors: placeholder('sessionAuthors'),
+  };
   return db
     .with(
+      db.$with('room').as(db.insert(rooms).values(room)),
       db.$with('meetup').as(db.insert(meetups).values(placeholdersFor(meetups))),
+      db.$with('session').as(db.insert(sessions).values(session)),
       db.$with('host').as(db.insert(organisers).values(host)),
     )
     .select(trustCard(placeholder('regionId')))
     .from(users)
     .where(eq(users.id, host.userId));
 });
-const insertSessionQuery = prepared((db) => db.insert(sessions).values(placeholdersFor(sessions)));
 const hostIdQuery = prepared((db) =>
   db
     .select({ hostId: meetups.hostId })
@@ -53,13 +67,11 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
   const laterWeeks = input.type === 'recurring' ? MEETUP_LIMITS.weeksAhead - 1 : 0;
   const startAt = occurrenceFrom(firstDay, rule);
   const meetup: Meetup = {
-    ...input,
-    ...rule,
-    ...derivedFields(input),
-    ...{ id, hostId, startAt },
+    hostId,
+    startAt,
     endAt: endOf({ startAt, durationMin }),
     lastDay: addDays(firstDay, 7 * laterWeeks),
-    chatId: await createGroup(ctx, { meetupId: id, title: input.title, regionId: input.regionId }),
+    chatId: randomUUID(),
     writerId: null,
     authors: null,
     handoverTo: null,
@@ -72,11 +84,16 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
     takenDown: false,
     version: 1,
     createdAt: now,
+    ...input,
+    ...rule,
+    ...derivedFields(input),
+    id,
   };
   const session = usualSession(now, meetup, firstDay);
+  // The first session has the same time and place as its meetup, so the two rows share those values.
+  const values = Object.assign({}, session, meetup, { sessionId: session.id, sessionAuthors: session.authors });
   const [cards] = await Promise.all([
-    insertMeetupQuery(ctx).execute(meetup),
-    insertSessionQuery(ctx).execute({ ...session, authors: JSON.stringify(session.authors) }),
+    insertMeetupQuery(ctx).execute(values),
     addToGroup(ctx, meetup.chatId, hostId, { line: NEWS.opened }),
   ]);
   const later = Array.from({ length: laterWeeks }, (_, week) =>
@@ -89,12 +106,12 @@ async function store(ctx: Context, hostId: string, input: NewMeetup): Promise<De
 
   const host = singleRow(cards);
   const row = {
-    ...meetup,
     host,
     hostState: 'active' as const,
     standing: host.standing,
     faces: null,
     hasApprover: true,
+    ...meetup,
   };
   return toDetail(now, hostId, { meetup: row, own: [], people: [], schedule: [session] });
 }

@@ -136,7 +136,7 @@ export function toDetail(now: Date, viewerId: string, facts: Facts): Detail {
   const { own, people, schedule, goingIds } = facts;
   const { role, attendance, session } = partOf(now, viewerId, facts);
   const { durationMin } = facts.meetup;
-  const meetup = toCard(now, { ...facts.meetup, session });
+  const meetup = toCard(now, Object.assign({}, facts.meetup), session);
   const isHost = role === 'host';
   const isHostGone = meetup.hostState === 'banned' || meetup.hostState === 'deleted';
   const inState = (state: Attendance['state']): typeof people => people.filter((person) => person.state === state);

@@ -2,13 +2,13 @@ import type { meetupRoutes, MyMeetupRole } from '@hanin/contract/meetups';
 import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { literal, prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { descending, mapPage } from '../../platform/paging';
 import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { admitsGenderOf, isAdmitted, isListedTo } from './audience';
-import { cardColumns, isComingSession, toCard, type Card } from './cards';
+import { cardColumns, isComingSession, toListedCard, type Card } from './cards';
 import { isAmongOwn, viewerGoesTo } from './my-schedule';
 import { attendances, meetups, sessions } from './tables';
 import { hasComingSession } from './upcoming';
@@ -52,24 +52,23 @@ export async function listMine(
   query: ParsedInput<typeof meetupRoutes.mine>['query'],
 ): Promise<Page<Card>> {
   const now = ctx.clock.now();
-  return mapPage(await mine(ctx, query, { viewerId, now }, query.role), (row) => toCard(now, row));
+  return mapPage(await mine(ctx, query, { viewerId, now }, query.role), (row) => toListedCard(now, row));
 }
 
-const myUpcomingQuery = prepared((db) =>
+const myUpcomingQuery = prepared((db, limit: number) =>
   db
     .select(cardColumns)
     .from(meetups)
     .innerJoin(users, isHost)
     .innerJoin(sessions, isComingSession(viewerGoesTo(sql`own.id`)))
     .where(isAmongOwn)
-    .orderBy(sessions.startAt, meetups.id)
-    .limit(placeholder('limit')),
+    .orderBy(sql`${sessions.startAt}, ${meetups.id} limit ${literal(limit)}`),
 );
 
 /** The meetups that the member hosts or is going to, each with the next session that they go to, soonest first. */
 export async function listMyUpcoming(ctx: Context, viewerId: string, limit: number): Promise<Card[]> {
   const now = ctx.clock.now();
-  return (await myUpcomingQuery(ctx).execute({ viewerId, now, limit })).map((row) => toCard(now, row));
+  return (await myUpcomingQuery(ctx, limit).execute({ viewerId, now })).map((row) => toListedCard(now, row));
 }
 
 /** A region with more meetups than this is shown as having this many. */

@@ -7,14 +7,19 @@ import { users } from '../members/tables';
 import { VIEWER, visibleTo } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
 import { isActive } from './audience';
-import { cardColumns, isComingSession, toCard } from './cards';
+import { isComingSession, meetupColumns, sessionColumns, toCard } from './cards';
 import { findInvite } from './invites';
 import { meetups, sessions } from './tables';
 import { hasComingSession } from './upcoming';
 
 const previewQuery = prepared((db) =>
   db
-    .select({ ...cardColumns, description: meetups.description, hasPublicPage: meetups.hasPublicPage })
+    .select({
+      ...meetupColumns,
+      session: sessionColumns,
+      description: meetups.description,
+      hasPublicPage: meetups.hasPublicPage,
+    })
     .from(meetups)
     .innerJoin(users, eq(users.id, meetups.hostId))
     .leftJoin(sessions, isComingSession())
@@ -41,7 +46,7 @@ export async function readPreview(
   return {
     status: 'shown',
     meetup: {
-      ...toCard(now, row),
+      ...toCard(now, row, row.session),
       city: { ko: cityKo, en: city },
       ...(!row.hasPublicPage && { description: '', photoUrls: [] }),
     },

@@ -41,7 +41,14 @@ export function usualSession(now: Date, meetup: Meetup, usualDay: string): Sessi
   const startAt = occurrenceFrom(usualDay, meetup);
   const endAt = endOf({ startAt, durationMin });
   return {
-    ...{ meetupId, regionId, usualDay, startAt, endAt, placeName, lat, lng },
+    meetupId,
+    regionId,
+    usualDay,
+    startAt,
+    endAt,
+    placeName,
+    lat,
+    lng,
     id: randomUUID(),
     plannedEndAt: endAt,
     note: null,

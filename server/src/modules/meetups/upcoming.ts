@@ -6,14 +6,14 @@ import type { Context } from '../../platform/context';
 import { asTypical } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
-import { ascending, mapPage, mergePages } from '../../platform/paging';
+import { ascending, mapPage, mergePages, type Paging } from '../../platform/paging';
 import { standingOf } from '../members/cards';
 import { users } from '../members/tables';
 import { VIEWER } from '../members/visibility';
 import { regionOf } from '../regions/catalogue';
 import { endOfDay, momentOf } from '../regions/wall-clock';
 import { isActive, isListedTo, NOW } from './audience';
-import { cardColumns, isComingSession, meetupColumns, toCard, toUnbookedCard, type Card } from './cards';
+import { cardColumns, isComingSession, toListedCard, toUnbookedCard, type Card } from './cards';
 import { laterWeekSpans } from './later-weeks';
 import { startInReferenceWeek, meetups, sessions } from './tables';
 
@@ -47,6 +47,7 @@ const coming = pagedList((db, variant: Variant) => ({
   select: db.select(cardColumns).from(meetups).innerJoin(users, isHost).leftJoin(sessions, isComingSession()),
   scope: [inRegion, isActive],
   filters: [hasComingSession, ...filtersFor(variant, sessionHasSeat)],
+  fewPassIn: variant.chosen.length > 0 && meetups,
   order: ascending(meetups, 'startAt'),
   search: { table: meetups, pass: variant.pass, indexedIf: isActive },
 }));
@@ -74,6 +75,7 @@ const dated = pagedList((db, variant: Variant) => {
       sql`not exists (${sessionsFromFirstDay} and own.end_at < ${sessions.endAt})`,
       ...filtersFor(variant, sessionHasSeat),
     ],
+    fewPassIn: variant.chosen.length > 0 && sessions,
     order: ascending(columns, 'startAt'),
     search: { table: meetups, pass: variant.pass, indexedIf: isActive },
   };
@@ -81,7 +83,8 @@ const dated = pagedList((db, variant: Variant) => {
 
 /** The weekly groups whose sessions do not yet reach the days asked for, found by their weekday. */
 const unbooked = pagedList((db, variant: Variant) => {
-  const columns = { ...meetupColumns, startAt: startInReferenceWeek(meetups).mapWith(meetups.startAt) };
+  const { id, meetup } = cardColumns;
+  const columns = { id, meetup, startAt: startInReferenceWeek(meetups).mapWith(meetups.startAt) };
   return {
     select: db.select(columns).from(meetups).innerJoin(users, isHost),
     scope: [
@@ -104,28 +107,28 @@ const NO_END = new Date('9999-01-01');
 export async function listUpcoming(
   ctx: Context,
   viewer: Viewer,
-  query: ParsedInput<typeof meetupRoutes.list>['query'],
+  query: ParsedInput<typeof meetupRoutes.list>['query'] & Paging,
 ): Promise<Page<Card>> {
-  const { date, from = date, to = date, type, category, q, cursor, limit } = query;
+  const { date, from = date, to = date, type, category, q, cursor, limit, isPreview } = query;
   const { id: regionId, timeZone } = regionOf(query.regionId ?? viewer.currentRegionId);
   const now = ctx.clock.now();
   const chosen = (['type', 'category', 'hasSpots', 'forMe'] as const).filter((name) => query[name]);
   const values = { viewerId: viewer.id, regionId, now, type, category, ...(q && searchValues(q, regionId)) };
   if (!from && !to) {
     const page = await searchInPasses(q, (pass) => coming(ctx, query, values, { chosen, pass }));
-    return mapPage(page, (row) => toCard(now, row));
+    return mapPage(page, (row) => toListedCard(now, row));
   }
 
   const startAt = from ? momentOf(from, timeZone) : new Date(0);
   const days = { ...values, firstDay: from, from: startAt, until: to ? endOfDay(to, timeZone) : NO_END };
-  const booked = dated(ctx, { cursor, limit, startAt }, days, { chosen, pass: q ? 'indexed' : undefined });
+  const booked = dated(ctx, { cursor, limit, startAt, isPreview }, days, { chosen, pass: q ? 'indexed' : undefined });
   const pages = await Promise.all([
-    booked.then((page) => mapPage(page, (row): Card => toCard(now, row))),
+    booked.then((page) => mapPage(page, (row): Card => toListedCard(now, row))),
     ...(from ? laterWeekSpans(now, timeZone, { from, to, cursor }) : []).map(async ({ until, ...paging }) => {
       const page = await searchInPasses(q, (pass) =>
         unbooked(ctx, { ...paging, limit }, { ...days, until }, { chosen, pass }),
       );
-      return mapPage(page, (row) => toUnbookedCard(now, row, from ?? ''));
+      return mapPage(page, (row) => toUnbookedCard(now, row.meetup, from ?? ''));
     }),
   ]);
   return mergePages(pages, limit, ['asc', 'startAt']);

@@ -42,10 +42,9 @@ export async function readProfile(ctx: Context, viewerId: string, id: string): P
 
 const reachableQuery = prepared((db) => db.select({ id: users.id }).from(users).where(isReachable));
 
-/** Refuses as `readProfile` does, for lists that are part of a profile. */
-export async function requireProfile(ctx: Context, viewerId: string, id: string): Promise<void> {
-  const [member] = await reachableQuery(ctx).execute({ viewerId, id });
-  orRefuse(member);
+/** Whether `readProfile` would give the profile. */
+export async function isProfileVisible(ctx: Context, viewerId: string, id: string): Promise<boolean> {
+  return (await reachableQuery(ctx).execute({ viewerId, id })).length > 0;
 }
 
 const meQuery = prepared((db) =>

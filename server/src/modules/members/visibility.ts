@@ -7,12 +7,17 @@ export const VIEWER = sql`${sql.placeholder('viewerId')}::uuid`;
 
 const account = alias(users, 'account');
 
+/** A subquery for the ids of those whom the member has blocked, and of those who have blocked the member. */
+export function inBlockWith(userId: SQLWrapper | string): SQL {
+  return sql`(
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${userId}
+    union all
+    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${userId})`;
+}
+
 /** Neither member has blocked the other. */
 export function notBlocked(viewerId: SQLWrapper | string, otherId: SQLWrapper): SQL {
-  return sql`${otherId} not in (
-    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
-    union all
-    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId})`;
+  return sql`${otherId} not in ${inBlockWith(viewerId)}`;
 }
 
 /** The member is banned or has deleted their account. `condition` narrows that further. */

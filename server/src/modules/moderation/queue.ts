@@ -34,15 +34,20 @@ const filedReports = sql<Filed[] | null>`(${sql`select json_agg(filed) from (
 const queueList = pagedList((db, filters: { queue: Queue; reason: boolean; targetType: boolean }) => {
   const { id, targetType, targetId, title, state, reason, action, autoHidden, appeal, queuedAt, rank } = cases;
   const columns = { id, targetType, targetId, title, state, reason, action, autoHidden, appeal, queuedAt, rank };
+  const select = db.select({ ...columns, filed: filedReports }).from(cases);
+  const chosen = [
+    IN_QUEUE[filters.queue],
+    filters.reason && eq(reason, sql.placeholder('reason')),
+    filters.targetType && eq(targetType, sql.placeholder('targetType')),
+  ];
+  if (filters.queue !== 'closed')
+    return { select, scope: chosen, filters: [notAboutViewer], order: ascending(cases, 'rank') };
   return {
-    select: db.select({ ...columns, filed: filedReports }).from(cases),
-    scope: [
-      IN_QUEUE[filters.queue],
-      filters.reason && eq(reason, sql.placeholder('reason')),
-      filters.targetType && eq(targetType, sql.placeholder('targetType')),
-    ],
-    filters: [notAboutViewer],
-    order: filters.queue === 'closed' ? descending(cases, 'queuedAt') : ascending(cases, 'rank'),
+    select,
+    scope: [],
+    filters: [...chosen, notAboutViewer],
+    fewPassIn: cases,
+    order: descending(cases, 'queuedAt'),
   };
 });
 

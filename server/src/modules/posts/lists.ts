@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { descending } from '../../platform/paging';
@@ -18,7 +19,7 @@ type Post = z.input<typeof QuickPost>;
 
 const { placeholder } = sql;
 const { authorId: _authorId, searchText, searchPairs, ...ownColumns } = getTableColumns(quickPosts);
-const columns = { ...ownColumns, author: memberCard(quickPosts.regionId) };
+const columns = { ...ownColumns, author: jsonObject(memberCard(quickPosts.regionId)) };
 const isLive = gt(quickPosts.expiresAt, placeholder('now'));
 
 const isVisible = visibleTo(VIEWER, quickPosts.authorId, { hidden: quickPosts.hidden });

@@ -3,9 +3,10 @@ import type { Page } from '@hanin/contract/route';
 import { trustRoutes } from '@hanin/contract/trust';
 import type { Context } from '../../platform/context';
 import { handle, type Module } from '../../platform/module';
-import type { Paging } from '../../platform/paging';
+import { wholePage, type Paging } from '../../platform/paging';
+import { orRefuse } from '../../platform/refusal';
 import { readBareProfile } from '../members/bare-profile';
-import { requireProfile } from '../members/queries';
+import { isProfileVisible } from '../members/queries';
 import { writtenPosts } from './posts';
 import { receivedReviews } from './reviews';
 import { hostedSessions, joinedSessions } from './sessions';
@@ -22,9 +23,10 @@ async function readProfileList<Item>(
   people: People,
 ): Promise<Page<Item>> {
   const { viewerId, memberId } = people;
-  if (await readBareProfile(ctx, viewerId, memberId)) return { items: [], nextCursor: null };
-  const [, page] = await Promise.all([requireProfile(ctx, viewerId, memberId), list(ctx, paging, people)]);
-  return page;
+  const [isVisible, page] = await Promise.all([isProfileVisible(ctx, viewerId, memberId), list(ctx, paging, people)]);
+  if (isVisible) return page;
+  orRefuse(await readBareProfile(ctx, viewerId, memberId));
+  return wholePage([]);
 }
 
 export const profilesModule: Module = {

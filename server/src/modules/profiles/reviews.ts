@@ -1,4 +1,5 @@
 import { eq, isNotNull, or, sql } from 'drizzle-orm';
+import { jsonObject } from '../../platform/database/json-object';
 import { pagedList } from '../../platform/lists';
 import { descending } from '../../platform/paging';
 import { meetups } from '../meetups/tables';
@@ -17,7 +18,7 @@ export const receivedReviews = pagedList((db) => ({
       stars: ratings.stars,
       comment: ratings.comment,
       createdAt: ratings.createdAt,
-      author: memberCard(pastSessions.regionId),
+      author: jsonObject(memberCard(pastSessions.regionId)),
     })
     .from(ratings)
     .innerJoin(pastSessions, eq(pastSessions.id, ratings.sessionId))

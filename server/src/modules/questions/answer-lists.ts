@@ -3,6 +3,7 @@ import type { Page, ParsedInput } from '@hanin/contract/route';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../../platform/context';
+import { jsonObject } from '../../platform/database/json-object';
 import { idList, prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
 import { ascending } from '../../platform/paging';
@@ -31,7 +32,7 @@ const answerColumns = {
   questionId: answers.questionId,
   parentId: answers.parentId,
   body: answers.body,
-  author: { ...memberCard(questions.regionId), standing: answers.standing },
+  author: jsonObject({ ...memberCard(questions.regionId), standing: answers.standing }),
   isResident,
   homeRegionId: sql<string | null>`nullif(${users.homeRegionId}, '')`,
   acceptsChat: acceptsChatFrom(VIEWER, answers.authorId),

@@ -39,6 +39,7 @@ const guideList = pagedList((db, byTopic: boolean) => ({
     byTopic ? coversTopic(placeholder('topic')) : hasTopics,
     visibleTo(VIEWER, guides.userId, { hidden: users.hidden }),
   ],
+  fewPassIn: byTopic && guides,
   order: descending({ id: guides.userId, helpfulCount: guides.helpfulCount }, 'helpfulCount'),
 }));
 

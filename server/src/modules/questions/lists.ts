@@ -4,11 +4,13 @@ import { excerpt } from '@hanin/contract/text';
 import { and, eq, gt, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../../platform/access';
+import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
-import { descending, mergePages } from '../../platform/paging';
+import { descending, mergePages, type Paging } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -50,7 +52,7 @@ export const cardColumns = {
   title: questions.title,
   body: questions.body,
   photoUrl: questions.photoUrl,
-  author: { ...memberCard(questions.regionId), standing: questions.standing },
+  author: jsonObject({ ...memberCard(questions.regionId), standing: questions.standing }),
   answerCount: sql<number>`(select count(*)::int ${fromShownAnswers()})`,
   helpfulAnswerId: questions.helpfulAnswerId,
   helpful:
@@ -93,7 +95,7 @@ const FILTERS = {
   unanswered: sql`not ${isAnswered}`,
   helpful: hasHelpfulAnswer,
   byOthers: ne(questions.authorId, VIEWER),
-  since: gt(questions.createdAt, placeholder('since')),
+  askedWithin: gt(questions.createdAt, placeholder('since')),
 } satisfies Record<string, SQL>;
 
 type Filter = keyof typeof FILTERS;
@@ -102,7 +104,7 @@ type Filter = keyof typeof FILTERS;
 function indexedParts(filters: Filter[]): (SQL | undefined | false)[] {
   const isHelpedOnTopic = filters.includes('helpful') && filters.includes('topic');
   return [
-    filters.includes('since') && FILTERS.since,
+    filters.includes('askedWithin') && FILTERS.askedWithin,
     isHelpedOnTopic && and(FILTERS.topic, isNotNull(questions.helpfulAnswerId)),
   ];
 }
@@ -112,18 +114,21 @@ const questionList = pagedList(
     select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
     scope: [QUESTION_SCOPES[scope], ...(scope === 'region' ? indexedParts(filters) : [])],
     filters: [...filters.map((name) => FILTERS[name]), isListed],
+    fewPassIn: filters.length > 0 && questions,
     order: descending(questions, 'createdAt'),
     search: { table: questions, pass, indexedIf: scope === 'region' ? undefined : inCountry },
   }),
 );
 
-export type QuestionQuery = ParsedInput<typeof questionRoutes.list>['query'] & { byOthers?: boolean; since?: Date };
+export type QuestionQuery = ParsedInput<typeof questionRoutes.list>['query'] &
+  Paging & { byOthers?: boolean; askedWithin?: number };
 
 export function listQuestionsIn(scope: Scope, ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
   const { id: regionId, country } = regionOf(query.regionId ?? viewer.currentRegionId);
   const filters = (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]);
   const words = query.q && searchValues(query.q, scope === 'region' ? regionId : undefined);
-  const values = { ...query, viewerId: viewer.id, regionId, country, ...words };
+  const since = query.askedWithin && later(ctx.clock.now(), -query.askedWithin);
+  const values = { ...query, viewerId: viewer.id, regionId, country, since, ...words };
   return searchInPasses(query.q, (pass) => questionList(ctx, query, values, { scope, filters, pass }));
 }
 

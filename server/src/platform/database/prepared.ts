@@ -48,6 +48,18 @@ export function prepared<Statement, Variant = void>(
  */
 export const asTypical = (value: SQL): SQL => sql`(select ${value})`;
 
+/**
+ * The same condition, in a form that PostgreSQL expects nearly every row to pass. If it expected only a few, it would
+ * read and sort a whole list, in place of walking its index until the page is full.
+ */
+export const likely = (condition: SQL): SQL => sql`nullif(${condition}, false) is not null`;
+
+/** The opposite of `likely`. PostgreSQL then looks up what it joins to each row, in place of reading those tables whole. */
+export const unlikely = (condition: SQL): SQL => sql`nullif(${condition} is true, true) is null`;
+
+/** A constant that is written into the statement, so that PostgreSQL can plan for it once. */
+export const literal = (value: number | string): SQL => sql`${value}`.inlineParams();
+
 /** The placeholder for a list of ids, for `= any(...)`. One plan then serves lists of every length. */
 export const idList = (name: string): SQL => sql`${asTypical(sql`${sql.placeholder(name)}::uuid[]`)}::uuid[]`;
 

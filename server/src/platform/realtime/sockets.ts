@@ -65,9 +65,13 @@ export function registerSockets(
     socket.data = requireAccess('read', signInId ? await authenticator.viewerOf(signInId, true) : null);
   }
 
-  async function answer(socket: Socket, handler: EventHandler | undefined, input: unknown): Promise<unknown> {
+  async function answer(
+    socket: Socket,
+    language: Language,
+    handler: EventHandler | undefined,
+    input: unknown,
+  ): Promise<unknown> {
     const { id, signInId } = socket.data as Viewer;
-    const language = languageOfSocket(socket);
     const start = performance.now();
     let outcome = 'ok';
     try {
@@ -102,6 +106,7 @@ export function registerSockets(
 
   io.on('connection', (socket) => {
     const { id, signInId } = socket.data as Viewer;
+    const language = languageOfSocket(socket);
     void socket.join([memberChannel(id), signInChannel(signInId)]);
     // A sign-out or a ban between `admit` and the join above found no socket to close, so it is closed here.
     authenticator.viewerOf(signInId, false).then(
@@ -113,7 +118,7 @@ export function registerSockets(
       // The event is left unacknowledged, so the app sends it again after it has reconnected.
       if (isClosing) return;
       const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (reply: unknown) => void) : undefined;
-      track(answer(socket, handlers.get(name), args[0]).then(acknowledge));
+      track(answer(socket, language, handlers.get(name), args[0]).then(acknowledge));
     });
   });
 

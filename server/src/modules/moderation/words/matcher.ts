@@ -44,6 +44,8 @@ export function createMatcher(words: ListedWord[]): (text: string) => WordMatch[
     const { unspaced, letters, undisguised } = spellingsOf(text);
 
     function findIn({ characters, positions }: Spelling, word: string, pattern: RegExp): string | undefined {
+      // `matchAll` copies the pattern, which takes longer than finding that it does not match.
+      if (characters.search(pattern) < 0) return undefined;
       for (const { 0: found, index } of characters.matchAll(pattern)) {
         const start = positions[index] ?? 0;
         const end = (positions[index + found.length - 1] ?? 0) + 1;
