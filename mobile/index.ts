@@ -1,3 +1,5 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import { checkForNews } from '@/features/alerts/news';
 import { pushService } from '@/services/push';

@@ -10,6 +10,8 @@ config.transformer.minifierConfig.output.ascii_only = false;
 const UNUSED = [
   // zod's own translations, its compiler, and its converters to and from other formats.
   { from: /\/zod\//, name: /\/(locales\/index|compile|(de)?serialize|(to-|from-)?json-schema(-\w+)?)\.c?js$/ },
+  // The Markdown renderer's own image, which we replace. It would bring in all of React Native for the web.
+  { from: /\/react-native-markdown-display\//, name: /^react-native-fit-image$/ },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
@@ -24,16 +26,18 @@ const hasHttpsServer = serverUrl.startsWith('https://');
 // A release has the address compiled in, and Metro's cache would not notice that it has changed.
 if (hasHttpsServer) config.cacheVersion += serverUrl;
 
-// Xcode and Gradle both bundle through Metro, so this one check stops a release that could reach no server.
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryFiles, options, ...rest) => {
+config.transformer.getTransformOptions = async (entryFiles, options, ...rest) => {
+  // Xcode and Gradle both bundle through Metro, so this one check stops a release that could reach no server.
   const isPhoneRelease = !options.dev && ['ios', 'android'].includes(options.platform);
   if (isPhoneRelease && !hasHttpsServer) {
     throw new Error(
       'A release build needs an HTTPS server. Set EXPO_PUBLIC_SERVER_URL in mobile/.env, then run `npx expo prebuild --clean`.',
     );
   }
-  return getTransformOptions(entryFiles, options, ...rest);
+  const defaults = await getTransformOptions(entryFiles, options, ...rest);
+  // A module runs when it is first used, so the first screen does not wait for the others' code.
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: true } };
 };
 
 module.exports = config;

@@ -16,6 +16,7 @@ export const INVITE_WORDING = {
   full: { ko: '정원이 찼어요. 대기 신청을 할 수 있어요', en: 'It is full. You can join the waitlist' },
   signUp: { ko: '가입하고 참가하기', en: 'Sign up and join' },
   signIn: { ko: '이미 회원이면 로그인', en: 'Already a member? Sign in' },
+  opening: { ko: '앱을 여는 중이에요…', en: 'Opening the app…' },
   adultsOnly: { ko: '만 18세 이상', en: 'Ages 18 and up' },
   unavailable: { ko: '지금은 볼 수 없는 모임이에요', en: 'This meetup is unavailable' },
   womenOnly: { ko: '로그인해야 볼 수 있는 모임이에요', en: 'Sign in to see this meetup' },

@@ -67,6 +67,10 @@
         }
       }
     </style>
+    <script>
+      // The server cannot tell who opens a shared link, so its page asks here.
+      document.documentElement.classList.toggle('signed-in', 'token' in localStorage);
+    </script>
   </head>
   <body>
     <noscript>이 앱을 쓰려면 JavaScript를 켜 주세요. Please turn on JavaScript to use this app.</noscript>

@@ -1,19 +1,12 @@
 import { spotSvg, type SpotName } from '@hanin/contract/drawings/spots';
-import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
+import type { ImageStyle, StyleProp } from 'react-native';
 import { useScheme } from '@/theme/styles';
+import { SvgPicture } from './SvgPicture';
 
 /** Shows SVG text from the contract's drawings, as decoration. Android reads a data address only in base 64. */
-export function Drawing({ svg, style }: { svg: string; style: ImageProps['style'] }): ReactElement {
-  return (
-    <Image
-      source={{ uri: `data:image/svg+xml;base64,${btoa(svg)}` }}
-      alt=""
-      accessibilityLabel=""
-      cachePolicy="memory"
-      style={style}
-    />
-  );
+export function Drawing({ svg, style }: { svg: string; style: StyleProp<ImageStyle> }): ReactElement {
+  return <SvgPicture uri={`data:image/svg+xml;base64,${btoa(svg)}`} style={style} />;
 }
 
 /** A small scene, for one of the three audiences or for an empty state. */

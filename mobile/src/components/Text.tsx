@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { PHONE_TEXT_LAYOUT, textRoles, type TextRole } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
-import { usePalette } from '@/theme/styles';
+import { useTextColours } from '@/theme/styles';
 
 interface Props extends TextProps {
   as?: TextRole;
@@ -13,11 +13,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ as = 'body', tone = 'text', center, fill, style, ...rest }: Props): ReactElement {
-  const color = usePalette()[tone];
+  const colour = useTextColours()[tone];
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      style={[styles.base, roles[as], { color }, center && styles.center, fill && styles.fill, style]}
+      style={[styles.base, roles[as], colour, center && styles.center, fill && styles.fill, style]}
       {...rest}
     />
   );

@@ -1,6 +1,6 @@
 import type { Language } from '@hanin/contract/language';
 import { addDays, DAY, HOUR, localDay, MINUTE, wallClock } from '@hanin/contract/time';
-import { getCalendars } from 'expo-localization';
+import { deviceZone } from './device';
 import { useLanguage } from './language';
 import { defineStrings } from './strings';
 
@@ -17,7 +17,7 @@ const strings = defineStrings({
   days: ['{count}일', '{count} days', '1 day'],
 });
 
-export const DEVICE_ZONE = getCalendars()[0]?.timeZone ?? 'UTC';
+export const DEVICE_ZONE = deviceZone();
 
 /** `local` is a wall-clock string: `2027-01-09` or `2027-01-09T10:00`. See `wallClock` in the contract. */
 interface Dates {

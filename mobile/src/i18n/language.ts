@@ -1,24 +1,14 @@
-import '@/polyfills';
 import type { Language } from '@hanin/contract/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
 import { create } from 'zustand';
+import { deviceLanguage } from './device';
 
 const STORAGE_KEY = 'language';
 
 type LanguageChoice = Language | 'device';
 
-export const i18n = createInstance();
-void i18n.init({
-  initAsync: false,
-  resources: {},
-  fallbackLng: 'ko',
-  interpolation: { escapeValue: false, prefix: '{', suffix: '}' },
-});
-
 function resolve(choice: LanguageChoice): { choice: LanguageChoice; language: Language } {
-  const device = getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en';
+  const device = deviceLanguage() === 'ko' ? 'ko' : 'en';
   return { choice, language: choice === 'device' ? device : choice };
 }
 

@@ -40,16 +40,21 @@ export function keyOf<R extends Route>(route: R, input: RouteInput<R>): readonly
 /** `meta.persist: false` keeps a result off the disk; `meta.constant` stops it being refetched after a reconnect. */
 type Options<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime' | 'meta' | 'placeholderData' | 'gcTime'>;
 
+function queryFor<R extends Route>(route: R, input: RouteInput<R>): UseQueryOptions<RouteOutput<R>> {
+  return { queryKey: keyOf(route, input), queryFn: (context) => load(route, input, context) };
+}
+
 export function useApi<R extends Route>(
   route: R,
   input: RouteInput<R>,
   options?: Options<RouteOutput<R>>,
 ): UseQueryResult<RouteOutput<R>> {
-  return useQuery<RouteOutput<R>>({
-    queryKey: keyOf(route, input),
-    queryFn: (context) => load(route, input, context),
-    ...options,
-  });
+  return useQuery({ ...queryFor(route, input), ...options });
+}
+
+/** Starts a query before the screen that shows it is drawn. */
+export function prefetch<R extends Route>(route: R, input: RouteInput<R>, options?: Options<RouteOutput<R>>): void {
+  void queryClient.prefetchQuery({ ...queryFor(route, input), ...options });
 }
 
 /** Asks the server for the current copy, and gives it to the screens that show the same query too. */

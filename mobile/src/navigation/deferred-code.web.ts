@@ -17,8 +17,8 @@ const useDownload = create<Download>(() => ({
 }));
 
 /** All deferred code is one chunk, because Metro moves whatever two chunks share into the first download. */
-export function loadDeferredCode(): void {
-  import('@/screens/deferred').then(
+export function loadDeferredCode(): Promise<void> {
+  return import('@/screens/deferred').then(
     (data) => useDownload.setState({ data, error: null }),
     () => useDownload.setState({ error: new NetworkError('unreachable') }),
   );
@@ -28,6 +28,6 @@ export function loadDeferredCode(): void {
 export function useDeferredCode(): Download {
   const download = useDownload();
   const { data } = download;
-  useEffect(() => (data ? undefined : loadDeferredCode()), [data]);
+  useEffect(() => void (data ?? loadDeferredCode()), [data]);
   return download;
 }

@@ -1,11 +1,5 @@
 import { useEffect, useState } from 'react';
 
-/** Passes on the address that the page was loaded with. React Navigation follows the address bar from then on. */
-export function followIncomingLinks(open: (link: string) => void): () => void {
-  open(location.pathname + location.search);
-  return () => undefined;
-}
-
 const readFragment = (): string => location.hash.slice(1);
 
 export function useLinkFragment(): string {

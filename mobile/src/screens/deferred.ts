@@ -5,6 +5,8 @@ import { screenFiles } from './files';
 
 /** @public Read from a dynamic import of this file, which knip cannot follow. */
 export { RegionSheet } from '@/features/regions/RegionSheet';
+/** @public Read in the same way. */
+export { PhotoViewer } from '@/features/media/PhotoViewer';
 
 /** The component with the screen's name, from the file with that name. */
 export function componentOf(name: ScreenName): ComponentType {

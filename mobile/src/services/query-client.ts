@@ -2,7 +2,7 @@ import { ServerRefusal } from '@hanin/contract/client';
 import type { Resource } from '@hanin/contract/resources';
 import { DAY } from '@hanin/contract/time';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { CACHE_VERSION } from './cache-format';
 import { persister } from './query-persister';
 
@@ -20,7 +20,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+const persistOptions: PersistQueryClientOptions = {
+  queryClient,
   persister,
   maxAge: KEEP_FOR,
   buster: CACHE_VERSION,
@@ -30,6 +31,15 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
       state.data !== undefined && meta?.persist !== false && !isWithheld(state.error),
   },
 };
+
+export function restoreQueries(): Promise<void> {
+  return persistQueryClientRestore(persistOptions);
+}
+
+/** Saves the cache for offline reading whenever it changes, until the returned function is called. */
+export function keepQueriesSaved(): () => void {
+  return persistQueryClientSubscribe(persistOptions);
+}
 
 export function isWithheld(error: unknown): boolean {
   return error instanceof ServerRefusal && (error.status === 403 || error.status === 404);

@@ -1,4 +1,4 @@
-import { captureException, close, init, setUser, type ErrorEvent } from '@sentry/react-native';
+import { captureException, close, init, setUser, type ErrorEvent } from './sentry-sdk';
 import { useSignInState } from './sign-in';
 
 export interface Reporter {

@@ -1,25 +1,20 @@
-import { useEffect, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { GoBackContext } from '@/components/layout/go-back';
+import './watchers';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
 import { followIncomingLinks } from '@/navigation/incoming-links';
-import { goBack, openLink } from '@/navigation/navigate';
-import { Crashed } from '@/screens/Crashed';
-import { AppFrame } from './AppFrame';
+import { openLink } from '@/navigation/navigate';
+import { Root } from './Root';
+import { startUp } from './start-up';
 
-/** A browser reports its safe area only after the first frame, which would otherwise be empty. */
-const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+void SplashScreen.preventAutoHideAsync();
 
-export function App(): ReactElement {
-  // This is outside the error boundary, so starting over after a crash does not reopen the link that caused it.
+/** The phone's app. It holds the splash screen until start-up is done. */
+export function App(): ReactElement | null {
+  const [hasStarted, setStarted] = useState(false);
   useEffect(() => followIncomingLinks(openLink), []);
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
-      <ErrorBoundary FallbackComponent={Crashed}>
-        <GoBackContext value={goBack}>
-          <AppFrame />
-        </GoBackContext>
-      </ErrorBoundary>
-    </SafeAreaProvider>
-  );
+  useEffect(() => {
+    if (hasStarted) SplashScreen.hide();
+    else void startUp().then(() => setStarted(true));
+  }, [hasStarted]);
+  return hasStarted ? <Root /> : null;
 }

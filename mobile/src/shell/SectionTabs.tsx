@@ -1,8 +1,10 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
+import { HasTabBarContext } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TAB_SCREENS } from '@/navigation/addresses';
@@ -11,12 +13,12 @@ import { READING_WIDTH, spacing } from '@/theme/metrics';
 import { themedStyles } from '@/theme/styles';
 import { componentOf } from './screen-components';
 import { useSections } from './sections';
-import { tabLayout, useHasSideRail } from './stack';
+import { useHasSideRail } from './stack';
+import { Tabs } from './tabs';
 
-const Tabs = createBottomTabNavigator();
-
-function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+function SectionBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const sections = useSections(state.routes[state.index]?.name);
   if (useHasSideRail()) return null;
   return (
@@ -58,15 +60,14 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
 
 export function SectionTabs(): ReactElement {
   return (
-    <Tabs.Navigator
+<HasTabBarContext value>    <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={tabLayout}
       tabBar={(props) => <SectionBar {...props} />}
     >
       {TAB_SCREENS.map((name) => (
         <Tabs.Screen key={name} name={name} getComponent={() => componentOf(name)} />
       ))}
-    </Tabs.Navigator>
+    </Tabs.Navigator></HasTabBarContext>
   );
 }
 

@@ -1,8 +1,8 @@
 import { memberRoutes } from '@hanin/contract/members';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { AccountBannerContext, Screen } from '@/components/layout/Screen';
-import { Waiting } from '@/components/state/Loaded';
+import { AccountBannerContext } from '@/components/layout/Screen';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { MeContext } from '@/features/members/me';
 import { SuspensionBanner } from '@/features/safety/SuspensionBanner';
 import { useApi } from '@/lib/queries';
@@ -19,9 +19,7 @@ export function SignedInApp(): ReactElement {
     // `Screen` asks whether it is in front, which needs a container even though there is no stack yet.
     return (
       <NavigationContainer documentTitle={{ enabled: false }}>
-        <Screen>
-          <Waiting query={me} />
-        </Screen>
+        <PendingScreen withoutBar query={me} skeleton="textRows" />
       </NavigationContainer>
     );
   }

@@ -1,6 +1,5 @@
 import { createElement, type ComponentType } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { Waiting } from '@/components/state/Loaded';
+import { PendingScreen } from '@/components/state/PendingScreen';
 import { useDeferredCode } from '@/navigation/deferred-code.web';
 import type { ScreenName } from '@/navigation/types';
 import { Welcome } from '@/screens/auth/Welcome';
@@ -15,10 +14,6 @@ export function componentOf(name: ScreenName): ComponentType {
   return (components[name] ??= function DeferredScreen() {
     const code = useDeferredCode();
     if (code.data) return createElement(code.data.componentOf(name));
-    return (
-      <Screen>
-        <Waiting query={code} />
-      </Screen>
-    );
+    return <PendingScreen withoutBar query={code} skeleton="textRows" />;
   });
 }

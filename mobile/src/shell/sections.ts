@@ -15,13 +15,13 @@ const strings = defineStrings({
   unread: ['{label}, 안 읽은 메시지 {count}개', '{label}, {count} unread'],
 });
 
-const ICONS = {
-  Home: 'home',
-  Meetups: 'people',
-  Community: 'newspaper',
-  Chats: 'chatbubbles',
-  OwnProfile: 'person',
-} as const;
+const ICONS: Record<TabName, { active: IconName; other: IconName }> = {
+  Home: { active: 'home', other: 'home-outline' },
+  Meetups: { active: 'people', other: 'people-outline' },
+  Community: { active: 'newspaper', other: 'newspaper-outline' },
+  Chats: { active: 'chatbubbles', other: 'chatbubbles-outline' },
+  OwnProfile: { active: 'person', other: 'person-outline' },
+};
 
 interface SectionTab {
   name: TabName;
@@ -42,6 +42,6 @@ export function useSections(active: string | undefined): SectionTab[] {
     const isActive = name === active;
     const count = counts[name] ?? 0;
     const spokenLabel = count > 0 ? t(name === 'Chats' ? 'unread' : 'waiting', { label, count }) : label;
-    return { name, label, spokenLabel, icon: isActive ? ICONS[name] : `${ICONS[name]}-outline`, isActive, count };
+    return { name, label, spokenLabel, icon: ICONS[name][isActive ? 'active' : 'other'], isActive, count };
   });
 }

@@ -2,8 +2,6 @@ import {
   createNavigatorFactory,
   StackRouter,
   useNavigationBuilder,
-  useNavigationState,
-  useRoute,
   type ParamListBase,
   type StackActionHelpers,
   type StackNavigationState,
@@ -16,6 +14,7 @@ import { listIn, screenOf } from '@/navigation/lists';
 import { usePalette } from '@/theme/styles';
 import { isWideNow, useIsWide } from '@/theme/window-width';
 import { NothingOpen } from './NothingOpen';
+import { Scene } from './Scene.web';
 import { SideRail } from './SideRail';
 
 export { useIsWide as useHasSideRail } from '@/theme/window-width';
@@ -38,23 +37,6 @@ const PaneRouter: typeof StackRouter = (options) => {
     },
   };
 };
-
-/** A covered screen keeps its layout, and is neither drawn nor reached by keyboard. The classes are in index.html. */
-function Scene({
-  isShown,
-  style,
-  children,
-}: {
-  isShown: boolean;
-  style?: CSSProperties;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <div className={isShown ? 'scene' : 'scene covered'} aria-hidden={!isShown} style={style}>
-      {children}
-    </div>
-  );
-}
 
 /**
  * Shows the stack's top screen. A wide window adds the side rail, and keeps the nearest list in view beside it.
@@ -115,13 +97,3 @@ function PaneNavigator(props: { children: ReactNode }): ReactElement {
 }
 
 export const Stack = createNavigatorFactory(PaneNavigator)();
-
-/** It asks the tab navigator alone, because the chosen tab stays in view beside a screen that has the focus. */
-function TabScene({ children }: { children: ReactElement }): ReactElement {
-  const { key } = useRoute();
-  return <Scene isShown={useNavigationState(({ routes, index }) => routes[index]?.key === key)}>{children}</Scene>;
-}
-
-export function tabLayout({ children }: { children: ReactElement }): ReactElement {
-  return <TabScene>{children}</TabScene>;
-}

@@ -1,8 +1,8 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
+import iconFont from '../../assets/fonts/cut/icons.ttf';
 import titleFont from '../../assets/fonts/Hahmlet-SemiBold.ttf';
-import { TITLE_FONT } from './metrics';
+import { ICON_FONT, TITLE_FONT } from './metrics';
 
-export function useFontsReady(): boolean {
-  const [loaded, error] = useFonts({ [TITLE_FONT]: titleFont });
-  return loaded || error !== null;
+export function loadFonts(): Promise<void> {
+  return loadAsync({ [TITLE_FONT]: titleFont, [ICON_FONT]: iconFont });
 }

@@ -7,6 +7,7 @@ export const READING_WIDTH = 520;
 /** The side of the square picture at the start of a row. */
 export const THUMBNAIL = 92;
 
+export const ICON_FONT = 'Icons';
 export const TITLE_FONT = 'Hahmlet';
 const fontFamily = Platform.select({ web: `${TITLE_FONT}, system-ui, sans-serif`, default: TITLE_FONT });
 

@@ -8,7 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { DARK, LIGHT, type Palette } from './palette';
+import { DARK, LIGHT, type Palette, type Tone } from './palette';
 
 export const paletteFor = (scheme: ColorSchemeName | null | undefined): Palette => (scheme === 'dark' ? DARK : LIGHT);
 
@@ -33,3 +33,9 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
     return usePalette() === DARK ? dark : light;
   };
 }
+
+/** A style for each tone. A browser applies these much faster than a colour that is written inline. */
+export const useTextColours = themedStyles(
+  (palette) =>
+    Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<Tone, TextStyle>,
+);

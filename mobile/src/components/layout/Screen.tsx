@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +12,9 @@ import { PaneContext } from './pane';
 /** A banner about the member's account, which every screen shows under its header. */
 export const AccountBannerContext = createContext<ReactNode>(null);
 
+/** The tab bar keeps clear of the phone's home bar, so a screen above it need not. */
+export const HasTabBarContext = createContext(false);
+
 interface Props {
   header?: ReactNode;
   /** Stays under the content and above the keyboard, such as a `BottomBar`. */
@@ -26,7 +28,7 @@ export function Screen({ header, footer, isForm, children }: Props): ReactElemen
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(HasTabBarContext);
   const fillsPane = use(PaneContext) !== 'whole' && !isForm;
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }]}>

@@ -12,7 +12,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, fill, inset, style, ...rest }: Props): ReactElement {
-  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, inset && styles.inset, style]} {...rest} />;
+  return <View style={[gap && gaps[gap], fill && styles.fill, inset && styles.inset, style]} {...rest} />;
 }
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: Props & { wrap?: boolean }): ReactElement {
@@ -23,6 +23,7 @@ export function Divider(): ReactElement {
   return <View style={{ height: 1, backgroundColor: usePalette().hairline }} />;
 }
 
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])));
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap', rowGap: spacing.xs },

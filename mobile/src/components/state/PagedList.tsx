@@ -1,5 +1,5 @@
 import type { Page } from '@hanin/contract/route';
-import { use, useState, type ReactElement } from 'react';
+import { memo, use, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
@@ -39,6 +39,23 @@ async function readNextPage(query: PagesQuery<unknown>): Promise<void> {
     latest = await query.fetchNextPage({ cancelRefetch: false });
 }
 
+interface RowProps<Item> extends Pick<PagedListProps<Item>, 'renderItem' | 'flush'> {
+  item: Item;
+  previous: Item | undefined;
+  isOpen: boolean;
+}
+
+function PlainRow<Item>({ item, previous, isOpen, renderItem, flush }: RowProps<Item>): ReactElement {
+  return (
+    <View style={!flush && styles.spaced}>
+      <OpenRowContext value={isOpen}>{renderItem(item, previous)}</OpenRowContext>
+    </View>
+  );
+}
+
+/** A new page draws its own rows, and none of those before it. */
+const Row = memo(PlainRow) as typeof PlainRow;
+
 /** Every list: paging, pull to refresh, and the loading, empty and failed states. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -64,9 +81,7 @@ export function PagedList<Item extends { id: string }>({
       data={items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={!flush && styles.spaced}>
-          <OpenRowContext value={item.id === openId}>{renderItem(item, items?.[index - 1])}</OpenRowContext>
-        </View>
+<Row item={item} previous={items?.[index - 1]} isOpen={item.id === openId} renderItem={renderItem} flush={flush} />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : <Waiting bare query={query} skeleton={skeleton} />}

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Provider } from '@hanin/contract/social';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Drawing } from '@/components/Drawing';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { defineStrings, useStrings } from '@/i18n/strings';
@@ -53,7 +53,7 @@ export function BrandButton({ provider, busy, disabled, onPress }: BrandButtonPr
   const { fill, text, line = fill } = COLOURS[provider][scheme] ?? COLOURS[provider].light;
   const mark =
     provider === 'apple' ? (
-      <Ionicons name="logo-apple" size={20} color={text} aria-hidden />
+      <Icon name="logo-apple" color={text} />
     ) : (
       <Drawing svg={PROVIDER_MARKS[provider]} style={styles.mark} />
     );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/Touchable';
 import { Photo } from '@/features/media/Photo';
-import { PhotoViewer } from '@/features/media/PhotoViewer';
+import { PhotoViewer } from '@/features/media/DeferredPhotoViewer';
 import { photoStrings } from '@/features/media/strings';
 import { useStrings } from '@/i18n/strings';
 import { corner } from '@/theme/metrics';

@@ -4,7 +4,7 @@ import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/i18n/strings';
 import { corner, spacing } from '@/theme/metrics';
 import { Photo } from './Photo';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewer } from './DeferredPhotoViewer';
 import { photoStrings } from './strings';
 
 /** An item's photos in a row, or its only one at full width unless `small`. A tap opens the viewer. */

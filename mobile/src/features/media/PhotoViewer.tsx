@@ -22,13 +22,13 @@ const strings = defineStrings({
 /** Stops a browser from taking the gesture to scroll, zoom or select the page. */
 const OWN_GESTURES = Platform.select({ web: { touchAction: 'none', userSelect: 'none' } as ViewStyle });
 
-interface Props {
+export interface PhotoViewerProps {
   urls: string[];
   index: number;
   onClose: () => void;
 }
 
-export function PhotoViewer({ urls, index: first, onClose }: Props): ReactElement {
+export function PhotoViewer({ urls, index: first, onClose }: PhotoViewerProps): ReactElement {
   const t = useStrings(strings);
   const tPhoto = useStrings(photoStrings);
   const tCommon = useStrings(commonStrings);

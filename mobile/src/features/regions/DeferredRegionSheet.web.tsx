@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Sheet } from '@/components/overlays/Sheet';
-import { Waiting } from '@/components/state/Loaded';
+import { PendingSheet } from '@/components/state/PendingSheet';
 import { useDeferredCode } from '@/navigation/deferred-code.web';
 import type { RegionSheetProps } from './RegionSheet';
 
@@ -8,9 +7,5 @@ import type { RegionSheetProps } from './RegionSheet';
 export function RegionSheet(props: RegionSheetProps): ReactElement {
   const code = useDeferredCode();
   if (code.data) return <code.data.RegionSheet {...props} />;
-  return (
-    <Sheet tall title={props.title} onClose={props.onClose}>
-      <Waiting query={code} />
-    </Sheet>
-  );
+  return <PendingSheet title={props.title} query={code} onClose={props.onClose} />;
 }

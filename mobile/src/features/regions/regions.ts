@@ -2,11 +2,17 @@ import { regionRoutes, type Region } from '@hanin/contract/regions';
 import { DAY } from '@hanin/contract/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLanguage } from '@/i18n/language';
-import { useApi } from '@/lib/queries';
+import { prefetch, useApi } from '@/lib/queries';
+
+const RARELY_CHANGES = { staleTime: DAY, meta: { constant: true } };
 
 /** The whole list is kept on the device, so that "use my location" never sends a position anywhere. */
 export function useRegions(): UseQueryResult<{ items: Region[] }> {
-  return useApi(regionRoutes.list, { query: {} }, { staleTime: DAY, meta: { constant: true } });
+  return useApi(regionRoutes.list, { query: {} }, RARELY_CHANGES);
+}
+
+export function prefetchRegions(): void {
+  prefetch(regionRoutes.list, { query: {} }, RARELY_CHANGES);
 }
 
 export interface NamedRegion extends Region {

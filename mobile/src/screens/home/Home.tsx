@@ -24,6 +24,7 @@ import { AfterSession } from '@/features/trust/AfterSession';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { useApi } from '@/lib/queries';
+import { useAfterFirstFrame } from '@/lib/useAfterFirstFrame';
 import { useRefetchOnReturn } from '@/lib/useRefetchOnReturn';
 import { push } from '@/navigation/navigate';
 import { refreshResources } from '@/services/query-client';
@@ -76,6 +77,14 @@ const SECTIONS: Record<Standing, ComponentType<{ home: HomeData }>[]> = {
   ],
 };
 
+/** The first frame has only this many sections, which fill the screen wherever there is much to draw. */
+const FIRST_SECTIONS = 4;
+
+function Sections({ home }: { home: HomeData }): ReactElement[] {
+  const shown = SECTIONS[home.standing].slice(0, useAfterFirstFrame() ? undefined : FIRST_SECTIONS);
+  return shown.map((Part, index) => <Part key={index} home={home} />);
+}
+
 export function Home(): ReactElement {
   const { currentRegionId: regionId, trips } = useMe();
   const switchTo = useSwitchRegion();
@@ -119,9 +128,7 @@ export function Home(): ReactElement {
             <PlansCard home={home} onPickTrip={pickTrip} />
             <EmailPrompt />
             <AfterSession />
-            {SECTIONS[home.standing].map((Part, index) => (
-              <Part key={index} home={home} />
-            ))}
+            <Sections home={home} />
           </ScrollView>
         )}
       </Loaded>

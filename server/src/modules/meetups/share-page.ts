@@ -1,27 +1,28 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { linkTo } from '@hanin/contract/content';
-import { coverPngPath } from '@hanin/contract/drawings/covers';
+import { coverPngPath, coverSvg, coverVariant } from '@hanin/contract/drawings/covers';
+import type { Scheme } from '@hanin/contract/drawings/inks';
 import { INVITE_WORDING, previewFacts } from '@hanin/contract/invite-wording';
 import { inviteRoutes, MeetupPreview } from '@hanin/contract/invites';
 import { say, type Language } from '@hanin/contract/language';
+import { thumbnailOf } from '@hanin/contract/media';
 import { Id } from '@hanin/contract/route';
 import { wallClock } from '@hanin/contract/time';
 import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../platform/context';
 import { languageOf } from '../../platform/http/language';
-import { WEB_APP_DIR } from '../../platform/paths';
+import { PAGE_FILE } from '../../platform/http/web-app';
 import { PUBLIC_READ_RATE } from '../../platform/rate-limit';
 import { orRefuse } from '../../platform/refusal';
 import { readPreview } from './preview';
 
-// A meetup's address opens the web app like any other, with the meetup already in the page's HTML. The app replaces
-// that with its own Invitation screen, which looks the same.
+// A meetup's address opens the web app like any other, with the meetup already in the page's HTML. The app keeps
+// that in view until it can draw the meetup itself: as an Invitation, which looks the same, or as a member's page.
 
 const STYLE = `<style>
 .shared{--text:#17211b;--muted:#5f6b64;--tile:#f3eadb;--accent:#3a6d4b;--on-accent:#fff;--line:#ddd8cd;display:flex;
-flex:1;flex-direction:column;max-width:520px;margin:0 auto;color:var(--text);font:15px/23px system-ui,sans-serif}
+flex:1;flex-direction:column;width:100%;min-height:0;max-width:520px;margin:0 auto;color:var(--text);font:15px/23px system-ui,sans-serif}
 .shared article{flex:1;overflow:auto}.shared img{display:block;width:100%;aspect-ratio:5/4;object-fit:cover}
 .shared section{display:grid;gap:12px;padding:20px}.shared h1,.shared p{margin:0;white-space:pre-line}
 .shared h1{font:600 27px/38px Hahmlet,serif}.shared small{display:block;color:var(--muted);font-size:13px}
@@ -30,6 +31,7 @@ flex:1;flex-direction:column;max-width:520px;margin:0 auto;color:var(--text);fon
 .shared footer{padding:12px 20px;border-top:1px solid var(--line);text-align:center}.shared a{color:var(--accent)}
 .shared .button{display:block;margin-bottom:10px;padding:14px;border-radius:10px;background:var(--accent);
 color:var(--on-accent);font-weight:700;text-decoration:none}
+.shared .for-members,.signed-in .shared .for-visitors{display:none}.signed-in .shared .for-members{display:block}
 @media(prefers-color-scheme:dark){.shared{--text:#eceae2;--muted:#a5b0a8;--tile:#2c2b23;--accent:#8cc49e;--on-accent:#0e1a12;--line:#2d352f}}
 </style>`;
 
@@ -47,20 +49,25 @@ function openGraphTags(ctx: Context, { meetup }: MeetupPreview): string {
     title: meetup.title,
     description: `${meetup.city.ko} · ${wallClock(meetup.startAt, meetup.timeZone).replace('T', ' ')}`,
     url: ctx.publicUrl + linkTo('meetup', meetup.id),
-    image: ctx.publicUrl + pictureOf(meetup),
+    image: ctx.publicUrl + (meetup.photoUrls[0] ?? coverPngPath(meetup.category, meetup.id)),
   };
   return Object.entries(tags)
     .map(([name, value]) => `<meta property="og:${name}" content="${escapeHtml(value)}">`)
     .join('');
 }
 
-function pictureOf({ id, category, photoUrls }: NonNullable<MeetupPreview['meetup']>): string {
-  return photoUrls[0] ?? coverPngPath(category, id);
+/** The picture is kept small, because it shares the line with the app's download. */
+function picture({ id, category, photoUrls: [photo] }: NonNullable<MeetupPreview['meetup']>): string {
+  if (photo) return `<img src="${escapeHtml(thumbnailOf(photo))}" alt="">`;
+  const drawing = (scheme: Scheme): string =>
+    `data:image/svg+xml;base64,${btoa(coverSvg(category, coverVariant(category, id), scheme))}`;
+  return `<picture><source media="(prefers-color-scheme:dark)" srcset="${drawing('dark')}">
+    <img src="${drawing('light')}" alt=""></picture>`;
 }
 
 function article({ status, meetup, invite }: MeetupPreview, language: Language): string {
   if (!meetup)
-    return `<section><h1>${INVITE_WORDING[status === 'womenOnly' ? status : 'unavailable'][language]}</h1></section>`;
+    return `<section class="for-visitors"><h1>${INVITE_WORDING[status === 'womenOnly' ? status : 'unavailable'][language]}</h1></section>`;
   const facts = previewFacts(meetup, language).map(
     ({ topic, title, detail }) =>
       `<div class="fact"><svg viewBox="0 0 24 24" aria-hidden="true"><path d="${ICONS[topic]}"/></svg>` +
@@ -69,7 +76,7 @@ function article({ status, meetup, invite }: MeetupPreview, language: Language):
   const from = invite?.from
     ? `<p>${escapeHtml(say(INVITE_WORDING.invitedBy, language, { name: invite.from }))}</p>`
     : '';
-  return `<img src="${escapeHtml(pictureOf(meetup))}" alt=""><section>${from}<h1>${escapeHtml(meetup.title)}</h1>
+  return `${picture(meetup)}<section>${from}<h1>${escapeHtml(meetup.title)}</h1>
     ${facts.join('')}<p>${escapeHtml(meetup.description)}</p></section>`;
 }
 
@@ -87,7 +94,8 @@ export async function sharePage(
     escapeHtml(`?${new URLSearchParams({ ...(token && { invite: token }), next })}`);
   return {
     head: `${openGraphTags(ctx, preview)}<meta name="robots" content="noindex">${STYLE}`,
-    body: `<main class="shared" lang="${language}"><article>${article(preview, language)}</article><footer>
+    body: `<main class="shared" lang="${language}"><article>${article(preview, language)}</article>
+      <footer class="for-members"><small>${t('opening')}</small></footer><footer class="for-visitors">
       <a class="button" href="${linkFor('SignUp')}">${t(preview.meetup ? 'signUp' : 'browse')}</a>
       <small><a href="${linkFor('SignIn')}">${t('signIn')}</a> · ${t('adultsOnly')}</small></footer></main>`,
   };
@@ -97,7 +105,7 @@ export function serveSharePages(http: FastifyInstance, ctx: Context): void {
   http.get<{ Params: { id: string } }>('/meetups/:id', { schema: { hide: true } }, async (request, reply) => {
     await ctx.limiter.consume(PUBLIC_READ_RATE, request.ip);
     // `npm run phone` serves without a web build.
-    let page = orRefuse(await readFile(join(WEB_APP_DIR, 'index.html'), 'utf8').catch(() => null));
+    let page = orRefuse(await readFile(PAGE_FILE, 'utf8').catch(() => null));
     const id = Id.safeParse(request.params.id).data;
     if (id) {
       const token = inviteRoutes.preview.query.safeParse(request.query).data?.invite;

@@ -17,11 +17,11 @@ import { Refusal, toRefusal } from '../refusal';
 import type { Settings } from '../settings';
 import { languageOf } from './language';
 import { registerRoute } from './routes';
-import { serveWebApp } from './web-app';
+import { inlineScriptHashes, serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
-/** Smaller responses, such as a page of a list, are quicker to send than to compress. */
-const COMPRESS_FROM_BYTES = 32 * 1024;
+/** A slow phone takes 20 ms to receive this much. A page of a list is larger, and shrinks to a fifth. */
+const COMPRESS_FROM_BYTES = 4 * 1024;
 /** An instant refusal would let a flooding client keep the process busy with its next request. */
 const OVER_RATE_PAUSE_MS = 250;
 const DOCUMENT_RATE: RateRule = { name: 'openapi', points: 30, seconds: 60 };
@@ -93,6 +93,7 @@ export async function registerHttp(http: FastifyInstance, ctx: Context, authenti
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       contentSecurityPolicy: {
         directives: {
+          scriptSrc: ["'self'", ...inlineScriptHashes()],
           imgSrc: ["'self'", 'data:', 'blob:', ...mapTileOrigins(ctx.environment)],
           connectSrc: ["'self'", 'data:', 'blob:', ...crashReportOrigins(ctx.environment)],
           upgradeInsecureRequests: null,

@@ -7,9 +7,11 @@ import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../paths';
 import { Refusal } from '../refusal';
 
+export const PAGE_FILE = join(WEB_APP_DIR, 'index.html');
+
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
-/** The service worker skips compressed copies, source maps, and the crash reporter, which most sites never load. */
-const NOT_KEPT_OFFLINE = /\.(br|gz|map)$|\/sentry-/;
+/** The service worker skips compressed copies, source maps, the crash reporter and the title font's rare syllables. */
+const NOT_KEPT_OFFLINE = /\.(br|gz|map)$|\/(sentry|title)-/;
 
 /** The script that tells the service worker which files make up this build. */
 function buildFilesScript(): string {
@@ -17,14 +19,23 @@ function buildFilesScript(): string {
     .map((name) => encodeURI(`/${name.replaceAll(sep, '/')}`))
     .filter((path) => HASHED_NAME.test(path) && !NOT_KEPT_OFFLINE.test(path));
   const files = ['/index.html', ...hashed.sort()];
-  const shell = readFileSync(join(WEB_APP_DIR, 'index.html'));
+  const shell = readFileSync(PAGE_FILE);
   const version = createHash('sha256').update(shell).update(files.join()).digest('hex').slice(0, 16);
   return `self.BUILD = ${JSON.stringify({ version, files })};`;
 }
 
+/** The page's own inline scripts, as the hashes by which a content security policy allows them. */
+export function inlineScriptHashes(): string[] {
+  const page = existsSync(PAGE_FILE) ? readFileSync(PAGE_FILE, 'utf8') : '';
+  return Array.from(
+    page.matchAll(/<script>(.*?)<\/script>/gs),
+    ([, script = '']) => `'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+  );
+}
+
 /** Serves the web build, compressed ahead of time. Any other page address opens the app. */
 export async function serveWebApp(http: FastifyInstance): Promise<void> {
-  const isBuilt = existsSync(join(WEB_APP_DIR, 'index.html'));
+  const isBuilt = existsSync(PAGE_FILE);
   if (isBuilt) {
     await http.register(fastifyStatic, {
       root: WEB_APP_DIR,

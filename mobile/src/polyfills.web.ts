@@ -1,2 +1,0 @@
-// Browsers need none of the phone's polyfills.
-export {};

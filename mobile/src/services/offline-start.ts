@@ -1,2 +1,0 @@
-/** A phone has the whole app installed already. */
-export function prepareOfflineStart(): void {}

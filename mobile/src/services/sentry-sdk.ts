@@ -1,0 +1,1 @@
+export { captureException, close, init, setUser, type ErrorEvent } from '@sentry/react-native';
