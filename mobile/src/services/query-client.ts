@@ -2,7 +2,11 @@ import { ServerRefusal } from '@hanin/contract/client';
 import type { Resource } from '@hanin/contract/resources';
 import { DAY } from '@hanin/contract/time';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { CACHE_VERSION } from './cache-format';
 import { persister } from './query-persister';
 

@@ -60,14 +60,14 @@ function SectionBar({ state, navigation }: BottomTabBarProps): ReactElement | nu
 
 export function SectionTabs(): ReactElement {
   return (
-<HasTabBarContext value>    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <SectionBar {...props} />}
-    >
-      {TAB_SCREENS.map((name) => (
-        <Tabs.Screen key={name} name={name} getComponent={() => componentOf(name)} />
-      ))}
-    </Tabs.Navigator></HasTabBarContext>
+    <HasTabBarContext value>
+      {' '}
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <SectionBar {...props} />}>
+        {TAB_SCREENS.map((name) => (
+          <Tabs.Screen key={name} name={name} getComponent={() => componentOf(name)} />
+        ))}
+      </Tabs.Navigator>
+    </HasTabBarContext>
   );
 }
 

@@ -81,7 +81,13 @@ export function PagedList<Item extends { id: string }>({
       data={items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-<Row item={item} previous={items?.[index - 1]} isOpen={item.id === openId} renderItem={renderItem} flush={flush} />
+        <Row
+          item={item}
+          previous={items?.[index - 1]}
+          isOpen={item.id === openId}
+          renderItem={renderItem}
+          flush={flush}
+        />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : <Waiting bare query={query} skeleton={skeleton} />}

@@ -17,7 +17,11 @@ const NEAR_END = '0px 0px 200% 0px';
 
 const BOX: CSSProperties = { flex: '1 1 0', overflow: 'hidden auto', willChange: 'scroll-position' };
 /** The browser skips a row that is off screen. The margin leaves room for a pressed row's tint. */
-const ROW: CSSProperties = { contentVisibility: 'auto', containIntrinsicSize: 'auto 100px', overflowClipMargin: '20px' };
+const ROW: CSSProperties = {
+  contentVisibility: 'auto',
+  containIntrinsicSize: 'auto 100px',
+  overflowClipMargin: '20px',
+};
 
 /** The part of FlashList's props that a browser has a use for. */
 interface Props<Item> {
@@ -64,7 +68,9 @@ export function VirtualList<Item>(props: Props<Item>): ReactElement {
         {data.length === 0 && props.ListEmptyComponent}
         <div>
           {data.slice(0, limit).map((item, index) => (
-            <div key={keyExtractor(item)} style={ROW}>{renderItem({ item, index })}</div>
+            <div key={keyExtractor(item)} style={ROW}>
+              {renderItem({ item, index })}
+            </div>
           ))}
         </div>
         {limit > data.length && props.ListFooterComponent}
