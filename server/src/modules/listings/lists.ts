@@ -8,7 +8,7 @@ import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, type SearchPass } from '../../platform/lists';
-import { descending } from '../../platform/paging';
+import { descending, mapPage } from '../../platform/paging';
 import { acceptsChatFrom } from '../chat/reachability';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -32,7 +32,10 @@ export const listingIsVisible = visibleTo(VIEWER, listings.authorId, { hidden: l
 type Filters = Record<'region' | 'author' | 'board' | 'state', boolean> & { pass?: SearchPass };
 
 const board = pagedList((db, filters: Filters) => ({
-  select: db.select(columns).from(listings).innerJoin(users, eq(users.id, listings.authorId)),
+  select: db
+    .select({ id: listings.id, createdAt: listings.createdAt, card: jsonObject(columns) })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.authorId)),
   scope: [
     filters.region && eq(listings.regionId, placeholder('regionId')),
     filters.author && eq(listings.authorId, placeholder('authorId')),
@@ -47,7 +50,7 @@ const board = pagedList((db, filters: Filters) => ({
 /**
  * Lists the viewer's current region, unless the query names a region or an author. `q` is used only if `pass` is given.
  */
-export function listListings(
+export async function listListings(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof listingRoutes.list>['query'],
@@ -62,7 +65,8 @@ export function listListings(
     state,
   };
   const filters = { region: !!regionId, author: !!authorId, board: !!query.board, state: !!state, pass };
-  return board(ctx, query, Object.assign(values, pass && searchValues(q, regionId)), filters);
+  const page = await board(ctx, query, Object.assign(values, pass && searchValues(q, regionId)), filters);
+  return mapPage(page, ({ card }) => card);
 }
 
 const listingQuery = prepared((db) =>

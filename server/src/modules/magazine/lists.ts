@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { pagedList } from '../../platform/lists';
-import { descending } from '../../platform/paging';
+import { descending, mapPage } from '../../platform/paging';
 import { orRefuse, Refusal } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -19,10 +19,12 @@ import { articles } from './tables';
 const { placeholder } = sql;
 const { authorId: _authorId, bodyMarkdown, searchText, searchPairs, ...ownColumns } = getTableColumns(articles);
 const cardColumns = { ...ownColumns, author: jsonObject(memberCard(articles.regionId)) };
+const { publishedAt, updatedAt } = articles;
+const listColumns = { id: articles.id, publishedAt, updatedAt, card: jsonObject(cardColumns) };
 export const isVisible = visibleTo(VIEWER, articles.authorId, { afterDeletion: 'anonymous' });
 
 const articleList = pagedList((db, { state, byRegion }: { state: ArticleState; byRegion: boolean }) => ({
-  select: db.select(cardColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),
+  select: db.select(listColumns).from(articles).innerJoin(users, eq(users.id, articles.authorId)),
   scope: [byRegion && eq(articles.regionId, placeholder('regionId')), eq(articles.state, state)],
   filters: [isVisible],
   order: descending(articles, state === 'published' ? 'publishedAt' : 'updatedAt'),
@@ -31,7 +33,7 @@ const articleList = pagedList((db, { state, byRegion }: { state: ArticleState; b
 /**
  * If the query names no region, published articles come from the viewer's current region, and drafts from all regions.
  */
-export function listArticles(
+export async function listArticles(
   ctx: Context,
   viewer: Viewer,
   query: ParsedInput<typeof articleRoutes.list>['query'],
@@ -39,7 +41,7 @@ export function listArticles(
   const { state = 'published', regionId = state === 'draft' ? undefined : viewer.currentRegionId } = query;
   if (state === 'draft' && viewer.role !== 'editor') throw new Refusal(commonErrors.forbidden);
   const values = { viewerId: viewer.id, regionId: regionId && regionOf(regionId).id };
-  return articleList(ctx, query, values, { state, byRegion: !!regionId });
+  return mapPage(await articleList(ctx, query, values, { state, byRegion: !!regionId }), ({ card }) => card);
 }
 
 const articleQuery = prepared((db) =>

@@ -10,7 +10,7 @@ import { jsonObject } from '../../platform/database/json-object';
 import { prepared } from '../../platform/database/prepared';
 import { searchValues } from '../../platform/database/search';
 import { pagedList, searchInPasses, type SearchPass } from '../../platform/lists';
-import { descending, mergePages, type Paging } from '../../platform/paging';
+import { descending, mapPage, mergePages, type Paging } from '../../platform/paging';
 import { orRefuse } from '../../platform/refusal';
 import { memberCard } from '../members/cards';
 import { users } from '../members/tables';
@@ -71,6 +71,9 @@ export const cardColumns = {
   editedAt: questions.editedAt,
 };
 
+const { helpful, ...plainColumns } = cardColumns;
+const listColumns = { id: questions.id, createdAt: questions.createdAt, helpful, card: jsonObject(plainColumns) };
+
 export const inRegion = eq(questions.regionId, placeholder('regionId'));
 export const isListed = and(sql`${questions.title} <> ''`, questionIsVisible);
 
@@ -111,7 +114,7 @@ function indexedParts(filters: Filter[]): (SQL | undefined | false)[] {
 
 const questionList = pagedList(
   (db, { scope, filters, pass }: { scope: Scope; filters: Filter[]; pass?: SearchPass }) => ({
-    select: db.select(cardColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
+    select: db.select(listColumns).from(questions).innerJoin(users, eq(users.id, questions.authorId)),
     scope: [QUESTION_SCOPES[scope], ...(scope === 'region' ? indexedParts(filters) : [])],
     filters: [...filters.map((name) => FILTERS[name]), isListed],
     fewPassIn: filters.length > 0 && questions,
@@ -123,13 +126,19 @@ const questionList = pagedList(
 export type QuestionQuery = ParsedInput<typeof questionRoutes.list>['query'] &
   Paging & { byOthers?: boolean; askedWithin?: number };
 
-export function listQuestionsIn(scope: Scope, ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
+export async function listQuestionsIn(
+  scope: Scope,
+  ctx: Context,
+  viewer: Viewer,
+  query: QuestionQuery,
+): Promise<Page<Card>> {
   const { id: regionId, country } = regionOf(query.regionId ?? viewer.currentRegionId);
   const filters = (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]);
   const words = query.q && searchValues(query.q, scope === 'region' ? regionId : undefined);
   const since = query.askedWithin && later(ctx.clock.now(), -query.askedWithin);
   const values = { ...query, viewerId: viewer.id, regionId, country, since, ...words };
-  return searchInPasses(query.q, (pass) => questionList(ctx, query, values, { scope, filters, pass }));
+  const page = await searchInPasses(query.q, (pass) => questionList(ctx, query, values, { scope, filters, pass }));
+  return mapPage(page, (row) => Object.assign(row.card, { helpful: row.helpful }));
 }
 
 export async function listQuestions(ctx: Context, viewer: Viewer, query: QuestionQuery): Promise<Page<Card>> {
