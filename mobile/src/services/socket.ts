@@ -21,7 +21,7 @@ export const socket = io(SERVER_URL, {
   transports: ['websocket'],
   auth(send) {
     sentToken = currentSignIn()?.token;
-    send({ token: sentToken, language: currentLanguage() });
+    send({ token: sentToken, language: currentLanguage(), batches: true });
   },
 });
 
@@ -31,8 +31,10 @@ export function onServerEvent<E extends ServerEvent>(
   listener: (payload: z.output<E['payload']>) => void,
 ): () => void {
   const name: string = event.name;
-  socket.on(name, listener);
-  return () => void socket.off(name, listener);
+  // Events that were ready together come as one, with their payloads in an array.
+  const onBatch = (batch: unknown): void => [batch].flat().forEach((each) => listener(each as z.output<E['payload']>));
+  socket.on(name, onBatch);
+  return () => void socket.off(name, onBatch);
 }
 
 /** Rejects if no acknowledgement comes. A refusal resolves, as `{ error }`. */

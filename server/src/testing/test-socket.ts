@@ -11,10 +11,15 @@ export interface TestSocket {
   log: [string, unknown][];
 }
 
-export async function connectSocket(url: string, token: string): Promise<TestSocket> {
-  const raw = io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+/** By default it connects as the app does. */
+export async function connectSocket(
+  url: string,
+  token: string,
+  options: object = { batches: true },
+): Promise<TestSocket> {
+  const raw = io(url, { auth: { token, ...options }, transports: ['websocket'], reconnection: false, forceNew: true });
   const log: TestSocket['log'] = [];
-  raw.onAny((name: string, payload: unknown) => log.push([name, payload]));
+  raw.onAny((name: string, batch: unknown) => [batch].flat().forEach((payload) => log.push([name, payload])));
   await new Promise<void>((resolve, reject) => raw.once('connect', resolve).once('connect_error', reject));
   return {
     raw,

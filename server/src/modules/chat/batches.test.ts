@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { blockRoutes } from '@hanin/contract/blocks';
 import { chatEvents, chatRoutes, LOUNGE_CAPACITY } from '@hanin/contract/chat';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
@@ -5,7 +7,9 @@ import { chatter, texts } from '../../testing/chat';
 import { countWaiting } from '../../testing/locks';
 import { serverForFile } from '../../testing/suite';
 import { POSTGRES_URL } from '../../testing/test-database';
+import { connectSocket } from '../../testing/test-socket';
 import { addToGroup, createGroup, removeFromGroup, setNotice } from './groups';
+import { sendMessage } from './posting';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -28,6 +32,26 @@ test('a burst keeps each sender in order, arrives in seq order, and a refusal in
   const arrived = await members[0].socket.received(chatEvents.arrived);
   expect(arrived.map(({ seq }) => seq)).toEqual(Array.from({ length: 240 }, (_, n) => n + 1));
   for (const { id } of members) expect(texts(arrived.filter(({ senderId }) => senderId === id))).toEqual(numbers);
+});
+
+test('only a client that asks for batches gets several messages in one event, and never a withheld one', async () => {
+  const { roomId, members } = await room(3);
+  const [reader, friend, blocked] = members;
+  await reader.call(blockRoutes.block, { body: { userId: blocked.id } });
+  const sockets = [reader.socket, await connectSocket(server.url, reader.token, {})];
+  const [batched, single] = sockets.map(({ raw }) => {
+    const events = [];
+    raw.on(chatEvents.arrived.name, (...messages) => events.push(texts(messages)));
+    return events;
+  });
+  await Promise.all(
+    [friend, friend, blocked, friend].map(({ user }, n) =>
+      sendMessage(ctx, user, { roomId, clientId: randomUUID(), text: String(n) }),
+    ),
+  );
+  for (const socket of sockets) await socket.received(chatEvents.arrived);
+  expect(batched).toEqual([['0', '1'], ['3']]);
+  expect(single).toEqual([['0'], ['1'], ['3']]);
 });
 
 test('a removal that commits while messages wait for the room wins', async () => {

@@ -6,12 +6,12 @@ import type * as z from 'zod';
 import type { Cluster } from '../cluster/cluster';
 import { compiled } from '../compiled';
 import type { Database } from '../database/database';
+import { createEmitter } from './emitter';
 import { createSequencer, type Position } from './sequencer';
 
 /** After missed events, sockets are closed at this rate, so that the apps do not all reconnect at once. */
 const CATCH_UPS_PER_SECOND = 1000;
 
-export const memberChannel = (userId: string): string => `member:${userId}`;
 export const signInChannel = (signInId: string): string => `sign-in:${signInId}`;
 
 /** What the server tells connected apps, on any process. Inside a transaction, each call waits for the commit. */
@@ -44,6 +44,7 @@ interface Delivery {
 export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCommit'>, cluster: Cluster): Live {
   const signals = new EventEmitter();
   const sequencer = createSequencer();
+  const { emit, flush } = createEmitter(io);
 
   /** Makes a function that runs `act` on every process after the commit. */
   function everywhere<Data>(channel: string, act: (data: Data) => void): (data: Data) => void {
@@ -55,22 +56,15 @@ export function createLive(io: Server, { afterCommit }: Pick<Database, 'afterCom
       });
   }
 
-  function emit({ userIds, name, wire }: Delivery): void {
-    const { rooms } = io.of('/').adapter;
-    const present = userIds.map(memberChannel).filter((channel) => rooms.has(channel));
-    // socket.io reads an empty list of channels as "everyone".
-    if (present.length > 0) io.local.to(present).emit(name, wire);
-  }
-
-  const deliver = everywhere<Delivery>('deliver', (delivery) => {
-    const { position } = delivery;
+  const deliver = everywhere<Delivery>('deliver', ({ userIds, name, wire, position }) => {
     if (position && (cluster.peerCount() > 0 || sequencer.follows(position.stream)))
-      sequencer.add(position, () => emit(delivery));
-    else emit(delivery);
+      sequencer.add(position, () => emit(userIds, name, wire));
+    else emit(userIds, name, wire);
   });
-  const disconnect = everywhere<readonly string[]>('disconnect', (signInIds) =>
-    io.local.in(signInIds.map(signInChannel)).disconnectSockets(true),
-  );
+  const disconnect = everywhere<readonly string[]>('disconnect', (signInIds) => {
+    flush();
+    io.local.in(signInIds.map(signInChannel)).disconnectSockets(true);
+  });
   const signal = everywhere<[string, string]>('signal', ([name, key]) => signals.emit(name, key));
 
   // An app fetches what it missed each time it connects, and its sign-in is checked again then.

@@ -11,7 +11,8 @@ import type { Metrics } from '../metrics';
 import type { EventHandler } from '../module';
 import { CONNECT_RATE, EVENT_RATE } from '../rate-limit';
 import { parseInput, Refusal, toRefusal } from '../refusal';
-import { memberChannel, signInChannel } from './live';
+import { memberChannel } from './emitter';
+import { signInChannel } from './live';
 
 /** A larger frame closes the connection. A smaller one that breaks a limit gets a refusal. */
 const FRAME_LIMIT_BYTES = 1024 * 1024;
