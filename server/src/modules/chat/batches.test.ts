@@ -41,7 +41,7 @@ test('only a client that asks for batches gets several messages in one event, an
   const sockets = [reader.socket, await connectSocket(server.url, reader.token, {})];
   const [batched, single] = sockets.map(({ raw }) => {
     const events = [];
-    raw.on(chatEvents.arrived.name, (...messages) => events.push(texts(messages)));
+    raw.on(chatEvents.arrived.name, (batch) => events.push(texts([batch].flat())));
     return events;
   });
   await Promise.all(
