@@ -43,6 +43,13 @@
           visibility: hidden;
         }
       }
+      .drawing,
+      .drawing svg {
+        position: absolute;
+        width: 100%;
+        height: 100%;
+        border-radius: inherit;
+      }
       :focus-visible {
         outline: 2px solid #28533a;
         outline-offset: -2px;
@@ -70,6 +77,8 @@
     <script>
       // The server cannot tell who opens a shared link, so its page asks here.
       document.documentElement.classList.toggle('signed-in', 'token' in localStorage);
+      // A browser's first use of dates is slow, so it happens while the app downloads.
+      setTimeout(() => new Date().toLocaleDateString());
     </script>
   </head>
   <body>

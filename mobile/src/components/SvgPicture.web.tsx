@@ -1,19 +1,11 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ImageStyle, type StyleProp } from 'react-native';
 
-const FILL: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-  borderRadius: 'inherit',
-};
-
-/** expo-image measures and watches each picture, which a list full of drawings can do without. */
-export function SvgPicture({ uri, style }: { uri: string; style: StyleProp<ImageStyle> }): ReactElement {
+/** For an SVG in an `img`, a browser builds a whole document, which makes a list stutter. The class is in index.html. */
+export function SvgPicture({ svg, style }: { svg: string; style: StyleProp<ImageStyle> }): ReactElement {
   return (
-    <View style={style}>
-      <img src={uri} alt="" style={FILL} />
+    <View aria-hidden style={style}>
+      <div className="drawing" dangerouslySetInnerHTML={{ __html: svg }} />
     </View>
   );
 }

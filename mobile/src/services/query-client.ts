@@ -1,7 +1,7 @@
 import { ServerRefusal } from '@hanin/contract/client';
 import type { Resource } from '@hanin/contract/resources';
 import { DAY } from '@hanin/contract/time';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -11,6 +11,9 @@ import { CACHE_VERSION } from './cache-format';
 import { persister } from './query-persister';
 
 const KEEP_FOR = 7 * DAY;
+
+// By default screens hear of a change through a timer, and so a tap's result would miss the next frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 export const queryClient = new QueryClient({
   defaultOptions: {

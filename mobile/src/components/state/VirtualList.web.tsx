@@ -16,12 +16,8 @@ const ROWS = { first: 8, step: 2, unasked: 40 };
 const NEAR_END = '0px 0px 200% 0px';
 
 const BOX: CSSProperties = { flex: '1 1 0', overflow: 'hidden auto', willChange: 'scroll-position' };
-/** The browser skips a row that is off screen. The margin leaves room for a pressed row's tint. */
-const ROW: CSSProperties = {
-  contentVisibility: 'auto',
-  containIntrinsicSize: 'auto 100px',
-  overflowClipMargin: '20px',
-};
+/** The browser lays out and paints each row on its own. The margin leaves room for a pressed row's tint. */
+const ROW: CSSProperties = { contain: 'content', overflowClipMargin: '20px' };
 
 /** The part of FlashList's props that a browser has a use for. */
 interface Props<Item> {

@@ -14,7 +14,15 @@ import type { ScrollerProps } from './scroller-props';
 /** The first frame draws only this many rows, of which a few lie above the starting one. */
 const FIRST_FRAME = { rows: 18, above: 2 };
 
-const BOX: CSSProperties = { flex: '1 1 0', position: 'relative', overflow: 'hidden auto', overflowAnchor: 'none' };
+const BOX: CSSProperties = {
+  flex: '1 1 0',
+  position: 'relative',
+  overflow: 'hidden auto',
+  overflowAnchor: 'none',
+  willChange: 'scroll-position',
+};
+/** The browser can then keep what it has painted of a row while others change. */
+const ROW: CSSProperties = { contain: 'layout' };
 
 /** A timeline holds a few hundred messages at most, so all are in the page, in the order that the Tab key needs. */
 export function Scroller<Row>(props: ScrollerProps<Row>): ReactElement {
@@ -57,7 +65,9 @@ export function Scroller<Row>(props: ScrollerProps<Row>): ReactElement {
     <div ref={boxRef} data-testid={testID} tabIndex={0} style={BOX}>
       <div>
         {(isWhole ? rows : rows.slice(from, from + FIRST_FRAME.rows)).map((row) => (
-          <div key={keyOf(row)}>{renderRow(row)}</div>
+          <div key={keyOf(row)} style={ROW}>
+            {renderRow(row)}
+          </div>
         ))}
       </div>
       <div>{footer}</div>

@@ -17,6 +17,17 @@ interface View {
   isAtEnd: boolean;
 }
 
+/** How many rows pass a test that all later ones fail. It halves the rows, because reading each one's place is slow. */
+function countLeading(rows: HTMLElement[], passes: (row: HTMLElement) => boolean): number {
+  let [low, high] = [0, rows.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (passes(rows[middle] as HTMLElement)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /**
  * For the web only: keeps the rows on screen still while others come, go or change their height.
  * The browser's own anchoring does nothing at the very top, which is just where older messages arrive.
@@ -37,10 +48,11 @@ export class ScrollAnchor {
     if (this.wasHidden) return undefined;
 
     const { scrollTop, clientHeight, scrollHeight } = box;
-    const isSeen = ({ offsetTop, offsetHeight }: HTMLElement): boolean =>
-      offsetTop + offsetHeight > scrollTop &&
+    const isAbove = ({ offsetTop, offsetHeight }: HTMLElement): boolean => offsetTop + offsetHeight <= scrollTop;
+    const isReached = ({ offsetTop, offsetHeight }: HTMLElement): boolean =>
       offsetTop + Math.min(ROW.throughFirstLine, offsetHeight - ROW.padding) < scrollTop + clientHeight;
-    const [first, last] = [rows.findIndex(isSeen), rows.findLastIndex(isSeen)];
+    const [above, reached] = [countLeading(rows, isAbove), countLeading(rows, isReached)];
+    const [first, last] = above < reached ? [above, reached - 1] : [-1, -1];
     const anchors = rows.slice(first, last + 1).map((row) => ({ row, top: row.offsetTop }));
     const furthest = scrollHeight - clientHeight;
     this.measured = { scrollTop, furthest, followsEnd, anchors };
