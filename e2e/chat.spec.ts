@@ -273,3 +273,10 @@ test('a new message raises a notification unless its room is muted', async ({ se
   await loud.say({ toUserId: me.id }, '크게');
   await expect.poll(() => page.evaluate('alerts')).toEqual(['크게']);
 });
+
+test("a stranger's tag names the city that they live in", async ({ server, open }) => {
+  const reader = await server.member();
+  const stranger = await chatter(server, { homeRegionId: 'kr-seoul', currentRegionId: 'kr-seoul' });
+  const { roomId } = await stranger.say({ toUserId: reader.id }, '안녕하세요');
+  await expect(text(await open(reader, `/rooms/${roomId}`), '서울 · 거주민')).toBeVisible();
+});

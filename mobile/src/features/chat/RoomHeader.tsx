@@ -1,5 +1,5 @@
 import type { Room } from '@hanin/contract/chat';
-import type { MemberCard } from '@hanin/contract/members';
+import { memberRoutes, type MemberCard } from '@hanin/contract/members';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -7,14 +7,23 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { StandingTag } from '@/features/members/StandingTag';
+import { useRegion } from '@/features/regions/regions';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
+import { useApi } from '@/lib/queries';
 import { push } from '@/navigation/navigate';
 import type { Target } from '@/navigation/types';
 import { spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { useChatClient } from './ChatProvider';
 import { openRoomMenu } from './room-menu';
 import { chatStrings, useRoomTitle } from './wording';
+
+/** A stranger's tag names their city, so that a resident of Seoul does not pass for a neighbour. */
+function StrangerTag({ peer }: { peer: MemberCard }): ReactElement | null {
+  const profile = useApi(memberRoutes.profile, { params: { id: peer.id } }).data;
+  const region = useRegion(profile?.currentRegionId);
+  return profile && region ? <StandingTag standing={profile.standing} city={region.name} /> : null;
+}
 
 /** `room` is undefined before a direct room's first message. */
 export function RoomHeader({ room, peer }: { room: Room | undefined; peer: MemberCard | null }): ReactElement {
@@ -37,7 +46,9 @@ export function RoomHeader({ room, peer }: { room: Room | undefined; peer: Membe
             <Text as="heading" numberOfLines={1} style={styles.name}>
               {title}
             </Text>
-            {peer ? (
+            {peer && room?.isRequest ? (
+              <StrangerTag peer={peer} />
+            ) : peer ? (
               <StandingTag standing={peer.standing} />
             ) : (
               <Text as="detail" tone="muted">

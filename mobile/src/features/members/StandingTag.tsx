@@ -10,6 +10,8 @@ export const STANDING_LOOKS = {
   planning: { icon: 'map-outline', tint: 'amber' },
 } as const;
 
-export function StandingTag({ standing }: { standing: Standing }): ReactElement {
-  return <Tag label={useStrings(memberStrings)(standing)} {...STANDING_LOOKS[standing]} />;
+/** Give `city` where the screen does not make clear which region the standing is for. */
+export function StandingTag({ standing, city }: { standing: Standing; city?: string }): ReactElement {
+  const name = useStrings(memberStrings)(standing);
+  return <Tag label={city ? `${city} · ${name}` : name} {...STANDING_LOOKS[standing]} />;
 }
