@@ -179,8 +179,8 @@ test('without mail, a forgotten password reaches the staff through a form', asyn
   const page = await open(null, '/sign-in');
   await snap(page, 'sign-in');
   await button(page, '비밀번호를 잊었어요').click();
-  await expect(text(page, '운영팀에게 재설정 링크를 요청해 주세요')).toBeVisible();
-  await button(page, '운영팀에게 문의하기').click();
+  await expect(text(page, '운영팀에 재설정 링크를 요청해 주세요')).toBeVisible();
+  await button(page, '운영팀에 문의하기').click();
   await field(page, '답장 받을 연락처').fill('카카오톡 minji92');
   await field(page, '계정의 이메일이나 닉네임 (선택)').fill('민지');
   await field(page, '문의 내용').fill('비밀번호를 잊었어요. 지난주 순두부 번개에 갔던 사람이에요.');
@@ -197,7 +197,7 @@ test('without mail, a forgotten password reaches the staff through a form', asyn
 
 test('the support page leads to the same form', async ({ open }) => {
   const page = await open(null, '/policies/support');
-  await page.getByRole('link', { name: '운영팀에게 문의하기' }).click();
+  await page.getByRole('link', { name: '운영팀에 문의하기' }).click();
   await field(page, '답장 받을 연락처').fill('minji@example.com');
   await field(page, '문의 내용').fill('가입이 안 돼요.');
   await button(page, '보내기').click();

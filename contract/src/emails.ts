@@ -37,7 +37,7 @@ export const emailErrors = defineErrors({
   },
   mail_unavailable: {
     status: 409,
-    ko: '이 커뮤니티는 메일을 보내지 않아요. 운영팀에게 문의해 주세요.',
+    ko: '이 커뮤니티는 메일을 보내지 않아요. 운영팀에 문의해 주세요.',
     en: 'This community sends no mail. Please contact its staff.',
   },
 });

@@ -46,6 +46,7 @@
       .drawing,
       .drawing svg {
         position: absolute;
+        inset: 0;
         width: 100%;
         height: 100%;
         border-radius: inherit;

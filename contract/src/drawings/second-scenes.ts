@@ -1,6 +1,6 @@
 import type { Category } from '../meetups';
 import type { Inks, Shapes } from './inks';
-import { box, moved, oval, shape, sparkle, stroke } from './svg';
+import { box, oval, shape, sparkle, stroke } from './svg';
 
 const gimbap = (ink: Inks, x: number, y: number): string =>
   oval(ink.pot, x, y, 31) +

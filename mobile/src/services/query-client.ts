@@ -27,7 +27,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persistOptions: PersistQueryClientOptions = {
+export const persistOptions: PersistQueryClientOptions = {
   queryClient,
   persister,
   maxAge: KEEP_FOR,

@@ -1,11 +1,11 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import { clearQueries, persistOptions, queryClient } from './query-client';
+import { persistQueryClientRestore } from '@tanstack/react-query-persist-client';
+import { clearQueries, keepQueriesSaved, persistOptions, queryClient } from './query-client';
 
 jest.useFakeTimers();
-persistQueryClientSubscribe({ queryClient, ...persistOptions });
+keepQueriesSaved();
 afterEach(clearQueries);
 
 async function saved(): Promise<string> {
@@ -33,7 +33,7 @@ test('a save that was waiting at sign-out writes nothing of the member', async (
 
 async function restored(): Promise<QueryClient> {
   const client = new QueryClient();
-  await persistQueryClientRestore({ queryClient: client, ...persistOptions });
+  await persistQueryClientRestore({ ...persistOptions, queryClient: client });
   return client;
 }
 

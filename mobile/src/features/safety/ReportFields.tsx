@@ -39,15 +39,15 @@ const strings = defineStrings({
     'Chats in another messenger or a payment receipt help too. Only moderators see them.',
   ],
   message: [
-    '이 메시지와 앞뒤 5개가 운영팀에게 함께 전달돼요. 1:1 대화의 메시지가 숨겨지면 상대방이 신고를 짐작할 수 있어요. 걱정되면 채팅방 메뉴에서 회원을 신고해 주세요.',
+    '이 메시지와 앞뒤 5개가 운영팀에 함께 전달돼요. 1:1 대화의 메시지가 숨겨지면 상대방이 신고를 짐작할 수 있어요. 걱정되면 채팅방 메뉴에서 회원을 신고해 주세요.',
     'This message and five on each side go to the moderators. If a one-to-one message is hidden, its sender may guess who reported it. If that worries you, report the member from the menu of the chat instead.',
   ],
   user: [
-    '이 회원과 나눈 최근 대화가 운영팀에게 함께 전달돼요.',
+    '이 회원과 나눈 최근 대화가 운영팀에 함께 전달돼요.',
     'Your recent messages with this member go to the moderators.',
   ],
   meetup: [
-    '이 모임 채팅방의 최근 대화가 운영팀에게 함께 전달돼요.',
+    '이 모임 채팅방의 최근 대화가 운영팀에 함께 전달돼요.',
     "The recent messages of this meetup's chat go to the moderators.",
   ],
 });

@@ -9,7 +9,7 @@ export const settingsStrings = defineStrings({
   en: ['English', 'English'],
   changePassword: ['비밀번호 변경', 'Change password'],
   changeEmail: ['이메일 변경', 'Change email'],
-  contactStaff: ['운영팀에게 문의하기', 'Write to the staff'],
+  contactStaff: ['운영팀에 문의하기', 'Write to the staff'],
   supportRequests: ['받은 문의', 'Support requests'],
   signOut: ['로그아웃', 'Sign out'],
   deleteAccount: ['계정 삭제', 'Delete account'],

@@ -25,7 +25,7 @@ const strings = defineStrings({
     'If you never confirmed your address, or cannot read its mail, the staff can help.',
   ],
   noMail: ['이 커뮤니티는 메일을 보내지 않아요', 'This community sends no mail'],
-  askStaff: ['운영팀에게 재설정 링크를 요청해 주세요.', 'Please ask its staff for a reset link.'],
+  askStaff: ['운영팀에 재설정 링크를 요청해 주세요.', 'Please ask its staff for a reset link.'],
   send: ['링크 받기', 'Send the link'],
   sent: [
     '인증된 이메일이라면 곧 링크가 도착해요. 보이지 않으면 스팸함도 확인해 주세요.',

@@ -36,7 +36,8 @@ export async function findReader(ctx: Context, viewer: Viewer): Promise<Reader> 
   return { plans: toPlans(ctx.clock.now(), member), forPosts, forMeetups: member.isWoman ? viewer : forPosts };
 }
 
-const waitingReads = perServer(() => new Map<string, Promise<unknown[]>>());
+/** For each list, the reads that have not started yet. */
+const waitingReads = perServer(() => new Map<object, Map<string, Promise<unknown[]>>>());
 
 /** The first items of a list. The read starts after the last request that shares it, and so is fresh for them all. */
 export function readSection<Query, Item>(
@@ -45,8 +46,9 @@ export function readSection<Query, Item>(
   viewer: Viewer,
   query: NoInfer<Query>,
 ): Promise<Item[]> {
-  const waiting = waitingReads(ctx);
-  const key = `${list.name} ${viewer.id} ${JSON.stringify(query)}`;
+  const waiting = waitingReads(ctx).get(list) ?? new Map<string, Promise<unknown[]>>();
+  waitingReads(ctx).set(list, waiting);
+  const key = `${viewer.id} ${JSON.stringify(query)}`;
   async function read(): Promise<Item[]> {
     await setImmediate();
     waiting.delete(key);

@@ -10,7 +10,7 @@ import { POLICIES, type Policy } from './texts';
 
 const PolicySettings = z.object({ SUPPORT_CONTACT: z.string().optional() });
 const CONTACT: Localized = { ko: '운영자 연락처', en: 'Contact the operator' };
-const WRITE_TO_STAFF: Localized = { ko: '운영팀에게 문의하기', en: 'Write to the staff' };
+const WRITE_TO_STAFF: Localized = { ko: '운영팀에 문의하기', en: 'Write to the staff' };
 
 const STYLE = `:root{color-scheme:light dark}body{max-width:520px;margin:auto;padding:20px;font:16px/1.6 system-ui,sans-serif;word-break:keep-all;background:light-dark(#fcfaf5,#121714);color:light-dark(#17211b,#eceae2)}
 h1,a{color:light-dark(#28533a,#a9d6b6)}h2{margin:28px 0 0;font-size:17px}p{margin:4px 0}nav{margin-top:32px}nav a{display:block;padding:10px 0}`;

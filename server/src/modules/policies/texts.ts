@@ -113,7 +113,7 @@ export const POLICIES = new Map<string, Policy>(
         ],
       ],
       [
-        ['운영팀에게 보낸 문의', 'Messages to the staff'],
+        ['운영팀에 보낸 문의', 'Messages to the staff'],
         [
           '문의 내용과 적어 주신 연락처는 운영팀만 봐요. 계정과 연결하지 않고, 처리가 끝나거나 90일이 지나면 지워요.',
           'Only moderators read your message and the contact that you give. They are not linked to an account, and are erased when the request is closed, or after 90 days.',

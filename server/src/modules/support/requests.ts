@@ -19,7 +19,7 @@ import { users } from '../members/tables';
 import { notify, retractNotifications } from '../notifications/notify';
 import { supportRequests } from './tables';
 
-const ARRIVED: Localized = { ko: '운영팀에게 새 문의가 왔어요.', en: 'There is a new support request.' };
+const ARRIVED: Localized = { ko: '운영팀에 새 문의가 왔어요.', en: 'There is a new support request.' };
 
 const notificationKey = (id: string): string => `support-request ${id}`;
 
