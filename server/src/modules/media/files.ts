@@ -8,18 +8,20 @@ import { pause } from '../../platform/database/batches';
 import { prepared } from '../../platform/database/prepared';
 import { singleRow } from '../../platform/database/rows';
 import { filesOf } from '../../platform/files/store';
+import { takingTurns } from '../../platform/turns';
 import { writeAs } from '../auth/viewers';
 import { isGone, LEFT_OUT } from '../members/visibility';
 import { encodePhoto } from './encoding';
 import { TAKEN_DOWN } from './photos';
 import { isSigned } from './signing';
 import { photos, photoUses } from './tables';
-import { inTurn } from './turns';
 
 /** Long enough for a saved draft to be finished. */
 const DRAFT_LIFETIME = 7 * DAY;
 const DISCARDS_PER_SWEEP = 200;
 const PRIVATE_USES = ['message', 'evidence'];
+
+const inTurn = takingTurns(1);
 
 export const urlOf = (id: string): string => `/media/${id}.jpg`;
 

@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import type decode from 'heic-decode';
-import { inTurn } from './turns';
+import pLimit from 'p-limit';
 
 type Pixels = Awaited<ReturnType<typeof decode>>;
 
 const TIMEOUT_MS = 30_000;
+const oneAtATime = pLimit(1);
 
 /** The worker's code is a string, because the server is bundled into one file. */
 const WORKER = `
@@ -18,7 +19,7 @@ const WORKER = `
  * So each photo gets a thread of its own, and one runs at a time.
  */
 export function decodeHeic(buffer: Buffer): Promise<Pixels> {
-  return inTurn('heic', async () => {
+  return oneAtATime(async () => {
     const library = createRequire(import.meta.url).resolve('heic-decode');
     const worker = new Worker(WORKER, { eval: true, execArgv: [], workerData: { library, buffer } });
     try {

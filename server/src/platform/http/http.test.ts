@@ -1,9 +1,11 @@
 import { authRoutes } from '@hanin/contract/auth';
 import { chatEvents } from '@hanin/contract/chat';
-import { expect, test } from 'vitest';
+import { meetupRoutes } from '@hanin/contract/meetups';
+import { expect, test, vi } from 'vitest';
 import { serverForFile } from '../../testing/suite';
 import { toRefusal } from '../refusal';
 import { secrets } from '../tables';
+import { READS_AT_ONCE } from './routes';
 
 const server = await serverForFile({ environment: { RATE_LIMIT_SCALE: '1' } });
 
@@ -56,4 +58,25 @@ test("a failed query's values stay out of the log", async () => {
   );
   expect(server.logs.at(-1)).toContain('23505');
   expect(server.logs.join('')).not.toContain('비밀');
+});
+
+test("a member's burst of reads takes turns, and another member's read does not wait behind it", async () => {
+  const [flooder, other] = [await server.member(), await server.member()];
+  const handler = server.ctx.modules
+    .flatMap(({ routes = [] }) => routes)
+    .find(({ route }) => route === meetupRoutes.list);
+  const started = [];
+  let finish;
+  const answer = new Promise((resolve) => (finish = resolve));
+  vi.spyOn(handler, 'run').mockImplementation(({ viewer }) => started.push(viewer.id) && answer);
+  const list = (member) => member.call(meetupRoutes.list, { query: {} });
+
+  const calls = Array.from({ length: 20 }, () => list(flooder));
+  await expect.poll(() => started.length).toBeGreaterThanOrEqual(READS_AT_ONCE);
+  calls.push(list(other));
+  await expect.poll(() => started).toContain(other.id);
+  const startedBefore = started.length;
+  finish({ items: [], nextCursor: null });
+  await Promise.all(calls);
+  expect([startedBefore, started.length]).toEqual([READS_AT_ONCE + 1, 21]);
 });

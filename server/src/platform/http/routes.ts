@@ -8,7 +8,12 @@ import type { Context } from '../context';
 import type { RouteHandler } from '../module';
 import { PUBLIC_READ_RATE, READ_RATE, STRANGER_RATE, WRITE_RATE, type RateRule } from '../rate-limit';
 import { parseInput } from '../refusal';
+import { takingTurns } from '../turns';
 import { languageOf } from './language';
+
+/** A member's further reads wait, so that a burst of them never fills the queue for the database's connections. */
+export const READS_AT_ONCE = 6;
+const inTurn = takingTurns(READS_AT_ONCE);
 
 function defaultRate({ method, access }: Route): RateRule {
   if (method !== 'GET') return WRITE_RATE;
@@ -81,10 +86,12 @@ export function registerRoute(
       if (route.publicText) await checkPublicText(ctx, route.publicText, body);
       const run = async (caller: Viewer | null): Promise<unknown> =>
         handler.run({ ctx, viewer: caller, language, request, params, query, body } as never);
-      const isOneTransaction = route.method !== 'GET' && !handler.opensOwnTransaction;
-      const result = await (viewer && route.access !== 'public' && isOneTransaction
-        ? authenticator.writeAs(viewer, route.access, run)
-        : run(viewer));
+      function start(): Promise<unknown> {
+        if (!viewer || route.access === 'public' || handler.opensOwnTransaction) return run(viewer);
+        if (route.method === 'GET') return inTurn(viewer.id, () => run(viewer));
+        return authenticator.writeAs(viewer, route.access, run);
+      }
+      const result = await start();
       void reply.code(status).header('cache-control', 'no-store');
       if (result instanceof Readable) return reply.type('application/json; charset=utf-8').send(result);
       // Parsing drops every field that the contract does not name, so a row can never leak whole.
