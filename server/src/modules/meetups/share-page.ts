@@ -95,7 +95,8 @@ export async function sharePage(
   return {
     head: `${openGraphTags(ctx, preview)}<meta name="robots" content="noindex">${STYLE}`,
     body: `<main class="shared" lang="${language}"><article>${article(preview, language)}</article>
-      <footer class="for-members"><small>${t('opening')}</small></footer><footer class="for-visitors">
+      <footer class="for-members"><small role="progressbar" aria-label="${t('opening')}">${t('opening')}</small></footer>
+      <footer class="for-visitors">
       <a class="button" href="${linkFor('SignUp')}">${t(preview.meetup ? 'signUp' : 'browse')}</a>
       <small><a href="${linkFor('SignIn')}">${t('signIn')}</a> · ${t('adultsOnly')}</small></footer></main>`,
   };
