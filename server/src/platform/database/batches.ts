@@ -20,18 +20,15 @@ const paceOf = perServer((): { restedAt: number; rest?: Promise<void> } => ({ re
 /** Lets waiting requests run. Throws an `AbortError` if the server is closing. */
 export async function pause(ctx: Context): Promise<void> {
   const pace = paceOf(ctx);
-  await setImmediate();
   // A request takes several turns of the event loop. If all background work rests together, the request waits for
   // one batch in all, and not for one at each turn.
-  while (performance.now() - pace.restedAt > WORK_MS) {
+  if (performance.now() - pace.restedAt > WORK_MS) {
     pace.rest ??= setTimeout(REST_MS).then(() => {
       pace.restedAt = performance.now();
       pace.rest = undefined;
     });
-    await pace.rest;
-    // Those that rested together go on one at a time, and the first may use up the time for work again.
-    await setImmediate();
   }
+  await (pace.rest ?? setImmediate());
   ctx.stopping.throwIfAborted();
 }
 
