@@ -50,8 +50,7 @@ test('a club of thirty runs for four weeks', async ({ server, open }) => {
     await expect(heading(hostPage, '신청 29')).toBeVisible();
     await button(hostPage, /모두 승인$/).click();
     await inSheet(hostPage, '모두 승인').click();
-    // This waits for 29 transactions, each followed by the page's refetches.
-    await expect(text(hostPage, '29명을 승인했어요.')).toBeVisible({ timeout: 60_000 });
+    await expect(text(hostPage, '29명을 승인했어요.')).toBeVisible();
     await button(hostPage, '검색').click();
     await field(hostPage, '검색').fill('서준');
     await expect(button(hostPage, '서우 관리')).toBeHidden();

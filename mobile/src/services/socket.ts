@@ -6,7 +6,8 @@ import type * as z from 'zod';
 import { currentLanguage } from '@/i18n/language';
 import { REQUEST_TIMEOUT_MS } from './api';
 import { probe } from './connectivity';
-import { refreshEverything, refreshResources } from './query-client';
+import { refreshEverything } from './query-client';
+import { refreshSoon } from './refresh-soon';
 import { SERVER_URL } from './server-url';
 import { currentSignIn, endSignIn } from './sign-in';
 
@@ -67,7 +68,7 @@ export function stayConnected(): () => void {
 
   socket.on('connect', onConnect).on('connect_error', onConnectError).on('disconnect', onDisconnect).connect();
   const subscriptions = [
-    onServerEvent(staleEvent, ({ topics }) => void refreshResources(topics)),
+    onServerEvent(staleEvent, ({ topics }) => refreshSoon(topics)),
     onlineManager.subscribe((online) => (online ? reconnect() : socket.io.engine?.close())),
     focusManager.subscribe((focused) => focused && reconnect()),
   ];
