@@ -62,7 +62,7 @@ export const tab = (scope: Scope, name: string) => scope.getByRole('tab', { name
 export async function snap(page: Page, name: string) {
   if (!process.env.SCREENSHOT_DIR) return;
   await page.evaluate(async () => {
-    const images = [...document.images].filter((image) => image.checkVisibility());
+    const images = Array.from(document.images).filter((image) => image.checkVisibility());
     // A lazy image that is out of view would never load.
     await Promise.allSettled(images.map((image) => Object.assign(image, { loading: 'eager' }).decode()));
   });

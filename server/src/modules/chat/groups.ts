@@ -1,7 +1,7 @@
 import { loungeCountEvent } from '@hanin/contract/audiences';
 import { chatErrors, chatEvents, LOUNGE_CAPACITY } from '@hanin/contract/chat';
 import type { Localized } from '@hanin/contract/language';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import { forEachRow } from '../../platform/database/batches';
@@ -20,11 +20,16 @@ interface Group {
 
 const { placeholder } = sql;
 
+interface GroupValues extends Pick<Group, 'kind'> {
+  id?: Placeholder;
+  meetupId?: Placeholder;
+  title: string | Placeholder;
+  regionId: string | Placeholder;
+  createdAt: Date | Placeholder;
+}
+
 /** The row of a new group or lounge. Its values may be placeholders. */
-export function groupRow(
-  group: Pick<PgInsertValue<typeof rooms>, 'id' | 'title' | 'regionId' | 'meetupId' | 'createdAt'> &
-    Pick<Group, 'kind'>,
-): PgInsertValue<typeof rooms> {
+export function groupRow(group: GroupValues): PgInsertValue<typeof rooms> {
   return { kind: 'group', ...group, lastMessageAt: group.createdAt };
 }
 
