@@ -18,23 +18,23 @@ interface Filter {
 }
 
 const cacheOf = perServer((ctx) => {
-  const cache: { filter?: Promise<Filter> } = {};
-  ctx.live.onSignal(WORDS_CHANGED, () => delete cache.filter);
+  const cache: { filter?: Filter; changes: number } = { changes: 0 };
+  ctx.live.onSignal(WORDS_CHANGED, () => {
+    delete cache.filter;
+    cache.changes += 1;
+  });
   return cache;
 });
 
-function currentFilter(ctx: Context): Promise<Filter> {
+/** Only a finished read is shared. A transaction that waited for another request's read could be what that read waits for. */
+async function currentFilter(ctx: Context): Promise<Filter> {
   const cache = cacheOf(ctx);
-  return (cache.filter ??= ctx.db
-    .select()
-    .from(filterWords)
-    .where(eq(filterWords.removed, false))
-    .orderBy(filterWords.word)
-    .then((words) => ({ words, matchesIn: createMatcher(words) }))
-    .catch((error: unknown) => {
-      delete cache.filter;
-      throw error;
-    }));
+  if (cache.filter) return cache.filter;
+  const { changes } = cache;
+  const words = await ctx.db.select().from(filterWords).where(eq(filterWords.removed, false)).orderBy(filterWords.word);
+  const filter = { words, matchesIn: createMatcher(words) };
+  if (cache.changes === changes) cache.filter = filter;
+  return filter;
 }
 
 export async function addStarterWords(ctx: Context): Promise<void> {
